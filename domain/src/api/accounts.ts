@@ -1,0 +1,46 @@
+import * as z from "zod";
+import { LANGUAGES } from "../languages";
+import { ROLES } from "../roles";
+import { TEXT_LIMITS, exactText, requiredText } from "./fields";
+import { teamSchema } from "./teams";
+
+export const PASSWORD_MIN_LENGTH = 8;
+
+const email = z.string().trim().toLowerCase().max(TEXT_LIMITS.email).check(z.email());
+const anyPassword = exactText(TEXT_LIMITS.password).min(1, "is required");
+const newPassword = exactText(TEXT_LIMITS.password).min(PASSWORD_MIN_LENGTH);
+const displayName = requiredText(TEXT_LIMITS.displayName);
+const token = z.string().min(1).max(200);
+
+export const signUpBody = z.object({ email, password: newPassword, displayName });
+export const loginBody = z.object({ email, password: anyPassword });
+export const refreshBody = z.object({ refreshToken: token });
+export const magicLinkBody = z.object({ email, language: z.enum(LANGUAGES).optional() });
+export const redeemLinkBody = z.object({ token });
+export const profileBody = z.object({ displayName });
+/** `currentPassword` may be left out only where `/me` says `canResetPassword`. */
+export const passwordBody = z.object({ currentPassword: anyPassword.optional(), newPassword });
+
+export const userSchema = z.object({ id: z.string(), email: z.string(), displayName: z.string() });
+
+export const signInAnswer = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string(),
+  user: userSchema,
+});
+export type SignIn = z.infer<typeof signInAnswer>;
+
+export const meAnswer = z.object({
+  user: userSchema,
+  team: teamSchema.nullable(),
+  role: z.enum(ROLES).nullable(),
+  /** True after a magic link, and for an account with no password. */
+  canResetPassword: z.boolean(),
+});
+export type Me = z.infer<typeof meAnswer>;
+
+/** What a server offers. Anyone may read it. */
+export const configAnswer = z.object({
+  magicLinks: z.boolean(),
+  publicUrl: z.string().nullable(),
+});

@@ -1,0 +1,37 @@
+import * as z from "zod";
+
+/** Every refusal's code and HTTP status. The app words each code in the user's language. */
+export const ERROR_STATUS = {
+  invalid_request: 400,
+  invalid_code: 400,
+  invalid_link: 400,
+  wrong_password: 400,
+  name_mismatch: 400,
+  unauthorized: 401,
+  wrong_credentials: 401,
+  forbidden: 403,
+  data_deleted: 403,
+  not_found: 404,
+  email_taken: 409,
+  already_in_team: 409,
+  owner_must_delete_team: 409,
+  magic_links_off: 409,
+  too_large: 413,
+  edit_window_closed: 422,
+  session_in_future: 422,
+  rate_limited: 429,
+  too_many_attempts: 429,
+  insight_limit: 429,
+  server_error: 500,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUS;
+
+export const errorAnswer = z.object({
+  error: z.object({
+    // Not an enum: a phone must understand a newer server's refusals.
+    code: z.string(),
+    message: z.string(),
+    field: z.string().optional(),
+  }),
+});

@@ -1,0 +1,36 @@
+import * as z from "zod";
+import { LANGUAGES } from "../languages";
+import { idField } from "./fields";
+
+export const INSIGHTS_PER_DAY = 20;
+
+export const insightBody = z
+  .object({ athleteId: idField.optional(), team: z.literal(true).optional() })
+  .refine(({ athleteId, team }) => (athleteId === undefined) !== (team === undefined), {
+    path: ["athleteId"],
+    message: "give either athleteId or team: true",
+  });
+
+export const insightSchema = z.object({
+  id: z.string(),
+  /** Null for a team summary. */
+  athleteId: z.string().nullable(),
+  athleteName: z.string().nullable(),
+  createdAt: z.string(),
+  severity: z.enum(["info", "watch", "act"]),
+  /** Empty unless ready. Names stand where the model saw labels. */
+  text: z.string(),
+  inputsFrom: z.string(),
+  inputsTo: z.string(),
+  status: z.enum(["pending", "ready", "failed"]),
+  source: z.enum(["model", "rules"]),
+});
+export type Insight = z.infer<typeof insightSchema>;
+
+export const insightStartedAnswer = insightSchema.pick({ id: true, status: true });
+
+/** The text is written in the language of whoever asks. */
+export const newInsightQuery = z.object({ language: z.enum(LANGUAGES).default("en") });
+export const insightsQuery = z.object({ athleteId: idField.optional() });
+/** The newest 100. */
+export const insightsAnswer = z.object({ insights: z.array(insightSchema) });

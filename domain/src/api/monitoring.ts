@@ -1,0 +1,73 @@
+import * as z from "zod";
+import { daysBetween } from "../calendar";
+import { RISK_BANDS } from "../load";
+import { TEXT_LIMITS, dateField, requiredText } from "./fields";
+import { flagChipSchema, flagSchema } from "./flags";
+import { entrySchema } from "./wellness";
+
+export const METRICS_MAX_DAYS = 731;
+
+const ratio = { acwr: z.number().nullable(), riskBand: z.enum(RISK_BANDS) };
+
+export const dashboardQuery = z.object({ date: dateField.optional() });
+
+export const cardSchema = z.object({
+  athleteId: z.string(),
+  displayName: z.string(),
+  wellnessTotal: z.number().nullable(),
+  hasComment: z.boolean(),
+  yesterdayLoad: z.number(),
+  ...ratio,
+  /** Sessions in the ratio's 28 days that still wait for a rating. */
+  unrated: z.number(),
+  flags: z.array(flagChipSchema),
+});
+export type AthleteCard = z.infer<typeof cardSchema>;
+
+/** Cards come in reading order: flagged athletes first, then by name. */
+export const dashboardAnswer = z.object({
+  date: z.string(),
+  checkedIn: z.number(),
+  rosterSize: z.number(),
+  cards: z.array(cardSchema),
+});
+export type Dashboard = z.infer<typeof dashboardAnswer>;
+
+export const metricsQuery = z
+  .object({ from: dateField, to: dateField })
+  .refine(({ from, to }) => from <= to, { path: ["to"], message: "must not be before from" })
+  .refine(({ from, to }) => daysBetween(from, to) < METRICS_MAX_DAYS, {
+    path: ["from"],
+    message: `the range must be at most ${METRICS_MAX_DAYS} days`,
+  });
+
+export const metricsDaySchema = z.object({
+  date: z.string(),
+  entry: entrySchema.nullable(),
+  wellnessTotal: z.number().nullable(),
+  dailyLoad: z.number(),
+  acute7: z.number(),
+  chronic28Avg: z.number(),
+  ...ratio,
+});
+export type MetricsDay = z.infer<typeof metricsDaySchema>;
+
+/** Days oldest first, flags newest first. */
+export const metricsAnswer = z.object({
+  displayName: z.string(),
+  unrated: z.number(),
+  days: z.array(metricsDaySchema),
+  flags: z.array(flagSchema),
+});
+export type Metrics = z.infer<typeof metricsAnswer>;
+
+export const noteBody = z.object({ text: requiredText(TEXT_LIMITS.note) });
+export const noteSchema = z.object({
+  id: z.string(),
+  text: z.string(),
+  /** Null once the author has closed their account. */
+  authorName: z.string().nullable(),
+  createdAt: z.string(),
+});
+export type Note = z.infer<typeof noteSchema>;
+export const notesAnswer = z.object({ notes: z.array(noteSchema) });

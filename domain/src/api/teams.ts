@@ -1,0 +1,63 @@
+import * as z from "zod";
+import { ROLES } from "../roles";
+import { TEXT_LIMITS, idField, requiredText, timeZoneField, wholeNumber } from "./fields";
+
+export const INVITE_CODE_LENGTH = 6;
+export const INVITE_DAYS = 7;
+export const SQUAD_CODE_MAX_USES = 200;
+
+const grantedRole = z.enum(["staff", "athlete"]);
+
+export const teamBody = z.object({
+  name: requiredText(TEXT_LIMITS.teamName),
+  sport: requiredText(TEXT_LIMITS.sport),
+  timezone: timeZoneField,
+});
+
+export const teamSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  sport: z.string(),
+  timezone: z.string(),
+});
+export type Team = z.infer<typeof teamSchema>;
+
+export const deleteTeamBody = z.object({ confirmName: requiredText(TEXT_LIMITS.teamName) });
+
+const comparable = (name: string) => name.normalize().trim().replace(/\s+/g, " ").toLowerCase();
+export const confirmsTeamName = (typed: string, teamName: string): boolean =>
+  comparable(typed) === comparable(teamName);
+
+export const inviteBody = z
+  .object({
+    role: grantedRole,
+    maxUses: wholeNumber({ min: 1, max: SQUAD_CODE_MAX_USES }).default(1),
+  })
+  .refine(({ role, maxUses }) => role === "athlete" || maxUses === 1, {
+    path: ["maxUses"],
+    message: "a staff code admits one person",
+  });
+
+export const inviteAnswer = z.object({
+  code: z.string(),
+  role: grantedRole,
+  maxUses: z.number(),
+  expiresAt: z.string(),
+});
+export type Invite = z.infer<typeof inviteAnswer>;
+
+/** Any letter case, with spaces or dashes. A code of the wrong shape is simply one that is not valid. */
+export const joinBody = z.object({
+  code: requiredText(40).transform((code) => code.replace(/[\s\-‐-―]/g, "").toUpperCase()),
+});
+export const joinAnswer = z.object({ team: teamSchema, role: z.enum(ROLES) });
+
+export const memberParams = z.object({ userId: idField });
+export const memberBody = z.object({ role: grantedRole });
+export const memberSchema = z.object({
+  userId: z.string(),
+  displayName: z.string(),
+  role: z.enum(ROLES),
+});
+export type Member = z.infer<typeof memberSchema>;
+export const membersAnswer = z.object({ members: z.array(memberSchema) });

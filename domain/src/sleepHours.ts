@@ -1,0 +1,18 @@
+export const SLEEP_HOURS = { min: 0, max: 14, step: 0.5, initial: 8 } as const;
+
+export const roundSleepHours = (hours: number): number => Math.round(hours * 100) / 100;
+
+const DECIMAL = /^(\d+(?:[.,]\d*)?|[.,]\d+)(?:h|hrs?|hours?|horas?)?$/;
+const HOURS_AND_MINUTES = /^(\d+)[:h]([0-5]\d)(?:m|min)?$/;
+
+/** Reads `7.5`, `7,5`, `7:30` and `7h30` alike; null for anything else. The range is not checked. */
+export const parseSleepHours = (typed: string): number | null => {
+  const text = typed
+    .trim()
+    .toLowerCase()
+    .replace(/\s*(\D)\s*/g, "$1");
+  const [, hours, minutes] = HOURS_AND_MINUTES.exec(text) ?? [];
+  if (hours) return roundSleepHours(Number(hours) + Number(minutes) / 60);
+  const [, decimal] = DECIMAL.exec(text) ?? [];
+  return decimal ? roundSleepHours(Number(decimal.replace(",", "."))) : null;
+};
