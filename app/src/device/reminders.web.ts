@@ -1,0 +1,24 @@
+import type * as Native from "./reminders";
+
+const PERMISSIONS = { granted: "granted", denied: "denied", default: "undecided" } as const;
+
+// Safari on an iPhone has notifications only once the app is on the home screen.
+const hasNotifications = () => "Notification" in window;
+
+/** A page cannot wake itself at 08:00. The server sends the reminder by Web Push instead. */
+export const schedulesLocally: typeof Native.schedulesLocally = false;
+
+export const scheduleReminders: typeof Native.scheduleReminders = () => Promise.resolve();
+
+export const notificationPermission: typeof Native.notificationPermission = async () =>
+  hasNotifications() ? PERMISSIONS[Notification.permission] : "denied";
+
+export const requestNotificationPermission: typeof Native.requestNotificationPermission =
+  async () => (hasNotifications() ? PERMISSIONS[await Notification.requestPermission()] : "denied");
+
+/** The service worker tells an open page. With none open it starts the app, on the check-in. */
+export const onReminderOpened: typeof Native.onReminderOpened = (listener) => {
+  const channel = new BroadcastChannel("reminder-opened");
+  channel.onmessage = () => listener();
+  return () => channel.close();
+};

@@ -1,0 +1,11 @@
+import moment from "moment-timezone";
+
+/**
+ * The device's IANA zone at this moment. A new Intl formatter reads the system's setting, whereas
+ * an existing one, moment.tz.guess() and Hermes's Date all remember the first zone that they saw.
+ */
+export const deviceTimeZone = (): string => {
+  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+  // A device may give a bare offset, or a zone newer than the app's data.
+  return moment.tz.zone(timeZone) ? timeZone : (moment.tz.guess(true) ?? "UTC");
+};

@@ -1,0 +1,35 @@
+// Stand-ins for the native modules: each library's own where it ships one.
+jest.mock("@notifee/react-native", () => require("@notifee/react-native/jest-mock"));
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest"),
+);
+jest.mock("@react-native-community/netinfo", () =>
+  require("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+
+jest.mock("react-native-share", () => ({ open: jest.fn(async () => ({ success: true })) }));
+
+jest.mock("react-native-fs", () => ({
+  CachesDirectoryPath: "/cache",
+  downloadFile: jest.fn(),
+  exists: jest.fn(async () => true),
+  mkdir: jest.fn(async () => {}),
+  unlink: jest.fn(async () => {}),
+}));
+
+jest.mock("react-native-keychain", () => {
+  const secrets = new Map();
+  return {
+    ...jest.requireActual("react-native-keychain"),
+    setGenericPassword: jest.fn(async (username, password, { service } = {}) => {
+      secrets.set(service, { username, password, service });
+      return { service };
+    }),
+    getGenericPassword: jest.fn(async ({ service } = {}) => secrets.get(service) ?? false),
+    resetGenericPassword: jest.fn(async ({ service } = {}) => secrets.delete(service)),
+  };
+});
