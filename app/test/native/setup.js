@@ -33,3 +33,10 @@ jest.mock("react-native-keychain", () => {
     resetGenericPassword: jest.fn(async ({ service } = {}) => secrets.delete(service)),
   };
 });
+
+jest.mock("@react-native-community/push-notification-ios", () => ({
+  addEventListener: jest.fn(),
+  removeEventListener: jest.fn(),
+  requestPermissions: jest.fn(async () => ({ alert: true })),
+  abandonPermissions: jest.fn(),
+}));

@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#38B2AC</color>
+</resources>
