@@ -5,7 +5,7 @@ import globals from "globals";
 import typescript from "typescript-eslint";
 
 export default defineConfig(
-  globalIgnores(["**/dist", "app/android", "app/ios"]),
+  globalIgnores(["**/dist", "app/android", "app/ios", "app/vendor"]),
   js.configs.recommended,
   typescript.configs.recommended,
   { languageOptions: { globals: globals.node } },
@@ -16,7 +16,7 @@ export default defineConfig(
     },
   },
   {
-    files: ["{app,domain,server}/src/**/*.{ts,tsx}"],
+    files: ["{app,domain,server}/src/**/*.{ts,tsx}", "app/web/*.ts"],
     extends: [typescript.configs.recommendedTypeCheckedOnly],
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
@@ -31,7 +31,7 @@ export default defineConfig(
     rules: { "react-hooks/rules-of-hooks": "error", "react-hooks/exhaustive-deps": "error" },
   },
   {
-    files: ["app/{test,*.js}", "app/test/**"],
+    files: ["app/*.js", "app/test/**"],
     languageOptions: { globals: globals.jest },
     rules: { "@typescript-eslint/no-require-imports": "off" },
   },

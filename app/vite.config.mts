@@ -1,13 +1,44 @@
 import { fileURLToPath } from "node:url";
 import react from "@vitejs/plugin-react";
 import { defineConfig } from "vite";
+import { VitePWA } from "vite-plugin-pwa";
+import { iconFont } from "./iconFont.mts";
 
 const extensions = [".web.tsx", ".web.ts", ".web.js", ".tsx", ".ts", ".mjs", ".js", ".json"];
 
+const folder = (name: string) => fileURLToPath(new URL(name, import.meta.url));
+
+const installable = VitePWA({
+  strategies: "injectManifest",
+  srcDir: ".",
+  filename: "serviceWorker.ts",
+  injectRegister: false,
+  includeManifestIcons: false,
+  injectManifest: {
+    rollupFormat: "iife",
+    globPatterns: ["index.html", "icon.svg", "assets/*"],
+    maximumFileSizeToCacheInBytes: 8_000_000,
+  },
+  manifest: {
+    id: "/app/",
+    name: "Athlete Monitor",
+    short_name: "Athlete Monitor",
+    description: "Daily wellness check-ins, session load and risk flags",
+    display: "standalone",
+    background_color: "#171923",
+    theme_color: "#1A202C",
+    icons: [
+      { src: "icon-192.png", sizes: "192x192", type: "image/png" },
+      { src: "icon-512.png", sizes: "512x512", type: "image/png" },
+      { src: "icon-512.png", sizes: "512x512", type: "image/png", purpose: "maskable" },
+    ],
+  },
+});
+
 export default defineConfig(({ mode }) => ({
-  root: fileURLToPath(new URL("web", import.meta.url)),
+  root: folder("web"),
   base: "/app/",
-  plugins: [react()],
+  plugins: [react(), iconFont(folder("src")), installable],
   define: { __DEV__: JSON.stringify(mode === "development"), global: "globalThis" },
   resolve: {
     extensions,
@@ -21,6 +52,19 @@ export default defineConfig(({ mode }) => ({
     ],
   },
   optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
-  build: { outDir: "../../dist/web", emptyOutDir: true, chunkSizeWarningLimit: 2500 },
+  build: {
+    outDir: "../../dist/web",
+    emptyOutDir: true,
+    assetsInlineLimit: 0,
+    chunkSizeWarningLimit: 4000,
+    rolldownOptions: {
+      // One script, so that an open page never asks for a part that an update has removed.
+      output: { codeSplitting: false },
+      // The stack navigator checks for an API that react-native-web has dropped.
+      onLog: (level, log, print) => {
+        if (!log.message.includes("`InteractionManager`")) print(level, log);
+      },
+    },
+  },
   server: { proxy: { "^/(?!app/)": `http://127.0.0.1:${process.env.PORT ?? 8080}` } },
 }));

@@ -17,5 +17,5 @@ const compress = async (file) => {
   ]);
 };
 const files = await readdir(outDir, { recursive: true });
-const compressible = files.filter((file) => /\.(js|css|html|svg|ttf|webmanifest)$/.test(file));
+const compressible = files.filter((file) => /\.(js|css|html|svg|webmanifest)$/.test(file));
 await Promise.all(compressible.map((file) => compress(join(outDir, file))));

@@ -1,5 +1,14 @@
+// First, so that a sign-in link leaves the address bar before anything else reads it.
+import "../src/device/links";
 import { AppRegistry } from "react-native";
+import { name } from "../app.json";
 import App from "../src/app";
+import { installServiceWorker } from "./updates";
 
-AppRegistry.registerComponent("AthleteMonitor", () => App);
-AppRegistry.runApplication("AthleteMonitor", { rootTag: document.getElementById("root") });
+AppRegistry.registerComponent(name, () => App);
+AppRegistry.runApplication(name, { rootTag: document.getElementById("root") });
+
+// Now rather than at the first icon, by when a new release may have replaced the file.
+void document.fonts.load("1em Ionicons");
+// Private windows of some browsers have no service workers.
+if (!__DEV__ && "serviceWorker" in navigator) void installServiceWorker();

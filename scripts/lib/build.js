@@ -12,7 +12,7 @@ const PARTS = [
   {
     name: "web",
     script: "scripts/bundleWeb.js",
-    inputs: ["app/src", "app/web", "app/vite.config.mts"],
+    inputs: ["app/src", "app/web", "app/app.json", "app/vite.config.mts", "app/iconFont.mts"],
   },
 ];
 
@@ -41,7 +41,9 @@ const buildPart = ({ name, script, inputs }) => {
   // Built aside and then moved, so that a failed or interrupted build leaves the last one whole.
   const draft = `${folder}.${process.pid}`;
   try {
-    run(process.execPath, [script, draft], { env: { ...process.env, NODE_ENV: "production" } });
+    const env = { ...process.env, NODE_ENV: "production" };
+    // Progress goes to stderr, leaving stdout to the program that is about to start.
+    run(process.execPath, [script, draft], { env, stdio: ["ignore", 2, 2] });
     fs.rmSync(folder, { recursive: true, force: true });
     fs.renameSync(draft, folder);
     fs.writeFileSync(stamp, fingerprint);

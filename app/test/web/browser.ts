@@ -1,0 +1,27 @@
+import { once } from "node:events";
+import { createServer } from "node:http";
+import { chromium } from "playwright-core";
+import { afterAll, beforeAll, onTestFinished } from "vitest";
+import { chromiumPath } from "../../../scripts/lib/chromium.js";
+
+/** Gives a function that opens an empty Chromium profile beside a server for one test. */
+export const withBrowser = () => {
+  let browser;
+  beforeAll(async () => {
+    browser = await chromium.launch({ executablePath: chromiumPath() });
+  });
+  afterAll(() => browser.close());
+
+  return async (handler, options = {}) => {
+    const server = createServer(handler).listen(0, "127.0.0.1");
+    await once(server, "listening");
+    const origin = `http://127.0.0.1:${server.address().port}`;
+    const context = await browser.newContext({ baseURL: origin, ...options });
+    const stopServer = () => server.close().closeAllConnections();
+    onTestFinished(async () => {
+      await context.close();
+      stopServer();
+    });
+    return { page: await context.newPage(), origin, stopServer };
+  };
+};
