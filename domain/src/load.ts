@@ -1,3 +1,5 @@
+import { addDays, datesBetween, daysBetween, type CalendarDate } from "./calendar";
+
 export const RPE_RANGE = { min: 0, max: 10 } as const;
 export const MINUTES_RANGE = { min: 1, max: 600 } as const;
 export const ACUTE_DAYS = 7;
@@ -56,3 +58,40 @@ export const displayRatio = (acwr: number): number => {
 /** How far the week is above (or, when negative, below) the 4-week average, in percent. */
 export const loadChangePercent = (acwr: number): number =>
   Math.round(displayRatio(acwr) * 100) - 100;
+
+export interface LoadDay extends Workload {
+  date: CalendarDate;
+  dailyLoad: number;
+}
+
+/** The figures of a day with no load in the 28 days that end on it. */
+export const NO_LOAD = { dailyLoad: 0, ...workloadOf(0, 0, null) };
+
+/** The first of the 28 days that make a date's chronic load. */
+export const chronicWindowStart = (date: CalendarDate): CalendarDate =>
+  addDays(date, 1 - CHRONIC_DAYS);
+
+/** The last day whose chronic load includes a date. */
+export const lastDayAffectedBy = (date: CalendarDate): CalendarDate =>
+  addDays(date, CHRONIC_DAYS - 1);
+
+/** Each day's figures from `from` to `to`. `loads` are the rated loads that reach those days. */
+export const loadDays = (
+  loads: readonly { date: CalendarDate; load: number }[],
+  firstLoadDate: CalendarDate | null,
+  from: CalendarDate,
+  to: CalendarDate,
+): LoadDay[] => {
+  const placed = loads.map(({ date, load }) => ({ day: daysBetween(from, date), load }));
+  const sumEnding = (last: number, days: number) =>
+    placed.reduce((sum, { day, load }) => (day <= last && day > last - days ? sum + load : sum), 0);
+  return datesBetween(from, to).map((date, day) => ({
+    date,
+    dailyLoad: sumEnding(day, 1),
+    ...workloadOf(
+      sumEnding(day, ACUTE_DAYS),
+      sumEnding(day, CHRONIC_DAYS),
+      firstLoadDate === null ? null : daysBetween(firstLoadDate, date),
+    ),
+  }));
+};

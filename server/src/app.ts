@@ -1,0 +1,69 @@
+import { BODY_LIMIT_BYTES, SERVER_TIME_HEADER } from "@athlete-monitor/domain/api/fields";
+import helmet from "@fastify/helmet";
+import rateLimit from "@fastify/rate-limit";
+import sse from "@fastify/sse";
+import swagger from "@fastify/swagger";
+import fastify, { type FastifyReply } from "fastify";
+import { validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
+import { guardRoutes } from "./auth/access";
+import type { Context } from "./context";
+import { sendError } from "./http/errors";
+import { openApiOptions } from "./http/openApi";
+import { Refusal } from "./http/refusal";
+import type { App } from "./http/route";
+import { serveWebApp } from "./http/webApp";
+import { ROUTES } from "./routes";
+
+const REQUEST_TIMEOUT_MS = 30_000;
+
+const contentSecurityPolicy = {
+  useDefaults: false,
+  directives: {
+    defaultSrc: ["'self'"],
+    // react-native-web and React Navigation write their style elements at run time.
+    styleSrc: ["'self'", "'unsafe-inline'"],
+    imgSrc: ["'self'", "data:"],
+    objectSrc: ["'none'"],
+    baseUri: ["'none'"],
+    formAction: ["'self'"],
+    frameAncestors: ["'none'"],
+  },
+};
+
+/** The whole server, not yet listening. `webRoot` is the folder of the built web app. */
+export const buildApp = (context: Context, webRoot: string): App => {
+  const { settings, now } = context;
+  const stamp = (reply: FastifyReply) =>
+    reply.header(SERVER_TIME_HEADER, now()).header("cache-control", "no-store");
+
+  const app = fastify({
+    logger: { level: settings.LOG_LEVEL },
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    forceCloseConnections: true,
+    frameworkErrors: (error, request, reply) => sendError(error, request, stamp(reply)),
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler(validatorCompiler);
+  // The types hold answers to their schemas, and the tests check each one, so none is parsed here.
+  app.setSerializerCompiler(() => JSON.stringify);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler((request, reply) =>
+    sendError(new Refusal("not_found", "There is no such route or file"), request, reply),
+  );
+  app.addHook("onRequest", (_, reply, done) => {
+    stamp(reply);
+    done();
+  });
+
+  app.register(helmet, { contentSecurityPolicy, frameguard: { action: "deny" } });
+  app.register(swagger, openApiOptions);
+  app.register(sse);
+  app.register(rateLimit, { global: false });
+  app.register(async (scope: App) => {
+    guardRoutes(scope, context);
+    for (const routes of ROUTES) routes(scope, context);
+    await serveWebApp(scope, webRoot);
+  });
+  return app;
+};

@@ -1,0 +1,59 @@
+import { HOUR_MS, MINUTE_MS } from "@athlete-monitor/domain/calendar";
+import type { Context } from "../context";
+import { Refusal } from "../http/refusal";
+import { hashToken } from "./signIns";
+
+const WRONG_GUESSES_PER_HOUR = 10;
+
+/**
+ * Runs a guess at a secret, unless ten for the same `subject` were wrong within the hour. The guess
+ * is counted first and given back unless it is refused as `wrong`, so that guesses made at the same
+ * time, on any server, cannot pass the limit.
+ */
+export const limitGuesses = async <T>(
+  { transact, now }: Context,
+  subject: string,
+  wrong: Refusal,
+  guess: () => Promise<T | undefined>,
+): Promise<T> => {
+  // Hashed, because a subject can be an address that has no account.
+  const key = hashToken(subject);
+  const startedAt = now();
+  await transact(async (trx) => {
+    await trx
+      .deleteFrom("attempts")
+      .where("key", "=", key)
+      .where((eb) => eb("expiresAt", "<=", startedAt).or("count", "=", 0))
+      .execute();
+    const { count, expiresAt } = await trx
+      .insertInto("attempts")
+      .values({ key, count: 1, expiresAt: startedAt + HOUR_MS })
+      .onConflict((conflict) =>
+        conflict.column("key").doUpdateSet((eb) => ({ count: eb("attempts.count", "+", 1) })),
+      )
+      .returning(["count", "expiresAt"])
+      .executeTakeFirstOrThrow();
+    if (count > WRONG_GUESSES_PER_HOUR) {
+      const minutes = Math.ceil((expiresAt - startedAt) / MINUTE_MS);
+      throw new Refusal("too_many_attempts", `Too many wrong tries. Try again in ${minutes} min`);
+    }
+  });
+
+  let wasWrong = false;
+  try {
+    const result = await guess();
+    if (result !== undefined) return result;
+    wasWrong = true;
+    throw wrong;
+  } finally {
+    if (!wasWrong) {
+      await transact((trx) =>
+        trx
+          .updateTable("attempts")
+          .set((eb) => ({ count: eb("count", "-", 1) }))
+          .where("key", "=", key)
+          .execute(),
+      );
+    }
+  }
+};

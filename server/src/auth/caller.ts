@@ -1,0 +1,64 @@
+import type { SignIn } from "@athlete-monitor/domain/api/accounts";
+import type { Team } from "@athlete-monitor/domain/api/teams";
+import type { Role } from "@athlete-monitor/domain/roles";
+import { sql } from "kysely";
+import type { Db } from "../db/tables";
+import { hashToken } from "./signIns";
+
+export interface Member {
+  userId: string;
+  role: Role;
+  team: Team;
+  catchUpDueAt: number;
+}
+
+export interface Caller {
+  signInId: string;
+  user: SignIn["user"];
+  canResetPassword: boolean;
+  /** Null without an active membership. */
+  member: Member | null;
+}
+
+const signInsWithTeam = (db: Db) =>
+  db
+    .selectFrom("signIns")
+    .leftJoin("memberships", (join) =>
+      join
+        .onRef("memberships.userId", "=", "signIns.userId")
+        .on("memberships.status", "=", sql.lit("active")),
+    );
+
+/** Who holds an access token, with their role and team as they are at this moment. */
+export const findCaller = async (db: Db, token: string, now: number): Promise<Caller | null> => {
+  const row = await signInsWithTeam(db)
+    .innerJoin("tokens", "tokens.signInId", "signIns.id")
+    .innerJoin("users", "users.id", "signIns.userId")
+    .leftJoin("teams", "teams.id", "memberships.teamId")
+    .select(["signInId", "canResetPassword", "users.id", "email", "displayName", "passwordHash"])
+    .select(["role", "teamId", "name", "sport", "timezone", "catchUpDueAt"])
+    .where("accessHash", "=", hashToken(token))
+    .where("accessExpiresAt", ">", now)
+    .executeTakeFirst();
+  if (!row) return null;
+  const { id, email, displayName, role, teamId, name, sport, timezone, catchUpDueAt } = row;
+  const hasTeam = role && teamId && name && sport && timezone && catchUpDueAt !== null;
+  return {
+    signInId: row.signInId,
+    user: { id, email, displayName },
+    canResetPassword: row.canResetPassword === 1 || row.passwordHash === null,
+    member: hasTeam
+      ? { userId: id, role, team: { id: teamId, name, sport, timezone }, catchUpDueAt }
+      : null,
+  };
+};
+
+/** Whether a sign-in still stands, with the same role in the same team. */
+export const isStillMember = async (db: Db, signInId: string, member: Member, now: number) => {
+  const row = await signInsWithTeam(db)
+    .select(["teamId", "role"])
+    .where("signIns.id", "=", signInId)
+    .where("expiresAt", ">", now)
+    .executeTakeFirst();
+  return row?.teamId === member.team.id && row.role === member.role;
+};

@@ -1,0 +1,84 @@
+import { hash, randomBytes, randomUUID } from "node:crypto";
+import type { SignIn } from "@athlete-monitor/domain/api/accounts";
+import { DAY_MS, HOUR_MS } from "@athlete-monitor/domain/calendar";
+import type { Db } from "../db/tables";
+import { Refusal } from "../http/refusal";
+
+const ACCESS_MS = HOUR_MS;
+const REFRESH_MS = 90 * DAY_MS;
+
+export const newToken = (): string => randomBytes(32).toString("base64url");
+
+/** Tokens are long and random, so a fast hash is enough to make a stolen table useless. */
+export const hashToken = (token: string): string => hash("sha256", token, "base64url");
+
+const issueTokens = async (trx: Db, signInId: string, generation: number, now: number) => {
+  const [accessToken, refreshToken] = [newToken(), newToken()];
+  await trx
+    .insertInto("tokens")
+    .values({
+      accessHash: hashToken(accessToken),
+      refreshHash: hashToken(refreshToken),
+      signInId,
+      generation,
+      accessExpiresAt: now + ACCESS_MS,
+      refreshExpiresAt: now + REFRESH_MS,
+    })
+    .execute();
+  return { accessToken, refreshToken };
+};
+
+export const startSignIn = async (
+  trx: Db,
+  { id: userId, email, displayName }: SignIn["user"],
+  now: number,
+  { canResetPassword = false } = {},
+): Promise<SignIn> => {
+  const id = randomUUID();
+  await trx
+    .insertInto("signIns")
+    .values({ id, userId, canResetPassword: canResetPassword ? 1 : 0, expiresAt: now + REFRESH_MS })
+    .execute();
+  return { ...(await issueTokens(trx, id, 0, now)), user: { id: userId, email, displayName } };
+};
+
+/** A refresh token stays valid until its successor is used, so a lost reply signs nobody out. */
+export const refreshSignIn = async (trx: Db, token: string, now: number): Promise<SignIn> => {
+  const refused = () => new Refusal("unauthorized");
+  const expiresAt = now + REFRESH_MS;
+  const refreshHash = hashToken(token);
+  // The sign-in's row comes first, so that a refresh and a sign-out take turns.
+  const { id: signInId, userId } = await trx
+    .updateTable("signIns")
+    .set({ expiresAt })
+    .where(
+      "id",
+      "=",
+      trx.selectFrom("tokens").select("signInId").where("refreshHash", "=", refreshHash),
+    )
+    .returning(["id", "userId"])
+    .executeTakeFirstOrThrow(refused);
+  const { generation } = await trx
+    .updateTable("tokens")
+    .set({ refreshExpiresAt: expiresAt })
+    .where("refreshHash", "=", refreshHash)
+    .where("refreshExpiresAt", ">", now)
+    .returning("generation")
+    .executeTakeFirstOrThrow(refused);
+  await trx
+    .deleteFrom("tokens")
+    .where("signInId", "=", signInId)
+    .where("generation", "<", generation)
+    .execute();
+  const user = await trx
+    .selectFrom("users")
+    .select(["id", "email", "displayName"])
+    .where("id", "=", userId)
+    .executeTakeFirstOrThrow(refused);
+  return { ...(await issueTokens(trx, signInId, generation + 1, now)), user };
+};
+
+/** Ends a user's sign-ins, but for one if it is named. Publish an `access` event after the commit. */
+export const endSignIns = async (trx: Db, userId: string, keptId = ""): Promise<void> => {
+  await trx.deleteFrom("signIns").where("userId", "=", userId).where("id", "<>", keptId).execute();
+};

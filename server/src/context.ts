@@ -1,0 +1,22 @@
+import { openDatabase, type Database } from "./db/database";
+import { LiveEvents } from "./live/events";
+import type { Settings } from "./settings";
+
+/** What every route and job works with. */
+export interface Context extends Database {
+  settings: Settings;
+  /** The only clock, in epoch milliseconds. */
+  now: () => number;
+  live: LiveEvents;
+}
+
+/** Opens and migrates the database. The caller closes it with `context.db.destroy()`. */
+export const openContext = async (
+  settings: Settings,
+  now: () => number = () => Date.now(),
+): Promise<Context> => ({
+  ...(await openDatabase(settings)),
+  settings,
+  now,
+  live: new LiveEvents(),
+});

@@ -1,0 +1,146 @@
+import type { FlagKind } from "@athlete-monitor/domain/api/flags";
+import type { Insight } from "@athlete-monitor/domain/api/insights";
+import type { SessionLoad, SessionType } from "@athlete-monitor/domain/api/sessions";
+import type { Answers } from "@athlete-monitor/domain/api/wellness";
+import type { CalendarDate } from "@athlete-monitor/domain/calendar";
+import type { LoadDay } from "@athlete-monitor/domain/load";
+import type { Role } from "@athlete-monitor/domain/roles";
+import type { Kysely } from "kysely";
+
+// Ids and dates are text, instants are epoch milliseconds and booleans are 0 or 1, so that both
+// databases store, compare and return them alike.
+type Instant = number;
+type Bit = 0 | 1;
+
+/** An athlete within one team. Every record belongs to one, and goes when the membership goes. */
+export interface AthleteKey {
+  teamId: string;
+  athleteId: string;
+}
+
+export interface Tables {
+  users: {
+    id: string;
+    email: string;
+    displayName: string;
+    passwordHash: string | null;
+    /** When a magic link first proved that the address is this user's. */
+    emailVerifiedAt: Instant | null;
+    createdAt: Instant;
+  };
+  signIns: { id: string; userId: string; canResetPassword: Bit; expiresAt: Instant };
+  tokens: {
+    accessHash: string;
+    refreshHash: string;
+    signInId: string;
+    /** How many refreshes lie between the sign-in and this pair. */
+    generation: number;
+    accessExpiresAt: Instant;
+    refreshExpiresAt: Instant;
+  };
+  magicLinks: { tokenHash: string; userId: string; expiresAt: Instant };
+  attempts: { key: string; count: number; expiresAt: Instant };
+  teams: {
+    id: string;
+    name: string;
+    sport: string;
+    timezone: string;
+    ownerId: string;
+    createdAt: Instant;
+    /** The flags that time alone raises are right up to `caughtUpAt`, and stay so until `catchUpDueAt`. */
+    caughtUpAt: Instant;
+    catchUpDueAt: Instant;
+  };
+  memberships: {
+    teamId: string;
+    userId: string;
+    role: Role;
+    status: "active" | "removed";
+    joinedAt: Instant;
+    /** When the role or the status last changed. */
+    roleSince: Instant;
+    /** The last deletion request. Older writes are refused, and no check-in is due that day. */
+    dataDeletedAt: Instant | null;
+  };
+  invites: {
+    code: string;
+    teamId: string;
+    role: "staff" | "athlete";
+    usesLeft: number;
+    createdBy: string;
+    createdAt: Instant;
+    expiresAt: Instant;
+  };
+  wellnessEntries: AthleteKey &
+    Answers & {
+      date: CalendarDate;
+      total: number;
+      /** The earliest save of the day, which decides whether the deadline was met. */
+      firstSavedAt: Instant;
+      updatedAt: Instant;
+      syncedLate: Bit;
+    };
+  seenWrites: AthleteKey & { writeId: string; seenAt: Instant };
+  sessions: {
+    id: string;
+    teamId: string;
+    date: CalendarDate;
+    type: SessionType;
+    plannedMinutes: number;
+    createdBy: string | null;
+    createdAt: Instant;
+  };
+  sessionLoads: AthleteKey & {
+    id: string;
+    sessionId: string;
+    /** The session's date, repeated so that an athlete's loads are one index range. */
+    date: CalendarDate;
+    rpe: number | null;
+    minutes: number;
+    load: number;
+    status: SessionLoad["status"];
+    enteredBy: string | null;
+    updatedAt: Instant | null;
+  };
+  /**
+   * A rating writes every day that it reaches, coming days too, so midnight has nothing to compute.
+   * A day without a row has `NO_LOAD`.
+   */
+  dailyMetrics: AthleteKey & LoadDay;
+  flags: AthleteKey & {
+    id: string;
+    date: CalendarDate;
+    kind: FlagKind;
+    value: number;
+    total: number | null;
+    usual: number | null;
+    painArea: string | null;
+    raisedAt: Instant;
+    acknowledgedAt: Instant | null;
+    acknowledgedBy: string | null;
+    resolvedAt: Instant | null;
+  };
+  notes: AthleteKey & { id: string; text: string; authorId: string | null; createdAt: Instant };
+  insights: Pick<Insight, "severity" | "text" | "status" | "source"> & {
+    id: string;
+    teamId: string;
+    athleteId: string | null;
+    inputsFrom: CalendarDate;
+    inputsTo: CalendarDate;
+    createdAt: Instant;
+  };
+  /** Whom an insight covered, and under which label. */
+  insightAthletes: { insightId: string; athleteId: string; label: string };
+  deletionRequests: {
+    id: string;
+    userId: string;
+    teamId: string | null;
+    scope: "my_data" | "team";
+    closeAccount: Bit;
+    status: "received" | "done";
+    createdAt: Instant;
+  };
+}
+
+/** The database, or a transaction on it. */
+export type Db = Kysely<Tables>;

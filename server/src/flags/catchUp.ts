@@ -1,0 +1,119 @@
+import { addDays, type CalendarDate } from "@athlete-monitor/domain/calendar";
+import {
+  deadlinesBetween,
+  highRatioFindings,
+  lastCalmDate,
+  missedCheckIns,
+  nextFlagChange,
+} from "@athlete-monitor/domain/flags";
+import { dateIn } from "@athlete-monitor/domain/teamDay";
+import type { Context } from "../context";
+import { lockTeam } from "../db/locks";
+import type { Db, Tables } from "../db/tables";
+import { groupByAthlete } from "../groupByAthlete";
+import { forgetOldWrites } from "../queuedWrites";
+import { raiseFlags, resolveFlags } from "./store";
+
+type Team = Tables["teams"];
+
+/** Naming the athletes lets an index skip their older records. */
+const everyoneIn = (trx: Db, teamId: string) =>
+  trx.selectFrom("memberships").select("userId").where("teamId", "=", teamId);
+
+const flagMissedDeadlines = async (
+  trx: Db,
+  { id: teamId, timezone, caughtUpAt }: Team,
+  members: Tables["memberships"][],
+  now: number,
+) => {
+  const deadlines = deadlinesBetween(timezone, caughtUpAt, now);
+  if (!deadlines[0]) return;
+  const entriesByAthlete = groupByAthlete(
+    await trx
+      .selectFrom("wellnessEntries")
+      .select(["athleteId", "date", "firstSavedAt"])
+      .where("teamId", "=", teamId)
+      .where("athleteId", "in", everyoneIn(trx, teamId))
+      .where("date", ">=", deadlines[0].date)
+      .orderBy("date")
+      .execute(),
+  );
+  const findings = members
+    .filter(({ role, status }) => role === "athlete" && status === "active")
+    .flatMap(({ userId: athleteId, roleSince, dataDeletedAt }) => {
+      const entries = entriesByAthlete.get(athleteId) ?? [];
+      const lastEntryDate = entries.at(-1)?.date ?? "";
+      return missedCheckIns(timezone, deadlines, { roleSince, dataDeletedAt, entries }).map(
+        (finding) => ({
+          teamId,
+          athleteId,
+          ...finding,
+          resolvedAt: finding.date < lastEntryDate ? now : null,
+        }),
+      );
+    });
+  await raiseFlags(trx, findings, now);
+};
+
+const flagNewDays = async (
+  trx: Db,
+  teamId: string,
+  from: CalendarDate,
+  today: CalendarDate,
+  now: number,
+) => {
+  const highDays = groupByAthlete(
+    await trx
+      .selectFrom("dailyMetrics")
+      .select(["athleteId", "date", "acwr", "riskBand"])
+      .where("teamId", "=", teamId)
+      .where("athleteId", "in", everyoneIn(trx, teamId))
+      .where((eb) => eb.between("date", from, today))
+      .where("riskBand", "=", "high")
+      .execute(),
+  );
+  const findings = [...highDays].flatMap(([athleteId, days]) =>
+    highRatioFindings(days).map((finding) => ({ teamId, athleteId, ...finding })),
+  );
+  await raiseFlags(trx, findings, now);
+
+  const flagged = await trx
+    .selectFrom("flags")
+    .select("athleteId")
+    .distinct()
+    .where((eb) => eb.and({ teamId, kind: "high_acwr" }))
+    .where("resolvedAt", "is", null)
+    .execute();
+  for (const { athleteId } of flagged) {
+    const highDates = (highDays.get(athleteId) ?? []).map(({ date }) => date);
+    const calm = lastCalmDate(highDates, from, today);
+    if (calm) await resolveFlags(trx, { teamId, athleteId }, new Map([["high_acwr", calm]]), now);
+  }
+};
+
+/**
+ * Raises and resolves the flags of every noon and midnight that a team has passed since it was last
+ * caught up. Call it when `teams.catchUpDueAt` has come; any number of callers may do so at once.
+ */
+export const catchUpTeam = async ({ transact, now: clock, live }: Context, teamId: string) => {
+  const wasDue = await transact(async (trx) => {
+    const { team, members } = await lockTeam(trx, teamId);
+    const now = clock();
+    if (!team || team.catchUpDueAt > now) return false;
+
+    await flagMissedDeadlines(trx, team, members, now);
+    const firstNewDay = addDays(dateIn(team.timezone, team.caughtUpAt), 1);
+    const today = dateIn(team.timezone, now);
+    if (firstNewDay <= today) {
+      await flagNewDays(trx, teamId, firstNewDay, today, now);
+      await forgetOldWrites(trx, teamId, now);
+    }
+    await trx
+      .updateTable("teams")
+      .set({ caughtUpAt: now, catchUpDueAt: nextFlagChange(team.timezone, now) })
+      .where("id", "=", teamId)
+      .execute();
+    return true;
+  });
+  if (wasDue) live.publish({ kind: "changed", teamId });
+};

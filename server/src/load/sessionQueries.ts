@@ -1,0 +1,48 @@
+import { SESSIONS_PAGE_SIZE, type Session } from "@athlete-monitor/domain/api/sessions";
+import { byDisplayName } from "@athlete-monitor/domain/flagDisplay";
+import type { Db } from "../db/tables";
+import { Refusal } from "../http/refusal";
+import { describeLoad } from "./ratings";
+
+const sessionsOf = (db: Db, teamId: string) =>
+  db
+    .selectFrom("sessions")
+    .select(["id", "date", "type", "plannedMinutes"])
+    .where("teamId", "=", teamId);
+
+export const readSession = async (db: Db, teamId: string, id: string): Promise<Session> => {
+  const session = await sessionsOf(db, teamId)
+    .where("id", "=", id)
+    .executeTakeFirstOrThrow(() => new Refusal("forbidden"));
+  const rows = await db
+    .selectFrom("sessionLoads")
+    .innerJoin("users", "users.id", "sessionLoads.athleteId")
+    .selectAll("sessionLoads")
+    .select("displayName")
+    .where("sessionId", "=", id)
+    .execute();
+  const loads = rows.map((row) => ({ ...describeLoad(row), displayName: row.displayName }));
+  return { ...session, loads: loads.sort(byDisplayName) };
+};
+
+export const listSessions = async (db: Db, teamId: string, offset: number) => {
+  const rows = await sessionsOf(db, teamId)
+    .select((eb) => {
+      const loads = eb
+        .selectFrom("sessionLoads")
+        .select(eb.fn.countAll().as("count"))
+        .whereRef("sessionId", "=", "sessions.id");
+      return [loads.as("athletes"), loads.where("status", "=", "pending").as("unrated")];
+    })
+    .$castTo<Omit<Session, "loads"> & { athletes: number; unrated: number }>()
+    .orderBy("date", "desc")
+    .orderBy("createdAt", "desc")
+    .orderBy("id", "desc")
+    .limit(SESSIONS_PAGE_SIZE + 1)
+    .offset(offset)
+    .execute();
+  return {
+    sessions: rows.slice(0, SESSIONS_PAGE_SIZE),
+    nextOffset: rows.length > SESSIONS_PAGE_SIZE ? offset + SESSIONS_PAGE_SIZE : null,
+  };
+};

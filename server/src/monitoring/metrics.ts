@@ -1,0 +1,41 @@
+import type { Metrics } from "@athlete-monitor/domain/api/monitoring";
+import { datesBetween, type CalendarDate } from "@athlete-monitor/domain/calendar";
+import { describeFlag } from "@athlete-monitor/domain/flagDisplay";
+import { NO_LOAD } from "@athlete-monitor/domain/load";
+import type { AthleteKey, Db } from "../db/tables";
+import { flagRecords } from "../flags/queries";
+import { describeEntry, entriesOf } from "../wellness/entries";
+
+/** An athlete's days, oldest first, and flags, newest first. `to` must not be after today. */
+export const readHistory = async (
+  db: Db,
+  { teamId, athleteId }: AthleteKey,
+  from: CalendarDate,
+  to: CalendarDate,
+): Promise<Pick<Metrics, "days" | "flags">> => {
+  const [entries, metrics, flags] = await Promise.all([
+    entriesOf(db, { teamId, athleteId })
+      .selectAll()
+      .where((eb) => eb.between("date", from, to))
+      .execute(),
+    db
+      .selectFrom("dailyMetrics")
+      .select(["date", "dailyLoad", "acute7", "chronic28Avg", "acwr", "riskBand"])
+      .where((eb) => eb.and({ teamId, athleteId }))
+      .where((eb) => eb.between("date", from, to))
+      .execute(),
+    flagRecords(db, teamId)
+      .where("flags.athleteId", "=", athleteId)
+      .where((eb) => eb.between("flags.date", from, to))
+      .orderBy("flags.date", "desc")
+      .orderBy("kind", "desc")
+      .execute(),
+  ]);
+  const entryOn = new Map(entries.map((row) => [row.date, describeEntry(row)]));
+  const loadOn = new Map(metrics.map((row) => [row.date, row]));
+  const days = datesBetween(from, to).map((date) => {
+    const entry = entryOn.get(date) ?? null;
+    return { date, entry, wellnessTotal: entry?.total ?? null, ...(loadOn.get(date) ?? NO_LOAD) };
+  });
+  return { days, flags: flags.map(describeFlag) };
+};

@@ -1,0 +1,47 @@
+import { DAY_MS } from "@athlete-monitor/domain/calendar";
+import { LATE_SYNC_DAYS, trustedStamp } from "@athlete-monitor/domain/stamps";
+import { lockAthlete } from "./db/locks";
+import type { AthleteKey, Db } from "./db/tables";
+import { Refusal } from "./http/refusal";
+
+/** The window counts whole dates, so a write can still be accepted on its 29th day. */
+const REMEMBERED_MS = (LATE_SYNC_DAYS + 2) * DAY_MS;
+
+interface QueuedWrite {
+  updatedAt?: string;
+  writeId?: string;
+  teamId?: string;
+}
+
+/**
+ * The first step of a check-in and of a rating, either of which a phone may send late or twice.
+ * It locks the athlete, and remembers the write's id unless the transaction then fails.
+ */
+export const beginQueuedWrite = async (
+  trx: Db,
+  athlete: AthleteKey,
+  { updatedAt, writeId, teamId }: QueuedWrite,
+  clock: () => number,
+) => {
+  if (teamId && teamId !== athlete.teamId) throw new Refusal("forbidden");
+  const { dataDeletedAt } = await lockAthlete(trx, athlete);
+  // Read under the lock, so that it is never earlier than a catch-up that has already run.
+  const now = clock();
+  const savedAt = trustedStamp(updatedAt, now);
+  if (dataDeletedAt !== null && savedAt <= dataDeletedAt) throw new Refusal("data_deleted");
+  if (!writeId) return { now, savedAt, isResend: false };
+  const { numInsertedOrUpdatedRows } = await trx
+    .insertInto("seenWrites")
+    .values({ ...athlete, writeId, seenAt: now })
+    .onConflict((conflict) => conflict.doNothing())
+    .executeTakeFirstOrThrow();
+  return { now, savedAt, isResend: numInsertedOrUpdatedRows === 0n };
+};
+
+export const forgetOldWrites = async (trx: Db, teamId: string, now: number): Promise<void> => {
+  await trx
+    .deleteFrom("seenWrites")
+    .where("teamId", "=", teamId)
+    .where("seenAt", "<", now - REMEMBERED_MS)
+    .execute();
+};

@@ -1,0 +1,74 @@
+import { randomInt } from "node:crypto";
+import { INVITE_CODE_LENGTH, INVITE_DAYS, type Invite } from "@athlete-monitor/domain/api/teams";
+import { DAY_MS } from "@athlete-monitor/domain/calendar";
+import type { Member } from "../auth/caller";
+import type { Db } from "../db/tables";
+import { admit, requireNoTeam } from "./memberships";
+
+/** Without 0 O Q, 1 I L, 2 Z, 5 S, 8 B and U V, which are taken for each other. */
+const CODE_ALPHABET = "34679ACDEFGHJKMNPRTWXY";
+
+const newCode = () =>
+  Array.from({ length: INVITE_CODE_LENGTH }, () =>
+    CODE_ALPHABET.charAt(randomInt(CODE_ALPHABET.length)),
+  ).join("");
+
+export const createInvite = async (
+  trx: Db,
+  { team, userId }: Member,
+  { role, maxUses }: Pick<Invite, "role" | "maxUses">,
+  now: number,
+): Promise<Invite> => {
+  const expiresAt = now + INVITE_DAYS * DAY_MS;
+  const invite = {
+    teamId: team.id,
+    role,
+    usesLeft: maxUses,
+    createdBy: userId,
+    createdAt: now,
+    expiresAt,
+  };
+  for (;;) {
+    const made = await trx
+      .insertInto("invites")
+      .values({ code: newCode(), ...invite })
+      .onConflict((conflict) => conflict.column("code").doNothing())
+      .returning("code")
+      .executeTakeFirst();
+    if (made)
+      return { code: made.code, role, maxUses, expiresAt: new Date(expiresAt).toISOString() };
+  }
+};
+
+/** Undefined for a code that is wrong, expired or used up, or that is older than the user's removal. */
+export const redeemInvite = async (trx: Db, userId: string, code: string, now: number) => {
+  await requireNoTeam(trx, userId);
+  const invite = await trx
+    .updateTable("invites")
+    .set((eb) => ({ usesLeft: eb("usesLeft", "-", 1) }))
+    .where("code", "=", code)
+    .where("usesLeft", ">", 0)
+    .where("expiresAt", ">", now)
+    .where((eb) =>
+      eb.not(
+        eb.exists(
+          eb
+            .selectFrom("memberships")
+            .select("userId")
+            .whereRef("memberships.teamId", "=", "invites.teamId")
+            .where("userId", "=", userId)
+            .whereRef("roleSince", ">", "invites.createdAt"),
+        ),
+      ),
+    )
+    .returning(["teamId", "role"])
+    .executeTakeFirst();
+  if (!invite) return undefined;
+  await admit(trx, invite.teamId, userId, invite.role, now);
+  const team = await trx
+    .selectFrom("teams")
+    .select(["id", "name", "sport", "timezone"])
+    .where("id", "=", invite.teamId)
+    .executeTakeFirstOrThrow();
+  return { team, role: invite.role };
+};

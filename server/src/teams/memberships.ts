@@ -1,0 +1,43 @@
+import { isStaff, type Role } from "@athlete-monitor/domain/roles";
+import type { Member } from "../auth/caller";
+import { lockUser } from "../db/locks";
+import type { AthleteKey, Db } from "../db/tables";
+import { Refusal } from "../http/refusal";
+
+/** Holds the user's lock to the end of the transaction, so that two teams cannot both take them. */
+export const requireNoTeam = async (trx: Db, userId: string): Promise<void> => {
+  await lockUser(trx, userId);
+  const active = await trx
+    .selectFrom("memberships")
+    .select("teamId")
+    .where("userId", "=", userId)
+    .where("status", "=", "active")
+    .executeTakeFirst();
+  if (active) throw new Refusal("already_in_team");
+};
+
+/** Someone who comes back to a team finds their records there. */
+export const admit = async (trx: Db, teamId: string, userId: string, role: Role, now: number) => {
+  const standing = { role, status: "active", roleSince: now } as const;
+  await trx
+    .insertInto("memberships")
+    .values({ teamId, userId, joinedAt: now, ...standing })
+    .onConflict((conflict) => conflict.columns(["teamId", "userId"]).doUpdateSet(standing))
+    .execute();
+};
+
+/** Staff may read anyone who is or was in their team, and an athlete only themselves. */
+export const findReadableAthlete = async (
+  db: Db,
+  reader: Member,
+  athleteId: string,
+): Promise<AthleteKey & { displayName: string }> => {
+  if (!isStaff(reader.role) && athleteId !== reader.userId) throw new Refusal("forbidden");
+  return db
+    .selectFrom("memberships")
+    .innerJoin("users", "users.id", "memberships.userId")
+    .select(["teamId", "userId as athleteId", "displayName"])
+    .where("teamId", "=", reader.team.id)
+    .where("userId", "=", athleteId)
+    .executeTakeFirstOrThrow(() => new Refusal("forbidden"));
+};
