@@ -4,12 +4,18 @@
   font-display: block;
 }
 
+/* The default theme, for the first paint. The app sets these to the chosen one. */
+:root {
+  --page: #171923;
+  --focus-ring: #81e6d9;
+}
+
 html,
 body,
 #root {
   height: 100%;
   margin: 0;
-  background: #171923;
+  background: var(--page);
 }
 
 /* Screens scroll inside themselves, as on a phone. */
@@ -22,8 +28,8 @@ body {
   display: flex;
 }
 
-/* This teal reaches 3:1 against the page and the cards of both themes. */
-#root :focus-visible {
-  outline: 3px solid #2f918f;
+/* Modals are drawn outside #root. */
+body :focus-visible {
+  outline: 3px solid var(--focus-ring);
   outline-offset: 2px;
 }

@@ -88,6 +88,10 @@ export const scheduleReminders = (times: number[], text: ReminderText): Promise<
     }
   });
 
+/** Removes the reminders to come, and every notification that is showing. */
+export const clearReminders = (): Promise<void> =>
+  scheduling.runExclusive(() => notifee.cancelAllNotifications());
+
 const opened = createMailbox<void>();
 let lastOpenedId: string | undefined;
 

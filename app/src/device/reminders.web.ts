@@ -10,6 +10,12 @@ export const schedulesLocally: typeof Native.schedulesLocally = false;
 
 export const scheduleReminders: typeof Native.scheduleReminders = () => Promise.resolve();
 
+export const clearReminders: typeof Native.clearReminders = async () => {
+  if (!hasNotifications() || !("serviceWorker" in navigator)) return;
+  const registration = await navigator.serviceWorker.getRegistration();
+  for (const notification of (await registration?.getNotifications()) ?? []) notification.close();
+};
+
 export const notificationPermission: typeof Native.notificationPermission = async () =>
   hasNotifications() ? PERMISSIONS[Notification.permission] : "denied";
 

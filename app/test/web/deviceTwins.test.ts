@@ -12,6 +12,7 @@ const [script] = buildSync({
       import { useState } from "react";
       import { createRoot } from "react-dom/client";
       import { DatePicker } from "./datePicker";
+      export * from "./appearance";
       export * from "./files";
       export * from "./links";
       export * from "./locale";
@@ -32,7 +33,10 @@ const [script] = buildSync({
 }).outputFiles;
 
 const ANSWERS = {
-  "/app/": ["text/html", '<main></main><script src="/device.js"></script>'],
+  "/app/": [
+    "text/html",
+    '<meta name="theme-color"><main></main><script src="/device.js"></script>',
+  ],
   "/device.js": ["text/javascript; charset=utf-8", script.text],
   "/export.csv": ["text/csv; charset=utf-8", "\uFEFFname\r\nJoão\r\n"],
 };
@@ -110,4 +114,13 @@ test("zone, language and notification permission are the browser's", async () =>
   expect(await page.evaluate("device.notificationPermission()")).toBe("granted");
   await page.evaluate("delete window.Notification");
   expect(await page.evaluate("device.requestNotificationPermission()")).toBe("denied");
+});
+
+test("the page takes the app's language and theme", async () => {
+  const { page } = await open();
+  const light = { isDark: false, language: "pt", pageColor: "#FFFFFF", barColor: "#EAEFF5" };
+  await page.evaluate(`device.applyAppearance(${JSON.stringify(light)})`);
+  expect(await page.getAttribute("html", "lang")).toBe("pt");
+  expect(await page.getAttribute("html", "style")).toMatch(/color-scheme: light.*#FFFFFF/);
+  expect(await page.getAttribute("meta[name=theme-color]", "content")).toBe("#EAEFF5");
 });

@@ -2,6 +2,7 @@ import notifee, { AlarmType, AuthorizationStatus, EventType } from "@notifee/rea
 import { createAsyncStorage } from "@react-native-async-storage/async-storage";
 import { Platform } from "react-native";
 import {
+  clearReminders,
   notificationPermission,
   onReminderOpened,
   requestNotificationPermission,
@@ -74,6 +75,12 @@ describe("scheduling", () => {
     ]);
     expect(scheduledTimes()).toEqual([second, third]);
     await scheduleReminders([], TEXT);
+    expect(scheduledTimes()).toEqual([]);
+  });
+
+  test("clearing also removes what was being scheduled at that moment", async () => {
+    notifee.cancelAllNotifications.mockImplementation(async () => triggers.clear());
+    await Promise.all([scheduleReminders([inDays(1)], TEXT), clearReminders()]);
     expect(scheduledTimes()).toEqual([]);
   });
 
