@@ -70,7 +70,11 @@ const checkBundle = (platform) => {
     "--minify=false",
     "--entry-file=index.js",
   ];
-  outputOf("npx", ["react-native", "bundle", ...options, "--bundle-output", bundle], { cwd: app });
+  outputOf(
+    "npx",
+    ["react-native", "bundle", ...options, "--bundle-output", bundle, "--assets-dest", folder],
+    { cwd: app },
+  );
   hermesc("-O", "-w", "-emit-binary", "-out", `${bundle}.hbc`, bundle);
   return statSync(`${bundle}.hbc`).size;
 };
