@@ -1,0 +1,150 @@
+import { randomUUID } from "node:crypto";
+import { PASSWORD } from "../../support/person";
+import { answers } from "../../support/records";
+import { SCENE_DATE, type Scene } from "../scene";
+import {
+  ANY_STAFF,
+  ATHLETES,
+  EVERYONE,
+  MEMBERS,
+  SIGNED_IN,
+  STAFF,
+  type Row,
+  type Who,
+} from "../table";
+
+const oneTeamEach = (who: Who) => (MEMBERS.includes(who) ? 409 : 200);
+const queued = ({ team }: Scene) => ({
+  writeId: randomUUID(),
+  teamId: team.id,
+  updatedAt: `${SCENE_DATE}T08:00:00Z`,
+});
+const member = ({ athleteId }: Scene) => ({ url: `/members/${athleteId}` });
+const session = ({ sessionId }: Scene) => ({ url: `/sessions/${sessionId}` });
+const notes = ({ athleteId }: Scene) => ({ url: `/athletes/${athleteId}/notes` });
+
+export const rows: Row[] = [
+  { route: "GET /health", allowed: EVERYONE },
+  { route: "GET /config", allowed: EVERYONE },
+  { route: "GET /openapi.json", allowed: EVERYONE },
+  { route: "GET /", allowed: EVERYONE, status: 302 },
+  { route: "GET /app", allowed: EVERYONE, status: 302 },
+  {
+    route: "GET /app/*",
+    allowed: EVERYONE,
+    request: () => ({ url: "/app/absent.js" }),
+    status: 404,
+  },
+
+  {
+    route: "POST /auth/signup",
+    allowed: EVERYONE,
+    request: () => ({
+      body: { email: `${randomUUID()}@example.test`, password: PASSWORD, displayName: "New" },
+    }),
+  },
+  {
+    route: "POST /auth/login",
+    allowed: EVERYONE,
+    request: ({ people }) => ({ body: { email: people.teamless.email, password: PASSWORD } }),
+  },
+  {
+    route: "POST /auth/refresh",
+    allowed: EVERYONE,
+    request: ({ people }) => ({ body: { refreshToken: people.teamless.refreshToken } }),
+  },
+  { route: "POST /auth/logout", allowed: SIGNED_IN },
+  { route: "GET /me", allowed: SIGNED_IN },
+  { route: "PATCH /me", allowed: SIGNED_IN, request: () => ({ body: { displayName: "Renamed" } }) },
+  {
+    route: "POST /me/password",
+    allowed: SIGNED_IN,
+    request: () => ({ body: { currentPassword: PASSWORD, newPassword: PASSWORD } }),
+  },
+
+  {
+    route: "POST /teams",
+    allowed: SIGNED_IN,
+    request: () => ({ body: { name: "New Squad", sport: "Rowing", timezone: "Europe/Lisbon" } }),
+    status: oneTeamEach,
+  },
+  {
+    route: "POST /invites",
+    allowed: ANY_STAFF,
+    request: () => ({ body: { role: "athlete", maxUses: 2 } }),
+  },
+  {
+    route: "POST /join",
+    allowed: SIGNED_IN,
+    request: ({ code }) => ({ body: { code } }),
+    status: oneTeamEach,
+  },
+  { route: "GET /members", allowed: ANY_STAFF },
+  {
+    route: "PATCH /members/:userId",
+    allowed: STAFF,
+    request: (scene) => ({ ...member(scene), body: { role: "staff" } }),
+  },
+  { route: "DELETE /members/:userId", allowed: STAFF, request: member },
+
+  {
+    route: "PUT /wellness/:date",
+    allowed: ATHLETES,
+    request: (scene) => ({
+      url: `/wellness/${SCENE_DATE}`,
+      body: answers(15, { painArea: "Neck", comment: "Stiff", ...queued(scene) }),
+    }),
+  },
+  {
+    route: "GET /dashboard",
+    allowed: ANY_STAFF,
+    request: () => ({ url: `/dashboard?date=${SCENE_DATE}` }),
+  },
+  {
+    route: "GET /athletes/:id/metrics",
+    allowed: [...STAFF, "athlete"],
+    request: ({ athleteId }) => ({
+      url: `/athletes/${athleteId}/metrics?from=2026-03-01&to=${SCENE_DATE}`,
+    }),
+  },
+  {
+    route: "POST /flags/:id/acknowledge",
+    allowed: STAFF,
+    request: ({ flagId }) => ({ url: `/flags/${flagId}/acknowledge`, body: { withEarlier: true } }),
+  },
+  { route: "GET /stream", allowed: MEMBERS },
+  { route: "GET /athletes/:id/notes", allowed: STAFF, request: notes },
+  {
+    route: "POST /athletes/:id/notes",
+    allowed: STAFF,
+    request: (scene) => ({ ...notes(scene), body: { text: "Noted" } }),
+  },
+  {
+    route: "DELETE /notes/:id",
+    allowed: STAFF,
+    request: ({ noteId }) => ({ url: `/notes/${noteId}` }),
+  },
+
+  { route: "GET /sessions", allowed: ANY_STAFF, request: () => ({ url: "/sessions?offset=0" }) },
+  {
+    route: "POST /sessions",
+    allowed: STAFF,
+    request: ({ plan }) => ({ body: { id: randomUUID(), ...plan } }),
+  },
+  { route: "GET /sessions/:id", allowed: STAFF, request: session },
+  {
+    route: "PUT /sessions/:id",
+    allowed: STAFF,
+    request: (scene) => ({ ...session(scene), body: scene.plan }),
+  },
+  { route: "DELETE /sessions/:id", allowed: STAFF, request: session },
+  { route: "GET /session-loads", allowed: ATHLETES },
+  {
+    route: "PUT /session-loads/:id",
+    allowed: [...STAFF, "athlete"],
+    request: (scene) => ({
+      url: `/session-loads/${scene.loadId}`,
+      body: { rpe: 7, minutes: 90, skipped: false, ...queued(scene) },
+    }),
+  },
+];
