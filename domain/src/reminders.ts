@@ -19,3 +19,7 @@ export const reminderTimes = ({ now, deviceZone, teamZone, checkedIn, days }: Re
     .map((date) => hourIn(deviceZone, date, REMINDER_HOUR))
     .filter((time) => time > now && !checkedIn.includes(dateIn(teamZone, time)));
 };
+
+/** Whether today's 08:00 has passed on the phone's clock. */
+export const isReminderDue = (deviceZone: string, now: number): boolean =>
+  now >= hourIn(deviceZone, dateIn(deviceZone, now), REMINDER_HOUR);

@@ -27,3 +27,7 @@ export const endOfDay = (timeZone: string, date: CalendarDate): number =>
 /** From this instant, a day with no check-in counts as missing. */
 export const checkInDeadline = (timeZone: string, date: CalendarDate): number =>
   hourIn(timeZone, date, CHECK_IN_DEADLINE_HOUR);
+
+/** Whether two zones' clocks read the same at an instant, as Lisbon's and London's do. */
+export const isSameWallClock = (zone: string, otherZone: string, instant: number): boolean =>
+  moment.tz(instant, zone).utcOffset() === moment.tz(instant, otherZone).utcOffset();

@@ -1,0 +1,80 @@
+import { AppState } from "react-native";
+import EventSource from "react-native-sse";
+
+const POLL_MS = 5_000;
+const TICK_MS = 1_000;
+/** Two missed heartbeats, and a little. A sleeping phone's stream dies without an error. */
+const SILENCE_MS = 35_000;
+
+interface LiveOptions {
+  serverUrl: string;
+  accessToken: () => Promise<string>;
+  /** Something changed on the server. */
+  onChanged: () => void;
+  /** There is no stream, or it has just come back: anything may have been missed. */
+  onOutOfTouch: () => void;
+  onConnected: () => void;
+  onError: (error: unknown) => void;
+}
+
+/** Follows `/stream`. While it is down, polls every 5 s and tries it again each time. */
+export const followLiveUpdates = (options: LiveOptions) => {
+  let source: EventSource<"changed" | "heartbeat"> | undefined;
+  let attempt = 0;
+  let triedAt = 0;
+  let heardAt: number | null = null;
+
+  const drop = () => {
+    attempt += 1;
+    heardAt = null;
+    source?.close();
+    source = undefined;
+  };
+
+  const hear = (isChange: boolean) => {
+    const wasLive = heardAt !== null;
+    heardAt = Date.now();
+    if (!wasLive) options.onConnected();
+    if (isChange || !wasLive) options.onChanged();
+  };
+
+  const connect = async () => {
+    drop();
+    triedAt = Date.now();
+    const thisAttempt = attempt;
+    const token = await options.accessToken();
+    if (thisAttempt !== attempt) return;
+    source = new EventSource(`${options.serverUrl}/stream`, {
+      headers: { Authorization: `Bearer ${token}` },
+      timeoutBeforeConnection: 0,
+      pollingInterval: TICK_MS,
+      lineEndingCharacter: "\n",
+    });
+    // "open" proves nothing, since a captive portal opens too. Only an event does.
+    source.addEventListener("open", () => (heardAt = null));
+    source.addEventListener("changed", () => hear(true));
+    source.addEventListener("heartbeat", () => hear(false));
+    source.addEventListener("error", drop);
+  };
+
+  const reconnect = () => {
+    options.onOutOfTouch();
+    connect().catch(options.onError);
+  };
+
+  const ticker = setInterval(() => {
+    if (AppState.currentState === "background") return;
+    const [since, limit] = heardAt === null ? [triedAt, POLL_MS] : [heardAt, SILENCE_MS];
+    // The absolute value keeps this working when the phone's clock is set back.
+    if (Math.abs(Date.now() - since) > limit - TICK_MS / 2) reconnect();
+  }, TICK_MS);
+  reconnect();
+
+  return {
+    reconnect,
+    stop: () => {
+      clearInterval(ticker);
+      drop();
+    },
+  };
+};

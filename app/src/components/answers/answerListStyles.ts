@@ -1,0 +1,3 @@
+import { themedStyles } from "../../themes/useTheme";
+
+export const useAnswerListStyles = themedStyles(() => ({ list: { gap: 4 } }));

@@ -1,0 +1,56 @@
+import { isReminderDue } from "@athlete-monitor/domain/reminders";
+import { useAtomValue } from "jotai";
+import { useTranslation } from "react-i18next";
+import { deviceTimeZone } from "../../device/locale";
+import { askForPermission, permissionAtom } from "../../state/notifications";
+import { changePreferences, preferences } from "../../state/preferences";
+import { useRecords } from "../../state/useRecords";
+import { useClock, useToday } from "../../state/useToday";
+import { Banner } from "../banner/banner";
+
+/** Shown after a check-in, when the athlete knows what they would be reminded of. */
+export const ReminderOffer = () => {
+  const { t } = useTranslation();
+  const permission = useAtomValue(permissionAtom);
+  const { hasDeclinedReminder } = useAtomValue(preferences.atom);
+  if (permission !== "undecided" || hasDeclinedReminder) return null;
+  return (
+    <Banner
+      icon="notifications-outline"
+      title={t("reminder.offer")}
+      detail={t("reminder.offerDetail")}
+      actions={[
+        {
+          label: t("reminder.decline"),
+          onPress: () => changePreferences({ hasDeclinedReminder: true }),
+        },
+        { label: t("reminder.accept"), onPress: askForPermission },
+      ]}
+    />
+  );
+};
+
+const isDueHere = (now: number) => isReminderDue(deviceTimeZone(), now);
+
+interface DueBannerProps {
+  onOpen?: () => void;
+}
+
+/** Stands in for the 08:00 notification where that is not allowed. */
+export const DueBanner = ({ onOpen }: DueBannerProps) => {
+  const { t } = useTranslation();
+  const permission = useAtomValue(permissionAtom);
+  const { hasDeclinedReminder } = useAtomValue(preferences.atom);
+  const today = useToday();
+  const hasCheckedIn = useRecords().entries.some(({ date }) => date === today);
+  const isDue = useClock(isDueHere);
+  const isRefused = permission === "denied" || (permission === "undecided" && hasDeclinedReminder);
+  if (!isRefused || !isDue || hasCheckedIn) return null;
+  return (
+    <Banner
+      icon="alarm-outline"
+      title={t("reminder.due")}
+      actions={onOpen && [{ label: t("reminder.open"), onPress: onOpen }]}
+    />
+  );
+};

@@ -1,0 +1,36 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useHasLargeText } from "../../themes/useTheme";
+import { Button } from "../button/button";
+import { Icon, type IconName } from "../icon/icon";
+import { Text } from "../text/text";
+import { useBannerStyles } from "./bannerStyles";
+
+interface BannerProps {
+  icon: IconName;
+  title: string;
+  detail?: string;
+  actions?: { label: string; onPress: () => void; isBusy?: boolean }[];
+  children?: ReactNode;
+}
+
+export const Banner = ({ icon, title, detail, actions = [], children }: BannerProps) => {
+  const styles = useBannerStyles();
+  const hasLargeText = useHasLargeText();
+  const buttons = actions.map((action) => <Button key={action.label} kind="plain" {...action} />);
+  const isInline = actions.length === 1 && !children && !hasLargeText;
+  return (
+    <View role="status" aria-live="polite" style={styles.banner}>
+      <View style={styles.row}>
+        {!hasLargeText && <Icon name={icon} />}
+        <View style={styles.words}>
+          <Text style={styles.title}>{title}</Text>
+          {detail && <Text kind="quiet">{detail}</Text>}
+        </View>
+        {isInline && buttons}
+      </View>
+      {children}
+      {!isInline && buttons.length > 0 && <View style={styles.actions}>{buttons}</View>}
+    </View>
+  );
+};

@@ -1,0 +1,48 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { IconButton, type IconButtonProps } from "../button/iconButton";
+import { Text } from "../text/text";
+import { usePageStyles } from "./pageStyles";
+
+export interface HeaderProps {
+  title: string;
+  /** Quiet text at the right, such as the date. */
+  note?: string;
+  hasBack?: boolean;
+  action?: Omit<IconButtonProps, "kind">;
+  isWide?: boolean;
+}
+
+export const Header = ({ title, note, hasBack, action, isWide }: HeaderProps) => {
+  const { t } = useTranslation();
+  const styles = usePageStyles();
+  const navigation = useNavigation();
+  const { top, left, right } = useSafeAreaInsets();
+  return (
+    <View
+      role="banner"
+      style={[styles.header, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+    >
+      <View style={[styles.headerRow, isWide ? styles.wideColumn : styles.column]}>
+        {hasBack && (
+          <View style={styles.back}>
+            <IconButton icon="arrow-back" label={t("common.back")} onPress={navigation.goBack} />
+          </View>
+        )}
+        <View style={styles.titles}>
+          <Text kind="title" role="heading" aria-level={1} numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
+          {note && <Text kind="quiet">{note}</Text>}
+        </View>
+        {action && (
+          <View style={styles.action}>
+            <IconButton {...action} />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+};

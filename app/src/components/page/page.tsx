@@ -1,0 +1,64 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { useContext, useRef, type ReactNode } from "react";
+import { KeyboardAvoidingView, Platform, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { StatusBanners } from "../statusBanners/statusBanners";
+import { Header, type HeaderProps } from "./header";
+import { usePageStyles } from "./pageStyles";
+import { RevealContext, useRevealer } from "./reveal";
+
+interface PageProps extends HeaderProps {
+  children: ReactNode;
+  /** Pinned above the keyboard and the tab bar: the screen's main action. */
+  footer?: ReactNode;
+  /** The children scroll by themselves, as a FlatList does. Give it `usePageStyles().content`. */
+  isList?: boolean;
+  /** Uses the width of a laptop. */
+  isWide?: boolean;
+}
+
+/** The frame of every screen. Banners dock at the bottom, so they never move what a thumb aims at. */
+export const Page = ({ children, footer, isList, isWide, ...header }: PageProps) => {
+  const styles = usePageStyles();
+  const insets = useSafeAreaInsets();
+  const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const scroller = useRef<ScrollView>(null);
+  const { contentRef, hold, scrollProps } = useRevealer(scroller);
+  const column = isWide ? styles.wideColumn : styles.column;
+  const safeArea = {
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: isInTab ? 0 : insets.bottom,
+  };
+
+  return (
+    <KeyboardAvoidingView
+      behavior={Platform.OS === "web" ? undefined : "padding"}
+      style={styles.page}
+    >
+      <Header {...header} isWide={isWide} />
+      <View role="main" style={[styles.body, safeArea]}>
+        {isList ? (
+          <View style={[styles.body, column]}>{children}</View>
+        ) : (
+          <ScrollView
+            ref={scroller}
+            // So that a keyboard can scroll a page that holds only text.
+            tabIndex={Platform.OS === "web" ? 0 : undefined}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.scrolled}
+            {...scrollProps}
+          >
+            <View ref={contentRef} style={[styles.content, column]}>
+              <RevealContext value={hold}>{children}</RevealContext>
+            </View>
+          </ScrollView>
+        )}
+        <View style={column}>
+          <StatusBanners />
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+};

@@ -1,0 +1,19 @@
+import { SIZES } from "../../themes/theme";
+import { themedStyles } from "../../themes/useTheme";
+
+export const useSelectStyles = themedStyles((theme) => ({
+  anchor: { position: "absolute", inset: 0 },
+  hiddenButton: { flex: 1 },
+  list: {
+    overflow: "hidden",
+    borderRadius: SIZES.radius,
+    borderColor: theme.outline,
+    borderWidth: 1,
+    backgroundColor: theme.card,
+    shadowOpacity: 0,
+    elevation: 0,
+  },
+  search: { margin: 8 },
+  row: { flexDirection: "row", alignItems: "center", minHeight: 50, paddingHorizontal: 14, gap: 8 },
+  rowLabel: { flex: 1 },
+}));

@@ -1,0 +1,32 @@
+import { useAtom } from "jotai";
+import { useContext } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { describeError } from "../../helpers/describeError";
+import { problemAtom } from "../../state/store";
+import { SessionContext } from "../../state/useSession";
+import { Banner } from "../banner/banner";
+import { useBannerStyles } from "../banner/bannerStyles";
+import { SyncBanner } from "./syncBanner";
+
+/** What every screen has to say about the queue, the connection and the phone's storage. */
+export const StatusBanners = () => {
+  const { t } = useTranslation();
+  const styles = useBannerStyles();
+  const session = useContext(SessionContext);
+  const [problem, setProblem] = useAtom(problemAtom);
+  return (
+    <>
+      {problem && (
+        <View style={styles.dock}>
+          <Banner
+            icon="alert-circle-outline"
+            title={problem === "setAside" ? t("errors.setAside") : describeError(t, problem.error)}
+            actions={[{ label: t("common.ok"), onPress: () => setProblem(null) }]}
+          />
+        </View>
+      )}
+      {session && <SyncBanner session={session} />}
+    </>
+  );
+};

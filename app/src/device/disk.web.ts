@@ -1,0 +1,26 @@
+import { asyncStorage } from "./asyncStorage";
+import type * as Native from "./disk";
+
+const otherTabs = new BroadcastChannel("athlete-monitor-disk");
+
+export const disk: typeof Native.disk = {
+  ...asyncStorage,
+  write: async (key, text) => {
+    await asyncStorage.write(key, text);
+    otherTabs.postMessage(key);
+  },
+  remove: async (keys) => {
+    await asyncStorage.remove(keys);
+    for (const key of keys) otherTabs.postMessage(key);
+  },
+  exclusive: async (name, work) => await navigator.locks.request(name, work),
+  watch: (key, onChange) => {
+    const listener = (event: MessageEvent) => event.data === key && onChange();
+    otherTabs.addEventListener("message", listener);
+    return () => otherTabs.removeEventListener("message", listener);
+  },
+};
+
+/** Asks the browser not to clear the queue when the phone runs short of space. */
+export const protectFromEviction: typeof Native.protectFromEviction = () =>
+  navigator.storage.persist();

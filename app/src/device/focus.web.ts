@@ -1,0 +1,33 @@
+import { SCORE_RANGE } from "@athlete-monitor/domain/wellness";
+import type { KeyboardEvent } from "react";
+import type { ViewProps } from "react-native";
+import type * as Native from "./focus";
+
+const { min, max } = SCORE_RANGE;
+
+const ACTIONS: Record<string, "increment" | "decrement" | number | undefined> = {
+  ArrowRight: "increment",
+  ArrowUp: "increment",
+  ArrowLeft: "decrement",
+  ArrowDown: "decrement",
+  Home: min,
+  End: max,
+};
+
+export const focusView: typeof Native.focusView = (view) => view.focus();
+
+export const sliderKeys: typeof Native.sliderKeys = (score, act) =>
+  ({
+    tabIndex: 0,
+    // ARIA has no unanswered slider, so it stands one below the scale and its text says why.
+    "aria-valuemin": score === undefined ? min - 1 : min,
+    "aria-valuenow": score ?? min - 1,
+    "aria-valuemax": max,
+    onKeyDown: (event: KeyboardEvent) => {
+      const digit = Number(event.key);
+      const action = digit >= min && digit <= max ? digit : ACTIONS[event.key];
+      if (action === undefined || event.ctrlKey || event.metaKey || event.altKey) return;
+      event.preventDefault();
+      act(action);
+    },
+  }) as unknown as ViewProps;

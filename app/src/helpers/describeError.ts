@@ -1,0 +1,62 @@
+import { ERROR_STATUS, type ErrorCode } from "@athlete-monitor/domain/api/errors";
+import type { TFunction } from "i18next";
+import type * as z from "zod";
+import { DiskFailure, Refusal, Unreachable } from "./failures";
+
+const isKnownCode = (code: string): code is ErrorCode => Object.hasOwn(ERROR_STATUS, code);
+
+/** In the user's language. A code from a newer server falls back on that server's words. */
+export const describeRefusal = (
+  t: TFunction,
+  { code, message }: { code: string; message: string },
+) => (isKnownCode(code) ? t(`refusals.${code}`, { message }) : message);
+
+export const describeError = (t: TFunction, error: unknown): string => {
+  if (error instanceof Refusal) return describeRefusal(t, error);
+  if (error instanceof Unreachable) return t("errors.unreachable");
+  if (error instanceof DiskFailure) return t("errors.disk");
+  return t("errors.unexpected", {
+    message: error instanceof Error ? error.message : String(error),
+  });
+};
+
+const describeIssue = (t: TFunction, issue: z.core.$ZodIssue, typed: unknown): string => {
+  if (typed === undefined || (typeof typed === "string" && typed.trim() === "")) {
+    return t("input.required");
+  }
+  switch (issue.code) {
+    case "too_small":
+      if (issue.origin === "array") return t("input.chooseOne");
+      return t(issue.origin === "string" ? "input.tooShort" : "input.tooLow", {
+        limit: issue.minimum,
+      });
+    case "too_big":
+      return t(issue.origin === "string" ? "input.tooLong" : "input.tooHigh", {
+        limit: issue.maximum,
+      });
+    case "invalid_format":
+      return t(issue.format === "email" ? "input.email" : "input.invalid");
+    case "invalid_type":
+      return t(["int", "number"].includes(issue.expected) ? "input.wholeNumber" : "input.invalid");
+    case "custom":
+      if (issue.params?.problem === "address") return t("input.address");
+      if (issue.params?.problem === "insecureAddress") return t("input.insecureAddress");
+      return t("input.invalid");
+    default:
+      return t("input.invalid");
+  }
+};
+
+/** The first fault of each field, in the user's language. */
+export const describeIssues = (
+  t: TFunction,
+  error: z.ZodError | undefined,
+  typed: Record<string, unknown>,
+): Record<string, string | undefined> => {
+  const messages: Record<string, string> = {};
+  for (const issue of error?.issues ?? []) {
+    const field = String(issue.path[0]);
+    messages[field] ??= describeIssue(t, issue, typed[field]);
+  }
+  return messages;
+};

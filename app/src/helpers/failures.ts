@@ -1,0 +1,38 @@
+/** No answer in this API's own JSON: no network, a timeout, a captive portal or a proxy's page. */
+export class Unreachable extends Error {
+  constructor(cause?: unknown) {
+    super("The server could not be reached", { cause });
+  }
+}
+
+/** The server itself said no. */
+export class Refusal extends Error {
+  readonly status: number;
+  readonly code: string;
+  readonly field: string | undefined;
+
+  constructor(status: number, error: { code: string; message: string; field?: string }) {
+    super(error.message);
+    this.status = status;
+    this.code = error.code;
+    this.field = error.field;
+  }
+}
+
+/** The sign-in that a call belonged to has ended. */
+export class SignedOut extends Error {
+  constructor() {
+    super("The sign-in has ended");
+  }
+}
+
+export class DiskFailure extends Error {
+  constructor(cause: unknown) {
+    super("The device's storage failed", { cause });
+  }
+}
+
+/** Whether the same call could succeed later. */
+export const isTransient = (error: unknown): boolean =>
+  error instanceof Unreachable ||
+  (error instanceof Refusal && (error.status >= 500 || [408, 429].includes(error.status)));

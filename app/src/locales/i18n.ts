@@ -1,0 +1,37 @@
+import i18next from "i18next";
+import { initReactI18next } from "react-i18next";
+import { preferences } from "../state/preferences";
+import { inBackground, store } from "../state/store";
+import enAccount from "./en/account.json";
+import enCheckIn from "./en/checkIn.json";
+import enCommon from "./en/common.json";
+import enStaff from "./en/staff.json";
+import ptAccount from "./pt/account.json";
+import ptCheckIn from "./pt/checkIn.json";
+import ptCommon from "./pt/common.json";
+import ptStaff from "./pt/staff.json";
+
+const en = { ...enCommon, ...enAccount, ...enCheckIn, ...enStaff };
+// Its type makes a missing translation a compile error.
+const pt: typeof en = { ...ptCommon, ...ptAccount, ...ptCheckIn, ...ptStaff };
+
+declare module "i18next" {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+inBackground(
+  i18next.use(initReactI18next).init({
+    lng: preferences.get().language,
+    resources: { en: { translation: en }, pt: { translation: pt } },
+    initAsync: false,
+    // React shows strings as text, so escaping would only garble names such as O'Neill.
+    interpolation: { escapeValue: false },
+  }),
+);
+
+store.sub(preferences.atom, () => {
+  const { language } = preferences.get();
+  if (language !== i18next.language) inBackground(i18next.changeLanguage(language));
+});

@@ -1,0 +1,57 @@
+import { isStaff } from "@athlete-monitor/domain/roles";
+import { createStackNavigator } from "@react-navigation/stack";
+import { useContext } from "react";
+import AthletePage from "../pages/athlete/athletePage";
+import InvitePage from "../pages/invite/invitePage";
+import RateSessionPage from "../pages/rateSession/rateSessionPage";
+import SessionPage from "../pages/sessions/session/sessionPage";
+import SessionFormPage from "../pages/sessions/sessionForm/sessionFormPage";
+import RosterPage from "../pages/settings/roster/rosterPage";
+import SettingsPage from "../pages/settings/settingsPage";
+import SignInPage from "../pages/signIn/signInPage";
+import TeamSetupPage from "../pages/teamSetup/teamSetupPage";
+import { SessionContext } from "../state/useSession";
+import { ScreenBoundary } from "./screenBoundary";
+import type { StackRoutes } from "./routes";
+import { TabNavigator } from "./tabNavigator";
+
+const Stack = createStackNavigator<StackRoutes>();
+
+// Without the flex, a long page grows the document in a browser and takes the footer with it.
+const screenOptions = { headerShown: false, cardStyle: { flex: 1 } };
+
+/** A user has only the screens of their role, so no address or stale state can show another's. */
+export const RootNavigator = () => {
+  const session = useContext(SessionContext);
+  const role = session?.me.role ?? null;
+  return (
+    <Stack.Navigator
+      screenOptions={screenOptions}
+      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+    >
+      {!session && <Stack.Screen name="SignIn" component={SignInPage} />}
+      {session && (
+        <Stack.Group navigationKey={session.folder}>
+          {role ? (
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+          ) : (
+            <>
+              <Stack.Screen name="TeamSetup" component={TeamSetupPage} />
+              <Stack.Screen name="Account" component={SettingsPage} />
+            </>
+          )}
+          {role === "athlete" && <Stack.Screen name="RateSession" component={RateSessionPage} />}
+          {isStaff(role) && (
+            <>
+              <Stack.Screen name="Invite" component={InvitePage} />
+              <Stack.Screen name="Athlete" component={AthletePage} />
+              <Stack.Screen name="Session" component={SessionPage} />
+              <Stack.Screen name="SessionForm" component={SessionFormPage} />
+              <Stack.Screen name="Roster" component={RosterPage} />
+            </>
+          )}
+        </Stack.Group>
+      )}
+    </Stack.Navigator>
+  );
+};

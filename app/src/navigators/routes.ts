@@ -1,0 +1,68 @@
+import type { LinkingOptions, NavigatorScreenParams } from "@react-navigation/native";
+import type { StackScreenProps } from "@react-navigation/stack";
+import { Platform } from "react-native";
+
+export type TabRoutes = {
+  CheckIn: undefined;
+  History: undefined;
+  Dashboard: undefined;
+  Sessions: undefined;
+  Insights: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  SignIn: undefined;
+  TeamSetup: undefined;
+  /** Settings, for a user who has no tabs because they have no team. */
+  Account: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  RateSession: undefined;
+  Invite: undefined;
+  Athlete: { athleteId: string };
+  Session: { sessionId: string };
+  /** New, unless it has a `sessionId`. `athleteId` preselects one athlete. */
+  SessionForm: { sessionId?: string; athleteId?: string } | undefined;
+  Roster: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = StackScreenProps<StackRoutes, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation learns the routes
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merges with the library's
+    interface RootParamList extends StackRoutes {}
+  }
+}
+
+/** Gives screens an address in a browser, so that its Back button and a reload work. */
+export const linking: LinkingOptions<StackRoutes> = {
+  enabled: Platform.OS === "web",
+  prefixes: [],
+  config: {
+    path: "app",
+    initialRouteName: "Tabs",
+    screens: {
+      SignIn: "sign-in",
+      TeamSetup: "team",
+      Account: "account",
+      Tabs: {
+        screens: {
+          CheckIn: "check-in",
+          History: "history",
+          Dashboard: "dashboard",
+          Sessions: "sessions",
+          Insights: "insights",
+          Settings: "settings",
+        },
+      },
+      RateSession: "rate",
+      Invite: "invite",
+      Athlete: "athletes/:athleteId",
+      Session: "sessions/:sessionId",
+      SessionForm: "session-form",
+      Roster: "roster",
+    },
+  },
+};

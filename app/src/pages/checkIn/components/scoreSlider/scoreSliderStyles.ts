@@ -1,0 +1,53 @@
+import { SIZES } from "../../../../themes/theme";
+import { themedStyles } from "../../../../themes/useTheme";
+
+const THUMB = 34;
+const PADDING = 12;
+const DOT = 18;
+/** From the edge of the touch area to the centre of the first stop. */
+export const TRACK_INSET = PADDING + THUMB / 2;
+
+export const useScoreSliderStyles = themedStyles((theme) => ({
+  slider: {
+    paddingVertical: 3,
+    borderRadius: SIZES.radius,
+    borderWidth: 2,
+    borderColor: "transparent",
+  },
+  missed: { borderColor: theme.text },
+  // It never wraps, so choosing a word cannot move the sliders below.
+  words: { flexDirection: "row", alignItems: "flex-end", gap: 8, paddingHorizontal: PADDING },
+  question: { flex: 1 },
+  word: { textAlign: "right" },
+  touchArea: { paddingHorizontal: PADDING, paddingTop: 2, cursor: "pointer" },
+  track: { flexDirection: "row", justifyContent: "space-between", alignItems: "center" },
+  rail: {
+    position: "absolute",
+    left: THUMB / 2,
+    right: THUMB / 2,
+    height: 4,
+    backgroundColor: theme.line,
+  },
+  fill: { height: 4, backgroundColor: theme.accent },
+  stop: {
+    width: THUMB,
+    height: THUMB,
+    borderRadius: THUMB / 2,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  thumb: { backgroundColor: theme.accent },
+  thumbNumber: { fontSize: 18, fontWeight: "700", color: theme.onAccent },
+  dot: {
+    width: DOT,
+    height: DOT,
+    borderRadius: DOT / 2,
+    borderWidth: 2,
+    borderColor: theme.outline,
+    backgroundColor: theme.card,
+  },
+  passedDot: { borderColor: theme.accent, backgroundColor: theme.accent },
+  ends: { flexDirection: "row", justifyContent: "space-between", gap: 8 },
+  lowEnd: { flexShrink: 1 },
+  highEnd: { flexShrink: 1, textAlign: "right" },
+}));

@@ -1,0 +1,68 @@
+import type { CalendarDate } from "@athlete-monitor/domain/calendar";
+import { useAtomValue } from "jotai";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AnswerList } from "../../../components/answers/answerList";
+import { Touchable } from "../../../components/button/touchable";
+import { Card } from "../../../components/card/card";
+import { Fact } from "../../../components/card/fact";
+import { Icon } from "../../../components/icon/icon";
+import { Text } from "../../../components/text/text";
+import { useFormats } from "../../../helpers/useFormats";
+import { useRecords } from "../../../state/useRecords";
+import { useSession } from "../../../state/useSession";
+import { isSeenByStaff } from "../../../sync/records";
+import { useHistoryStyles } from "../historyPageStyles";
+
+interface HistoryDayProps {
+  date: CalendarDate;
+}
+
+/** A day's total, which opens to its answers and ratings. */
+export const HistoryDay = ({ date }: HistoryDayProps) => {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const styles = useHistoryStyles();
+  const records = useRecords();
+  const { pending } = useAtomValue(useSession().sync.outboxAtom);
+  const [isOpen, setIsOpen] = useState(false);
+
+  const entry = records.entries.find((other) => other.date === date);
+  const loads = records.loads.filter((load) => load.date === date && load.status !== "pending");
+  const notes = [
+    !entry && t("history.noEntry"),
+    entry?.painArea,
+    isSeenByStaff(records, date) && t("result.seen"),
+    pending.some((write) => write.date === date) && t("history.waiting"),
+  ].filter(Boolean);
+
+  return (
+    <Card style={styles.day}>
+      <Touchable aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)} style={styles.dayRow}>
+        <View style={styles.dayWords}>
+          <Text kind="strong">{formats.day(date)}</Text>
+          {notes.length > 0 && <Text kind="quiet">{notes.join(" · ")}</Text>}
+        </View>
+        {entry && <Text kind="large">{entry.total}</Text>}
+        <Icon name={isOpen ? "chevron-up" : "chevron-down"} size={18} />
+      </Touchable>
+      {isOpen && (
+        <View style={styles.details}>
+          {entry && <AnswerList answers={entry} />}
+          {loads.map(({ id, type, status, rpe, minutes }) => (
+            <Fact
+              key={id}
+              label={t(`sessionTypes.${type}`)}
+              value={
+                status === "skipped"
+                  ? t("setbacks.skipped")
+                  : t("setbacks.rating", { rpe, minutes })
+              }
+            />
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+};

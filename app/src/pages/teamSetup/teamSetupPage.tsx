@@ -1,0 +1,63 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { SetbackList } from "../../components/athletePrompts/setbackList";
+import { ErrorBanner } from "../../components/banner/errorBanner";
+import { Button } from "../../components/button/button";
+import { FormField } from "../../components/form/formField";
+import { Page } from "../../components/page/page";
+import { TopTabs } from "../../components/topTabs/topTabs";
+import type { ScreenProps } from "../../navigators/routes";
+import { TeamFields } from "./components/teamFields";
+import { useJoinForm, useTeamForm } from "./useTeamForms";
+
+const TABS = ["join", "create"] as const;
+
+/** Join comes first: a team has one person who creates it and many who join. */
+const TeamSetupPage = ({ navigation }: ScreenProps<"TeamSetup">) => {
+  const { t } = useTranslation();
+  const [tab, setTab] = useState<(typeof TABS)[number]>("join");
+  const joinForm = useJoinForm();
+  const teamForm = useTeamForm();
+  const { submit, failure, isBusy } = tab === "join" ? joinForm : teamForm;
+
+  return (
+    <Page
+      title={t("teamSetup.title")}
+      action={{
+        icon: "settings-outline",
+        label: t("tabs.settings"),
+        onPress: () => navigation.navigate("Account"),
+      }}
+      footer={
+        <>
+          <ErrorBanner error={failure} />
+          <Button label={t(`teamSetup.${tab}Action`)} onPress={submit} isBusy={isBusy} />
+        </>
+      }
+    >
+      <SetbackList />
+      <TopTabs
+        tabs={TABS.map((value) => ({ value, label: t(`teamSetup.${value}`) }))}
+        value={tab}
+        onChange={setTab}
+      />
+      {tab === "create" ? (
+        <TeamFields form={teamForm} />
+      ) : (
+        <FormField
+          control={joinForm.control}
+          name="code"
+          label={t("teamSetup.code")}
+          hint={t("teamSetup.codeHint")}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="go"
+          onSubmitEditing={submit}
+        />
+      )}
+    </Page>
+  );
+};
+
+export default TeamSetupPage;

@@ -1,0 +1,24 @@
+import { atom, getDefaultStore } from "jotai";
+import { disk } from "../device/disk";
+import { SignedOut, isTransient } from "../helpers/failures";
+import type { Storage } from "../storage/stored";
+
+export const store = getDefaultStore();
+
+/** A failure that no form is waiting for. It shows on every screen until it is dismissed. */
+export const problemAtom = atom<{ error: unknown } | "setAside" | null>(null);
+
+/** Shows the error, unless the connection banner or Sign-in already tells the story. */
+export const report = (error: unknown): void => {
+  if (!isTransient(error) && !(error instanceof SignedOut)) store.set(problemAtom, { error });
+};
+
+/** For work that nobody waits for. */
+export const inBackground = (work: Promise<unknown>): void => void work.catch(report);
+
+export const storage: Storage = {
+  disk,
+  store,
+  onSetAside: () => store.set(problemAtom, "setAside"),
+  onError: report,
+};

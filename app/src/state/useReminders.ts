@@ -1,0 +1,58 @@
+import { reminderTimes } from "@athlete-monitor/domain/reminders";
+import { useNavigation } from "@react-navigation/native";
+import { useAtomValue } from "jotai";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { onWake } from "../device/connectivity";
+import { deviceTimeZone } from "../device/locale";
+import { onReminderOpened, scheduleReminders, schedulesLocally } from "../device/reminders";
+import { clock } from "./connection";
+import { permissionAtom } from "./notifications";
+import { inBackground } from "./store";
+import { useRecords } from "./useRecords";
+import { useTeam } from "./useSession";
+
+/** One notification a day, since a repeating one cannot skip a day. iOS holds at most 64. */
+const DAYS_AHEAD = 30;
+
+/** Keeps the phone's 08:00 reminders in step with the check-ins, the language and the zone. */
+export const useReminders = (): void => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const teamZone = useTeam().timezone;
+  const lastCheckIn = useRecords().entries.at(-1)?.date;
+  const isAllowed = useAtomValue(permissionAtom) === "granted";
+  const offset = useAtomValue(clock.offset.atom);
+
+  useEffect(() => {
+    if (!isAllowed || !schedulesLocally) return;
+    const schedule = () => {
+      const times = reminderTimes({
+        now: clock.now(),
+        deviceZone: deviceTimeZone(),
+        teamZone,
+        checkedIn: lastCheckIn ? [lastCheckIn] : [],
+        days: DAYS_AHEAD,
+      });
+      const text = {
+        title: t("reminder.title"),
+        body: t("reminder.body"),
+        channelName: t("reminder.channel"),
+      };
+      // The system's alarms run on the phone's own clock, wrong or not.
+      inBackground(
+        scheduleReminders(
+          times.map((time) => time - offset),
+          text,
+        ),
+      );
+    };
+    schedule();
+    return onWake(schedule);
+  }, [isAllowed, lastCheckIn, offset, t, teamZone]);
+
+  useEffect(
+    () => onReminderOpened(() => navigation.navigate("Tabs", { screen: "CheckIn" }, { pop: true })),
+    [navigation],
+  );
+};

@@ -1,0 +1,56 @@
+import type { Me } from "@athlete-monitor/domain/api/accounts";
+import { dashboardAnswer } from "@athlete-monitor/domain/api/monitoring";
+import * as z from "zod";
+import { createClient } from "../api/client";
+import { vault } from "../device/vault";
+import { cacheFolder } from "../storage/keys";
+import { createStored } from "../storage/stored";
+import { createAthleteSync } from "../sync/athleteSync";
+import { retryDelay } from "../sync/backoff";
+import { clock, transportTo } from "./connection";
+import { draftSchema } from "./draft";
+import { storage } from "./store";
+
+const lastDashboardSchema = z.object({ updatedAt: z.number(), dashboard: dashboardAnswer });
+
+export const folderOf = (serverUrl: string, { user, team, role }: Me) =>
+  cacheFolder({ serverUrl, userId: user.id }, team?.id ?? null, role);
+
+/** All that belongs to one server, user, team and role. When any of them changes, so does this. */
+export const openWorkspace = async (serverUrl: string, me: Me, onSignedOut: () => void) => {
+  const owner = { serverUrl, userId: me.user.id };
+  const folder = folderOf(serverUrl, me);
+  const transport = transportTo(serverUrl);
+  const { exclusive } = storage.disk;
+  const client = createClient({ owner, transport, vault, exclusive, onSignedOut });
+  const sync = createAthleteSync({
+    storage,
+    client,
+    owner,
+    teamId: me.team?.id ?? null,
+    cacheFolder: folder,
+    now: clock.now,
+    retryDelay,
+  });
+  const draft = createStored(storage, `${folder}draft`, draftSchema.nullable(), null);
+  const lastDashboard = createStored(
+    storage,
+    `${folder}dashboard`,
+    lastDashboardSchema.nullable(),
+    null,
+  );
+  await Promise.all([sync.load(), draft.load(), lastDashboard.load()]);
+
+  return {
+    folder,
+    serverUrl,
+    client,
+    sync,
+    draft,
+    lastDashboard,
+    downloadRecords: me.team && me.role === "athlete" ? sync.downloader(me.team) : null,
+    close: () => Promise.all([sync.close(), draft.close(), lastDashboard.close()]),
+  };
+};
+
+export type Workspace = Awaited<ReturnType<typeof openWorkspace>>;

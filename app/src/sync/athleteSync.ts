@@ -1,0 +1,109 @@
+import type { Team } from "@athlete-monitor/domain/api/teams";
+import type { OwnLoad } from "@athlete-monitor/domain/api/sessions";
+import type { Answers } from "@athlete-monitor/domain/api/wellness";
+import { nextStamp } from "@athlete-monitor/domain/stamps";
+import { dateIn } from "@athlete-monitor/domain/teamDay";
+import { atom } from "jotai/vanilla";
+import { v4 as uuid } from "uuid";
+import type { Client } from "../api/client";
+import { coalesce } from "../helpers/coalesce";
+import { outboxKey, type Owner } from "../storage/keys";
+import { createStored, type Storage } from "../storage/stored";
+import { deliverWrite } from "./deliver";
+import { downloadRecords } from "./download";
+import {
+  EMPTY_OUTBOX,
+  outboxSchema,
+  withWrite,
+  withoutSetback,
+  type PendingWrite,
+  type RatingPayload,
+} from "./outbox";
+import { NO_RECORDS, recordsSchema, withPending, type Records } from "./records";
+import { createSender } from "./sender";
+
+interface SyncOptions {
+  storage: Storage;
+  client: Client;
+  owner: Owner;
+  /** Null without a team: what is queued is still sent, and the server decides. */
+  teamId: string | null;
+  cacheFolder: string;
+  /** The server's time. */
+  now: () => number;
+  retryDelay: (failures: number) => number;
+}
+
+/** One user's queue and the records that it changes. Screens read and save only through this. */
+export const createAthleteSync = (options: SyncOptions) => {
+  const { storage, client, owner, teamId, cacheFolder, now, retryDelay } = options;
+  const outbox = createStored(storage, outboxKey(owner), outboxSchema, EMPTY_OUTBOX);
+  const records = createStored(storage, `${cacheFolder}records`, recordsSchema, NO_RECORDS);
+
+  const sender = createSender({
+    outbox,
+    retryDelay,
+    onError: storage.onError,
+    exclusive: (work) => storage.disk.exclusive(`send/${outboxKey(owner)}`, work),
+    deliver: async (write) => {
+      const { isKept, remember } = await deliverWrite(client, write);
+      // Before the write leaves the queue, so that the screen never has neither.
+      await records.update((current) => ({ ...remember(current), revision: current.revision + 1 }));
+      return isKept;
+    },
+  });
+
+  const enqueue = async (build: (shown: Records) => PendingWrite) => {
+    await outbox.update((current) =>
+      withWrite(current, build(withPending(records.get(), current.pending, teamId))),
+    );
+    void sender.send();
+  };
+
+  const newWrite = (team: Team, savedAt: number, editedStamp: string | null | undefined) => ({
+    id: uuid(),
+    teamId: team.id,
+    updatedAt: nextStamp(savedAt, editedStamp),
+    attempts: 0,
+  });
+
+  return {
+    outboxAtom: outbox.atom,
+    recordsAtom: atom((get) => withPending(get(records.atom), get(outbox.atom).pending, teamId)),
+    load: () => Promise.all([outbox.load(), records.load()]),
+    startRound: sender.startRound,
+
+    /** Resolves once today's answers are on the disk. */
+    saveCheckIn: (team: Team, payload: Answers) => {
+      const savedAt = now();
+      const date = dateIn(team.timezone, savedAt);
+      return enqueue(({ entries }) => {
+        const edited = entries.find((entry) => entry.date === date);
+        return { ...newWrite(team, savedAt, edited?.updatedAt), table: "wellness", date, payload };
+      });
+    },
+
+    /** Resolves once the rating is on the disk. */
+    saveRating: (team: Team, { id: loadId, date }: OwnLoad, payload: RatingPayload) =>
+      enqueue(({ loads }) => {
+        const edited = loads.find((load) => load.id === loadId);
+        const write = newWrite(team, now(), edited?.updatedAt);
+        return { ...write, table: "rating", loadId, date, payload };
+      }),
+
+    downloader: (team: Team) =>
+      coalesce(() =>
+        downloadRecords(client, records, owner.userId, () => dateIn(team.timezone, now())),
+      ),
+
+    dismissSetback: (id: string) => outbox.update((current) => withoutSetback(current, id)),
+    discardQueue: () => outbox.update(() => EMPTY_OUTBOX),
+    discardRecords: () =>
+      records.update(({ revision }) => ({ ...NO_RECORDS, revision: revision + 1 })),
+
+    close: async () => {
+      sender.stop();
+      await Promise.all([outbox.close(), records.close()]);
+    },
+  };
+};

@@ -1,0 +1,32 @@
+import { metricsAnswer } from "@athlete-monitor/domain/api/monitoring";
+import { ownLoadsAnswer } from "@athlete-monitor/domain/api/sessions";
+import { addDays, type CalendarDate } from "@athlete-monitor/domain/calendar";
+import { BASELINE_DAYS } from "@athlete-monitor/domain/wellness";
+import type { Client } from "../api/client";
+import type { Stored } from "../storage/stored";
+import { withEntries, type Records } from "./records";
+
+/** Replaces the phone's copy with the server's, so that deletions reach the phone too. */
+export const downloadRecords = async (
+  client: Client,
+  records: Stored<Records>,
+  athleteId: string,
+  today: () => CalendarDate,
+): Promise<void> => {
+  const { revision } = await records.load();
+  const date = today();
+  const path = `/athletes/${athleteId}/metrics?from=${addDays(date, -BASELINE_DAYS)}&to=${date}`;
+  const [{ days, flags }, { loads }] = await Promise.all([
+    client.call({ method: "GET", path, answer: metricsAnswer }),
+    client.call({ method: "GET", path: "/session-loads", answer: ownLoadsAnswer }),
+  ]);
+  const entries = days.flatMap(({ entry }) => entry ?? []);
+  // A write delivered meanwhile, or a corrected clock, leaves this download out of date.
+  const isCurrent = (current: Records) => current.revision === revision && today() === date;
+  const stored = await records.update((current) =>
+    isCurrent(current)
+      ? { ...withEntries(current, entries), flags, loads, isDownloaded: true }
+      : current,
+  );
+  if (!isCurrent(stored)) await downloadRecords(client, records, athleteId, today);
+};

@@ -1,0 +1,88 @@
+import { flagSchema } from "@athlete-monitor/domain/api/flags";
+import { ownLoadSchema, type OwnLoad } from "@athlete-monitor/domain/api/sessions";
+import { entrySchema, type Entry } from "@athlete-monitor/domain/api/wellness";
+import { sessionLoad } from "@athlete-monitor/domain/load";
+import { supersedes } from "@athlete-monitor/domain/stamps";
+import { wellnessTotal } from "@athlete-monitor/domain/wellness";
+import * as z from "zod";
+import type { PendingWrite } from "./outbox";
+
+/** The phone's copy of what the server holds about its athlete. */
+export const recordsSchema = z.object({
+  /** Counts delivered writes, so that a download which one of them overtook can be noticed. */
+  revision: z.number(),
+  /** Oldest first. */
+  entries: z.array(entrySchema),
+  flags: z.array(flagSchema),
+  loads: z.array(ownLoadSchema),
+  /** Survives a break longer than the entries reach back. */
+  lastSleepHours: z.number().nullable(),
+  /** False until the first download, when an empty history means "not known yet". */
+  isDownloaded: z.boolean(),
+});
+export type Records = z.infer<typeof recordsSchema>;
+
+export const NO_RECORDS: Records = {
+  revision: 0,
+  entries: [],
+  flags: [],
+  loads: [],
+  lastSleepHours: null,
+  isDownloaded: false,
+};
+
+export const withEntries = (records: Records, entries: Entry[]): Records => ({
+  ...records,
+  entries,
+  lastSleepHours: entries.at(-1)?.sleepHours ?? records.lastSleepHours,
+});
+
+export const withEntry = (records: Records, entry: Entry): Records => {
+  const others = records.entries.filter(({ date }) => date !== entry.date);
+  return withEntries(
+    records,
+    [...others, entry].sort((a, b) => (a.date < b.date ? -1 : 1)),
+  );
+};
+
+export const withLoad = (records: Records, id: string, change: Partial<OwnLoad>): Records => ({
+  ...records,
+  loads: records.loads.map((load) => (load.id === id ? { ...load, ...change } : load)),
+});
+
+const withPendingWrite = (records: Records, write: PendingWrite): Records => {
+  const { date, updatedAt } = write;
+  const row =
+    write.table === "wellness"
+      ? records.entries.find((entry) => entry.date === date)
+      : records.loads.find((load) => load.id === write.loadId);
+  if (row?.updatedAt && !supersedes(Date.parse(updatedAt), Date.parse(row.updatedAt))) {
+    return records;
+  }
+  if (write.table === "wellness") {
+    const total = wellnessTotal(write.payload);
+    return withEntry(records, { ...write.payload, date, total, updatedAt, syncedLate: false });
+  }
+  const rating = write.payload;
+  return withLoad(
+    records,
+    write.loadId,
+    "skipped" in rating
+      ? { status: "skipped", rpe: null, load: 0, updatedAt }
+      : { status: "rated", ...rating, load: sessionLoad(rating.rpe, rating.minutes), updatedAt },
+  );
+};
+
+/** The records as they will be once the queue has been sent. This is what the screens show. */
+export const withPending = (records: Records, pending: PendingWrite[], teamId: string | null) =>
+  pending.filter((write) => write.teamId === teamId).reduce(withPendingWrite, records);
+
+/** Staff have acknowledged a flag that this day's answers raised. */
+export const isSeenByStaff = ({ flags }: Records, date: string): boolean =>
+  flags.some(
+    (flag) =>
+      flag.date === date &&
+      flag.acknowledgedAt !== null &&
+      flag.kind !== "missing_checkin" &&
+      flag.kind !== "high_acwr",
+  );

@@ -1,0 +1,92 @@
+import { Refusal, SignedOut, isTransient } from "../helpers/failures";
+import type { Stored } from "../storage/stored";
+import { RETRIES_PER_ROUND } from "./backoff";
+import {
+  withAnswer,
+  withFailedAttempt,
+  type Outbox,
+  type PendingWrite,
+  type Setback,
+} from "./outbox";
+
+interface SenderOptions {
+  outbox: Stored<Outbox>;
+  /** Resolves with whether the server now holds this write's answers. */
+  deliver: (write: PendingWrite) => Promise<boolean>;
+  /** Keeps other tabs from sending at the same time. */
+  exclusive: (work: () => Promise<void>) => Promise<void>;
+  retryDelay: (failures: number) => number;
+  onError: (error: unknown) => void;
+}
+
+const setbackFor = (write: PendingWrite, { status, code, message }: Refusal): Setback =>
+  status === 403
+    ? { kind: "dropped", id: write.id, date: write.date }
+    : { kind: "refused", id: write.id, code, message, write };
+
+/** Sends the outbox in order, one write at a time. A write leaves only on the server's own answer. */
+export const createSender = ({
+  outbox,
+  deliver,
+  exclusive,
+  retryDelay,
+  onError,
+}: SenderOptions) => {
+  /** Failures in this round. A write that has used up its retries is parked until the next. */
+  const failures = new Map<string, number>();
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let isStopped = false;
+  let waitingPass: Promise<void> | undefined;
+
+  const isParked = ({ id }: PendingWrite) => (failures.get(id) ?? 0) > RETRIES_PER_ROUND;
+
+  const attempt = async (write: PendingWrite) => {
+    const { id, date } = write;
+    let setback: Setback | null;
+    try {
+      setback = (await deliver(write)) ? null : { kind: "superseded", id, date };
+    } catch (error) {
+      if (isTransient(error)) return false;
+      if (!(error instanceof Refusal)) throw error;
+      setback = setbackFor(write, error);
+    }
+    await outbox.update((current) => withAnswer(current, id, setback));
+    return true;
+  };
+
+  /** Ends when nothing is left to try now: all is answered, parked, or behind a backoff. */
+  const pass = async () => {
+    waitingPass = undefined;
+    clearTimeout(retryTimer);
+    while (!isStopped) {
+      const write = (await outbox.load()).pending.find((waiting) => !isParked(waiting));
+      if (!write || isStopped) return;
+      if (await attempt(write)) continue;
+      const count = (failures.get(write.id) ?? 0) + 1;
+      failures.set(write.id, count);
+      await outbox.update((current) => withFailedAttempt(current, write.id));
+      if (isParked(write) || isStopped) continue;
+      retryTimer = setTimeout(() => void send(), retryDelay(count));
+      return;
+    }
+  };
+
+  /** Tries now, without waiting for a backoff. Never rejects: whatever failed is still queued. */
+  const send = () =>
+    (waitingPass ??= exclusive(pass).catch((error: unknown) => {
+      if (!(error instanceof SignedOut)) onError(error);
+    }));
+
+  return {
+    send,
+    /** Gives every write, parked ones too, a first try and its retries again. */
+    startRound: () => {
+      failures.clear();
+      return send();
+    },
+    stop: () => {
+      isStopped = true;
+      clearTimeout(retryTimer);
+    },
+  };
+};

@@ -1,0 +1,40 @@
+import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
+import type { Page } from "playwright-core";
+import type { Phone } from "./phone";
+
+/** Taps a slider at a score's fifth of its track. */
+export const tapScore = async (page: Page, index: number, score: number) => {
+  const track = page.getByTestId(`${WELLNESS_ITEMS[index]}-track`);
+  const { width } = (await track.boundingBox())!;
+  await track.tap({ position: { x: ((score - 0.5) / 5) * width, y: 20 } });
+};
+
+export const answer = async ({ page }: Pick<Phone, "page">, scores: number[]) => {
+  for (const [index, score] of scores.entries()) await tapScore(page, index, score);
+};
+
+/** Five taps and Submit. */
+export const checkIn = async ({ page }: Pick<Phone, "page">, scores: number[]) => {
+  await answer({ page }, scores);
+  await page.getByRole("button", { name: /^(Submit|Save changes|Enviar|Salvar)$/ }).tap();
+  await page.getByText(/^(Today's total|Total de hoje)$/).waitFor();
+};
+
+export const total = ({ page }: Pick<Phone, "page">) =>
+  page.getByRole("img", { name: /^Total \d+/ }).textContent();
+
+/** The five sliders' scores, with 0 for unanswered. */
+export const sliderScores = async ({ page }: Pick<Phone, "page">) => {
+  await page.getByRole("slider").first().waitFor();
+  const sliders = await page.getByRole("slider").all();
+  return Promise.all(
+    sliders.map(async (slider) => Number(await slider.getAttribute("aria-valuenow"))),
+  );
+};
+
+/** Five scores as the API takes them. */
+export const answersOf = (scores: number[], more: object = {}) => ({
+  ...Object.fromEntries(WELLNESS_ITEMS.map((item, index) => [item, scores[index]])),
+  sleepHours: 8,
+  ...more,
+});

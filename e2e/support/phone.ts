@@ -1,0 +1,114 @@
+import type { Browser, BrowserContextOptions } from "playwright-core";
+import type { Person } from "../../server/test/support/person";
+import { startNetwork } from "./network";
+
+export const LARGE_PHONE = { width: 390, height: 844 };
+export const SMALL_PHONE = { width: 320, height: 568 };
+
+export interface PhoneOptions extends BrowserContextOptions {
+  /** Signs in through the screen. */
+  as?: Pick<Person, "email" | "password">;
+  /** The ISO instant on the phone's clock. The default is the server's time. */
+  clock?: string;
+  /** 2 is a browser whose text size is set to 200%. */
+  textScale?: number;
+}
+
+// As text, because a compiler adds its own helpers to a function.
+const FALSE_CLOCK = `{
+  const realNow = Date.now;
+  const now = () => realNow() + Number(/clock=(-?\\d+)/.exec(document.cookie)?.[1] ?? 0);
+  Date.now = now;
+  window.Date = new Proxy(Date, {
+    construct: (target, args) => (args.length ? new target(...args) : new target(now())),
+  });
+}`;
+
+/** A browser profile of its own, with its own network, clock and storage. */
+export const openPhone = async (browser: Browser, serverUrl: string, options: PhoneOptions) => {
+  const { as, clock, textScale, ...contextOptions } = options;
+  const network = await startNetwork(serverUrl);
+  const context = await browser.newContext({
+    viewport: LARGE_PHONE,
+    hasTouch: true,
+    locale: "en-GB",
+    timezoneId: "Europe/London",
+    ...contextOptions,
+  });
+  context.setDefaultTimeout(15_000);
+  await context.addInitScript(FALSE_CLOCK);
+
+  /** Uncaught errors and requests to anyone but the club's server. Any of them fails the test. */
+  const faults: string[] = [];
+  context.on("weberror", (error) => faults.push(String(error.error().stack)));
+  context.on("request", (request) => {
+    if (new URL(request.url()).origin !== network.url) faults.push(`Contacted ${request.url()}`);
+  });
+
+  const setClock = (iso: string) =>
+    context.addCookies([
+      { name: "clock", value: String(Date.parse(iso) - Date.now()), url: network.url },
+    ]);
+  if (clock) await setClock(clock);
+
+  const openTab = async (path = "/app/") => {
+    const page = await context.newPage();
+    if (textScale) {
+      const devTools = await context.newCDPSession(page);
+      await devTools.send("Page.setFontSizes", { fontSizes: { standard: 16 * textScale } });
+    }
+    await page.goto(network.url + path);
+    return page;
+  };
+
+  const phone = {
+    context,
+    network,
+    faults,
+    page: await openTab(),
+    openTab,
+    setClock,
+    button: (name: string | RegExp) => phone.page.getByRole("button", { name, exact: true }),
+    field: (name: string | RegExp) => phone.page.getByRole("textbox", { name, exact: true }),
+    tab: (name: string | RegExp) => phone.page.getByRole("tab", { name }),
+    text: (text: string | RegExp) => phone.page.getByText(text).filter({ visible: true }).first(),
+    /** Waits for the text to be on screen. */
+    sees: (text: string | RegExp, timeout?: number) => phone.text(text).waitFor({ timeout }),
+    /** Waits for the text to be gone. */
+    losesSightOf: (text: string | RegExp) => phone.text(text).waitFor({ state: "hidden" }),
+
+    signIn: async ({ email, password }: NonNullable<PhoneOptions["as"]>) => {
+      await phone.field("E-mail").fill(email);
+      await phone.field(/^(Password|Senha)$/).fill(password);
+      await phone.button(/^(Sign in|Entrar)$/).click();
+      await phone.field("E-mail").waitFor({ state: "detached" });
+    },
+
+    /** No signal. Waits first for the service worker, as any earlier visit would have. */
+    goOffline: async () => {
+      await phone.page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+      network.become("cut");
+      await context.setOffline(true);
+    },
+    goOnline: async () => {
+      network.become("pass");
+      await context.setOffline(false);
+    },
+    /** The app comes back to the front. */
+    wake: () => phone.page.evaluate(() => document.dispatchEvent(new Event("visibilitychange"))),
+    kill: () => phone.page.close(),
+    launch: async () => void (phone.page = await openTab()),
+    restart: async () => {
+      await phone.kill();
+      await phone.launch();
+    },
+    close: async () => {
+      await context.close();
+      await network.close();
+    },
+  };
+  if (as) await phone.signIn(as);
+  return phone;
+};
+
+export type Phone = Awaited<ReturnType<typeof openPhone>>;
