@@ -1,0 +1,140 @@
+import { addDays, datesBetween } from "@athlete-monitor/domain/calendar";
+import { highRatioFindings } from "@athlete-monitor/domain/flags";
+import { loadDays } from "@athlete-monitor/domain/load";
+import fc from "fast-check";
+import { beforeEach, describe, expect, test } from "vitest";
+import type { Person } from "./support/person";
+import { cardOf, flagsOf, logLoad, metricsOf, statusesOf } from "./support/records";
+import { useServer } from "./support/useServer";
+
+const TODAY = "2026-03-29";
+const server = useServer(`${TODAY}T09:00:00Z`);
+const day = (offset: number) => addDays(TODAY, offset);
+let coach: Person;
+let athlete: Person;
+
+beforeEach(async () => {
+  const team = await server.createTeam("UTC", ["Athlete 01"]);
+  [coach, athlete] = [team.coach, team.athletes[0]!];
+});
+
+const log = (offset: number, load: number) => logLoad(coach, athlete, day(offset), load);
+const logDaily = async (from: number, to: number, load: number) => {
+  for (const date of datesBetween(day(from), day(to))) await logLoad(coach, athlete, date, load);
+};
+const figures = async (offset = 0) =>
+  (await metricsOf(coach, athlete, day(offset), day(offset))).days[0];
+const highFlags = () => statusesOf(athlete, "high_acwr");
+
+describe("the ratio", () => {
+  test("a day with no load has load 0, and there is no ratio", async () => {
+    expect(await figures()).toMatchObject({
+      dailyLoad: 0,
+      acute7: 0,
+      acwr: null,
+      riskBand: "insufficient",
+    });
+  });
+
+  test("ten days of records give no ratio and no flag", async () => {
+    await logDaily(-9, 0, 600);
+    expect(await figures()).toMatchObject({ acute7: 4200, acwr: null, riskBand: "insufficient" });
+    expect(await highFlags()).toEqual([]);
+  });
+
+  test("it exists 21 days after the first rated load, and an effort of 0 is a rating", async () => {
+    await log(-1, 400);
+    await log(-21, 0);
+    expect((await figures(-1))?.acwr).toBeNull();
+    expect((await figures())?.acwr).toBe(4);
+  });
+
+  test("3,200 against a chronic load of 2,000 is 1.6, high, and flagged", async () => {
+    await log(-28, 1200);
+    await logDaily(-27, -8, 240);
+    await logDaily(-6, -2, 400);
+    expect((await figures(-1))?.chronic28Avg).toBe(2000);
+    await log(0, 1200);
+    expect(await figures()).toMatchObject({
+      acute7: 3200,
+      chronic28Avg: 2000,
+      acwr: 1.6,
+      riskBand: "high",
+    });
+    expect(await cardOf(coach, athlete)).toMatchObject({
+      acwr: 1.6,
+      yesterdayLoad: 0,
+      flags: [{ kind: "high_acwr", value: 1.6 }],
+    });
+  });
+
+  test("a much earlier first load gives later days their ratio, and deleting it takes that back", async () => {
+    await log(0, 500);
+    const { sessionId } = await log(-200, 300);
+    expect(await highFlags()).toEqual([`${TODAY} open`]);
+    await coach.ok("DELETE", `/sessions/${sessionId}`);
+    expect((await figures())?.riskBand).toBe("insufficient");
+    expect(await highFlags()).toEqual([]);
+  });
+});
+
+describe("high_acwr", () => {
+  test("a correction that shows it was never true withdraws it", async () => {
+    await log(-21, 1000);
+    const { loadId } = await log(0, 6000);
+    await coach.ok("PUT", `/session-loads/${loadId}`, { rpe: 10, minutes: 61 });
+    expect(await flagsOf(athlete, "high_acwr")).toMatchObject([{ value: (4 * 610) / 1610 }]);
+    await coach.ok("PUT", `/session-loads/${loadId}`, { rpe: 10, minutes: 60 });
+    expect(await figures()).toMatchObject({ acwr: 1.5, riskBand: "caution" });
+    expect(await highFlags()).toEqual([]);
+  });
+
+  test("midnight resolves it for good, and that day's training gets a flag of its own", async () => {
+    await log(-21, 1000);
+    await log(-6, 1000);
+    expect(await highFlags()).toEqual([`${TODAY} open`]);
+    server.setClock(`${day(1)}T08:00:00Z`);
+    await log(1, 3000);
+    expect(await highFlags()).toEqual([`${TODAY} resolved`, `${day(1)} open`]);
+  });
+
+  test("days on which nobody writes get their flags", async () => {
+    await log(-19, 1000);
+    await log(-3, 1000);
+    server.setClock(`${day(9)}T08:00:00Z`);
+    expect(await highFlags()).toEqual([`${day(2)} resolved`, `${day(3)} resolved`]);
+    expect((await cardOf(coach, athlete)).flags[0]).toMatchObject({
+      kind: "high_acwr",
+      status: "resolved",
+      days: 2,
+    });
+  });
+});
+
+test("the same ratings in any order, or all at once, give the same metrics and high_acwr flags", async () => {
+  const rating = fc.record({
+    offset: fc.integer({ min: -70, max: 0 }),
+    load: fc.integer({ min: 0, max: 90 }).map((n) => n * 10),
+  });
+  const orders = fc
+    .array(rating, { minLength: 2, maxLength: 14, size: "max" })
+    .chain((ratings) =>
+      fc.tuple(fc.constant(ratings), fc.shuffledSubarray(ratings, { minLength: ratings.length })),
+    );
+
+  const property = fc.asyncProperty(orders, async ([ratings, shuffled]) => {
+    const [inTurn, atOnce] = await Promise.all([server.join(coach), server.join(coach)]);
+    for (const { offset, load } of ratings) await logLoad(coach, inTurn, day(offset), load);
+    await Promise.all(
+      shuffled.map(({ offset, load }) => logLoad(coach, atOnce, day(offset), load)),
+    );
+
+    const loads = ratings.map(({ offset, load }) => ({ date: day(offset), load }));
+    const expected = loadDays(loads, loads.map(({ date }) => date).sort()[0]!, day(-70), TODAY);
+    for (const person of [inTurn, atOnce]) {
+      expect((await metricsOf(coach, person, day(-70), TODAY)).days).toMatchObject(expected);
+      expect(await flagsOf(person, "high_acwr")).toMatchObject(highRatioFindings(expected));
+    }
+  });
+  await fc.assert(property, { seed: 20260329, numRuns: 25 });
+});
