@@ -1,0 +1,34 @@
+import { displayRatio, type RiskBand } from "@athlete-monitor/domain/load";
+import { useTranslation } from "react-i18next";
+import { useFormats } from "../../helpers/useFormats";
+import { Text } from "../text/text";
+import type { Tone } from "./riskStyles";
+import { RiskWord } from "./riskWord";
+
+const TONES: Record<RiskBand, Tone> = {
+  insufficient: "neutral",
+  low: "neutral",
+  optimal: "green",
+  caution: "amber",
+  high: "red",
+};
+
+interface RatioProps {
+  acwr: number | null;
+  riskBand: RiskBand;
+  unrated: number;
+}
+
+/** "ACWR 1.60 high, 2 unrated" */
+export const Ratio = ({ acwr, riskBand, unrated }: RatioProps) => {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const figure = acwr === null ? "" : `${formats.number(displayRatio(acwr), 2)} `;
+  return (
+    <Text kind="quiet">
+      {`${t("workload.ratio")} `}
+      <RiskWord tone={TONES[riskBand]}>{figure + t(`workload.bands.${riskBand}`)}</RiskWord>
+      {unrated > 0 && `, ${t("workload.unrated", { count: unrated })}`}
+    </Text>
+  );
+};

@@ -1,0 +1,17 @@
+import { Text } from "../text/text";
+import { useRiskStyles, type Tone } from "./riskStyles";
+
+interface RiskWordProps {
+  tone: Tone;
+  children: string;
+}
+
+/** The only place where green, amber and red are drawn, so a colour never comes without its word. */
+export const RiskWord = ({ tone, children }: RiskWordProps) => {
+  const styles = useRiskStyles();
+  return (
+    <Text kind="quiet" style={[styles.word, styles[tone]]}>
+      {children}
+    </Text>
+  );
+};

@@ -1,0 +1,38 @@
+import { insightsAnswer } from "@athlete-monitor/domain/api/insights";
+import { useTranslation } from "react-i18next";
+import { useServerData } from "../../../api/useServerData";
+import { ErrorBanner } from "../../../components/banner/errorBanner";
+import { Button } from "../../../components/button/button";
+import { Card } from "../../../components/card/card";
+import { InsightBody } from "../../../components/insight/insightBody";
+import { useAskForInsight } from "../../../components/insight/useAskForInsight";
+import { NotLoaded } from "../../../components/notLoaded/notLoaded";
+import { Heading, Text } from "../../../components/text/text";
+
+interface LatestInsightProps {
+  athleteId: string;
+}
+
+export const LatestInsight = ({ athleteId }: LatestInsightProps) => {
+  const { t } = useTranslation();
+  const query = useServerData(`/insights?athleteId=${athleteId}`, insightsAnswer);
+  const ask = useAskForInsight();
+  const latest = query.data?.insights[0];
+  return (
+    <Card>
+      <Heading>{t("insights.latest")}</Heading>
+      {!query.data && <NotLoaded query={query} />}
+      {query.data && !latest && <Text kind="quiet">{t("insights.none")}</Text>}
+      {latest && <InsightBody insight={latest} />}
+      <ErrorBanner error={ask.error} />
+      {latest?.status !== "pending" && (
+        <Button
+          kind="outlined"
+          label={t(latest?.status === "failed" ? "common.retry" : "insights.generate")}
+          isBusy={ask.isPending}
+          onPress={() => ask.mutate(athleteId)}
+        />
+      )}
+    </Card>
+  );
+};

@@ -1,0 +1,54 @@
+import type { Metrics } from "@athlete-monitor/domain/api/monitoring";
+import { TOTAL_RANGE } from "@athlete-monitor/domain/wellness";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AnswerList } from "../../../components/answers/answerList";
+import { Card } from "../../../components/card/card";
+import { FlagChip } from "../../../components/flagChip/flagChip";
+import { Heading, Text } from "../../../components/text/text";
+import { useFormats } from "../../../helpers/useFormats";
+import { useAthleteStyles } from "../athletePageStyles";
+import { LatestInsight } from "./latestInsight";
+import { WorkloadCard } from "./workloadCard";
+
+interface TodayViewProps {
+  athleteId: string;
+  metrics: Metrics;
+}
+
+export const TodayView = ({ athleteId, metrics: { days, flags, unrated } }: TodayViewProps) => {
+  const { t } = useTranslation();
+  const styles = useAthleteStyles();
+  const formats = useFormats();
+  const day = days.at(-1);
+  const entry = day?.entry;
+  return (
+    <>
+      <Card style={styles.tight}>
+        <View style={styles.headingRow}>
+          <Heading>{t("athlete.checkIn")}</Heading>
+          {entry && (
+            <Text kind="quiet">
+              <Text kind="large">{entry.total}</Text>
+              {` / ${TOTAL_RANGE.max}`}
+            </Text>
+          )}
+        </View>
+        {entry ? (
+          <AnswerList answers={entry} />
+        ) : (
+          <Text kind="quiet">{t("athlete.noCheckIn")}</Text>
+        )}
+      </Card>
+      {day && <WorkloadCard day={day} unrated={unrated} />}
+      <LatestInsight athleteId={athleteId} />
+      <Card style={styles.tight}>
+        <Heading>{t("athlete.flags")}</Heading>
+        {flags.length === 0 && <Text kind="quiet">{t("athlete.noFlags")}</Text>}
+        {flags.map((flag) => (
+          <FlagChip key={flag.id} flag={flag} day={formats.day(flag.date)} />
+        ))}
+      </Card>
+    </>
+  );
+};

@@ -1,0 +1,90 @@
+import type { AthleteCard } from "@athlete-monitor/domain/api/monitoring";
+import { addDays, type CalendarDate } from "@athlete-monitor/domain/calendar";
+import { TOTAL_RANGE } from "@athlete-monitor/domain/wellness";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Touchable } from "../../../components/button/touchable";
+import { FlagChip } from "../../../components/flagChip/flagChip";
+import { Icon } from "../../../components/icon/icon";
+import { Ratio } from "../../../components/risk/ratio";
+import { Text } from "../../../components/text/text";
+import { useFormats } from "../../../helpers/useFormats";
+import { useDashboardStyles } from "../dashboardPageStyles";
+
+interface AthleteTileProps {
+  card: AthleteCard;
+  /** The day that the card describes. Offline, it can be before today. */
+  date: CalendarDate;
+  today: CalendarDate;
+  /** Set where cards stand side by side. */
+  width: number | undefined;
+  onOpen: (athleteId: string) => void;
+  onAcknowledge: (flagId: string) => void;
+}
+
+export const AthleteTile = memo((props: AthleteTileProps) => {
+  const { card, date, today, width, onOpen, onAcknowledge } = props;
+  const { t } = useTranslation();
+  const styles = useDashboardStyles();
+  const formats = useFormats();
+  const isToday = date === today;
+  const loadLabel = isToday
+    ? t("dashboard.yesterdayLoad")
+    : t("dashboard.loadOn", { day: formats.dayAndMonth(addDays(date, -1)) });
+
+  return (
+    <View
+      role="group"
+      aria-label={card.displayName}
+      style={[styles.card, { width, maxWidth: width }]}
+    >
+      <Touchable onPress={() => onOpen(card.athleteId)} style={styles.opener}>
+        <View style={styles.heading}>
+          <Text kind="title" numberOfLines={2} style={styles.name}>
+            {card.displayName}
+          </Text>
+          {card.hasComment && (
+            <View role="img" accessible aria-label={t("dashboard.hasComment")}>
+              <Icon name="chatbubble-outline" size={18} />
+            </View>
+          )}
+          <Text kind="quiet">
+            {!isToday && `${formats.dayAndMonth(date)}: `}
+            {card.wellnessTotal === null ? (
+              t("dashboard.missing")
+            ) : (
+              <>
+                <Text kind="title" style={styles.score}>
+                  {card.wellnessTotal}
+                </Text>
+                {` / ${TOTAL_RANGE.max}`}
+              </>
+            )}
+          </Text>
+        </View>
+        <View style={styles.line}>
+          <Ratio acwr={card.acwr} riskBand={card.riskBand} unrated={card.unrated} />
+          <Text kind="quiet">
+            {`${loadLabel} `}
+            <Text kind="quiet" style={styles.load}>
+              {formats.number(card.yesterdayLoad)}
+            </Text>
+          </Text>
+        </View>
+      </Touchable>
+      {card.flags.length > 0 && (
+        <View style={styles.chips}>
+          {card.flags.map((flag) => (
+            <FlagChip
+              key={flag.id}
+              flag={flag}
+              day={flag.date === today ? undefined : formats.day(flag.date)}
+              onAcknowledge={onAcknowledge}
+            />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+});

@@ -1,0 +1,57 @@
+import type { AthleteCard } from "@athlete-monitor/domain/api/monitoring";
+import { RISK_BANDS, type RiskBand } from "@athlete-monitor/domain/load";
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Chip } from "../../../components/chip/chip";
+import { Select } from "../../../components/select/select";
+import { useHasLargeText } from "../../../themes/useTheme";
+import { useDashboardStyles } from "../dashboardPageStyles";
+
+interface Filter {
+  band: RiskBand | "all";
+  onlyMissing: boolean;
+}
+
+export const NO_FILTER: Filter = { band: "all", onlyMissing: false };
+
+export const passes = ({ band, onlyMissing }: Filter, card: AthleteCard): boolean =>
+  (band === "all" || card.riskBand === band) && (!onlyMissing || card.wellnessTotal === null);
+
+interface FiltersProps {
+  filter: Filter;
+  onChange: (filter: Filter) => void;
+}
+
+export const Filters = ({ filter, onChange }: FiltersProps) => {
+  const { t } = useTranslation();
+  const styles = useDashboardStyles();
+  const isStacked = useHasLargeText();
+  const options = useMemo(
+    () =>
+      (["all", ...[...RISK_BANDS].reverse()] as const).map((value) => ({
+        value,
+        label: t(`dashboard.bands.${value}`),
+      })),
+    [t],
+  );
+  return (
+    <View style={[styles.filters, isStacked && styles.stacked]}>
+      <View style={!isStacked && styles.band}>
+        <Select
+          label={t("dashboard.band")}
+          options={options}
+          value={filter.band}
+          onChange={(band) => onChange({ ...filter, band })}
+        />
+      </View>
+      <View style={!isStacked && styles.missing}>
+        <Chip
+          label={t("dashboard.onlyMissing")}
+          isSelected={filter.onlyMissing}
+          onPress={() => onChange({ ...filter, onlyMissing: !filter.onlyMissing })}
+        />
+      </View>
+    </View>
+  );
+};

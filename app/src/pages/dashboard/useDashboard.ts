@@ -1,0 +1,29 @@
+import { dashboardAnswer } from "@athlete-monitor/domain/api/monitoring";
+import type { CalendarDate } from "@athlete-monitor/domain/calendar";
+import { useAtomValue } from "jotai";
+import { useEffect } from "react";
+import { useServerData } from "../../api/useServerData";
+import { isRefused } from "../../components/notLoaded/notLoaded";
+import { isReachableAtom } from "../../state/connection";
+import { useSession } from "../../state/useSession";
+
+/** Today's dashboard from the server, or else the last one that this device was given. */
+export const useDashboard = (today: CalendarDate) => {
+  const { lastDashboard } = useSession();
+  const kept = useAtomValue(lastDashboard.atom);
+  const isReachable = useAtomValue(isReachableAtom);
+  const query = useServerData(`/dashboard?date=${today}`, dashboardAnswer);
+  const { data, dataUpdatedAt, error, errorUpdatedAt } = query;
+  const hasLostAccess = isRefused(error);
+
+  useEffect(() => {
+    if (hasLostAccess) lastDashboard.set(null);
+    else if (data) lastDashboard.set({ dashboard: data, updatedAt: dataUpdatedAt });
+  }, [lastDashboard, hasLostAccess, data, dataUpdatedAt]);
+
+  const hasFailed = !isReachable || errorUpdatedAt > dataUpdatedAt;
+  const last = data ? { dashboard: data, updatedAt: dataUpdatedAt } : kept;
+  // An earlier day's scores are better than nothing, but not worth a flash while today's load.
+  const isWorthShowing = !hasLostAccess && (last?.dashboard.date === today || hasFailed);
+  return { query, shown: isWorthShowing ? last : null, isCurrent: Boolean(data) && !hasFailed };
+};

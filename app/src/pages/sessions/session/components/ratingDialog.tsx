@@ -1,0 +1,34 @@
+import { ratingAnswer, type Session } from "@athlete-monitor/domain/api/sessions";
+import { nextStamp } from "@athlete-monitor/domain/stamps";
+import { useTranslation } from "react-i18next";
+import { useServerAction } from "../../../../api/useServerData";
+import { Dialog } from "../../../../components/dialog/dialog";
+import { RatingForm } from "../../../../components/rating/ratingForm";
+import { clock } from "../../../../state/connection";
+import type { RatingPayload } from "../../../../sync/outbox";
+
+interface RatingDialogProps {
+  load: Session["loads"][number];
+  onClose: () => void;
+}
+
+export const RatingDialog = ({ load, onClose }: RatingDialogProps) => {
+  const { t } = useTranslation();
+  const rate = useServerAction((client, rating: RatingPayload) =>
+    client.call({
+      method: "PUT",
+      path: `/session-loads/${load.id}`,
+      body: { ...rating, updatedAt: nextStamp(clock.now(), load.updatedAt) },
+      answer: ratingAnswer,
+    }),
+  );
+  return (
+    <Dialog title={load.displayName} onClose={onClose}>
+      <RatingForm
+        load={load}
+        skipLabel={t("rating.skipped")}
+        onSave={(rating) => rate.mutateAsync(rating).then(onClose)}
+      />
+    </Dialog>
+  );
+};

@@ -1,0 +1,91 @@
+import { doneAnswer } from "@athlete-monitor/domain/api/fields";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "../../../components/button/button";
+import { Card } from "../../../components/card/card";
+import { Fact } from "../../../components/card/fact";
+import { ConfirmDialog } from "../../../components/confirm/confirmDialog";
+import { Section } from "../../../components/list/section";
+import { NotLoaded, isRefused } from "../../../components/notLoaded/notLoaded";
+import { Page } from "../../../components/page/page";
+import { LoadRow } from "../../../components/rating/loadRow";
+import { useSessionName } from "../../../components/rating/useSessionName";
+import type { ScreenProps } from "../../../navigators/routes";
+import { useToday } from "../../../state/useToday";
+import { useLoggedSession } from "../useSessions";
+import { RatingDialog } from "./components/ratingDialog";
+
+const SessionPage = ({ navigation, route }: ScreenProps<"Session">) => {
+  const { sessionId } = route.params;
+  const { t } = useTranslation();
+  const nameOf = useSessionName();
+  const today = useToday();
+  const query = useLoggedSession(sessionId);
+  const [ratingId, setRatingId] = useState<string>();
+  const [isDeleting, setIsDeleting] = useState(false);
+
+  const session = query.data;
+  if (!session || (isRefused(query.error) && !isDeleting)) {
+    return (
+      <Page title={t("sessions.title")} hasBack>
+        <NotLoaded query={query} />
+      </Page>
+    );
+  }
+
+  const { loads } = session;
+  const canRate = session.date <= today;
+  const rating = loads.find(({ id }) => id === ratingId);
+  const ratings = loads.filter(({ status }) => status === "rated").length;
+  const correct = () => navigation.navigate("SessionForm", { sessionId });
+
+  return (
+    <Page
+      title={nameOf(session)}
+      hasBack
+      action={{ icon: "create-outline", label: t("sessions.edit"), onPress: correct }}
+    >
+      <Card>
+        <Fact label={t("sessions.plannedMinutes")} value={String(session.plannedMinutes)} />
+      </Card>
+      <Section
+        title={t("sessions.ratings")}
+        footnote={t(canRate ? "sessions.tapToRate" : "sessions.notYet")}
+      >
+        {loads.map((load) => (
+          <LoadRow
+            key={load.id}
+            title={load.displayName}
+            load={load}
+            onPress={canRate ? () => setRatingId(load.id) : undefined}
+          />
+        ))}
+      </Section>
+      <Button
+        kind="plain"
+        icon="trash-outline"
+        label={t("sessions.delete")}
+        onPress={() => setIsDeleting(true)}
+      />
+      {rating && <RatingDialog load={rating} onClose={() => setRatingId(undefined)} />}
+      {isDeleting && (
+        <ConfirmDialog
+          title={t("sessions.deleteTitle")}
+          message={t("sessions.deleteMessage", { session: nameOf(session), ratings })}
+          label={t("sessions.delete")}
+          action={async (client) => {
+            await client.call({
+              method: "DELETE",
+              path: `/sessions/${session.id}`,
+              answer: doneAnswer,
+            });
+            navigation.goBack();
+          }}
+          onClose={() => setIsDeleting(false)}
+        />
+      )}
+    </Page>
+  );
+};
+
+export default SessionPage;

@@ -1,0 +1,83 @@
+import type { CalendarDate } from "@athlete-monitor/domain/calendar";
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button } from "../../components/button/button";
+import { IconButton } from "../../components/button/iconButton";
+import { EmptyState } from "../../components/emptyState/emptyState";
+import { PageList } from "../../components/list/pageList";
+import { Row } from "../../components/list/row";
+import { NotLoaded } from "../../components/notLoaded/notLoaded";
+import { Page } from "../../components/page/page";
+import { Heading } from "../../components/text/text";
+import { useFormats } from "../../helpers/useFormats";
+import { useToday } from "../../state/useToday";
+import { useSessionsStyles } from "./sessionsPageStyles";
+import { useSessions } from "./useSessions";
+
+const SessionsPage = () => {
+  const { t } = useTranslation();
+  const styles = useSessionsStyles();
+  const formats = useFormats();
+  const navigation = useNavigation();
+  const today = useToday();
+  const query = useSessions();
+  const sessions = query.data;
+
+  const headingOf = (date: CalendarDate) => {
+    if (date === today) return t("sessions.today");
+    const year = date.slice(0, 4);
+    const day = today.startsWith(year) ? formats.day(date) : `${formats.day(date)} ${year}`;
+    return date > today ? `${day}, ${t("sessions.planned")}` : day;
+  };
+  const older = (
+    <Button
+      kind="outlined"
+      label={t("sessions.older")}
+      isBusy={query.isFetchingNextPage}
+      onPress={() => void query.fetchNextPage()}
+    />
+  );
+
+  return (
+    <Page title={t("tabs.sessions")} isList>
+      <PageList
+        data={sessions}
+        keyExtractor={({ id }) => id}
+        contentContainerStyle={styles.list}
+        ListEmptyComponent={
+          sessions ? (
+            <EmptyState title={t("sessions.empty")} detail={t("sessions.emptyDetail")} />
+          ) : (
+            <NotLoaded query={query} />
+          )
+        }
+        ListFooterComponent={query.hasNextPage ? older : null}
+        renderItem={({ item: { id, date, type, plannedMinutes, athletes, unrated }, index }) => (
+          <View>
+            {date !== sessions?.[index - 1]?.date && (
+              <Heading style={styles.day}>{headingOf(date)}</Heading>
+            )}
+            <Row
+              isAlone
+              title={t(`sessionTypes.${type}`)}
+              detail={t("sessions.summary", { minutes: plannedMinutes, count: athletes })}
+              value={
+                unrated > 0 && date <= today ? t("workload.unrated", { count: unrated }) : undefined
+              }
+              onPress={() => navigation.navigate("Session", { sessionId: id })}
+            />
+          </View>
+        )}
+      />
+      <IconButton
+        kind="floating"
+        icon="add"
+        label={t("sessions.new")}
+        onPress={() => navigation.navigate("SessionForm")}
+      />
+    </Page>
+  );
+};
+
+export default SessionsPage;

@@ -1,0 +1,30 @@
+import { sessionSchema, sessionsAnswer } from "@athlete-monitor/domain/api/sessions";
+import { useIsFocused } from "@react-navigation/native";
+import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { useSession } from "../../state/useSession";
+
+/** The team's sessions, newest first, a page at a time. */
+export const useSessions = () => {
+  const { client, folder } = useSession();
+  return useInfiniteQuery({
+    queryKey: [folder, "/sessions"],
+    queryFn: ({ pageParam }) =>
+      client.call({ method: "GET", path: `/sessions?offset=${pageParam}`, answer: sessionsAnswer }),
+    initialPageParam: 0,
+    getNextPageParam: ({ nextOffset }) => nextOffset,
+    select: ({ pages }) => pages.flatMap(({ sessions }) => sessions),
+    subscribed: useIsFocused(),
+  });
+};
+
+/** One session with its ratings. Without an id, nothing is fetched. */
+export const useLoggedSession = (sessionId = "") => {
+  const { client, folder } = useSession();
+  const path = `/sessions/${encodeURIComponent(sessionId)}`;
+  return useQuery({
+    queryKey: [folder, path],
+    queryFn: () => client.call({ method: "GET", path, answer: sessionSchema }),
+    enabled: sessionId !== "",
+    subscribed: useIsFocused(),
+  });
+};

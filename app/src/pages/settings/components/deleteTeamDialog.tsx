@@ -1,0 +1,42 @@
+import { doneAnswer } from "@athlete-monitor/domain/api/fields";
+import { deleteTeamBody } from "@athlete-monitor/domain/api/teams";
+import { useTranslation } from "react-i18next";
+import { FormField } from "../../../components/form/formField";
+import { useCheckedForm } from "../../../components/form/useCheckedForm";
+import { refreshMe } from "../../../state/session";
+import { useSession, useTeam } from "../../../state/useSession";
+import { FormDialog } from "./formDialog";
+
+interface DeleteTeamDialogProps {
+  onClose: () => void;
+}
+
+export const DeleteTeamDialog = ({ onClose }: DeleteTeamDialogProps) => {
+  const { t } = useTranslation();
+  const { client } = useSession();
+  const team = useTeam();
+  const form = useCheckedForm({
+    schema: deleteTeamBody,
+    defaultValues: { confirmName: "" },
+    save: async (body) => {
+      await client.call({ method: "DELETE", path: `/teams/${team.id}`, body, answer: doneAnswer });
+      await refreshMe();
+    },
+  });
+  return (
+    <FormDialog
+      title={t("deletion.teamTitle", { team: team.name })}
+      message={t("deletion.teamMessage")}
+      label={t("deletion.team")}
+      form={form}
+      onClose={onClose}
+    >
+      <FormField
+        control={form.control}
+        name="confirmName"
+        label={t("deletion.teamName")}
+        autoCorrect={false}
+      />
+    </FormDialog>
+  );
+};

@@ -1,0 +1,60 @@
+import { deletionsAnswer } from "@athlete-monitor/domain/api/privacy";
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useServerData } from "../../../api/useServerData";
+import { Banner } from "../../../components/banner/banner";
+import { Row } from "../../../components/list/row";
+import { Section } from "../../../components/list/section";
+import { useFormats } from "../../../helpers/useFormats";
+import { useSession } from "../../../state/useSession";
+import { DeleteDataDialog } from "./deleteDataDialog";
+import { DeleteTeamDialog } from "./deleteTeamDialog";
+
+const RECHECK_MS = 5_000;
+
+export const DeletionSection = () => {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const { role } = useSession().me;
+  const { data, refetch } = useServerData("/deletion-requests", deletionsAnswer);
+  const [dialog, setDialog] = useState<"data" | "team">();
+  const [wasReceived, setWasReceived] = useState(false);
+  const requests = data?.requests ?? [];
+  const close = () => setDialog(undefined);
+
+  // A user with no team has no live updates to say that the work is done.
+  const isUnderWay = requests.some(({ status }) => status === "received");
+  useEffect(() => {
+    if (!isUnderWay) return;
+    const timer = setInterval(() => void refetch(), RECHECK_MS);
+    return () => clearInterval(timer);
+  }, [isUnderWay, refetch]);
+
+  return (
+    <>
+      <Section title={t("deletion.title")}>
+        <Row title={t("deletion.request")} onPress={() => setDialog("data")} />
+        {requests.map(({ id, scope, status, createdAt }) => (
+          <Row
+            key={id}
+            title={t(`deletion.scopes.${scope}`)}
+            detail={formats.moment(createdAt)}
+            value={t(`deletion.statuses.${status}`)}
+          />
+        ))}
+        {role === "owner" && <Row title={t("deletion.team")} onPress={() => setDialog("team")} />}
+      </Section>
+      {wasReceived && (
+        <Banner
+          icon="checkmark"
+          title={t("deletion.received")}
+          actions={[{ label: t("common.ok"), onPress: () => setWasReceived(false) }]}
+        />
+      )}
+      {dialog === "data" && (
+        <DeleteDataDialog onReceived={() => setWasReceived(true)} onClose={close} />
+      )}
+      {dialog === "team" && <DeleteTeamDialog onClose={close} />}
+    </>
+  );
+};

@@ -1,0 +1,46 @@
+import { exportQuery } from "@athlete-monitor/domain/api/privacy";
+import { useMutation } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import { ErrorBanner } from "../../../components/banner/errorBanner";
+import { Row } from "../../../components/list/row";
+import { Section } from "../../../components/list/section";
+import { saveDownload } from "../../../device/files";
+import { preferences } from "../../../state/preferences";
+import { refreshMe } from "../../../state/session";
+import { useSession } from "../../../state/useSession";
+import { useToday } from "../../../state/useToday";
+
+const KINDS = exportQuery.shape.kind.unwrap().options;
+
+export const ExportSection = () => {
+  const { t } = useTranslation();
+  const { client, serverUrl } = useSession();
+  const today = useToday();
+  const download = useMutation({
+    mutationFn: async (kind: (typeof KINDS)[number]) => {
+      // A download cannot renew its token, and any call does.
+      await refreshMe();
+      await saveDownload({
+        url: `${serverUrl}/export.csv?kind=${kind}&language=${preferences.get().language}`,
+        accessToken: await client.accessToken(),
+        fileName: `athlete-monitor-${kind}-${today}.csv`,
+      });
+    },
+  });
+  return (
+    <>
+      <Section title={t("settings.export")} footnote={t("settings.exportNote")}>
+        {KINDS.map((kind) => (
+          <Row
+            key={kind}
+            title={t(`settings.exports.${kind}`)}
+            icon="download-outline"
+            isBusy={download.isPending && download.variables === kind}
+            onPress={() => download.mutate(kind)}
+          />
+        ))}
+      </Section>
+      <ErrorBanner error={download.error} />
+    </>
+  );
+};

@@ -1,0 +1,42 @@
+import { meAnswer, profileBody } from "@athlete-monitor/domain/api/accounts";
+import { useTranslation } from "react-i18next";
+import { FormField } from "../../../components/form/formField";
+import { useCheckedForm } from "../../../components/form/useCheckedForm";
+import { refreshMe } from "../../../state/session";
+import { useSession } from "../../../state/useSession";
+import { FormDialog } from "./formDialog";
+
+interface NameDialogProps {
+  onClose: () => void;
+}
+
+export const NameDialog = ({ onClose }: NameDialogProps) => {
+  const { t } = useTranslation();
+  const { client, me } = useSession();
+  const form = useCheckedForm({
+    schema: profileBody,
+    defaultValues: { displayName: me.user.displayName },
+    save: async (body) => {
+      await client.call({ method: "PATCH", path: "/me", body, answer: meAnswer });
+      await refreshMe();
+      onClose();
+    },
+  });
+  return (
+    <FormDialog
+      title={t("settings.profile")}
+      label={t("settings.save")}
+      form={form}
+      onClose={onClose}
+    >
+      <FormField
+        control={form.control}
+        name="displayName"
+        label={t("settings.name")}
+        autoComplete="name"
+        autoCapitalize="words"
+        onSubmitEditing={form.submit}
+      />
+    </FormDialog>
+  );
+};

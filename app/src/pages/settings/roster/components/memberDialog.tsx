@@ -1,0 +1,51 @@
+import { doneAnswer } from "@athlete-monitor/domain/api/fields";
+import type { Member } from "@athlete-monitor/domain/api/teams";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import type { Client } from "../../../../api/client";
+import { Button } from "../../../../components/button/button";
+import { ConfirmDialog } from "../../../../components/confirm/confirmDialog";
+import { Dialog } from "../../../../components/dialog/dialog";
+import { refreshMe } from "../../../../state/session";
+
+interface MemberDialogProps {
+  member: Member;
+  onClose: () => void;
+}
+
+/** Offers the two changes, then says what the chosen one does before making it. */
+export const MemberDialog = ({ member, onClose }: MemberDialogProps) => {
+  const { t } = useTranslation();
+  const [choice, setChoice] = useState<"role" | "remove">();
+  const name = member.displayName;
+  const role = member.role === "athlete" ? "staff" : "athlete";
+  const roleLabel = t(`roster.make.${role}.action`);
+
+  if (!choice) {
+    return (
+      <Dialog title={name} onClose={onClose}>
+        <Button kind="outlined" label={roleLabel} onPress={() => setChoice("role")} />
+        <Button kind="outlined" label={t("roster.remove")} onPress={() => setChoice("remove")} />
+      </Dialog>
+    );
+  }
+
+  const isRemoval = choice === "remove";
+  const change = async (client: Client) => {
+    const call = { path: `/members/${member.userId}`, answer: doneAnswer };
+    await client.call(
+      isRemoval ? { ...call, method: "DELETE" } : { ...call, method: "PATCH", body: { role } },
+    );
+    // Staff can make either change to themselves.
+    await refreshMe();
+  };
+  return (
+    <ConfirmDialog
+      title={name}
+      message={t(isRemoval ? "roster.removeMessage" : `roster.make.${role}.message`, { name })}
+      label={isRemoval ? t("roster.remove") : roleLabel}
+      action={change}
+      onClose={onClose}
+    />
+  );
+};
