@@ -82,8 +82,10 @@ describe("high_acwr", () => {
   test("a correction that shows it was never true withdraws it", async () => {
     await log(-21, 1000);
     const { loadId } = await log(0, 6000);
+    server.setClock(`${TODAY}T10:00:00Z`);
     await coach.ok("PUT", `/session-loads/${loadId}`, { rpe: 10, minutes: 61 });
     expect(await flagsOf(athlete, "high_acwr")).toMatchObject([{ value: (4 * 610) / 1610 }]);
+    server.setClock(`${TODAY}T11:00:00Z`);
     await coach.ok("PUT", `/session-loads/${loadId}`, { rpe: 10, minutes: 60 });
     expect(await figures()).toMatchObject({ acwr: 1.5, riskBand: "caution" });
     expect(await highFlags()).toEqual([]);

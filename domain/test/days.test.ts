@@ -1,0 +1,88 @@
+import fc from "fast-check";
+import { describe, expect, test } from "vitest";
+import { HOUR_MS, addDays, datesBetween, datesEnding, daysBetween } from "../src/calendar";
+import { reminderTimes } from "../src/reminders";
+import { checkInDeadline, dateIn, endOfDay, findTimeZone } from "../src/teamDay";
+import { SEEDED, anyDate, anyInstant, awkwardZone } from "./arbitraries";
+
+const iso = (instant: number) => new Date(instant).toISOString().replace(":00.000", "");
+
+describe("the calendar", () => {
+  test("runs through month ends and leap days", () => {
+    expect(datesEnding("2028-03-01", 3)).toEqual(["2028-02-28", "2028-02-29", "2028-03-01"]);
+    expect(datesBetween("2026-03-02", "2026-03-01")).toEqual([]);
+  });
+
+  test("adding days and counting them undo each other", () => {
+    const property = fc.property(anyDate, fc.integer({ min: -800, max: 800 }), (date, days) => {
+      expect(daysBetween(date, addDays(date, days))).toBe(days);
+    });
+    fc.assert(property, SEEDED);
+  });
+});
+
+describe("the team's day", () => {
+  test("03:30Z on 10 March is 9 March in Los Angeles", () => {
+    expect(dateIn("America/Los_Angeles", Date.parse("2026-03-10T03:30Z"))).toBe("2026-03-09");
+  });
+
+  test.each([
+    ["Europe/London", "2026-03-29", 23, "2026-03-29T11:00Z"],
+    ["Europe/London", "2026-10-25", 25, "2026-10-25T12:00Z"],
+    ["America/Santiago", "2026-09-06", 23, "2026-09-06T15:00Z"],
+    ["America/Santiago", "2026-04-04", 25, "2026-04-04T15:00Z"],
+    ["Asia/Kathmandu", "2026-03-09", 24, "2026-03-09T06:15Z"],
+  ])("in %s, %s has %i hours and its noon at %s", (zone, date, hours, noon) => {
+    expect((endOfDay(zone, date) - endOfDay(zone, addDays(date, -1))) / HOUR_MS).toBe(hours);
+    expect(iso(checkInDeadline(zone, date))).toBe(noon);
+  });
+
+  test("ends at the first instant that has the next date", () => {
+    const check = (zone: string, date: string) => {
+      const end = endOfDay(zone, date);
+      expect([dateIn(zone, end - 1), dateIn(zone, end)]).toEqual([date, addDays(date, 1)]);
+    };
+    for (const date of datesBetween("2026-01-01", "2026-12-31")) {
+      for (const zone of ["America/Santiago", "America/Havana"]) check(zone, date);
+    }
+    fc.assert(fc.property(awkwardZone, anyDate, check), SEEDED);
+  });
+
+  test("agrees with the platform's own zone data", () => {
+    const zones = fc.constantFrom("Europe/London", "Asia/Kathmandu", "America/Los_Angeles");
+    const property = fc.property(zones, anyInstant, (timeZone, instant) => {
+      expect(dateIn(timeZone, instant)).toBe(
+        new Date(instant).toLocaleDateString("sv", { timeZone }),
+      );
+    });
+    fc.assert(property, SEEDED);
+  });
+
+  test("a zone is found in any letter case", () => {
+    expect([findTimeZone(" europe/LISBON "), findTimeZone("Europe/Atlantis")]).toEqual([
+      "Europe/Lisbon",
+      undefined,
+    ]);
+  });
+});
+
+describe("reminders", () => {
+  const london = { deviceZone: "Europe/London", teamZone: "Europe/London", checkedIn: [], days: 1 };
+  const now = Date.parse("2026-10-24T06:30Z");
+
+  test("stay at 08:00 when the clocks go back", () => {
+    expect(reminderTimes({ ...london, now }).map(iso)).toEqual([
+      "2026-10-24T07:00Z",
+      "2026-10-25T08:00Z",
+    ]);
+  });
+
+  test("skip a day that is answered, and follow the phone's zone", () => {
+    expect(reminderTimes({ ...london, now, checkedIn: ["2026-10-24"] }).map(iso)).toEqual([
+      "2026-10-25T08:00Z",
+    ]);
+    expect(reminderTimes({ ...london, now, deviceZone: "Asia/Kathmandu" }).map(iso)).toEqual([
+      "2026-10-25T02:15Z",
+    ]);
+  });
+});

@@ -1,0 +1,113 @@
+import fc from "fast-check";
+import { describe, expect, test } from "vitest";
+import { DAY_MS, datesEnding } from "../src/calendar";
+import {
+  deadlinesBetween,
+  lastCalmDate,
+  missedCheckIns,
+  nextFlagChange,
+  reviewEntry,
+} from "../src/flags";
+import { dateIn } from "../src/teamDay";
+import { SEEDED, anyInstant, awkwardZone } from "./arbitraries";
+
+const entry = (date: string, total: number, painArea: string | null = null) => ({
+  date,
+  total,
+  painArea,
+});
+const history = (totals: number[]) =>
+  datesEnding("2026-03-08", totals.length).map((date, index) => entry(date, totals[index]!));
+const kindsRaised = (total: number, totals: number[]) =>
+  reviewEntry(entry("2026-03-09", total), history(totals)).raised.map(({ kind }) => kind);
+
+describe("an entry", () => {
+  test.each([
+    [13, 0, []],
+    [12, 0, ["low_wellness"]],
+    [17, 7, []],
+    [16, 7, ["wellness_drop"]],
+    [16, 6, []],
+    [12, 7, ["low_wellness", "wellness_drop"]],
+  ])("of %i after %i days of 20 raises %j", (total, days, kinds) => {
+    expect(kindsRaised(total, Array(days).fill(20))).toEqual(kinds);
+  });
+
+  test("is a drop exactly when it is at most four fifths of the mean", () => {
+    const total = fc.integer({ min: 5, max: 25 });
+    const property = fc.property(
+      total,
+      fc.array(total, { minLength: 7, maxLength: 28 }),
+      (today, totals) => {
+        const sum = totals.reduce((a, b) => a + b);
+        expect(kindsRaised(today, totals).includes("wellness_drop")).toBe(
+          5 * today * totals.length <= 4 * sum,
+        );
+      },
+    );
+    fc.assert(property, SEEDED);
+  });
+
+  test("that comes late is cleared, kind by kind, by the last later day without that condition", () => {
+    const later = [entry("2026-03-10", 19, "Neck"), entry("2026-03-11", 10, "Neck")];
+    const { raised, clearOn } = reviewEntry(entry("2026-03-09", 11, "Neck"), later);
+    expect(raised.map(({ date }) => date)).toEqual(["2026-03-09", "2026-03-09"]);
+    expect(Object.fromEntries(clearOn)).toEqual({
+      low_wellness: "2026-03-10",
+      wellness_drop: "2026-03-11",
+      missing_checkin: "2026-03-11",
+    });
+  });
+});
+
+test("the last calm date is the one before the run of high days that ends today", () => {
+  const high = ["2026-03-05", "2026-03-08", "2026-03-09"];
+  expect(lastCalmDate(high, "2026-03-01", "2026-03-09")).toBe("2026-03-07");
+  expect(lastCalmDate(high, "2026-03-01", "2026-03-10")).toBe("2026-03-10");
+  expect(lastCalmDate(high, "2026-03-08", "2026-03-09")).toBeUndefined();
+});
+
+describe("deadlines", () => {
+  test("are each met once, however the time between catch-ups is cut", () => {
+    const span = fc.nat(4 * DAY_MS);
+    const property = fc.property(
+      awkwardZone,
+      anyInstant,
+      span,
+      span,
+      (zone, start, first, second) => {
+        const [middle, end] = [start + first, start + first + second];
+        expect([
+          ...deadlinesBetween(zone, start, middle),
+          ...deadlinesBetween(zone, middle, end),
+        ]).toEqual(deadlinesBetween(zone, start, end));
+      },
+    );
+    fc.assert(property, SEEDED);
+  });
+
+  test("nothing falls due before the next flag change, and something does then", () => {
+    const property = fc.property(awkwardZone, anyInstant, (zone, now) => {
+      const isDue = (at: number) =>
+        deadlinesBetween(zone, now, at).length > 0 || dateIn(zone, at) !== dateIn(zone, now);
+      const next = nextFlagChange(zone, now);
+      expect([isDue(next - 1), isDue(next)]).toEqual([false, true]);
+    });
+    fc.assert(property, SEEDED);
+  });
+
+  test("are missed by those who were there before noon and had not saved by then", () => {
+    const at = (time: string) => Date.parse(`2026-03-${time}Z`);
+    const deadlines = deadlinesBetween("UTC", at("01T00:00"), at("05T12:00"));
+    const entries = [
+      { date: "2026-03-03", firstSavedAt: at("03T11:59") },
+      { date: "2026-03-04", firstSavedAt: at("04T12:00") },
+    ];
+    const missed = (dataDeletedAt: number | null) =>
+      missedCheckIns("UTC", deadlines, { roleSince: at("01T12:00"), dataDeletedAt, entries }).map(
+        ({ date }) => date,
+      );
+    expect(missed(null)).toEqual(["2026-03-02", "2026-03-04", "2026-03-05"]);
+    expect(missed(at("04T06:00"))).toEqual(["2026-03-05"]);
+  });
+});
