@@ -26,7 +26,10 @@ const installed = outputOf("npm", ["ls", "--all", "--parseable"], { cwd: folder 
 assert.doesNotMatch(installed, /node_modules.@?react/, "The package needs no React Native");
 
 const command = join(folder, "node_modules/.bin/athlete-monitor");
-assert.match(outputOf(command, ["--help"], { cwd: folder }), /Usage: athlete-monitor/);
+assert.match(
+  outputOf(command, ["--help"], { cwd: folder, timeout: 30_000 }),
+  /Usage: athlete-monitor/,
+);
 
 const port = await freePort();
 const env = { PATH: process.env.PATH, PORT: String(port) };
