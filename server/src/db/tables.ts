@@ -3,6 +3,7 @@ import type { Insight } from "@athlete-monitor/domain/api/insights";
 import type { SessionLoad, SessionType } from "@athlete-monitor/domain/api/sessions";
 import type { Answers } from "@athlete-monitor/domain/api/wellness";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
+import type { Language } from "@athlete-monitor/domain/languages";
 import type { LoadDay } from "@athlete-monitor/domain/load";
 import type { Role } from "@athlete-monitor/domain/roles";
 import type { Kysely } from "kysely";
@@ -127,19 +128,40 @@ export interface Tables {
     athleteId: string | null;
     inputsFrom: CalendarDate;
     inputsTo: CalendarDate;
+    /** Set while it is pending, and renewed by the server that waits for the model. */
+    leasedUntil: Instant | null;
     createdAt: Instant;
   };
   /** Whom an insight covered, and under which label. */
   insightAthletes: { insightId: string; athleteId: string; label: string };
   deletionRequests: {
     id: string;
-    userId: string;
+    /** Null once the account is gone, which is before the request is done. */
+    userId: string | null;
     teamId: string | null;
     scope: "my_data" | "team";
     closeAccount: Bit;
     status: "received" | "done";
     createdAt: Instant;
   };
+  pushKeys: { name: "vapid"; publicKey: string; privateKey: string };
+  /** One for each sign-in, and gone with it. */
+  devices: {
+    signInId: string;
+    channel: "web" | "apns";
+    /** A Web Push endpoint or an APNs token. */
+    address: string;
+    timezone: string;
+    language: Language;
+    /** For Web Push: this server's own address, and each message encrypted for the browser. */
+    contact: string | null;
+    sealedReminder: string | null;
+    sealedRating: string | null;
+    /** Null for a device that schedules its own reminder. */
+    remindAt: Instant | null;
+  };
+  /** `dueAt` is null once a server has taken the prompt to send it. */
+  ratingPrompts: { loadId: string; dueAt: Instant | null; expiresAt: Instant };
 }
 
 /** The database, or a transaction on it. */

@@ -85,14 +85,15 @@ const statements = (clustered: string) => [
     id text primary key, "teamId" ${OF_TEAM},
     "athleteId" text references users (id) on delete cascade, severity text not null,
     text text not null, "inputsFrom" text not null, "inputsTo" text not null, status text not null,
-    source text not null, "createdAt" bigint not null)`,
+    source text not null, "leasedUntil" bigint, "createdAt" bigint not null)`,
+  `create index "leasedInsights" on insights ("leasedUntil") where "leasedUntil" is not null`,
   `create index "insightsByTeam" on insights ("teamId", "createdAt")`,
   `create table "insightAthletes" (
     "insightId" text not null references insights (id) on delete cascade, "athleteId" ${OF_USER},
     label text not null, primary key ("insightId", "athleteId"))`,
   `create index "insightsByAthlete" on "insightAthletes" ("athleteId")`,
   `create table "deletionRequests" (
-    id text primary key, "userId" ${OF_USER}, "teamId" text, scope text not null,
+    id text primary key, "userId" ${BY_USER}, "teamId" text, scope text not null,
     "closeAccount" integer not null, status text not null, "createdAt" bigint not null)`,
   `create index "deletionsByUser" on "deletionRequests" ("userId")`,
 ];

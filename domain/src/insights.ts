@@ -1,0 +1,146 @@
+import { FLAG_KINDS, type FlagChip, type FlagKind } from "./api/flags";
+import type { Insight } from "./api/insights";
+import type { AthleteCard } from "./api/monitoring";
+import { daysBetween, type CalendarDate } from "./calendar";
+import type { LoadDay, RiskBand } from "./load";
+import {
+  SPARKLINE_DAYS,
+  WELLNESS_ITEMS,
+  baselineBefore,
+  usualTotal,
+  type DatedTotal,
+  type WellnessItem,
+  type WellnessScores,
+} from "./wellness";
+
+type Severity = Insight["severity"];
+
+/** The numbers of a check-in. */
+export type ScoredDay = DatedTotal & WellnessScores & { sleepHours: number };
+
+export type FlagFacts = Pick<
+  FlagChip,
+  "kind" | "date" | "days" | "total" | "usual" | "editedTo"
+> & {
+  isResolved: boolean;
+};
+
+/** All that an insight may know of an athlete. No field can hold a name, an id or typed text. */
+export interface AthleteFacts {
+  label: string;
+  severity: Severity;
+  /** The last check-in of the past week. */
+  latest: DatedTotal | null;
+  usual: number | null;
+  /** The item of that check-in that is furthest below its mean, if one is a whole point below. */
+  fallenItem: { item: WellnessItem; score: number; usual: number } | null;
+  acwr: number | null;
+  riskBand: RiskBand;
+  unrated: number;
+  flags: FlagFacts[];
+}
+
+export type InsightFacts = { date: CalendarDate } & (
+  | { about: "team"; athletes: AthleteFacts[] }
+  | { about: "athlete"; athlete: AthleteFacts; entries: ScoredDay[]; loads: LoadDay[] }
+);
+
+/** Most pressing first. */
+const SEVERITIES = ["act", "watch", "info"] as const;
+const KINDS_TO_ACT_ON: FlagKind[] = ["pain_reported", "high_acwr", "low_wellness"];
+
+export const worstSeverity = (all: readonly { severity: Severity }[]): Severity =>
+  SEVERITIES.find((level) => all.some(({ severity }) => severity === level)) ?? "info";
+
+const severityOf = (flags: readonly FlagFacts[]): Severity => {
+  if (flags.some((flag) => !flag.isResolved && KINDS_TO_ACT_ON.includes(flag.kind))) return "act";
+  return flags.length > 0 ? "watch" : "info";
+};
+
+const flagFacts = ({ kind, date, days, total, usual, editedTo, status }: FlagChip): FlagFacts => ({
+  kind,
+  date,
+  days,
+  total,
+  usual,
+  editedTo,
+  isResolved: status === "resolved",
+});
+
+const fallenItemOf = (latest: ScoredDay, earlier: readonly ScoredDay[]) => {
+  const [fallen] = WELLNESS_ITEMS.map((item) => ({
+    item,
+    score: latest[item],
+    usual: earlier.reduce((sum, entry) => sum + entry[item], 0) / earlier.length,
+  }))
+    .filter(({ score, usual }) => usual - score >= 1)
+    .sort((a, b) => a.score - a.usual - (b.score - b.usual));
+  return fallen ? { ...fallen, usual: Math.round(fallen.usual) } : null;
+};
+
+/** `entries` are the athlete's check-ins from 28 days before `date`, oldest first. */
+const factsOf = (card: AthleteCard, entries: readonly ScoredDay[], date: CalendarDate) => {
+  const last = entries.at(-1);
+  const latest = last && daysBetween(last.date, date) < SPARKLINE_DAYS ? last : null;
+  const baseline = baselineBefore(latest?.date ?? date, entries);
+  const flags = card.flags.filter((flag) => !flag.checkedInLate).map(flagFacts);
+  return {
+    severity: severityOf(flags),
+    latest: latest && { date: latest.date, total: latest.total },
+    usual: baseline && usualTotal(baseline),
+    fallenItem: latest && baseline && fallenItemOf(latest, entries.slice(0, -1)),
+    acwr: card.acwr,
+    riskBand: card.riskBand,
+    unrated: card.unrated,
+    flags,
+  };
+};
+
+/** Lower is more pressing: by the first kind of flag, and with no flag by the load. */
+const rankOf = ({ flags: [first], riskBand }: Pick<AthleteFacts, "flags" | "riskBand">) =>
+  first ? FLAG_KINDS.indexOf(first.kind) : FLAG_KINDS.length + (riskBand === "caution" ? 0 : 1);
+
+/** Labels athletes A1, A2 and so on, most pressing first. Ties go by id, so order shows no name. */
+export const labelAthletes = (
+  cards: readonly AthleteCard[],
+  entries: ReadonlyMap<string, readonly ScoredDay[]>,
+  date: CalendarDate,
+): { athleteId: string; facts: AthleteFacts }[] =>
+  cards
+    .map((card) => ({
+      athleteId: card.athleteId,
+      facts: factsOf(card, entries.get(card.athleteId) ?? [], date),
+    }))
+    .sort(
+      (a, b) =>
+        SEVERITIES.indexOf(a.facts.severity) - SEVERITIES.indexOf(b.facts.severity) ||
+        rankOf(a.facts) - rankOf(b.facts) ||
+        b.facts.flags.length - a.facts.flags.length ||
+        a.athleteId.localeCompare(b.athleteId),
+    )
+    .map(({ athleteId, facts }, index) => ({
+      athleteId,
+      facts: { label: `A${index + 1}`, ...facts },
+    }));
+
+const roundedMean = (values: readonly number[]) =>
+  values.length > 0 ? Math.round(values.reduce((a, b) => a + b) / values.length) : null;
+
+/** The squad's check-ins on `date`. Its usual is given only if all who checked in have one. */
+export const squadWellness = (athletes: readonly AthleteFacts[], date: CalendarDate) => {
+  const present = athletes.filter(({ latest }) => latest?.date === date);
+  const usuals = present.flatMap(({ usual }) => usual ?? []);
+  return {
+    checkedIn: present.length,
+    mean: roundedMean(present.flatMap(({ latest }) => latest?.total ?? [])),
+    usual: usuals.length === present.length ? roundedMean(usuals) : null,
+  };
+};
+
+const LABEL = /\bA\d+\b/g;
+
+export const labelsIn = (text: string): string[] => text.match(LABEL) ?? [];
+
+/** In one pass, so that a name which looks like a label stays as it is. */
+export const withNames = (text: string, names: ReadonlyMap<string, string>): string =>
+  text.replace(LABEL, (label) => names.get(label) ?? label);

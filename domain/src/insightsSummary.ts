@@ -1,0 +1,111 @@
+import { TEXT_LIMITS } from "./api/fields";
+import type { CalendarDate } from "./calendar";
+import {
+  labelsIn,
+  squadWellness,
+  type AthleteFacts,
+  type FlagFacts,
+  type InsightFacts,
+} from "./insights";
+import { INSIGHT_WORDS, type InsightWords } from "./insightsWords";
+import type { Language } from "./languages";
+import { loadChangePercent, type LoadDay } from "./load";
+
+const MOST_NAMED = 6;
+
+const dayOf = ({ locale }: InsightWords, date: CalendarDate) =>
+  new Date(date).toLocaleDateString(locale, { day: "numeric", month: "long", timeZone: "UTC" });
+
+const sentence = (phrase: string) => `${phrase.charAt(0).toUpperCase()}${phrase.slice(1)}.`;
+
+const usually = (words: InsightWords, usual: number | null) =>
+  usual === null ? "" : words.usually(usual);
+
+const loadChange = (words: InsightWords, acwr: number) => {
+  const percent = loadChangePercent(acwr);
+  if (percent === 0) return words.level;
+  return percent > 0 ? words.above(percent) : words.below(-percent);
+};
+
+/** Nothing for a standing high_acwr flag, which the change in load says better. */
+const flagPhrase = (words: InsightWords, flag: FlagFacts, { riskBand }: AthleteFacts) => {
+  const { kind, days, total, usual, editedTo } = flag;
+  const day = dayOf(words, flag.date);
+  const resolved = flag.isResolved ? words.resolved : "";
+  if (kind === "missing_checkin") return words.silent(day, days);
+  if (kind === "high_acwr") return riskBand === "high" ? [] : words.highLoad(day) + resolved;
+  if (kind === "pain_reported") {
+    return words.pain(day, days) + (editedTo === null ? "" : words.painTakenBack) + resolved;
+  }
+  if (total === null) return [];
+  const edited = editedTo === null ? "" : words.edited(editedTo);
+  return words.wellness(total, day) + edited + usually(words, usual) + resolved;
+};
+
+/** One check-in can raise both wellness flags, and is then told once. */
+const flagPhrases = (words: InsightWords, athlete: AthleteFacts) => [
+  ...new Set(athlete.flags.flatMap((flag) => flagPhrase(words, flag, athlete))),
+];
+
+const athleteSummary = (words: InsightWords, athlete: AthleteFacts, today?: LoadDay) => {
+  const { label, severity, latest, usual, fallenItem: fallen, acwr, unrated, flags } = athlete;
+  const phrases = flagPhrases(words, athlete);
+  if (latest && !flags.some(({ date, total }) => date === latest.date && total !== null)) {
+    phrases.push(words.wellness(latest.total, dayOf(words, latest.date)) + usually(words, usual));
+  }
+  if (!latest && !flags.some(({ kind }) => kind === "missing_checkin")) {
+    phrases.push(words.noCheckIn);
+  }
+  if (fallen) phrases.push(words.fallen(words.items[fallen.item], fallen.score, fallen.usual));
+
+  const whole = (load: number) => Math.round(load).toLocaleString(words.locale);
+  phrases.push(
+    acwr === null || !today
+      ? words.noRatio
+      : loadChange(words, acwr) + words.against(whole(today.acute7), whole(today.chronic28Avg)),
+  );
+  if (unrated > 0) phrases.push(words.unrated(unrated));
+  return `${words.advice[severity](label)}\n${phrases.map(sentence).join(" ")}`;
+};
+
+const isLoadUp = ({ riskBand }: AthleteFacts) => riskBand === "caution" || riskBand === "high";
+
+const lineOn = (words: InsightWords, athlete: AthleteFacts) => {
+  const { label, acwr } = athlete;
+  const load = acwr !== null && isLoadUp(athlete) ? [loadChange(words, acwr)] : [];
+  return `• ${label}: ${[...flagPhrases(words, athlete), ...load].join("; ")}.`;
+};
+
+const linesOn = (words: InsightWords, named: readonly AthleteFacts[]) =>
+  (["act", "watch"] as const).flatMap((level) => {
+    const group = named.filter(({ severity }) => (severity === "act") === (level === "act"));
+    if (group.length === 0) return [];
+    return ["", words.headings[level], ...group.map((athlete) => lineOn(words, athlete))];
+  });
+
+const fitsWithAnyNames = (text: string) =>
+  text.length + labelsIn(text).length * TEXT_LIMITS.displayName <= TEXT_LIMITS.insight;
+
+const teamSummary = (words: InsightWords, athletes: AthleteFacts[], date: CalendarDate) => {
+  if (athletes.length === 0) return words.noAthletes;
+  const { checkedIn, mean, usual } = squadWellness(athletes, date);
+  const opening = sentence(
+    words.checkedIn(checkedIn, athletes.length, dayOf(words, date)) +
+      (mean === null ? "" : words.mean(mean) + usually(words, usual)),
+  );
+  const notable = athletes.filter((athlete) => athlete.flags.length > 0 || isLoadUp(athlete));
+  if (notable.length === 0) return `${opening} ${words.calm}`;
+
+  const naming = (count: number): string => {
+    const more = notable.length > count ? [words.more(notable.length - count)] : [];
+    const text = [opening, ...linesOn(words, notable.slice(0, count)), ...more].join("\n");
+    return fitsWithAnyNames(text) ? text : naming(count - 1);
+  };
+  return naming(MOST_NAMED);
+};
+
+/** What changed, by how much and whom to talk to. Athletes appear by their labels. */
+export const summaryByRules = (facts: InsightFacts, language: Language): string =>
+  facts.about === "team"
+    ? teamSummary(INSIGHT_WORDS[language], facts.athletes, facts.date)
+    : athleteSummary(INSIGHT_WORDS[language], facts.athlete, facts.loads.at(-1));

@@ -1,0 +1,29 @@
+import { sql } from "kysely";
+import type { Context } from "../context";
+import type { Db } from "../db/tables";
+
+/** False when a reader, such as a backup, still needs the log. */
+const checkpoint = async (db: Db, mode: "passive" | "truncate") => {
+  const { rows } = await sql<{ busy: number; log: number; checkpointed: number }>`
+    pragma wal_checkpoint(${sql.raw(mode)})`.execute(db);
+  return rows.every(({ busy, log, checkpointed }) => busy === 0 && log === checkpointed);
+};
+
+// secure_delete blanks a deleted row, but not the copies that rebalancing left in other pages'
+// free space. Only a rewrite of the file removes those. The first checkpoint never waits.
+const scrubSqlite = async (db: Db) => {
+  if (!(await checkpoint(db, "passive"))) return false;
+  await sql`vacuum`.execute(db);
+  return checkpoint(db, "truncate");
+};
+
+// This frees dead rows for reuse. Overwriting them takes VACUUM FULL, which locks every team out.
+const scrubPostgres = async (db: Db) => {
+  await sql`vacuum (skip_locked) users, teams, memberships, "wellnessEntries", sessions,
+    "sessionLoads", "dailyMetrics", flags, notes, insights, "insightAthletes"`.execute(db);
+  return true;
+};
+
+/** Clears deleted rows out of the database's files. False when it must be tried again later. */
+export const scrubDeletedRows = ({ db, settings }: Context): Promise<boolean> =>
+  settings.DATABASE_URL ? scrubPostgres(db) : scrubSqlite(db);

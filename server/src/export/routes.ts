@@ -1,0 +1,78 @@
+import { Readable } from "node:stream";
+import { setImmediate as nextTurn } from "node:timers/promises";
+import { exportQuery } from "@athlete-monitor/domain/api/privacy";
+import { byDisplayName } from "@athlete-monitor/domain/flagDisplay";
+import { dateIn } from "@athlete-monitor/domain/teamDay";
+import { stringify, type Options } from "csv-stringify/sync";
+import { callerOf, memberOf } from "../auth/access";
+import { isStillMember } from "../auth/caller";
+import { Refusal } from "../http/refusal";
+import type { Routes } from "../http/route";
+import { SHEETS } from "./sheets";
+import { EXPORT_WORDS, type ExportWords } from "./words";
+
+/** Without it Excel reads the file in the region's old code page. */
+const BYTE_ORDER_MARK = "\uFEFF";
+
+const forExcel = ({ delimiter, decimalMark }: ExportWords): Options => ({
+  delimiter,
+  record_delimiter: "windows",
+  quote_record_delimiter: true,
+  escape_formulas: true,
+  cast: { number: (value) => String(value).replace(".", decimalMark) },
+});
+
+export const exportRoutes: Routes = (app, { db, now }) => {
+  app.get(
+    "/export.csv",
+    {
+      exposeHeadRoute: false,
+      config: { access: "staff" },
+      schema: {
+        summary: "The team's records as CSV: a row an athlete and day, or a row a rating",
+        querystring: exportQuery,
+      },
+    },
+    async (request, reply) => {
+      const { signInId } = callerOf(request);
+      const reader = memberOf(request);
+      const { id: teamId, timezone } = reader.team;
+      const { kind, language } = request.query;
+      const { columns, pages } = SHEETS[kind];
+      const words = EXPORT_WORDS[language];
+      const options = forExcel(words);
+      const today = dateIn(timezone, now());
+      // Everyone who is or was in the team, since today's staff may once have been athletes.
+      const people = await db
+        .selectFrom("memberships")
+        .innerJoin("users", "users.id", "userId")
+        .select(["userId", "displayName"])
+        .where("teamId", "=", teamId)
+        .orderBy("userId")
+        .execute();
+
+      // An error here cuts the connection before the last chunk, so no client takes a part for all.
+      const chunks = async function* () {
+        yield BYTE_ORDER_MARK + stringify([columns.map((key) => words.headers[key])], options);
+        for (const { userId: athleteId, displayName: athlete } of people.sort(byDisplayName)) {
+          for await (const page of pages(db, { teamId, athleteId }, words, today)) {
+            const who = { athlete, athleteId };
+            const rows = page.map((row) => Object.assign(row, who));
+            yield stringify(
+              rows.map((row) => columns.map((key) => row[key])),
+              options,
+            );
+            // SQLite answers at once, so nothing else here gives other requests a turn.
+            await nextTurn();
+          }
+          if (!(await isStillMember(db, signInId, reader, now()))) throw new Refusal("forbidden");
+        }
+      };
+
+      return reply
+        .type("text/csv; charset=utf-8")
+        .header("content-disposition", `attachment; filename="${kind}-${today}.csv"`)
+        .send(Readable.from(chunks(), { objectMode: false }));
+    },
+  );
+};

@@ -1,0 +1,112 @@
+import { TEXT_LIMITS, exactText } from "@athlete-monitor/domain/api/fields";
+import { labelsIn } from "@athlete-monitor/domain/insights";
+import * as z from "zod";
+import type { Settings } from "../settings";
+import type { Prompt } from "./prompt";
+
+const MAX_REPLY_TOKENS = 600;
+const MAX_BODY_BYTES = 256 * 1024;
+
+// llama.cpp compiles this to a grammar, and refuses one with 2,000 repetitions or more.
+const REPLY_FORMAT = {
+  type: "json_schema",
+  json_schema: {
+    name: "insight",
+    strict: true,
+    schema: {
+      type: "object",
+      properties: { text: { type: "string", minLength: 1, maxLength: TEXT_LIMITS.insight } },
+      required: ["text"],
+      additionalProperties: false,
+    },
+  },
+};
+
+// A reply that ran out of tokens is still a 200, with the reason "length".
+const completionSchema = z.object({
+  choices: z.tuple([
+    z.object({ finish_reason: z.literal("stop"), message: z.object({ content: z.string() }) }),
+  ]),
+});
+
+// A grammar ends a text at its limit wherever that falls, so one that reaches it was cut off.
+const replySchema = z.object({
+  text: exactText(TEXT_LIMITS.insight - 1)
+    .trim()
+    .min(1),
+});
+
+/** Errors are logged, so these name the fault and never quote the reply. */
+const parse = <T>(schema: z.ZodType<T>, json: string, what: string): T => {
+  let value: unknown;
+  try {
+    value = JSON.parse(json);
+  } catch {
+    throw new Error(`The model's ${what} is not JSON`);
+  }
+  const { data, error } = schema.safeParse(value);
+  if (!error) return data;
+  const faults = error.issues.map(({ path, message }) => `${path.join(".")}: ${message}`);
+  throw new Error(`The model's ${what} was refused (${faults.join("; ")})`);
+};
+
+const readBody = async (body: AsyncIterable<Uint8Array>) => {
+  const chunks = [];
+  let size = 0;
+  for await (const chunk of body) {
+    size += chunk.length;
+    if (size > MAX_BODY_BYTES) throw new Error(`The model sent over ${MAX_BODY_BYTES} bytes`);
+    chunks.push(chunk);
+  }
+  return Buffer.concat(chunks).toString();
+};
+
+const complete = async (settings: Settings, { system, user }: Prompt, signal: AbortSignal) => {
+  const { AI_URL, AI_MODEL, AI_KEY } = settings;
+  const response = await fetch(`${AI_URL}/chat/completions`, {
+    method: "POST",
+    headers: {
+      "content-type": "application/json",
+      ...(AI_KEY && { authorization: `Bearer ${AI_KEY}` }),
+    },
+    body: JSON.stringify({
+      model: AI_MODEL,
+      messages: [
+        { role: "system", content: system },
+        { role: "user", content: user },
+      ],
+      response_format: REPLY_FORMAT,
+      max_tokens: MAX_REPLY_TOKENS,
+      temperature: 0.2,
+      stream: false,
+    }),
+    // The figures go to the address that the operator named, and nowhere else.
+    redirect: "manual",
+    signal,
+  }).catch((error: unknown) => {
+    signal.throwIfAborted();
+    const { data } = z.object({ cause: z.object({ code: z.string() }) }).safeParse(error);
+    throw new Error(`AI_URL could not be reached (${data?.cause.code ?? "no connection made"})`);
+  });
+  if (response.ok && response.body) return readBody(response.body);
+  await response.body?.cancel();
+  throw new Error(`The model's server answered ${response.status}`);
+};
+
+/** The text that the server at AI_URL writes. Throws unless it is whole, in time and valid. */
+export const askModel = async (settings: Settings, prompt: Prompt, closing: AbortSignal) => {
+  const late = new AbortController();
+  const timer = setTimeout(
+    () => late.abort(new Error("The model did not answer within AI_TIMEOUT_MS")),
+    settings.AI_TIMEOUT_MS,
+  );
+  const body = await complete(settings, prompt, AbortSignal.any([closing, late.signal])).finally(
+    () => clearTimeout(timer),
+  );
+  const [{ message }] = parse(completionSchema, body, "answer").choices;
+  const { text } = parse(replySchema, message.content, "message");
+  if (labelsIn(text).some((label) => !prompt.labels.includes(label))) {
+    throw new Error("The model named an athlete that it was not told of");
+  }
+  return text;
+};

@@ -1,0 +1,98 @@
+import { FLAG_KINDS } from "@athlete-monitor/domain/api/flags";
+import {
+  squadWellness,
+  type AthleteFacts,
+  type FlagFacts,
+  type InsightFacts,
+} from "@athlete-monitor/domain/insights";
+import type { Language } from "@athlete-monitor/domain/languages";
+import { loadChangePercent } from "@athlete-monitor/domain/load";
+import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
+
+/** A larger squad is given as totals and its most pressing athletes, so the prompt stays bounded. */
+const MOST_LISTED = 40;
+
+const LANGUAGE_NAMES: Record<Language, string> = { en: "English", pt: "Brazilian Portuguese" };
+
+/** Short, because a row can hold all five. */
+const FLAG_NAMES: Record<FlagFacts["kind"], string> = {
+  pain_reported: "pain",
+  high_acwr: "load",
+  low_wellness: "low",
+  wellness_drop: "drop",
+  missing_checkin: "absent",
+};
+
+const instructions = (language: Language) => `You write a short note for a sports coach.
+Say what changed, by how much, and whom to talk to first. Name at most five athletes, each by \
+its exact label, such as A1. Use only the figures given. Do not diagnose, and never call a figure \
+a chance of injury.
+wellness: the latest self-rated total, 5 to 25, higher is better. Its five items run from 1 to 5, \
+and 5 is always best. usual: the athlete's own mean. change: percent by which 7-day load is above \
+the 4-week average; over 30 is a sharp rise. unrated: sessions missing from load. An empty cell \
+is unknown.
+Flags, each with its number of days: pain (reported), load (change over 50), low (wellness 12 or \
+less), drop (wellness 20% under usual), absent (no check-in). * marks a resolved flag.
+Reply as JSON, {"text": "..."}: under 700 characters of plain ${LANGUAGE_NAMES[language]}.`;
+
+const row = (cells: (string | number | null | undefined)[]) => cells.join(",");
+
+const athleteTable = (athletes: readonly AthleteFacts[]) => [
+  "athlete,wellness,usual,change,unrated,flags",
+  ...athletes.map(({ label, latest, usual, acwr, unrated, flags }) =>
+    row([
+      label,
+      latest?.total,
+      usual,
+      acwr === null ? null : loadChangePercent(acwr),
+      unrated,
+      flags
+        .map(({ kind, days, isResolved }) => `${FLAG_NAMES[kind]}${days}${isResolved ? "*" : ""}`)
+        .join(" "),
+    ]),
+  ),
+];
+
+const teamData = ({ date, athletes }: InsightFacts & { about: "team" }) => {
+  const { checkedIn, mean } = squadWellness(athletes, date);
+  const flagged = FLAG_KINDS.map((kind) => {
+    const having = athletes.filter(({ flags }) => flags.some((flag) => flag.kind === kind));
+    return `${FLAG_NAMES[kind]} ${having.length}`;
+  });
+  return [
+    `Squad: ${athletes.length}. Checked in today: ${checkedIn}, mean ${mean ?? "unknown"}.`,
+    `Athletes with each flag: ${flagged.join(", ")}.`,
+    "Most pressing first:",
+    ...athleteTable(athletes.slice(0, MOST_LISTED)),
+  ];
+};
+
+const athleteData = ({ athlete, entries, loads }: InsightFacts & { about: "athlete" }) => [
+  ...athleteTable([athlete]),
+  "",
+  row(["date", ...WELLNESS_ITEMS, "wellness", "hours slept"]),
+  ...entries.map((entry) =>
+    row([entry.date, ...WELLNESS_ITEMS.map((item) => entry[item]), entry.total, entry.sleepHours]),
+  ),
+  "",
+  "date,load (effort x minutes)",
+  ...loads.filter(({ dailyLoad }) => dailyLoad > 0).map((day) => row([day.date, day.dailyLoad])),
+];
+
+export interface Prompt {
+  system: string;
+  user: string;
+  /** The only labels that a reply may use. */
+  labels: string[];
+}
+
+/** Everything that the model is told. Each value is picked by name: no record is passed whole. */
+export const buildPrompt = (facts: InsightFacts, language: Language): Prompt => {
+  const isTeam = facts.about === "team";
+  const listed = isTeam ? facts.athletes.slice(0, MOST_LISTED) : [facts.athlete];
+  return {
+    system: instructions(language),
+    user: [`Today: ${facts.date}`, ...(isTeam ? teamData(facts) : athleteData(facts))].join("\n"),
+    labels: listed.map(({ label }) => label),
+  };
+};

@@ -1,0 +1,107 @@
+import { randomUUID } from "node:crypto";
+import { INSIGHTS_PER_DAY, type Insight } from "@athlete-monitor/domain/api/insights";
+import type { Team } from "@athlete-monitor/domain/api/teams";
+import { labelsIn, withNames, worstSeverity } from "@athlete-monitor/domain/insights";
+import { summaryByRules } from "@athlete-monitor/domain/insightsSummary";
+import type { Language } from "@athlete-monitor/domain/languages";
+import { endOfDay } from "@athlete-monitor/domain/teamDay";
+import { countUse } from "../allowance";
+import { inBatches } from "../db/batches";
+import { lockTeam } from "../db/locks";
+import type { Db } from "../db/tables";
+import { Refusal } from "../http/refusal";
+import { gatherFacts } from "./facts";
+import { LEASE_MS } from "./leases";
+
+const LISTED = 100;
+
+interface Request {
+  team: Team;
+  athleteId?: string;
+  language: Language;
+  source: Insight["source"];
+}
+
+/**
+ * Records an insight and whom it covers. Under the team's lock, a deletion either comes first and
+ * its records are not read, or comes after and removes the insight.
+ */
+export const createInsight = async (
+  trx: Db,
+  { team, athleteId, language, source }: Request,
+  clock: () => number,
+) => {
+  if (!(await lockTeam(trx, team.id)).team) throw new Refusal("forbidden");
+  const now = clock();
+  const { from, covered, facts } = await gatherFacts(trx, team, now, athleteId);
+  // Counted apart from the insights themselves, which a deletion removes.
+  const dayEnd = endOfDay(team.timezone, facts.date);
+  const { count } = await countUse(trx, `insights ${team.id}`, now, dayEnd);
+  if (count > INSIGHTS_PER_DAY) {
+    const message = `The team has asked for its ${INSIGHTS_PER_DAY} insights today. Try again tomorrow`;
+    throw new Refusal("insight_limit", message);
+  }
+
+  const { id, status } = await trx
+    .insertInto("insights")
+    .values({
+      id: randomUUID(),
+      teamId: team.id,
+      athleteId,
+      severity: worstSeverity(covered.map((athlete) => athlete.facts)),
+      inputsFrom: from,
+      inputsTo: facts.date,
+      source,
+      createdAt: now,
+      ...(source === "rules"
+        ? { status: "ready", text: summaryByRules(facts, language) }
+        : { status: "pending", text: "", leasedUntil: now + LEASE_MS }),
+    })
+    .returning(["id", "status"])
+    .executeTakeFirstOrThrow();
+  const labels = covered.map(({ athleteId, facts: { label } }) => ({
+    insightId: id,
+    athleteId,
+    label,
+  }));
+  for (const batch of inBatches(labels)) {
+    await trx.insertInto("insightAthletes").values(batch).execute();
+  }
+  return { id, status, facts };
+};
+
+const namesByInsight = async (db: Db, insights: { id: string; text: string }[]) => {
+  const names = new Map(insights.map(({ id }) => [id, new Map<string, string>()]));
+  const labels = new Set(insights.flatMap(({ text }) => labelsIn(text)));
+  if (labels.size === 0) return names;
+  const rows = await db
+    .selectFrom("insightAthletes")
+    .innerJoin("users", "users.id", "athleteId")
+    .select(["insightId", "label", "displayName"])
+    .where("insightId", "in", [...names.keys()])
+    .where("label", "in", [...labels])
+    .execute();
+  for (const row of rows) names.get(row.insightId)?.set(row.label, row.displayName);
+  return names;
+};
+
+/** A team's newest insights, or those on one athlete, with names in place of labels. */
+export const listInsights = async (db: Db, teamId: string, now: number, athleteId?: string) => {
+  const rows = await db
+    .selectFrom("insights")
+    .leftJoin("users", "users.id", "athleteId")
+    .select(["insights.id", "athleteId", "displayName as athleteName", "insights.createdAt"])
+    .select(["severity", "text", "inputsFrom", "inputsTo", "status", "source", "leasedUntil"])
+    .where((eb) => eb.and({ teamId, athleteId }))
+    .orderBy("insights.createdAt", "desc")
+    .limit(LISTED)
+    .execute();
+  const names = await namesByInsight(db, rows);
+  return rows.map(({ leasedUntil, ...row }): Insight => ({
+    ...row,
+    createdAt: new Date(row.createdAt).toISOString(),
+    text: withNames(row.text, names.get(row.id) ?? new Map()),
+    // So that the answer does not depend on the job that fails them having run.
+    status: leasedUntil !== null && leasedUntil <= now ? "failed" : row.status,
+  }));
+};

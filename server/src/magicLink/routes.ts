@@ -1,0 +1,62 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import { magicLinkBody, redeemLinkBody, signInAnswer } from "@athlete-monitor/domain/api/accounts";
+import { doneAnswer } from "@athlete-monitor/domain/api/fields";
+import { backgroundWork } from "../background";
+import { Refusal } from "../http/refusal";
+import { DONE, answers, type Routes } from "../http/route";
+import { sendMail, smtpOptions } from "../mail/send";
+import { issueLink, limitLinks, redeemLink } from "./links";
+import { linkMessage } from "./message";
+
+/** Long enough for the answer to have left before any work that depends on the address. */
+const ANSWER_FIRST_MS = 20;
+
+export const magicLinkRoutes: Routes = (app, { transact, now, live, settings }) => {
+  const config = { access: "public" } as const;
+  const inBackground = backgroundWork(app, "sign-in link not sent");
+
+  app.post(
+    "/auth/magic-link",
+    {
+      config,
+      schema: {
+        summary: "Mail a sign-in link. The answer is the same for an address with no account",
+        body: magicLinkBody,
+        response: answers(doneAnswer),
+      },
+    },
+    async ({ body: { email, language = "en" } }) => {
+      const { SMTP_URL, MAIL_FROM, PUBLIC_URL } = settings;
+      if (!SMTP_URL) throw new Refusal("magic_links_off", "Sign-in links are off on this server");
+      await transact((trx) => limitLinks(trx, email, now()));
+      // Never the request's Host, which would let its sender choose where the token goes.
+      const publicUrl = PUBLIC_URL ?? app.listeningOrigin;
+      const from = MAIL_FROM ?? `Athlete Monitor <no-reply@${new URL(publicUrl).hostname}>`;
+      inBackground(async (closing) => {
+        await sleep(ANSWER_FIRST_MS);
+        const token = await transact((trx) => issueLink(trx, email, now()));
+        if (!token) return;
+        const mail = { from, to: email, ...linkMessage(publicUrl, token, language) };
+        await sendMail(smtpOptions(SMTP_URL), mail, closing);
+      });
+      return DONE;
+    },
+  );
+
+  app.post(
+    "/auth/magic-link/redeem",
+    {
+      config,
+      schema: {
+        summary: "Sign in with a link's token",
+        body: redeemLinkBody,
+        response: answers(signInAnswer),
+      },
+    },
+    async ({ body, caller }) => {
+      const signIn = await transact((trx) => redeemLink(trx, body.token, now(), caller?.user.id));
+      live.publish({ kind: "access", userId: signIn.user.id });
+      return signIn;
+    },
+  );
+};
