@@ -7,10 +7,12 @@ import fastify, { type FastifyReply } from "fastify";
 import { validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
 import { guardRoutes } from "./auth/access";
 import type { Context } from "./context";
+import { drainOnClose } from "./http/drain";
 import { sendError } from "./http/errors";
 import { openApiOptions } from "./http/openApi";
 import { Refusal } from "./http/refusal";
 import type { App } from "./http/route";
+import { requireHttps } from "./http/requireHttps";
 import { serveWebApp } from "./http/webApp";
 import { ROUTES } from "./routes";
 
@@ -36,7 +38,10 @@ export const buildApp = (context: Context, webRoot: string): App => {
   const stamp = (reply: FastifyReply) =>
     reply.header(SERVER_TIME_HEADER, now()).header("cache-control", "no-store");
 
+  const { TLS_CERT: cert, TLS_KEY: key, TRUST_PROXY } = settings;
   const app = fastify({
+    ...(cert && { https: { cert, key } }),
+    trustProxy: TRUST_PROXY,
     logger: { level: settings.LOG_LEVEL },
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
@@ -56,7 +61,15 @@ export const buildApp = (context: Context, webRoot: string): App => {
     done();
   });
 
-  app.register(helmet, { contentSecurityPolicy, frameguard: { action: "deny" } });
+  drainOnClose(app);
+  if (TRUST_PROXY) requireHttps(app);
+
+  app.register(helmet, {
+    contentSecurityPolicy,
+    frameguard: { action: "deny" },
+    // The club's other sites under the same domain are not this server's to bind.
+    strictTransportSecurity: { includeSubDomains: false },
+  });
   app.register(swagger, openApiOptions);
   app.register(sse);
   app.register(rateLimit, { global: false });

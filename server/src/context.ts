@@ -14,9 +14,7 @@ export interface Context extends Database {
 export const openContext = async (
   settings: Settings,
   now: () => number = () => Date.now(),
-): Promise<Context> => ({
-  ...(await openDatabase(settings)),
-  settings,
-  now,
-  live: new LiveEvents(),
-});
+): Promise<Context> => {
+  const database = await openDatabase(settings);
+  return { ...database, settings, now, live: new LiveEvents(database.peers) };
+};

@@ -1,13 +1,56 @@
 #!/usr/bin/env node
 import { fileURLToPath } from "node:url";
-import { buildApp } from "./app";
-import { openContext } from "./context";
-import { readSettings } from "./settings";
+import { program } from "commander";
+import { version } from "../../package.json";
+import { messageOf, readSettings } from "./settings";
 
-const settings = readSettings(process.env);
-const app = buildApp(
-  await openContext(settings),
-  fileURLToPath(new URL("../web", import.meta.url)),
-);
-const address = await app.listen({ host: settings.HOST, port: settings.PORT });
-console.log(`Athlete Monitor is at ${address}/app/`);
+const WEB_ROOT = fileURLToPath(new URL("../web", import.meta.url));
+
+const SETTINGS_HELP = `
+Settings are environment variables. The main ones:
+  HOST, PORT          where to listen (127.0.0.1, 8080)
+  TLS_CERT, TLS_KEY   a certificate and its key, or
+  TRUST_PROXY         the address of an HTTPS proxy; one is needed off loopback
+  DATA_DIR            the folder of the SQLite database (./data)
+  DATABASE_URL        PostgreSQL instead, which several servers may share
+docs/self-hosting.md lists them all.`;
+
+const settings = () => readSettings(process.env);
+
+// Each command loads its own code, so that none pays for the others.
+program
+  .name("athlete-monitor")
+  .description("Daily wellness check-ins, session load and risk flags, for a club's own server")
+  .version(version)
+  .addHelpText("after", SETTINGS_HELP);
+program
+  .command("serve")
+  .description("serve the API and the web app (the default)")
+  .action(async () => (await import("./cli/serve")).serve(settings(), WEB_ROOT));
+program
+  .command("backup <file>")
+  .description("copy the database to a new file; safe while serving")
+  .action(async (file: string) => (await import("./cli/backup")).backup(settings(), file));
+program
+  .command("restore <file>")
+  .description("put a backup in place, keeping the database that it replaces")
+  .action(async (file: string) => (await import("./cli/restore")).restore(settings(), file));
+program
+  .command("reset-password <email>")
+  .description("print a new password for a user, and sign them out everywhere")
+  .action(async (email: string) =>
+    (await import("./cli/resetPassword")).resetPassword(settings(), email),
+  );
+program
+  .command("move-to-postgres")
+  .description("copy the database in DATA_DIR to the empty one at DATABASE_URL")
+  .action(async () => (await import("./cli/moveToPostgres")).moveToPostgres(settings()));
+
+try {
+  // Not commander's default command, which would take a mistyped one as its argument.
+  const words = process.argv.slice(2);
+  await program.parseAsync(words.length > 0 ? words : ["serve"], { from: "user" });
+} catch (error) {
+  console.error(messageOf(error));
+  process.exit(1);
+}

@@ -1,26 +1,28 @@
-import type { Settings } from "../settings";
-import { migrate } from "./migrate";
+import { blame, type Settings } from "../settings";
 import type { Db } from "./tables";
 
+/** The other servers on the same database. */
+export interface Peers {
+  /** Passes a text of under 8,000 bytes to each of them. */
+  tell: (message: string) => void;
+  /** Called with each text that one of them tells, and with null when some may have been lost. */
+  onMessage: (listener: (message: string | null) => void) => void;
+}
+
 export interface Database {
+  /** `db.destroy()` closes everything that was opened with it. */
   db: Db;
   /**
    * Runs `work` atomically, and resolves once it is durable. `work` may await only queries on its
    * own `trx`: on SQLite there is one connection, so the outer `db` would wait for ever.
    */
   transact: <T>(work: (trx: Db) => Promise<T>) => Promise<T>;
+  /** Only on PostgreSQL. */
+  peers?: Peers;
 }
 
-export const openDatabase = async ({ DATABASE_URL, DATA_DIR }: Settings): Promise<Database> => {
-  // Only the driver in use is loaded, which keeps the start quick and the process small.
-  const database = DATABASE_URL
-    ? (await import("./postgres")).openPostgres(DATABASE_URL)
-    : (await import("./sqlite")).openSqlite(DATA_DIR);
-  try {
-    await migrate(database.db, !DATABASE_URL);
-  } catch (error) {
-    await database.db.destroy();
-    throw error;
-  }
-  return database;
-};
+/** Opens and migrates the database. Only its driver is loaded, which keeps the process small. */
+export const openDatabase = ({ DATABASE_URL, DATA_DIR }: Settings): Promise<Database> =>
+  DATABASE_URL
+    ? blame("DATABASE_URL", async () => (await import("./postgres")).openPostgres(DATABASE_URL))
+    : blame("DATA_DIR", async () => (await import("./sqlite")).openDataDir(DATA_DIR));

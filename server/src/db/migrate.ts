@@ -1,10 +1,18 @@
 import { Migrator } from "kysely";
 import { initial } from "./migrations/001Initial";
+import { push } from "./migrations/002Push";
 import type { Db } from "./tables";
 
+const UNKNOWN_MIGRATION = /previously executed migration \S+ is missing/;
+
+/** Brings the schema up to date, whole or not at all. On failure it closes the database. */
 export const migrate = async (db: Db, isSqlite: boolean): Promise<void> => {
-  const migrations = { "001Initial": initial(isSqlite) };
+  const migrations = { "001Initial": initial(isSqlite), "002Push": push };
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
   const { error } = await migrator.migrateToLatest();
-  if (error instanceof Error) throw error;
+  if (!(error instanceof Error)) return;
+  await db.destroy();
+  throw UNKNOWN_MIGRATION.test(error.message)
+    ? new Error("The database is from a newer release, and was not changed. Install that release")
+    : error;
 };

@@ -1,19 +1,27 @@
 import { Kysely, PostgresDialect } from "kysely";
 import pg from "pg";
 import type { Database } from "./database";
+import { migrate } from "./migrate";
+import { PostgresPeers } from "./postgresPeers";
 import type { Tables } from "./tables";
 
 const CONNECT_TIMEOUT_MS = 10_000;
+/** A server that vanishes inside a transaction keeps its locks from the others this long at most. */
+const ABANDONED_TRANSACTION_MS = 60_000;
 
-export const openPostgres = (connectionString: string): Database => {
+export const openPostgres = async (connectionString: string): Promise<Database> => {
   // Instants and counts are 64-bit, and pg would return them as strings.
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({
+  const config = {
     connectionString,
     types,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-  });
+    idle_in_transaction_session_timeout: ABANDONED_TRANSACTION_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECT_TIMEOUT_MS,
+  };
+  const pool = new pg.Pool(config);
   // Without listeners, a dropped connection would end the process. The pool opens a new one.
   pool.on("error", (error) => console.warn(`Lost an idle database connection: ${error.message}`));
   pool.on("connect", (client) =>
@@ -21,6 +29,12 @@ export const openPostgres = (connectionString: string): Database => {
       // The query in progress rejects with the same error, and an idle client's reaches the pool.
     }),
   );
-  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
-  return { db, transact: (work) => db.transaction().execute(work) };
+
+  const peers = new PostgresPeers(config);
+  const end = async () => void (await Promise.all([peers.close(), pool.end()]));
+  const dialect = new PostgresDialect({ pool: { connect: () => pool.connect(), end } });
+  const db = new Kysely<Tables>({ dialect });
+  await migrate(db, false);
+  await peers.start();
+  return { db, transact: (work) => db.transaction().execute(work), peers };
 };

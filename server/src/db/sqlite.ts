@@ -1,15 +1,13 @@
-import { closeSync, mkdirSync, openSync } from "node:fs";
-import { join } from "node:path";
 import Sqlite from "better-sqlite3";
 import { Kysely, SqliteAdapter, SqliteDialect } from "kysely";
 import { LRUCache } from "lru-cache";
 import type { Database } from "./database";
+import { holdDataDir, privateFile, sqliteFile } from "./dataDir";
 import { groupCommit } from "./groupCommit";
+import { migrate } from "./migrate";
 import type { Tables } from "./tables";
 
 const CACHED_STATEMENTS = 300;
-
-export const sqliteFile = (dataDir: string): string => join(dataDir, "athlete-monitor.sqlite");
 
 /** SQLite can roll a failed migration back, but Kysely asks it to only when the adapter says so. */
 class AtomicMigrationAdapter extends SqliteAdapter {
@@ -24,12 +22,9 @@ class AtomicMigrationDialect extends SqliteDialect {
   }
 }
 
-export const openSqlite = (dataDir: string): Database => {
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  // Made here so that it is private; SQLite gives its journal the same permissions.
-  closeSync(openSync(sqliteFile(dataDir), "a", 0o600));
-  const sqlite = new Sqlite(sqliteFile(dataDir));
-  sqlite.pragma("journal_mode = WAL");
+/** Opens and migrates a file that exists. An empty one becomes a new database. */
+export const openSqlite = async (file: string, onClose?: () => void): Promise<Database> => {
+  const sqlite = new Sqlite(file, { fileMustExist: true });
   sqlite.pragma("synchronous = FULL");
   sqlite.pragma("secure_delete = ON");
   sqlite.pragma("foreign_keys = ON");
@@ -39,13 +34,23 @@ export const openSqlite = (dataDir: string): Database => {
     memoMethod: (text) => sqlite.prepare(text),
   });
   const prepare = (text: string) => statements.memo(text);
-  const dialect = new AtomicMigrationDialect({
-    database: { prepare, close: () => sqlite.close() },
-  });
+  const close = () => {
+    sqlite.close();
+    onClose?.();
+  };
+  const dialect = new AtomicMigrationDialect({ database: { prepare, close } });
   const db = new Kysely<Tables>({ dialect });
   const transact = groupCommit(db, {
     run: (text) => prepare(text).run(),
     isInTransaction: () => sqlite.inTransaction,
   });
+  await migrate(db, true);
+  // Only now, because it writes to the file, and a database that is refused stays untouched.
+  sqlite.pragma("journal_mode = WAL");
   return { db, transact };
+};
+
+export const openDataDir = (dataDir: string): Promise<Database> => {
+  const release = holdDataDir(dataDir, "shared");
+  return openSqlite(privateFile(sqliteFile(dataDir)), release);
 };

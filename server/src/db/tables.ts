@@ -1,9 +1,9 @@
-import type { FlagKind } from "@athlete-monitor/domain/api/flags";
 import type { Insight } from "@athlete-monitor/domain/api/insights";
 import type { SessionLoad, SessionType } from "@athlete-monitor/domain/api/sessions";
 import type { Answers } from "@athlete-monitor/domain/api/wellness";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import type { Language } from "@athlete-monitor/domain/languages";
+import type { FlagFacts } from "@athlete-monitor/domain/flagDisplay";
 import type { LoadDay } from "@athlete-monitor/domain/load";
 import type { Role } from "@athlete-monitor/domain/roles";
 import type { Kysely } from "kysely";
@@ -108,19 +108,13 @@ export interface Tables {
    * A day without a row has `NO_LOAD`.
    */
   dailyMetrics: AthleteKey & LoadDay;
-  flags: AthleteKey & {
-    id: string;
-    date: CalendarDate;
-    kind: FlagKind;
-    value: number;
-    total: number | null;
-    usual: number | null;
-    painArea: string | null;
-    raisedAt: Instant;
-    acknowledgedAt: Instant | null;
-    acknowledgedBy: string | null;
-    resolvedAt: Instant | null;
-  };
+  flags: AthleteKey &
+    FlagFacts & {
+      raisedAt: Instant;
+      acknowledgedAt: Instant | null;
+      acknowledgedBy: string | null;
+      resolvedAt: Instant | null;
+    };
   notes: AthleteKey & { id: string; text: string; authorId: string | null; createdAt: Instant };
   insights: Pick<Insight, "severity" | "text" | "status" | "source"> & {
     id: string;

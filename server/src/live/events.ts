@@ -1,4 +1,5 @@
 import { EventEmitter } from "node:events";
+import type { Peers } from "../db/database";
 
 /** Events carry ids and never data, and are published after their transaction has committed. */
 export type LiveEvent =
@@ -9,17 +10,27 @@ export type LiveEvent =
 
 type Topic = `${"staff" | "athlete" | "access"} ${string}`;
 
-/** Passes events to the streams that this server holds. */
+const topicsOf = (event: LiveEvent): Topic[] => {
+  if (event.kind === "access") return [`access ${event.userId}`];
+  const staff = `staff ${event.teamId}` as const;
+  return event.athleteId ? [staff, `athlete ${event.teamId} ${event.athleteId}`] : [staff];
+};
+
+/** Passes events to the streams that this server holds, and to the other servers for theirs. */
 export class LiveEvents {
   readonly #topics = new EventEmitter().setMaxListeners(0);
+  readonly #peers: Peers | undefined;
+
+  constructor(peers?: Peers) {
+    this.#peers = peers;
+    // After a gap nobody knows what was missed, so every client fetches again.
+    peers?.onMessage((topic) => this.#emit(topic === null ? this.#topics.eventNames() : [topic]));
+  }
 
   publish(event: LiveEvent): void {
-    if (event.kind === "access") {
-      this.#emit(`access ${event.userId}`);
-      return;
-    }
-    this.#emit(`staff ${event.teamId}`);
-    if (event.athleteId) this.#emit(`athlete ${event.teamId} ${event.athleteId}`);
+    const topics = topicsOf(event);
+    this.#emit(topics);
+    for (const topic of topics) this.#peers?.tell(topic);
   }
 
   /** Returns what ends the subscription. */
@@ -28,7 +39,7 @@ export class LiveEvents {
     return () => this.#topics.off(topic, listener);
   }
 
-  #emit(topic: Topic) {
-    this.#topics.emit(topic);
+  #emit(topics: (string | symbol)[]) {
+    for (const topic of topics) this.#topics.emit(topic);
   }
 }

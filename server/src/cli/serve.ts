@@ -1,0 +1,24 @@
+import { buildApp } from "../app";
+import { openContext } from "../context";
+import { createJobs } from "../jobs/jobs";
+import { blame, type Settings } from "../settings";
+
+/** Serves until SIGTERM or SIGINT, and then finishes what it has begun. */
+export const serve = async (settings: Settings, webRoot: string): Promise<void> => {
+  const { HOST: host, PORT: port } = settings;
+  const context = await openContext(settings);
+  const app = buildApp(context, webRoot);
+  await app.ready();
+  const address = await blame("HOST and PORT", () => app.listen({ host, port }));
+  const jobs = createJobs(context, app.log);
+  jobs.start();
+
+  // The listeners stay, because npm passes on a signal that the terminal has sent here as well.
+  const stopped = new Promise((resolve) => process.on("SIGTERM", resolve).on("SIGINT", resolve));
+  const behindProxy = settings.TRUST_PROXY ? ", for its HTTPS proxy only" : "";
+  console.log(`Athlete Monitor is at ${address}/app/${behindProxy}`);
+  await stopped;
+
+  await Promise.all([app.close(), jobs.stop()]);
+  await context.db.destroy();
+};

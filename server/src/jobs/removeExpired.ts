@@ -1,0 +1,13 @@
+import type { Context } from "../context";
+
+const TABLES = ["signIns", "invites", "attempts", "magicLinks", "ratingPrompts"] as const;
+
+/** Only frees the space: every reader checks for expiry itself. */
+export const removeExpired = async ({ transact, now }: Context): Promise<void> => {
+  for (const table of TABLES) {
+    await transact((trx) => trx.deleteFrom(table).where("expiresAt", "<=", now()).execute());
+  }
+  await transact((trx) =>
+    trx.deleteFrom("tokens").where("refreshExpiresAt", "<=", now()).execute(),
+  );
+};

@@ -1,0 +1,44 @@
+import { pushMessage } from "@athlete-monitor/domain/push";
+import apn from "@parse/node-apn";
+import type { Settings } from "../settings";
+import { resultOfStatus, type Channel } from "./channel";
+
+/** The library gives a failure to connect only as the words of a cancelled stream. */
+const NEVER_CONNECTED = /pending stream has been canceled/;
+
+export const openApns = (settings: Settings): Channel => {
+  const { APNS_KEY: key = "", APNS_KEY_ID: keyId = "", APNS_TEAM_ID: teamId = "" } = settings;
+  const { hostname, port } = new URL(`https://${settings.APNS_HOST}`);
+  const provider = new apn.Provider({
+    token: { key, keyId, teamId },
+    address: hostname,
+    port: Number(port || 443),
+    // Its own retries would repeat a message whose answer was lost.
+    connectionRetryLimit: 0,
+  });
+
+  return {
+    send: async ({ device, kind, expiresAt }) => {
+      const { title, body } = pushMessage(kind, device.language);
+      const notification = new apn.Notification({
+        topic: settings.APNS_TOPIC,
+        pushType: "alert",
+        alert: { title, body },
+        sound: "default",
+        expiry: Math.floor(expiresAt / 1000),
+        // iOS makes this the notification's id, by which the app knows what was tapped.
+        collapseId: kind,
+      });
+      const [failure] = (await provider.send(notification, device.address)).failed;
+      if (!failure) return { result: "sent", reason: "" };
+      const cause = failure.response?.reason ?? failure.error?.message ?? "no answer";
+      const reason = `${hostname}: ${cause}`;
+      if (cause === "BadDeviceToken") return { result: "gone", reason };
+      if (cause === "ExpiredProviderToken" || NEVER_CONNECTED.test(cause)) {
+        return { result: "later", reason };
+      }
+      return { result: resultOfStatus(Number(failure.status)), reason };
+    },
+    close: () => void provider.shutdown(),
+  };
+};

@@ -1,0 +1,90 @@
+import type { DeviceBody } from "@athlete-monitor/domain/api/devices";
+import {
+  movedReminder,
+  nextReminder,
+  pushMessage,
+  type PushKind,
+} from "@athlete-monitor/domain/push";
+import type { Db, Tables } from "../db/tables";
+import { Refusal, invalidField } from "../http/refusal";
+import { isAllowedEndpoint } from "./pushHosts";
+
+export type Device = Tables["devices"];
+type Reach = Pick<Device, "channel" | "address" | "contact" | "sealedReminder" | "sealedRating">;
+
+/**
+ * How to reach a device. The two messages never vary, so each is encrypted for a browser once:
+ * 08:00 costs no key exchanges, and the database holds nothing to forge another message with.
+ */
+export const reachOf = async (
+  { address, language }: DeviceBody,
+  contact: string,
+  listedHosts: string[],
+): Promise<Reach> => {
+  if (address.channel === "apns") {
+    const nothing = { contact: null, sealedReminder: null, sealedRating: null };
+    return { channel: "apns", address: address.token, ...nothing };
+  }
+  if (!isAllowedEndpoint(address.endpoint, listedHosts)) {
+    throw invalidField("address", "is not at a known push service or one in PUSH_HOSTS");
+  }
+  const { encrypt } = await import("web-push");
+  const seal = (kind: PushKind) => {
+    const text = JSON.stringify(pushMessage(kind, language));
+    try {
+      return encrypt(address.p256dh, address.auth, text, "aes128gcm").cipherText.toString("base64");
+    } catch {
+      throw invalidField("address", "does not hold the keys of a push subscription");
+    }
+  };
+  const sealed = { sealedReminder: seal("reminder"), sealedRating: seal("rating") };
+  return { channel: "web", address: address.endpoint, contact, ...sealed };
+};
+
+const firstReminder = (timezone: string, now: number, known?: Device) => {
+  if (!known?.remindAt) return nextReminder(timezone, now);
+  return known.timezone === timezone
+    ? known.remindAt
+    : movedReminder(timezone, known.remindAt, now);
+};
+
+/** A sign-in has one device, and an address belongs to the last sign-in that gave it. */
+export const saveDevice = async (
+  trx: Db,
+  signInId: string,
+  { timezone, language, schedulesLocally }: DeviceBody,
+  reach: Reach,
+  now: number,
+): Promise<void> => {
+  // Takes turns with a sign-out, and with this sign-in's other tabs.
+  await trx
+    .updateTable("signIns")
+    .set((eb) => ({ expiresAt: eb.ref("expiresAt") }))
+    .where("id", "=", signInId)
+    .returning("id")
+    .executeTakeFirstOrThrow(() => new Refusal("unauthorized"));
+  const known = await trx
+    .deleteFrom("devices")
+    .where("signInId", "=", signInId)
+    .returningAll()
+    .executeTakeFirst();
+  const remindAt = schedulesLocally ? null : firstReminder(timezone, now, known);
+  const device = { signInId, ...reach, timezone, language, remindAt };
+  await trx
+    .insertInto("devices")
+    .values(device)
+    .onConflict((conflict) => conflict.column("address").doUpdateSet(device))
+    .execute();
+};
+
+/** The devices whose user is still signed in and an athlete in a team. */
+export const athletesDevices = (db: Db, now: number) =>
+  db
+    .selectFrom("devices")
+    .innerJoin("signIns", "signIns.id", "devices.signInId")
+    .innerJoin("memberships", "memberships.userId", "signIns.userId")
+    .where("signIns.expiresAt", ">", now)
+    .where("memberships.status", "=", "active")
+    .where("memberships.role", "=", "athlete")
+    .selectAll("devices")
+    .select(["memberships.teamId", "memberships.userId as athleteId"]);

@@ -1,0 +1,88 @@
+import type { Session } from "@athlete-monitor/domain/api/sessions";
+import { ratingPromptWindow } from "@athlete-monitor/domain/push";
+import type { Context } from "../context";
+import { inBatches } from "../db/batches";
+import type { Db } from "../db/tables";
+import { athletesDevices } from "./devices";
+import { PUSH_BATCH, RETRY_MS, type Sender } from "./sender";
+
+/** Call it in the transaction that saves a session. Only a new athlete or date prompts anew. */
+export const planRatingPrompts = async (
+  trx: Db,
+  teamZone: string,
+  { date, loads }: Session,
+  now: number,
+): Promise<void> => {
+  const window = ratingPromptWindow(teamZone, date, now);
+  for (const batch of inBatches(loads.map(({ id }) => id))) {
+    await (
+      window.expiresAt <= now
+        ? trx.deleteFrom("ratingPrompts").where("loadId", "in", batch)
+        : trx
+            .insertInto("ratingPrompts")
+            .values(batch.map((loadId) => ({ loadId, ...window })))
+            .onConflict((conflict) =>
+              conflict
+                .column("loadId")
+                .doUpdateSet(window)
+                .where("ratingPrompts.expiresAt", "<>", window.expiresAt),
+            )
+    ).execute();
+  }
+};
+
+const setDue = (trx: Db, loadIds: string[], dueAt: number | null) =>
+  trx.updateTable("ratingPrompts").set({ dueAt }).where("loadId", "in", loadIds).execute();
+
+/** Marks a batch of due prompts as taken, which makes them this server's to send. */
+const takeDue = ({ transact, now: clock, settings }: Context) =>
+  transact(async (trx) => {
+    const now = clock();
+    const due = await trx
+      .selectFrom("ratingPrompts")
+      .select("loadId")
+      .where("dueAt", "<=", now)
+      .orderBy("dueAt")
+      .limit(PUSH_BATCH)
+      .$if(Boolean(settings.DATABASE_URL), (query) => query.forUpdate().skipLocked())
+      .execute();
+    if (due.length === 0) return { devices: [], hasMore: false };
+
+    const loadIds = due.map(({ loadId }) => loadId);
+    await setDue(trx, loadIds, null);
+    const devices = await athletesDevices(trx, now)
+      .innerJoin("sessionLoads as loads", (join) =>
+        join
+          .onRef("loads.teamId", "=", "memberships.teamId")
+          .onRef("loads.athleteId", "=", "memberships.userId"),
+      )
+      .innerJoin("ratingPrompts", "ratingPrompts.loadId", "loads.id")
+      .select(["loadId", "ratingPrompts.expiresAt"])
+      .where("loadId", "in", loadIds)
+      .where("loads.status", "=", "pending")
+      .where("ratingPrompts.expiresAt", ">", now)
+      .execute();
+    return { devices, hasMore: due.length === PUSH_BATCH };
+  });
+
+/** Sends one batch of rating prompts, and says whether more are due. */
+export const sendRatingPrompts = async (context: Context, sender: Sender): Promise<boolean> => {
+  const { devices, hasMore } = await takeDue(context);
+  const tried = await sender.send(
+    devices.map(({ loadId, expiresAt, ...device }) => ({
+      device,
+      kind: "rating" as const,
+      expiresAt,
+      loadId,
+    })),
+  );
+  const loadsWith = (...results: string[]) =>
+    tried.filter(({ result }) => results.includes(result)).map(({ loadId }) => loadId);
+  // A prompt goes to all of an athlete's devices, so it is repeated only if none can have it.
+  const perhapsShown = new Set(loadsWith("sent", "failed"));
+  const again = [...new Set(loadsWith("later"))].filter((loadId) => !perhapsShown.has(loadId));
+  if (again.length > 0) {
+    await context.transact((trx) => setDue(trx, again, context.now() + RETRY_MS));
+  }
+  return hasMore;
+};
