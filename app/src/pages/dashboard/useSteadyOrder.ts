@@ -5,7 +5,7 @@ import { useCallback, useMemo, useState } from "react";
 
 /**
  * A card whose flags have been seen sinks, which would slide another athlete's flag under the
- * thumb that is still tapping. So a flag that is `hold`-ed keeps its place until the screen is left.
+ * thumb that is still tapping. So a flag given to `hold` keeps its rank until the screen is left.
  */
 export const useSteadyOrder = (cards: AthleteCard[]) => {
   const [held, setHeld] = useState<string[]>([]);

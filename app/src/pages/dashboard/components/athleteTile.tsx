@@ -10,6 +10,7 @@ import { Icon } from "../../../components/icon/icon";
 import { Ratio } from "../../../components/risk/ratio";
 import { Text } from "../../../components/text/text";
 import { useFormats } from "../../../helpers/useFormats";
+import { useHasLargeText } from "../../../themes/useTheme";
 import { useDashboardStyles } from "../dashboardPageStyles";
 
 interface AthleteTileProps {
@@ -28,6 +29,7 @@ export const AthleteTile = memo((props: AthleteTileProps) => {
   const { t } = useTranslation();
   const styles = useDashboardStyles();
   const formats = useFormats();
+  const hasLargeText = useHasLargeText();
   const isToday = date === today;
   const loadLabel = isToday
     ? t("dashboard.yesterdayLoad")
@@ -40,8 +42,8 @@ export const AthleteTile = memo((props: AthleteTileProps) => {
       style={[styles.card, { width, maxWidth: width }]}
     >
       <Touchable onPress={() => onOpen(card.athleteId)} style={styles.opener}>
-        <View style={styles.heading}>
-          <Text kind="title" numberOfLines={2} style={styles.name}>
+        <View style={[styles.heading, hasLargeText && styles.wrapped]}>
+          <Text kind="title" style={hasLargeText ? styles.ownLine : styles.name}>
             {card.displayName}
           </Text>
           {card.hasComment && (

@@ -46,11 +46,11 @@ export const Squad = ({ dashboard, today, staleSince }: SquadProps) => {
     [navigation],
   );
 
-  const day = formats.day(date);
+  const day = formats.dayAndMonth(date);
   const updated = staleSince && t("dashboard.updated", { time: formats.moment(staleSince) });
   const top = (
     <View style={styles.top}>
-      {date !== today && <Banner icon="time-outline" title={t("dashboard.olderDay", { day })} />}
+      {date !== today && <Banner icon="time-outline" title={t("dashboard.olderDay")} />}
       <View style={styles.summary}>
         <View style={styles.count}>
           <Text kind="quiet">

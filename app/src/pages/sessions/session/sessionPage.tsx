@@ -10,6 +10,7 @@ import { NotLoaded, isRefused } from "../../../components/notLoaded/notLoaded";
 import { Page } from "../../../components/page/page";
 import { LoadRow } from "../../../components/rating/loadRow";
 import { useSessionName } from "../../../components/rating/useSessionName";
+import { useFormats } from "../../../helpers/useFormats";
 import type { ScreenProps } from "../../../navigators/routes";
 import { useToday } from "../../../state/useToday";
 import { useLoggedSession } from "../useSessions";
@@ -19,6 +20,7 @@ const SessionPage = ({ navigation, route }: ScreenProps<"Session">) => {
   const { sessionId } = route.params;
   const { t } = useTranslation();
   const nameOf = useSessionName();
+  const formats = useFormats();
   const today = useToday();
   const query = useLoggedSession(sessionId);
   const [ratingId, setRatingId] = useState<string>();
@@ -41,11 +43,12 @@ const SessionPage = ({ navigation, route }: ScreenProps<"Session">) => {
 
   return (
     <Page
-      title={nameOf(session)}
+      title={t(`sessionTypes.${session.type}`)}
       hasBack
       action={{ icon: "create-outline", label: t("sessions.edit"), onPress: correct }}
     >
       <Card>
+        <Fact label={t("sessions.date")} value={formats.day(session.date)} />
         <Fact label={t("sessions.plannedMinutes")} value={String(session.plannedMinutes)} />
       </Card>
       <Section

@@ -1,0 +1,171 @@
+import { addDays } from "@athlete-monitor/domain/calendar";
+import { expect, test } from "vitest";
+import { answers, flagsOf, logLoad, planSession } from "../../server/test/support/records";
+import { useClub } from "../support/useClub";
+import { MONDAY } from "../support/world";
+import { card, cardNames, choose, openAthlete, radio } from "./screens";
+
+const openClub = useClub();
+const WAIT = { timeout: 10_000 };
+
+test("an invite's share text carries the server's address and a code that works", async () => {
+  const club = await openClub({ athletes: 0, env: { PUBLIC_URL: "https://monitor.example.test" } });
+  const phone = await club.openPhone({
+    as: club.coach,
+    permissions: ["clipboard-read", "clipboard-write"],
+  });
+  await phone.button("Invite").click();
+  await radio(phone, "The whole squad").click();
+  await phone.button("Create code").click();
+  const code = await phone.page.getByTestId("invite-code").textContent();
+  await phone.button("Share").click();
+  await phone.sees("Copied");
+
+  const shared = await phone.page.evaluate(() => navigator.clipboard.readText());
+  expect(shared).toContain("https://monitor.example.test");
+  expect(shared).toContain(code);
+  for (const name of ["Athlete 01", "Athlete 02"]) {
+    await (await club.server.signUp(name)).ok("POST", "/join", { code });
+  }
+  await phone.button("Back").click();
+  await phone.sees("0 of 2 checked in today");
+});
+
+test("a flag says why, and one tap acknowledges all its days without moving the card", async () => {
+  const club = await openClub({ athletes: 3, at: "2026-03-07T07:00:00Z" });
+  const [, low, hurt] = club.athletes;
+  for (const date of ["2026-03-07", "2026-03-08", MONDAY]) {
+    await club.travelTo(`${date}T07:00:00Z`);
+    await hurt.ok("PUT", `/wellness/${date}`, answers(20, { painArea: "Left knee" }));
+    await club.athlete.ok("PUT", `/wellness/${date}`, answers(20));
+    await low.ok("PUT", `/wellness/${date}`, answers(date === MONDAY ? 11 : 20));
+  }
+  const phone = await club.openPhone({ as: club.coach });
+  await phone.sees("3 of 3 checked in today");
+  expect(await cardNames(phone)).toEqual(["Athlete 03", "Athlete 02", "Athlete 01"]);
+
+  await phone.button(/Left knee, 3 days/).click();
+  await card(phone, "Athlete 03").getByText("Seen", { exact: true }).waitFor();
+  const statuses = (await flagsOf(hurt, "pain_reported")).map(({ status }) => status);
+  expect(statuses).toEqual(["acknowledged", "acknowledged", "acknowledged"]);
+  expect(await cardNames(phone)).toEqual(["Athlete 03", "Athlete 02", "Athlete 01"]);
+
+  await low.ok("PUT", `/wellness/${MONDAY}`, answers(19));
+  await phone.sees("11, edited, now 19");
+  await phone.tab("Sessions").click();
+  await phone.tab("Dashboard").click();
+  await expect
+    .poll(() => cardNames(phone), WAIT)
+    .toEqual(["Athlete 02", "Athlete 03", "Athlete 01"]);
+});
+
+test("acceptance check 6: ACWR needs history", async () => {
+  const club = await openClub();
+  for (let daysAgo = 0; daysAgo < 10; daysAgo += 1) {
+    await logLoad(club.coach, club.athlete, addDays(MONDAY, -daysAgo), 600);
+  }
+  const phone = await club.openPhone({ as: club.coach });
+  await card(phone).getByText("ACWR insufficient").waitFor();
+  expect(await card(phone).textContent()).toContain("Load yesterday 600");
+  expect(await card(phone).textContent()).not.toContain("High load");
+  await openAthlete(phone);
+  await phone.sees("The ratio needs 21 days");
+  await phone.sees("No flags.");
+});
+
+test("acceptance check 7: high ACWR flag", async () => {
+  const club = await openClub({ athletes: 2 });
+  const log = (daysAgo: number, load: number) =>
+    logLoad(club.coach, club.athlete, addDays(MONDAY, -daysAgo), load);
+  await log(28, 1200);
+  for (let daysAgo = 27; daysAgo >= 8; daysAgo -= 1) await log(daysAgo, 240);
+  for (let daysAgo = 6; daysAgo >= 2; daysAgo -= 1) await log(daysAgo, 400);
+  const phone = await club.openPhone({ as: club.coach });
+  await card(phone).getByText("optimal").waitFor();
+
+  await openAthlete(phone);
+  await phone.button("Log session").click();
+  await phone.button("Save session").click();
+  await phone.button(/^Athlete 01/).click();
+  await radio(phone, /^10/).click();
+  await phone.field("Minutes").fill("120");
+  await phone.button("Save rating").click();
+  await phone.sees("Load 1,200");
+  await phone.button("Back").click();
+  await phone.sees(/Acute, last 7 days\s*3,200/);
+  await phone.sees(/Chronic, weekly average\s*2,000/);
+  await phone.button("Back").click();
+
+  await card(phone).getByText("ACWR 1.60 high").waitFor();
+  await phone.button(/High load.*60% above the 4-week average/).waitFor();
+  await choose(phone, "Risk band", "High");
+  await expect.poll(() => cardNames(phone), WAIT).toEqual(["Athlete 01"]);
+});
+
+test("the filter for missing check-ins follows them live, and unrated sessions are counted", async () => {
+  const club = await openClub({ athletes: 2 });
+  await club.athlete.ok("PUT", `/wellness/${MONDAY}`, answers(19));
+  for (const date of ["2026-03-07", "2026-03-08"])
+    await planSession(club.coach, date, club.athletes);
+  const phone = await club.openPhone({ as: club.coach });
+  await card(phone).getByText("2 unrated").waitFor();
+  await phone.button("No check-in").click();
+  await expect.poll(() => cardNames(phone), WAIT).toEqual(["Athlete 02"]);
+
+  await club.athletes[1].ok("PUT", `/wellness/${MONDAY}`, answers(19));
+  await phone.button("Show everyone").click();
+  await expect.poll(() => cardNames(phone), WAIT).toHaveLength(2);
+});
+
+test("offline, the dashboard keeps its last data through a restart and dates it", async () => {
+  const club = await openClub();
+  await club.athlete.ok("PUT", `/wellness/${MONDAY}`, answers(19));
+  const phone = await club.openPhone({ as: club.coach });
+  await phone.sees("19 / 25");
+  await phone.goOffline();
+  await phone.restart();
+  await phone.sees("19 / 25");
+  await phone.sees(/Last updated Mon,? 9 Mar, 07:0\d/);
+
+  await club.travelTo("2026-03-10T07:00:00Z");
+  await phone.restart();
+  await phone.sees("1 of 1 checked in on 9 Mar");
+  expect(await card(phone).textContent()).toContain("9 Mar: 19 / 25");
+
+  await phone.goOnline();
+  await phone.sees("0 of 1 checked in today");
+  await phone.losesSightOf("Last updated");
+});
+
+test("an open dashboard turns at the team's midnight", async () => {
+  const club = await openClub({ zone: "America/Los_Angeles", at: "2026-03-10T03:30:00Z" });
+  await club.athlete.ok("PUT", `/wellness/${MONDAY}`, answers(19));
+  const phone = await club.openPhone({ as: club.coach });
+  await phone.sees("1 of 1 checked in today");
+  await club.travelTo("2026-03-10T07:00:01Z");
+  await phone.sees("0 of 1 checked in today");
+  expect(await card(phone).textContent()).toContain("missing");
+});
+
+test("a squad of 200 is drawn a few screens at a time, in columns on a laptop", async () => {
+  const club = await openClub({ athletes: 200 });
+  const phone = await club.openPhone({ as: club.coach });
+  await phone.sees("0 of 200 checked in today");
+  expect((await cardNames(phone)).length).toBeLessThan(100);
+
+  await phone.page.setViewportSize({ width: 1280, height: 800 });
+  const topOf = async (name: string) => (await card(phone, name).boundingBox())?.y;
+  await expect
+    .poll(async () => (await topOf("Athlete 03")) === (await topOf("Athlete 01")), WAIT)
+    .toBe(true);
+  await expect
+    .poll(
+      async () => {
+        await phone.page.mouse.move(640, 400);
+        await phone.page.mouse.wheel(0, 2000);
+        return cardNames(phone);
+      },
+      { timeout: 30_000 },
+    )
+    .toContain("Athlete 200");
+});

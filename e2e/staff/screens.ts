@@ -1,0 +1,29 @@
+import type { Phone } from "../support/phone";
+
+export const card = ({ page }: Phone, name = "Athlete 01") => page.getByRole("group", { name });
+
+export const cardNames = ({ page }: Phone) =>
+  page.getByRole("group").evaluateAll((cards) => cards.map((one) => one.ariaLabel));
+
+export const openAthlete = async (phone: Phone, name = "Athlete 01") => {
+  await card(phone, name).getByRole("button").first().click();
+  await phone.button("Log session").waitFor();
+};
+
+export const radio = ({ page }: Phone, name: string | RegExp) => page.getByRole("radio", { name });
+
+export const checkbox = ({ page }: Phone, name: string) => page.getByRole("checkbox", { name });
+
+export const dialogButton = ({ page }: Phone, name: string) =>
+  page.getByRole("dialog").getByRole("button", { name, exact: true });
+
+export const choose = async (phone: Phone, select: string, option: string) => {
+  await phone.button(new RegExp(`^${select}:`)).click();
+  await phone.page.getByRole("dialog").getByText(option, { exact: true }).click();
+};
+
+/** Settings, then one of its rows. */
+export const openSetting = async (phone: Phone, row: string | RegExp) => {
+  await phone.tab("Settings").click();
+  await phone.button(row).click();
+};

@@ -1,0 +1,148 @@
+import { addDays } from "@athlete-monitor/domain/calendar";
+import { expect, test } from "vitest";
+import { logLoad, metricsOf, planSession } from "../../server/test/support/records";
+import { useClub } from "../support/useClub";
+import { MONDAY, type Club } from "../support/world";
+import { checkbox, choose, dialogButton, openAthlete, openSetting, radio } from "./screens";
+
+const openClub = useClub();
+const WAIT = { timeout: 15_000 };
+
+const loadOn = async (club: Club, date: string) =>
+  (await metricsOf(club.coach, club.athlete, date, date)).days[0].dailyLoad;
+
+const openSessions = async (club: Club) => {
+  const phone = await club.openPhone({ as: club.coach });
+  await phone.tab("Sessions").click();
+  return phone;
+};
+
+test("acceptance check 5: session load", async () => {
+  const club = await openClub();
+  const athlete = await club.openPhone({ as: club.athlete });
+  const coach = await openSessions(club);
+  await coach.sees("No sessions yet");
+  await coach.button("New session").click();
+  await coach.field("Planned minutes").fill("90");
+  await checkbox(coach, "Everyone").click();
+  await coach.button("Save session").click();
+  await coach.sees("Not rated");
+
+  await athlete.button("Rate").click();
+  expect(await athlete.field("Minutes").inputValue()).toBe("90");
+  await athlete.button("Save rating").click();
+  await athlete.sees("Choose an effort");
+  await radio(athlete, /^7/).click();
+  await athlete.sees(/effort × minutes\)\s*630/);
+  await athlete.button("Save rating").click();
+  await athlete.sees("Nothing to rate");
+
+  await coach.sees("Load 630");
+  await coach.button("Back").click();
+  await coach.tab("Dashboard").click();
+  await openAthlete(coach);
+  await coach.sees(/Load today\s*630/);
+  expect(await loadOn(club, MONDAY)).toBe(630);
+});
+
+test("an athlete rates, skips and corrects sessions offline, and all of it arrives", async () => {
+  const club = await openClub();
+  await planSession(club.coach, "2026-03-08", club.athletes);
+  await planSession(club.coach, MONDAY, club.athletes);
+  await planSession(club.coach, "2026-03-10", club.athletes);
+  const phone = await club.openPhone({ as: club.athlete });
+  await phone.sees("2 sessions to rate");
+  await phone.goOffline();
+
+  await openSetting(phone, "My session ratings");
+  await radio(phone, /^0/).click();
+  await phone.button("Save rating").click();
+  await phone.sees(/Saved: Training, Mon/);
+  await radio(phone, "I did not take part").click();
+  await phone.button("Save rating").click();
+  await phone.button(/Effort 0, 90 min/).click();
+  await radio(phone, /^4/).click();
+  await phone.button("Save rating").click();
+  await phone.sees("Saved offline");
+
+  await phone.goOnline();
+  await expect
+    .poll(async () => (await club.athlete.ok("GET", "/session-loads")).loads, WAIT)
+    .toMatchObject([{ status: "pending" }, { load: 360 }, { status: "skipped" }]);
+});
+
+test("saving again after a lost reply makes one session, as the form last stood", async () => {
+  const club = await openClub();
+  const phone = await openSessions(club);
+  await phone.button("New session").click();
+  await checkbox(phone, "Athlete 01").click();
+  phone.network.fate = (call) => (call === "POST /sessions" ? "loseReply" : "pass");
+  await phone.button("Save session").click();
+  await phone.sees("Check your connection");
+
+  phone.network.become("pass");
+  await choose(phone, "Type", "Gym");
+  await phone.button("Save session").click();
+  await phone.sees("Not rated");
+  expect((await club.coach.ok("GET", "/sessions")).sessions).toMatchObject([{ type: "gym" }]);
+});
+
+test("a session form names what is wrong, and is not left without a question", async () => {
+  const club = await openClub();
+  const phone = await openSessions(club);
+  await phone.button("New session").click();
+  await phone.field("Planned minutes").fill("601");
+  await phone.button("Save session").click();
+  await phone.sees("Must be 600 or less");
+  await phone.sees("Athletes: Choose at least one");
+
+  await phone.button("Back").click();
+  await dialogButton(phone, "Cancel").click();
+  expect(await phone.field("Planned minutes").inputValue()).toBe("601");
+  await phone.page.goBack();
+  await dialogButton(phone, "Discard and leave").click();
+  await phone.sees("No sessions yet");
+});
+
+test("a session is corrected and deleted, each after saying what goes", async () => {
+  const club = await openClub({ athletes: 2 });
+  await logLoad(club.coach, club.athlete, MONDAY, 500);
+  const phone = await openSessions(club);
+  await phone.button(/^Training/).click();
+  await phone.button("Correct session").click();
+  await checkbox(phone, "Athlete 01").click();
+  await phone.sees("Saving removes the ratings of Athlete 01");
+  await checkbox(phone, "Everyone").click();
+  await phone.page.getByLabel("Date", { exact: true }).fill("2026-03-10");
+  await phone.button("Save session").click();
+  await phone.sees("This session has not taken place yet");
+  await phone.page.getByLabel("Date", { exact: true }).fill("2026-03-08");
+  await phone.button("Save session").click();
+  await phone.button(/^Athlete 02/).waitFor();
+  expect([await loadOn(club, "2026-03-08"), await loadOn(club, MONDAY)]).toEqual([500, 0]);
+
+  await phone.button("Delete session").click();
+  await phone.sees(/removes Training, Sun,? 8 Mar and its ratings \(1\)/);
+  await dialogButton(phone, "Delete session").click();
+  await phone.sees("No sessions yet");
+  expect(await loadOn(club, "2026-03-08")).toBe(0);
+});
+
+test("the list says when it is offline, then loads, and reaches older sessions", async () => {
+  const club = await openClub();
+  for (let daysAgo = 0; daysAgo <= 30; daysAgo += 1) {
+    await planSession(club.coach, addDays(MONDAY, -daysAgo), club.athletes);
+  }
+  const phone = await club.openPhone({ as: club.coach });
+  await phone.goOffline();
+  await phone.tab("Sessions").click();
+  await phone.sees("Not loaded yet");
+  await phone.goOnline();
+  await phone.button("Show older sessions").click();
+  await expect
+    .poll(async () => {
+      await phone.page.mouse.wheel(0, 2000);
+      return phone.text(/Sat,? 7 Feb/).isVisible();
+    }, WAIT)
+    .toBe(true);
+});
