@@ -49,7 +49,7 @@ test.each([
   [200, "text/html"],
 ])("an answer of %i %s is neither shared nor kept", async (status, contentType) => {
   serverAnswers(status, contentType);
-  await expect(saveDownload(REQUEST)).rejects.toMatchObject({ status });
+  await expect(saveDownload(REQUEST)).rejects.toThrow(`${status} ${contentType}`);
   expect(Share.open).not.toHaveBeenCalled();
   expect(FileSystem.unlink).toHaveBeenCalledWith(folderMade());
 });
