@@ -1,19 +1,18 @@
-import { FLAG_KINDS, type Flag, type FlagChip, type FlagKind } from "./api/flags";
+import { FLAG_KINDS, type Flag, type FlagChip } from "./api/flags";
 import type { AthleteCard } from "./api/monitoring";
-import { HOUR_MS, daysBetween, type CalendarDate } from "./calendar";
+import { HOUR_MS } from "./calendar";
 
 /** How long after it was raised a resolved flag that nobody acknowledged stays on the card. */
 export const UNSEEN_FLAG_MS = 48 * HOUR_MS;
 
+/** What a flag says, as it is stored and as it is sent. */
+export type FlagFacts = Pick<
+  Flag,
+  "id" | "date" | "kind" | "value" | "total" | "usual" | "painArea"
+>;
+
 /** A stored flag, beside the entry of its date as that now stands. */
-export interface FlagRecord {
-  id: string;
-  date: CalendarDate;
-  kind: FlagKind;
-  value: number;
-  total: number | null;
-  usual: number | null;
-  painArea: string | null;
+export interface FlagRecord extends FlagFacts {
   acknowledgedAt: number | null;
   resolvedAt: number | null;
   entryTotal: number | null;
@@ -45,27 +44,20 @@ export const describeFlag = (record: FlagRecord): Flag => ({
   checkedInLate: record.kind === "missing_checkin" && record.entryTotal !== null,
 });
 
-/**
- * One chip a kind from the flags on an athlete's card, most pressing first. A silence can last for
- * years, so its days are counted from `silentSince` and only its newest flags need be given.
- */
-export const chipsOf = (
-  records: readonly FlagRecord[],
-  silentSince: CalendarDate | null,
-): FlagChip[] =>
-  FLAG_KINDS.flatMap((kind) => {
-    const ofKind = records.filter((record) => record.kind === kind);
-    if (ofKind.length === 0) return [];
-    const newest = ofKind.reduce((a, b) => (a.date > b.date ? a : b));
-    if (kind === "missing_checkin") {
-      const days = daysBetween(silentSince ?? newest.date, newest.date) + 1;
-      return { ...describeFlag(newest), days };
-    }
-    // An earlier day that synced after the acknowledgement has still not been seen.
-    const isSeen = ofKind.every((record) => record.acknowledgedAt !== null);
-    const shown = isSeen ? newest : { ...newest, acknowledgedAt: null };
-    return { ...describeFlag(shown), days: ofKind.length };
-  });
+/** An athlete's newest flag of one kind, standing for all of that kind on the card. */
+export interface ChipRecord extends FlagRecord {
+  days: number;
+  unseenDays: number;
+}
+
+/** Most pressing first. An earlier day that synced after the acknowledgement reopens its chip. */
+export const chipsOf = (records: readonly ChipRecord[]): FlagChip[] =>
+  records
+    .map((record) => ({
+      ...describeFlag(record.unseenDays > 0 ? { ...record, acknowledgedAt: null } : record),
+      days: record.days,
+    }))
+    .sort((a, b) => FLAG_KINDS.indexOf(a.kind) - FLAG_KINDS.indexOf(b.kind));
 
 /** Lower is more pressing: unseen flags by kind, then seen ones, then late check-ins, then none. */
 const urgencyOf = ({ flags }: AthleteCard): number => {

@@ -1,8 +1,8 @@
 import { expect, test } from "vitest";
 import type { AthleteCard } from "../src/api/monitoring";
-import { chipsOf, describeFlag, inReadingOrder, type FlagRecord } from "../src/flagDisplay";
+import { chipsOf, describeFlag, inReadingOrder, type ChipRecord } from "../src/flagDisplay";
 
-const record = (facts: Partial<FlagRecord>): FlagRecord => ({
+const record = (facts: Partial<ChipRecord>): ChipRecord => ({
   id: "flag",
   date: "2026-03-09",
   kind: "low_wellness",
@@ -15,10 +15,12 @@ const record = (facts: Partial<FlagRecord>): FlagRecord => ({
   entryTotal: null,
   entryPainArea: null,
   entrySyncedLate: null,
+  days: 1,
+  unseenDays: 0,
   ...facts,
 });
 
-test.each<[Partial<FlagRecord>, object]>([
+test.each<[Partial<ChipRecord>, object]>([
   [
     { total: 11, entryTotal: 11 },
     { editedTo: null, status: "open" },
@@ -47,23 +49,20 @@ test.each<[Partial<FlagRecord>, object]>([
   expect(describeFlag(record(facts))).toMatchObject(described);
 });
 
-test("a card has one chip a kind, most pressing first, with its number of days", () => {
+test("chips come most pressing first, and one with an unseen day is open", () => {
   const records = [
-    record({ kind: "missing_checkin" }),
-    record({ date: "2026-03-02", value: 9 }),
-    record({ date: "2026-03-01" }),
-    record({ kind: "pain_reported" }),
+    record({ kind: "missing_checkin", acknowledgedAt: 0, days: 7 }),
+    record({ kind: "pain_reported", acknowledgedAt: 0, days: 2, unseenDays: 1 }),
   ];
-  expect(chipsOf(records, "2026-03-03")).toMatchObject([
-    { kind: "pain_reported", days: 1 },
-    { kind: "low_wellness", value: 9, days: 2 },
-    { kind: "missing_checkin", days: 7 },
+  expect(chipsOf(records)).toMatchObject([
+    { kind: "pain_reported", status: "open", acknowledgedAt: null, days: 2 },
+    { kind: "missing_checkin", status: "acknowledged", days: 7 },
   ]);
 });
 
 test("cards are read in this order: unseen flags, seen flags, late check-ins, the rest by name", () => {
-  const card = (displayName: string, ...flags: Partial<FlagRecord>[]) =>
-    ({ displayName, flags: chipsOf(flags.map(record), null) }) as AthleteCard;
+  const card = (displayName: string, ...flags: Partial<ChipRecord>[]) =>
+    ({ displayName, flags: chipsOf(flags.map(record)) }) as AthleteCard;
   const ordered = [
     card("Z", { kind: "pain_reported" }),
     card("Y", { kind: "missing_checkin" }),

@@ -12,13 +12,10 @@ import { lockTeam } from "../db/locks";
 import type { Db, Tables } from "../db/tables";
 import { groupByAthlete } from "../groupByAthlete";
 import { forgetOldWrites } from "../queuedWrites";
+import { everyoneIn } from "./queries";
 import { raiseFlags, resolveFlags } from "./store";
 
 type Team = Tables["teams"];
-
-/** Naming the athletes lets an index skip their older records. */
-const everyoneIn = (trx: Db, teamId: string) =>
-  trx.selectFrom("memberships").select("userId").where("teamId", "=", teamId);
 
 const flagMissedDeadlines = async (
   trx: Db,

@@ -4,8 +4,9 @@ import { addDays, type CalendarDate } from "@athlete-monitor/domain/calendar";
 import { chipsOf, inReadingOrder } from "@athlete-monitor/domain/flagDisplay";
 import { NO_LOAD } from "@athlete-monitor/domain/load";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
+import { sql } from "kysely";
 import type { Db } from "../db/tables";
-import { flagsOfDate, flagsOnCards, silencesOnCards } from "../flags/queries";
+import { chipsOfDate, currentChips } from "../flags/chips";
 import { groupByAthlete } from "../groupByAthlete";
 import { countUnrated } from "../load/ratings";
 
@@ -42,7 +43,7 @@ const readRoster = (db: Db, teamId: string, date: CalendarDate) =>
     ])
     .where("memberships.teamId", "=", teamId)
     .where("role", "=", "athlete")
-    .where("status", "=", "active")
+    .where("status", "=", sql.lit("active"))
     .execute();
 
 /** Today's cards carry every flag that still stands; an earlier date's carry that date's flags. */
@@ -55,14 +56,12 @@ export const readDashboard = async (
   const today = dateIn(team.timezone, now);
   const date = askedDate ?? today;
   const isPast = date < today;
-  const [roster, unrated, flags, silences] = await Promise.all([
+  const [roster, unrated, chips] = await Promise.all([
     readRoster(db, team.id, date),
     countUnrated(db, team.id, isPast ? date : today),
-    isPast ? flagsOfDate(db, team.id, date) : flagsOnCards(db, team.id, now),
-    isPast ? [] : silencesOnCards(db, team.id),
+    isPast ? chipsOfDate(db, team.id, date) : currentChips(db, team.id, now),
   ]);
-  const flagsByAthlete = groupByAthlete([...flags, ...silences]);
-  const silentSince = new Map(silences.map((flag) => [flag.athleteId, flag.silentSince]));
+  const chipsByAthlete = groupByAthlete(chips);
 
   const cards = roster.map(({ userId, ...row }): AthleteCard => ({
     athleteId: userId,
@@ -73,7 +72,7 @@ export const readDashboard = async (
     acwr: row.acwr,
     riskBand: row.riskBand ?? NO_LOAD.riskBand,
     unrated: unrated.get(userId) ?? 0,
-    flags: chipsOf(flagsByAthlete.get(userId) ?? [], silentSince.get(userId) ?? null),
+    flags: chipsOf(chipsByAthlete.get(userId) ?? []),
   }));
   return {
     date,
