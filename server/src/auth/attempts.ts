@@ -1,4 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from "@athlete-monitor/domain/calendar";
+import { countUse } from "../allowance";
 import type { Context } from "../context";
 import { Refusal } from "../http/refusal";
 import { hashToken } from "./signIns";
@@ -16,23 +17,9 @@ export const limitGuesses = async <T>(
   wrong: Refusal,
   guess: () => Promise<T | undefined>,
 ): Promise<T> => {
-  // Hashed, because a subject can be an address that has no account.
-  const key = hashToken(subject);
   const startedAt = now();
   await transact(async (trx) => {
-    await trx
-      .deleteFrom("attempts")
-      .where("key", "=", key)
-      .where((eb) => eb("expiresAt", "<=", startedAt).or("count", "=", 0))
-      .execute();
-    const { count, expiresAt } = await trx
-      .insertInto("attempts")
-      .values({ key, count: 1, expiresAt: startedAt + HOUR_MS })
-      .onConflict((conflict) =>
-        conflict.column("key").doUpdateSet((eb) => ({ count: eb("attempts.count", "+", 1) })),
-      )
-      .returning(["count", "expiresAt"])
-      .executeTakeFirstOrThrow();
+    const { count, expiresAt } = await countUse(trx, subject, startedAt, startedAt + HOUR_MS);
     if (count > WRONG_GUESSES_PER_HOUR) {
       const minutes = Math.ceil((expiresAt - startedAt) / MINUTE_MS);
       throw new Refusal("too_many_attempts", `Too many wrong tries. Try again in ${minutes} min`);
@@ -51,7 +38,7 @@ export const limitGuesses = async <T>(
         trx
           .updateTable("attempts")
           .set((eb) => ({ count: eb("count", "-", 1) }))
-          .where("key", "=", key)
+          .where("key", "=", hashToken(subject))
           .execute(),
       );
     }

@@ -11,6 +11,7 @@ import { memberOf } from "../auth/access";
 import type { Member } from "../auth/caller";
 import type { Db } from "../db/tables";
 import { DONE, answers, type Routes } from "../http/route";
+import { planRatingPrompts } from "../push/ratingPrompts";
 import { listSessions, readSession } from "./sessionQueries";
 import { correctSession, createSession, deleteSession, type SessionChange } from "./sessionWrites";
 
@@ -24,7 +25,11 @@ export const sessionRoutes: Routes = (app, { db, transact, now, live }) => {
   ) => {
     const author = memberOf(request);
     const teamId = author.team.id;
-    const change = await transact((trx) => write(trx, author));
+    const change = await transact(async (trx) => {
+      const written = await write(trx, author);
+      if (written.after) await planRatingPrompts(trx, author.team.timezone, written.after, now());
+      return written;
+    });
     const loads = [...(change.before?.loads ?? []), ...(change.after?.loads ?? [])];
     live.publish({ kind: "changed", teamId });
     for (const athleteId of new Set(loads.map((load) => load.athleteId))) {
