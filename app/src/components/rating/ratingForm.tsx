@@ -10,6 +10,7 @@ import type { RatingPayload } from "../../sync/outbox";
 import { ErrorBanner } from "../banner/errorBanner";
 import { Button } from "../button/button";
 import { Fact } from "../card/fact";
+import { DiscardGuard } from "../confirm/discardGuard";
 import { Text } from "../text/text";
 import { FieldError } from "../textField/fieldError";
 import { EffortPicker } from "./effortPicker";
@@ -28,10 +29,12 @@ interface RatingFormProps {
 export const RatingForm = ({ load, skipLabel, onSave }: RatingFormProps) => {
   const { t } = useTranslation();
   const formats = useFormats();
-  const [effort, setEffort] = useState<number | "skipped" | null>(
-    load.status === "skipped" ? "skipped" : load.rpe,
-  );
-  const [minutes, setMinutes] = useState(String(load.minutes));
+  const [start] = useState({
+    effort: load.status === "skipped" ? ("skipped" as const) : load.rpe,
+    minutes: String(load.minutes),
+  });
+  const [effort, setEffort] = useState(start.effort);
+  const [minutes, setMinutes] = useState(start.minutes);
   const [hasTried, setHasTried] = useState(false);
   const save = useMutation({ mutationFn: onSave });
 
@@ -47,6 +50,7 @@ export const RatingForm = ({ load, skipLabel, onSave }: RatingFormProps) => {
 
   return (
     <>
+      <DiscardGuard hasChanges={effort !== start.effort || minutes !== start.minutes} />
       <Text kind="quiet">{t("rating.effort")}</Text>
       <EffortPicker value={effort} skipLabel={skipLabel} onChange={setEffort} />
       {effort !== "skipped" && (

@@ -2,7 +2,7 @@ import { displayRatio, type RiskBand } from "@athlete-monitor/domain/load";
 import { useTranslation } from "react-i18next";
 import { useFormats } from "../../helpers/useFormats";
 import { Text } from "../text/text";
-import type { Tone } from "./riskStyles";
+import { useRiskStyles, type Tone } from "./riskStyles";
 import { RiskWord } from "./riskWord";
 
 const TONES: Record<RiskBand, Tone> = {
@@ -22,10 +22,11 @@ interface RatioProps {
 /** "ACWR 1.60 high, 2 unrated" */
 export const Ratio = ({ acwr, riskBand, unrated }: RatioProps) => {
   const { t } = useTranslation();
+  const styles = useRiskStyles();
   const formats = useFormats();
   const figure = acwr === null ? "" : `${formats.number(displayRatio(acwr), 2)} `;
   return (
-    <Text kind="quiet">
+    <Text kind="quiet" style={styles.ratio}>
       {`${t("workload.ratio")} `}
       <RiskWord tone={TONES[riskBand]}>{figure + t(`workload.bands.${riskBand}`)}</RiskWord>
       {unrated > 0 && `, ${t("workload.unrated", { count: unrated })}`}

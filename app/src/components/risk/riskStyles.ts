@@ -7,5 +7,6 @@ export const useRiskStyles = themedStyles((theme) => ({
   green: { color: theme.riskGreen },
   amber: { color: theme.riskAmber },
   red: { color: theme.riskRed },
+  ratio: { flexShrink: 1 },
   word: { fontWeight: "700" },
 }));

@@ -12,6 +12,7 @@ export const useAthleteStyles = themedStyles((theme) => ({
     justifyContent: "space-between",
     columnGap: SIZES.gap,
   },
+  heading: { flexShrink: 1 },
   legend: { flexDirection: "row", flexWrap: "wrap", columnGap: 14 },
   legendItem: { flexDirection: "row", alignItems: "center", gap: 6, flexShrink: 1 },
   barsKey: { width: 8, height: 12, backgroundColor: theme.outline },

@@ -30,6 +30,7 @@ export const useDashboardStyles = themedStyles((theme) => ({
   wrapped: { flexWrap: "wrap", rowGap: 0 },
   name: { flex: 1 },
   ownLine: { width: "100%" },
+  shrinking: { flexShrink: 1 },
   score: { color: theme.highlight },
   load: { color: theme.highlight, fontWeight: "700" },
   chips: { gap: 4, paddingHorizontal: 6, paddingBottom: 6 },

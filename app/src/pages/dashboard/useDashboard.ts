@@ -13,7 +13,9 @@ export const useDashboard = (today: CalendarDate) => {
   const kept = useAtomValue(lastDashboard.atom);
   const isReachable = useAtomValue(isReachableAtom);
   const query = useServerData(`/dashboard?date=${today}`, dashboardAnswer);
-  const { data, dataUpdatedAt, error, errorUpdatedAt } = query;
+  const { dataUpdatedAt, error, errorUpdatedAt } = query;
+  // After a failure only the kept copy counts, since that is the one a refusal wipes.
+  const data = error ? undefined : query.data;
   const hasLostAccess = isRefused(error);
 
   useEffect(() => {

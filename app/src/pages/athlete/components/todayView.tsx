@@ -26,7 +26,7 @@ export const TodayView = ({ athleteId, metrics: { days, flags, unrated } }: Toda
     <>
       <Card style={styles.tight}>
         <View style={styles.headingRow}>
-          <Heading>{t("athlete.checkIn")}</Heading>
+          <Heading style={styles.heading}>{t("athlete.checkIn")}</Heading>
           {entry && (
             <Text kind="quiet">
               <Text kind="large">{entry.total}</Text>

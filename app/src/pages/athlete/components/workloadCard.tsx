@@ -22,7 +22,7 @@ export const WorkloadCard = ({ day, unrated }: WorkloadCardProps) => {
   return (
     <Card style={styles.tight}>
       <View style={styles.headingRow}>
-        <Heading>{t("athlete.workload")}</Heading>
+        <Heading style={styles.heading}>{t("athlete.workload")}</Heading>
         <Ratio acwr={day.acwr} riskBand={day.riskBand} unrated={unrated} />
       </View>
       {day.acwr === null ? (

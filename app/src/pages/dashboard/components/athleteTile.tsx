@@ -51,7 +51,7 @@ export const AthleteTile = memo((props: AthleteTileProps) => {
               <Icon name="chatbubble-outline" size={18} />
             </View>
           )}
-          <Text kind="quiet">
+          <Text kind="quiet" style={styles.shrinking}>
             {!isToday && `${formats.dayAndMonth(date)}: `}
             {card.wellnessTotal === null ? (
               t("dashboard.missing")
@@ -67,7 +67,7 @@ export const AthleteTile = memo((props: AthleteTileProps) => {
         </View>
         <View style={styles.line}>
           <Ratio acwr={card.acwr} riskBand={card.riskBand} unrated={card.unrated} />
-          <Text kind="quiet">
+          <Text kind="quiet" style={styles.shrinking}>
             {`${loadLabel} `}
             <Text kind="quiet" style={styles.load}>
               {formats.number(card.yesterdayLoad)}

@@ -6,7 +6,7 @@ import { ConfirmDialog } from "../../../components/confirm/confirmDialog";
 import { CheckRow } from "../../../components/list/checkRow";
 import { Text } from "../../../components/text/text";
 import { signOut } from "../../../state/session";
-import { store } from "../../../state/store";
+import { inBackground, store } from "../../../state/store";
 import { useSession } from "../../../state/useSession";
 
 interface DeleteDataDialogProps {
@@ -20,7 +20,7 @@ export const DeleteDataDialog = ({ onReceived, onClose }: DeleteDataDialogProps)
   const [closeAccount, setCloseAccount] = useState(false);
 
   const request = async () => {
-    const { client, sync, draft } = session;
+    const { client, sync, draft, downloadRecords } = session;
     const body = { scope: "my_data", closeAccount };
     await client.call({ method: "POST", path: "/deletion-requests", body, answer: deletionSchema });
     if (closeAccount) store.set(hasClosedAccountAtom, true);
@@ -28,6 +28,7 @@ export const DeleteDataDialog = ({ onReceived, onClose }: DeleteDataDialogProps)
     draft.set(null);
     await Promise.all([sync.discardQueue(), sync.discardRecords()]);
     if (closeAccount) await signOut(session);
+    else if (downloadRecords) inBackground(downloadRecords());
   };
 
   return (
