@@ -12,6 +12,7 @@ import { sessionRoutes } from "./load/sessionRoutes";
 import { magicLinkRoutes } from "./magicLink/routes";
 import { noteRoutes } from "./monitoring/noteRoutes";
 import { monitoringRoutes } from "./monitoring/routes";
+import { pushRoutes } from "./push/routes";
 import { memberRoutes } from "./teams/memberRoutes";
 import { teamRoutes } from "./teams/teamRoutes";
 import { wellnessRoutes } from "./wellness/routes";
@@ -32,5 +33,6 @@ export const ROUTES: Routes[] = [
   insightRoutes,
   exportRoutes,
   deletionRoutes,
+  pushRoutes,
   streamRoutes,
 ];

@@ -19,7 +19,11 @@ const forExcel = ({ delimiter, decimalMark }: ExportWords): Options => ({
   record_delimiter: "windows",
   quote_record_delimiter: true,
   escape_formulas: true,
-  cast: { number: (value) => String(value).replace(".", decimalMark) },
+  cast: {
+    number: (value) => String(value).replace(".", decimalMark),
+    // Either separator, for an import that splits on both.
+    string: (value) => ({ value, quoted: /[,;\t]/.test(value) }),
+  },
 });
 
 export const exportRoutes: Routes = (app, { db, now }) => {

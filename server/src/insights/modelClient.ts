@@ -4,7 +4,7 @@ import * as z from "zod";
 import type { Settings } from "../settings";
 import type { Prompt } from "./prompt";
 
-const MAX_REPLY_TOKENS = 600;
+export const MAX_REPLY_TOKENS = 600;
 const MAX_BODY_BYTES = 256 * 1024;
 
 // llama.cpp compiles this to a grammar, and refuses one with 2,000 repetitions or more.

@@ -1,0 +1,126 @@
+import { datesEnding } from "@athlete-monitor/domain/calendar";
+import Sqlite from "better-sqlite3";
+import fc from "fast-check";
+import { afterAll, expect, test } from "vitest";
+import { sqliteFile } from "../../src/db/dataDir";
+import { processDeletions } from "../../src/deletion/process";
+import { generate } from "../insights/support";
+import { startModelServer } from "../support/modelServer";
+import { answers, logLoad } from "../support/records";
+import { POSTGRES_URL } from "../support/testDatabase";
+import { useServer } from "../support/useServer";
+import { allDone, bytesOnDisk, tablesHolding } from "./support";
+
+const TODAY = "2026-03-09";
+const model = await startModelServer();
+const server = useServer(`${TODAY}T09:00:00Z`, { env: { AI_URL: model.url } });
+afterAll(model.close);
+
+test("no marker reaches the model, and none of the athlete's outlives their account", async () => {
+  const coach = await server.signUp("marker-coach", "marker-coach@example.test");
+  const team = await coach.ok("POST", "/teams", {
+    name: "marker-team",
+    sport: "marker-sport",
+    timezone: "UTC",
+  });
+  const athlete = await server.signUp("marker-own-name", "marker-own-mail@example.test");
+  await athlete.ok("POST", "/join", await coach.ok("POST", "/invites", { role: "athlete" }));
+  await athlete.ok(
+    "PUT",
+    `/wellness/${TODAY}`,
+    answers(12, { painArea: "marker-own-earlier-pain" }),
+  );
+  server.setClock(`${TODAY}T09:05:00Z`);
+  await athlete.ok(
+    "PUT",
+    `/wellness/${TODAY}`,
+    answers(11, { painArea: "marker-own-pain", comment: "marker-own-comment" }),
+  );
+  await logLoad(coach, athlete, TODAY, 600);
+  await coach.ok("POST", `/athletes/${athlete.id}/notes`, { text: "marker-own-note ".repeat(120) });
+
+  for (const about of [athlete, undefined]) {
+    expect((await generate(coach, about)).text).toContain("marker-own-name");
+  }
+  expect(model.requests).toHaveLength(2);
+  const sent = JSON.stringify(model.requests);
+  expect(sent).toContain("pain1");
+  for (const hidden of ["marker", athlete.id, coach.id, team.id])
+    expect(sent).not.toContain(hidden);
+
+  const exported = async () => {
+    const files = ["days", "sessions"].map((kind) => coach.call("GET", `/export.csv?kind=${kind}`));
+    return (await Promise.all(files)).map(({ text }) => text).join();
+  };
+  expect(await exported()).toContain("marker-own-comment");
+  expect(await tablesHolding(server, "marker-own")).toEqual([
+    "flags",
+    "notes",
+    "users",
+    "wellnessEntries",
+  ]);
+
+  await athlete.ok("POST", "/deletion-requests", { scope: "my_data", closeAccount: true });
+  await allDone(server);
+  for (const gone of ["marker-own", athlete.id]) {
+    expect(await tablesHolding(server, gone)).toEqual([]);
+    expect(await exported()).not.toContain(gone);
+    expect(bytesOnDisk(server).includes(gone)).toBe(false);
+  }
+  expect(bytesOnDisk(server).includes("marker-team")).toBe(!POSTGRES_URL);
+});
+
+test.skipIf(POSTGRES_URL)(
+  "no copy is left in pages that were rebalanced over a season",
+  async () => {
+    const names = Array.from({ length: 12 }, (_, index) => `Athlete ${index}`);
+    const { team, athletes } = await server.createTeam("UTC", names);
+    const lengths = fc.sample(fc.nat(240), { seed: 20260309, numRuns: 997 });
+    const rest = {
+      teamId: team.id,
+      ...answers(15),
+      total: 15,
+      firstSavedAt: 0,
+      updatedAt: 0,
+      syncedLate: 0,
+    } as const;
+    const rows = datesEnding(TODAY, 400).flatMap((date) =>
+      athletes.map(({ id }) => ({ ...rest, date, athleteId: id })),
+    );
+    await server.context.transact(async (trx) => {
+      for (const [index, row] of rows.entries()) {
+        const comment = `${"x".repeat(lengths[index % lengths.length])}said-${row.athleteId}`;
+        await trx
+          .insertInto("wellnessEntries")
+          .values({ ...row, comment })
+          .execute();
+      }
+    });
+
+    for (const athlete of athletes) {
+      expect(bytesOnDisk(server).includes(`said-${athlete.id}`)).toBe(true);
+      await athlete.ok("POST", "/deletion-requests", { scope: "my_data" });
+      await allDone(server);
+      expect(bytesOnDisk(server).includes(`said-${athlete.id}`)).toBe(false);
+    }
+  },
+);
+
+test.skipIf(POSTGRES_URL)(
+  "a request is not done while a backup still reads the old pages",
+  async () => {
+    const { athletes } = await server.createTeam("UTC", ["Athlete 01"]);
+    const [athlete] = athletes;
+    await athlete.ok("PUT", `/wellness/${TODAY}`, answers(15, { comment: "marker-held" }));
+    const reader = new Sqlite(sqliteFile(server.env.DATA_DIR), { readonly: true });
+    reader.exec("begin; select count(*) from users");
+
+    await athlete.ok("POST", "/deletion-requests", { scope: "my_data" });
+    await processDeletions(server.context);
+    expect((await athlete.ok("GET", "/deletion-requests")).requests[0].status).toBe("received");
+    reader.close();
+    await processDeletions(server.context);
+    expect((await athlete.ok("GET", "/deletion-requests")).requests[0].status).toBe("done");
+    expect(bytesOnDisk(server).includes("marker-held")).toBe(false);
+  },
+);

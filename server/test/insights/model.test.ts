@@ -1,0 +1,191 @@
+import { afterAll, beforeEach, expect, onTestFinished, test, vi } from "vitest";
+import { LEASE_MS, failAbandonedInsights, renewLease } from "../../src/insights/leases";
+import { createInsight } from "../../src/insights/store";
+import {
+  MODEL_TEXT,
+  completes,
+  hangs,
+  sendsJson,
+  startModelServer,
+  writes,
+  type Behaviour,
+} from "../support/modelServer";
+import { answers } from "../support/records";
+import { openStream } from "../support/stream";
+import { startTestServer } from "../support/testServer";
+import { useServer } from "../support/useServer";
+import { generate, insightsOf, settled } from "./support";
+
+const AT = "2026-03-09T09:00:00Z";
+const model = await startModelServer();
+const elsewhere = await startModelServer();
+const server = useServer(AT, {
+  env: { AI_URL: model.url, AI_MODEL: "small", AI_KEY: "key", LOG_LEVEL: "silent" },
+});
+
+beforeEach(() => {
+  model.behave(writes(MODEL_TEXT));
+  model.requests.length = 0;
+});
+afterAll(() => Promise.all([model.close(), elsewhere.close()]));
+
+const asked = (count = 1) =>
+  vi.waitUntil(() => model.requests.length >= count, { timeout: 10_000 });
+const storedStatuses = async (teamId: string) =>
+  (
+    await server.context.db
+      .selectFrom("insights")
+      .select("status")
+      .where("teamId", "=", teamId)
+      .execute()
+  ).map(({ status }) => status);
+
+test("the request is answered at once, and staff hear when the model has written", async () => {
+  const { coach, athletes } = await server.createTeam("UTC", ["Athlete 01"]);
+  await athletes[0].ok("PUT", "/wellness/2026-03-09", answers(11));
+  const stream = await openStream(server.url, coach.accessToken);
+  model.behave(hangs);
+  const { id, status } = await coach.ok("POST", "/insights?language=pt", {
+    athleteId: athletes[0].id,
+  });
+  expect(status).toBe("pending");
+  await asked();
+  expect(await insightsOf(coach)).toMatchObject([{ status: "pending", text: "" }]);
+
+  model.release();
+  await stream.waitFor("changed");
+  stream.close();
+  expect(await settled(coach, id)).toMatchObject({
+    status: "ready",
+    source: "model",
+    severity: "act",
+    text: "Athlete 01 is worth a word before the next session.",
+  });
+  const [{ headers, text }] = model.requests;
+  expect(headers.authorization).toBe("Bearer key");
+  expect(JSON.parse(text)).toMatchObject({
+    model: "small",
+    response_format: { type: "json_schema", json_schema: { schema: { required: ["text"] } } },
+    messages: [
+      { role: "system", content: expect.stringContaining("Brazilian Portuguese") },
+      { role: "user", content: expect.stringContaining("A1,11,,,0,low1") },
+    ],
+  });
+});
+
+const FAULTS: Record<string, Behaviour> = {
+  "503 while loading": sendsJson(503, { error: { code: 503, message: "Loading model" } }),
+  "400 for too small a context": sendsJson(400, { error: { type: "exceed_context_size_error" } }),
+  "a page that is not JSON": (response) => response.end("<html>"),
+  "no choices": sendsJson(200, { choices: [] }),
+  "no content": completes(null),
+  "prose outside the schema": completes(MODEL_TEXT),
+  "a reply that ran out of tokens": completes(JSON.stringify({ text: MODEL_TEXT }), "length"),
+  "blank text": writes(" \n"),
+  "text cut off at the limit": writes("word ".repeat(240)),
+  "over-long text": writes("x".repeat(1201)),
+  "a NUL": writes("A1\0"),
+  "an unknown label": writes("Talk to A1 and A2."),
+  "a redirect": (response) =>
+    response.writeHead(307, { location: `${elsewhere.url}/chat/completions` }).end(),
+  "an oversized body": (response) => response.write(" ".repeat(300_000)),
+  "a dropped connection": (response) => response.write("{", () => response.destroy()),
+};
+
+test.each(Object.keys(FAULTS))("%s fails the insight, with no fallback", async (fault) => {
+  const { coach } = await server.createTeam("UTC", ["Athlete 01"]);
+  model.behave(FAULTS[fault]);
+  expect(await generate(coach)).toMatchObject({ status: "failed", source: "model", text: "" });
+  expect(elsewhere.requests).toEqual([]);
+});
+
+test("acceptance check 9, AI unavailable: a timeout fails the insight, and a retry works", async () => {
+  const impatient = await startTestServer({
+    at: AT,
+    env: { AI_URL: model.url, AI_TIMEOUT_MS: "1500", LOG_LEVEL: "silent" },
+  });
+  onTestFinished(impatient.close);
+  const { coach, athletes } = await impatient.createTeam("UTC", ["Athlete 01"]);
+  await athletes[0].ok("PUT", "/wellness/2026-03-09", answers(11));
+  const dashboard = await coach.ok("GET", "/dashboard");
+
+  model.behave(hangs);
+  expect((await generate(coach, athletes[0])).status).toBe("failed");
+  expect(await coach.ok("GET", "/dashboard")).toEqual(dashboard);
+  model.behave(writes(MODEL_TEXT));
+  expect((await generate(coach, athletes[0])).status).toBe("ready");
+});
+
+test("failures count towards the limit, and the 21st never reaches the model", async () => {
+  const { coach } = await server.createTeam("UTC");
+  model.behave(sendsJson(500, {}));
+  for (let count = 0; count < 20; count++) expect((await generate(coach)).status).toBe("failed");
+  expect((await coach.call("POST", "/insights", { team: true })).status).toBe(429);
+  expect(model.requests).toHaveLength(20);
+});
+
+test("an insight in flight when its athlete's data is deleted does not come back", async () => {
+  const other = await startTestServer({ at: AT, env: server.env });
+  const { coach, team, athletes } = await server.createTeam("UTC", ["Athlete 01"]);
+  model.behave(hangs);
+  for (const body of [{ team: true }, { athleteId: athletes[0].id }]) {
+    await other.inject("POST", "/insights", { token: coach.accessToken, body });
+  }
+  await asked(2);
+  await athletes[0].ok("POST", "/deletion-requests", { scope: "my_data" });
+  model.release();
+  // By this round trip to the model the released answers have arrived, and closing waits for them.
+  model.behave(writes("Nothing new."));
+  const { id } = await generate(coach);
+  await other.close();
+  expect(await insightsOf(coach)).toMatchObject([{ id }]);
+  expect(await storedStatuses(team.id)).toEqual(["ready"]);
+});
+
+test("a server that stops fails its own insights, and leaves another's", async () => {
+  const other = await startTestServer({ at: AT, env: server.env });
+  const { coach } = await server.createTeam("UTC", ["Athlete 01"]);
+  model.behave(hangs);
+  const ours = await coach.ok("POST", "/insights", { team: true });
+  const theirs = await other.inject("POST", "/insights", {
+    token: coach.accessToken,
+    body: { team: true },
+  });
+  await asked(2);
+  await failAbandonedInsights(other.context);
+  await other.close();
+  expect((await settled(coach, theirs.body.id)).status).toBe("failed");
+  model.release();
+  expect((await settled(coach, ours.id)).status).toBe("ready");
+});
+
+/** What a crash leaves: a pending insight that no server waits for. */
+const leaveOrphan = async () => {
+  const { coach, team } = await server.createTeam("UTC");
+  const { id } = await server.context.transact((trx) =>
+    createInsight(trx, { team, language: "en", source: "model" }, server.now),
+  );
+  return { coach, team, id };
+};
+
+test("an insight stays pending while its lease is renewed, and fails once it is not", async () => {
+  const { coach, team, id } = await leaveOrphan();
+  const wait = (ms: number) => server.setClock(new Date(server.now() + ms).toISOString());
+  for (let round = 0; round < 4; round++) {
+    wait(LEASE_MS / 2);
+    await failAbandonedInsights(server.context);
+    expect(await renewLease(server.context, id)).toBe(true);
+  }
+  wait(LEASE_MS);
+  expect(await insightsOf(coach)).toMatchObject([{ status: "failed" }]);
+  await failAbandonedInsights(server.context);
+  expect(await storedStatuses(team.id)).toEqual(["failed"]);
+  expect(await renewLease(server.context, id)).toBe(false);
+});
+
+test("a start fails what is pending on SQLite, and on PostgreSQL leaves it to its lease", async () => {
+  const { team } = await leaveOrphan();
+  const restarted = await startTestServer({ at: AT, env: server.env });
+  await restarted.close();
+  expect(await storedStatuses(team.id)).toEqual([server.env.DATABASE_URL ? "pending" : "failed"]);
+});
