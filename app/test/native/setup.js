@@ -24,7 +24,7 @@ jest.mock("react-native-fs", () => ({
 jest.mock("react-native-keychain", () => {
   const secrets = new Map();
   return {
-    ...jest.requireActual("react-native-keychain"),
+    ACCESSIBLE: { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: "AccessibleAfterFirstUnlockThisDeviceOnly" },
     setGenericPassword: jest.fn(async (username, password, { service } = {}) => {
       secrets.set(service, { username, password, service });
       return { service };
