@@ -2,6 +2,7 @@
 import { clientsClaim } from "workbox-core";
 import { createHandlerBoundToURL, precacheAndRoute } from "workbox-precaching";
 import { NavigationRoute, registerRoute } from "workbox-routing";
+import "./pushHandlers";
 
 declare const self: ServiceWorkerGlobalScope;
 

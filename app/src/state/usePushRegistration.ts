@@ -1,0 +1,69 @@
+import { pushKeyAnswer, type DeviceBody } from "@athlete-monitor/domain/api/devices";
+import { doneAnswer } from "@athlete-monitor/domain/api/fields";
+import type { Language } from "@athlete-monitor/domain/languages";
+import { useNavigation } from "@react-navigation/native";
+import { useAtomValue } from "jotai";
+import { useEffect } from "react";
+import type { Client } from "../api/client";
+import { onWake } from "../device/connectivity";
+import { deviceTimeZone } from "../device/locale";
+import { endPush, onRatingPromptOpened, pushAddress } from "../device/push";
+import { schedulesLocally } from "../device/reminders";
+import { Refusal } from "../helpers/failures";
+import { permissionAtom } from "./notifications";
+import { preferences } from "./preferences";
+import { sessionAtom } from "./session";
+import { inBackground, store } from "./store";
+import { useSession } from "./useSession";
+
+/** With no reminder coming from anywhere, the banner must stand in. Waking tries again. */
+const doWithoutPush = () => {
+  if (!schedulesLocally) store.set(permissionAtom, "denied");
+};
+
+/** Returns what tells the server of this device, when anything has changed since it last did. */
+const createRegistration = (client: Client, language: Language) => {
+  let registered = "";
+  const readServerKey = async () =>
+    (await client.call({ method: "GET", path: "/push-key", answer: pushKeyAnswer })).publicKey;
+
+  return async () => {
+    const address = await pushAddress(readServerKey);
+    if (!address) return doWithoutPush();
+    const body: DeviceBody = { address, timezone: deviceTimeZone(), language, schedulesLocally };
+    if (JSON.stringify(body) === registered) return;
+    try {
+      await client.call({ method: "PUT", path: "/devices", body, answer: doneAnswer });
+      registered = JSON.stringify(body);
+    } catch (error) {
+      // The server does not send to this browser's push service.
+      if (error instanceof Refusal && error.status === 400) return doWithoutPush();
+      throw error;
+    }
+  };
+};
+
+/** Keeps the server's record of an athlete's device in step with its address, zone and language. */
+export const usePushRegistration = (): void => {
+  const navigation = useNavigation();
+  const { client, me } = useSession();
+  const userId = me.user.id;
+  const { language } = useAtomValue(preferences.atom);
+  const isAllowed = useAtomValue(permissionAtom) === "granted";
+
+  useEffect(() => {
+    if (!isAllowed) return;
+    const register = createRegistration(client, language);
+    inBackground(register());
+    return onWake(() => inBackground(register()));
+  }, [client, isAllowed, language]);
+
+  useEffect(
+    () => () => {
+      if (store.get(sessionAtom)?.me.user.id !== userId) inBackground(endPush());
+    },
+    [userId],
+  );
+
+  useEffect(() => onRatingPromptOpened(() => navigation.navigate("RateSession")), [navigation]);
+};
