@@ -1,3 +1,4 @@
+import assert from "node:assert";
 import { createPrivateKey, X509Certificate } from "node:crypto";
 import { readFileSync } from "node:fs";
 import * as z from "zod";
@@ -44,7 +45,7 @@ const pemFile = (what: string, parse: (pem: string) => unknown) =>
     }
   });
 
-const isLoopback = (name: string) => /^(localhost|127(\.\d+){3}|\[?::1\]?)$/i.test(name);
+export const isLoopback = (name: string) => /^(localhost|127(\.\d+){3}|\[?::1\]?)$/i.test(name);
 
 const fields = z.object({
   HOST: z.string().default("127.0.0.1"),
@@ -66,7 +67,9 @@ const fields = z.object({
   AI_TIMEOUT_MS: count(60_000),
   /** Web Push services to allow besides the browsers' own. */
   PUSH_HOSTS: commaList(host).default([]),
-  APNS_KEY: pemFile("Apple's .p8 key", createPrivateKey).optional(),
+  APNS_KEY: pemFile("Apple's .p8 key", (pem) =>
+    assert(createPrivateKey(pem).asymmetricKeyType === "ec", "this is another kind of key"),
+  ).optional(),
   APNS_KEY_ID: appleId.optional(),
   APNS_TEAM_ID: appleId.optional(),
   APNS_TOPIC: z.string().optional(),
@@ -91,7 +94,7 @@ const NEEDS_ENCRYPTION = `is not loopback, so traffic must be encrypted. Do one 
 
 /** What is wrong with settings that are each right alone. */
 const conflictsIn = function* (settings: Settings) {
-  const { HOST, TLS_CERT, TLS_KEY, TRUST_PROXY, PUBLIC_URL } = settings;
+  const { HOST, TLS_CERT, TLS_KEY, TRUST_PROXY, PUBLIC_URL, SMTP_URL, AI_URL } = settings;
   for (const group of ALL_OR_NONE) {
     const given = group.find((name) => settings[name]);
     const missing = given ? group.filter((name) => !settings[name]) : [];
@@ -102,8 +105,17 @@ const conflictsIn = function* (settings: Settings) {
     if (!isPair) yield "TLS_KEY: is not the key of TLS_CERT";
   }
   if (!isLoopback(HOST) && !TLS_CERT && !TRUST_PROXY) yield `HOST: ${HOST} ${NEEDS_ENCRYPTION}`;
-  if (PUBLIC_URL?.startsWith("http:") && !isLoopback(new URL(PUBLIC_URL).hostname)) {
-    yield "PUBLIC_URL: must begin with https://, since sign-in links are made from it";
+  for (const name of ["PUBLIC_URL", "AI_URL"] as const) {
+    const address = URL.parse(settings[name] ?? "");
+    if (address?.protocol === "http:" && !isLoopback(address.hostname)) {
+      yield `${name}: must begin with https:// unless it is on loopback`;
+    }
+  }
+  const model = URL.parse(AI_URL ?? "");
+  if (model?.username || model?.password) yield "AI_URL: must hold no password. Use AI_KEY";
+  if (URL.parse(SMTP_URL ?? "")?.search) yield "SMTP_URL: takes no options after a ?";
+  if (SMTP_URL && !PUBLIC_URL && (TLS_CERT ?? TRUST_PROXY)) {
+    yield "PUBLIC_URL: is required with SMTP_URL, as the address in sign-in links";
   }
 };
 

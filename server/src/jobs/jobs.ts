@@ -2,7 +2,9 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { HOUR_MS } from "@athlete-monitor/domain/calendar";
 import type { FastifyBaseLogger } from "fastify";
 import type { Context } from "../context";
+import { processDeletions } from "../deletion/process";
 import { loggable } from "../http/errors";
+import { failAbandonedInsights } from "../insights/leases";
 import { sendRatingPrompts } from "../push/ratingPrompts";
 import { sendReminders } from "../push/reminders";
 import { createSender } from "../push/sender";
@@ -30,6 +32,8 @@ export const createJobs = (context: Context, log: FastifyBaseLogger) => {
   const jobs = {
     flags: { pauseMs: TICK_MS, run: () => catchUpTeams(context, signal) },
     push: { pauseMs: TICK_MS, run: push },
+    deletions: { pauseMs: TICK_MS, run: () => processDeletions(context, signal) },
+    insights: { pauseMs: TICK_MS, run: () => failAbandonedInsights(context) },
     expiry: { pauseMs: HOUR_MS, run: () => removeExpired(context) },
   };
 
