@@ -1,6 +1,6 @@
 import { fileURLToPath } from "node:url";
 import react from "@vitejs/plugin-react";
-import { defineConfig } from "vite";
+import { defineConfig, type Plugin } from "vite";
 import { VitePWA } from "vite-plugin-pwa";
 import { iconFont } from "./iconFont.mts";
 
@@ -35,10 +35,18 @@ const installable = VitePWA({
   },
 });
 
+// Chromium compiles a classic script once, as the service worker stores it, and keeps the result.
+// A module it compiles anew at every launch.
+const classicScript: Plugin = {
+  name: "classic-script",
+  apply: "build",
+  transformIndexHtml: (html) => html.replace('type="module" crossorigin', "defer"),
+};
+
 export default defineConfig(({ mode }) => ({
   root: folder("web"),
   base: "/app/",
-  plugins: [react(), iconFont(folder("src")), installable],
+  plugins: [react(), iconFont(folder("src")), classicScript, installable],
   define: { __DEV__: JSON.stringify(mode === "development"), global: "globalThis" },
   resolve: {
     extensions,
@@ -56,10 +64,12 @@ export default defineConfig(({ mode }) => ({
     outDir: "../../dist/web",
     emptyOutDir: true,
     assetsInlineLimit: 0,
+    cssCodeSplit: false,
+    modulePreload: false,
     chunkSizeWarningLimit: 4000,
     rolldownOptions: {
       // One script, so that an open page never asks for a part that an update has removed.
-      output: { codeSplitting: false },
+      output: { format: "iife", strict: true, codeSplitting: false },
       // The stack navigator checks for an API that react-native-web has dropped.
       onLog: (level, log, print) => {
         if (!log.message.includes("`InteractionManager`")) print(level, log);
