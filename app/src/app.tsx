@@ -13,6 +13,7 @@ import { SignInLinkDialog } from "./pages/signIn/components/signInLinkDialog";
 import { queryClient } from "./state/queryClient";
 import { restoreSession, sessionAtom, type Session } from "./state/session";
 import { useKeepInSync } from "./state/useKeepInSync";
+import { usePushRegistration } from "./state/usePushRegistration";
 import { useReminders } from "./state/useReminders";
 import { SessionContext } from "./state/useSession";
 import { useTheme } from "./themes/useTheme";
@@ -22,6 +23,7 @@ void restoreSession();
 
 const AthleteDuties = () => {
   useReminders();
+  usePushRegistration();
   return null;
 };
 

@@ -1,5 +1,5 @@
 import { signInAnswer } from "@athlete-monitor/domain/api/accounts";
-import { Refusal, SignedOut, isTransient } from "../helpers/failures";
+import { Refusal, SignedOut, Unreachable, isTransient } from "../helpers/failures";
 import type { Disk } from "../storage/disk";
 import type { Owner } from "../storage/keys";
 import { readTokens, writeTokens, type Tokens, type Vault } from "./tokens";
@@ -72,7 +72,8 @@ export const createClient = (options: ClientOptions): Client => {
         if (!(error instanceof Refusal && error.status === 401)) throw error;
       }
     }
-    throw signedOut();
+    // The refresh was accepted, so the sign-in stands: the phone slept between the steps.
+    throw new Unreachable();
   };
 
   return { call, accessToken: async () => (await current()).accessToken };

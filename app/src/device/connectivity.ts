@@ -8,7 +8,7 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 export const onWake = (listener: () => void): (() => void) => {
   let lastNetwork: string | undefined;
   const stopNetwork = NetInfo.addEventListener(({ isConnected, type }) => {
-    const network = isConnected ? type : "none";
+    const network: string = isConnected ? type : "offline";
     if (lastNetwork !== undefined && network !== lastNetwork && isConnected) listener();
     lastNetwork = network;
   });

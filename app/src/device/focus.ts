@@ -1,4 +1,9 @@
-import { AccessibilityInfo, type View, type ViewProps } from "react-native";
+import {
+  AccessibilityInfo,
+  type GestureResponderEvent,
+  type View,
+  type ViewProps,
+} from "react-native";
 
 /** Moves the screen reader, and in a browser the keyboard, to a view. */
 export const focusView = (view: View): void =>
@@ -11,4 +16,9 @@ export const focusView = (view: View): void =>
 export const sliderKeys: (
   score: number | undefined,
   act: (action: "increment" | "decrement" | number) => void,
+) => ViewProps = () => ({});
+
+/** Makes Space press a radio, a checkbox or a tab. On a phone the system does that. */
+export const spacePresses: (
+  onPress: (event: GestureResponderEvent) => void,
 ) => ViewProps = () => ({});

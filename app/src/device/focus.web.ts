@@ -1,6 +1,6 @@
 import { SCORE_RANGE } from "@athlete-monitor/domain/wellness";
 import type { KeyboardEvent } from "react";
-import type { ViewProps } from "react-native";
+import type { GestureResponderEvent, ViewProps } from "react-native";
 import type * as Native from "./focus";
 
 const { min, max } = SCORE_RANGE;
@@ -29,5 +29,15 @@ export const sliderKeys: typeof Native.sliderKeys = (score, act) =>
       if (action === undefined || event.ctrlKey || event.metaKey || event.altKey) return;
       event.preventDefault();
       act(action);
+    },
+  }) as unknown as ViewProps;
+
+// react-native-web does this for buttons only.
+export const spacePresses: typeof Native.spacePresses = (onPress) =>
+  ({
+    onKeyDown: (event: KeyboardEvent & GestureResponderEvent) => {
+      if (event.key !== " " || event.currentTarget.matches("button, [aria-disabled=true]")) return;
+      event.preventDefault();
+      onPress(event);
     },
   }) as unknown as ViewProps;

@@ -1,11 +1,12 @@
-import { answersSchema, type Answers } from "@athlete-monitor/domain/api/wellness";
+import { answersSchema, type Answers, type Entry } from "@athlete-monitor/domain/api/wellness";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { SLEEP_HOURS, parseSleepHours } from "@athlete-monitor/domain/sleepHours";
 import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
 import * as z from "zod";
+import { hasValues } from "../helpers/hasValues";
 
 /** The check-in form exactly as the athlete left it, mistakes included. */
-export const draftSchema = z.object({
+const formSchema = z.object({
   date: z.string(),
   scores: z.partialRecord(z.enum(WELLNESS_ITEMS), z.number()),
   /** Text while it is as typed. Null until touched, which stands for the athlete's last value. */
@@ -13,15 +14,19 @@ export const draftSchema = z.object({
   painArea: z.string(),
   comment: z.string(),
 });
+
+export const draftSchema = formSchema.extend({
+  /** An earlier day's unsent form, on offer until it is used, discarded or today is submitted. */
+  leftOver: formSchema.optional(),
+});
 export type Draft = z.infer<typeof draftSchema>;
 
-export const blankDraft = (date: CalendarDate): Draft => ({
-  date,
-  scores: {},
-  sleepHours: null,
-  painArea: "",
-  comment: "",
-});
+/** The form for a date: the stored one, or else a blank one that offers the stored one. */
+export const draftFor = (date: CalendarDate, stored: Draft | null): Draft => {
+  if (stored?.date === date) return stored;
+  const leftOver = stored ? { ...stored, leftOver: undefined } : undefined;
+  return { date, scores: {}, sleepHours: null, painArea: "", comment: "", leftOver };
+};
 
 export const draftOf = (date: CalendarDate, answers: Answers): Draft => ({
   date,
@@ -39,4 +44,12 @@ export const readDraft = (draft: Draft, lastSleepHours: number | null) => {
   const hours = sleepHoursOf(draft, lastSleepHours);
   const sleepHours = typeof hours === "string" ? parseSleepHours(hours) : hours;
   return answersSchema.safeParse({ ...draft, ...draft.scores, sleepHours });
+};
+
+/** Whether a form holds anything that its own day's entry does not. */
+export const hasUnsentAnswers = (draft: Draft, entries: Entry[]): boolean => {
+  const saved = entries.find(({ date }) => date === draft.date);
+  const answers = readDraft(draft, saved?.sleepHours ?? null).data;
+  if (saved && answers) return !hasValues(saved, answers);
+  return Object.keys(draft.scores).length > 0 || draft.painArea !== "" || draft.comment !== "";
 };

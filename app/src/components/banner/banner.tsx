@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useHasLargeText } from "../../themes/useTheme";
 import { Button } from "../button/button";
+import { IconButton } from "../button/iconButton";
 import { Icon, type IconName } from "../icon/icon";
 import { Text } from "../text/text";
 import { useBannerStyles } from "./bannerStyles";
@@ -10,15 +11,23 @@ interface BannerProps {
   icon: IconName;
   title: string;
   detail?: string;
-  actions?: { label: string; onPress: () => void; isBusy?: boolean }[];
+  /** With large text, an action that has an icon shrinks to it. */
+  actions?: { label: string; icon?: IconName; onPress: () => void; isBusy?: boolean }[];
   children?: ReactNode;
 }
 
 export const Banner = ({ icon, title, detail, actions = [], children }: BannerProps) => {
   const styles = useBannerStyles();
   const hasLargeText = useHasLargeText();
-  const buttons = actions.map((action) => <Button key={action.label} kind="plain" {...action} />);
-  const isInline = actions.length === 1 && !children && !hasLargeText;
+  const buttons = actions.map(({ icon: actionIcon, ...action }) =>
+    hasLargeText && actionIcon ? (
+      <IconButton key={action.label} icon={actionIcon} {...action} />
+    ) : (
+      <Button key={action.label} kind="plain" {...action} />
+    ),
+  );
+  const isInline =
+    actions.length === 1 && !children && (!hasLargeText || Boolean(actions[0]?.icon));
   return (
     <View role="status" aria-live="polite" style={styles.banner}>
       <View style={styles.row}>

@@ -1,4 +1,5 @@
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+import { spacePresses } from "../../device/focus";
 import { useButtonStyles } from "./buttonStyles";
 
 interface TouchableProps extends Omit<PressableProps, "style"> {
@@ -13,6 +14,7 @@ export const Touchable = ({ style, disabled, ...props }: TouchableProps) => {
       role="button"
       disabled={disabled}
       style={({ pressed }) => [styles.target, style, (pressed || disabled) && styles.dimmed]}
+      {...(props.role && props.onPress && spacePresses(props.onPress))}
       {...props}
     />
   );

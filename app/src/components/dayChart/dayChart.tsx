@@ -62,7 +62,7 @@ export const DayChart = ({ label, dates, series, ticks, height = 130 }: DayChart
     >
       {width > 0 && (
         <Svg width={width} height={height}>
-          {ticks.map((tick) => (
+          {(isWeek ? [min] : ticks).map((tick) => (
             <Fragment key={tick}>
               <Line x1={left} x2={width} y1={y(tick)} y2={y(tick)} stroke={theme.line} />
               {!isWeek && (

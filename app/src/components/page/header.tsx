@@ -32,10 +32,21 @@ export const Header = ({ title, note, hasBack, action, isWide }: HeaderProps) =>
           </View>
         )}
         <View style={styles.titles}>
-          <Text kind="title" role="heading" aria-level={1} numberOfLines={2} style={styles.title}>
+          <Text
+            kind="title"
+            role="heading"
+            aria-level={1}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.5}
+            style={styles.title}
+          >
             {title}
           </Text>
-          {note && <Text kind="quiet">{note}</Text>}
+          {note && (
+            <Text kind="quiet" maxFontSizeMultiplier={1.3}>
+              {note}
+            </Text>
+          )}
         </View>
         {action && (
           <View style={styles.action}>

@@ -1,26 +1,31 @@
 import { useAtomValue } from "jotai";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { View, useWindowDimensions } from "react-native";
 import { isReachableAtom } from "../../state/connection";
 import type { Session } from "../../state/session";
 import { syncNow } from "../../state/useKeepInSync";
 import type { PendingWrite } from "../../sync/outbox";
+import { useFontScale } from "../../themes/useTheme";
 import { Banner } from "../banner/banner";
 import { useBannerStyles } from "../banner/bannerStyles";
 
 /** A save that arrives sooner than this never shows the banner. */
 const QUICK_SAVE_MS = 1_500;
+/** The banner does not scroll away, so on a shorter screen it keeps to its title. */
+const ROOMY_HEIGHT = 640;
 
-const useIsWaiting = (pending: PendingWrite[]) => {
-  const oldestId = pending[0]?.id;
-  const [slowId, setSlowId] = useState<string>();
+/** Turns on when a send fails or is slow, and stays on until the queue is empty. */
+const useIsWaiting = (pending: PendingWrite[], isReachable: boolean) => {
+  const isEmpty = pending.length === 0;
+  const hasFailed = !isReachable || pending.some(({ attempts }) => attempts > 0);
+  const [hasWaited, setHasWaited] = useState(false);
   useEffect(() => {
-    if (!oldestId) return;
-    const timer = setTimeout(() => setSlowId(oldestId), QUICK_SAVE_MS);
+    if (isEmpty || hasFailed) return setHasWaited(!isEmpty);
+    const timer = setTimeout(() => setHasWaited(true), QUICK_SAVE_MS);
     return () => clearTimeout(timer);
-  }, [oldestId]);
-  return pending.some(({ id, attempts }) => attempts > 0 || id === slowId);
+  }, [isEmpty, hasFailed]);
+  return !isEmpty && (hasFailed || hasWaited);
 };
 
 interface SyncBannerProps {
@@ -32,7 +37,8 @@ export const SyncBanner = ({ session }: SyncBannerProps) => {
   const styles = useBannerStyles();
   const { pending } = useAtomValue(session.sync.outboxAtom);
   const isReachable = useAtomValue(isReachableAtom);
-  const isWaiting = useIsWaiting(pending) || (pending.length > 0 && !isReachable);
+  const isWaiting = useIsWaiting(pending, isReachable);
+  const hasRoom = useWindowDimensions().height / useFontScale() >= ROOMY_HEIGHT;
   const [isBusy, setIsBusy] = useState(false);
   if (!isWaiting && isReachable) return null;
 
@@ -41,14 +47,15 @@ export const SyncBanner = ({ session }: SyncBannerProps) => {
     void syncNow(session).finally(() => setIsBusy(false));
   };
   const offlineDetail = session.me.role === "athlete" ? t("sync.stillWorks") : undefined;
+  const detail = isWaiting ? t("sync.waiting", { count: pending.length }) : offlineDetail;
 
   return (
     <View style={styles.dock}>
       <Banner
         icon="cloud-offline-outline"
-        title={isWaiting ? t("sync.savedOffline") : t("sync.unreachable")}
-        detail={isWaiting ? t("sync.waiting", { count: pending.length }) : offlineDetail}
-        actions={[{ label: t("common.retry"), onPress: retry, isBusy }]}
+        title={t(isWaiting ? "sync.savedOffline" : "sync.unreachable")}
+        detail={hasRoom ? detail : undefined}
+        actions={[{ label: t("common.retry"), icon: "refresh", onPress: retry, isBusy }]}
       />
     </View>
   );

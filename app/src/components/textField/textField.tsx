@@ -27,7 +27,7 @@ export const TextField = (props: TextFieldProps) => {
   return (
     <View ref={field} collapsable={false} style={styles.field}>
       <View style={styles.labelRow}>
-        <Text kind="quiet" aria-hidden>
+        <Text kind="quiet" aria-hidden style={styles.label}>
           {label}
         </Text>
         {limit && (

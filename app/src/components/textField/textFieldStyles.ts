@@ -6,6 +6,7 @@ import { font } from "../text/textStyles";
 export const useTextFieldStyles = themedStyles((theme) => ({
   field: { gap: 4 },
   labelRow: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between" },
+  label: { flexShrink: 1 },
   box: {
     minHeight: 50,
     paddingHorizontal: 14,

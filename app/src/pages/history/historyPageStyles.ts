@@ -4,13 +4,12 @@ import { themedStyles } from "../../themes/useTheme";
 export const useHistoryStyles = themedStyles(() => ({
   day: { padding: 0, gap: 0 },
   dayRow: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SIZES.gap,
+    justifyContent: "center",
     minHeight: SIZES.row,
     paddingHorizontal: 16,
     paddingVertical: 6,
   },
-  dayWords: { flex: 1 },
+  dayHead: { flexDirection: "row", alignItems: "center", gap: SIZES.gap },
+  dayName: { flex: 1 },
   details: { gap: 4, paddingHorizontal: 16, paddingBottom: 14 },
 }));

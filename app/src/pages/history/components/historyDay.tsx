@@ -40,12 +40,18 @@ export const HistoryDay = ({ date }: HistoryDayProps) => {
   return (
     <Card style={styles.day}>
       <Touchable aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)} style={styles.dayRow}>
-        <View style={styles.dayWords}>
-          <Text kind="strong">{formats.day(date)}</Text>
-          {notes.length > 0 && <Text kind="quiet">{notes.join(" · ")}</Text>}
+        <View style={styles.dayHead}>
+          <Text kind="strong" style={styles.dayName}>
+            {formats.day(date)}
+          </Text>
+          {entry && (
+            <Text kind="large" maxFontSizeMultiplier={1.5}>
+              {entry.total}
+            </Text>
+          )}
+          <Icon name={isOpen ? "chevron-up" : "chevron-down"} size={18} />
         </View>
-        {entry && <Text kind="large">{entry.total}</Text>}
-        <Icon name={isOpen ? "chevron-up" : "chevron-down"} size={18} />
+        {notes.length > 0 && <Text kind="quiet">{notes.join(" · ")}</Text>}
       </Touchable>
       {isOpen && (
         <View style={styles.details}>

@@ -10,7 +10,7 @@ import { Dialog } from "../../../components/dialog/dialog";
 import { servedFrom } from "../../../device/host";
 import { onSignInLink, phoneAppLink, type SignInLink } from "../../../device/links";
 import { transportTo } from "../../../state/connection";
-import { signIn, signOut } from "../../../state/session";
+import { refreshMe, signIn, signOut } from "../../../state/session";
 import { inBackground } from "../../../state/store";
 import { SessionContext } from "../../../state/useSession";
 
@@ -31,6 +31,8 @@ export const SignInLinkDialog = () => {
       } as const;
       // As the signed-in user where possible, which tells the server to leave their password alone.
       const isSameServer = session?.serverUrl === serverUrl;
+      // The route is public and so never says 401: another call has to renew a stale token.
+      if (isSameServer) await refreshMe();
       const answer = await (isSameServer
         ? session.client.call(call)
         : transportTo(serverUrl)(call));

@@ -66,7 +66,11 @@ export const CheckInForm = ({ today, isEdit }: CheckInFormProps) => {
       }
     >
       <SetbackList />
-      {form.leftOver ? <LeftOverBanner leftOver={form.leftOver} today={today} /> : <DueBanner />}
+      {form.leftOver ? (
+        <LeftOverBanner leftOver={form.leftOver} today={today} onChange={form.change} />
+      ) : (
+        <DueBanner />
+      )}
       <Card style={styles.sliderCard}>
         {WELLNESS_ITEMS.map((item) => (
           <ScoreSlider

@@ -4,7 +4,7 @@ import { useAtomValue } from "jotai";
 import { useCallback, useRef, useState } from "react";
 import { Keyboard } from "react-native";
 import { protectFromEviction } from "../../../../device/disk";
-import { blankDraft, readDraft, type Draft } from "../../../../state/draft";
+import { draftFor, hasUnsentAnswers, readDraft, type Draft } from "../../../../state/draft";
 import { inBackground } from "../../../../state/store";
 import { useRecords } from "../../../../state/useRecords";
 import { useSession, useTeam } from "../../../../state/useSession";
@@ -13,36 +13,31 @@ import { useSession, useTeam } from "../../../../state/useSession";
 export const useCheckInForm = (today: CalendarDate) => {
   const { draft: stored, sync } = useSession();
   const team = useTeam();
-  const { lastSleepHours } = useRecords();
-  const kept = useAtomValue(stored.atom);
+  const { entries, lastSleepHours } = useRecords();
+  const draft = draftFor(today, useAtomValue(stored.atom));
   const [hasTriedSubmit, setHasTriedSubmit] = useState(false);
   const [pointer, setPointer] = useState<{ item: WellnessItem; count: number }>();
   const [failure, setFailure] = useState<unknown>();
   const isSaving = useRef(false);
 
   // From the store, not the render: two quick taps can come before one render.
-  const latest = useCallback(() => {
-    const draft = stored.get();
-    return draft?.date === today ? draft : blankDraft(today);
-  }, [stored, today]);
+  const latest = useCallback(() => draftFor(today, stored.get()), [stored, today]);
 
   const change = (fields: Partial<Draft>) => stored.set({ ...latest(), ...fields });
 
   const setScore = useCallback(
     (item: WellnessItem, score: number) => {
-      const draft = latest();
-      if (draft.scores[item] !== score)
-        stored.set({ ...draft, scores: { ...draft.scores, [item]: score } });
+      const { scores, ...rest } = latest();
+      if (scores[item] !== score) stored.set({ ...rest, scores: { ...scores, [item]: score } });
     },
     [latest, stored],
   );
 
   const submit = async () => {
     if (isSaving.current) return;
-    const draft = latest();
-    const answers = readDraft(draft, lastSleepHours).data;
+    const answers = readDraft(latest(), lastSleepHours).data;
     if (!answers) {
-      const item = WELLNESS_ITEMS.find((name) => draft.scores[name] === undefined);
+      const item = WELLNESS_ITEMS.find((name) => latest().scores[name] === undefined);
       setHasTriedSubmit(true);
       if (item) Keyboard.dismiss();
       setPointer((last) => item && { item, count: (last?.count ?? 0) + 1 });
@@ -60,8 +55,8 @@ export const useCheckInForm = (today: CalendarDate) => {
   };
 
   return {
-    draft: latest(),
-    leftOver: kept?.date === today ? null : kept,
+    draft,
+    leftOver: draft.leftOver && hasUnsentAnswers(draft.leftOver, entries) ? draft.leftOver : null,
     lastSleepHours,
     hasTriedSubmit,
     pointer,

@@ -6,7 +6,7 @@ import { Card } from "../../../../components/card/card";
 import { Chip } from "../../../../components/chip/chip";
 import { useChipStyles } from "../../../../components/chip/chipStyles";
 import { useBroughtIntoSight } from "../../../../components/page/reveal";
-import { Heading } from "../../../../components/text/text";
+import { Heading, Text } from "../../../../components/text/text";
 import { TextField } from "../../../../components/textField/textField";
 import { focusView } from "../../../../device/focus";
 import { SIDES, findPainArea, painAreas } from "./painAreas";
@@ -47,6 +47,7 @@ export const PainPicker = ({ text, error, isJustOpened, onChange, onClear }: Pai
             />
           ))}
         </View>
+        {sides && <Text kind="quiet">{t("pain.side")}</Text>}
         {sides && (
           <View style={chipStyles.row}>
             {SIDES.map((side) => (

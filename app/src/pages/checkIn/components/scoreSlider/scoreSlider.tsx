@@ -1,7 +1,7 @@
 import { SCORE_RANGE, type WellnessItem } from "@athlete-monitor/domain/wellness";
 import { memo, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { View, useWindowDimensions } from "react-native";
 import {
   GestureDetector,
   useCompetingGestures,
@@ -12,12 +12,15 @@ import { scoreWord } from "../../../../components/answers/scoreWord";
 import { useBroughtIntoSight } from "../../../../components/page/reveal";
 import { Text } from "../../../../components/text/text";
 import { focusView, sliderKeys } from "../../../../device/focus";
+import { useFontScale } from "../../../../themes/useTheme";
 import { scoreAfter, scoreAt, type SliderAction } from "./scoreSteps";
 import { TRACK_INSET, useScoreSliderStyles } from "./scoreSliderStyles";
 import { Track } from "./track";
 
 /** How far a finger travels before it counts as a drag, or as a scroll of the page. */
 const SLOP = 10;
+/** The least room, at the usual text size, for the longest question beside the longest word. */
+const SIDE_BY_SIDE_WIDTH = 320;
 const SLOW_TAP_MS = 5_000;
 const SCREEN_READER_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
@@ -37,6 +40,7 @@ export const ScoreSlider = memo(
     const styles = useScoreSliderStyles();
     const slider = useBroughtIntoSight(pointedAt);
     const width = useRef(0);
+    const isStacked = useWindowDimensions().width / useFontScale() < SIDE_BY_SIDE_WIDTH;
 
     useEffect(() => {
       if (pointedAt !== undefined && slider.current) focusView(slider.current);
@@ -79,12 +83,12 @@ export const ScoreSlider = memo(
         {...sliderKeys(score, act)}
         style={[styles.slider, isMissed && styles.missed]}
       >
-        <View style={styles.words}>
-          <Text kind="strong" style={styles.question}>
+        <View style={isStacked ? styles.stackedWords : styles.words}>
+          <Text kind="strong" style={!isStacked && styles.question}>
             {t(`items.${item}.question`)}
           </Text>
-          <Text kind={word ? "value" : "strong"} style={styles.word}>
-            {word ?? (isMissed ? t("checkIn.answerThis") : " ")}
+          <Text kind={word ? "value" : "strong"}>
+            {word ?? (isMissed ? t("checkIn.answerThis") : "\u00A0")}
           </Text>
         </View>
         <GestureDetector gesture={gesture} touchAction="pan-y">

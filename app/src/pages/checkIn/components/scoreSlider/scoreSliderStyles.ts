@@ -15,10 +15,10 @@ export const useScoreSliderStyles = themedStyles((theme) => ({
     borderColor: "transparent",
   },
   missed: { borderColor: theme.text },
-  // It never wraps, so choosing a word cannot move the sliders below.
+  // The word always has its place, so that choosing one never moves the sliders below.
   words: { flexDirection: "row", alignItems: "flex-end", gap: 8, paddingHorizontal: PADDING },
   question: { flex: 1 },
-  word: { textAlign: "right" },
+  stackedWords: { paddingHorizontal: PADDING },
   touchArea: { paddingHorizontal: PADDING, paddingTop: 2, cursor: "pointer" },
   track: { flexDirection: "row", justifyContent: "space-between", alignItems: "center" },
   rail: {

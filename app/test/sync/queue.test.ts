@@ -1,0 +1,222 @@
+import { readFileSync } from "node:fs";
+import { setTimeout as sleep } from "node:timers/promises";
+import { DAY_MS } from "@athlete-monitor/domain/calendar";
+import { expect, onTestFinished, test } from "vitest";
+import { startTestServer } from "../../../server/test/support/testServer";
+import { outboxKey } from "../../src/storage/keys";
+import { SET_ASIDE_PREFIX } from "../../src/storage/stored";
+import { RETRIES_PER_ROUND, retryDelay } from "../../src/sync/backoff";
+import { answers, createPhone } from "./simulatedPhone";
+
+const MONDAY = "2026-03-09";
+const TUESDAY = "2026-03-10";
+
+const setUp = async () => {
+  const server = await startTestServer({ at: `${MONDAY}T07:00:00Z` });
+  const { coach, team, athletes } = await server.createTeam("Europe/London", ["Athlete 01"]);
+  const athlete = athletes[0]!;
+  const addPhone = async () => {
+    const phone = await createPhone(server, team, athlete);
+    onTestFinished(phone.close);
+    return phone;
+  };
+  onTestFinished(server.close);
+  const phone = await addPhone();
+  return {
+    server,
+    coach,
+    team,
+    athlete,
+    phone,
+    addPhone,
+    save: (score: number, on = phone) => on.app.sync.saveCheckIn(team, answers(score)),
+    drained: (on = phone) => expect.poll(() => on.app.outbox().pending).toEqual([]),
+    totals: async () => {
+      const { days } = await coach.ok(
+        "GET",
+        `/athletes/${athlete.id}/metrics?from=2026-03-01&to=2026-05-01`,
+      );
+      return Object.fromEntries(
+        days.filter(({ entry }) => entry).map((day) => [day.date, day.wellnessTotal]),
+      );
+    },
+  };
+};
+
+test("a round is a first try and five retries, after which the write is parked and not dropped", async () => {
+  const { phone, save, totals } = await setUp();
+  phone.setNetwork("5xx");
+  await save(3);
+  await expect.poll(() => phone.app.outbox().pending[0]?.attempts).toBe(1 + RETRIES_PER_ROUND);
+  await sleep(50);
+  expect(phone.count("PUT")).toBe(6);
+
+  phone.setNetwork("pass");
+  await phone.app.sync.startRound();
+  expect(await totals()).toEqual({ [MONDAY]: 15 });
+});
+
+test("the wait doubles with each failure, and is never the same on two phones", () => {
+  const delays = [1, 2, 3, 4, 5].map(retryDelay);
+  delays.forEach((delay, index) => {
+    expect(delay).toBeGreaterThanOrEqual(500 * 2 ** index);
+    expect(delay).toBeLessThanOrEqual(1000 * 2 ** index);
+  });
+  expect(retryDelay(1)).not.toBe(delays[0]);
+});
+
+test("later writes go past a parked one", async () => {
+  const { server, phone, save, totals } = await setUp();
+  phone.fate = (call) => (call.endsWith(MONDAY) ? "5xx" : "pass");
+  await save(3);
+  server.setClock(`${TUESDAY}T07:00:00Z`);
+  await save(4);
+  await expect.poll(totals).toEqual({ [TUESDAY]: 20 });
+  await expect.poll(() => phone.app.outbox().pending.map(({ date }) => date)).toEqual([MONDAY]);
+});
+
+test("a save tries at once, even during a backoff", async () => {
+  const { server, phone, save, totals } = await setUp();
+  phone.retryDelayMs = 60_000;
+  phone.setNetwork("pass", ["lostRequest"]);
+  await save(3);
+  await expect.poll(() => phone.app.outbox().pending[0]?.attempts).toBe(1);
+  server.setClock(`${TUESDAY}T07:00:00Z`);
+  await save(4);
+  await expect.poll(totals).toEqual({ [MONDAY]: 15, [TUESDAY]: 20 });
+});
+
+test("an edit replaces a queued write, and survives the answer to one in flight", async () => {
+  const { phone, save, totals, drained } = await setUp();
+  phone.retryDelayMs = 60_000;
+  phone.setNetwork("lostRequest");
+  await save(1);
+  await save(2);
+  expect(phone.app.outbox().pending).toMatchObject([{ payload: { mood: 2 } }]);
+
+  let edit: Promise<void> | undefined;
+  phone.fate = () => {
+    edit ??= save(5);
+    return "slow";
+  };
+  await phone.app.sync.startRound();
+  await edit;
+  await drained();
+  expect(await totals()).toEqual({ [MONDAY]: 25 });
+  expect(phone.app.outbox().setbacks).toEqual([]);
+});
+
+test("three calls that get 401 together share one refresh", async () => {
+  const { server, phone } = await setUp();
+  server.setClock(`${MONDAY}T09:00:00Z`);
+  const calls = await Promise.all([1, 2, 3].map(phone.app.askWhoIAm));
+  expect(calls.map(({ role }) => role)).toEqual(["athlete", "athlete", "athlete"]);
+  expect(phone.count("POST /auth/refresh")).toBe(1);
+});
+
+test("a refresh whose reply is lost signs nobody out", async () => {
+  const { server, phone, save, totals } = await setUp();
+  server.setClock(`${MONDAY}T09:00:00Z`);
+  phone.setNetwork("pass", ["pass", "lostReply"]);
+  await save(3);
+  await expect.poll(totals).toEqual({ [MONDAY]: 15 });
+  expect(phone.reports).toEqual([]);
+});
+
+test.each(["portal", "proxy403", "5xx"] as const)(
+  "an answer from a %s is not the server's",
+  async (fate) => {
+    const { phone, save } = await setUp();
+    phone.setNetwork(fate);
+    await save(3);
+    await expect.poll(() => phone.app.outbox().pending[0]?.attempts).toBe(6);
+    expect(phone.app.outbox().setbacks).toEqual([]);
+  },
+);
+
+test("the older of two phones' saves loses, and that phone shows the winner and says so", async () => {
+  const { server, phone, addPhone, save, totals, drained } = await setUp();
+  const other = await addPhone();
+  phone.setNetwork("lostRequest");
+  await save(2);
+  server.setClock(`${MONDAY}T07:05:00Z`);
+  await save(4, other);
+  await drained(other);
+
+  phone.setNetwork("pass");
+  await phone.app.sync.startRound();
+  expect(await totals()).toEqual({ [MONDAY]: 20 });
+  expect(phone.app.records().entries).toMatchObject([{ total: 20 }]);
+  expect(phone.app.outbox().setbacks).toMatchObject([{ kind: "superseded", date: MONDAY }]);
+});
+
+test("a write that waited too long is shown as not sent, with its answers", async () => {
+  const { server, phone, save } = await setUp();
+  phone.setNetwork("lostRequest");
+  await save(2);
+  server.setClock(new Date(server.now() + 29 * DAY_MS).toISOString());
+  phone.setNetwork("pass");
+  await phone.app.sync.startRound();
+  expect(phone.app.outbox()).toMatchObject({
+    pending: [],
+    setbacks: [{ kind: "refused", code: "edit_window_closed", write: { payload: answers(2) } }],
+  });
+});
+
+test("a removed athlete's write is dropped with a message and without its answers", async () => {
+  const { coach, athlete, phone, save, drained } = await setUp();
+  await coach.ok("DELETE", `/members/${athlete.id}`);
+  await save(2);
+  await drained();
+  expect(phone.app.outbox().setbacks).toEqual([
+    { kind: "dropped", id: expect.any(String), date: MONDAY },
+  ]);
+});
+
+test("a save that the disk refuses fails, and does not look saved", async () => {
+  const { phone, save } = await setUp();
+  phone.isDiskFull = true;
+  await expect(save(3)).rejects.toThrow("The disk is full");
+  expect(phone.app.records().entries).toEqual([]);
+  expect(phone.count("PUT")).toBe(0);
+});
+
+test.each([
+  ["cut short", '{"version":1,"data":{"pending":[{"id"'],
+  ["of the wrong shape", '{"version":1,"data":{"pending":7}}'],
+  ["from a newer release", '{"version":2,"data":{"pending":[],"setbacks":[]}}'],
+])("a queue that is %s is set aside whole and reported", async (_, text) => {
+  const { phone, save, totals } = await setUp();
+  await phone.files.write(outboxKey(phone.owner), text);
+  await phone.restart();
+  await save(3);
+
+  await expect.poll(totals).toEqual({ [MONDAY]: 15 });
+  const setAside = (await phone.files.keys()).filter((key) => key.startsWith(SET_ASIDE_PREFIX));
+  expect(await Promise.all(setAside.map(phone.files.read))).toEqual([text]);
+  expect(phone.reports).toEqual(["set aside"]);
+});
+
+test("the queue that release 0.1.0 stored opens whole and is sent", async () => {
+  const { coach, team, athlete, phone, totals } = await setUp();
+  const session = await coach.ok("POST", "/sessions", {
+    date: "2026-03-08",
+    type: "match",
+    plannedMinutes: 90,
+    athleteIds: [athlete.id],
+  });
+  const stored = readFileSync(new URL("fixtures/outbox-0.1.0.json", import.meta.url), "utf8")
+    .replaceAll("TEAM_ID", team.id)
+    .replaceAll("LOAD_ID", session.loads[0].id);
+  // Spelled out, because the key is part of the format too.
+  await phone.files.write(
+    `outbox/${encodeURIComponent(phone.owner.serverUrl)}/${athlete.id}`,
+    stored,
+  );
+  await phone.restart();
+  expect(phone.app.outbox()).toEqual(JSON.parse(stored).data);
+
+  await phone.app.sync.startRound();
+  expect(await totals()).toEqual({ "2026-03-08": 19 });
+  expect((await coach.ok("GET", `/sessions/${session.id}`)).loads).toMatchObject([{ load: 630 }]);
+});

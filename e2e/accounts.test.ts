@@ -1,0 +1,140 @@
+import { expect, test } from "vitest";
+import { answer, checkIn, sliderScores } from "./support/checkIn";
+import type { Phone } from "./support/phone";
+import { useClub } from "./support/useClub";
+import { MONDAY } from "./support/world";
+
+const openClub = useClub();
+
+const storedKeys = ({ page }: Phone) =>
+  page.evaluate<string[]>(`new Promise((resolve) => {
+    indexedDB.open("athlete-monitor").onsuccess = ({ target: { result: db } }) => {
+      const name = db.objectStoreNames[0];
+      db.transaction(name).objectStore(name).getAllKeys().onsuccess = (event) => resolve(event.target.result);
+    };
+  })`);
+
+const signOut = async (phone: Phone) => {
+  await phone.tab("Settings").click();
+  await phone.button("Sign out").click();
+};
+
+test("a refused refresh keeps two queued writes, which arrive under their own user only", async () => {
+  const club = await openClub({ athletes: 2 });
+  const [first, teammate] = club.athletes;
+  const phone = await club.openPhone({ as: first });
+  await phone.goOffline();
+  await checkIn(phone, [4, 3, 3, 4, 5]);
+  await club.travelTo("2026-03-10T07:00:00Z");
+  await phone.wake();
+  await checkIn(phone, [2, 2, 2, 2, 2]);
+  // Changing the password elsewhere ends this phone's sign-in.
+  await first!.ok("POST", "/me/password", {
+    currentPassword: first!.password,
+    newPassword: first!.password,
+  });
+  await phone.goOnline();
+  await phone.sees("Please sign in again");
+
+  await phone.signIn(teammate!);
+  expect(await sliderScores(phone)).toEqual([0, 0, 0, 0, 0]);
+  await phone.tab("History").click();
+  await phone.sees("No check-ins yet");
+  await signOut(phone);
+  expect(await club.entries(first!.id)).toEqual([]);
+
+  await phone.signIn(first!);
+  await expect.poll(() => club.entries(first!.id)).toMatchObject([{ total: 19 }, { total: 10 }]);
+  expect(await club.entries(teammate!.id)).toEqual([]);
+});
+
+test.each([
+  ["Keep and sign out", [{ date: MONDAY }]],
+  ["Discard and sign out", []],
+])("signing out with a write waiting asks first: %s", async (choice, entries) => {
+  const club = await openClub();
+  const phone = await club.openPhone({ as: club.athlete });
+  await phone.goOffline();
+  await checkIn(phone, [4, 3, 3, 4, 5]);
+  await signOut(phone);
+  await phone.sees("1 save has not been sent");
+  await phone.button(choice).click();
+  await phone.field("E-mail").waitFor();
+
+  await phone.goOnline();
+  await phone.signIn(club.athlete);
+  await phone.tab("Check-in").click();
+  await phone.sees(entries.length ? "Sent to staff" : "How did you sleep?");
+  expect(await club.entries()).toMatchObject(entries);
+});
+
+test("signing out wipes the tokens, the records and the draft, in every tab", async () => {
+  const club = await openClub();
+  const phone = await club.openPhone({ as: club.athlete });
+  await checkIn(phone, [4, 3, 3, 4, 5]);
+  await phone.button("Edit").tap();
+  await answer(phone, [1]);
+  const otherTab = await phone.openTab();
+  await otherTab.getByRole("slider").first().waitFor();
+  await signOut(phone);
+
+  await otherTab.getByLabel("E-mail").waitFor();
+  await expect
+    .poll(async () => (await storedKeys(phone)).filter((key) => /^(cache|tokens)/.test(key)))
+    .toEqual([]);
+});
+
+test("a removed athlete is told that their waiting write was dropped, and can join again", async () => {
+  const club = await openClub();
+  const phone = await club.openPhone({ as: club.athlete });
+  await phone.goOffline();
+  await checkIn(phone, [4, 3, 3, 4, 5]);
+  await club.coach.ok("DELETE", `/members/${club.athlete.id}`);
+  await phone.goOnline();
+  await phone.field("Invite code").waitFor();
+  await phone.sees("Your save for Mon 9 Mar was not kept");
+  expect(await phone.tab("Check-in").count()).toBe(0);
+});
+
+test("a change of role changes the tabs while the app is open", async () => {
+  const club = await openClub();
+  const phone = await club.openPhone({ as: club.athlete });
+  await sliderScores(phone);
+  await club.coach.ok("PATCH", `/members/${club.athlete.id}`, { role: "staff" });
+  await phone.tab("Dashboard").waitFor();
+  expect(await phone.tab("Check-in").count()).toBe(0);
+});
+
+test("errors show beside their field, and what was typed stays", async () => {
+  const club = await openClub();
+  const phone = await club.openPhone();
+  await phone.tab("Create account").click();
+  await phone.field("E-mail").fill(club.athlete.email.toUpperCase());
+  await phone.field("Password").fill("short");
+  await phone.field("Your name").fill("Athlete 02");
+  await phone.button("Create account").click();
+  await phone.sees("Use at least 8 characters");
+
+  await phone.field("Password").fill("long enough now");
+  await phone.button("Create account").click();
+  await phone.sees("This e-mail already has an account");
+  expect(await phone.field("E-mail").getAttribute("aria-invalid")).toBe("true");
+  expect(await phone.field("Your name").inputValue()).toBe("Athlete 02");
+
+  await phone.tab("Sign in").click();
+  await phone.button("Sign in").click();
+  await phone.sees("Wrong e-mail or password");
+});
+
+test("an unreachable server shows a banner whose Retry signs in", async () => {
+  const club = await openClub();
+  const phone = await club.openPhone();
+  await phone.field("E-mail").fill(club.athlete.email);
+  await phone.field("Password").fill(club.athlete.password);
+  phone.network.become("cut");
+  await phone.button("Sign in").click();
+  await phone.sees("Can't reach the server");
+  phone.network.become("pass");
+  await phone.button("Retry").click();
+  expect(await sliderScores(phone)).toHaveLength(5);
+});

@@ -1,0 +1,97 @@
+import { expect, test } from "vitest";
+import { answer, checkIn, sliderScores, total } from "./support/checkIn";
+import { useClub } from "./support/useClub";
+import { MONDAY } from "./support/world";
+
+const openClub = useClub();
+const BLANK = [0, 0, 0, 0, 0];
+
+test("saved at 23:50 offline, killed, reconnected at 07:00: one entry on the earlier date", async () => {
+  const club = await openClub({ at: `${MONDAY}T23:50:00Z` });
+  const phone = await club.openPhone({ as: club.athlete });
+  await phone.goOffline();
+  await checkIn(phone, [2, 2, 3, 2, 2]);
+  await phone.kill();
+
+  await club.travelTo("2026-03-10T07:00:00Z");
+  await phone.launch();
+  await phone.sees("Saved offline");
+  expect(await sliderScores(phone)).toEqual(BLANK);
+  await phone.goOnline();
+  await expect.poll(club.entries).toMatchObject([{ date: MONDAY, total: 11, syncedLate: true }]);
+  await phone.losesSightOf("Saved offline");
+  expect(await sliderScores(phone)).toEqual(BLANK);
+  await (await club.openPhone({ as: club.coach })).sees("synced late");
+});
+
+test("left open on Monday and resumed on Tuesday: a blank form, with Monday intact", async () => {
+  const club = await openClub();
+  const phone = await club.openPhone({ as: club.athlete });
+  await checkIn(phone, [4, 3, 3, 4, 5]);
+  await phone.sees("Sent to staff");
+  await phone.button("Edit").tap();
+
+  await club.travelTo("2026-03-10T07:00:00Z");
+  await phone.wake();
+  await phone.sees("Tue 10 Mar");
+  expect(await sliderScores(phone)).toEqual(BLANK);
+  expect(await phone.text("Unsent answers").count()).toBe(0);
+  expect(await club.entries()).toMatchObject([{ date: MONDAY, total: 19 }]);
+});
+
+test("at midnight the screen turns by itself, and offers what was being typed", async () => {
+  const club = await openClub({ at: `${MONDAY}T23:30:00Z` });
+  const phone = await club.openPhone({ as: club.athlete });
+  await answer(phone, [4, 3, 3, 4, 5]);
+  await club.travelTo(`${MONDAY}T23:59:58Z`);
+  await phone.sees("Unsent answers from Mon 9 Mar");
+  expect(await sliderScores(phone)).toEqual(BLANK);
+
+  // A first tap on the blank form neither loses the offer nor moves the sliders.
+  await answer(phone, [1]);
+  await phone.button("Use for today").tap();
+  await phone.button("Submit").tap();
+  await expect.poll(club.entries).toMatchObject([{ date: "2026-03-10", total: 19 }]);
+});
+
+test.each(["Asia/Tokyo", "America/Los_Angeles", "Pacific/Pago_Pago"])(
+  "a Los Angeles team at 2026-03-10T03:30Z is on 9 March on a phone in %s",
+  async (timezoneId) => {
+    const club = await openClub({ zone: "America/Los_Angeles", at: "2026-03-10T03:30:00Z" });
+    const phone = await club.openPhone({ as: club.athlete, timezoneId });
+    await checkIn(phone, [3, 3, 3, 3, 3]);
+    await phone.sees("Mon 9 Mar");
+    await phone.sees(
+      {
+        "Asia/Tokyo": "until midnight team time (Los Angeles), 16:00 on this device",
+        "America/Los_Angeles": "You can edit until midnight.",
+        "Pacific/Pago_Pago": "until midnight team time (Los Angeles), 20:00 on this device",
+      }[timezoneId]!,
+    );
+    await expect.poll(club.entries).toMatchObject([{ date: MONDAY }]);
+    await (await club.openPhone({ as: club.coach, timezoneId })).sees("1 of 1 checked in");
+  },
+);
+
+test.each([
+  ["a day behind", "2026-03-08T07:00:00Z"],
+  ["years ahead", "2031-07-01T07:00:00Z"],
+])(
+  "a clock that is %s gives the right date, and a later edit elsewhere still wins",
+  async (_, clock) => {
+    const club = await openClub();
+    const wrong = await club.openPhone({ as: club.athlete, clock });
+    await wrong.goOffline();
+    await wrong.restart();
+    await wrong.sees("Mon 9 Mar");
+    await checkIn(wrong, [2, 2, 2, 2, 2]);
+    await wrong.goOnline();
+    await expect.poll(club.entries).toMatchObject([{ date: MONDAY, total: 10 }]);
+
+    const right = await club.openPhone({ as: club.athlete });
+    await right.button("Edit").tap();
+    await checkIn(right, [5]);
+    await expect.poll(club.entries).toMatchObject([{ date: MONDAY, total: 13 }]);
+    await expect.poll(() => total(wrong)).toBe("13 / 25");
+  },
+);

@@ -1,0 +1,40 @@
+import { expect, onTestFinished, test } from "vitest";
+import { startMailServer } from "../server/test/support/mailServer";
+import { sliderScores } from "./support/checkIn";
+import { useClub } from "./support/useClub";
+
+const openClub = useClub();
+
+test("a link by e-mail signs in once, and only after a tap", async () => {
+  const mail = await startMailServer();
+  onTestFinished(mail.close);
+  const club = await openClub({ env: { SMTP_URL: mail.url, MAIL_FROM: "monitor@example.test" } });
+  const phone = await club.openPhone();
+  await phone.button("Forgot your password? Use a link").click();
+  await phone.field("E-mail").fill(club.athlete.email);
+  await phone.button("E-mail me a sign-in link").click();
+  await phone.sees("Check your e-mail");
+
+  const { pathname, hash } = new URL((await mail.waitForMail(club.athlete.email)).link);
+  phone.page = await phone.openTab(pathname + hash);
+  await phone.sees("Sign in with this link?");
+  expect(phone.page.url()).not.toContain(hash);
+  expect(phone.network.count("POST /auth/magic-link/redeem")).toBe(0);
+  await phone.button("Sign in here").click();
+  expect(await sliderScores(phone)).toHaveLength(5);
+
+  const other = await club.openPhone();
+  other.page = await other.openTab(pathname + hash);
+  await other.button("Sign in here").click();
+  await other.sees("This link has expired or was already used");
+});
+
+test("without a mail server the app says that links are off", async () => {
+  const club = await openClub();
+  const phone = await club.openPhone();
+  await phone.button("Forgot your password? Use a link").click();
+  await phone.field("E-mail").fill(club.athlete.email);
+  await phone.button("E-mail me a sign-in link").click();
+  await phone.sees("Sign-in links are off on this server");
+  expect(await phone.field("E-mail").inputValue()).toBe(club.athlete.email);
+});
