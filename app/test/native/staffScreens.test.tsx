@@ -18,9 +18,6 @@ import { queryClient } from "../../src/state/queryClient";
 import { SessionContext } from "../../src/state/useSession";
 import { openWorkspace } from "../../src/state/workspace";
 
-// These screens are handed a client, so no token is ever read.
-jest.mock("../../src/device/vault", () => ({ vault: {} }));
-
 const ATHLETE_ID = "00000000-0000-4000-8000-000000000001";
 const me: Me = {
   user: { id: "coach", email: "coach@example.test", displayName: "Coach" },
@@ -47,7 +44,7 @@ const lowWellness: FlagChip = {
 const Stack = createStackNavigator();
 
 /** Draws a screen as a phone would. The browser tests cover the calls against the real server. */
-const show = async (Screen, answerTo = (_call): unknown => undefined) => {
+const show = async (Screen, answerTo = jest.fn()) => {
   const workspace = await openWorkspace("https://monitor.example.test", me, jest.fn());
   const call = jest.fn(async (request) => answerTo(request));
   const session = { ...workspace, me, client: { ...workspace.client, call } };
