@@ -21,8 +21,8 @@ const forExcel = ({ delimiter, decimalMark }: ExportWords): Options => ({
   escape_formulas: true,
   cast: {
     number: (value) => String(value).replace(".", decimalMark),
-    // Either separator, for an import that splits on both.
-    string: (value) => ({ value, quoted: /[,;\t]/.test(value) }),
+    // Any separator, for an import that splits on several. Options on every cell would be slow.
+    string: (value) => (/[,;\t]/.test(value) ? { value, quoted: true } : value),
   },
 });
 
@@ -50,7 +50,7 @@ export const exportRoutes: Routes = (app, { db, now }) => {
       const people = await db
         .selectFrom("memberships")
         .innerJoin("users", "users.id", "userId")
-        .select(["userId", "displayName"])
+        .select(["teamId", "userId as athleteId", "displayName"])
         .where("teamId", "=", teamId)
         .orderBy("userId")
         .execute();
@@ -58,14 +58,9 @@ export const exportRoutes: Routes = (app, { db, now }) => {
       // An error here cuts the connection before the last chunk, so no client takes a part for all.
       const chunks = async function* () {
         yield BYTE_ORDER_MARK + stringify([columns.map((key) => words.headers[key])], options);
-        for (const { userId: athleteId, displayName: athlete } of people.sort(byDisplayName)) {
-          for await (const page of pages(db, { teamId, athleteId }, words, today)) {
-            const who = { athlete, athleteId };
-            const rows = page.map((row) => Object.assign(row, who));
-            yield stringify(
-              rows.map((row) => columns.map((key) => row[key])),
-              options,
-            );
+        for (const athlete of people.sort(byDisplayName)) {
+          for await (const rows of pages(db, athlete, words, today)) {
+            yield stringify(rows, options);
             // SQLite answers at once, so nothing else here gives other requests a turn.
             await nextTurn();
           }

@@ -1,87 +1,131 @@
 import { addDays, type CalendarDate } from "@athlete-monitor/domain/calendar";
-import { displayRatio } from "@athlete-monitor/domain/load";
+import { NO_LOAD, displayRatio } from "@athlete-monitor/domain/load";
 import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
 import type { AthleteKey, Db } from "../db/tables";
-import { readHistory } from "../monitoring/metrics";
 import type { ExportWords } from "./words";
 
-const PAGE_DAYS = 184;
-const PAGE_RATINGS = 250;
+// Small pages and plain arrays let rows die young, which is what keeps the heap from growing.
+const PAGE_DAYS = 120;
+const PAGE_RATINGS = 120;
 
-type Column = keyof ExportWords["headers"];
-type Row = Partial<Record<Column, string | number | null>>;
+type Cell = string | number | null | undefined;
 
-export interface Sheet {
-  columns: Column[];
-  /** One athlete's rows, oldest first, in pages of bounded size. */
+interface Sheet {
+  columns: readonly (keyof ExportWords["headers"])[];
+  /** One athlete's rows, oldest first, in pages of bounded size. Cells follow `columns`. */
   pages: (
     db: Db,
-    athlete: AthleteKey,
+    athlete: AthleteKey & { displayName: string },
     words: ExportWords,
     today: CalendarDate,
-  ) => AsyncGenerator<Row[]>;
+  ) => AsyncGenerator<Cell[][]>;
 }
 
-/** The first date from `from` on that has a check-in, a flag or a load in its 28 days. */
-const nextRecordedDate = async (db: Db, athlete: AthleteKey, from: CalendarDate) => {
+const DAY_TABLES = ["wellnessEntries", "dailyMetrics", "flags"] as const;
+type DayTable = (typeof DAY_TABLES)[number];
+const ANSWERS = [...WELLNESS_ITEMS, "total", "sleepHours", "painArea", "comment"] as const;
+const LOADS = ["dailyLoad", "acute7", "chronic28Avg", "acwr", "riskBand"] as const;
+
+const recordsBetween = (
+  db: Db,
+  table: DayTable,
+  { teamId, athleteId }: AthleteKey,
+  from: CalendarDate,
+  to: CalendarDate,
+) =>
+  db
+    .selectFrom(table)
+    .where("teamId", "=", teamId)
+    .where("athleteId", "=", athleteId)
+    .where("date", ">=", from)
+    .where("date", "<=", to);
+
+/** The first date in a range that has a check-in, a flag or a load in its 28 days. */
+const firstRecordedDate = async (db: Db, athlete: AthleteKey, from: string, to: CalendarDate) => {
   const firsts = await Promise.all(
-    (["wellnessEntries", "dailyMetrics", "flags"] as const).map((table) =>
-      db
-        .selectFrom(table)
+    DAY_TABLES.map((table) =>
+      recordsBetween(db, table, athlete, from, to)
         .select("date")
-        .where((eb) => eb.and(athlete))
-        .where("date", ">=", from)
         .orderBy("date")
         .limit(1)
-        .executeTakeFirst(),
+        .execute(),
     ),
   );
-  return firsts.flatMap((first) => first?.date ?? []).sort()[0];
+  return firsts
+    .flat()
+    .map(({ date }) => date)
+    .sort()[0];
 };
 
+const byDate = <Row extends { date: CalendarDate }>(rows: Row[]) =>
+  new Map(rows.map((row) => [row.date, row]));
+
 const days: Sheet = {
-  columns: [
-    ...(["date", "athlete", ...WELLNESS_ITEMS, "total", "sleepHours", "painArea"] as const),
-    ...(["comment", "dailyLoad", "acute7", "chronic28Avg", "acwr", "riskBand", "flags"] as const),
-    "athleteId",
-  ],
+  columns: ["date", "athlete", ...ANSWERS, ...LOADS, "flags", "athleteId"],
   async *pages(db, athlete, words, today) {
-    let from = await nextRecordedDate(db, athlete, "");
-    while (from && from <= today) {
-      const next = addDays(from, PAGE_DAYS);
-      const history = await readHistory(
-        db,
-        athlete,
-        from,
-        next > today ? today : addDays(next, -1),
+    const readPage = async (from: CalendarDate, to: CalendarDate) => {
+      const read = (table: DayTable) => recordsBetween(db, table, athlete, from, to);
+      const entries = byDate(
+        await read("wellnessEntries")
+          .select(["date", ...ANSWERS])
+          .execute(),
       );
-      const flagsOn = new Map<CalendarDate, string[]>();
-      for (const { date, kind } of history.flags) {
-        flagsOn.set(date, [...(flagsOn.get(date) ?? []), words.flags[kind]]);
+      const loads = byDate(
+        await read("dailyMetrics")
+          .select(["date", ...LOADS])
+          .execute(),
+      );
+      const flags = new Map<CalendarDate, string[]>();
+      const flagged = await read("flags")
+        .select(["date", "kind"])
+        .orderBy("kind", "desc")
+        .execute();
+      for (const { date, kind } of flagged) {
+        flags.set(date, [...(flags.get(date) ?? []), words.flags[kind]]);
       }
-      yield history.days
-        .filter(({ date, entry, chronic28Avg }) => entry || chronic28Avg > 0 || flagsOn.has(date))
-        .map(({ date, entry, dailyLoad, acute7, chronic28Avg, acwr, riskBand }) => ({
+      const dates = new Set([...entries.keys(), ...loads.keys(), ...flags.keys()]);
+      return [...dates].sort().map((date) => {
+        const entry = entries.get(date);
+        const { dailyLoad, acute7, chronic28Avg, acwr, riskBand } = loads.get(date) ?? NO_LOAD;
+        return [
           date,
+          athlete.displayName,
+          ...ANSWERS.map((answer) => entry?.[answer]),
           dailyLoad,
           acute7,
           chronic28Avg,
-          acwr: acwr === null ? null : displayRatio(acwr),
-          riskBand: words.bands[riskBand],
-          flags: flagsOn.get(date)?.join(" / "),
-          ...entry,
-        }));
-      from = await nextRecordedDate(db, athlete, next);
+          acwr === null ? null : displayRatio(acwr),
+          words.bands[riskBand],
+          flags.get(date)?.join(" / "),
+          athlete.athleteId,
+        ];
+      });
+    };
+
+    let from = await firstRecordedDate(db, athlete, "", today);
+    while (from && from <= today) {
+      const next = addDays(from, PAGE_DAYS);
+      const page = await readPage(from, next > today ? today : addDays(next, -1));
+      yield page;
+      from = page.length > 0 ? next : await firstRecordedDate(db, athlete, next, today);
     }
   },
 };
 
 const sessions: Sheet = {
   columns: [
-    ...(["date", "athlete", "type", "plannedMinutes", "status", "rpe", "minutes", "load"] as const),
-    ...(["athleteId", "sessionId"] as const),
+    "date",
+    "athlete",
+    "type",
+    "plannedMinutes",
+    "status",
+    "rpe",
+    "minutes",
+    "load",
+    "athleteId",
+    "sessionId",
   ],
-  async *pages(db, { teamId, athleteId }, words) {
+  async *pages(db, { teamId, athleteId, displayName }, words) {
     const pageAfter = ({ date, id }: { date: CalendarDate; id: string }) =>
       db
         .selectFrom("sessionLoads as rating")
@@ -98,13 +142,17 @@ const sessions: Sheet = {
         .execute();
     let rows = await pageAfter({ date: "", id: "" });
     while (rows.length > 0) {
-      yield rows.map((row) => ({
-        ...row,
-        type: words.types[row.type],
-        status: words.statuses[row.status],
+      yield rows.map(({ date, type, plannedMinutes, status, rpe, minutes, load, sessionId }) => [
+        date,
+        displayName,
+        words.types[type],
+        plannedMinutes,
+        words.statuses[status],
         // Until it is rated, a row holds the planned minutes and a load of 0.
-        ...(row.status !== "rated" && { minutes: null, load: null }),
-      }));
+        ...(status === "rated" ? [rpe, minutes, load] : [null, null, null]),
+        athleteId,
+        sessionId,
+      ]);
       const last = rows[PAGE_RATINGS - 1];
       rows = last ? await pageAfter(last) : [];
     }

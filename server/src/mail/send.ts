@@ -1,8 +1,8 @@
-const isLoopback = (name: string) => /^(localhost|127(\.\d+){3}|::1)$/i.test(name);
+import { isLoopback } from "../settings";
 
 const SMTP_TIMEOUT_MS = 30_000;
 
-export interface Mail {
+interface Mail {
   from: string;
   to: string;
   subject: string;

@@ -132,7 +132,7 @@ const downloadDuring = async (reader: Person, midway: () => Promise<unknown>) =>
     headers: { authorization: `Bearer ${reader.accessToken}` },
   });
   const pages = vi.spyOn(SHEETS.days, "pages").mockImplementationOnce(async function* () {
-    yield [{ date: TODAY }];
+    yield [[TODAY]];
     await answer;
     await midway();
   });

@@ -9,7 +9,7 @@ import { worstAthlete, worstSquad } from "./worstCase";
 
 const CHAT_TEMPLATE_TOKENS = 100;
 
-/** More than real tokenizers give: one for each digit and mark, and for every six letters of a word. */
+/** Close to the least thrifty tokenizers: one for each digit and mark, and for every six letters of a word. */
 const countTokens = (text: string) => text.match(/ ?[a-z]{1,6}|[^]/gi)!.length;
 
 describe.each([
