@@ -8,7 +8,7 @@ const LOW_TOTAL = 12;
 const DROP_PERCENT = 20;
 
 /** The kinds that an entry raises, and that a later entry without their condition resolves. */
-const ENTRY_FLAG_KINDS = ["low_wellness", "wellness_drop", "pain_reported"] as const;
+export const ENTRY_FLAG_KINDS = ["low_wellness", "wellness_drop", "pain_reported"] as const;
 
 /** A condition that holds on a date, with the figures that explain it. */
 export interface Finding {

@@ -106,6 +106,18 @@ describe("flags from an entry", () => {
 });
 
 describe("acknowledging", () => {
+  test("an edit to another pain area or a lower total makes a seen flag unseen again", async () => {
+    await checkIn("01T07:00", 11, KNEE);
+    for (const { id } of await chips()) await coach.ok("POST", `/flags/${id}/acknowledge`);
+    await checkIn("01T08:00", 12, KNEE);
+    expect(await chips()).toMatchObject([{ status: "acknowledged" }, { status: "acknowledged" }]);
+    await checkIn("01T09:00", 6, { painArea: "Head" });
+    expect(await chips()).toMatchObject([
+      { kind: "pain_reported", status: "open", painArea: "Head" },
+      { kind: "low_wellness", status: "open", value: 11, editedTo: 6 },
+    ]);
+  });
+
   const acknowledge = (id: string, body?: object) =>
     coach.ok("POST", `/flags/${id}/acknowledge`, body);
 

@@ -2,12 +2,22 @@ import { randomUUID } from "node:crypto";
 import type { FlagKind } from "@athlete-monitor/domain/api/flags";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import type { Finding } from "@athlete-monitor/domain/flags";
+import { sql } from "kysely";
 import { inBatches } from "../db/batches";
 import type { AthleteKey, Db } from "../db/tables";
 
+const isNews = sql`excluded."painArea" <> flags."painArea" or excluded.total < flags.total`;
+
+const WHEN_RAISED_AGAIN = {
+  painArea: sql<string | null>`excluded."painArea"`,
+  value: sql<number>`case when flags.kind = 'high_acwr' then excluded.value else flags.value end`,
+  acknowledgedAt: sql<number | null>`case when ${isNews} then null else flags."acknowledgedAt" end`,
+  acknowledgedBy: sql<string | null>`case when ${isNews} then null else flags."acknowledgedBy" end`,
+};
+
 /**
- * A flag that is already there keeps its status and the total that raised it. It takes only the
- * area last named and the corrected ratio.
+ * A flag that is already there keeps the total that raised it, and takes the area last named and
+ * the corrected ratio. An edit to another area or a lower total is news, so it is unseen again.
  */
 export const raiseFlags = async (trx: Db, findings: (AthleteKey & Finding)[], now: number) => {
   for (const batch of inBatches(findings)) {
@@ -15,13 +25,7 @@ export const raiseFlags = async (trx: Db, findings: (AthleteKey & Finding)[], no
       .insertInto("flags")
       .values(batch.map((finding) => ({ id: randomUUID(), ...finding, raisedAt: now })))
       .onConflict((conflict) =>
-        conflict
-          .columns(["teamId", "athleteId", "date", "kind"])
-          .doUpdateSet((eb) => ({
-            painArea: eb.ref("excluded.painArea"),
-            value: eb.ref("excluded.value"),
-          }))
-          .where("flags.kind", "in", ["pain_reported", "high_acwr"]),
+        conflict.columns(["teamId", "athleteId", "date", "kind"]).doUpdateSet(WHEN_RAISED_AGAIN),
       )
       .execute();
   }
