@@ -34,6 +34,20 @@ test("acceptance check 9: AI unavailable", async () => {
   await phone.button("Generate insight").waitFor();
 });
 
+test("an insight shows as being written until the model answers", async () => {
+  const model = await startModelServer();
+  onTestFinished(model.close);
+  model.behave(hangs);
+  const club = await openClub({ env: { AI_URL: model.url, AI_MODEL: "stand-in" } });
+  const phone = await club.openPhone({ as: club.coach });
+  await phone.tab("Insights").click();
+  await phone.button("Team summary").click();
+  await phone.sees("Being written");
+  await expect.poll(() => model.requests, { timeout: 10_000 }).toHaveLength(1);
+  model.release();
+  await phone.sees("Athlete 01 is worth a word");
+});
+
 test("with no model a team summary is labelled as rules, and the 21st is refused", async () => {
   const club = await openClub();
   await club.athlete.ok("PUT", `/wellness/${MONDAY}`, answers(11));
@@ -65,6 +79,7 @@ test("an athlete's charts cover 28 days, with gaps, in words too", async () => {
   expect(await spoken(/^Mood/)).toMatch(/9 Mar 4$/);
   await phone.tab("Load").click();
   expect(await spoken(/^Daily load/)).toMatch(/7 Mar 0, 8 Mar 500, 9 Mar 0$/);
+  await phone.sees("The ratio needs 21 days");
 });
 
 test("a note survives other views, a failed save and Back, and can be deleted", async () => {

@@ -1,5 +1,5 @@
 import type { MetricsDay } from "@athlete-monitor/domain/api/monitoring";
-import { BAND_EDGES, displayRatio } from "@athlete-monitor/domain/load";
+import { BAND_EDGES, RATIO_HISTORY_DAYS, displayRatio } from "@athlete-monitor/domain/load";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Card } from "../../../components/card/card";
@@ -63,13 +63,17 @@ export const LoadView = ({ days }: LoadViewProps) => {
       </Card>
       <Card>
         <Heading>{t("athlete.ratioTrend")}</Heading>
-        <DayChart
-          label={t("athlete.ratioTrend")}
-          dates={dates}
-          height={190}
-          ticks={[0, ...edges, topRatio]}
-          series={[{ values: ratios, color: theme.highlight, shape: "dots" }]}
-        />
+        {ratios.some((ratio) => ratio !== null) ? (
+          <DayChart
+            label={t("athlete.ratioTrend")}
+            dates={dates}
+            height={190}
+            ticks={[0, ...edges, topRatio]}
+            series={[{ values: ratios, color: theme.highlight, shape: "dots" }]}
+          />
+        ) : (
+          <Text>{t("athlete.noRatio", { days: RATIO_HISTORY_DAYS })}</Text>
+        )}
         <Text kind="quiet">
           {t("athlete.bandEdges", {
             from: formats.number(FROM),
