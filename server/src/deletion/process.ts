@@ -7,7 +7,8 @@ import { scrubDeletedRows } from "./scrub";
 
 /** A scrub holds up other requests, so a run of deletions may take a tenth of the time at most. */
 const REST_PER_SCRUB = 9;
-const LONGEST_REST_MS = 45_000;
+const LONGEST_REST_MS = 30_000;
+const SESSIONS_AT_ONCE = 20;
 
 interface Worker {
   lastRun: Promise<void>;
@@ -17,8 +18,19 @@ interface Worker {
 
 const workers = new WeakMap<Context, Worker>();
 
-/** A member at a time, so that other teams' writes get their turn. */
+/** In short transactions, so that other teams' writes get their turn. */
 const eraseTeam = async ({ db, transact }: Context, teamId: string, signal?: AbortSignal) => {
+  // Ratings go with their sessions, by date: one athlete's are spread over every index page.
+  const oldest = db
+    .selectFrom("sessions")
+    .select("id")
+    .where("teamId", "=", teamId)
+    .orderBy("date")
+    .limit(SESSIONS_AT_ONCE);
+  while (await oldest.executeTakeFirst()) {
+    signal?.throwIfAborted();
+    await transact((trx) => trx.deleteFrom("sessions").where("id", "in", oldest).execute());
+  }
   const members = await db
     .selectFrom("memberships")
     .select("userId")

@@ -53,5 +53,3 @@ export const startMailServer = async (options: SMTPServerOptions = {}) => {
     close: () => new Promise<void>((resolve) => smtp.close(resolve)),
   };
 };
-
-export type MailServer = Awaited<ReturnType<typeof startMailServer>>;

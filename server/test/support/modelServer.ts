@@ -57,5 +57,3 @@ export const startModelServer = async () => {
     },
   };
 };
-
-export type ModelServer = Awaited<ReturnType<typeof startModelServer>>;
