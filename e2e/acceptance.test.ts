@@ -77,6 +77,9 @@ test("acceptance check 4: low wellness flag", async () => {
 
   await flag.click();
   await athlete.sees("Seen by staff");
+  await athlete.button("Edit").tap();
+  await checkIn(athlete, [3]);
+  await athlete.sees("Sent to staff");
 });
 
 test("acceptance check 8: offline check-in", async () => {

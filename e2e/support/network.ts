@@ -1,6 +1,6 @@
 import { once } from "node:events";
 import { createServer, request, type IncomingMessage, type ServerResponse } from "node:http";
-import type { AddressInfo } from "node:net";
+import type { AddressInfo, Socket } from "node:net";
 import { setTimeout as sleep } from "node:timers/promises";
 
 /** What happens to one request on its way. */
@@ -46,6 +46,8 @@ export const startNetwork = async (serverUrl: string) => {
     }
     forward(incoming, outgoing, fate === "loseReply");
   });
+  const sockets: Socket[] = [];
+  proxy.on("connection", (socket) => sockets.push(socket));
   await once(proxy.listen(0, "127.0.0.1"), "listening");
 
   const network = {
@@ -53,6 +55,7 @@ export const startNetwork = async (serverUrl: string) => {
     /** Every request so far, as "PUT /wellness/2026-03-09". */
     calls: [] as string[],
     fate: (() => "pass") as (call: string) => Fate,
+    bytesReceived: () => sockets.reduce((sum, socket) => sum + socket.bytesWritten, 0),
     count: (start: string) => network.calls.filter((call) => call.startsWith(start)).length,
     /** Sets the fate of every request, and breaks the connections that are open. */
     become: (fate: Fate) => {

@@ -25,7 +25,11 @@ const FALSE_CLOCK = `{
 }`;
 
 /** A browser profile of its own, with its own network, clock and storage. */
-export const openPhone = async (browser: Browser, serverUrl: string, options: PhoneOptions) => {
+export const openPhone = async (
+  browser: Pick<Browser, "newContext">,
+  serverUrl: string,
+  options: PhoneOptions,
+) => {
   const { as, clock, textScale, ...contextOptions } = options;
   const network = await startNetwork(serverUrl);
   const context = await browser.newContext({

@@ -1,5 +1,5 @@
 import { join } from "node:path";
-import { chromium } from "playwright-core";
+import { chromium, type Browser } from "playwright-core";
 import { chromiumPath } from "../../scripts/lib/chromium.js";
 import { distDir } from "../../scripts/lib/build.js";
 import { startTestServer, type TestServerOptions } from "../../server/test/support/testServer";
@@ -13,15 +13,16 @@ interface ClubOptions extends TestServerOptions {
   athletes?: number;
 }
 
-export const launchBrowser = () =>
-  chromium.launch({
-    executablePath: chromiumPath(),
-    args: ["--disable-background-networking", "--disable-component-update", "--disable-sync"],
-  });
+export const launchOptions = () => ({
+  executablePath: chromiumPath(),
+  args: ["--disable-background-networking", "--disable-component-update", "--disable-sync"],
+});
+
+export const launchBrowser = () => chromium.launch(launchOptions());
 
 /** A real server with one team, and a way to hand its people phones. */
 export const openClub = async (
-  browser: Awaited<ReturnType<typeof launchBrowser>>,
+  browser: Pick<Browser, "newContext">,
   {
     zone = "Europe/London",
     athletes: count = 1,

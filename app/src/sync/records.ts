@@ -1,6 +1,7 @@
 import { flagSchema } from "@athlete-monitor/domain/api/flags";
 import { ownLoadSchema, type OwnLoad } from "@athlete-monitor/domain/api/sessions";
 import { entrySchema, type Entry } from "@athlete-monitor/domain/api/wellness";
+import { ENTRY_FLAG_KINDS } from "@athlete-monitor/domain/flags";
 import { sessionLoad } from "@athlete-monitor/domain/load";
 import { supersedes } from "@athlete-monitor/domain/stamps";
 import { wellnessTotal } from "@athlete-monitor/domain/wellness";
@@ -77,12 +78,15 @@ const withPendingWrite = (records: Records, write: PendingWrite): Records => {
 export const withPending = (records: Records, pending: PendingWrite[], teamId: string | null) =>
   pending.filter((write) => write.teamId === teamId).reduce(withPendingWrite, records);
 
-/** Staff have acknowledged a flag that this day's answers raised. */
-export const isSeenByStaff = ({ flags }: Records, date: string): boolean =>
-  flags.some(
-    (flag) =>
-      flag.date === date &&
-      flag.acknowledgedAt !== null &&
-      flag.kind !== "missing_checkin" &&
-      flag.kind !== "high_acwr",
+/** Staff have acknowledged a flag that this day's answers raised, since they were last edited. */
+export const isSeenByStaff = ({ entries, flags }: Records, date: string): boolean => {
+  const entry = entries.find((other) => other.date === date);
+  return flags.some(
+    ({ date: flagDate, kind, acknowledgedAt }) =>
+      flagDate === date &&
+      ENTRY_FLAG_KINDS.some((entryKind) => entryKind === kind) &&
+      entry &&
+      acknowledgedAt &&
+      acknowledgedAt >= entry.updatedAt,
   );
+};

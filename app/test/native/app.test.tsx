@@ -13,18 +13,23 @@ const ATHLETE = {
   canResetPassword: false,
 };
 
+const realNow = Date.now;
 let cleanUp;
 afterEach(async () => {
   await cleanUp();
-  jest.useRealTimers();
+  Date.now = realNow;
 });
 
 const launch = async (at: string, me: typeof ATHLETE | null = ATHLETE) => {
   jest.resetModules();
-  jest.useFakeTimers({ now: Date.parse(at), advanceTimers: true });
+  // A new launch is a new process, in which jotai has no store yet.
+  delete globalThis.__JOTAI_DEFAULT_STORE__;
+  const offset = Date.parse(at) - realNow();
+  Date.now = () => realNow() + offset;
   mockZone = "Europe/London";
   global.fetch = jest.fn(() => Promise.reject(new TypeError("Network request failed")));
   const testing = require("@testing-library/react-native/pure");
+  expect.extend(require("@testing-library/react-native/matchers"));
   const notifee = require("@notifee/react-native").default;
   const { AppState } = require("react-native");
   const { disk } = require("../../src/device/disk");
@@ -46,7 +51,13 @@ const launch = async (at: string, me: typeof ATHLETE | null = ATHLETE) => {
 
   const App = require("../../src/app").default;
   const screen = await testing.renderAsync(require("react").createElement(App));
-  cleanUp = testing.cleanupAsync;
+  cleanUp = async () => {
+    await testing.cleanupAsync();
+    // Each holds timers, which a phone ends by killing the process.
+    const { store } = require("../../src/state/store");
+    await store.get(require("../../src/state/session").sessionAtom)?.close();
+    require("../../src/state/queryClient").queryClient.clear();
+  };
   const { fireEventAsync: fire, waitFor, act } = testing;
   const step = (slider, actionName: string) =>
     fire(slider, "accessibilityAction", { nativeEvent: { actionName } });

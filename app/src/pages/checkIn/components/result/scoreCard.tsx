@@ -62,7 +62,7 @@ export const ScoreCard = ({ entry }: ScoreCardProps) => {
   const records = useRecords();
   const { pending } = useAtomValue(useSession().sync.outboxAtom);
   const isQueued = pending.some(({ table, date }) => table === "wellness" && date === entry.date);
-  const isSeen = !isQueued && isSeenByStaff(records, entry.date);
+  const isSeen = isSeenByStaff(records, entry.date);
   // Staff often look after the athlete has put the phone away, so yesterday's answer counts too.
   const yesterday = addDays(entry.date, -1);
 
