@@ -7,15 +7,16 @@ const SCREENS: Record<PushKind, string> = { reminder: "/app/check-in", rating: "
 
 self.addEventListener("push", (event) => {
   const { kind, title, body } = event.data?.json() as PushMessage;
-  const show = async () => {
-    // A shared tag would replace yesterday's unread one without a sound.
-    for (const shown of await self.registration.getNotifications()) {
-      if (shown.data === kind) shown.close();
-    }
-    const icons = { icon: "/app/icon-192.png", badge: "/app/badge-96.png" };
-    await self.registration.showNotification(title, { body, data: kind, ...icons });
+  const options = {
+    body,
+    icon: "/app/icon-192.png",
+    badge: "/app/badge-96.png",
+    data: kind,
+    // Replaces yesterday's unread one, and still sounds.
+    tag: kind,
+    renotify: true,
   };
-  event.waitUntil(show());
+  event.waitUntil(self.registration.showNotification(title, options));
 });
 
 self.addEventListener("notificationclick", (event) => {

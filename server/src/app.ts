@@ -42,7 +42,8 @@ export const buildApp = (context: Context, webRoot: string): App => {
   const app = fastify({
     ...(cert && { https: { cert, key } }),
     trustProxy: TRUST_PROXY,
-    logger: { level: settings.LOG_LEVEL },
+    // The logger's own stream hangs the process when the log is on a full disk.
+    logger: { level: settings.LOG_LEVEL, stream: process.stdout },
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     forceCloseConnections: true,

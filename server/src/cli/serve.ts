@@ -5,6 +5,11 @@ import { blame, type Settings } from "../settings";
 
 /** Serves until SIGTERM or SIGINT, and then finishes what it has begun. */
 export const serve = async (settings: Settings, webRoot: string): Promise<void> => {
+  for (const output of [process.stdout, process.stderr]) {
+    output.on("error", () => {
+      // A log that cannot be written, as on a full disk, leaves nowhere to say so. Serve on.
+    });
+  }
   const { HOST: host, PORT: port } = settings;
   const context = await openContext(settings);
   const app = buildApp(context, webRoot);

@@ -20,7 +20,7 @@ export interface Outcome {
 
 export interface Channel {
   send: (push: Push) => Promise<Outcome>;
-  close?: () => void;
+  close: () => void;
 }
 
 export const resultOfStatus = (status: number): Outcome["result"] => {

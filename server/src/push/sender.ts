@@ -60,7 +60,7 @@ export const createSender = (context: Context, log: FastifyBaseLogger) => {
     return tried;
   };
 
-  return { send, close: () => Object.values(channels).forEach((channel) => channel.close?.()) };
+  return { send, close: () => Object.values(channels).forEach((channel) => channel.close()) };
 };
 
 export type Sender = ReturnType<typeof createSender>;

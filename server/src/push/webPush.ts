@@ -1,4 +1,4 @@
-import { request, type RequestOptions } from "node:https";
+import { Agent, request, type RequestOptions } from "node:https";
 import { HOUR_MS } from "@athlete-monitor/domain/calendar";
 import { LRUCache } from "lru-cache";
 import { getVapidHeaders } from "web-push";
@@ -9,22 +9,25 @@ import { isAllowedEndpoint } from "./pushHosts";
 import { vapidKeys } from "./vapidKeys";
 
 const TIMEOUT_MS = 10_000;
+/** Few enough that their handshakes do not hold up requests, and closed before a service would. */
+const CONNECTIONS = { keepAlive: true, maxSockets: 32, timeout: 4000 };
 /** A signature lasts 12 hours, and Apple asks that none be renewed within one. */
 const SIGNATURE_REUSE_MS = 6 * HOUR_MS;
 
 /** `https.request` follows no redirect, so nothing leaves the list of hosts. */
-const post = (url: URL, headers: RequestOptions["headers"], body: Buffer) =>
+const post = (url: URL, options: RequestOptions, body: Buffer) =>
   new Promise<Outcome>((resolve) => {
-    const outgoing = request(url, { method: "POST", headers }, (response) => {
+    const outgoing = request(url, { method: "POST", ...options }, (response) => {
       const status = response.statusCode ?? 0;
       const result = status === 404 ? "gone" : resultOfStatus(status);
       // After the body, which frees the connection for the next message.
       response.resume().on("close", () => resolve({ result, reason: `${url.host}: ${status}` }));
     });
     const timer = setTimeout(() => outgoing.destroy(new Error("no answer")), TIMEOUT_MS);
+    // "finish" also comes when the connection failed with the message still unsent.
     let hasLeft = false;
     outgoing
-      .on("finish", () => (hasLeft = !outgoing.socket?.destroyed && !outgoing.socket?.errored))
+      .on("finish", () => (hasLeft = outgoing.socket?.writable === true))
       .on("close", () => clearTimeout(timer))
       .on("error", (error) =>
         resolve({
@@ -37,6 +40,7 @@ const post = (url: URL, headers: RequestOptions["headers"], body: Buffer) =>
 
 export const openWebPush = async (context: Context): Promise<Channel> => {
   const { publicKey, privateKey } = await vapidKeys(context);
+  const agent = new Agent(CONNECTIONS);
   const signatures = new LRUCache<string, string, [string, string]>({
     max: 1000,
     ttl: SIGNATURE_REUSE_MS,
@@ -63,7 +67,8 @@ export const openWebPush = async (context: Context): Promise<Channel> => {
         // Anything lower waits until a dozing phone is next picked up.
         urgency: "high",
       };
-      return post(url, headers, Buffer.from(sealed, "base64"));
+      return post(url, { agent, headers }, Buffer.from(sealed, "base64"));
     },
+    close: () => agent.destroy(),
   };
 };

@@ -7,6 +7,8 @@ import { distDir } from "../../../scripts/lib/build.js";
 import { PASSWORD, Person, type Inject } from "../support/person";
 import { createTestDatabase } from "../support/testDatabase";
 
+export const COMMAND = join(distDir, "server/main.js");
+
 type Env = Record<string, string>;
 
 /** Settings for a database of this run's kind, which lasts for one test. */
@@ -17,7 +19,7 @@ export const emptyDatabase = async () => {
 };
 
 const launch = (env: Env, words: string[]) => {
-  const child = spawn(process.execPath, [join(distDir, "server/main.js"), ...words], {
+  const child = spawn(process.execPath, [COMMAND, ...words], {
     env: { PATH: process.env.PATH, PORT: "0", RATE_LIMIT_PER_MINUTE: "100000000", ...env },
   });
   const output = { stdout: "", stderr: "" };

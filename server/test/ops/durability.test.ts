@@ -1,13 +1,16 @@
+import { spawn } from "node:child_process";
 import { once } from "node:events";
+import { existsSync, openSync } from "node:fs";
 import { request } from "node:http";
 import { setTimeout as sleep } from "node:timers/promises";
 import { sql } from "kysely";
 import { expect, onTestFinished, test, vi } from "vitest";
+import { freePort } from "../../../scripts/lib/freePort.js";
 import { answers, metricsOf } from "../support/records";
 import { openStream } from "../support/stream";
 import { POSTGRES_URL } from "../support/testDatabase";
 import { startTestServer } from "../support/testServer";
-import { emptyDatabase, foundTeam, startProcess } from "./command";
+import { COMMAND, emptyDatabase, foundTeam, startProcess } from "./command";
 import { expectKept, keepWriting } from "./writers";
 
 const KILLS = Number(process.env.KILLS ?? 3);
@@ -88,3 +91,16 @@ test.skipIf(POSTGRES_URL)(
     expect(days.filter(({ entry }) => entry).map((day) => day.date)).toEqual([...saved, date]);
   },
 );
+
+test.runIf(existsSync("/dev/full"))("a log on a full disk does not stop the server", async () => {
+  const PORT = String(await freePort());
+  const env = { ...(await emptyDatabase()), PORT, LOG_LEVEL: "info" };
+  const child = spawn(process.execPath, [COMMAND], {
+    env,
+    stdio: ["ignore", openSync("/dev/full", "w"), "inherit"],
+  });
+  onTestFinished(() => void child.kill("SIGKILL"));
+  const health = async () => (await fetch(`http://127.0.0.1:${PORT}/health`)).status;
+  await expect.poll(health, { timeout: 30_000 }).toBe(200);
+  expect([await health(), await health()]).toEqual([200, 200]);
+});

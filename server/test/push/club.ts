@@ -36,7 +36,6 @@ export const startClub = async ({ at = "2026-03-09T06:00:00Z", env = {} } = {}) 
   const server = await startPushServer(at, {
     PUSH_HOSTS: service.host,
     PUBLIC_URL: "https://monitor.example.org",
-    LOG_LEVEL: "error",
     ...env,
   });
   const { coach, athletes } = await server.createTeam("Europe/London", [

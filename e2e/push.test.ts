@@ -1,0 +1,100 @@
+import { expect, test } from "vitest";
+import { createJobs } from "../server/src/jobs/jobs";
+import { startWebPushService } from "../server/test/push/standIns";
+import { planSession } from "../server/test/support/records";
+import { useClub } from "./support/useClub";
+import { MONDAY } from "./support/world";
+
+const openClub = useClub();
+
+// Chromium can subscribe only with Google, so this takes the place of that one step.
+const FALSE_PUSH_MANAGER = `{
+  let subscription = null;
+  PushManager.prototype.getSubscription = async () => subscription;
+  PushManager.prototype.subscribe = async (options) => {
+    if (subscription) return subscription;
+    const address = await subscribeLocally([...options.applicationServerKey]);
+    if (!address) throw new DOMException("No push service", "AbortError");
+    const unsubscribe = () => unsubscribeLocally((subscription = null));
+    return (subscription = { options, unsubscribe, ...address, toJSON: () => ({ keys: address }) });
+  };
+}`;
+
+const start = async ({ hasPushService = true, at = `${MONDAY}T07:00:00Z` } = {}) => {
+  const service = await startWebPushService();
+  const club = await openClub({ at, env: { PUSH_HOSTS: service.host } });
+  const phone = await club.openPhone({ permissions: ["notifications"] });
+  const subscriptions = [];
+  await phone.context.exposeFunction("subscribeLocally", (key) => {
+    if (!hasPushService) return null;
+    subscriptions.push(service.subscribe(Buffer.from(key).toString("base64url")));
+    return subscriptions.at(-1).address;
+  });
+  await phone.context.exposeFunction("unsubscribeLocally", () => void subscriptions.pop());
+  await phone.context.addInitScript(FALSE_PUSH_MANAGER);
+  await phone.page.waitForFunction(() => navigator.serviceWorker.controller);
+  await phone.page.reload();
+  await phone.signIn(club.athlete);
+  const { context, app } = club.server;
+  const devices = () => context.db.selectFrom("devices").select(["timezone", "language"]).execute();
+  return { club, phone, subscriptions, devices, jobs: createJobs(context, app.log) };
+};
+
+test("the server's pushes are shown, and a tap opens the check-in or the rating", async () => {
+  const { club, phone, subscriptions, devices, jobs } = await start();
+  await expect
+    .poll(devices, { timeout: 15_000 })
+    .toEqual([{ timezone: "Europe/London", language: "en" }]);
+  const devTools = await phone.context.newCDPSession(phone.page);
+  const registered = new Promise((resolve) =>
+    devTools.on("ServiceWorker.workerRegistrationUpdated", ({ registrations: [first] }) => {
+      if (first) resolve(first.registrationId);
+    }),
+  );
+  await devTools.send("ServiceWorker.enable");
+  const [worker] = phone.context.serviceWorkers();
+  // Chromium forgets a notification if the list is read while it is still being shown.
+  await worker.evaluate(`{
+    const show = registration.showNotification.bind(registration);
+    registration.showNotification = (title, options) =>
+      show(title, options).then(() => (self.lastShown = title));
+  }`);
+
+  const receiveAndTap = async (title: string) => {
+    await jobs.run("push");
+    const data = JSON.stringify(subscriptions[0].inbox.shift().message);
+    const target = { origin: phone.network.url, registrationId: await registered };
+    await devTools.send("ServiceWorker.deliverPushMessage", { ...target, data });
+    await expect.poll(() => worker.evaluate("self.lastShown"), { timeout: 15_000 }).toBe(title);
+    // Only a real tap may extend its event or focus a window.
+    await worker.evaluate(`registration.getNotifications().then(([notification]) => {
+      WindowClient.prototype.focus = async () => {};
+      const tap = new NotificationEvent("notificationclick", { notification });
+      dispatchEvent(Object.assign(tap, { waitUntil: () => {} }));
+    })`);
+  };
+
+  await phone.tab("History").click();
+  await club.travelTo(`${MONDAY}T08:00:00Z`);
+  await receiveAndTap("Time to check in");
+  await phone.page.waitForURL("**/app/check-in");
+
+  await planSession(club.coach, MONDAY, [club.athlete]);
+  await receiveAndTap("Rate today's session");
+  await phone.page.waitForURL("**/app/rate");
+});
+
+test("signing out with no signal ends the subscription, of which the server cannot be told", async () => {
+  const { phone, subscriptions, devices } = await start();
+  await expect.poll(devices, { timeout: 15_000 }).toHaveLength(1);
+  await phone.goOffline();
+  await phone.tab("Settings").click();
+  await phone.button("Sign out").click();
+  await expect.poll(() => subscriptions, { timeout: 15_000 }).toEqual([]);
+});
+
+test("a browser with permission but no push service shows the banner instead", async () => {
+  const { phone, devices } = await start({ hasPushService: false, at: `${MONDAY}T09:00:00Z` });
+  await phone.sees("Today's check-in is waiting");
+  expect(await devices()).toEqual([]);
+});

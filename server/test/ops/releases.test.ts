@@ -1,0 +1,93 @@
+import { copyFileSync, mkdirSync, readdirSync, readFileSync } from "node:fs";
+import { fileURLToPath } from "node:url";
+import Sqlite from "better-sqlite3";
+import { sql } from "kysely";
+import { describe, expect, onTestFinished, test } from "vitest";
+import { sqliteFile } from "../../src/db/dataDir";
+import { POSTGRES_URL } from "../support/testDatabase";
+import { startTestServer } from "../support/testServer";
+import { emptyDatabase, runCommand, startProcess } from "./command";
+import { scratchPath } from "./scratch";
+
+const FOLDER = fileURLToPath(new URL("releases/", import.meta.url));
+const releases = readdirSync(FOLDER).flatMap((name) => /^(.+)\.sqlite$/.exec(name)?.[1] ?? []);
+
+const dataDirOf = (release: string) => {
+  const folder = scratchPath();
+  mkdirSync(folder);
+  copyFileSync(`${FOLDER}${release}.sqlite`, sqliteFile(folder));
+  return folder;
+};
+
+const serve = async (env: Record<string, string>, at?: string) => {
+  const server = await startTestServer({ env, at });
+  onTestFinished(server.close);
+  return server;
+};
+
+test.each(releases)("the database of release %s reads back as it did then", async (release) => {
+  const { at, users } = JSON.parse(readFileSync(`${FOLDER}${release}.json`, "utf8"));
+  const env = { ...(await emptyDatabase()), DATA_DIR: dataDirOf(release) };
+  if (POSTGRES_URL) expect(await runCommand(env, "move-to-postgres")).toMatchObject({ code: 0 });
+  const { inject } = await serve(env, at);
+
+  for (const { email, password, refreshToken, read } of users) {
+    expect((await inject("POST", "/auth/login", { body: { email, password } })).status).toBe(200);
+    const { accessToken } = (await inject("POST", "/auth/refresh", { body: { refreshToken } }))
+      .body;
+    for (const [path, answer] of Object.entries(read)) {
+      // A later release may add fields.
+      expect((await inject("GET", path, { token: accessToken })).body, path).toMatchObject(answer);
+    }
+  }
+});
+
+describe.runIf(POSTGRES_URL)("move-to-postgres", () => {
+  const prepare = async () => ({
+    ...(await emptyDatabase()),
+    DATA_DIR: dataDirOf(releases.at(-1)),
+  });
+
+  const everyRowIn = (file: string) => {
+    const database = new Sqlite(file);
+    const tables = database
+      .prepare("select name from sqlite_master where type = 'table' and name not like 'kysely%'")
+      .pluck()
+      .all();
+    const rows = tables.flatMap((table) =>
+      database
+        .prepare(`select * from "${table}"`)
+        .all()
+        .map((row) => JSON.stringify([table, row])),
+    );
+    database.close();
+    return rows.sort();
+  };
+
+  test("copies every row unchanged, and a second time refuses", async () => {
+    const env = await prepare();
+    const { stdout } = await runCommand(env, "move-to-postgres");
+    const rows = everyRowIn(sqliteFile(env.DATA_DIR));
+    expect(stdout).toContain(`Copied ${rows.length} rows`);
+    expect((await runCommand(env, "move-to-postgres")).stderr).toMatch(/holds data already/);
+
+    const backup = scratchPath();
+    await runCommand(env, "backup", backup);
+    expect(everyRowIn(backup)).toEqual(rows);
+    expect((await runCommand(env, "restore", backup)).stderr).toMatch(/holds data already/);
+  });
+
+  test("copies nothing when a late row fails, or while a server uses the folder", async () => {
+    const env = await prepare();
+    const { db } = (await serve(env)).context;
+    await sql`alter table devices add check (false)`.execute(db);
+    expect(await runCommand(env, "move-to-postgres")).toMatchObject({ code: 1 });
+    expect(await db.selectFrom("users").selectAll().execute()).toEqual([]);
+
+    const { DATA_DIR } = await emptyDatabase();
+    await startProcess({ DATA_DIR });
+    expect((await runCommand({ ...env, DATA_DIR }, "move-to-postgres")).stderr).toMatch(
+      /Stop it first/,
+    );
+  });
+});
