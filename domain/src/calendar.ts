@@ -5,9 +5,18 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+const twoDigits = (part: number) => (part < 10 ? `0${part}` : part);
+
+/** The date of an instant in UTC. `toISOString` takes several times as long. */
+export const utcDate = (instant: number): CalendarDate => {
+  const day = new Date(instant);
+  const year = String(day.getUTCFullYear()).padStart(4, "0");
+  return `${year}-${twoDigits(day.getUTCMonth() + 1)}-${twoDigits(day.getUTCDate())}`;
+};
+
 // UTC has no daylight saving, so whole UTC days are exact calendar arithmetic.
 export const addDays = (date: CalendarDate, days: number): CalendarDate =>
-  new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
+  utcDate(Date.parse(date) + days * DAY_MS);
 
 /** Positive when `to` is after `from`. */
 export const daysBetween = (from: CalendarDate, to: CalendarDate): number =>

@@ -53,10 +53,10 @@ export interface ChipRecord extends FlagRecord {
 /** Most pressing first. An earlier day that synced after the acknowledgement reopens its chip. */
 export const chipsOf = (records: readonly ChipRecord[]): FlagChip[] =>
   records
-    .map((record) => ({
-      ...describeFlag(record.unseenDays > 0 ? { ...record, acknowledgedAt: null } : record),
-      days: record.days,
-    }))
+    .map((record) => {
+      const shown = record.unseenDays > 0 ? { ...record, acknowledgedAt: null } : record;
+      return Object.assign(describeFlag(shown), { days: record.days });
+    })
     .sort((a, b) => FLAG_KINDS.indexOf(a.kind) - FLAG_KINDS.indexOf(b.kind));
 
 /** Lower is more pressing: unseen flags by kind, then seen ones, then late check-ins, then none. */

@@ -1,5 +1,5 @@
 import moment from "moment-timezone";
-import { addDays, type CalendarDate } from "./calendar";
+import { HOUR_MS, MINUTE_MS, addDays, utcDate, type CalendarDate } from "./calendar";
 
 export const CHECK_IN_DEADLINE_HOUR = 12;
 
@@ -11,14 +11,18 @@ export const findTimeZone = (name: string): string | undefined => {
   return timeZoneNames().find((zone) => zone.toLowerCase() === wanted);
 };
 
+// These two ask the zone's own table, since making a moment takes many times as long. As in moment,
+// a zone that is newer than the tables counts as UTC.
+
 /** The date that an instant (epoch milliseconds) has in a zone. */
 export const dateIn = (timeZone: string, instant: number): CalendarDate =>
-  // Not `format`, which follows moment's global locale.
-  moment.tz(instant, timeZone).toISOString(true).slice(0, 10);
+  utcDate(instant - (moment.tz.zone(timeZone)?.utcOffset(instant) ?? 0) * MINUTE_MS);
 
 /** The instant of a wall-clock hour. An hour that daylight saving skips gives the next one. */
-export const hourIn = (timeZone: string, date: CalendarDate, hour: number): number =>
-  moment.tz(`${date}T${String(hour).padStart(2, "0")}:00`, timeZone).valueOf();
+export const hourIn = (timeZone: string, date: CalendarDate, hour: number): number => {
+  const wallClock = Date.parse(date) + hour * HOUR_MS;
+  return wallClock + (moment.tz.zone(timeZone)?.parse(wallClock) ?? 0) * MINUTE_MS;
+};
 
 /** The first instant of the day after `date`: when its edit window closes. */
 export const endOfDay = (timeZone: string, date: CalendarDate): number =>

@@ -1,4 +1,4 @@
-import { daysBetween, type CalendarDate } from "./calendar";
+import { addDays, type CalendarDate } from "./calendar";
 
 export const WELLNESS_ITEMS = ["sleep", "fatigue", "soreness", "stress", "mood"] as const;
 export type WellnessItem = (typeof WELLNESS_ITEMS)[number];
@@ -32,9 +32,9 @@ export const baselineBefore = (
   entries: readonly DatedTotal[],
 ): Baseline | null => {
   const baseline = { sum: 0, count: 0 };
+  const first = addDays(date, -BASELINE_DAYS);
   for (const entry of entries) {
-    const age = daysBetween(entry.date, date);
-    if (age < 1 || age > BASELINE_DAYS) continue;
+    if (entry.date < first || entry.date >= date) continue;
     baseline.sum += entry.total;
     baseline.count += 1;
   }

@@ -1,8 +1,9 @@
 import fc from "fast-check";
+import moment from "moment-timezone";
 import { describe, expect, test } from "vitest";
 import { HOUR_MS, addDays, datesBetween, datesEnding, daysBetween } from "../src/calendar";
 import { reminderTimes } from "../src/reminders";
-import { checkInDeadline, dateIn, endOfDay, findTimeZone } from "../src/teamDay";
+import { checkInDeadline, dateIn, endOfDay, findTimeZone, hourIn } from "../src/teamDay";
 import { SEEDED, anyDate, anyInstant, awkwardZone } from "./arbitraries";
 
 const iso = (instant: number) => new Date(instant).toISOString().replace(":00.000", "");
@@ -22,6 +23,23 @@ describe("the calendar", () => {
 });
 
 describe("the team's day", () => {
+  test("dates and hours agree with moment's own, in every zone", () => {
+    const zone = fc.oneof(awkwardZone, fc.constantFrom(...moment.tz.names()));
+    const property = fc.property(zone, anyInstant, (name, instant) => {
+      const local = moment.tz(instant, name);
+      expect(dateIn(name, instant)).toBe(local.format("YYYY-MM-DD"));
+      // The day of the next clock change, where there is one.
+      const change = moment.tz.zone(name).untils.find((until) => until > instant);
+      const date = dateIn(name, Number.isFinite(change) ? change : instant);
+      for (const hour of [0, 1, 2, 3, 12, 23]) {
+        expect(hourIn(name, date, hour)).toBe(
+          moment.tz(`${date} ${hour}`, "YYYY-MM-DD H", name).valueOf(),
+        );
+      }
+    });
+    fc.assert(property, SEEDED);
+  });
+
   test("03:30Z on 10 March is 9 March in Los Angeles", () => {
     expect(dateIn("America/Los_Angeles", Date.parse("2026-03-10T03:30Z"))).toBe("2026-03-09");
   });

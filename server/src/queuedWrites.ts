@@ -1,7 +1,8 @@
 import { DAY_MS } from "@athlete-monitor/domain/calendar";
 import { LATE_SYNC_DAYS, trustedStamp } from "@athlete-monitor/domain/stamps";
 import { lockAthlete } from "./db/locks";
-import type { AthleteKey, Db } from "./db/tables";
+import { prepared } from "./db/prepared";
+import type { AthleteKey, Db, Tables } from "./db/tables";
 import { Refusal } from "./http/refusal";
 
 /** The window counts whole dates, so a write can still be accepted on its 29th day. */
@@ -12,6 +13,14 @@ interface QueuedWrite {
   writeId?: string;
   teamId?: string;
 }
+
+const rememberIfNew = prepared((trx, write: Tables["seenWrites"]) =>
+  trx
+    .insertInto("seenWrites")
+    .values(write)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning("seenAt"),
+);
 
 /**
  * The first step of a check-in and of a rating, either of which a phone may send late or twice.
@@ -30,12 +39,8 @@ export const beginQueuedWrite = async (
   const savedAt = trustedStamp(updatedAt, now);
   if (dataDeletedAt !== null && savedAt <= dataDeletedAt) throw new Refusal("data_deleted");
   if (!writeId) return { now, savedAt, isResend: false };
-  const { numInsertedOrUpdatedRows } = await trx
-    .insertInto("seenWrites")
-    .values({ ...athlete, writeId, seenAt: now })
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirstOrThrow();
-  return { now, savedAt, isResend: numInsertedOrUpdatedRows === 0n };
+  const remembered = await rememberIfNew(trx, { ...athlete, writeId, seenAt: now });
+  return { now, savedAt, isResend: remembered.length === 0 };
 };
 
 export const forgetOldWrites = async (trx: Db, teamId: string, now: number): Promise<void> => {

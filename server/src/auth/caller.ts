@@ -2,6 +2,7 @@ import type { SignIn } from "@athlete-monitor/domain/api/accounts";
 import type { Team } from "@athlete-monitor/domain/api/teams";
 import type { Role } from "@athlete-monitor/domain/roles";
 import { sql } from "kysely";
+import { prepared } from "../db/prepared";
 import type { Db } from "../db/tables";
 import { hashToken } from "./signIns";
 
@@ -29,17 +30,20 @@ const signInsWithTeam = (db: Db) =>
         .on("memberships.status", "=", sql.lit("active")),
     );
 
-/** Who holds an access token, with their role and team as they are at this moment. */
-export const findCaller = async (db: Db, token: string, now: number): Promise<Caller | null> => {
-  const row = await signInsWithTeam(db)
+const selectCaller = prepared((db, { accessHash, now }: { accessHash: string; now: number }) =>
+  signInsWithTeam(db)
     .innerJoin("tokens", "tokens.signInId", "signIns.id")
     .innerJoin("users", "users.id", "signIns.userId")
     .leftJoin("teams", "teams.id", "memberships.teamId")
     .select(["signInId", "canResetPassword", "users.id", "email", "displayName", "passwordHash"])
     .select(["role", "teamId", "name", "sport", "timezone", "catchUpDueAt"])
-    .where("accessHash", "=", hashToken(token))
-    .where("accessExpiresAt", ">", now)
-    .executeTakeFirst();
+    .where("accessHash", "=", accessHash)
+    .where("accessExpiresAt", ">", now),
+);
+
+/** Who holds an access token, with their role and team as they are at this moment. */
+export const findCaller = async (db: Db, token: string, now: number): Promise<Caller | null> => {
+  const [row] = await selectCaller(db, { accessHash: hashToken(token), now });
   if (!row) return null;
   const { id, email, displayName, role, teamId, name, sport, timezone, catchUpDueAt } = row;
   const hasTeam = role && teamId && name && sport && timezone && catchUpDueAt !== null;

@@ -2,8 +2,15 @@ import { FLAG_KINDS } from "@athlete-monitor/domain/api/flags";
 import { daysBetween, type CalendarDate } from "@athlete-monitor/domain/calendar";
 import type { ChipRecord } from "@athlete-monitor/domain/flagDisplay";
 import { sql } from "kysely";
+import { prepared } from "../db/prepared";
 import type { Db } from "../db/tables";
-import { everyoneIn, flagRecords, isLingering, unscopedFlagRecords } from "./queries";
+import {
+  everyoneIn,
+  flagRecords,
+  isLingering,
+  lingeringSince,
+  unscopedFlagRecords,
+} from "./queries";
 
 // The current chips find the team's few flags in a subquery. Naming the team again outside it would
 // lead SQLite to scan all the flags that the team ever had.
@@ -15,7 +22,7 @@ const COUNTED_KINDS = FLAG_KINDS.filter((kind) => kind !== "missing_checkin").ma
 );
 
 /** Pain can be reported for months, so the database counts the days and returns only the newest. */
-const countedChips = (db: Db, teamId: string, now: number): Promise<AthleteChip[]> => {
+const countedChips = prepared((db, { teamId, since }: { teamId: string; since: number }) => {
   const flags = db
     .selectFrom("flags")
     .select(["teamId", "athleteId", "kind", "date", "acknowledgedAt"])
@@ -23,7 +30,7 @@ const countedChips = (db: Db, teamId: string, now: number): Promise<AthleteChip[
   const onCards = flags
     .where("resolvedAt", "is", null)
     .where("kind", "in", COUNTED_KINDS)
-    .unionAll(flags.where((eb) => isLingering(eb, now)));
+    .unionAll(flags.where((eb) => isLingering(eb, since)));
   const runs = db
     .selectFrom(onCards.as("onCards"))
     .select((eb) => [
@@ -43,12 +50,11 @@ const countedChips = (db: Db, teamId: string, now: number): Promise<AthleteChip[
         .onRef("newest", "=", "flags.date")
         .onRef("runKind", "=", "kind"),
     )
-    .select(["days", "unseenDays"])
-    .execute();
-};
+    .select(["days", "unseenDays"]);
+});
 
 /** A silence can last for years, so it is measured from its two ends and never counted. */
-const silenceChips = async (db: Db, teamId: string): Promise<AthleteChip[]> => {
+const selectSilences = prepared((db, teamId: string) => {
   const end = (athleteId: "memberships.userId" | "flags.athleteId", order: "asc" | "desc") =>
     db
       .selectFrom("flags as missed")
@@ -62,20 +68,24 @@ const silenceChips = async (db: Db, teamId: string): Promise<AthleteChip[]> => {
     .selectFrom("memberships")
     .select(end("memberships.userId", "desc").select("missed.id").as("id"))
     .where("memberships.teamId", "=", teamId);
-  const rows = await unscopedFlagRecords(db)
+  return unscopedFlagRecords(db)
     .select(end("flags.athleteId", "asc").select("missed.date").as("since"))
-    .where("flags.id", "in", newestOfEach)
-    .execute();
-  return rows.map((row) => ({
+    .where("flags.id", "in", newestOfEach);
+});
+
+/** The chips on a team's cards at this moment. */
+export const currentChips = async (db: Db, teamId: string, now: number): Promise<AthleteChip[]> => {
+  const [counted, silences] = await Promise.all([
+    countedChips(db, { teamId, since: lingeringSince(now) }),
+    selectSilences(db, teamId),
+  ]);
+  const silenceChips = silences.map((row) => ({
     ...row,
     days: daysBetween(row.since ?? row.date, row.date) + 1,
     unseenDays: 0,
   }));
+  return [...counted, ...silenceChips];
 };
-
-/** The chips on a team's cards at this moment. */
-export const currentChips = async (db: Db, teamId: string, now: number) =>
-  (await Promise.all([countedChips(db, teamId, now), silenceChips(db, teamId)])).flat();
 
 /** A chip for each flag of one date. */
 export const chipsOfDate = async (

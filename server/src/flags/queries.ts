@@ -19,10 +19,13 @@ export const unscopedFlagRecords = (db: Db) =>
 export const flagRecords = (db: Db, teamId: string) =>
   unscopedFlagRecords(db).where("flags.teamId", "=", teamId);
 
+/** A flag raised after this instant can still be on a card once it is resolved. */
+export const lingeringSince = (now: number): number => now - UNSEEN_FLAG_MS;
+
 /** Resolved before anyone saw it, and so still on the card for a while. */
-export const isLingering = (eb: ExpressionBuilder<Tables, "flags">, now: number) =>
+export const isLingering = (eb: ExpressionBuilder<Tables, "flags">, since: number) =>
   eb.and([
-    eb("raisedAt", ">", now - UNSEEN_FLAG_MS),
+    eb("raisedAt", ">", since),
     eb("resolvedAt", "is not", null),
     eb("acknowledgedAt", "is", null),
     eb("kind", "<>", sql.lit("missing_checkin")),

@@ -7,7 +7,7 @@ import { lockAthlete } from "../db/locks";
 import type { Db } from "../db/tables";
 import { Refusal } from "../http/refusal";
 import { answers, type Routes } from "../http/route";
-import { flagRecords, isLingering } from "./queries";
+import { flagRecords, isLingering, lingeringSince } from "./queries";
 
 const acknowledge = async (
   trx: Db,
@@ -28,7 +28,13 @@ const acknowledge = async (
     .where((eb) => eb.and({ teamId: team.id, athleteId, kind }))
     .where("acknowledgedAt", "is", null)
     .where("date", withEarlier ? "<=" : "=", date)
-    .where((eb) => eb.or([eb("id", "=", id), eb("resolvedAt", "is", null), isLingering(eb, now)]))
+    .where((eb) =>
+      eb.or([
+        eb("id", "=", id),
+        eb("resolvedAt", "is", null),
+        isLingering(eb, lingeringSince(now)),
+      ]),
+    )
     .execute();
   return find();
 };

@@ -4,6 +4,7 @@ import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import type { Finding } from "@athlete-monitor/domain/flags";
 import { sql } from "kysely";
 import { inBatches } from "../db/batches";
+import { prepared } from "../db/prepared";
 import type { AthleteKey, Db } from "../db/tables";
 
 const isNews = sql`excluded."painArea" <> flags."painArea" or excluded.total < flags.total`;
@@ -15,19 +16,47 @@ const WHEN_RAISED_AGAIN = {
   acknowledgedBy: sql<string | null>`case when ${isNews} then null else flags."acknowledgedBy" end`,
 };
 
+type NewFlag = AthleteKey & Finding & { id: string; raisedAt: number };
+
+const insertFlags = prepared((trx, flags: NewFlag[]) =>
+  trx
+    .insertInto("flags")
+    .values(flags)
+    .onConflict((conflict) =>
+      conflict.columns(["teamId", "athleteId", "date", "kind"]).doUpdateSet(WHEN_RAISED_AGAIN),
+    ),
+);
+
+const resolveBefore = prepared(
+  (trx, clear: AthleteKey & { kinds: FlagKind[]; date: CalendarDate; now: number }) =>
+    trx
+      .updateTable("flags")
+      .set({ resolvedAt: clear.now })
+      .where("teamId", "=", clear.teamId)
+      .where("kind", "in", clear.kinds)
+      .where("athleteId", "=", clear.athleteId)
+      .where("date", "<", clear.date)
+      .where("resolvedAt", "is", null),
+);
+
+const deleteFlags = prepared(
+  (trx, { dates, ...flag }: AthleteKey & { kind: FlagKind; dates: CalendarDate[] }) =>
+    trx
+      .deleteFrom("flags")
+      .where((eb) => eb.and(flag))
+      .where("date", "in", dates),
+);
+
 /**
  * A flag that is already there keeps the total that raised it, and takes the area last named and
  * the corrected ratio. An edit to another area or a lower total is news, so it is unseen again.
  */
 export const raiseFlags = async (trx: Db, findings: (AthleteKey & Finding)[], now: number) => {
   for (const batch of inBatches(findings)) {
-    await trx
-      .insertInto("flags")
-      .values(batch.map((finding) => ({ id: randomUUID(), ...finding, raisedAt: now })))
-      .onConflict((conflict) =>
-        conflict.columns(["teamId", "athleteId", "date", "kind"]).doUpdateSet(WHEN_RAISED_AGAIN),
-      )
-      .execute();
+    await insertFlags(
+      trx,
+      batch.map((finding) => ({ id: randomUUID(), ...finding, raisedAt: now })),
+    );
   }
 };
 
@@ -41,15 +70,7 @@ export const resolveFlags = async (
   // Nearly always one date, and so one statement.
   for (const date of new Set(clearOn.values())) {
     const kinds = [...clearOn.keys()].filter((kind) => clearOn.get(kind) === date);
-    await trx
-      .updateTable("flags")
-      .set({ resolvedAt: now })
-      .where("teamId", "=", teamId)
-      .where("kind", "in", kinds)
-      .where("athleteId", "=", athleteId)
-      .where("date", "<", date)
-      .where("resolvedAt", "is", null)
-      .execute();
+    await resolveBefore(trx, { teamId, athleteId, kinds, date, now });
   }
 };
 
@@ -60,10 +81,5 @@ export const withdrawFlags = async (
   kind: FlagKind,
   dates: CalendarDate[],
 ) => {
-  if (dates.length === 0) return;
-  await trx
-    .deleteFrom("flags")
-    .where((eb) => eb.and({ teamId, athleteId, kind }))
-    .where("date", "in", dates)
-    .execute();
+  if (dates.length > 0) await deleteFlags(trx, { teamId, athleteId, kind, dates });
 };

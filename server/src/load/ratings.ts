@@ -7,6 +7,7 @@ import { dateIn } from "@athlete-monitor/domain/teamDay";
 import { sql } from "kysely";
 import type * as z from "zod";
 import type { Member } from "../auth/caller";
+import { prepared } from "../db/prepared";
 import type { Db, Tables } from "../db/tables";
 import { Refusal } from "../http/refusal";
 import { beginQueuedWrite } from "../queuedWrites";
@@ -22,15 +23,19 @@ export const describeLoad = (row: Tables["sessionLoads"]): SessionLoad => ({
   updatedAt: row.updatedAt === null ? null : new Date(row.updatedAt).toISOString(),
 });
 
+const selectPending = prepared(
+  (db, { teamId, from, to }: { teamId: string; from: CalendarDate; to: CalendarDate }) =>
+    db
+      .selectFrom("sessionLoads")
+      .select("athleteId")
+      .where("teamId", "=", teamId)
+      .where("status", "=", sql.lit("pending"))
+      .where((eb) => eb.between("date", from, to)),
+);
+
 /** How many sessions in the 28 days up to `date` each athlete has yet to rate. */
 export const countUnrated = async (db: Db, teamId: string, date: CalendarDate) => {
-  const rows = await db
-    .selectFrom("sessionLoads")
-    .select("athleteId")
-    .where("teamId", "=", teamId)
-    .where("status", "=", sql.lit("pending"))
-    .where((eb) => eb.between("date", chronicWindowStart(date), date))
-    .execute();
+  const rows = await selectPending(db, { teamId, from: chronicWindowStart(date), to: date });
   const counts = new Map<string, number>();
   for (const { athleteId } of rows) counts.set(athleteId, (counts.get(athleteId) ?? 0) + 1);
   return counts;

@@ -8,15 +8,47 @@ import {
   type LoadDay,
 } from "@athlete-monitor/domain/load";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
+import { sql } from "kysely";
+import { prepared } from "../db/prepared";
 import type { AthleteKey, Db } from "../db/tables";
 import { raiseFlags, resolveFlags, withdrawFlags } from "../flags/store";
+
+type Span = { athlete: AthleteKey; from: CalendarDate; to: CalendarDate };
 
 const ratedLoads = (trx: Db, athlete: AthleteKey) =>
   trx
     .selectFrom("sessionLoads")
     .select(["date", "load"])
-    .where((eb) => eb.and({ ...athlete, status: "rated" }))
+    .where((eb) => eb.and(athlete))
+    .where("status", "=", sql.lit("rated"))
     .orderBy("date");
+
+const selectLoads = prepared((trx, { athlete, from, to }: Span) =>
+  ratedLoads(trx, athlete).where((eb) => eb.between("date", from, to)),
+);
+
+const selectNextLoad = prepared((trx, { athlete, from }: Omit<Span, "to">) =>
+  ratedLoads(trx, athlete).where("date", ">", from).limit(sql.lit(1)),
+);
+
+const deleteDays = prepared((trx, { athlete, from, to }: Span) =>
+  trx
+    .deleteFrom("dailyMetrics")
+    .where((eb) => eb.and(athlete))
+    .where((eb) => eb.between("date", from, to)),
+);
+
+const insertDays = prepared((trx, { athlete, days }: { athlete: AthleteKey; days: LoadDay[] }) =>
+  trx.insertInto("dailyMetrics").values(days.map((day) => ({ ...athlete, ...day }))),
+);
+
+const selectHighDates = prepared((trx, { athlete, from }: Omit<Span, "to">) =>
+  trx
+    .selectFrom("flags")
+    .select("date")
+    .where((eb) => eb.and({ ...athlete, kind: "high_acwr" }))
+    .where("date", ">=", from),
+);
 
 /** Rewrites the 28 days that a load on `from` reaches, and returns them. */
 const storeDays = async (
@@ -26,17 +58,11 @@ const storeDays = async (
   firstLoadDate: CalendarDate | null,
 ) => {
   const to = lastDayAffectedBy(from);
-  const loads = await ratedLoads(trx, athlete)
-    .where((eb) => eb.between("date", chronicWindowStart(from), to))
-    .execute();
+  const loads = await selectLoads(trx, { athlete, from: chronicWindowStart(from), to });
   const days = loadDays(loads, firstLoadDate, from, to);
-  await trx
-    .deleteFrom("dailyMetrics")
-    .where((eb) => eb.and(athlete))
-    .where((eb) => eb.between("date", from, to))
-    .execute();
-  const rows = days.filter((day) => day.chronic28Avg > 0).map((day) => ({ ...athlete, ...day }));
-  if (rows.length > 0) await trx.insertInto("dailyMetrics").values(rows).execute();
+  await deleteDays(trx, { athlete, from, to });
+  const loaded = days.filter((day) => day.chronic28Avg > 0);
+  if (loaded.length > 0) await insertDays(trx, { athlete, days: loaded });
   return days;
 };
 
@@ -56,12 +82,7 @@ const reviewRatios = async (
     now,
   );
 
-  const flagged = await trx
-    .selectFrom("flags")
-    .select("date")
-    .where((eb) => eb.and({ ...athlete, kind: "high_acwr" }))
-    .where("date", ">=", from)
-    .execute();
+  const flagged = await selectHighDates(trx, { athlete, from });
   const calm = lastCalmDate(
     flagged.map(({ date }) => date),
     from,
@@ -79,15 +100,14 @@ export const recomputeLoad = async (
   now: number,
 ): Promise<void> => {
   const athlete = { teamId: team.id, athleteId };
-  const first = (await ratedLoads(trx, athlete).limit(1).executeTakeFirst())?.date ?? null;
+  const loadAfter = async (from: CalendarDate) =>
+    (await selectNextLoad(trx, { athlete, from }))[0]?.date ?? null;
+  const first = await loadAfter("");
   const starts = new Set(dates);
   for (const date of dates.filter((changed) => first !== null && changed <= first)) {
     // A new first load also changes when the ratio starts to exist for the load after it.
-    const next = await ratedLoads(trx, athlete)
-      .where("date", ">", date)
-      .limit(1)
-      .executeTakeFirst();
-    if (next) starts.add(next.date);
+    const next = await loadAfter(date);
+    if (next) starts.add(next);
   }
 
   const days = new Map<CalendarDate, LoadDay>();

@@ -1,5 +1,6 @@
 import { SESSIONS_PAGE_SIZE, type Session } from "@athlete-monitor/domain/api/sessions";
 import { byDisplayName } from "@athlete-monitor/domain/flagDisplay";
+import { sql } from "kysely";
 import type { Db } from "../db/tables";
 import { Refusal } from "../http/refusal";
 import { describeLoad } from "./ratings";
@@ -32,7 +33,12 @@ export const listSessions = async (db: Db, teamId: string, offset: number) => {
         .selectFrom("sessionLoads")
         .select(eb.fn.countAll().as("count"))
         .whereRef("sessionId", "=", "sessions.id");
-      return [loads.as("athletes"), loads.where("status", "=", "pending").as("unrated")];
+      // The team and the date lead to the index of the few that are pending.
+      const pending = loads
+        .whereRef("sessionLoads.teamId", "=", "sessions.teamId")
+        .whereRef("sessionLoads.date", "=", "sessions.date")
+        .where("status", "=", sql.lit("pending"));
+      return [loads.as("athletes"), pending.as("unrated")];
     })
     .$castTo<Omit<Session, "loads"> & { athletes: number; unrated: number }>()
     .orderBy("date", "desc")

@@ -5,12 +5,19 @@ import { chipsOf, inReadingOrder } from "@athlete-monitor/domain/flagDisplay";
 import { NO_LOAD } from "@athlete-monitor/domain/load";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import { sql } from "kysely";
+import { prepared } from "../db/prepared";
 import type { Db } from "../db/tables";
 import { chipsOfDate, currentChips } from "../flags/chips";
 import { groupByAthlete } from "../groupByAthlete";
 import { countUnrated } from "../load/ratings";
 
-const readRoster = (db: Db, teamId: string, date: CalendarDate) =>
+interface RosterDay {
+  teamId: string;
+  date: CalendarDate;
+  eve: CalendarDate;
+}
+
+const readRoster = prepared((db, { teamId, date, eve }: RosterDay) =>
   db
     .selectFrom("memberships")
     .innerJoin("users", "users.id", "userId")
@@ -30,7 +37,7 @@ const readRoster = (db: Db, teamId: string, date: CalendarDate) =>
       join
         .on("eve.teamId", "=", teamId)
         .onRef("eve.athleteId", "=", "userId")
-        .on("eve.date", "=", addDays(date, -1)),
+        .on("eve.date", "=", eve),
     )
     .select([
       "userId",
@@ -43,8 +50,8 @@ const readRoster = (db: Db, teamId: string, date: CalendarDate) =>
     ])
     .where("memberships.teamId", "=", teamId)
     .where("role", "=", "athlete")
-    .where("status", "=", sql.lit("active"))
-    .execute();
+    .where("status", "=", sql.lit("active")),
+);
 
 /** Today's cards carry every flag that still stands; an earlier date's carry that date's flags. */
 export const readDashboard = async (
@@ -57,22 +64,22 @@ export const readDashboard = async (
   const date = askedDate ?? today;
   const isPast = date < today;
   const [roster, unrated, chips] = await Promise.all([
-    readRoster(db, team.id, date),
+    readRoster(db, { teamId: team.id, date, eve: addDays(date, -1) }),
     countUnrated(db, team.id, isPast ? date : today),
     isPast ? chipsOfDate(db, team.id, date) : currentChips(db, team.id, now),
   ]);
   const chipsByAthlete = groupByAthlete(chips);
 
-  const cards = roster.map(({ userId, ...row }): AthleteCard => ({
-    athleteId: userId,
+  const cards = roster.map((row): AthleteCard => ({
+    athleteId: row.userId,
     displayName: row.displayName,
     wellnessTotal: row.total,
     hasComment: row.comment !== null,
     yesterdayLoad: row.dailyLoad ?? NO_LOAD.dailyLoad,
     acwr: row.acwr,
     riskBand: row.riskBand ?? NO_LOAD.riskBand,
-    unrated: unrated.get(userId) ?? 0,
-    flags: chipsOf(chipsByAthlete.get(userId) ?? []),
+    unrated: unrated.get(row.userId) ?? 0,
+    flags: chipsOf(chipsByAthlete.get(row.userId) ?? []),
   }));
   return {
     date,

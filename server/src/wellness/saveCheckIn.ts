@@ -6,7 +6,8 @@ import { checkInDeadline, dateIn } from "@athlete-monitor/domain/teamDay";
 import { BASELINE_DAYS, wellnessTotal } from "@athlete-monitor/domain/wellness";
 import type * as z from "zod";
 import type { Member } from "../auth/caller";
-import type { AthleteKey, Db } from "../db/tables";
+import { prepared } from "../db/prepared";
+import type { AthleteKey, Db, Tables } from "../db/tables";
 import { raiseFlags, resolveFlags, withdrawFlags } from "../flags/store";
 import { Refusal, invalidField } from "../http/refusal";
 import { beginQueuedWrite } from "../queuedWrites";
@@ -14,8 +15,29 @@ import { describeEntry, entriesOf } from "./entries";
 
 const CLOSED = "date: a check-in must be saved on its own day, and arrive within 28 days";
 
-const findEntry = (trx: Db, athlete: AthleteKey, date: CalendarDate) =>
-  entriesOf(trx, athlete).selectAll().where("date", "=", date).executeTakeFirst();
+type Day = AthleteKey & { date: CalendarDate };
+
+const selectEntry = prepared((trx, day: Day) =>
+  entriesOf(trx, day).selectAll().where("date", "=", day.date),
+);
+
+const selectOthers = prepared((trx, day: Day & { from: CalendarDate }) =>
+  entriesOf(trx, day)
+    .select(["date", "total", "painArea"])
+    .where("date", ">=", day.from)
+    .where("date", "<>", day.date)
+    .orderBy("date"),
+);
+
+const storeEntry = prepared((trx, entry: Tables["wellnessEntries"]) => {
+  const { teamId, athleteId, date, ...values } = entry;
+  return trx
+    .insertInto("wellnessEntries")
+    .values(entry)
+    .onConflict((conflict) =>
+      conflict.columns(["teamId", "athleteId", "date"]).doUpdateSet(values),
+    );
+});
 
 /** Stores a check-in and its flags, unless the stored one is newer or this one was seen before. */
 export const saveCheckIn = async (
@@ -28,7 +50,8 @@ export const saveCheckIn = async (
   const athlete = { teamId: team.id, athleteId: userId };
   const write = { updatedAt, writeId, teamId };
   const { now, savedAt, isResend } = await beginQueuedWrite(trx, athlete, write, clock);
-  const stored = await findEntry(trx, athlete, date);
+  const day = { ...athlete, date };
+  const [stored] = await selectEntry(trx, day);
   if (isResend) {
     if (!stored) throw invalidField("writeId", "was used for a record that is not there");
     return { applied: false, entry: describeEntry(stored) };
@@ -46,24 +69,15 @@ export const saveCheckIn = async (
     // Even a save that loses to a later edit shows that the athlete met the deadline.
     firstSavedAt: Math.min(savedAt, stored?.firstSavedAt ?? savedAt),
   };
-  const entry = { ...athlete, date, ...values };
-  await trx
-    .insertInto("wellnessEntries")
-    .values(entry)
-    .onConflict((conflict) => conflict.columns(["teamId", "athleteId", "date"]).doUpdateSet(values))
-    .execute();
+  const entry = { ...day, ...values };
+  await storeEntry(trx, entry);
 
   const deadline = checkInDeadline(team.timezone, date);
   if (savedAt < deadline && deadline <= now) {
     await withdrawFlags(trx, athlete, "missing_checkin", [date]);
   }
   if (applied) {
-    const others = await entriesOf(trx, athlete)
-      .select(["date", "total", "painArea"])
-      .where("date", ">=", addDays(date, -BASELINE_DAYS))
-      .where("date", "<>", date)
-      .orderBy("date")
-      .execute();
+    const others = await selectOthers(trx, { ...day, from: addDays(date, -BASELINE_DAYS) });
     const { raised, clearOn } = reviewEntry(entry, others);
     await raiseFlags(
       trx,
