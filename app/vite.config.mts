@@ -3,6 +3,7 @@ import react from "@vitejs/plugin-react";
 import { defineConfig, type Plugin } from "vite";
 import { VitePWA } from "vite-plugin-pwa";
 import { iconFont } from "./iconFont.mts";
+import { quietStart } from "./quietStart.mts";
 
 const extensions = [".web.tsx", ".web.ts", ".web.js", ".tsx", ".ts", ".mjs", ".js", ".json"];
 
@@ -46,12 +47,13 @@ const classicScript: Plugin = {
 export default defineConfig(({ mode }) => ({
   root: folder("web"),
   base: "/app/",
-  plugins: [react(), iconFont(folder("src")), classicScript, installable],
+  plugins: [react(), iconFont(folder("src")), classicScript, quietStart, installable],
   define: { __DEV__: JSON.stringify(mode === "development"), global: "globalThis" },
   resolve: {
     extensions,
     alias: [
       { find: /^react-native$/, replacement: "react-native-web" },
+      { find: /^lodash$/, replacement: folder("web/lodashDebounce.js") },
       // Its ES module build calls require().
       {
         find: /^react-native-element-dropdown$/,

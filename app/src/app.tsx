@@ -3,17 +3,20 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import { useAtomValue } from "jotai";
 import { useEffect, useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider, initialWindowMetrics } from "react-native-safe-area-context";
 import { applyAppearance } from "./device/appearance";
+import { protectFromEviction } from "./device/disk";
+import { GestureRoot } from "./device/touchTrack";
 import "./locales/i18n";
 import { RootNavigator } from "./navigators/rootNavigator";
 import { linking } from "./navigators/routes";
 import { SignInLinkDialog } from "./pages/signIn/components/signInLinkDialog";
 import { queryClient } from "./state/queryClient";
 import { restoreSession, sessionAtom, type Session } from "./state/session";
+import { inBackground } from "./state/store";
 import { useKeepInSync } from "./state/useKeepInSync";
 import { usePushRegistration } from "./state/usePushRegistration";
+import { useRecords } from "./state/useRecords";
 import { useReminders } from "./state/useReminders";
 import { SessionContext } from "./state/useSession";
 import { useTheme } from "./themes/useTheme";
@@ -24,6 +27,11 @@ void restoreSession();
 const AthleteDuties = () => {
   useReminders();
   usePushRegistration();
+  const hasCheckedIn = useRecords().entries.length > 0;
+  // Not at first launch, because some browsers ask the user.
+  useEffect(() => {
+    if (hasCheckedIn) inBackground(protectFromEviction());
+  }, [hasCheckedIn]);
   return null;
 };
 
@@ -54,7 +62,7 @@ const App = () => {
   }, [isDark, theme]);
 
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.page }}>
+    <GestureRoot style={{ flex: 1, backgroundColor: theme.page }}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         {session !== undefined && (
           <QueryClientProvider client={queryClient}>
@@ -72,7 +80,7 @@ const App = () => {
           </QueryClientProvider>
         )}
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 };
 

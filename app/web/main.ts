@@ -9,7 +9,10 @@ import { installServiceWorker } from "./updates";
 AppRegistry.registerComponent(name, () => App);
 AppRegistry.runApplication(name, { rootTag: document.getElementById("root") });
 
-// Now rather than at the first icon, by when a new release may have replaced the file.
-void document.fonts.load("1em Ionicons");
-// Private windows of some browsers have no service workers.
-if (!__DEV__ && "serviceWorker" in navigator) void installServiceWorker();
+// After the script, in which either call would make V8 parse it again to learn where it was made.
+addEventListener("load", () => {
+  // Now rather than at the first icon, by when a new release may have replaced the file.
+  void document.fonts.load("1em Ionicons");
+  // Private windows of some browsers have no service workers.
+  if (!__DEV__ && "serviceWorker" in navigator) void installServiceWorker();
+});

@@ -15,9 +15,11 @@ export interface PhoneOptions extends BrowserContextOptions {
 }
 
 // As text, because a compiler adds its own helpers to a function.
-const FALSE_CLOCK = `{
+export const FALSE_CLOCK = `{
   const realNow = Date.now;
-  const now = () => realNow() + Number(/clock=(-?\\d+)/.exec(document.cookie)?.[1] ?? 0);
+  const cookie = location.protocol === "about:" ? "" : document.cookie;
+  window.clockOffset = Number(/clock=(-?\\d+)/.exec(cookie)?.[1] ?? 0);
+  const now = () => realNow() + window.clockOffset;
   Date.now = now;
   window.Date = new Proxy(Date, {
     construct: (target, args) => (args.length ? new target(...args) : new target(now())),
@@ -49,10 +51,11 @@ export const openPhone = async (
     if (new URL(request.url()).origin !== network.url) faults.push(`Contacted ${request.url()}`);
   });
 
-  const setClock = (iso: string) =>
-    context.addCookies([
-      { name: "clock", value: String(Date.parse(iso) - Date.now()), url: network.url },
-    ]);
+  const setClock = async (iso: string) => {
+    const offset = Date.parse(iso) - Date.now();
+    await context.addCookies([{ name: "clock", value: String(offset), url: network.url }]);
+    for (const page of context.pages()) await page.evaluate(`window.clockOffset = ${offset}`);
+  };
   if (clock) await setClock(clock);
 
   const openTab = async (path = "/app/") => {

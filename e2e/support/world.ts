@@ -1,4 +1,5 @@
 import { join } from "node:path";
+import type { Metrics } from "@athlete-monitor/domain/api/monitoring";
 import { chromium, type Browser } from "playwright-core";
 import { chromiumPath } from "../../scripts/lib/chromium.js";
 import { distDir } from "../../scripts/lib/build.js";
@@ -59,7 +60,7 @@ export const openClub = async (
     /** The first athlete's entries, as the coach reads them. */
     entries: async (athleteId = athletes[0]!.id) => {
       const path = `/athletes/${athleteId}/metrics?from=2026-01-01&to=2026-12-31`;
-      const { days } = await coach.ok("GET", path);
+      const { days }: Metrics = await coach.ok("GET", path);
       return days.flatMap(({ entry }) => entry ?? []);
     },
     close: async () => {

@@ -12,7 +12,14 @@ const PARTS = [
   {
     name: "web",
     script: "scripts/bundleWeb.js",
-    inputs: ["app/src", "app/web", "app/app.json", "app/vite.config.mts", "app/iconFont.mts"],
+    inputs: [
+      "app/src",
+      "app/web",
+      "app/app.json",
+      "app/vite.config.mts",
+      "app/iconFont.mts",
+      "app/quietStart.mts",
+    ],
   },
 ];
 

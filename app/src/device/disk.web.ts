@@ -13,7 +13,11 @@ export const disk: typeof Native.disk = {
     await asyncStorage.remove(keys);
     for (const key of keys) otherTabs.postMessage(key);
   },
-  exclusive: async (name, work) => await navigator.locks.request(name, work),
+  // Settles with the work, a turn before the browser has confirmed the lock's release.
+  exclusive: (name, work) =>
+    new Promise((resolve, reject) => {
+      navigator.locks.request(name, () => work().then(resolve)).catch(reject);
+    }),
   watch: (key, onChange) => {
     const listener = (event: MessageEvent) => event.data === key && onChange();
     otherTabs.addEventListener("message", listener);

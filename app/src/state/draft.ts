@@ -36,12 +36,12 @@ export const draftOf = (date: CalendarDate, answers: Answers): Draft => ({
   comment: answers.comment ?? "",
 });
 
-export const sleepHoursOf = (draft: Draft, lastSleepHours: number | null): number | string =>
-  draft.sleepHours ?? lastSleepHours ?? SLEEP_HOURS.initial;
+export const shownSleepHours = (typed: Draft["sleepHours"], lastSleepHours: number | null) =>
+  typed ?? lastSleepHours ?? SLEEP_HOURS.initial;
 
 /** Checks the form with the schema that the server uses. */
 export const readDraft = (draft: Draft, lastSleepHours: number | null) => {
-  const hours = sleepHoursOf(draft, lastSleepHours);
+  const hours = shownSleepHours(draft.sleepHours, lastSleepHours);
   const sleepHours = typeof hours === "string" ? parseSleepHours(hours) : hours;
   return answersSchema.safeParse({ ...draft, ...draft.scores, sleepHours });
 };

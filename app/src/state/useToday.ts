@@ -1,35 +1,41 @@
 import { MINUTE_MS, type CalendarDate } from "@athlete-monitor/domain/calendar";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
-import { useSyncExternalStore } from "react";
+import { atom, useAtomValue, type Atom } from "jotai";
 import { onWake } from "../device/connectivity";
 import { clock } from "./connection";
-import { store } from "./store";
 import { useTeam } from "./useSession";
 
 /** Divides a minute, so a tick lands on midnight. Short, because timers stop while a phone sleeps. */
 const TICK_MS = MINUTE_MS / 6;
 
-const subscribe = (onChange: () => void) => {
+const ticksAtom = atom(0);
+ticksAtom.onMount = (setTicks) => {
   let timer: ReturnType<typeof setTimeout>;
   const tick = () => {
-    onChange();
+    setTicks((ticks) => ticks + 1);
     clearTimeout(timer);
     timer = setTimeout(tick, TICK_MS - (clock.now() % TICK_MS));
   };
   tick();
-  const stops = [onWake(tick), store.sub(clock.offset.atom, tick)];
+  const stopWaking = onWake(tick);
   return () => {
     clearTimeout(timer);
-    for (const stop of stops) stop();
+    stopWaking();
   };
 };
 
-/** Something that depends on the time. The screen is drawn again only when it changes. */
-export const useClock = <Value extends string | boolean>(read: (now: number) => Value): Value =>
-  useSyncExternalStore(subscribe, () => read(clock.now()));
+/** An atom of something that depends on the time. It follows waking and a corrected clock too. */
+export const clockAtom = <Value>(read: (now: number) => Value): Atom<Value> =>
+  atom((get) => {
+    get(ticksAtom);
+    get(clock.offset.atom);
+    return read(clock.now());
+  });
 
-/** The team's date. It turns at team midnight, on waking, and when the clock is corrected. */
+const todayAtoms: Record<string, Atom<CalendarDate>> = {};
+
+/** The team's date, which turns at team midnight. */
 export const useToday = (): CalendarDate => {
   const { timezone } = useTeam();
-  return useClock((now) => dateIn(timezone, now));
+  return useAtomValue((todayAtoms[timezone] ??= clockAtom((now) => dateIn(timezone, now))));
 };

@@ -5,7 +5,7 @@ import { deviceTimeZone } from "../../device/locale";
 import { askForPermission, permissionAtom } from "../../state/notifications";
 import { changePreferences, preferences } from "../../state/preferences";
 import { useRecords } from "../../state/useRecords";
-import { useClock, useToday } from "../../state/useToday";
+import { clockAtom, useToday } from "../../state/useToday";
 import { Banner } from "../banner/banner";
 
 /** Shown after a check-in, when the athlete knows what they would be reminded of. */
@@ -30,7 +30,7 @@ export const ReminderOffer = () => {
   );
 };
 
-const isDueHere = (now: number) => isReminderDue(deviceTimeZone(), now);
+const isDueAtom = clockAtom((now) => isReminderDue(deviceTimeZone(), now));
 
 interface DueBannerProps {
   onOpen?: () => void;
@@ -43,7 +43,7 @@ export const DueBanner = ({ onOpen }: DueBannerProps) => {
   const { hasDeclinedReminder } = useAtomValue(preferences.atom);
   const today = useToday();
   const hasCheckedIn = useRecords().entries.some(({ date }) => date === today);
-  const isDue = useClock(isDueHere);
+  const isDue = useAtomValue(isDueAtom);
   const isRefused = permission === "denied" || (permission === "undecided" && hasDeclinedReminder);
   if (!isRefused || !isDue || hasCheckedIn) return null;
   return (

@@ -1,4 +1,5 @@
 import { TEXT_LIMITS } from "@athlete-monitor/domain/api/fields";
+import { answersSchema } from "@athlete-monitor/domain/api/wellness";
 import { addDays } from "@athlete-monitor/domain/calendar";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,28 +7,32 @@ import { View } from "react-native";
 import { Button } from "../../../../components/button/button";
 import { Chip } from "../../../../components/chip/chip";
 import { TextField } from "../../../../components/textField/textField";
+import { describeIssues } from "../../../../helpers/describeError";
 import type { Draft } from "../../../../state/draft";
 import { useRecords } from "../../../../state/useRecords";
+import { useToday } from "../../../../state/useToday";
+import { useDraft, useDraftEditor } from "../../useDraft";
 import { findPainArea } from "../painPicker/painAreas";
 import { PainPicker } from "../painPicker/painPicker";
 import { useFormStyles } from "./formStyles";
 
-interface ExtrasProps {
-  draft: Draft;
-  errors: Record<string, string | undefined>;
-  onChange: (change: Partial<Draft>) => void;
-}
+const painOf = (draft: Draft) => draft.painArea;
+const commentOf = (draft: Draft) => draft.comment;
+const textFields = answersSchema.pick({ painArea: true, comment: true });
 
 /** Pain and the comment, folded until they are wanted or hold something. */
-export const Extras = ({ draft, errors, onChange }: ExtrasProps) => {
+export const Extras = () => {
   const { t } = useTranslation();
   const styles = useFormStyles();
+  const draft = { painArea: useDraft(painOf), comment: useDraft(commentOf) };
+  const errors = describeIssues(t, textFields.safeParse(draft).error, draft);
+  const { change } = useDraftEditor();
   const [pain, setPain] = useState<"folded" | "opened" | "touched">("folded");
   const [comment, setComment] = useState<"folded" | "opened" | "touched">("folded");
   const showsPain = pain !== "folded" || draft.painArea !== "";
   const showsComment = comment !== "folded" || draft.comment !== "";
 
-  const yesterday = addDays(draft.date, -1);
+  const yesterday = addDays(useToday(), -1);
   const earlierPain = useRecords().entries.find(({ date }) => date === yesterday)?.painArea;
   const isStillThere = draft.painArea === earlierPain;
   // Saying "still" is a whole answer, so it does not unfold the picker.
@@ -44,7 +49,7 @@ export const Extras = ({ draft, errors, onChange }: ExtrasProps) => {
                 : t("pain.stillOwn", { area: earlierPain })
             }
             isSelected={isStillThere}
-            onPress={() => onChange({ painArea: isStillThere ? "" : earlierPain })}
+            onPress={() => change({ painArea: isStillThere ? "" : earlierPain })}
           />
         </View>
       )}
@@ -55,11 +60,11 @@ export const Extras = ({ draft, errors, onChange }: ExtrasProps) => {
           isJustOpened={pain === "opened"}
           onChange={(painArea) => {
             if (pain === "folded") setPain("touched");
-            onChange({ painArea });
+            change({ painArea });
           }}
           onClear={() => {
             setPain("folded");
-            onChange({ painArea: "" });
+            change({ painArea: "" });
           }}
         />
       )}
@@ -73,7 +78,7 @@ export const Extras = ({ draft, errors, onChange }: ExtrasProps) => {
           error={errors.comment}
           onChangeText={(text) => {
             setComment("touched");
-            onChange({ comment: text });
+            change({ comment: text });
           }}
         />
       )}

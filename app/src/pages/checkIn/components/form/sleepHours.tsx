@@ -1,25 +1,34 @@
+import { answersSchema } from "@athlete-monitor/domain/api/wellness";
 import { SLEEP_HOURS, parseSleepHours } from "@athlete-monitor/domain/sleepHours";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { Card } from "../../../../components/card/card";
 import { Stepper } from "../../../../components/stepper/stepper";
 import { useFormats } from "../../../../helpers/useFormats";
+import { shownSleepHours, type Draft } from "../../../../state/draft";
+import { useRecords } from "../../../../state/useRecords";
+import { useDraft, useDraftEditor } from "../../useDraft";
 import { useFormStyles } from "./formStyles";
 
 // The keypad has to offer a colon for "7:30". Android's decimal one has none, so there it is 7.5.
 const KEYBOARD = Platform.OS === "ios" ? "numbers-and-punctuation" : "decimal-pad";
 
+const hoursOf = (draft: Draft) => draft.sleepHours;
+
 interface SleepHoursProps {
-  hours: number | string;
-  hasError: boolean;
-  onChange: (hours: number | string) => void;
+  showsError: boolean;
 }
 
-export const SleepHours = ({ hours, hasError, onChange }: SleepHoursProps) => {
+export const SleepHours = ({ showsError }: SleepHoursProps) => {
   const { t } = useTranslation();
   const formats = useFormats();
   const styles = useFormStyles();
+  const { lastSleepHours } = useRecords();
+  const hours = shownSleepHours(useDraft(hoursOf), lastSleepHours);
+  const { change } = useDraftEditor();
+  const onChange = (sleepHours: number | string) => change({ sleepHours });
   const value = typeof hours === "string" ? parseSleepHours(hours) : hours;
+  const hasError = showsError && !answersSchema.shape.sleepHours.safeParse(value).success;
   return (
     <Card style={styles.sleepCard}>
       <Stepper

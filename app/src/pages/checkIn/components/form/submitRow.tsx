@@ -1,20 +1,26 @@
+import { wellnessTotal } from "@athlete-monitor/domain/wellness";
 import { View } from "react-native";
 import { Button } from "../../../../components/button/button";
+import type { Draft } from "../../../../state/draft";
+import { useDraft } from "../../useDraft";
 import { Total } from "../total";
 import { useFormStyles } from "./formStyles";
 
+const totalOf = (draft: Draft) => wellnessTotal(draft.scores);
+
+const RunningTotal = () => <Total kind="large" total={useDraft(totalOf)} />;
+
 interface SubmitRowProps {
-  total: number;
   label: string;
   onSubmit: () => void;
 }
 
-export const SubmitRow = ({ total, label, onSubmit }: SubmitRowProps) => {
+export const SubmitRow = ({ label, onSubmit }: SubmitRowProps) => {
   const styles = useFormStyles();
   return (
     <View style={styles.submitRow}>
       <View style={styles.runningTotal}>
-        <Total kind="large" total={total} />
+        <RunningTotal />
       </View>
       <Button label={label} onPress={onSubmit} style={styles.submit} />
     </View>

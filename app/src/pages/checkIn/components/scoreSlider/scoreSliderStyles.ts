@@ -19,7 +19,7 @@ export const useScoreSliderStyles = themedStyles((theme) => ({
   words: { flexDirection: "row", alignItems: "flex-end", gap: 8, paddingHorizontal: PADDING },
   question: { flex: 1 },
   stackedWords: { paddingHorizontal: PADDING },
-  touchArea: { paddingHorizontal: PADDING, paddingTop: 2, cursor: "pointer" },
+  touchArea: { paddingHorizontal: PADDING, paddingTop: 2 },
   track: { flexDirection: "row", justifyContent: "space-between", alignItems: "center" },
   rail: {
     position: "absolute",

@@ -1,0 +1,35 @@
+import { useTranslation } from "react-i18next";
+import { DueBanner } from "../../../../components/athletePrompts/reminderBanners";
+import { Banner } from "../../../../components/banner/banner";
+import { useFormats } from "../../../../helpers/useFormats";
+import { hasUnsentAnswers, type Draft } from "../../../../state/draft";
+import { useRecords } from "../../../../state/useRecords";
+import { useToday } from "../../../../state/useToday";
+import { useDraft, useDraftEditor } from "../../useDraft";
+
+const leftOverOf = (draft: Draft) => draft.leftOver;
+
+/** Offers the answers that were on screen when the day turned, or else stands in for the reminder. */
+export const MorningBanner = () => {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const today = useToday();
+  const { entries } = useRecords();
+  const leftOver = useDraft(leftOverOf);
+  const { change } = useDraftEditor();
+  if (!leftOver || !hasUnsentAnswers(leftOver, entries)) return <DueBanner />;
+  return (
+    <Banner
+      icon="time-outline"
+      title={t("checkIn.leftOver", { day: formats.day(leftOver.date) })}
+      detail={t("checkIn.leftOverDetail")}
+      actions={[
+        { label: t("checkIn.discard"), onPress: () => change({ leftOver: undefined }) },
+        {
+          label: t("checkIn.useToday"),
+          onPress: () => change({ ...leftOver, date: today, leftOver: undefined }),
+        },
+      ]}
+    />
+  );
+};

@@ -1,0 +1,33 @@
+import type { CalendarDate } from "@athlete-monitor/domain/calendar";
+import { atom, useAtomValue } from "jotai";
+import { useMemo } from "react";
+import { draftFor, type Draft } from "../../state/draft";
+import { useSession } from "../../state/useSession";
+import { useToday } from "../../state/useToday";
+
+export const useIsDraftOf = (date: CalendarDate): boolean => {
+  const stored = useSession().draft.atom;
+  return useAtomValue(useMemo(() => atom((get) => get(stored)?.date === date), [stored, date]));
+};
+
+/** One part of today's form, so that a tap redraws only what it changes. `select` must be stable. */
+export const useDraft = <Part>(select: (draft: Draft) => Part): Part => {
+  const stored = useSession().draft.atom;
+  const today = useToday();
+  return useAtomValue(
+    useMemo(() => atom((get) => select(draftFor(today, get(stored)))), [select, stored, today]),
+  );
+};
+
+/** The form's state is the draft on the disk, so that it survives the app being killed. */
+export const useDraftEditor = () => {
+  const stored = useSession().draft;
+  const today = useToday();
+  // From the store, not the render: two quick taps can come before one render.
+  const latest = () => draftFor(today, stored.get());
+  return {
+    latest,
+    change: (fields: Partial<Draft>) => stored.set({ ...latest(), ...fields }),
+    clear: () => stored.set(null),
+  };
+};
