@@ -1,10 +1,10 @@
 import { BODY_LIMIT_BYTES, SERVER_TIME_HEADER } from "@athlete-monitor/domain/api/fields";
-import helmet from "@fastify/helmet";
 import rateLimit from "@fastify/rate-limit";
 import sse from "@fastify/sse";
 import swagger from "@fastify/swagger";
 import fastify, { type FastifyReply } from "fastify";
 import { validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
+import helmet from "helmet";
 import { guardRoutes } from "./auth/access";
 import type { Context } from "./context";
 import { drainOnClose } from "./http/drain";
@@ -31,6 +31,14 @@ const contentSecurityPolicy = {
     frameAncestors: ["'none'"],
   },
 };
+
+// Made once. Fastify's plugin for helmet would work the headers out again for every request.
+const addSafetyHeaders = helmet({
+  contentSecurityPolicy,
+  frameguard: { action: "deny" },
+  // The club's other sites under the same domain are not this server's to bind.
+  strictTransportSecurity: { includeSubDomains: false },
+});
 
 /** The whole server, not yet listening. `webRoot` is the folder of the built web app. */
 export const buildApp = (context: Context, webRoot: string): App => {
@@ -65,12 +73,9 @@ export const buildApp = (context: Context, webRoot: string): App => {
   drainOnClose(app);
   if (TRUST_PROXY) requireHttps(app);
 
-  app.register(helmet, {
-    contentSecurityPolicy,
-    frameguard: { action: "deny" },
-    // The club's other sites under the same domain are not this server's to bind.
-    strictTransportSecurity: { includeSubDomains: false },
-  });
+  app.addHook("onRequest", (request, reply, done) =>
+    addSafetyHeaders(request.raw, reply.raw, () => done()),
+  );
   app.register(swagger, openApiOptions);
   app.register(sse);
   app.register(rateLimit, { global: false });

@@ -1,4 +1,5 @@
 import { Refusal } from "../http/refusal";
+import { prepared } from "./prepared";
 import type { AthleteKey, Db } from "./tables";
 
 // SQLite has no FOR UPDATE, so a lock is an update that changes nothing. A transaction locks either
@@ -10,12 +11,16 @@ const touchMemberships = (trx: Db, teamId: string) =>
     .set((eb) => ({ roleSince: eb.ref("roleSince") }))
     .where("teamId", "=", teamId);
 
+const touchAthlete = prepared((trx, { teamId, athleteId }: AthleteKey) =>
+  touchMemberships(trx, teamId).where("userId", "=", athleteId).returning("dataDeletedAt"),
+);
+
 /** Makes the writes to one athlete's records take turns. */
-export const lockAthlete = (trx: Db, { teamId, athleteId }: AthleteKey) =>
-  touchMemberships(trx, teamId)
-    .where("userId", "=", athleteId)
-    .returning("dataDeletedAt")
-    .executeTakeFirstOrThrow(() => new Refusal("forbidden"));
+export const lockAthlete = async (trx: Db, athlete: AthleteKey) => {
+  const [membership] = await touchAthlete(trx, athlete);
+  if (!membership) throw new Refusal("forbidden");
+  return membership;
+};
 
 /** Locks a team and everyone who is or was in it, and returns them. */
 export const lockTeam = async (trx: Db, teamId: string) => {

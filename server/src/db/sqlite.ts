@@ -1,5 +1,5 @@
 import Sqlite from "better-sqlite3";
-import { Kysely, SqliteAdapter, SqliteDialect } from "kysely";
+import { Kysely, SqliteAdapter, SqliteDialect, type SqliteStatement } from "kysely";
 import { LRUCache } from "lru-cache";
 import type { Database } from "./database";
 import { holdDataDir, privateFile, sqliteFile } from "./dataDir";
@@ -22,6 +22,23 @@ class AtomicMigrationDialect extends SqliteDialect {
   }
 }
 
+/** The driver names every cell afresh, so it is quicker to take rows as arrays and name them here. */
+const withQuickRows = (statement: Sqlite.Statement<unknown[]>): SqliteStatement => {
+  const { reader } = statement;
+  const names = reader ? statement.columns().map(({ name }) => name) : [];
+  const toRow = (cells: unknown) => {
+    const row: Record<string, unknown> = {};
+    names.forEach((name, index) => (row[name] = (cells as unknown[])[index]));
+    return row;
+  };
+  return {
+    reader,
+    all: (values) => statement.raw(true).all(values).map(toRow),
+    run: (values) => statement.run(values),
+    iterate: (values) => statement.raw(false).iterate(values),
+  };
+};
+
 /** Opens and migrates a file that exists. An empty one becomes a new database. */
 export const openSqlite = async (file: string, onClose?: () => void): Promise<Database> => {
   const sqlite = new Sqlite(file, { fileMustExist: true });
@@ -29,9 +46,9 @@ export const openSqlite = async (file: string, onClose?: () => void): Promise<Da
   sqlite.pragma("secure_delete = ON");
   sqlite.pragma("foreign_keys = ON");
 
-  const statements = new LRUCache<string, Sqlite.Statement>({
+  const statements = new LRUCache<string, SqliteStatement>({
     max: CACHED_STATEMENTS,
-    memoMethod: (text) => sqlite.prepare(text),
+    memoMethod: (text) => withQuickRows(sqlite.prepare(text)),
   });
   const prepare = (text: string) => statements.memo(text);
   const close = () => {
@@ -41,10 +58,12 @@ export const openSqlite = async (file: string, onClose?: () => void): Promise<Da
   const dialect = new AtomicMigrationDialect({ database: { prepare, close } });
   const db = new Kysely<Tables>({ dialect });
   const transact = groupCommit(db, {
-    run: (text) => prepare(text).run(),
+    run: (text) => prepare(text).run([]),
     isInTransaction: () => sqlite.inTransaction,
   });
   await migrate(db, true);
+  // A statement keeps the column names that it had when it was prepared.
+  statements.clear();
   // Only now, because it writes to the file, and a database that is refused stays untouched.
   sqlite.pragma("journal_mode = WAL");
   return { db, transact };
