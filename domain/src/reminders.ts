@@ -1,7 +1,7 @@
 import { addDays, datesBetween, type CalendarDate } from "./calendar";
 import { dateIn, hourIn } from "./teamDay";
 
-export const REMINDER_HOUR = 8;
+const REMINDER_HOUR = 8;
 
 export interface ReminderPlan {
   now: number;

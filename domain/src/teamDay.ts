@@ -1,7 +1,7 @@
 import moment from "moment-timezone";
 import { HOUR_MS, MINUTE_MS, addDays, utcDate, type CalendarDate } from "./calendar";
 
-export const CHECK_IN_DEADLINE_HOUR = 12;
+const CHECK_IN_DEADLINE_HOUR = 12;
 
 export const timeZoneNames = (): string[] => moment.tz.names();
 

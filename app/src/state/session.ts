@@ -8,7 +8,7 @@ import { vault } from "../device/vault";
 import { coalesce } from "../helpers/coalesce";
 import { waitAtMost } from "../helpers/waitAtMost";
 import { removeWhere } from "../storage/disk";
-import { CACHE_PREFIX } from "../storage/keys";
+import { isOthersCache } from "../storage/keys";
 import { createStored } from "../storage/stored";
 import { clock, transportTo } from "./connection";
 import { changePreferences, preferences } from "./preferences";
@@ -68,8 +68,7 @@ const followAccount = coalesce(async () => {
     folder &&
     (await openWorkspace(signedIn.serverUrl, signedIn.me, () => expire(folder)));
   store.set(sessionAtom, workspace ? { ...workspace, me: signedIn.me } : null);
-  const isOwn = (key: string) => folder !== null && key.startsWith(folder);
-  await removeWhere(storage.disk, (key) => key.startsWith(CACHE_PREFIX) && !isOwn(key));
+  await removeWhere(storage.disk, (key) => isOthersCache(key, folder));
   if (signedIn?.me.role !== "athlete") await clearReminders();
 });
 

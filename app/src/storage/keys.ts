@@ -5,6 +5,7 @@ export interface Owner {
 }
 
 export const CACHE_PREFIX = "cache/";
+export const SET_ASIDE_PREFIX = "setAside/";
 
 const ownerPath = ({ serverUrl, userId }: Owner) => `${encodeURIComponent(serverUrl)}/${userId}`;
 
@@ -14,3 +15,9 @@ export const outboxKey = (owner: Owner) => `outbox/${ownerPath(owner)}`;
 /** Everything under it is wiped when the user, team or role changes. */
 export const cacheFolder = (owner: Owner, teamId: string | null, role: string | null) =>
   `${CACHE_PREFIX}${ownerPath(owner)}/${teamId}/${role}/`;
+
+/** Whether a key holds a cache, or an unreadable copy of one, from outside the folder in use. */
+export const isOthersCache = (key: string, ownFolder: string | null): boolean => {
+  const origin = key.startsWith(SET_ASIDE_PREFIX) ? key.slice(SET_ASIDE_PREFIX.length) : key;
+  return origin.startsWith(CACHE_PREFIX) && !(ownFolder && origin.startsWith(ownFolder));
+};

@@ -3,11 +3,10 @@ import { v4 as uuid } from "uuid";
 import * as z from "zod";
 import { parseJson } from "../helpers/parseJson";
 import type { Disk } from "./disk";
-import { CACHE_PREFIX } from "./keys";
+import { CACHE_PREFIX, SET_ASIDE_PREFIX } from "./keys";
 
 /** Raise it, with a migration, when a released shape changes. */
 const FORMAT_VERSION = 1;
-export const SET_ASIDE_PREFIX = "setAside/";
 
 /** What stored state needs from the app around it. */
 export interface Storage {

@@ -3,8 +3,8 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { DAY_MS } from "@athlete-monitor/domain/calendar";
 import { expect, onTestFinished, test } from "vitest";
 import { startTestServer } from "../../../server/test/support/testServer";
-import { outboxKey } from "../../src/storage/keys";
-import { SET_ASIDE_PREFIX } from "../../src/storage/stored";
+import { SET_ASIDE_PREFIX, isOthersCache, outboxKey } from "../../src/storage/keys";
+
 import { RETRIES_PER_ROUND, retryDelay } from "../../src/sync/backoff";
 import { answers, createPhone } from "./simulatedPhone";
 
@@ -219,4 +219,23 @@ test("the queue that release 0.1.0 stored opens whole and is sent", async () => 
   await phone.app.sync.startRound();
   expect(await totals()).toEqual({ "2026-03-08": 19 });
   expect((await coach.ok("GET", `/sessions/${session.id}`)).loads).toMatchObject([{ load: 630 }]);
+});
+
+test("a wipe takes other users' caches and their unreadable copies, and never a queue", () => {
+  const keys = [
+    "cache/a/draft",
+    "cache/b/draft",
+    "setAside/cache/b/draft/1",
+    "outbox/b",
+    "setAside/outbox/b/1",
+  ];
+  expect(keys.filter((key) => !isOthersCache(key, "cache/a/"))).toEqual([
+    "cache/a/draft",
+    "outbox/b",
+    "setAside/outbox/b/1",
+  ]);
+  expect(keys.filter((key) => !isOthersCache(key, null))).toEqual([
+    "outbox/b",
+    "setAside/outbox/b/1",
+  ]);
 });

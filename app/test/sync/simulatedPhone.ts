@@ -174,8 +174,6 @@ export const createPhone = async (server: TestServer, team: Team, person: Person
   return phone;
 };
 
-export type SimulatedPhone = Awaited<ReturnType<typeof createPhone>>;
-
 export const answers = (score: number, comment: string | null = null) => ({
   sleep: score,
   fatigue: score,

@@ -21,7 +21,7 @@ export const profileBody = z.object({ displayName });
 /** `currentPassword` may be left out only where `/me` says `canResetPassword`. */
 export const passwordBody = z.object({ currentPassword: anyPassword.optional(), newPassword });
 
-export const userSchema = z.object({ id: z.string(), email: z.string(), displayName: z.string() });
+const userSchema = z.object({ id: z.string(), email: z.string(), displayName: z.string() });
 
 export const signInAnswer = z.object({
   accessToken: z.string(),

@@ -5,7 +5,7 @@ import { TEXT_LIMITS, dateField, requiredText } from "./fields";
 import { flagChipSchema, flagSchema } from "./flags";
 import { entrySchema } from "./wellness";
 
-export const METRICS_MAX_DAYS = 731;
+const METRICS_MAX_DAYS = 731;
 
 const ratio = { acwr: z.number().nullable(), riskBand: z.enum(RISK_BANDS) };
 

@@ -4,7 +4,7 @@ import { dateField, idField, queuedWriteFields, wholeNumber } from "./fields";
 
 export const SESSION_TYPES = ["training", "match", "gym", "rehab", "other"] as const;
 export type SessionType = (typeof SESSION_TYPES)[number];
-export const SESSION_MAX_ATHLETES = 1000;
+const SESSION_MAX_ATHLETES = 1000;
 export const SESSIONS_PAGE_SIZE = 30;
 
 export const sessionBody = z.object({
@@ -21,7 +21,6 @@ const ratingFields = z.object({
   minutes: wholeNumber(MINUTES_RANGE).optional(),
   skipped: z.boolean().optional(),
 });
-export type Rating = z.infer<typeof ratingFields>;
 
 /** Either `rpe` and `minutes`, or `skipped: true`. */
 export const ratingBody = ratingFields.extend(queuedWriteFields).superRefine((rating, context) => {
@@ -55,13 +54,12 @@ export const sessionSchema = z.object({
 });
 export type Session = z.infer<typeof sessionSchema>;
 
-export const sessionSummarySchema = z.object({
+const sessionSummarySchema = z.object({
   id: z.string(),
   ...sessionFacts,
   athletes: z.number(),
   unrated: z.number(),
 });
-export type SessionSummary = z.infer<typeof sessionSummarySchema>;
 
 export const sessionsQuery = z.object({
   offset: z.coerce.number().int().min(0).max(1_000_000).default(0),

@@ -4,6 +4,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View, useWindowDimensions } from "react-native";
+import { SetbackList } from "../../../components/athletePrompts/setbackList";
 import { Banner } from "../../../components/banner/banner";
 import { Button } from "../../../components/button/button";
 import { EmptyState } from "../../../components/emptyState/emptyState";
@@ -50,6 +51,8 @@ export const Squad = ({ dashboard, today, staleSince }: SquadProps) => {
   const updated = staleSince && t("dashboard.updated", { time: formats.moment(staleSince) });
   const top = (
     <View style={styles.top}>
+      {/* An athlete who was made staff may have had a save waiting. */}
+      <SetbackList />
       {date !== today && <Banner icon="time-outline" title={t("dashboard.olderDay")} />}
       <View style={styles.summary}>
         <View style={styles.count}>
