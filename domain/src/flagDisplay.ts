@@ -67,10 +67,11 @@ const urgencyOf = ({ flags }: AthleteCard): number => {
   return Math.min(2 * kinds + 1, ...flags.map(rank));
 };
 
-const names = new Intl.Collator("en", { numeric: true });
+// Made on first use, because it would otherwise add to every launch of the app.
+let names: Intl.Collator | undefined;
 
 export const byDisplayName = (a: { displayName: string }, b: { displayName: string }): number =>
-  names.compare(a.displayName, b.displayName);
+  (names ??= new Intl.Collator("en", { numeric: true })).compare(a.displayName, b.displayName);
 
 export const inReadingOrder = (cards: readonly AthleteCard[]): AthleteCard[] =>
   cards

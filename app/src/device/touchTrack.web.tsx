@@ -29,6 +29,8 @@ export const TouchTrack: typeof Native.TouchTrack = ({ onTouch, slop, ...view })
         if (press.current.isDrag) touch(event);
       }}
       onPointerUp={(event) => press.current && touch(event)}
+      // Spares the page the mouse events that a browser makes up after a touch.
+      onTouchEnd={(event) => event.cancelable && event.preventDefault()}
       onLostPointerCapture={() => (press.current = null)}
     >
       <View {...view} />

@@ -1,5 +1,5 @@
 import { isReminderDue } from "@athlete-monitor/domain/reminders";
-import { useAtomValue } from "jotai";
+import { atom, useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { deviceTimeZone } from "../../device/locale";
 import { askForPermission, permissionAtom } from "../../state/notifications";
@@ -30,7 +30,15 @@ export const ReminderOffer = () => {
   );
 };
 
-const isDueAtom = clockAtom((now) => isReminderDue(deviceTimeZone(), now));
+const isPastReminderAtom = clockAtom((now) => isReminderDue(deviceTimeZone(), now));
+
+const isDueAtom = atom((get) => {
+  const permission = get(permissionAtom);
+  const isRefused =
+    permission === "denied" ||
+    (permission === "undecided" && get(preferences.atom).hasDeclinedReminder);
+  return isRefused && get(isPastReminderAtom);
+});
 
 interface DueBannerProps {
   onOpen?: () => void;
@@ -39,13 +47,10 @@ interface DueBannerProps {
 /** Stands in for the 08:00 notification where that is not allowed. */
 export const DueBanner = ({ onOpen }: DueBannerProps) => {
   const { t } = useTranslation();
-  const permission = useAtomValue(permissionAtom);
-  const { hasDeclinedReminder } = useAtomValue(preferences.atom);
   const today = useToday();
   const hasCheckedIn = useRecords().entries.some(({ date }) => date === today);
   const isDue = useAtomValue(isDueAtom);
-  const isRefused = permission === "denied" || (permission === "undecided" && hasDeclinedReminder);
-  if (!isRefused || !isDue || hasCheckedIn) return null;
+  if (!isDue || hasCheckedIn) return null;
   return (
     <Banner
       icon="alarm-outline"

@@ -2,7 +2,7 @@ import { SIZES } from "../../themes/theme";
 import { themedStyles } from "../../themes/useTheme";
 
 const centred = { alignItems: "center", justifyContent: "center" } as const;
-const circle = (size: number) => ({
+export const circle = (size: number) => ({
   ...centred,
   width: size,
   height: size,

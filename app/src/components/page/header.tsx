@@ -1,21 +1,39 @@
+import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { useNavigation } from "@react-navigation/native";
+import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useFormats } from "../../helpers/useFormats";
 import { IconButton, type IconButtonProps } from "../button/iconButton";
 import { Text } from "../text/text";
 import { usePageStyles } from "./pageStyles";
 
 export interface HeaderProps {
   title: string;
-  /** Quiet text at the right, such as the date. */
-  note?: string;
+  /** Shown quietly at the right. */
+  date?: CalendarDate;
   hasBack?: boolean;
   action?: Omit<IconButtonProps, "kind">;
   isWide?: boolean;
 }
 
-export const Header = ({ title, note, hasBack, action, isWide }: HeaderProps) => {
+interface HeaderDateProps {
+  date: CalendarDate;
+}
+
+const HeaderDate = ({ date }: HeaderDateProps) => {
+  const formats = useFormats();
+  // A launch's first use of Intl is slow, so the screen is drawn before it.
+  const isDrawn = useDeferredValue(true, false);
+  return (
+    <Text kind="quiet" maxFontSizeMultiplier={1.3}>
+      {isDrawn && formats.day(date)}
+    </Text>
+  );
+};
+
+export const Header = ({ title, date, hasBack, action, isWide }: HeaderProps) => {
   const { t } = useTranslation();
   const styles = usePageStyles();
   const navigation = useNavigation();
@@ -42,11 +60,7 @@ export const Header = ({ title, note, hasBack, action, isWide }: HeaderProps) =>
           >
             {title}
           </Text>
-          {note && (
-            <Text kind="quiet" maxFontSizeMultiplier={1.3}>
-              {note}
-            </Text>
-          )}
+          {date && <HeaderDate date={date} />}
         </View>
         {action && (
           <View style={styles.action}>

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { NoAthletes } from "../../components/noAthletes/noAthletes";
 import { NotLoaded } from "../../components/notLoaded/notLoaded";
 import { Page } from "../../components/page/page";
-import { useFormats } from "../../helpers/useFormats";
 import { useTeam } from "../../state/useSession";
 import { useToday } from "../../state/useToday";
 import { Squad } from "./components/squad";
@@ -12,10 +11,10 @@ import { useDashboard } from "./useDashboard";
 const DashboardPage = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const formats = useFormats();
+
   const today = useToday();
   const { query, shown, isCurrent } = useDashboard(today);
-  const header = { title: useTeam().name, note: formats.day(today), isWide: true };
+  const header = { title: useTeam().name, date: today, isWide: true };
   const invite = { label: t("invite.title"), onPress: () => navigation.navigate("Invite") };
 
   if (!shown) {

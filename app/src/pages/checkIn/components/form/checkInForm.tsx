@@ -7,7 +7,6 @@ import { ErrorBanner } from "../../../../components/banner/errorBanner";
 import { Card } from "../../../../components/card/card";
 import { Page } from "../../../../components/page/page";
 import { Text } from "../../../../components/text/text";
-import { useFormats } from "../../../../helpers/useFormats";
 import { useToday } from "../../../../state/useToday";
 import { useDraftEditor } from "../../useDraft";
 import { ScoreSlider } from "../scoreSlider/scoreSlider";
@@ -25,7 +24,7 @@ interface CheckInFormProps {
 
 export const CheckInForm = memo(({ isEdit }: CheckInFormProps) => {
   const { t } = useTranslation();
-  const formats = useFormats();
+
   const styles = useFormStyles();
   const today = useToday();
   const { clear } = useDraftEditor();
@@ -35,7 +34,7 @@ export const CheckInForm = memo(({ isEdit }: CheckInFormProps) => {
   return (
     <Page
       title={t("tabs.checkIn")}
-      note={formats.day(today)}
+      date={today}
       action={
         isEdit ? { icon: "close", label: t("checkIn.cancelEdit"), onPress: clear } : undefined
       }

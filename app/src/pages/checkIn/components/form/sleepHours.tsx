@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { Card } from "../../../../components/card/card";
 import { Stepper } from "../../../../components/stepper/stepper";
-import { useFormats } from "../../../../helpers/useFormats";
+
 import { shownSleepHours, type Draft } from "../../../../state/draft";
 import { useRecords } from "../../../../state/useRecords";
 import { useDraft, useDraftEditor } from "../../useDraft";
@@ -21,7 +21,7 @@ interface SleepHoursProps {
 
 export const SleepHours = ({ showsError }: SleepHoursProps) => {
   const { t } = useTranslation();
-  const formats = useFormats();
+
   const styles = useFormStyles();
   const { lastSleepHours } = useRecords();
   const hours = shownSleepHours(useDraft(hoursOf), lastSleepHours);
@@ -33,7 +33,9 @@ export const SleepHours = ({ showsError }: SleepHoursProps) => {
     <Card style={styles.sleepCard}>
       <Stepper
         label={t("checkIn.sleepHours")}
-        text={typeof hours === "string" ? hours : formats.number(hours)}
+        text={
+          typeof hours === "string" ? hours : String(hours).replace(".", t("common.decimalMark"))
+        }
         value={value}
         range={SLEEP_HOURS}
         keyboardType={KEYBOARD}

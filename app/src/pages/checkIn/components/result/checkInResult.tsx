@@ -5,7 +5,6 @@ import { RatingsBanner } from "../../../../components/athletePrompts/ratingsBann
 import { ReminderOffer } from "../../../../components/athletePrompts/reminderBanners";
 import { SetbackList } from "../../../../components/athletePrompts/setbackList";
 import { Page } from "../../../../components/page/page";
-import { useFormats } from "../../../../helpers/useFormats";
 import { ResultDetails } from "./resultDetails";
 import { ScoreCard } from "./scoreCard";
 
@@ -16,11 +15,11 @@ interface CheckInResultProps {
 /** It has no pinned button: a second tap on Submit must land on nothing. */
 export const CheckInResult = ({ entry }: CheckInResultProps) => {
   const { t } = useTranslation();
-  const formats = useFormats();
+
   // On a slow phone the total answers the tap first, and the rest follows a frame or two later.
   const showsDetails = useDeferredValue(true, false);
   return (
-    <Page title={t("tabs.checkIn")} note={formats.day(entry.date)}>
+    <Page title={t("tabs.checkIn")} date={entry.date}>
       <SetbackList />
       <ScoreCard entry={entry} />
       {showsDetails && (

@@ -1,4 +1,4 @@
-import { SCORE_RANGE, type WellnessItem } from "@athlete-monitor/domain/wellness";
+import type { WellnessItem } from "@athlete-monitor/domain/wellness";
 import { useCallback, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View, useWindowDimensions } from "react-native";
@@ -81,15 +81,7 @@ export const ScoreSlider = ({ item, showsGap, pointedAt }: ScoreSliderProps) => 
         style={styles.touchArea}
         onTouch={(x, width) => act(scoreAt((x - TRACK_INSET) / (width - 2 * TRACK_INSET)))}
       >
-        <Track score={score} />
-        <View style={styles.ends}>
-          <Text kind="caption" style={styles.lowEnd}>
-            {scoreWord(t, item, SCORE_RANGE.min)}
-          </Text>
-          <Text kind="caption" style={styles.highEnd}>
-            {scoreWord(t, item, SCORE_RANGE.max)}
-          </Text>
-        </View>
+        <Track item={item} score={score} />
       </TouchTrack>
     </View>
   );

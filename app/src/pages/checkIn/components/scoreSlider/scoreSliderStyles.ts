@@ -1,9 +1,10 @@
+import { circle } from "../../../../components/button/buttonStyles";
 import { SIZES } from "../../../../themes/theme";
 import { themedStyles } from "../../../../themes/useTheme";
 
 const THUMB = 34;
 const PADDING = 12;
-const DOT = 18;
+const STOP = 18;
 /** From the edge of the touch area to the centre of the first stop. */
 export const TRACK_INSET = PADDING + THUMB / 2;
 
@@ -20,7 +21,13 @@ export const useScoreSliderStyles = themedStyles((theme) => ({
   question: { flex: 1 },
   stackedWords: { paddingHorizontal: PADDING },
   touchArea: { paddingHorizontal: PADDING, paddingTop: 2 },
-  track: { flexDirection: "row", justifyContent: "space-between", alignItems: "center" },
+  track: {
+    height: THUMB,
+    flexDirection: "row",
+    justifyContent: "space-between",
+    alignItems: "center",
+    paddingHorizontal: (THUMB - STOP) / 2,
+  },
   rail: {
     position: "absolute",
     left: THUMB / 2,
@@ -30,23 +37,16 @@ export const useScoreSliderStyles = themedStyles((theme) => ({
   },
   fill: { height: 4, backgroundColor: theme.accent },
   stop: {
-    width: THUMB,
-    height: THUMB,
-    borderRadius: THUMB / 2,
-    alignItems: "center",
-    justifyContent: "center",
-  },
-  thumb: { backgroundColor: theme.accent },
-  thumbNumber: { fontSize: 18, fontWeight: "700", color: theme.onAccent },
-  dot: {
-    width: DOT,
-    height: DOT,
-    borderRadius: DOT / 2,
+    ...circle(STOP),
     borderWidth: 2,
     borderColor: theme.outline,
     backgroundColor: theme.card,
   },
-  passedDot: { borderColor: theme.accent, backgroundColor: theme.accent },
+  passedStop: { ...circle(STOP), backgroundColor: theme.accent },
+  thumbRange: { position: "absolute", top: 0, left: 0, right: THUMB, height: THUMB },
+  thumb: { ...circle(THUMB), position: "absolute", backgroundColor: theme.accent },
+  noThumb: { opacity: 0 },
+  thumbNumber: { fontSize: 18, fontWeight: "700", color: theme.onAccent },
   ends: { flexDirection: "row", justifyContent: "space-between", gap: 8 },
   lowEnd: { flexShrink: 1 },
   highEnd: { flexShrink: 1, textAlign: "right" },
