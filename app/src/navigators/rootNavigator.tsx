@@ -1,17 +1,19 @@
 import { isStaff } from "@athlete-monitor/domain/roles";
 import { createStackNavigator } from "@react-navigation/stack";
 import { useContext } from "react";
-import AthletePage from "../pages/athlete/athletePage";
-import InvitePage from "../pages/invite/invitePage";
-import RateSessionPage from "../pages/rateSession/rateSessionPage";
-import SessionPage from "../pages/sessions/session/sessionPage";
-import SessionFormPage from "../pages/sessions/sessionForm/sessionFormPage";
-import RosterPage from "../pages/settings/roster/rosterPage";
-import SettingsPage from "../pages/settings/settingsPage";
-import SignInPage from "../pages/signIn/signInPage";
-import TeamSetupPage from "../pages/teamSetup/teamSetupPage";
 import { SessionContext } from "../state/useSession";
 import { ScreenBoundary } from "./screenBoundary";
+import {
+  AthletePage,
+  InvitePage,
+  RateSessionPage,
+  SessionPage,
+  SessionFormPage,
+  RosterPage,
+  SettingsPage,
+  SignInPage,
+  TeamSetupPage,
+} from "./deferredPages";
 import type { StackRoutes } from "./routes";
 import { TabNavigator } from "./tabNavigator";
 

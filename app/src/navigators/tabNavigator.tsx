@@ -4,13 +4,15 @@ import { Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "../components/icon/icon";
 import CheckInPage from "../pages/checkIn/checkInPage";
-import DashboardPage from "../pages/dashboard/dashboardPage";
-import HistoryPage from "../pages/history/historyPage";
-import InsightsPage from "../pages/insights/insightsPage";
-import SessionsPage from "../pages/sessions/sessionsPage";
-import SettingsPage from "../pages/settings/settingsPage";
 import { useSession } from "../state/useSession";
 import { useTheme } from "../themes/useTheme";
+import {
+  DashboardPage,
+  HistoryPage,
+  InsightsPage,
+  SessionsPage,
+  SettingsPage,
+} from "./deferredPages";
 import type { TabRoutes } from "./routes";
 import { ScreenBoundary } from "./screenBoundary";
 

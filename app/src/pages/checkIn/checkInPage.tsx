@@ -7,9 +7,10 @@ import { useIsDraftOf } from "./useDraft";
 /** The form until today is answered, then the result. A draft for today means it is being edited. */
 const CheckInPage = () => {
   const today = useToday();
-  const hasDraft = useIsDraftOf(today);
+
   const entry = useRecords().entries.find(({ date }) => date === today);
-  return entry && !hasDraft ? (
+  const isEditing = useIsDraftOf(entry?.date);
+  return entry && !isEditing ? (
     <CheckInResult entry={entry} />
   ) : (
     <CheckInForm key={today} isEdit={entry !== undefined} />

@@ -5,9 +5,11 @@ import { draftFor, type Draft } from "../../state/draft";
 import { useSession } from "../../state/useSession";
 import { useToday } from "../../state/useToday";
 
-export const useIsDraftOf = (date: CalendarDate): boolean => {
+export const useIsDraftOf = (date: CalendarDate | undefined): boolean => {
   const stored = useSession().draft.atom;
-  return useAtomValue(useMemo(() => atom((get) => get(stored)?.date === date), [stored, date]));
+  return useAtomValue(
+    useMemo(() => atom((get) => date !== undefined && get(stored)?.date === date), [stored, date]),
+  );
 };
 
 /** One part of today's form, so that a tap redraws only what it changes. `select` must be stable. */

@@ -1,5 +1,5 @@
 import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
-import { memo } from "react";
+import { memo, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { RatingsBanner } from "../../../../components/athletePrompts/ratingsBanner";
 import { SetbackList } from "../../../../components/athletePrompts/setbackList";
@@ -30,6 +30,8 @@ export const CheckInForm = memo(({ isEdit }: CheckInFormProps) => {
   const { clear } = useDraftEditor();
   const { tries, gap, failure, submit } = useSubmit();
   const showsFaults = tries > 0;
+  // On a slow phone the sliders come first, and what is below them a frame or two later.
+  const isDrawn = useDeferredValue(true, false);
 
   return (
     <Page
@@ -58,12 +60,16 @@ export const CheckInForm = memo(({ isEdit }: CheckInFormProps) => {
           />
         ))}
       </Card>
-      <SleepHours showsError={showsFaults} />
-      <Extras />
-      <Text kind="caption" style={styles.audience}>
-        {t("checkIn.audience")}
-      </Text>
-      <RatingsBanner />
+      {isDrawn && (
+        <>
+          <SleepHours showsError={showsFaults} />
+          <Extras />
+          <Text kind="caption" style={styles.audience}>
+            {t("checkIn.audience")}
+          </Text>
+          <RatingsBanner />
+        </>
+      )}
     </Page>
   );
 });

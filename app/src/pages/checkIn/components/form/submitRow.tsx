@@ -1,6 +1,7 @@
 import { wellnessTotal } from "@athlete-monitor/domain/wellness";
 import { View } from "react-native";
 import { Button } from "../../../../components/button/button";
+import { quickTap } from "../../../../device/quickTap";
 import type { Draft } from "../../../../state/draft";
 import { useDraft } from "../../useDraft";
 import { Total } from "../total";
@@ -22,7 +23,9 @@ export const SubmitRow = ({ label, onSubmit }: SubmitRowProps) => {
       <View style={styles.runningTotal}>
         <RunningTotal />
       </View>
-      <Button label={label} onPress={onSubmit} style={styles.submit} />
+      <View style={styles.submit} {...quickTap(onSubmit)}>
+        <Button label={label} onPress={onSubmit} />
+      </View>
     </View>
   );
 };
