@@ -44,10 +44,21 @@ const classicScript: Plugin = {
   transformIndexHtml: (html) => html.replace('type="module" crossorigin', "defer"),
 };
 
+// One accented letter would make the browser hold the whole script at two bytes a character.
+const asciiScript: Plugin = {
+  name: "ascii-script",
+  generateBundle: (_, bundle) => {
+    const escape = (letter: string) => `\\u${letter.charCodeAt(0).toString(16).padStart(4, "0")}`;
+    for (const file of Object.values(bundle)) {
+      if (file.type === "chunk") file.code = file.code.replace(/[\u0080-\uffff]/g, escape);
+    }
+  },
+};
+
 export default defineConfig(({ mode }) => ({
   root: folder("web"),
   base: "/app/",
-  plugins: [react(), iconFont(folder("src")), classicScript, quietStart, installable],
+  plugins: [react(), iconFont(folder("src")), classicScript, asciiScript, quietStart, installable],
   define: { __DEV__: JSON.stringify(mode === "development"), global: "globalThis" },
   resolve: {
     extensions,

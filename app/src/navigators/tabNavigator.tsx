@@ -1,4 +1,9 @@
-import { BottomTabBar, createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import {
+  BottomTabBar,
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from "@react-navigation/bottom-tabs";
+import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -29,6 +34,18 @@ const TABS = {
 
 const BAR_HEIGHT = 56;
 
+/** Its place is kept for the first frame or two, in which a slow phone draws the screen itself. */
+const TabBar = (props: BottomTabBarProps) => {
+  const theme = useTheme();
+  const isDrawn = useDeferredValue(true, false);
+  if (!isDrawn)
+    return (
+      <View style={{ height: BAR_HEIGHT + props.insets.bottom, backgroundColor: theme.card }} />
+    );
+  const bar = <BottomTabBar {...props} />;
+  return Platform.OS === "web" ? <View role="navigation">{bar}</View> : bar;
+};
+
 export const TabNavigator = () => {
   const { t } = useTranslation();
   const theme = useTheme();
@@ -36,15 +53,7 @@ export const TabNavigator = () => {
   const isAthlete = useSession().me.role === "athlete";
   return (
     <Tabs.Navigator
-      tabBar={(props) =>
-        Platform.OS === "web" ? (
-          <View role="navigation">
-            <BottomTabBar {...props} />
-          </View>
-        ) : (
-          <BottomTabBar {...props} />
-        )
-      }
+      tabBar={(props) => <TabBar {...props} />}
       screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
       screenOptions={({ route }) => {
         const { label, icon } = TABS[route.name];
