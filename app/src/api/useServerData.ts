@@ -6,11 +6,16 @@ import { useSession } from "../state/useSession";
 import type { Client } from "./client";
 
 /** A GET that follows the server's changes while its screen is in front. */
-export const useServerData = <Answer>(path: string, answer: z.ZodType<Answer>) => {
+export const useServerData = <Answer>(
+  path: string,
+  answer: z.ZodType<Answer>,
+  { enabled = true } = {},
+) => {
   const { client, folder } = useSession();
   return useQuery({
     queryKey: [folder, path],
     queryFn: () => client.call({ method: "GET", path, answer }),
+    enabled,
     subscribed: useIsFocused(),
   });
 };

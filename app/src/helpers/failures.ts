@@ -36,3 +36,7 @@ export class DiskFailure extends Error {
 export const isTransient = (error: unknown): boolean =>
   error instanceof Unreachable ||
   (error instanceof Refusal && (error.status >= 500 || [408, 429].includes(error.status)));
+
+/** The thing is gone, or no longer this user's to see, so an earlier copy must not be shown. */
+export const isForbidden = (error: unknown): boolean =>
+  error instanceof Refusal && error.status === 403;

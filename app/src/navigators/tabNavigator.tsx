@@ -3,11 +3,11 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from "@react-navigation/bottom-tabs";
-import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "../components/icon/icon";
+import { useIsDrawn } from "../helpers/useIsDrawn";
 import CheckInPage from "../pages/checkIn/checkInPage";
 import { useSession } from "../state/useSession";
 import { useTheme } from "../themes/useTheme";
@@ -37,7 +37,7 @@ const BAR_HEIGHT = 56;
 /** Its place is kept for the first frame or two, in which a slow phone draws the screen itself. */
 const TabBar = (props: BottomTabBarProps) => {
   const theme = useTheme();
-  const isDrawn = useDeferredValue(true, false);
+  const isDrawn = useIsDrawn();
   if (!isDrawn)
     return (
       <View style={{ height: BAR_HEIGHT + props.insets.bottom, backgroundColor: theme.card }} />

@@ -39,10 +39,13 @@ export const draftOf = (date: CalendarDate, answers: Answers): Draft => ({
 export const shownSleepHours = (typed: Draft["sleepHours"], lastSleepHours: number | null) =>
   typed ?? lastSleepHours ?? SLEEP_HOURS.initial;
 
+/** What the hours field means, or null when it means nothing. */
+export const readSleepHours = (shown: number | string): number | null =>
+  typeof shown === "string" ? parseSleepHours(shown) : shown;
+
 /** Checks the form with the schema that the server uses. */
 export const readDraft = (draft: Draft, lastSleepHours: number | null) => {
-  const hours = shownSleepHours(draft.sleepHours, lastSleepHours);
-  const sleepHours = typeof hours === "string" ? parseSleepHours(hours) : hours;
+  const sleepHours = readSleepHours(shownSleepHours(draft.sleepHours, lastSleepHours));
   return answersSchema.safeParse({ ...draft, ...draft.scores, sleepHours });
 };
 

@@ -2,7 +2,7 @@ import { useEffect } from "react";
 import { followLiveUpdates } from "../api/liveUpdates";
 import { onWake } from "../device/connectivity";
 import { coalesce } from "../helpers/coalesce";
-import { Refusal } from "../helpers/failures";
+import { isForbidden } from "../helpers/failures";
 import { queryClient } from "./queryClient";
 import { refreshMe, type Session } from "./session";
 import { inBackground, report } from "./store";
@@ -21,7 +21,7 @@ const refetchAll = ({ downloadRecords }: Pick<Session, "downloadRecords">) =>
     refetchScreens(),
     downloadRecords?.().catch(async (error: unknown) => {
       // The user has been removed or given another role, which `/me` tells.
-      if (error instanceof Refusal && error.status === 403) await refreshMe();
+      if (isForbidden(error)) await refreshMe();
       else throw error;
     }),
   ]);

@@ -1,14 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { describeError } from "../../helpers/describeError";
-import { Refusal, Unreachable, isTransient } from "../../helpers/failures";
+import { Unreachable, isTransient } from "../../helpers/failures";
 import { Button } from "../button/button";
 import { EmptyState } from "../emptyState/emptyState";
 import { Loading } from "../emptyState/loading";
-
-/** The thing is gone, or no longer this user's to see, so an earlier copy must not be shown. */
-export const isRefused = (error: unknown): boolean =>
-  error instanceof Refusal && error.status === 403;
 
 interface NotLoadedProps {
   query: { error: Error | null; isFetching: boolean; refetch: () => Promise<unknown> };

@@ -1,10 +1,10 @@
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { useNavigation } from "@react-navigation/native";
-import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useFormats } from "../../helpers/useFormats";
+import { useIsDrawn } from "../../helpers/useIsDrawn";
 import { IconButton, type IconButtonProps } from "../button/iconButton";
 import { Text } from "../text/text";
 import { usePageStyles } from "./pageStyles";
@@ -25,7 +25,7 @@ interface HeaderDateProps {
 const HeaderDate = ({ date }: HeaderDateProps) => {
   const formats = useFormats();
   // A launch's first use of Intl is slow, so the screen is drawn before it.
-  const isDrawn = useDeferredValue(true, false);
+  const isDrawn = useIsDrawn();
   return (
     <Text kind="quiet" maxFontSizeMultiplier={1.3}>
       {isDrawn && formats.day(date)}

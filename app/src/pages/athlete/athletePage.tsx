@@ -5,9 +5,10 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useServerData } from "../../api/useServerData";
 import { Button } from "../../components/button/button";
-import { NotLoaded, isRefused } from "../../components/notLoaded/notLoaded";
+import { NotLoaded } from "../../components/notLoaded/notLoaded";
 import { Page } from "../../components/page/page";
 import { TopTabs } from "../../components/topTabs/topTabs";
+import { isForbidden } from "../../helpers/failures";
 import type { ScreenProps } from "../../navigators/routes";
 import { useToday } from "../../state/useToday";
 import { useAthleteStyles } from "./athletePageStyles";
@@ -29,7 +30,7 @@ const AthletePage = ({ navigation, route }: ScreenProps<"Athlete">) => {
     `/athletes/${athleteId}/metrics?from=${chronicWindowStart(today)}&to=${today}`,
     metricsAnswer,
   );
-  const metrics = isRefused(query.error) ? undefined : query.data;
+  const metrics = isForbidden(query.error) ? undefined : query.data;
   const isOnNotes = view === "notes";
   const logSession = (
     <Button

@@ -3,7 +3,7 @@ import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { useAtomValue } from "jotai";
 import { useEffect } from "react";
 import { useServerData } from "../../api/useServerData";
-import { isRefused } from "../../components/notLoaded/notLoaded";
+import { isForbidden } from "../../helpers/failures";
 import { isReachableAtom } from "../../state/connection";
 import { useSession } from "../../state/useSession";
 
@@ -16,7 +16,7 @@ export const useDashboard = (today: CalendarDate) => {
   const { dataUpdatedAt, error, errorUpdatedAt } = query;
   // After a failure only the kept copy counts, since that is the one a refusal wipes.
   const data = error ? undefined : query.data;
-  const hasLostAccess = isRefused(error);
+  const hasLostAccess = isForbidden(error);
 
   useEffect(() => {
     if (hasLostAccess) lastDashboard.set(null);

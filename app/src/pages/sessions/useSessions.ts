@@ -1,6 +1,7 @@
 import { sessionSchema, sessionsAnswer } from "@athlete-monitor/domain/api/sessions";
 import { useIsFocused } from "@react-navigation/native";
-import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { useInfiniteQuery } from "@tanstack/react-query";
+import { useServerData } from "../../api/useServerData";
 import { useSession } from "../../state/useSession";
 
 /** The team's sessions, newest first, a page at a time. */
@@ -18,13 +19,7 @@ export const useSessions = () => {
 };
 
 /** One session with its ratings. Without an id, nothing is fetched. */
-export const useLoggedSession = (sessionId = "") => {
-  const { client, folder } = useSession();
-  const path = `/sessions/${encodeURIComponent(sessionId)}`;
-  return useQuery({
-    queryKey: [folder, path],
-    queryFn: () => client.call({ method: "GET", path, answer: sessionSchema }),
+export const useLoggedSession = (sessionId = "") =>
+  useServerData(`/sessions/${encodeURIComponent(sessionId)}`, sessionSchema, {
     enabled: sessionId !== "",
-    subscribed: useIsFocused(),
   });
-};

@@ -6,10 +6,11 @@ import { Card } from "../../../components/card/card";
 import { Fact } from "../../../components/card/fact";
 import { ConfirmDialog } from "../../../components/confirm/confirmDialog";
 import { Section } from "../../../components/list/section";
-import { NotLoaded, isRefused } from "../../../components/notLoaded/notLoaded";
+import { NotLoaded } from "../../../components/notLoaded/notLoaded";
 import { Page } from "../../../components/page/page";
 import { LoadRow } from "../../../components/rating/loadRow";
 import { useSessionName } from "../../../components/rating/useSessionName";
+import { isForbidden } from "../../../helpers/failures";
 import { useFormats } from "../../../helpers/useFormats";
 import type { ScreenProps } from "../../../navigators/routes";
 import { useToday } from "../../../state/useToday";
@@ -27,7 +28,7 @@ const SessionPage = ({ navigation, route }: ScreenProps<"Session">) => {
   const [isDeleting, setIsDeleting] = useState(false);
 
   const session = query.data;
-  if (!session || (isRefused(query.error) && !isDeleting)) {
+  if (!session || (isForbidden(query.error) && !isDeleting)) {
     return (
       <Page title={t("sessions.title")} hasBack>
         <NotLoaded query={query} />

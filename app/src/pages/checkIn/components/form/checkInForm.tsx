@@ -1,5 +1,5 @@
 import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
-import { memo, useDeferredValue } from "react";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { RatingsBanner } from "../../../../components/athletePrompts/ratingsBanner";
 import { SetbackList } from "../../../../components/athletePrompts/setbackList";
@@ -7,6 +7,7 @@ import { ErrorBanner } from "../../../../components/banner/errorBanner";
 import { Card } from "../../../../components/card/card";
 import { Page } from "../../../../components/page/page";
 import { Text } from "../../../../components/text/text";
+import { useIsDrawn } from "../../../../helpers/useIsDrawn";
 import { useToday } from "../../../../state/useToday";
 import { useDraftEditor } from "../../useDraft";
 import { ScoreSlider } from "../scoreSlider/scoreSlider";
@@ -31,7 +32,7 @@ export const CheckInForm = memo(({ isEdit }: CheckInFormProps) => {
   const { tries, gap, failure, submit } = useSubmit();
   const showsFaults = tries > 0;
   // On a slow phone the sliders come first, and what is below them a frame or two later.
-  const isDrawn = useDeferredValue(true, false);
+  const isDrawn = useIsDrawn();
 
   return (
     <Page

@@ -1,11 +1,11 @@
 import { answersSchema } from "@athlete-monitor/domain/api/wellness";
-import { SLEEP_HOURS, parseSleepHours } from "@athlete-monitor/domain/sleepHours";
+import { SLEEP_HOURS } from "@athlete-monitor/domain/sleepHours";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { Card } from "../../../../components/card/card";
 import { Stepper } from "../../../../components/stepper/stepper";
 
-import { shownSleepHours, type Draft } from "../../../../state/draft";
+import { readSleepHours, shownSleepHours, type Draft } from "../../../../state/draft";
 import { useRecords } from "../../../../state/useRecords";
 import { useDraft, useDraftEditor } from "../../useDraft";
 import { useFormStyles } from "./formStyles";
@@ -27,7 +27,7 @@ export const SleepHours = ({ showsError }: SleepHoursProps) => {
   const hours = shownSleepHours(useDraft(hoursOf), lastSleepHours);
   const { change } = useDraftEditor();
   const onChange = (sleepHours: number | string) => change({ sleepHours });
-  const value = typeof hours === "string" ? parseSleepHours(hours) : hours;
+  const value = readSleepHours(hours);
   const hasError = showsError && !answersSchema.shape.sleepHours.safeParse(value).success;
   return (
     <Card style={styles.sleepCard}>

@@ -1,10 +1,10 @@
 import type { Entry } from "@athlete-monitor/domain/api/wellness";
-import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { RatingsBanner } from "../../../../components/athletePrompts/ratingsBanner";
 import { ReminderOffer } from "../../../../components/athletePrompts/reminderBanners";
 import { SetbackList } from "../../../../components/athletePrompts/setbackList";
 import { Page } from "../../../../components/page/page";
+import { useIsDrawn } from "../../../../helpers/useIsDrawn";
 import { ResultDetails } from "./resultDetails";
 import { ScoreCard } from "./scoreCard";
 
@@ -17,7 +17,7 @@ export const CheckInResult = ({ entry }: CheckInResultProps) => {
   const { t } = useTranslation();
 
   // On a slow phone the total answers the tap first, and the rest follows a frame or two later.
-  const showsDetails = useDeferredValue(true, false);
+  const showsDetails = useIsDrawn();
   return (
     <Page title={t("tabs.checkIn")} date={entry.date}>
       <SetbackList />
