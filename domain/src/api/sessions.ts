@@ -62,7 +62,7 @@ const sessionSummarySchema = z.object({
 });
 
 export const sessionsQuery = z.object({
-  offset: z.coerce.number().int().min(0).max(1_000_000).default(0),
+  offset: z.coerce.number<number>().int().min(0).max(1_000_000).default(0),
 });
 /** Newest date first. */
 export const sessionsAnswer = z.object({

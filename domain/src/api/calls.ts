@@ -1,0 +1,238 @@
+import type * as z from "zod";
+import type { Access } from "../roles";
+import * as accounts from "./accounts";
+import * as devices from "./devices";
+import { doneAnswer, idParams } from "./fields";
+import * as flags from "./flags";
+import * as insights from "./insights";
+import * as monitoring from "./monitoring";
+import * as privacy from "./privacy";
+import * as sessions from "./sessions";
+import * as teams from "./teams";
+import * as wellness from "./wellness";
+
+export interface Call {
+  method: "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
+  /** Each `:name` in it is a field of `params`. */
+  path: string;
+  access: Access;
+  summary: string;
+  params?: z.ZodType;
+  query?: z.ZodType;
+  body?: z.ZodType;
+  /** A schema for JSON, or the media type of an answer that is streamed. */
+  answer: z.ZodType | "text/csv" | "text/event-stream";
+}
+
+/** The whole API. The server registers its routes from this, and the app calls through it. */
+// prettier-ignore
+export const CALLS = {
+  health: {
+    method: "GET", path: "/health", access: "public",
+    summary: "Whether the server and its database are ready",
+    answer: doneAnswer,
+  },
+  config: {
+    method: "GET", path: "/config", access: "public",
+    summary: "What this server offers",
+    answer: accounts.configAnswer,
+  },
+
+  signUp: {
+    method: "POST", path: "/auth/signup", access: "public",
+    summary: "Create an account",
+    body: accounts.signUpBody, answer: accounts.signInAnswer,
+  },
+  logIn: {
+    method: "POST", path: "/auth/login", access: "public",
+    summary: "Sign in",
+    body: accounts.loginBody, answer: accounts.signInAnswer,
+  },
+  refresh: {
+    method: "POST", path: "/auth/refresh", access: "public",
+    summary: "Get new tokens",
+    body: accounts.refreshBody, answer: accounts.signInAnswer,
+  },
+  logOut: {
+    method: "POST", path: "/auth/logout", access: "signedIn",
+    summary: "End this sign-in",
+    answer: doneAnswer,
+  },
+  sendLink: {
+    method: "POST", path: "/auth/magic-link", access: "public",
+    summary: "Mail a sign-in link. The answer is the same for an address with no account",
+    body: accounts.magicLinkBody, answer: doneAnswer,
+  },
+  redeemLink: {
+    method: "POST", path: "/auth/magic-link/redeem", access: "public",
+    summary: "Sign in with a link's token",
+    body: accounts.redeemLinkBody, answer: accounts.signInAnswer,
+  },
+  me: {
+    method: "GET", path: "/me", access: "signedIn",
+    summary: "The caller, their team and their role",
+    answer: accounts.meAnswer,
+  },
+  changeName: {
+    method: "PATCH", path: "/me", access: "signedIn",
+    summary: "Change the display name",
+    body: accounts.profileBody, answer: accounts.meAnswer,
+  },
+  changePassword: {
+    method: "POST", path: "/me/password", access: "signedIn",
+    summary: "Set the password and end the other sign-ins",
+    body: accounts.passwordBody, answer: doneAnswer,
+  },
+
+  createTeam: {
+    method: "POST", path: "/teams", access: "signedIn",
+    summary: "Create a team and own it",
+    body: teams.teamBody, answer: teams.teamSchema,
+  },
+  createInvite: {
+    method: "POST", path: "/invites", access: "staff",
+    summary: "Make an invite code",
+    body: teams.inviteBody, answer: teams.inviteAnswer,
+  },
+  joinTeam: {
+    method: "POST", path: "/join", access: "signedIn",
+    summary: "Join a team by its code",
+    body: teams.joinBody, answer: teams.joinAnswer,
+  },
+  members: {
+    method: "GET", path: "/members", access: "staff",
+    summary: "The active members, by role and name",
+    answer: teams.membersAnswer,
+  },
+  changeRole: {
+    method: "PATCH", path: "/members/:userId", access: "staff",
+    summary: "Change a member's role",
+    params: teams.memberParams, body: teams.memberBody, answer: doneAnswer,
+  },
+  removeMember: {
+    method: "DELETE", path: "/members/:userId", access: "staff",
+    summary: "Remove a member, keeping their records",
+    params: teams.memberParams, answer: doneAnswer,
+  },
+
+  saveCheckIn: {
+    method: "PUT", path: "/wellness/:date", access: "athlete",
+    summary: "Save or edit the caller's check-in for a team date",
+    params: wellness.wellnessParams, body: wellness.wellnessBody, answer: wellness.wellnessAnswer,
+  },
+  dashboard: {
+    method: "GET", path: "/dashboard", access: "staff",
+    summary: "A card for each active athlete",
+    query: monitoring.dashboardQuery, answer: monitoring.dashboardAnswer,
+  },
+  metrics: {
+    method: "GET", path: "/athletes/:id/metrics", access: "member",
+    summary: "An athlete's days and flags: their own, or anyone's for staff",
+    params: idParams, query: monitoring.metricsQuery, answer: monitoring.metricsAnswer,
+  },
+  acknowledgeFlag: {
+    method: "POST", path: "/flags/:id/acknowledge", access: "staff",
+    summary: "Mark a flag as seen by staff",
+    params: idParams, body: flags.acknowledgeBody, answer: flags.flagSchema,
+  },
+  notes: {
+    method: "GET", path: "/athletes/:id/notes", access: "staff",
+    summary: "Staff notes on an athlete, newest first",
+    params: idParams, answer: monitoring.notesAnswer,
+  },
+  addNote: {
+    method: "POST", path: "/athletes/:id/notes", access: "staff",
+    summary: "Add a staff note",
+    params: idParams, body: monitoring.noteBody, answer: monitoring.noteSchema,
+  },
+  deleteNote: {
+    method: "DELETE", path: "/notes/:id", access: "staff",
+    summary: "Delete a staff note",
+    params: idParams, answer: doneAnswer,
+  },
+
+  sessions: {
+    method: "GET", path: "/sessions", access: "staff",
+    summary: "The team's sessions, newest date first",
+    query: sessions.sessionsQuery, answer: sessions.sessionsAnswer,
+  },
+  createSession: {
+    method: "POST", path: "/sessions", access: "staff",
+    summary: "Log or plan a session",
+    body: sessions.newSessionBody, answer: sessions.sessionSchema,
+  },
+  session: {
+    method: "GET", path: "/sessions/:id", access: "staff",
+    summary: "A session and its ratings",
+    params: idParams, answer: sessions.sessionSchema,
+  },
+  correctSession: {
+    method: "PUT", path: "/sessions/:id", access: "staff",
+    summary: "Correct a session",
+    params: idParams, body: sessions.sessionBody, answer: sessions.sessionSchema,
+  },
+  deleteSession: {
+    method: "DELETE", path: "/sessions/:id", access: "staff",
+    summary: "Delete a session and its ratings",
+    params: idParams, answer: doneAnswer,
+  },
+  ownLoads: {
+    method: "GET", path: "/session-loads", access: "athlete",
+    summary: "The caller's recent and coming sessions, newest first",
+    answer: sessions.ownLoadsAnswer,
+  },
+  saveRating: {
+    method: "PUT", path: "/session-loads/:id", access: "member",
+    summary: "Rate or skip a session: an athlete's own, or anyone's for staff",
+    params: idParams, body: sessions.ratingBody, answer: sessions.ratingAnswer,
+  },
+
+  askForInsight: {
+    method: "POST", path: "/insights", access: "staff",
+    summary: "Ask for an insight on an athlete or the team. A model's comes later",
+    query: insights.newInsightQuery, body: insights.insightBody,
+    answer: insights.insightStartedAnswer,
+  },
+  insights: {
+    method: "GET", path: "/insights", access: "staff",
+    summary: "The newest 100 insights of the team, or on one athlete",
+    query: insights.insightsQuery, answer: insights.insightsAnswer,
+  },
+
+  exportCsv: {
+    method: "GET", path: "/export.csv", access: "staff",
+    summary: "The team's records as CSV: a row an athlete and day, or a row a rating",
+    query: privacy.exportQuery, answer: "text/csv",
+  },
+  requestDeletion: {
+    method: "POST", path: "/deletion-requests", access: "signedIn",
+    summary: "Delete the caller's records, or the team that they own",
+    body: privacy.deletionBody, answer: privacy.deletionSchema,
+  },
+  deletionRequests: {
+    method: "GET", path: "/deletion-requests", access: "signedIn",
+    summary: "The caller's requests, newest first",
+    answer: privacy.deletionsAnswer,
+  },
+  deleteTeam: {
+    method: "DELETE", path: "/teams/:id", access: "owner",
+    summary: "Delete the team and all its records",
+    params: idParams, body: teams.deleteTeamBody, answer: doneAnswer,
+  },
+
+  pushKey: {
+    method: "GET", path: "/push-key", access: "athlete",
+    summary: "The key for a Web Push subscription",
+    answer: devices.pushKeyAnswer,
+  },
+  registerDevice: {
+    method: "PUT", path: "/devices", access: "athlete",
+    summary: "Send this sign-in's reminders and rating prompts to a device",
+    body: devices.deviceBody, answer: doneAnswer,
+  },
+  stream: {
+    method: "GET", path: "/stream", access: "member",
+    summary: "Server-sent `changed` events, and a `heartbeat` every 15 seconds",
+    answer: "text/event-stream",
+  },
+} as const satisfies Record<string, Call>;
