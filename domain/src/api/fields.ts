@@ -64,6 +64,19 @@ export const timeZoneField = z
 export const wholeNumber = ({ min, max }: { min: number; max: number }) =>
   z.number().int().min(min).max(max);
 
+/** One of the values that this release knows, or one that a newer server has added. */
+export type Open<Known extends string> = Known | (string & {});
+
+/** An enum in an answer. A new value must not make an installed app refuse the whole answer. */
+export const openEnum = <const Known extends string>(
+  known: readonly Known[],
+): z.ZodType<Open<Known>, Open<Known>> => z.union([z.enum(known), z.string()]);
+
+export const isOneOf = <Known extends string>(
+  known: readonly Known[],
+  value: string,
+): value is Known => known.some((candidate) => candidate === value);
+
 /** What lets a queued write be sent late, and more than once, without harm. */
 export const queuedWriteFields = {
   updatedAt: instantField.optional(),
