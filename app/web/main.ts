@@ -4,7 +4,7 @@ import "./zodWithoutEval";
 import { AppRegistry } from "react-native";
 import { name } from "../app.json";
 import App from "../src/app";
-import { installServiceWorker } from "./updates";
+import { keepUpToDate } from "../src/device/updates.web";
 
 AppRegistry.registerComponent(name, () => App);
 AppRegistry.runApplication(name, { rootTag: document.getElementById("root") });
@@ -13,6 +13,5 @@ AppRegistry.runApplication(name, { rootTag: document.getElementById("root") });
 addEventListener("load", () => {
   // Now rather than at the first icon, by when a new release may have replaced the file.
   void document.fonts.load("1em Ionicons");
-  // Private windows of some browsers have no service workers.
-  if (!__DEV__ && "serviceWorker" in navigator) void installServiceWorker();
+  if (!__DEV__) void keepUpToDate();
 });

@@ -3,6 +3,11 @@ import type * as Native from "./disk";
 
 const otherTabs = new BroadcastChannel("athlete-monitor-disk");
 
+let unfinishedWork = 0;
+
+/** Whether a reload now could cut off a write, or one that waits for its lock. */
+export const isWriting = () => unfinishedWork > 0;
+
 export const disk: typeof Native.disk = {
   ...asyncStorage,
   write: async (key, text) => {
@@ -16,7 +21,11 @@ export const disk: typeof Native.disk = {
   // Settles with the work, a turn before the browser has confirmed the lock's release.
   exclusive: (name, work) =>
     new Promise((resolve, reject) => {
-      navigator.locks.request(name, () => work().then(resolve)).catch(reject);
+      unfinishedWork += 1;
+      navigator.locks
+        .request(name, () => work().then(resolve))
+        .catch(reject)
+        .finally(() => (unfinishedWork -= 1));
     }),
   watch: (key, onChange) => {
     const listener = (event: MessageEvent) => event.data === key && onChange();
