@@ -4,6 +4,45 @@ import { defineConfig, globalIgnores } from "eslint/config";
 import globals from "globals";
 import typescript from "typescript-eslint";
 
+/** Each folder under `root` may import only those after it in `layers`. */
+const oneWay = (root, layers) => [
+  ...layers.map((layer, index) => ({
+    files: [`${root}/${layer}/**/*.{ts,tsx}`],
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        {
+          patterns: [
+            {
+              regex: `^(\\.\\./)+(${["app", "server", ...layers.slice(0, index)].join("|")})(/|$)`,
+              message: `${layer}/ may import only ${layers.slice(index + 1).join(", ") || "itself"}.`,
+            },
+          ],
+        },
+      ],
+    },
+  })),
+  {
+    files: [`${root}/*/**/*.{ts,tsx}`],
+    ignores: layers.map((layer) => `${root}/${layer}/**`),
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        { selector: "Program", message: "Give this folder its place in eslint.config.js." },
+      ],
+    },
+  },
+];
+
+// prettier-ignore
+const SERVER_LAYERS = [
+  "demo", "cli", "jobs", "api",
+  // The subjects.
+  "export", "deletion", "insights", "monitoring", "load", "push", "wellness", "flags",
+  "magicLink", "mail", "teams", "auth", "live",
+  "access", "http", "context", "db", "settings",
+];
+
 export default defineConfig(
   globalIgnores(["**/dist", "app/android", "app/ios", "app/vendor"]),
   js.configs.recommended,
@@ -23,6 +62,17 @@ export default defineConfig(
       "@typescript-eslint/no-non-null-assertion": "error",
       // Fastify's plugins and hooks are async by contract, whether or not they wait for anything.
       "@typescript-eslint/require-await": "off",
+    },
+  },
+  oneWay("server/src", SERVER_LAYERS),
+  {
+    files: ["domain/src/**"],
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        { patterns: [{ regex: "^node:|/(app|server)/", message: "domain/ is pure." }] },
+      ],
+      "no-restricted-properties": ["error", { object: "Date", property: "now" }],
     },
   },
   {

@@ -2,7 +2,7 @@
 import { fileURLToPath } from "node:url";
 import { program } from "commander";
 import { version } from "../../package.json";
-import { messageOf, readSettings } from "./settings";
+import { messageOf, readSettings } from "./settings/settings";
 
 const WEB_ROOT = fileURLToPath(new URL("../web", import.meta.url));
 

@@ -3,7 +3,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { brotliCompressSync } from "node:zlib";
 import { afterAll, describe, expect, onTestFinished, test } from "vitest";
-import { readSettings } from "../src/settings";
+import { readSettings } from "../src/settings/settings";
 import { startTestServer, type TestServerOptions } from "./support/testServer";
 import { useServer } from "./support/useServer";
 

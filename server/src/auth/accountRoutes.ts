@@ -1,12 +1,12 @@
-import { meAnswer, passwordBody, profileBody, type Me } from "@athlete-monitor/domain/api/accounts";
-import { doneAnswer } from "@athlete-monitor/domain/api/fields";
+import type { Me } from "@athlete-monitor/domain/api/accounts";
+import { limitGuesses } from "../access/attempts";
+import type { Caller } from "../access/caller";
+import type { Routes } from "../access/serveCalls";
+import { endSignIns } from "../access/signIns";
+import type { Context } from "../context/context";
 import { Refusal, invalidField } from "../http/refusal";
-import { DONE, answers, type Routes } from "../http/route";
-import { callerOf } from "./access";
-import { limitGuesses } from "./attempts";
-import type { Caller } from "./caller";
+import { DONE } from "../http/route";
 import { hashPassword, isRightPassword } from "./passwords";
-import { endSignIns } from "./signIns";
 
 const describeCaller = ({ user, member, canResetPassword }: Caller): Me => ({
   user,
@@ -15,9 +15,8 @@ const describeCaller = ({ user, member, canResetPassword }: Caller): Me => ({
   canResetPassword,
 });
 
-export const accountRoutes: Routes = (app, context) => {
+export const accountRoutes = (context: Context) => {
   const { db, transact, live } = context;
-  const config = { access: "signedIn" } as const;
 
   const confirmPassword = async ({ id, email }: Caller["user"], password: string | undefined) => {
     if (password === undefined) throw invalidField("currentPassword", "is required");
@@ -32,51 +31,21 @@ export const accountRoutes: Routes = (app, context) => {
     });
   };
 
-  app.get(
-    "/me",
-    {
-      config,
-      schema: { summary: "The caller, their team and their role", response: answers(meAnswer) },
-    },
-    async (request) => describeCaller(callerOf(request)),
-  );
+  return {
+    me: async ({ caller }) => describeCaller(caller),
 
-  app.patch(
-    "/me",
-    {
-      config,
-      schema: {
-        summary: "Change the display name",
-        body: profileBody,
-        response: answers(meAnswer),
-      },
-    },
-    async (request) => {
-      const caller = callerOf(request);
+    changeName: async ({ caller, body: { displayName } }) => {
       const { user, member } = caller;
-      const { displayName } = request.body;
       await transact((trx) =>
         trx.updateTable("users").set({ displayName }).where("id", "=", user.id).execute(),
       );
       if (member) live.publish({ kind: "changed", teamId: member.team.id, athleteId: user.id });
       return describeCaller({ ...caller, user: { ...user, displayName } });
     },
-  );
 
-  app.post(
-    "/me/password",
-    {
-      config,
-      schema: {
-        summary: "Set the password and end the other sign-ins",
-        body: passwordBody,
-        response: answers(doneAnswer),
-      },
-    },
-    async (request) => {
-      const { user, signInId, canResetPassword } = callerOf(request);
-      if (!canResetPassword) await confirmPassword(user, request.body.currentPassword);
-      const passwordHash = await hashPassword(request.body.newPassword);
+    changePassword: async ({ caller: { user, signInId, canResetPassword }, body }) => {
+      if (!canResetPassword) await confirmPassword(user, body.currentPassword);
+      const passwordHash = await hashPassword(body.newPassword);
       await transact(async (trx) => {
         await trx.updateTable("users").set({ passwordHash }).where("id", "=", user.id).execute();
         // A magic link is good for one reset, and only while its sign-in stands.
@@ -91,5 +60,5 @@ export const accountRoutes: Routes = (app, context) => {
       live.publish({ kind: "access", userId: user.id });
       return DONE;
     },
-  );
+  } satisfies Routes;
 };

@@ -1,30 +1,17 @@
 import { randomUUID } from "node:crypto";
-import {
-  loginBody,
-  refreshBody,
-  signInAnswer,
-  signUpBody,
-} from "@athlete-monitor/domain/api/accounts";
-import { doneAnswer } from "@athlete-monitor/domain/api/fields";
-import { lockUser } from "../db/locks";
+import { limitGuesses } from "../access/attempts";
+import { lockUser } from "../access/locks";
+import type { Routes } from "../access/serveCalls";
+import { refreshSignIn, startSignIn } from "../access/signIns";
+import type { Context } from "../context/context";
 import { Refusal } from "../http/refusal";
-import { DONE, answers, type Routes } from "../http/route";
-import { callerOf } from "./access";
-import { limitGuesses } from "./attempts";
+import { DONE } from "../http/route";
 import { hashPassword, isRightPassword } from "./passwords";
-import { refreshSignIn, startSignIn } from "./signIns";
 
-export const signInRoutes: Routes = (app, context) => {
+export const signInRoutes = (context: Context) => {
   const { db, transact, now, live } = context;
-  const response = answers(signInAnswer);
-
-  app.post(
-    "/auth/signup",
-    {
-      config: { access: "public" },
-      schema: { summary: "Create an account", body: signUpBody, response },
-    },
-    async ({ body: { email, password, displayName } }) => {
+  return {
+    signUp: async ({ body: { email, password, displayName } }) => {
       const passwordHash = await hashPassword(password);
       return transact(async (trx) => {
         const user = await trx
@@ -38,12 +25,8 @@ export const signInRoutes: Routes = (app, context) => {
         return startSignIn(trx, user, now());
       });
     },
-  );
 
-  app.post(
-    "/auth/login",
-    { config: { access: "public" }, schema: { summary: "Sign in", body: loginBody, response } },
-    ({ body: { email, password } }) => {
+    logIn: ({ body: { email, password } }) => {
       const wrong = new Refusal("wrong_credentials", "Wrong e-mail or password");
       return limitGuesses(context, `password ${email}`, wrong, async () => {
         const found = await db
@@ -61,28 +44,13 @@ export const signInRoutes: Routes = (app, context) => {
         });
       });
     },
-  );
 
-  app.post(
-    "/auth/refresh",
-    {
-      config: { access: "public" },
-      schema: { summary: "Get new tokens", body: refreshBody, response },
-    },
-    ({ body }) => transact((trx) => refreshSignIn(trx, body.refreshToken, now())),
-  );
+    refresh: ({ body }) => transact((trx) => refreshSignIn(trx, body.refreshToken, now())),
 
-  app.post(
-    "/auth/logout",
-    {
-      config: { access: "signedIn" },
-      schema: { summary: "End this sign-in", response: answers(doneAnswer) },
-    },
-    async (request) => {
-      const { signInId, user } = callerOf(request);
+    logOut: async ({ caller: { signInId, user } }) => {
       await transact((trx) => trx.deleteFrom("signIns").where("id", "=", signInId).execute());
       live.publish({ kind: "access", userId: user.id });
       return DONE;
     },
-  );
+  } satisfies Routes;
 };

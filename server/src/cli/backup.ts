@@ -1,7 +1,7 @@
 import { existsSync, mkdtempSync, renameSync, rmSync } from "node:fs";
 import { dirname, join } from "node:path";
 import { privateFile } from "../db/dataDir";
-import type { Settings } from "../settings";
+import type { Settings } from "../settings/settings";
 import { copyFromPostgres } from "./copyRows";
 import { checkDatabase, existingSqliteFile, flush, usingSqlite } from "./databaseFiles";
 

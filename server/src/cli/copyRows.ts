@@ -4,7 +4,7 @@ import { privateFile } from "../db/dataDir";
 import { openPostgres } from "../db/postgres";
 import { openSqlite } from "../db/sqlite";
 import type { Db } from "../db/tables";
-import { blame } from "../settings";
+import { blame } from "../settings/settings";
 import { usingSqlite } from "./databaseFiles";
 
 // Both databases store every value alike, so rows cross unchanged, whatever their table.

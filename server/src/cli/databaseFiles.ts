@@ -1,7 +1,7 @@
 import { closeSync, existsSync, fsyncSync, openSync } from "node:fs";
 import Sqlite from "better-sqlite3";
 import { sqliteFile } from "../db/dataDir";
-import { messageOf } from "../settings";
+import { messageOf } from "../settings/settings";
 
 /** The club's SQLite file. A command run in the wrong folder must not make an empty one. */
 export const existingSqliteFile = (dataDir: string): string => {

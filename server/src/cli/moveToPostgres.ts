@@ -1,5 +1,5 @@
 import { holdDataDir } from "../db/dataDir";
-import type { Settings } from "../settings";
+import type { Settings } from "../settings/settings";
 import { copyToPostgres } from "./copyRows";
 import { existingSqliteFile } from "./databaseFiles";
 

@@ -1,8 +1,8 @@
 import { randomBytes } from "node:crypto";
 import { hashPassword } from "../auth/passwords";
-import { endSignIns, hashToken } from "../auth/signIns";
+import { endSignIns, hashToken } from "../access/signIns";
 import { openDatabase } from "../db/database";
-import type { Settings } from "../settings";
+import type { Settings } from "../settings/settings";
 import { existingSqliteFile } from "./databaseFiles";
 
 /** Makes the password itself, so that none is left in a shell's history. */

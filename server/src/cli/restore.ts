@@ -2,7 +2,7 @@ import { copyFileSync, existsSync, mkdirSync, mkdtempSync, renameSync, rmSync } 
 import { basename, join } from "node:path";
 import { holdDataDir, privateFile, sqliteFile } from "../db/dataDir";
 import { openSqlite } from "../db/sqlite";
-import type { Settings } from "../settings";
+import type { Settings } from "../settings/settings";
 import { copyToPostgres } from "./copyRows";
 import { checkDatabase, flush } from "./databaseFiles";
 

@@ -1,7 +1,7 @@
-import { buildApp } from "../app";
-import { openContext } from "../context";
+import { buildApp } from "../api/buildApp";
+import { openContext } from "../context/context";
 import { createJobs } from "../jobs/jobs";
-import { blame, type Settings } from "../settings";
+import { blame, type Settings } from "../settings/settings";
 
 /** Serves until SIGTERM or SIGINT, and then finishes what it has begun. */
 export const serve = async (settings: Settings, webRoot: string): Promise<void> => {

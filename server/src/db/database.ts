@@ -1,4 +1,4 @@
-import { blame, type Settings } from "../settings";
+import { blame, type Settings } from "../settings/settings";
 import type { Db } from "./tables";
 
 /** The other servers on the same database. */

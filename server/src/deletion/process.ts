@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
-import type { Context } from "../context";
+import type { Context } from "../context/context";
 import { inBatches } from "../db/batches";
-import { lockTeam } from "../db/locks";
+import { lockTeam } from "../access/locks";
 import type { Tables } from "../db/tables";
 import { scrubDeletedRows } from "./scrub";
 

@@ -2,11 +2,11 @@ import { randomUUID } from "node:crypto";
 import type { deletionBody } from "@athlete-monitor/domain/api/privacy";
 import { confirmsTeamName } from "@athlete-monitor/domain/api/teams";
 import type * as z from "zod";
-import { endSignIns } from "../auth/signIns";
-import { lockTeam, lockUser } from "../db/locks";
+import { endSignIns } from "../access/signIns";
+import { lockTeam, lockUser } from "../access/locks";
 import type { Db } from "../db/tables";
 import { Refusal, invalidField } from "../http/refusal";
-import type { LiveEvent } from "../live/events";
+import type { LiveEvent } from "../context/liveEvents";
 
 // A request's own transaction does all that anyone could see, so no later write can meet a
 // half-finished deletion. What is slow is left to `processDeletions`.

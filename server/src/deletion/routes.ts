@@ -1,11 +1,10 @@
-import { doneAnswer, idParams } from "@athlete-monitor/domain/api/fields";
-import { deletionBody, deletionSchema, deletionsAnswer } from "@athlete-monitor/domain/api/privacy";
-import { deleteTeamBody } from "@athlete-monitor/domain/api/teams";
+import type { deletionBody } from "@athlete-monitor/domain/api/privacy";
 import type * as z from "zod";
-import { callerOf, memberOf } from "../auth/access";
-import { backgroundWork } from "../background";
+import type { Routes } from "../access/serveCalls";
+import type { Context } from "../context/context";
+import { backgroundWork } from "../http/background";
 import { Refusal } from "../http/refusal";
-import { DONE, answers, type Routes } from "../http/route";
+import { DONE, type App } from "../http/route";
 import { processDeletions } from "./process";
 import { receiveRequest } from "./requests";
 
@@ -14,7 +13,7 @@ const describeRequest = <Row extends { createdAt: number }>({ createdAt, ...row 
   createdAt: new Date(createdAt).toISOString(),
 });
 
-export const deletionRoutes: Routes = (app, context) => {
+export const deletionRoutes = (context: Context, app: App) => {
   const { db, transact, now, live } = context;
   const inBackground = backgroundWork(app, "deletion not finished");
   const startWork = () => inBackground((closing) => processDeletions(context, closing));
@@ -28,55 +27,23 @@ export const deletionRoutes: Routes = (app, context) => {
 
   app.addHook("onListen", async () => startWork());
 
-  app.post(
-    "/deletion-requests",
-    {
-      config: { access: "signedIn" },
-      schema: {
-        summary: "Delete the caller's records, or the team that they own",
-        body: deletionBody,
-        response: answers(deletionSchema),
-      },
-    },
-    (request) => requestDeletion(callerOf(request).user.id, request.body),
-  );
+  return {
+    requestDeletion: ({ caller, body }) => requestDeletion(caller.user.id, body),
 
-  app.get(
-    "/deletion-requests",
-    {
-      config: { access: "signedIn" },
-      schema: {
-        summary: "The caller's requests, newest first",
-        response: answers(deletionsAnswer),
-      },
-    },
-    async (request) => {
+    deletionRequests: async ({ caller }) => {
       const rows = await db
         .selectFrom("deletionRequests")
         .select(["id", "scope", "status", "createdAt"])
-        .where("userId", "=", callerOf(request).user.id)
+        .where("userId", "=", caller.user.id)
         .orderBy("createdAt", "desc")
         .execute();
       return { requests: rows.map(describeRequest) };
     },
-  );
 
-  app.delete(
-    "/teams/:id",
-    {
-      config: { access: "owner" },
-      schema: {
-        summary: "Delete the team and all its records",
-        params: idParams,
-        body: deleteTeamBody,
-        response: answers(doneAnswer),
-      },
-    },
-    async (request) => {
-      const { team, userId } = memberOf(request);
-      if (request.params.id !== team.id) throw new Refusal("forbidden");
-      await requestDeletion(userId, { scope: "team", ...request.body });
+    deleteTeam: async ({ member, params, body }) => {
+      if (params.id !== member.team.id) throw new Refusal("forbidden");
+      await requestDeletion(member.userId, { scope: "team", ...body });
       return DONE;
     },
-  );
+  } satisfies Routes;
 };

@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import type { Context } from "../context";
+import type { Context } from "../context/context";
 import type { Db } from "../db/tables";
 
 /** False when a reader, such as a backup, still needs the log. */

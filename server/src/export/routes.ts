@@ -1,13 +1,12 @@
 import { Readable } from "node:stream";
 import { setImmediate as nextTurn } from "node:timers/promises";
-import { exportQuery } from "@athlete-monitor/domain/api/privacy";
 import { byDisplayName } from "@athlete-monitor/domain/flagDisplay";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import { stringify, type Options } from "csv-stringify/sync";
-import { callerOf, memberOf } from "../auth/access";
-import { isStillMember } from "../auth/caller";
+import { isStillMember } from "../access/caller";
+import type { Routes } from "../access/serveCalls";
+import type { Context } from "../context/context";
 import { Refusal } from "../http/refusal";
-import type { Routes } from "../http/route";
 import { SHEETS } from "./sheets";
 import { EXPORT_WORDS, type ExportWords } from "./words";
 
@@ -26,22 +25,13 @@ const forExcel = ({ delimiter, decimalMark }: ExportWords): Options => ({
   },
 });
 
-export const exportRoutes: Routes = (app, { db, now }) => {
-  app.get(
-    "/export.csv",
-    {
-      exposeHeadRoute: false,
-      config: { access: "staff" },
-      schema: {
-        summary: "The team's records as CSV: a row an athlete and day, or a row a rating",
-        querystring: exportQuery,
-      },
-    },
-    async (request, reply) => {
-      const { signInId } = callerOf(request);
-      const reader = memberOf(request);
+export const exportRoutes = ({ db, now }: Context) =>
+  ({
+    exportCsv: async (
+      { caller: { signInId }, member: reader, query: { kind, language } },
+      reply,
+    ) => {
       const { id: teamId, timezone } = reader.team;
-      const { kind, language } = request.query;
       const { columns, pages } = SHEETS[kind];
       const words = EXPORT_WORDS[language];
       const options = forExcel(words);
@@ -73,5 +63,4 @@ export const exportRoutes: Routes = (app, { db, now }) => {
         .header("content-disposition", `attachment; filename="${kind}-${today}.csv"`)
         .send(Readable.from(chunks(), { objectMode: false }));
     },
-  );
-};
+  }) satisfies Routes;

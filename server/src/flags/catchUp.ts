@@ -7,11 +7,11 @@ import {
   nextFlagChange,
 } from "@athlete-monitor/domain/flags";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
-import type { Context } from "../context";
-import { lockTeam } from "../db/locks";
+import type { Context } from "../context/context";
+import { lockTeam } from "../access/locks";
 import type { Db, Tables } from "../db/tables";
-import { groupByAthlete } from "../groupByAthlete";
-import { forgetOldWrites } from "../queuedWrites";
+import { groupByAthlete } from "../db/groupByAthlete";
+import { forgetOldWrites } from "../access/queuedWrites";
 import { everyoneIn } from "./queries";
 import { raiseFlags, resolveFlags } from "./store";
 

@@ -1,17 +1,15 @@
-import { idParams } from "@athlete-monitor/domain/api/fields";
-import { acknowledgeBody, flagSchema } from "@athlete-monitor/domain/api/flags";
 import { describeFlag } from "@athlete-monitor/domain/flagDisplay";
-import { memberOf } from "../auth/access";
-import type { Member } from "../auth/caller";
-import { lockAthlete } from "../db/locks";
+import type { TeamCaller } from "../access/caller";
+import { lockAthlete } from "../access/locks";
 import type { Db } from "../db/tables";
 import { Refusal } from "../http/refusal";
-import { answers, type Routes } from "../http/route";
+import type { Routes } from "../access/serveCalls";
+import type { Context } from "../context/context";
 import { flagRecords, isLingering, lingeringSince } from "./queries";
 
 const acknowledge = async (
   trx: Db,
-  { team, userId }: Member,
+  { team, userId }: TeamCaller,
   id: string,
   withEarlier: boolean,
   now: number,
@@ -39,26 +37,12 @@ const acknowledge = async (
   return find();
 };
 
-export const flagRoutes: Routes = (app, { transact, now, live }) => {
-  app.post(
-    "/flags/:id/acknowledge",
-    {
-      config: { access: "staff" },
-      schema: {
-        summary: "Mark a flag as seen by staff",
-        params: idParams,
-        body: acknowledgeBody,
-        response: answers(flagSchema),
-      },
-    },
-    async (request) => {
-      const member = memberOf(request);
-      const withEarlier = request.body?.withEarlier ?? false;
-      const flag = await transact((trx) =>
-        acknowledge(trx, member, request.params.id, withEarlier, now()),
-      );
+export const flagRoutes = ({ transact, now, live }: Context) =>
+  ({
+    acknowledgeFlag: async ({ member, params, body }) => {
+      const withEarlier = body?.withEarlier ?? false;
+      const flag = await transact((trx) => acknowledge(trx, member, params.id, withEarlier, now()));
       live.publish({ kind: "changed", teamId: member.team.id, athleteId: flag.athleteId });
       return describeFlag(flag);
     },
-  );
-};
+  }) satisfies Routes;

@@ -3,7 +3,7 @@ import { addDays } from "@athlete-monitor/domain/calendar";
 import { labelAthletes, type InsightFacts } from "@athlete-monitor/domain/insights";
 import { BASELINE_DAYS, WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
 import type { Db } from "../db/tables";
-import { groupByAthlete } from "../groupByAthlete";
+import { groupByAthlete } from "../db/groupByAthlete";
 import { Refusal } from "../http/refusal";
 import { readDashboard } from "../monitoring/dashboard";
 

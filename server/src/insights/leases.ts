@@ -1,4 +1,4 @@
-import type { Context } from "../context";
+import type { Context } from "../context/context";
 import type { Db } from "../db/tables";
 
 // The server that waits for a model keeps renewing a lease on the insight. One whose lease has run

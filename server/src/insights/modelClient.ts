@@ -1,7 +1,7 @@
 import { TEXT_LIMITS, exactText } from "@athlete-monitor/domain/api/fields";
 import { labelsIn } from "@athlete-monitor/domain/insights";
 import * as z from "zod";
-import type { Settings } from "../settings";
+import type { Settings } from "../settings/settings";
 import type { Prompt } from "./prompt";
 
 export const MAX_REPLY_TOKENS = 600;

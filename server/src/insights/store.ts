@@ -5,9 +5,9 @@ import { labelsIn, withNames, worstSeverity } from "@athlete-monitor/domain/insi
 import { summaryByRules } from "@athlete-monitor/domain/insightsSummary";
 import type { Language } from "@athlete-monitor/domain/languages";
 import { endOfDay } from "@athlete-monitor/domain/teamDay";
-import { countUse } from "../allowance";
+import { countUse } from "../access/allowance";
 import { inBatches } from "../db/batches";
-import { lockTeam } from "../db/locks";
+import { lockTeam } from "../access/locks";
 import type { Db } from "../db/tables";
 import { Refusal } from "../http/refusal";
 import { gatherFacts } from "./facts";

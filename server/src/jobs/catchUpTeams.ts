@@ -1,4 +1,4 @@
-import type { Context } from "../context";
+import type { Context } from "../context/context";
 import { catchUpTeam } from "../flags/catchUp";
 
 /** These share a commit on SQLite, and leave most of the pool to requests on PostgreSQL. */

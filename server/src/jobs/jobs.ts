@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { HOUR_MS } from "@athlete-monitor/domain/calendar";
 import type { FastifyBaseLogger } from "fastify";
-import type { Context } from "../context";
+import type { Context } from "../context/context";
 import { processDeletions } from "../deletion/process";
 import { loggable } from "../http/errors";
 import { failAbandonedInsights } from "../insights/leases";

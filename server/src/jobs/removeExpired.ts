@@ -1,4 +1,4 @@
-import type { Context } from "../context";
+import type { Context } from "../context/context";
 
 const TABLES = ["signIns", "invites", "attempts", "magicLinks", "ratingPrompts"] as const;
 

@@ -1,30 +1,20 @@
 import { isStaff } from "@athlete-monitor/domain/roles";
-import { callerOf, memberOf } from "../auth/access";
-import { isStillMember } from "../auth/caller";
+import { isStillMember } from "../access/caller";
+import type { Routes } from "../access/serveCalls";
+import type { Context } from "../context/context";
 import { loggable } from "../http/errors";
-import type { Routes } from "../http/route";
 
 const HEARTBEAT_MS = 15_000;
 
-export const streamRoutes: Routes = (app, { db, live, now }) => {
-  app.get(
-    "/stream",
-    {
-      // The plugin's heartbeat is a comment, which clients cannot see.
-      sse: { kind: "manual", heartbeat: false },
-      exposeHeadRoute: false,
-      config: { access: "member" },
-      schema: { summary: "Server-sent `changed` events, and a `heartbeat` every 15 seconds" },
-    },
-    async (request, { sse, raw }) => {
+export const streamRoutes = ({ db, live, now }: Context) =>
+  ({
+    stream: async ({ caller: { signInId }, member }, { sse, raw, log }) => {
       // A client that left during the token check has had its close event already.
       if (raw.destroyed) return;
-      const { signInId } = callerOf(request);
-      const member = memberOf(request);
       const { userId, team } = member;
 
       const fail = (error: unknown) => {
-        request.log.warn(loggable(error), "stream ended");
+        log.warn(loggable(error), "stream ended");
         sse.close();
       };
       const send = (event: "changed" | "heartbeat") => {
@@ -60,5 +50,4 @@ export const streamRoutes: Routes = (app, { db, live, now }) => {
       send("heartbeat");
       checkAccess();
     },
-  );
-};
+  }) satisfies Routes;

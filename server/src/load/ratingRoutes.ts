@@ -1,27 +1,16 @@
-import { idParams } from "@athlete-monitor/domain/api/fields";
-import { ownLoadsAnswer, ratingAnswer, ratingBody } from "@athlete-monitor/domain/api/sessions";
 import { addDays } from "@athlete-monitor/domain/calendar";
 import { chronicWindowStart } from "@athlete-monitor/domain/load";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
-import { memberOf } from "../auth/access";
-import { answers, type Routes } from "../http/route";
+import type { Routes } from "../access/serveCalls";
+import type { Context } from "../context/context";
 import { describeLoad, saveRating } from "./ratings";
 
 /** Coming sessions are listed so that a phone can prompt for them while it is offline. */
 const DAYS_AHEAD = 7;
 
-export const ratingRoutes: Routes = (app, { db, transact, now, live }) => {
-  app.get(
-    "/session-loads",
-    {
-      config: { access: "athlete" },
-      schema: {
-        summary: "The caller's recent and coming sessions, newest first",
-        response: answers(ownLoadsAnswer),
-      },
-    },
-    async (request) => {
-      const { team, userId } = memberOf(request);
+export const ratingRoutes = ({ db, transact, now, live }: Context) =>
+  ({
+    ownLoads: async ({ member: { team, userId } }) => {
       const today = dateIn(team.timezone, now());
       const rows = await db
         .selectFrom("sessionLoads")
@@ -43,27 +32,11 @@ export const ratingRoutes: Routes = (app, { db, transact, now, live }) => {
         }),
       };
     },
-  );
 
-  app.put(
-    "/session-loads/:id",
-    {
-      config: { access: "member" },
-      schema: {
-        summary: "Rate or skip a session: an athlete's own, or anyone's for staff",
-        params: idParams,
-        body: ratingBody,
-        response: answers(ratingAnswer),
-      },
-    },
-    async (request) => {
-      const member = memberOf(request);
-      const answer = await transact((trx) =>
-        saveRating(trx, member, request.params.id, request.body, now),
-      );
+    saveRating: async ({ member, params, body }) => {
+      const answer = await transact((trx) => saveRating(trx, member, params.id, body, now));
       const { athleteId } = answer.sessionLoad;
       if (answer.applied) live.publish({ kind: "changed", teamId: member.team.id, athleteId });
       return answer;
     },
-  );
-};
+  }) satisfies Routes;

@@ -6,11 +6,11 @@ import { supersedes } from "@athlete-monitor/domain/stamps";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import { sql } from "kysely";
 import type * as z from "zod";
-import type { Member } from "../auth/caller";
+import type { TeamCaller } from "../access/caller";
 import { prepared } from "../db/prepared";
 import type { Db, Tables } from "../db/tables";
 import { Refusal } from "../http/refusal";
-import { beginQueuedWrite } from "../queuedWrites";
+import { beginQueuedWrite } from "../access/queuedWrites";
 import { recomputeLoad } from "./recompute";
 
 export const describeLoad = (row: Tables["sessionLoads"]): SessionLoad => ({
@@ -44,7 +44,7 @@ export const countUnrated = async (db: Db, teamId: string, date: CalendarDate) =
 /** Rates or skips a session, as its athlete or as staff. The newest stamp wins. */
 export const saveRating = async (
   trx: Db,
-  { team, userId, role }: Pick<Member, "team" | "userId" | "role">,
+  { team, userId, role }: Pick<TeamCaller, "team" | "userId" | "role">,
   id: string,
   rating: z.infer<typeof ratingBody>,
   clock: () => number,

@@ -2,16 +2,16 @@ import { randomUUID } from "node:crypto";
 import type { Session, sessionBody } from "@athlete-monitor/domain/api/sessions";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import type * as z from "zod";
-import type { Member } from "../auth/caller";
+import type { TeamCaller } from "../access/caller";
 import { inBatches } from "../db/batches";
-import { lockTeam } from "../db/locks";
+import { lockTeam } from "../access/locks";
 import type { Db, Tables } from "../db/tables";
 import { Refusal } from "../http/refusal";
 import { recomputeLoad } from "./recompute";
 import { readSession } from "./sessionQueries";
 
 type Plan = z.infer<typeof sessionBody>;
-type Author = Pick<Member, "team" | "userId">;
+type Author = Pick<TeamCaller, "team" | "userId">;
 
 /** Each write returns the session as it was and as it is, so that everyone in either can be told. */
 export interface SessionChange {

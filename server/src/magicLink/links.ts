@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from "@athlete-monitor/domain/calendar";
-import { countUse } from "../allowance";
-import { endSignIns, hashToken, newToken, startSignIn } from "../auth/signIns";
-import { lockUser } from "../db/locks";
+import { countUse } from "../access/allowance";
+import { endSignIns, hashToken, newToken, startSignIn } from "../access/signIns";
+import { lockUser } from "../access/locks";
 import type { Db } from "../db/tables";
 import { Refusal } from "../http/refusal";
 

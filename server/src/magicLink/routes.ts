@@ -1,9 +1,9 @@
 import { setTimeout as sleep } from "node:timers/promises";
-import { magicLinkBody, redeemLinkBody, signInAnswer } from "@athlete-monitor/domain/api/accounts";
-import { doneAnswer } from "@athlete-monitor/domain/api/fields";
-import { backgroundWork } from "../background";
+import type { Routes } from "../access/serveCalls";
+import type { Context } from "../context/context";
+import { backgroundWork } from "../http/background";
 import { Refusal } from "../http/refusal";
-import { DONE, answers, type Routes } from "../http/route";
+import { DONE, type App } from "../http/route";
 import { sendMail, smtpOptions } from "../mail/send";
 import { issueLink, limitLinks, redeemLink } from "./links";
 import { linkMessage } from "./message";
@@ -11,21 +11,11 @@ import { linkMessage } from "./message";
 /** Long enough for the answer to have left before any work that depends on the address. */
 const ANSWER_FIRST_MS = 20;
 
-export const magicLinkRoutes: Routes = (app, { transact, now, live, settings }) => {
-  const config = { access: "public" } as const;
+export const magicLinkRoutes = ({ transact, now, live, settings }: Context, app: App) => {
   const inBackground = backgroundWork(app, "sign-in link not sent");
 
-  app.post(
-    "/auth/magic-link",
-    {
-      config,
-      schema: {
-        summary: "Mail a sign-in link. The answer is the same for an address with no account",
-        body: magicLinkBody,
-        response: answers(doneAnswer),
-      },
-    },
-    async ({ body: { email, language = "en" } }) => {
+  return {
+    sendLink: async ({ body: { email, language = "en" } }) => {
       const { SMTP_URL, MAIL_FROM, PUBLIC_URL } = settings;
       if (!SMTP_URL) throw new Refusal("magic_links_off", "Sign-in links are off on this server");
       await transact((trx) => limitLinks(trx, email, now()));
@@ -41,22 +31,11 @@ export const magicLinkRoutes: Routes = (app, { transact, now, live, settings }) 
       });
       return DONE;
     },
-  );
 
-  app.post(
-    "/auth/magic-link/redeem",
-    {
-      config,
-      schema: {
-        summary: "Sign in with a link's token",
-        body: redeemLinkBody,
-        response: answers(signInAnswer),
-      },
-    },
-    async ({ body, caller }) => {
+    redeemLink: async ({ body, caller }) => {
       const signIn = await transact((trx) => redeemLink(trx, body.token, now(), caller?.user.id));
       live.publish({ kind: "access", userId: signIn.user.id });
       return signIn;
     },
-  );
+  } satisfies Routes;
 };

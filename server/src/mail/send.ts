@@ -1,4 +1,4 @@
-import { isLoopback } from "../settings";
+import { isLoopback } from "../settings/settings";
 
 const SMTP_TIMEOUT_MS = 30_000;
 

@@ -8,7 +8,7 @@ import { sql } from "kysely";
 import { prepared } from "../db/prepared";
 import type { Db } from "../db/tables";
 import { chipsOfDate, currentChips } from "../flags/chips";
-import { groupByAthlete } from "../groupByAthlete";
+import { groupByAthlete } from "../db/groupByAthlete";
 import { countUnrated } from "../load/ratings";
 
 interface RosterDay {

@@ -1,32 +1,15 @@
 import { randomUUID } from "node:crypto";
-import { doneAnswer, idParams } from "@athlete-monitor/domain/api/fields";
-import { noteBody, noteSchema, notesAnswer } from "@athlete-monitor/domain/api/monitoring";
-import { callerOf, memberOf } from "../auth/access";
-import { lockAthlete } from "../db/locks";
+import { lockAthlete } from "../access/locks";
+import type { Routes } from "../access/serveCalls";
+import type { Context } from "../context/context";
 import { Refusal } from "../http/refusal";
-import { DONE, answers, type Routes } from "../http/route";
+import { DONE } from "../http/route";
 import { findReadableAthlete } from "../teams/memberships";
 
-export const noteRoutes: Routes = (app, { db, transact, now, live }) => {
-  const config = { access: "staff" } as const;
-  const params = idParams;
-
-  app.get(
-    "/athletes/:id/notes",
-    {
-      config,
-      schema: {
-        summary: "Staff notes on an athlete, newest first",
-        params,
-        response: answers(notesAnswer),
-      },
-    },
-    async (request) => {
-      const { teamId, athleteId } = await findReadableAthlete(
-        db,
-        memberOf(request),
-        request.params.id,
-      );
+export const noteRoutes = ({ db, transact, now, live }: Context) =>
+  ({
+    notes: async ({ member, params }) => {
+      const { teamId, athleteId } = await findReadableAthlete(db, member, params.id);
       const rows = await db
         .selectFrom("notes")
         .leftJoin("users", "users.id", "authorId")
@@ -38,23 +21,10 @@ export const noteRoutes: Routes = (app, { db, transact, now, live }) => {
         notes: rows.map((row) => ({ ...row, createdAt: new Date(row.createdAt).toISOString() })),
       };
     },
-  );
 
-  app.post(
-    "/athletes/:id/notes",
-    {
-      config,
-      schema: {
-        summary: "Add a staff note",
-        params,
-        body: noteBody,
-        response: answers(noteSchema),
-      },
-    },
-    async (request) => {
-      const author = callerOf(request).user;
-      const athlete = { teamId: memberOf(request).team.id, athleteId: request.params.id };
-      const note = { id: randomUUID(), text: request.body.text, createdAt: now() };
+    addNote: async ({ caller: { user: author }, member, params, body }) => {
+      const athlete = { teamId: member.team.id, athleteId: params.id };
+      const note = { id: randomUUID(), text: body.text, createdAt: now() };
       await transact(async (trx) => {
         await lockAthlete(trx, athlete);
         await trx
@@ -69,22 +39,17 @@ export const noteRoutes: Routes = (app, { db, transact, now, live }) => {
         createdAt: new Date(note.createdAt).toISOString(),
       };
     },
-  );
 
-  app.delete(
-    "/notes/:id",
-    { config, schema: { summary: "Delete a staff note", params, response: answers(doneAnswer) } },
-    async (request) => {
-      const teamId = memberOf(request).team.id;
+    deleteNote: async ({ member, params: { id } }) => {
+      const teamId = member.team.id;
       await transact((trx) =>
         trx
           .deleteFrom("notes")
-          .where((eb) => eb.and({ id: request.params.id, teamId }))
+          .where((eb) => eb.and({ id, teamId }))
           .returning("id")
           .executeTakeFirstOrThrow(() => new Refusal("forbidden")),
       );
       live.publish({ kind: "changed", teamId });
       return DONE;
     },
-  );
-};
+  }) satisfies Routes;

@@ -1,6 +1,6 @@
 import { pushMessage } from "@athlete-monitor/domain/push";
 import apn from "@parse/node-apn";
-import type { Settings } from "../settings";
+import type { Settings } from "../settings/settings";
 import { resultOfStatus, type Channel } from "./channel";
 
 /** The library gives a failure to connect only as the words of a cancelled stream. */

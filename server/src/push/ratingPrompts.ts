@@ -1,6 +1,6 @@
 import type { Session } from "@athlete-monitor/domain/api/sessions";
 import { ratingPromptWindow } from "@athlete-monitor/domain/push";
-import type { Context } from "../context";
+import type { Context } from "../context/context";
 import { inBatches } from "../db/batches";
 import type { Db } from "../db/tables";
 import { athletesDevices } from "./devices";

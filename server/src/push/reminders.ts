@@ -1,6 +1,6 @@
 import { REMINDER_LIFE_MS, nextReminder } from "@athlete-monitor/domain/push";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
-import type { Context } from "../context";
+import type { Context } from "../context/context";
 import type { Db } from "../db/tables";
 import type { Push } from "./channel";
 import { athletesDevices } from "./devices";

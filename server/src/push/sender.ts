@@ -1,8 +1,8 @@
 import { MINUTE_MS } from "@athlete-monitor/domain/calendar";
 import type { FastifyBaseLogger } from "fastify";
-import type { Context } from "../context";
+import type { Context } from "../context/context";
 import { inBatches } from "../db/batches";
-import { messageOf } from "../settings";
+import { messageOf } from "../settings/settings";
 import type { Channel, Outcome, Push } from "./channel";
 import type { Device } from "./devices";
 

@@ -1,7 +1,7 @@
 import { randomInt } from "node:crypto";
 import { INVITE_CODE_LENGTH, INVITE_DAYS, type Invite } from "@athlete-monitor/domain/api/teams";
 import { DAY_MS } from "@athlete-monitor/domain/calendar";
-import type { Member } from "../auth/caller";
+import type { TeamCaller } from "../access/caller";
 import type { Db } from "../db/tables";
 import { admit, requireNoTeam } from "./memberships";
 
@@ -15,7 +15,7 @@ const newCode = () =>
 
 export const createInvite = async (
   trx: Db,
-  { team, userId }: Member,
+  { team, userId }: TeamCaller,
   { role, maxUses }: Pick<Invite, "role" | "maxUses">,
   now: number,
 ): Promise<Invite> => {

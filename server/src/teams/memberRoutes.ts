@@ -1,18 +1,14 @@
-import { doneAnswer } from "@athlete-monitor/domain/api/fields";
-import { memberBody, memberParams, membersAnswer } from "@athlete-monitor/domain/api/teams";
 import { byDisplayName } from "@athlete-monitor/domain/flagDisplay";
 import { ROLES } from "@athlete-monitor/domain/roles";
-import { memberOf } from "../auth/access";
-import { lockAthlete } from "../db/locks";
+import { lockAthlete } from "../access/locks";
+import type { Routes } from "../access/serveCalls";
+import type { Context } from "../context/context";
 import { Refusal } from "../http/refusal";
-import { DONE, answers, type Routes } from "../http/route";
+import { DONE } from "../http/route";
 
 type Change = { role: "staff" | "athlete" } | { status: "removed" };
 
-export const memberRoutes: Routes = (app, { db, transact, now, live }) => {
-  const config = { access: "staff" } as const;
-  const response = answers(doneAnswer);
-
+export const memberRoutes = ({ db, transact, now, live }: Context) => {
   const changeMember = async (teamId: string, userId: string, change: Change) => {
     await transact(async (trx) => {
       await lockAthlete(trx, { teamId, athleteId: userId });
@@ -39,46 +35,22 @@ export const memberRoutes: Routes = (app, { db, transact, now, live }) => {
     return DONE;
   };
 
-  app.get(
-    "/members",
-    {
-      config,
-      schema: { summary: "The active members, by role and name", response: answers(membersAnswer) },
-    },
-    async (request) => {
+  return {
+    members: async ({ member }) => {
       const members = await db
         .selectFrom("memberships")
         .innerJoin("users", "users.id", "memberships.userId")
         .select(["userId", "displayName", "role"])
-        .where("teamId", "=", memberOf(request).team.id)
+        .where("teamId", "=", member.team.id)
         .where("status", "=", "active")
         .execute();
       members.sort((a, b) => ROLES.indexOf(a.role) - ROLES.indexOf(b.role) || byDisplayName(a, b));
       return { members };
     },
-  );
 
-  app.patch(
-    "/members/:userId",
-    {
-      config,
-      schema: {
-        summary: "Change a member's role",
-        params: memberParams,
-        body: memberBody,
-        response,
-      },
-    },
-    (request) => changeMember(memberOf(request).team.id, request.params.userId, request.body),
-  );
+    changeRole: ({ member, params, body }) => changeMember(member.team.id, params.userId, body),
 
-  app.delete(
-    "/members/:userId",
-    {
-      config,
-      schema: { summary: "Remove a member, keeping their records", params: memberParams, response },
-    },
-    (request) =>
-      changeMember(memberOf(request).team.id, request.params.userId, { status: "removed" }),
-  );
+    removeMember: ({ member, params }) =>
+      changeMember(member.team.id, params.userId, { status: "removed" }),
+  } satisfies Routes;
 };

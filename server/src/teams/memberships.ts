@@ -1,6 +1,6 @@
 import { isStaff, type Role } from "@athlete-monitor/domain/roles";
-import type { Member } from "../auth/caller";
-import { lockUser } from "../db/locks";
+import type { TeamCaller } from "../access/caller";
+import { lockUser } from "../access/locks";
 import type { AthleteKey, Db } from "../db/tables";
 import { Refusal } from "../http/refusal";
 
@@ -29,7 +29,7 @@ export const admit = async (trx: Db, teamId: string, userId: string, role: Role,
 /** Staff may read anyone who is or was in their team, and an athlete only themselves. */
 export const findReadableAthlete = async (
   db: Db,
-  reader: Member,
+  reader: TeamCaller,
   athleteId: string,
 ): Promise<AthleteKey & { displayName: string }> => {
   if (!isStaff(reader.role) && athleteId !== reader.userId) throw new Refusal("forbidden");

@@ -1,38 +1,20 @@
 import { randomUUID } from "node:crypto";
-import {
-  inviteAnswer,
-  inviteBody,
-  joinAnswer,
-  joinBody,
-  teamBody,
-  teamSchema,
-} from "@athlete-monitor/domain/api/teams";
 import { nextFlagChange } from "@athlete-monitor/domain/flags";
-import { callerOf, memberOf } from "../auth/access";
-import { limitGuesses } from "../auth/attempts";
+import { limitGuesses } from "../access/attempts";
+import type { Routes } from "../access/serveCalls";
+import type { Context } from "../context/context";
 import { Refusal } from "../http/refusal";
-import { answers, type Routes } from "../http/route";
 import { createInvite, redeemInvite } from "./invites";
 import { admit, requireNoTeam } from "./memberships";
 
-export const teamRoutes: Routes = (app, context) => {
+export const teamRoutes = (context: Context) => {
   const { transact, now, live } = context;
-
-  app.post(
-    "/teams",
-    {
-      config: { access: "signedIn" },
-      schema: {
-        summary: "Create a team and own it",
-        body: teamBody,
-        response: answers(teamSchema),
-      },
-    },
-    (request) =>
+  return {
+    createTeam: ({ caller, body }) =>
       transact(async (trx) => {
-        const ownerId = callerOf(request).user.id;
+        const ownerId = caller.user.id;
         await requireNoTeam(trx, ownerId);
-        const team = { id: randomUUID(), ...request.body };
+        const team = { id: randomUUID(), ...body };
         const createdAt = now();
         const catchUpDueAt = nextFlagChange(team.timezone, createdAt);
         await trx
@@ -42,31 +24,17 @@ export const teamRoutes: Routes = (app, context) => {
         await admit(trx, team.id, ownerId, "owner", createdAt);
         return team;
       }),
-  );
 
-  app.post(
-    "/invites",
-    {
-      config: { access: "staff" },
-      schema: { summary: "Make an invite code", body: inviteBody, response: answers(inviteAnswer) },
-    },
-    (request) => transact((trx) => createInvite(trx, memberOf(request), request.body, now())),
-  );
+    createInvite: ({ member, body }) => transact((trx) => createInvite(trx, member, body, now())),
 
-  app.post(
-    "/join",
-    {
-      config: { access: "signedIn" },
-      schema: { summary: "Join a team by its code", body: joinBody, response: answers(joinAnswer) },
-    },
-    async (request) => {
-      const userId = callerOf(request).user.id;
+    joinTeam: async ({ caller, body }) => {
+      const userId = caller.user.id;
       const wrong = new Refusal("invalid_code", undefined, "code");
       const joined = await limitGuesses(context, `code ${userId}`, wrong, () =>
-        transact((trx) => redeemInvite(trx, userId, request.body.code, now())),
+        transact((trx) => redeemInvite(trx, userId, body.code, now())),
       );
       live.publish({ kind: "changed", teamId: joined.team.id });
       return joined;
     },
-  );
+  } satisfies Routes;
 };

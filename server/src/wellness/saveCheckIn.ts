@@ -5,12 +5,12 @@ import { isInEditWindow, supersedes } from "@athlete-monitor/domain/stamps";
 import { checkInDeadline, dateIn } from "@athlete-monitor/domain/teamDay";
 import { BASELINE_DAYS, wellnessTotal } from "@athlete-monitor/domain/wellness";
 import type * as z from "zod";
-import type { Member } from "../auth/caller";
+import type { TeamCaller } from "../access/caller";
 import { prepared } from "../db/prepared";
 import type { AthleteKey, Db, Tables } from "../db/tables";
 import { raiseFlags, resolveFlags, withdrawFlags } from "../flags/store";
 import { Refusal, invalidField } from "../http/refusal";
-import { beginQueuedWrite } from "../queuedWrites";
+import { beginQueuedWrite } from "../access/queuedWrites";
 import { describeEntry, entriesOf } from "./entries";
 
 const CLOSED = "date: a check-in must be saved on its own day, and arrive within 28 days";
@@ -42,7 +42,7 @@ const storeEntry = prepared((trx, entry: Tables["wellnessEntries"]) => {
 /** Stores a check-in and its flags, unless the stored one is newer or this one was seen before. */
 export const saveCheckIn = async (
   trx: Db,
-  { team, userId }: Pick<Member, "team" | "userId">,
+  { team, userId }: Pick<TeamCaller, "team" | "userId">,
   date: CalendarDate,
   { updatedAt, writeId, teamId, ...answers }: z.infer<typeof wellnessBody>,
   clock: () => number,

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { hashPassword } from "../../src/auth/passwords";
-import { startSignIn } from "../../src/auth/signIns";
+import { startSignIn } from "../../src/access/signIns";
 import { answers } from "../support/records";
 import { PASSWORD, Person } from "../support/person";
 import type { TestServer } from "../support/testServer";

@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import { get } from "node:https";
 import { describe, expect, onTestFinished, test } from "vitest";
-import { readSettings } from "../../src/settings";
+import { readSettings } from "../../src/settings/settings";
 import { startTestServer } from "../support/testServer";
 import { makeCertificate } from "./certificate";
 import { scratchPath } from "./scratch";

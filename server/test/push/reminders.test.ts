@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { startSignIn } from "../../src/auth/signIns";
+import { startSignIn } from "../../src/access/signIns";
 import { PUSH_BATCH } from "../../src/push/sender";
 import { Person } from "../support/person";
 import { answers, planSession } from "../support/records";

@@ -1,5 +1,5 @@
-import { hashToken } from "./auth/signIns";
-import type { Db } from "./db/tables";
+import { hashToken } from "./signIns";
+import type { Db } from "../db/tables";
 
 /**
  * Counts one more use of `subject`, and returns the count and when it starts again. The row stays

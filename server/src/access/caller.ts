@@ -6,7 +6,8 @@ import { prepared } from "../db/prepared";
 import type { Db } from "../db/tables";
 import { hashToken } from "./signIns";
 
-export interface Member {
+/** A caller as an active member of their team. */
+export interface TeamCaller {
   userId: string;
   role: Role;
   team: Team;
@@ -18,7 +19,7 @@ export interface Caller {
   user: SignIn["user"];
   canResetPassword: boolean;
   /** Null without an active membership. */
-  member: Member | null;
+  member: TeamCaller | null;
 }
 
 const signInsWithTeam = (db: Db) =>
@@ -58,7 +59,7 @@ export const findCaller = async (db: Db, token: string, now: number): Promise<Ca
 };
 
 /** Whether a sign-in still stands, with the same role in the same team. */
-export const isStillMember = async (db: Db, signInId: string, member: Member, now: number) => {
+export const isStillMember = async (db: Db, signInId: string, member: TeamCaller, now: number) => {
   const row = await signInsWithTeam(db)
     .select(["teamId", "role"])
     .where("signIns.id", "=", signInId)

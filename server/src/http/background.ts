@@ -1,5 +1,5 @@
-import { loggable } from "./http/errors";
-import type { App } from "./http/route";
+import { loggable } from "./errors";
+import type { App } from "./route";
 
 /**
  * Returns what starts work that outlasts its request. Closing the app aborts the work's signal and

@@ -1,6 +1,6 @@
-import { openDatabase, type Database } from "./db/database";
-import { LiveEvents } from "./live/events";
-import type { Settings } from "./settings";
+import { openDatabase, type Database } from "../db/database";
+import { LiveEvents } from "./liveEvents";
+import type { Settings } from "../settings/settings";
 
 /** What every route and job works with. */
 export interface Context extends Database {

@@ -1,6 +1,6 @@
 import { Refusal } from "../http/refusal";
-import { prepared } from "./prepared";
-import type { AthleteKey, Db } from "./tables";
+import { prepared } from "../db/prepared";
+import type { AthleteKey, Db } from "../db/tables";
 
 // SQLite has no FOR UPDATE, so a lock is an update that changes nothing. A transaction locks either
 // one athlete, or the team and then any of its athletes; that order cannot deadlock.

@@ -1,39 +1,19 @@
 import { MINUTE_MS } from "@athlete-monitor/domain/calendar";
-import { ROLES, type Role } from "@athlete-monitor/domain/roles";
-import type { FastifyRequest } from "fastify";
-import type { Context } from "../context";
-import { catchUpTeam } from "../flags/catchUp";
+import { isAdmitted, type Access } from "@athlete-monitor/domain/roles";
+import type { Context } from "../context/context";
 import { Refusal } from "../http/refusal";
 import type { App } from "../http/route";
-import { findCaller, type Caller, type Member } from "./caller";
-
-const ROLES_ADMITTED = {
-  member: ROLES,
-  athlete: ["athlete"],
-  staff: ["owner", "staff"],
-  owner: ["owner"],
-} as const satisfies Record<string, readonly Role[]>;
+import { findCaller, type Caller } from "./caller";
 
 declare module "fastify" {
   interface FastifyContextConfig {
-    access?: "public" | "signedIn" | keyof typeof ROLES_ADMITTED;
+    access?: Access;
   }
   interface FastifyRequest {
     /** Set whenever a valid token came with the request, on a public route too. */
     caller: Caller | null;
   }
 }
-
-export const callerOf = ({ caller }: FastifyRequest): Caller => {
-  if (!caller) throw new Refusal("unauthorized");
-  return caller;
-};
-
-export const memberOf = (request: FastifyRequest): Member => {
-  const { member } = callerOf(request);
-  if (!member) throw new Refusal("forbidden");
-  return member;
-};
 
 /** Identifies, limits and admits every request before its body is read. The default is to refuse. */
 export const guardRoutes = (app: App, context: Context): void => {
@@ -56,12 +36,8 @@ export const guardRoutes = (app: App, context: Context): void => {
 
     const { access } = request.routeOptions.config;
     if (access === "public") return;
-    const { member } = callerOf(request);
-    if (access !== "signedIn") {
-      const admitted: readonly Role[] = access ? ROLES_ADMITTED[access] : [];
-      if (!member || !admitted.includes(member.role)) throw new Refusal("forbidden");
-    }
-    // So that no read or write depends on a timer having fired.
-    if (member && member.catchUpDueAt <= now) await catchUpTeam(context, member.team.id);
+    if (!request.caller) throw new Refusal("unauthorized");
+    const role = request.caller.member?.role ?? null;
+    if (!access || !isAdmitted(access, role)) throw new Refusal("forbidden");
   });
 };

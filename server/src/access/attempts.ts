@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from "@athlete-monitor/domain/calendar";
-import { countUse } from "../allowance";
-import type { Context } from "../context";
+import { countUse } from "./allowance";
+import type { Context } from "../context/context";
 import { Refusal } from "../http/refusal";
 import { hashToken } from "./signIns";
 

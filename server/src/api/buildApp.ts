@@ -3,18 +3,24 @@ import rateLimit from "@fastify/rate-limit";
 import sse from "@fastify/sse";
 import swagger from "@fastify/swagger";
 import fastify, { type FastifyReply } from "fastify";
-import { validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
+import {
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from "fastify-type-provider-zod";
 import helmet from "helmet";
-import { guardRoutes } from "./auth/access";
-import type { Context } from "./context";
-import { drainOnClose } from "./http/drain";
-import { sendError } from "./http/errors";
-import { openApiOptions } from "./http/openApi";
-import { Refusal } from "./http/refusal";
-import type { App } from "./http/route";
-import { requireHttps } from "./http/requireHttps";
-import { serveWebApp } from "./http/webApp";
-import { ROUTES } from "./routes";
+import { guardRoutes } from "../access/guard";
+import { serveCalls } from "../access/serveCalls";
+import type { Context } from "../context/context";
+import { catchUpTeam } from "../flags/catchUp";
+import { drainOnClose } from "../http/drain";
+import { sendError } from "../http/errors";
+import { openApiOptions } from "../http/openApi";
+import { Refusal } from "../http/refusal";
+import type { App } from "../http/route";
+import { requireHttps } from "../http/requireHttps";
+import { serveWebApp } from "../http/webApp";
+import { handlersOf } from "./handlers";
 
 const REQUEST_TIMEOUT_MS = 30_000;
 
@@ -59,8 +65,7 @@ export const buildApp = (context: Context, webRoot: string): App => {
   }).withTypeProvider<ZodTypeProvider>();
 
   app.setValidatorCompiler(validatorCompiler);
-  // The types hold answers to their schemas, and the tests check each one, so none is parsed here.
-  app.setSerializerCompiler(() => JSON.stringify);
+  app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) =>
     sendError(new Refusal("not_found", "There is no such route or file"), request, reply),
@@ -81,7 +86,15 @@ export const buildApp = (context: Context, webRoot: string): App => {
   app.register(rateLimit, { global: false });
   app.register(async (scope: App) => {
     guardRoutes(scope, context);
-    for (const routes of ROUTES) routes(scope, context);
+    // So that no read or write depends on a timer having fired.
+    scope.addHook("onRequest", async ({ caller, routeOptions }) => {
+      const member = routeOptions.config.access === "public" ? null : caller?.member;
+      if (member && member.catchUpDueAt <= now()) await catchUpTeam(context, member.team.id);
+    });
+    serveCalls(scope, handlersOf(context, scope));
+    scope.get("/openapi.json", { config: { access: "public" }, schema: { hide: true } }, async () =>
+      app.swagger(),
+    );
     await serveWebApp(scope, webRoot);
   });
   return app;

@@ -1,9 +1,9 @@
 import { DAY_MS } from "@athlete-monitor/domain/calendar";
 import { LATE_SYNC_DAYS, trustedStamp } from "@athlete-monitor/domain/stamps";
-import { lockAthlete } from "./db/locks";
-import { prepared } from "./db/prepared";
-import type { AthleteKey, Db, Tables } from "./db/tables";
-import { Refusal } from "./http/refusal";
+import { lockAthlete } from "./locks";
+import { prepared } from "../db/prepared";
+import type { AthleteKey, Db, Tables } from "../db/tables";
+import { Refusal } from "../http/refusal";
 
 /** The window counts whole dates, so a write can still be accepted on its 29th day. */
 const REMEMBERED_MS = (LATE_SYNC_DAYS + 2) * DAY_MS;

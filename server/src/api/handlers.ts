@@ -1,0 +1,41 @@
+import type { Handlers } from "../access/serveCalls";
+import type { Context } from "../context/context";
+import { accountRoutes } from "../auth/accountRoutes";
+import { signInRoutes } from "../auth/signInRoutes";
+import { deletionRoutes } from "../deletion/routes";
+import { exportRoutes } from "../export/routes";
+import { flagRoutes } from "../flags/routes";
+import type { App } from "../http/route";
+import { serviceRoutes } from "./serviceRoutes";
+import { insightRoutes } from "../insights/routes";
+import { streamRoutes } from "../live/routes";
+import { ratingRoutes } from "../load/ratingRoutes";
+import { sessionRoutes } from "../load/sessionRoutes";
+import { magicLinkRoutes } from "../magicLink/routes";
+import { noteRoutes } from "../monitoring/noteRoutes";
+import { monitoringRoutes } from "../monitoring/routes";
+import { pushRoutes } from "../push/routes";
+import { memberRoutes } from "../teams/memberRoutes";
+import { teamRoutes } from "../teams/teamRoutes";
+import { wellnessRoutes } from "../wellness/routes";
+
+/** Its type makes a call that nothing handles a compile error. */
+export const handlersOf = (context: Context, app: App): Handlers => ({
+  ...serviceRoutes(context),
+  ...signInRoutes(context),
+  ...magicLinkRoutes(context, app),
+  ...accountRoutes(context),
+  ...teamRoutes(context),
+  ...memberRoutes(context),
+  ...wellnessRoutes(context),
+  ...sessionRoutes(context),
+  ...ratingRoutes(context),
+  ...flagRoutes(context),
+  ...monitoringRoutes(context),
+  ...noteRoutes(context),
+  ...insightRoutes(context, app),
+  ...exportRoutes(context),
+  ...deletionRoutes(context, app),
+  ...pushRoutes(context),
+  ...streamRoutes(context),
+});
