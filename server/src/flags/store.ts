@@ -5,7 +5,7 @@ import type { Finding } from "@athlete-monitor/domain/flags";
 import { sql } from "kysely";
 import { inBatches } from "../db/batches";
 import { prepared } from "../db/prepared";
-import type { AthleteKey, Db } from "../db/tables";
+import type { AthleteKey, Db, Tables } from "../db/tables";
 
 const isNews = sql`excluded."painArea" <> flags."painArea" or excluded.total < flags.total`;
 
@@ -16,7 +16,7 @@ const WHEN_RAISED_AGAIN = {
   acknowledgedBy: sql<string | null>`case when ${isNews} then null else flags."acknowledgedBy" end`,
 };
 
-type NewFlag = AthleteKey & Finding & { id: string; raisedAt: number };
+type NewFlag = Omit<Tables["flags"], "acknowledgedAt" | "acknowledgedBy" | "resolvedAt">;
 
 const insertFlags = prepared((trx, flags: NewFlag[]) =>
   trx
@@ -55,7 +55,14 @@ export const raiseFlags = async (trx: Db, findings: (AthleteKey & Finding)[], no
   for (const batch of inBatches(findings)) {
     await insertFlags(
       trx,
-      batch.map((finding) => ({ id: randomUUID(), ...finding, raisedAt: now })),
+      batch.map(({ total = null, usual = null, painArea = null, ...finding }) => ({
+        id: randomUUID(),
+        ...finding,
+        total,
+        usual,
+        painArea,
+        raisedAt: now,
+      })),
     );
   }
 };
