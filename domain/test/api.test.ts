@@ -5,6 +5,7 @@ import { signUpBody } from "../src/api/accounts";
 import { dateField, optionalText } from "../src/api/fields";
 import { insightBody } from "../src/api/insights";
 import { metricsQuery } from "../src/api/monitoring";
+import { pathOf } from "../src/api/request";
 import { ratingBody } from "../src/api/sessions";
 import { confirmsTeamName, inviteBody, joinBody, teamBody } from "../src/api/teams";
 import { SEEDED } from "./arbitraries";
@@ -74,4 +75,13 @@ test("a team's name is confirmed whatever its case and spacing", () => {
     true,
     false,
   ]);
+});
+
+test("a call's path escapes its values and leaves out what is not given", () => {
+  const query = { from: "2026-03-01", to: "a&b" };
+  expect(pathOf("metrics", { params: { id: "../me?" }, query })).toBe(
+    "/athletes/..%2Fme%3F/metrics?from=2026-03-01&to=a%26b",
+  );
+  expect(pathOf("insights", { query: { athleteId: undefined } })).toBe("/insights");
+  expect(pathOf("stream")).toBe("/stream");
 });

@@ -1,13 +1,12 @@
-import { signInAnswer } from "@athlete-monitor/domain/api/accounts";
 import { Refusal, SignedOut, Unreachable, isTransient } from "../helpers/failures";
 import type { Disk } from "../storage/disk";
 import type { Owner } from "../storage/keys";
 import { readTokens, writeTokens, type Tokens, type Vault } from "./tokens";
-import type { Call, Transport } from "./transport";
+import type { Caller, Transport } from "./transport";
 
 /** The server, as one signed-in user. */
 export interface Client {
-  call: <Answer>(call: Call<Answer>) => Promise<Answer>;
+  call: Caller;
   /** For the stream and downloads, which carry their own header. Any `call` renews it if needed. */
   accessToken: () => Promise<string>;
 }
@@ -42,14 +41,11 @@ export const createClient = (options: ClientOptions): Client => {
     const stored = await readOwn();
     // An earlier call, or another tab, has renewed them already.
     if (stored.accessToken !== expired.accessToken) return stored;
-    const renewed = await transport({
-      method: "POST",
-      path: "/auth/refresh",
-      body: { refreshToken: stored.refreshToken },
-      answer: signInAnswer,
-    }).catch((error: unknown) => {
-      throw isTransient(error) ? error : signedOut();
-    });
+    const renewed = await transport
+      .call("refresh", { body: { refreshToken: stored.refreshToken } })
+      .catch((error: unknown) => {
+        throw isTransient(error) ? error : signedOut();
+      });
     // The user may have signed out meanwhile, and these must not replace the next user's.
     await readOwn();
     await writeTokens(vault, owner, renewed);
@@ -61,13 +57,13 @@ export const createClient = (options: ClientOptions): Client => {
       renewal = undefined;
     }));
 
-  const call: Client["call"] = async (request) => {
+  const call: Caller = async (name, ...args) => {
     let tokens = await current();
     // Twice, because tokens taken over from another tab can have expired as well.
     for (let renewals = 0; renewals <= 2; renewals += 1) {
       if (renewals > 0) tokens = await renew(tokens);
       try {
-        return await transport(request, tokens.accessToken);
+        return await transport.withToken(tokens.accessToken)(name, ...args);
       } catch (error) {
         if (!(error instanceof Refusal && error.status === 401)) throw error;
       }

@@ -1,3 +1,4 @@
+import { pathOf } from "@athlete-monitor/domain/api/request";
 import { AppState } from "react-native";
 import EventSource from "react-native-sse";
 
@@ -44,7 +45,7 @@ export const followLiveUpdates = (options: LiveOptions) => {
     const thisAttempt = attempt;
     const token = await options.accessToken();
     if (thisAttempt !== attempt) return;
-    source = new EventSource(`${options.serverUrl}/stream`, {
+    source = new EventSource(options.serverUrl + pathOf("stream"), {
       headers: { Authorization: `Bearer ${token}` },
       timeoutBeforeConnection: 0,
       pollingInterval: TICK_MS,

@@ -1,20 +1,28 @@
+import { CALLS } from "@athlete-monitor/domain/api/calls";
 import { errorAnswer } from "@athlete-monitor/domain/api/errors";
 import { SERVER_TIME_HEADER } from "@athlete-monitor/domain/api/fields";
-import type * as z from "zod";
+import {
+  pathOf,
+  type AnswerOf,
+  type JsonCallName,
+  type RequestArgs,
+} from "@athlete-monitor/domain/api/request";
 import { Refusal, Unreachable } from "../helpers/failures";
 import { parseJson } from "../helpers/parseJson";
 
 const TIMEOUT_MS = 10_000;
 
-export interface Call<Answer> {
-  method: "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
-  path: string;
-  body?: unknown;
-  answer: z.ZodType<Answer>;
-}
-
 /** Resolves with the checked answer; rejects with `Refusal` or `Unreachable`. */
-export type Transport = <Answer>(call: Call<Answer>, accessToken?: string) => Promise<Answer>;
+export type Caller = <Name extends JsonCallName>(
+  name: Name,
+  ...args: RequestArgs<Name>
+) => Promise<AnswerOf<Name>>;
+
+export interface Transport {
+  /** As nobody. */
+  call: Caller;
+  withToken: (accessToken: string) => Caller;
+}
 
 export interface TransportOptions {
   serverUrl: string;
@@ -33,7 +41,7 @@ export const createTransport = (options: TransportOptions): Transport => {
     return new Unreachable(cause);
   };
 
-  const exchange = async ({ method, path, body }: Call<unknown>, accessToken?: string) => {
+  const exchange = async (method: string, path: string, body?: object, accessToken?: string) => {
     const timeout = new AbortController();
     const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
     try {
@@ -54,16 +62,27 @@ export const createTransport = (options: TransportOptions): Transport => {
     }
   };
 
-  return async (call, accessToken) => {
-    const sentAt = phoneNow();
-    const { response, json } = await exchange(call, accessToken);
-    const serverTime = Number(response.headers.get(SERVER_TIME_HEADER));
-    const answer = response.ok ? call.answer.safeParse(json).data : undefined;
-    const refusal = response.ok ? undefined : errorAnswer.safeParse(json).data;
-    // A proxy can answer in JSON of the same shape, but not with the server's own header.
-    if (!serverTime || (answer ?? refusal) === undefined) throw unreachable();
-    onContact(serverTime, sentAt);
-    if (refusal) throw new Refusal(response.status, refusal.error);
-    return answer as NonNullable<typeof answer>;
-  };
+  const callerFor =
+    (accessToken?: string): Caller =>
+    async (name, ...args) => {
+      const call = CALLS[name];
+      const { body } = (args[0] ?? {}) as { body?: object };
+      const sentAt = phoneNow();
+      const { response, json } = await exchange(
+        call.method,
+        pathOf(name, ...args),
+        body,
+        accessToken,
+      );
+      const serverTime = Number(response.headers.get(SERVER_TIME_HEADER));
+      const answer = response.ok ? call.answer.safeParse(json).data : undefined;
+      const refusal = response.ok ? undefined : errorAnswer.safeParse(json).data;
+      // A proxy can answer in JSON of the same shape, but not with the server's own header.
+      if (!serverTime || (answer ?? refusal) === undefined) throw unreachable();
+      onContact(serverTime, sentAt);
+      if (refusal) throw new Refusal(response.status, refusal.error);
+      return answer as AnswerOf<typeof name>;
+    };
+
+  return { call: callerFor(), withToken: callerFor };
 };

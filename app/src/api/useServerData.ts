@@ -1,21 +1,19 @@
+import type { ReadCallName, RequestArgs } from "@athlete-monitor/domain/api/request";
 import { useIsFocused } from "@react-navigation/native";
 import { useMutation, useQuery } from "@tanstack/react-query";
-import type * as z from "zod";
 import { queryClient } from "../state/queryClient";
 import { useSession } from "../state/useSession";
 import type { Client } from "./client";
 
 /** A GET that follows the server's changes while its screen is in front. */
-export const useServerData = <Answer>(
-  path: string,
-  answer: z.ZodType<Answer>,
-  { enabled = true } = {},
+export const useServerData = <Name extends ReadCallName>(
+  name: Name,
+  ...args: RequestArgs<Name>
 ) => {
   const { client, folder } = useSession();
   return useQuery({
-    queryKey: [folder, path],
-    queryFn: () => client.call({ method: "GET", path, answer }),
-    enabled,
+    queryKey: [folder, name, ...args],
+    queryFn: () => client.call(name, ...args),
     subscribed: useIsFocused(),
   });
 };

@@ -1,5 +1,4 @@
 import { meAnswer, type Me, type SignIn } from "@athlete-monitor/domain/api/accounts";
-import { doneAnswer } from "@athlete-monitor/domain/api/fields";
 import { atom } from "jotai";
 import * as z from "zod";
 import { readTokens, writeTokens } from "../api/tokens";
@@ -86,8 +85,7 @@ export const restoreSession = async (): Promise<void> => {
 };
 
 export const signIn = async (serverUrl: string, answer: SignIn): Promise<void> => {
-  const call = { method: "GET", path: "/me", answer: meAnswer } as const;
-  const me = await transportTo(serverUrl)(call, answer.accessToken);
+  const me = await transportTo(serverUrl).withToken(answer.accessToken)("me");
   await writeTokens(vault, { serverUrl, userId: me.user.id }, answer);
   changePreferences({ serverUrl });
   store.set(hasExpiredAtom, false);
@@ -99,7 +97,7 @@ export const signIn = async (serverUrl: string, answer: SignIn): Promise<void> =
 export const refreshMe = coalesce(async () => {
   const session = store.get(sessionAtom);
   if (!session) return;
-  const me = await session.client.call({ method: "GET", path: "/me", answer: meAnswer });
+  const me = await session.client.call("me");
   if (JSON.stringify(me) === JSON.stringify(account.get()?.me)) return;
   await account.update((current) =>
     isOwnerOf(session, current) ? { serverUrl: session.serverUrl, me } : current,
@@ -112,8 +110,7 @@ const LOGOUT_WAIT_MS = 3_000;
 
 /** Ends the sign-in and wipes caches, drafts and reminders. What is queued stays for this user. */
 export const signOut = async (session: Session): Promise<void> => {
-  const logout = session.client.call({ method: "POST", path: "/auth/logout", answer: doneAnswer });
-  await waitAtMost(logout.catch(report), LOGOUT_WAIT_MS);
+  await waitAtMost(session.client.call("logOut").catch(report), LOGOUT_WAIT_MS);
   await forget(session);
   store.set(hasExpiredAtom, false);
 };

@@ -1,5 +1,4 @@
-import { pushKeyAnswer, type DeviceBody } from "@athlete-monitor/domain/api/devices";
-import { doneAnswer } from "@athlete-monitor/domain/api/fields";
+import type { DeviceBody } from "@athlete-monitor/domain/api/devices";
 import type { Language } from "@athlete-monitor/domain/languages";
 import { useNavigation } from "@react-navigation/native";
 import { useAtomValue } from "jotai";
@@ -24,8 +23,7 @@ const doWithoutPush = () => {
 /** Returns what tells the server of this device, when anything has changed since it last did. */
 const createRegistration = (client: Client, language: Language) => {
   let registered = "";
-  const readServerKey = async () =>
-    (await client.call({ method: "GET", path: "/push-key", answer: pushKeyAnswer })).publicKey;
+  const readServerKey = async () => (await client.call("pushKey")).publicKey;
 
   return async () => {
     const address = await pushAddress(readServerKey);
@@ -33,7 +31,7 @@ const createRegistration = (client: Client, language: Language) => {
     const body: DeviceBody = { address, timezone: deviceTimeZone(), language, schedulesLocally };
     if (JSON.stringify(body) === registered) return;
     try {
-      await client.call({ method: "PUT", path: "/devices", body, answer: doneAnswer });
+      await client.call("registerDevice", { body });
       registered = JSON.stringify(body);
     } catch (error) {
       // The server does not send to this browser's push service.

@@ -1,5 +1,3 @@
-import { ratingAnswer } from "@athlete-monitor/domain/api/sessions";
-import { wellnessAnswer } from "@athlete-monitor/domain/api/wellness";
 import type { Client } from "../api/client";
 import { hasValues } from "../helpers/hasValues";
 import type { PendingWrite } from "./outbox";
@@ -12,20 +10,23 @@ interface Delivery {
 }
 
 export const deliverWrite = async (client: Client, write: PendingWrite): Promise<Delivery> => {
-  const { id: writeId, teamId, updatedAt } = write;
-  const body = { ...write.payload, writeId, teamId, updatedAt };
+  const queued = { writeId: write.id, teamId: write.teamId, updatedAt: write.updatedAt };
 
   if (write.table === "wellness") {
-    const path = `/wellness/${write.date}`;
-    const { entry } = await client.call({ method: "PUT", path, body, answer: wellnessAnswer });
+    const { entry } = await client.call("saveCheckIn", {
+      params: { date: write.date },
+      body: { ...write.payload, ...queued },
+    });
     return {
       isKept: hasValues(entry, write.payload),
       remember: (records) => withEntry(records, entry),
     };
   }
 
-  const path = `/session-loads/${write.loadId}`;
-  const { sessionLoad } = await client.call({ method: "PUT", path, body, answer: ratingAnswer });
+  const { sessionLoad } = await client.call("saveRating", {
+    params: { id: write.loadId },
+    body: { ...write.payload, ...queued },
+  });
   return {
     isKept: hasValues(
       sessionLoad,

@@ -1,5 +1,3 @@
-import { metricsAnswer } from "@athlete-monitor/domain/api/monitoring";
-import { ownLoadsAnswer } from "@athlete-monitor/domain/api/sessions";
 import { addDays, type CalendarDate } from "@athlete-monitor/domain/calendar";
 import { BASELINE_DAYS } from "@athlete-monitor/domain/wellness";
 import type { Client } from "../api/client";
@@ -15,10 +13,10 @@ export const downloadRecords = async (
 ): Promise<void> => {
   const { revision } = await records.load();
   const date = today();
-  const path = `/athletes/${athleteId}/metrics?from=${addDays(date, -BASELINE_DAYS)}&to=${date}`;
+  const query = { from: addDays(date, -BASELINE_DAYS), to: date };
   const [{ days, flags }, { loads }] = await Promise.all([
-    client.call({ method: "GET", path, answer: metricsAnswer }),
-    client.call({ method: "GET", path: "/session-loads", answer: ownLoadsAnswer }),
+    client.call("metrics", { params: { id: athleteId }, query }),
+    client.call("ownLoads"),
   ]);
   const entries = days.flatMap(({ entry }) => entry ?? []);
   // A write delivered meanwhile, or a corrected clock, leaves this download out of date.

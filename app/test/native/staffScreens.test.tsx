@@ -46,7 +46,7 @@ const Stack = createStackNavigator();
 /** Draws a screen as a phone would. The browser tests cover the calls against the real server. */
 const show = async (Screen, answerTo = jest.fn()) => {
   const workspace = await openWorkspace("https://monitor.example.test", me, jest.fn());
-  const call = jest.fn(async (request) => answerTo(request));
+  const call = jest.fn(async (name, request) => answerTo(name, request));
   const session = { ...workspace, me, client: { ...workspace.client, call } };
   await renderAsync(
     <QueryClientProvider client={queryClient}>
@@ -87,9 +87,10 @@ test("the dashboard acknowledges a flag with one tap, and forgets everything onc
   });
   expect(await screen.findByText("ACWR 1.51 high, 2 unrated")).toBeOnTheScreen();
   await press("button", /11, usually 18/);
-  expect(call).toHaveBeenCalledWith(
-    expect.objectContaining({ path: "/flags/flag/acknowledge", body: { withEarlier: true } }),
-  );
+  expect(call).toHaveBeenCalledWith("acknowledgeFlag", {
+    params: { id: "flag" },
+    body: { withEarlier: true },
+  });
   expect(session.lastDashboard.get()?.dashboard.cards).toEqual([card]);
 
   isRefused = true;
@@ -113,8 +114,8 @@ test.each([
 });
 
 test("an invite opens the share sheet with the code and the address signed in to", async () => {
-  await show(InvitePage, ({ path }) =>
-    path === "/config"
+  await show(InvitePage, (name) =>
+    name === "config"
       ? { magicLinks: false, publicUrl: null }
       : { code: "K7M2QX", role: "staff", maxUses: 1, expiresAt: "2026-03-16T07:00:00Z" },
   );
@@ -128,14 +129,14 @@ test("an invite opens the share sheet with the code and the address signed in to
 
 test("a new session takes its date from the phone's picker", async () => {
   const members = [{ userId: ATHLETE_ID, displayName: "Athlete 01", role: "athlete" }];
-  const { call } = await show(SessionFormPage, ({ body }) => body ?? { members });
+  const { call } = await show(SessionFormPage, (_, request) => request?.body ?? { members });
   await press("button", /^Date/);
   const picker = screen.UNSAFE_getByType(DateTimePickerModal);
   await fireEventAsync(picker, "confirm", new Date("2026-03-08T12:00:00Z"));
   await press("checkbox", /Everyone/);
   await press("button", "Increase: Planned minutes");
   await press("button", "Save session");
-  expect(call.mock.calls.find(([{ method }]) => method === "POST")?.[0].body).toMatchObject({
+  expect(call.mock.calls.find(([name]) => name === "createSession")?.[1].body).toMatchObject({
     date: "2026-03-08",
     plannedMinutes: 65,
     athleteIds: [ATHLETE_ID],

@@ -3,7 +3,6 @@ import { readFile, rename, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
-import { meAnswer } from "@athlete-monitor/domain/api/accounts";
 import type { Team } from "@athlete-monitor/domain/api/teams";
 import { createStore } from "jotai/vanilla";
 import type { Person } from "../../../server/test/support/person";
@@ -130,7 +129,7 @@ export const createPhone = async (server: TestServer, team: Team, person: Person
       sync,
       vault,
       download: sync.downloader(team),
-      askWhoIAm: () => client.call({ method: "GET", path: "/me", answer: meAnswer }),
+      askWhoIAm: () => client.call("me"),
       outbox: () => store.get(sync.outboxAtom),
       records: () => store.get(sync.recordsAtom),
       kill: async () => {

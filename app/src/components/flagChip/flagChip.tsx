@@ -1,4 +1,4 @@
-import { flagSchema, type Flag, type FlagKind } from "@athlete-monitor/domain/api/flags";
+import type { Flag, FlagKind } from "@athlete-monitor/domain/api/flags";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useServerAction } from "../../api/useServerData";
@@ -36,11 +36,9 @@ export const FlagChip = ({ flag, day, onAcknowledge }: FlagChipProps) => {
   const theme = useTheme();
   const chip = [styles.chip, useHasLargeText() && styles.stacked];
   const { mutate, error, isPending } = useServerAction((client) =>
-    client.call({
-      method: "POST",
-      path: `/flags/${flag.id}/acknowledge`,
+    client.call("acknowledgeFlag", {
+      params: { id: flag.id },
       body: { withEarlier: flag.days !== undefined },
-      answer: flagSchema,
     }),
   );
 

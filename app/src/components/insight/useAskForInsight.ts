@@ -1,14 +1,11 @@
-import { insightStartedAnswer } from "@athlete-monitor/domain/api/insights";
 import { useServerAction } from "../../api/useServerData";
 import { preferences } from "../../state/preferences";
 
 /** Takes an athlete's id, or null for the whole team. The text arrives later, as a live update. */
 export const useAskForInsight = () =>
   useServerAction((client, athleteId: string | null) =>
-    client.call({
-      method: "POST",
-      path: `/insights?language=${preferences.get().language}`,
+    client.call("askForInsight", {
+      query: { language: preferences.get().language },
       body: athleteId ? { athleteId } : { team: true },
-      answer: insightStartedAnswer,
     }),
   );

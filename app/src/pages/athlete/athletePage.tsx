@@ -1,4 +1,3 @@
-import { metricsAnswer } from "@athlete-monitor/domain/api/monitoring";
 import { chronicWindowStart } from "@athlete-monitor/domain/load";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -20,16 +19,15 @@ import { WellnessView } from "./components/wellnessView";
 const VIEWS = ["today", "wellness", "load", "notes"] as const;
 
 const AthletePage = ({ navigation, route }: ScreenProps<"Athlete">) => {
-  // In a browser it comes from the address bar.
-  const athleteId = encodeURIComponent(route.params.athleteId);
+  const { athleteId } = route.params;
   const { t } = useTranslation();
   const styles = useAthleteStyles();
   const today = useToday();
   const [view, setView] = useState<(typeof VIEWS)[number]>("today");
-  const query = useServerData(
-    `/athletes/${athleteId}/metrics?from=${chronicWindowStart(today)}&to=${today}`,
-    metricsAnswer,
-  );
+  const query = useServerData("metrics", {
+    params: { id: athleteId },
+    query: { from: chronicWindowStart(today), to: today },
+  });
   const metrics = isForbidden(query.error) ? undefined : query.data;
   const isOnNotes = view === "notes";
   const logSession = (

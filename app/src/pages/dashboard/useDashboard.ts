@@ -1,4 +1,3 @@
-import { dashboardAnswer } from "@athlete-monitor/domain/api/monitoring";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { useAtomValue } from "jotai";
 import { useEffect } from "react";
@@ -12,7 +11,7 @@ export const useDashboard = (today: CalendarDate) => {
   const { lastDashboard } = useSession();
   const kept = useAtomValue(lastDashboard.atom);
   const isReachable = useAtomValue(isReachableAtom);
-  const query = useServerData(`/dashboard?date=${today}`, dashboardAnswer);
+  const query = useServerData("dashboard", { query: { date: today } });
   const { dataUpdatedAt, error, errorUpdatedAt } = query;
   // After a failure only the kept copy counts, since that is the one a refusal wipes.
   const data = error ? undefined : query.data;

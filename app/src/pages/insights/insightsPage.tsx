@@ -1,4 +1,4 @@
-import { insightsAnswer, type Insight } from "@athlete-monitor/domain/api/insights";
+import type { Insight } from "@athlete-monitor/domain/api/insights";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import type { FlatList } from "react-native";
@@ -14,7 +14,7 @@ import { InsightCard } from "./components/insightCard";
 
 const InsightsPage = () => {
   const { t } = useTranslation();
-  const query = useServerData("/insights", insightsAnswer);
+  const query = useServerData("insights", { query: {} });
   const ask = useAskForInsight();
   const list = useRef<FlatList<Insight>>(null);
   const insights = query.data?.insights;

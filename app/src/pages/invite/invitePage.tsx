@@ -1,10 +1,4 @@
-import { configAnswer } from "@athlete-monitor/domain/api/accounts";
-import {
-  INVITE_DAYS,
-  SQUAD_CODE_MAX_USES,
-  inviteAnswer,
-  type Invite,
-} from "@athlete-monitor/domain/api/teams";
+import { INVITE_DAYS, SQUAD_CODE_MAX_USES, type Invite } from "@athlete-monitor/domain/api/teams";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -36,8 +30,8 @@ const InvitePage = () => {
   const share = useMutation({ mutationFn: shareText });
   const create = useServerAction(async (client, chosen: Audience) => {
     const [invite, { publicUrl }] = await Promise.all([
-      client.call({ method: "POST", path: "/invites", body: GRANTS[chosen], answer: inviteAnswer }),
-      client.call({ method: "GET", path: "/config", answer: configAnswer }),
+      client.call("createInvite", { body: GRANTS[chosen] }),
+      client.call("config"),
     ]);
     return { invite, chosen, address: publicUrl ?? serverUrl };
   });

@@ -1,16 +1,13 @@
-import { sessionSchema, sessionsAnswer } from "@athlete-monitor/domain/api/sessions";
 import { useIsFocused } from "@react-navigation/native";
-import { useInfiniteQuery } from "@tanstack/react-query";
-import { useServerData } from "../../api/useServerData";
+import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { useSession } from "../../state/useSession";
 
 /** The team's sessions, newest first, a page at a time. */
 export const useSessions = () => {
   const { client, folder } = useSession();
   return useInfiniteQuery({
-    queryKey: [folder, "/sessions"],
-    queryFn: ({ pageParam }) =>
-      client.call({ method: "GET", path: `/sessions?offset=${pageParam}`, answer: sessionsAnswer }),
+    queryKey: [folder, "sessions"],
+    queryFn: ({ pageParam }) => client.call("sessions", { query: { offset: pageParam } }),
     initialPageParam: 0,
     getNextPageParam: ({ nextOffset }) => nextOffset,
     select: ({ pages }) => pages.flatMap(({ sessions }) => sessions),
@@ -19,7 +16,12 @@ export const useSessions = () => {
 };
 
 /** One session with its ratings. Without an id, nothing is fetched. */
-export const useLoggedSession = (sessionId = "") =>
-  useServerData(`/sessions/${encodeURIComponent(sessionId)}`, sessionSchema, {
-    enabled: sessionId !== "",
+export const useLoggedSession = (id = "") => {
+  const { client, folder } = useSession();
+  return useQuery({
+    queryKey: [folder, "session", id],
+    queryFn: () => client.call("session", { params: { id } }),
+    enabled: id !== "",
+    subscribed: useIsFocused(),
   });
+};

@@ -1,10 +1,4 @@
-import {
-  loginBody,
-  magicLinkBody,
-  signInAnswer,
-  signUpBody,
-} from "@athlete-monitor/domain/api/accounts";
-import { doneAnswer } from "@athlete-monitor/domain/api/fields";
+import { loginBody, magicLinkBody, signUpBody } from "@athlete-monitor/domain/api/accounts";
 import { useState } from "react";
 import type * as z from "zod";
 import { serverAddressField } from "../../api/serverAddress";
@@ -23,36 +17,37 @@ interface Typed {
 
 const server = { serverUrl: serverAddressField };
 
-const MODES = {
-  signIn: { path: "/auth/login", schema: loginBody.extend(server) },
-  signUp: { path: "/auth/signup", schema: signUpBody.extend(server) },
-  sendLink: { path: "/auth/magic-link", schema: magicLinkBody.extend(server) },
-} satisfies Record<string, { path: string; schema: z.ZodType<Typed, Typed> }>;
+const SCHEMAS = {
+  signIn: loginBody.extend(server),
+  signUp: signUpBody.extend(server),
+  sendLink: magicLinkBody.extend(server),
+} satisfies Record<string, z.ZodType<Typed, Typed>>;
 
-type Mode = keyof typeof MODES;
+type Mode = keyof typeof SCHEMAS;
 
 /** One form for all three ways in, so that switching keeps what was typed. */
 export const useSignInForm = () => {
   const [mode, setMode] = useState<Mode>("signIn");
   const [isLinkSent, setIsLinkSent] = useState(false);
-  const { path, schema } = MODES[mode];
 
   const form = useCheckedForm<Typed, Typed>({
-    schema,
+    schema: SCHEMAS[mode],
     defaultValues: {
       serverUrl: servedFrom ?? preferences.get().serverUrl,
       displayName: "",
       email: "",
       password: "",
     },
-    save: async ({ serverUrl, ...body }) => {
-      const send = transportTo(serverUrl);
+    save: async ({ serverUrl, email, password = "", displayName = "" }) => {
+      const { call } = transportTo(serverUrl);
       setIsLinkSent(false);
-      if (mode !== "sendLink") {
-        return signIn(serverUrl, await send({ method: "POST", path, body, answer: signInAnswer }));
+      if (mode === "signIn") {
+        return signIn(serverUrl, await call("logIn", { body: { email, password } }));
       }
-      const { language } = preferences.get();
-      await send({ method: "POST", path, body: { ...body, language }, answer: doneAnswer });
+      if (mode === "signUp") {
+        return signIn(serverUrl, await call("signUp", { body: { email, password, displayName } }));
+      }
+      await call("sendLink", { body: { email, language: preferences.get().language } });
       setIsLinkSent(true);
     },
   });

@@ -1,4 +1,3 @@
-import { insightsAnswer } from "@athlete-monitor/domain/api/insights";
 import { useTranslation } from "react-i18next";
 import { useServerData } from "../../../api/useServerData";
 import { ErrorBanner } from "../../../components/banner/errorBanner";
@@ -15,7 +14,7 @@ interface LatestInsightProps {
 
 export const LatestInsight = ({ athleteId }: LatestInsightProps) => {
   const { t } = useTranslation();
-  const query = useServerData(`/insights?athleteId=${athleteId}`, insightsAnswer);
+  const query = useServerData("insights", { query: { athleteId } });
   const ask = useAskForInsight();
   const latest = query.data?.insights[0];
   return (

@@ -1,10 +1,5 @@
-import { TEXT_LIMITS, doneAnswer } from "@athlete-monitor/domain/api/fields";
-import {
-  noteBody,
-  noteSchema,
-  notesAnswer,
-  type Note,
-} from "@athlete-monitor/domain/api/monitoring";
+import { TEXT_LIMITS } from "@athlete-monitor/domain/api/fields";
+import { noteBody, type Note } from "@athlete-monitor/domain/api/monitoring";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -30,11 +25,11 @@ export const NotesView = ({ athleteId }: NotesViewProps) => {
   const { t } = useTranslation();
   const styles = useAthleteStyles();
   const formats = useFormats();
-  const path = `/athletes/${athleteId}/notes`;
-  const query = useServerData(path, notesAnswer);
+  const params = { id: athleteId };
+  const query = useServerData("notes", { params });
   const [deleting, setDeleting] = useState<Note>();
   const add = useServerAction((client, body: { text: string }) =>
-    client.call({ method: "POST", path, body, answer: noteSchema }),
+    client.call("addNote", { params, body }),
   );
   const form = useCheckedForm({
     schema: noteBody,
@@ -82,9 +77,7 @@ export const NotesView = ({ athleteId }: NotesViewProps) => {
           title={t("notes.deleteTitle")}
           message={t("notes.deleteMessage", { time: formats.moment(deleting.createdAt) })}
           label={t("notes.delete")}
-          action={(client) =>
-            client.call({ method: "DELETE", path: `/notes/${deleting.id}`, answer: doneAnswer })
-          }
+          action={(client) => client.call("deleteNote", { params: { id: deleting.id } })}
           onClose={() => setDeleting(undefined)}
         />
       )}

@@ -1,4 +1,3 @@
-import { doneAnswer } from "@athlete-monitor/domain/api/fields";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/button/button";
@@ -78,11 +77,7 @@ const SessionPage = ({ navigation, route }: ScreenProps<"Session">) => {
           message={t("sessions.deleteMessage", { session: nameOf(session), ratings })}
           label={t("sessions.delete")}
           action={async (client) => {
-            await client.call({
-              method: "DELETE",
-              path: `/sessions/${session.id}`,
-              answer: doneAnswer,
-            });
+            await client.call("deleteSession", { params: { id: session.id } });
             navigation.goBack();
           }}
           onClose={() => setIsDeleting(false)}

@@ -1,4 +1,3 @@
-import { membersAnswer } from "@athlete-monitor/domain/api/teams";
 import { byDisplayName } from "@athlete-monitor/domain/flagDisplay";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,7 +12,7 @@ import { SessionForm } from "./components/sessionForm";
 const SessionFormPage = ({ navigation, route }: ScreenProps<"SessionForm">) => {
   const { sessionId, athleteId } = route.params ?? {};
   const { t } = useTranslation();
-  const members = useServerData("/members", membersAnswer);
+  const members = useServerData("members");
   const existing = useLoggedSession(sessionId);
   const title = t(sessionId ? "sessions.edit" : "sessions.new");
   const showSaved = useCallback(

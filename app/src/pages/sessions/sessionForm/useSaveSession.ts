@@ -1,4 +1,4 @@
-import { sessionSchema, type sessionBody } from "@athlete-monitor/domain/api/sessions";
+import type { sessionBody } from "@athlete-monitor/domain/api/sessions";
 import { useRef, useState } from "react";
 import { v4 as uuid } from "uuid";
 import type * as z from "zod";
@@ -9,18 +9,12 @@ export const useSaveSession = (existingId: string | undefined) => {
   const [id] = useState(() => existingId ?? uuid());
   const tries = useRef(0);
   return useServerAction(async (client, plan: z.infer<typeof sessionBody>) => {
-    const answer = sessionSchema;
     tries.current += 1;
     if (!existingId) {
-      const made = await client.call({
-        method: "POST",
-        path: "/sessions",
-        body: { ...plan, id },
-        answer,
-      });
+      const made = await client.call("createSession", { body: { ...plan, id } });
       // An earlier try whose reply was lost has made it already, as the form stood then.
       if (tries.current === 1) return made;
     }
-    return client.call({ method: "PUT", path: `/sessions/${id}`, body: plan, answer });
+    return client.call("correctSession", { params: { id }, body: plan });
   });
 };

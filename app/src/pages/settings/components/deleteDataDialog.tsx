@@ -1,4 +1,3 @@
-import { deletionSchema } from "@athlete-monitor/domain/api/privacy";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { hasClosedAccountAtom } from "../../../components/accountClosed/accountClosedBanner";
@@ -21,8 +20,7 @@ export const DeleteDataDialog = ({ onReceived, onClose }: DeleteDataDialogProps)
 
   const request = async () => {
     const { client, sync, draft, downloadRecords } = session;
-    const body = { scope: "my_data", closeAccount };
-    await client.call({ method: "POST", path: "/deletion-requests", body, answer: deletionSchema });
+    await client.call("requestDeletion", { body: { scope: "my_data", closeAccount } });
     if (closeAccount) store.set(hasClosedAccountAtom, true);
     else onReceived();
     draft.set(null);

@@ -1,4 +1,3 @@
-import { doneAnswer } from "@athlete-monitor/domain/api/fields";
 import { deleteTeamBody } from "@athlete-monitor/domain/api/teams";
 import { useTranslation } from "react-i18next";
 import { FormField } from "../../../components/form/formField";
@@ -19,7 +18,7 @@ export const DeleteTeamDialog = ({ onClose }: DeleteTeamDialogProps) => {
     schema: deleteTeamBody,
     defaultValues: { confirmName: "" },
     save: async (body) => {
-      await client.call({ method: "DELETE", path: `/teams/${team.id}`, body, answer: doneAnswer });
+      await client.call("deleteTeam", { params: { id: team.id }, body });
       await refreshMe();
     },
   });

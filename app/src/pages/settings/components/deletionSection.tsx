@@ -1,4 +1,3 @@
-import { deletionsAnswer } from "@athlete-monitor/domain/api/privacy";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useServerData } from "../../../api/useServerData";
@@ -16,7 +15,7 @@ export const DeletionSection = () => {
   const { t } = useTranslation();
   const formats = useFormats();
   const { role } = useSession().me;
-  const { data, refetch } = useServerData("/deletion-requests", deletionsAnswer);
+  const { data, refetch } = useServerData("deletionRequests");
   const [dialog, setDialog] = useState<"data" | "team">();
   const [wasReceived, setWasReceived] = useState(false);
   const requests = data?.requests ?? [];

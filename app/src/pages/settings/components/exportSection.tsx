@@ -1,4 +1,5 @@
 import { exportQuery } from "@athlete-monitor/domain/api/privacy";
+import { pathOf } from "@athlete-monitor/domain/api/request";
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { ErrorBanner } from "../../../components/banner/errorBanner";
@@ -20,8 +21,9 @@ export const ExportSection = () => {
     mutationFn: async (kind: (typeof KINDS)[number]) => {
       // A download cannot renew its token, and any call does.
       await refreshMe();
+      const { language } = preferences.get();
       await saveDownload({
-        url: `${serverUrl}/export.csv?kind=${kind}&language=${preferences.get().language}`,
+        url: serverUrl + pathOf("exportCsv", { query: { kind, language } }),
         accessToken: await client.accessToken(),
         fileName: `athlete-monitor-${kind}-${today}.csv`,
       });

@@ -1,4 +1,4 @@
-import { meAnswer, profileBody } from "@athlete-monitor/domain/api/accounts";
+import { profileBody } from "@athlete-monitor/domain/api/accounts";
 import { useTranslation } from "react-i18next";
 import { FormField } from "../../../components/form/formField";
 import { useCheckedForm } from "../../../components/form/useCheckedForm";
@@ -17,7 +17,7 @@ export const NameDialog = ({ onClose }: NameDialogProps) => {
     schema: profileBody,
     defaultValues: { displayName: me.user.displayName },
     save: async (body) => {
-      await client.call({ method: "PATCH", path: "/me", body, answer: meAnswer });
+      await client.call("changeName", { body });
       await refreshMe();
       onClose();
     },

@@ -1,5 +1,4 @@
 import { PASSWORD_MIN_LENGTH, passwordBody } from "@athlete-monitor/domain/api/accounts";
-import { doneAnswer } from "@athlete-monitor/domain/api/fields";
 import { useTranslation } from "react-i18next";
 import { FormField } from "../../../components/form/formField";
 import { useCheckedForm } from "../../../components/form/useCheckedForm";
@@ -20,7 +19,7 @@ export const PasswordDialog = ({ onChanged, onClose }: PasswordDialogProps) => {
     schema: passwordBody,
     defaultValues: { currentPassword: me.canResetPassword ? undefined : "", newPassword: "" },
     save: async (body) => {
-      await client.call({ method: "POST", path: "/me/password", body, answer: doneAnswer });
+      await client.call("changePassword", { body });
       inBackground(refreshMe());
       onChanged();
       onClose();

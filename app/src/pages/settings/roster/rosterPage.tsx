@@ -1,4 +1,4 @@
-import { membersAnswer, type Member } from "@athlete-monitor/domain/api/teams";
+import type { Member } from "@athlete-monitor/domain/api/teams";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useServerData } from "../../../api/useServerData";
@@ -14,7 +14,7 @@ import { MemberDialog } from "./components/memberDialog";
 const RosterPage = ({ navigation }: ScreenProps<"Roster">) => {
   const { t } = useTranslation();
   const { user } = useSession().me;
-  const query = useServerData("/members", membersAnswer);
+  const query = useServerData("members");
   const [chosen, setChosen] = useState<Member>();
   const members = query.data?.members;
   const hasNoAthletes = members?.every(({ role }) => role !== "athlete");

@@ -1,4 +1,3 @@
-import { signInAnswer } from "@athlete-monitor/domain/api/accounts";
 import { useMutation } from "@tanstack/react-query";
 import { useContext, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -23,19 +22,12 @@ export const SignInLinkDialog = () => {
 
   const redeem = useMutation({
     mutationFn: async ({ token, serverUrl }: { token: string; serverUrl: string }) => {
-      const call = {
-        method: "POST",
-        path: "/auth/magic-link/redeem",
-        body: { token },
-        answer: signInAnswer,
-      } as const;
       // As the signed-in user where possible, which tells the server to leave their password alone.
       const isSameServer = session?.serverUrl === serverUrl;
       // The route is public and so never says 401: another call has to renew a stale token.
       if (isSameServer) await refreshMe();
-      const answer = await (isSameServer
-        ? session.client.call(call)
-        : transportTo(serverUrl)(call));
+      const { call } = isSameServer ? session.client : transportTo(serverUrl);
+      const answer = await call("redeemLink", { body: { token } });
       if (session && !(isSameServer && session.me.user.id === answer.user.id))
         await signOut(session);
       await signIn(serverUrl, answer);

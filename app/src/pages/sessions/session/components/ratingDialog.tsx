@@ -1,4 +1,4 @@
-import { ratingAnswer, type Session } from "@athlete-monitor/domain/api/sessions";
+import type { Session } from "@athlete-monitor/domain/api/sessions";
 import { nextStamp } from "@athlete-monitor/domain/stamps";
 import { useTranslation } from "react-i18next";
 import { useServerAction } from "../../../../api/useServerData";
@@ -15,11 +15,9 @@ interface RatingDialogProps {
 export const RatingDialog = ({ load, onClose }: RatingDialogProps) => {
   const { t } = useTranslation();
   const rate = useServerAction((client, rating: RatingPayload) =>
-    client.call({
-      method: "PUT",
-      path: `/session-loads/${load.id}`,
+    client.call("saveRating", {
+      params: { id: load.id },
       body: { ...rating, updatedAt: nextStamp(clock.now(), load.updatedAt) },
-      answer: ratingAnswer,
     }),
   );
   return (

@@ -1,4 +1,3 @@
-import { doneAnswer } from "@athlete-monitor/domain/api/fields";
 import type { Member } from "@athlete-monitor/domain/api/teams";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -32,10 +31,9 @@ export const MemberDialog = ({ member, onClose }: MemberDialogProps) => {
 
   const isRemoval = choice === "remove";
   const change = async (client: Client) => {
-    const call = { path: `/members/${member.userId}`, answer: doneAnswer };
-    await client.call(
-      isRemoval ? { ...call, method: "DELETE" } : { ...call, method: "PATCH", body: { role } },
-    );
+    const params = { userId: member.userId };
+    if (isRemoval) await client.call("removeMember", { params });
+    else await client.call("changeRole", { params, body: { role } });
     // Staff can make either change to themselves.
     await refreshMe();
   };
