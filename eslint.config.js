@@ -43,6 +43,12 @@ const SERVER_LAYERS = [
   "access", "http", "context", "db", "settings",
 ];
 
+// prettier-ignore
+const APP_LAYERS = [
+  "navigators", "pages", "components", "themes", "locales", "state",
+  "sync", "api", "device", "storage", "helpers",
+];
+
 export default defineConfig(
   globalIgnores(["**/dist", "app/android", "app/ios", "app/vendor"]),
   js.configs.recommended,
@@ -65,6 +71,7 @@ export default defineConfig(
     },
   },
   oneWay("server/src", SERVER_LAYERS),
+  oneWay("app/src", APP_LAYERS),
   {
     files: ["domain/src/**"],
     rules: {

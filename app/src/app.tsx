@@ -8,21 +8,21 @@ import { applyAppearance } from "./device/appearance";
 import { protectFromEviction } from "./device/disk";
 import { GestureRoot } from "./device/touchTrack";
 import "./locales/i18n";
+import { linking } from "./navigators/linking";
 import { RootNavigator } from "./navigators/rootNavigator";
-import { linking } from "./navigators/routes";
 import { SignInLinkDialog } from "./pages/signIn/components/signInLinkDialog";
 import { queryClient } from "./state/queryClient";
-import { restoreSession, sessionAtom, type Session } from "./state/session";
+import { restoreSignIn, signedInAtom, type SignedIn } from "./state/signedIn";
 import { inBackground } from "./state/store";
 import { useKeepInSync } from "./state/useKeepInSync";
 import { usePushRegistration } from "./state/usePushRegistration";
 import { useRecords } from "./state/useRecords";
 import { useReminders } from "./state/useReminders";
-import { SessionContext } from "./state/useSession";
+import { SignedInContext } from "./state/useSignedIn";
 import { useTheme } from "./themes/useTheme";
 
 // At load, so that the disk is being read while React starts.
-void restoreSession();
+void restoreSignIn();
 
 const AthleteDuties = () => {
   useReminders();
@@ -36,17 +36,17 @@ const AthleteDuties = () => {
 };
 
 interface DutiesProps {
-  session: Session;
+  signedIn: SignedIn;
 }
 
 /** What runs behind the screens for a signed-in user. */
-const Duties = ({ session }: DutiesProps) => {
-  useKeepInSync(session);
-  return session.me.role === "athlete" && <AthleteDuties />;
+const Duties = ({ signedIn }: DutiesProps) => {
+  useKeepInSync(signedIn);
+  return signedIn.me.role === "athlete" && <AthleteDuties />;
 };
 
 const App = () => {
-  const session = useAtomValue(sessionAtom);
+  const signedIn = useAtomValue(signedInAtom);
   const theme = useTheme();
   const { t, i18n } = useTranslation();
   const { language } = i18n;
@@ -64,19 +64,19 @@ const App = () => {
   return (
     <GestureRoot style={{ flex: 1, backgroundColor: theme.page }}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        {session !== undefined && (
+        {signedIn !== undefined && (
           <QueryClientProvider client={queryClient}>
-            <SessionContext value={session}>
+            <SignedInContext value={signedIn}>
               <NavigationContainer
                 theme={navigationTheme}
                 linking={linking}
                 documentTitle={{ formatter: () => t("common.appName") }}
               >
                 <RootNavigator />
-                {session && <Duties key={session.folder} session={session} />}
+                {signedIn && <Duties key={signedIn.folder} signedIn={signedIn} />}
                 <SignInLinkDialog />
               </NavigationContainer>
-            </SessionContext>
+            </SignedInContext>
           </QueryClientProvider>
         )}
       </SafeAreaProvider>

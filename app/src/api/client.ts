@@ -1,7 +1,8 @@
+import type { Vault } from "../device/vault";
 import { Refusal, SignedOut, Unreachable, isTransient } from "../helpers/failures";
 import type { Disk } from "../storage/disk";
 import type { Owner } from "../storage/keys";
-import { readTokens, writeTokens, type Tokens, type Vault } from "./tokens";
+import { readTokens, writeTokens, type Tokens } from "./tokens";
 import type { Caller, Transport } from "./transport";
 
 /** The server, as one signed-in user. */

@@ -1,13 +1,7 @@
 import * as z from "zod";
+import type { Vault } from "../device/vault";
 import { parseJson } from "../helpers/parseJson";
 import type { Owner } from "../storage/keys";
-
-/** One secret text in the platform's secure store. */
-export interface Vault {
-  read: () => Promise<string | null>;
-  write: (text: string) => Promise<void>;
-  clear: () => Promise<void>;
-}
 
 const tokensSchema = z.object({
   serverUrl: z.string(),

@@ -4,7 +4,13 @@ import {
   resetGenericPassword,
   setGenericPassword,
 } from "react-native-keychain";
-import type { Vault } from "../api/tokens";
+
+/** One secret text in the platform's secure store. */
+export interface Vault {
+  read: () => Promise<string | null>;
+  write: (text: string) => Promise<void>;
+  clear: () => Promise<void>;
+}
 
 const service = "org.athletemonitor.app.tokens";
 

@@ -1,8 +1,8 @@
 import { isStaff } from "@athlete-monitor/domain/roles";
 import { createStackNavigator } from "@react-navigation/stack";
 import { useContext } from "react";
-import { SessionContext } from "../state/useSession";
-import { ScreenBoundary } from "./screenBoundary";
+import type { StackRoutes } from "../helpers/routes";
+import { SignedInContext } from "../state/useSignedIn";
 import {
   AthletePage,
   InvitePage,
@@ -14,7 +14,7 @@ import {
   SignInPage,
   TeamSetupPage,
 } from "./deferredPages";
-import type { StackRoutes } from "./routes";
+import { ScreenBoundary } from "./screenBoundary";
 import { TabNavigator } from "./tabNavigator";
 
 const Stack = createStackNavigator<StackRoutes>();
@@ -24,16 +24,16 @@ const screenOptions = { headerShown: false, cardStyle: { flex: 1 } };
 
 /** A user has only the screens of their role, so no address or stale state can show another's. */
 export const RootNavigator = () => {
-  const session = useContext(SessionContext);
-  const role = session?.me.role ?? null;
+  const signedIn = useContext(SignedInContext);
+  const role = signedIn?.me.role ?? null;
   return (
     <Stack.Navigator
       screenOptions={screenOptions}
       screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
     >
-      {!session && <Stack.Screen name="SignIn" component={SignInPage} />}
-      {session && (
-        <Stack.Group navigationKey={session.folder}>
+      {!signedIn && <Stack.Screen name="SignIn" component={SignInPage} />}
+      {signedIn && (
+        <Stack.Group navigationKey={signedIn.folder}>
           {role ? (
             <Stack.Screen name="Tabs" component={TabNavigator} />
           ) : (

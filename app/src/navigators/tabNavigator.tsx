@@ -7,9 +7,10 @@ import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "../components/icon/icon";
+import type { TabRoutes } from "../helpers/routes";
 import { useIsDrawn } from "../helpers/useIsDrawn";
 import CheckInPage from "../pages/checkIn/checkInPage";
-import { useSession } from "../state/useSession";
+import { useSignedIn } from "../state/useSignedIn";
 import { useTheme } from "../themes/useTheme";
 import {
   DashboardPage,
@@ -18,7 +19,6 @@ import {
   SessionsPage,
   SettingsPage,
 } from "./deferredPages";
-import type { TabRoutes } from "./routes";
 import { ScreenBoundary } from "./screenBoundary";
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -50,7 +50,7 @@ export const TabNavigator = () => {
   const { t } = useTranslation();
   const theme = useTheme();
   const { bottom } = useSafeAreaInsets();
-  const isAthlete = useSession().me.role === "athlete";
+  const isAthlete = useSignedIn().me.role === "athlete";
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}

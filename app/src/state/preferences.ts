@@ -2,8 +2,9 @@ import { LANGUAGES } from "@athlete-monitor/domain/languages";
 import * as z from "zod";
 import { deviceLanguage } from "../device/locale";
 import { createStored } from "../storage/stored";
-import { THEME_NAMES } from "../themes/theme";
 import { storage } from "./store";
+
+export const THEME_NAMES = ["dark", "light"] as const;
 
 const preferencesSchema = z.object({
   theme: z.enum(THEME_NAMES),

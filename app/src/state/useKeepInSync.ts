@@ -4,7 +4,7 @@ import { onWake } from "../device/connectivity";
 import { coalesce } from "../helpers/coalesce";
 import { isForbidden } from "../helpers/failures";
 import { queryClient } from "./queryClient";
-import { refreshMe, type Session } from "./session";
+import { refreshMe, type SignedIn } from "./signedIn";
 import { inBackground, report } from "./store";
 
 // Never cancels a fetch: under a burst of check-ins, none would otherwise finish.
@@ -16,7 +16,7 @@ const refetchScreens = coalesce(async () => {
   if (wasFetching) await refetch();
 });
 
-const refetchAll = ({ downloadRecords }: Pick<Session, "downloadRecords">) =>
+const refetchAll = ({ downloadRecords }: Pick<SignedIn, "downloadRecords">) =>
   Promise.all([
     refetchScreens(),
     downloadRecords?.().catch(async (error: unknown) => {
@@ -27,11 +27,11 @@ const refetchAll = ({ downloadRecords }: Pick<Session, "downloadRecords">) =>
   ]);
 
 /** What every Retry button does: sends what waits and fetches what is shown. */
-export const syncNow = (session: Session): Promise<unknown> =>
-  Promise.all([session.sync.startRound(), refreshMe(), refetchAll(session)]).catch(report);
+export const syncNow = (signedIn: SignedIn): Promise<unknown> =>
+  Promise.all([signedIn.sync.startRound(), refreshMe(), refetchAll(signedIn)]).catch(report);
 
 /** Keeps the phone and the server in step for as long as a user is signed in. */
-export const useKeepInSync = ({ me, serverUrl, client, sync, downloadRecords }: Session): void => {
+export const useKeepInSync = ({ me, serverUrl, client, sync, downloadRecords }: SignedIn): void => {
   const hasTeam = me.team !== null;
 
   useEffect(() => {

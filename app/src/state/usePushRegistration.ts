@@ -11,9 +11,9 @@ import { schedulesLocally } from "../device/reminders";
 import { Refusal } from "../helpers/failures";
 import { permissionAtom } from "./notifications";
 import { preferences } from "./preferences";
-import { sessionAtom } from "./session";
+import { signedInAtom } from "./signedIn";
 import { inBackground, store } from "./store";
-import { useSession } from "./useSession";
+import { useSignedIn } from "./useSignedIn";
 
 /** With no reminder coming from anywhere, the banner must stand in. Waking tries again. */
 const doWithoutPush = () => {
@@ -44,7 +44,7 @@ const createRegistration = (client: Client, language: Language) => {
 /** Keeps the server's record of an athlete's device in step with its address, zone and language. */
 export const usePushRegistration = (): void => {
   const navigation = useNavigation();
-  const { client, me } = useSession();
+  const { client, me } = useSignedIn();
   const userId = me.user.id;
   const { language } = useAtomValue(preferences.atom);
   const isAllowed = useAtomValue(permissionAtom) === "granted";
@@ -58,7 +58,7 @@ export const usePushRegistration = (): void => {
 
   useEffect(
     () => () => {
-      if (store.get(sessionAtom)?.me.user.id !== userId) inBackground(endPush());
+      if (store.get(signedInAtom)?.me.user.id !== userId) inBackground(endPush());
     },
     [userId],
   );

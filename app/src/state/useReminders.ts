@@ -10,7 +10,7 @@ import { clock } from "./connection";
 import { permissionAtom } from "./notifications";
 import { inBackground } from "./store";
 import { useRecords } from "./useRecords";
-import { useTeam } from "./useSession";
+import { useTeam } from "./useSignedIn";
 
 /** One notification a day, since a repeating one cannot skip a day. iOS holds at most 64. */
 const DAYS_AHEAD = 30;

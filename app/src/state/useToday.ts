@@ -3,7 +3,7 @@ import { dateIn } from "@athlete-monitor/domain/teamDay";
 import { atom, useAtomValue, type Atom } from "jotai";
 import { onWake } from "../device/connectivity";
 import { clock } from "./connection";
-import { useTeam } from "./useSession";
+import { useTeam } from "./useSignedIn";
 
 /** Divides a minute, so a tick lands on midnight. Short, because timers stop while a phone sleeps. */
 const TICK_MS = MINUTE_MS / 6;

@@ -1,4 +1,4 @@
-export const THEME_NAMES = ["dark", "light"] as const;
+import type { THEME_NAMES } from "../state/preferences";
 
 export interface Theme {
   name: (typeof THEME_NAMES)[number];

@@ -55,7 +55,7 @@ const launch = async (at: string, me: typeof ATHLETE | null = ATHLETE) => {
     await testing.cleanupAsync();
     // Each holds timers, which a phone ends by killing the process.
     const { store } = require("../../src/state/store");
-    await store.get(require("../../src/state/session").sessionAtom)?.close();
+    await store.get(require("../../src/state/signedIn").signedInAtom)?.close();
     require("../../src/state/queryClient").queryClient.clear();
   };
   const { fireEventAsync: fire, waitFor, act } = testing;

@@ -15,7 +15,7 @@ import DashboardPage from "../../src/pages/dashboard/dashboardPage";
 import InvitePage from "../../src/pages/invite/invitePage";
 import SessionFormPage from "../../src/pages/sessions/sessionForm/sessionFormPage";
 import { queryClient } from "../../src/state/queryClient";
-import { SessionContext } from "../../src/state/useSession";
+import { SignedInContext } from "../../src/state/useSignedIn";
 import { openWorkspace } from "../../src/state/workspace";
 
 const ATHLETE_ID = "00000000-0000-4000-8000-000000000001";
@@ -47,20 +47,20 @@ const Stack = createStackNavigator();
 const show = async (Screen, answerTo = jest.fn()) => {
   const workspace = await openWorkspace("https://monitor.example.test", me, jest.fn());
   const call = jest.fn(async (name, request) => answerTo(name, request));
-  const session = { ...workspace, me, client: { ...workspace.client, call } };
+  const signedIn = { ...workspace, me, client: { ...workspace.client, call } };
   await renderAsync(
     <QueryClientProvider client={queryClient}>
-      <SessionContext value={session}>
+      <SignedInContext value={signedIn}>
         <NavigationContainer>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             <Stack.Screen name="Shown" component={Screen} />
             <Stack.Screen name="Session">{() => null}</Stack.Screen>
           </Stack.Navigator>
         </NavigationContainer>
-      </SessionContext>
+      </SignedInContext>
     </QueryClientProvider>,
   );
-  return { call, session };
+  return { call, signedIn };
 };
 
 const press = async (role, name) => fireEventAsync.press(await screen.findByRole(role, { name }));
@@ -81,7 +81,7 @@ test("the dashboard acknowledges a flag with one tap, and forgets everything onc
     unrated: 2,
     flags: [lowWellness],
   };
-  const { call, session } = await show(DashboardPage, () => {
+  const { call, signedIn } = await show(DashboardPage, () => {
     if (isRefused) throw new Refusal(403, { code: "forbidden", message: "Forbidden" });
     return { date: "2026-03-09", checkedIn: 1, rosterSize: 1, cards: [card] };
   });
@@ -91,13 +91,13 @@ test("the dashboard acknowledges a flag with one tap, and forgets everything onc
     params: { id: "flag" },
     body: { withEarlier: true },
   });
-  expect(session.lastDashboard.get()?.dashboard.cards).toEqual([card]);
+  expect(signedIn.lastDashboard.get()?.dashboard.cards).toEqual([card]);
 
   isRefused = true;
   await act(() => queryClient.invalidateQueries());
   await screen.findByText("You no longer have access to this");
   expect(screen.queryByText("Athlete 01")).toBeNull();
-  expect(session.lastDashboard.get()).toBeNull();
+  expect(signedIn.lastDashboard.get()).toBeNull();
 });
 
 test.each([

@@ -1,11 +1,9 @@
-import { atom, useAtom } from "jotai";
+import { useAtom } from "jotai";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
+import { hasClosedAccountAtom } from "../../state/deleteOwnData";
 import { Banner } from "../banner/banner";
 
-export const hasClosedAccountAtom = atom(false);
-
-/** Closing an account ends its sign-in, so the receipt for the request is shown on Sign-in. */
 export const AccountClosedBanner = () => {
   const { t } = useTranslation();
   const [hasClosed, setHasClosed] = useAtom(hasClosedAccountAtom);

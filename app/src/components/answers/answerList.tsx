@@ -2,7 +2,7 @@ import type { Answers } from "@athlete-monitor/domain/api/wellness";
 import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useFormats } from "../../helpers/useFormats";
+import { useFormats } from "../../locales/useFormats";
 import { Fact } from "../card/fact";
 import { Text } from "../text/text";
 import { useAnswerListStyles } from "./answerListStyles";

@@ -1,9 +1,9 @@
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { describeRefusal } from "../../helpers/describeError";
-import { useFormats } from "../../helpers/useFormats";
+import { useFormats } from "../../locales/useFormats";
 import { inBackground } from "../../state/store";
-import { useSession } from "../../state/useSession";
+import { useSignedIn } from "../../state/useSignedIn";
 import type { PendingWrite } from "../../sync/outbox";
 import { AnswerList } from "../answers/answerList";
 import { Banner } from "../banner/banner";
@@ -24,7 +24,7 @@ const UnsentAnswers = ({ write }: UnsentAnswersProps) => {
 export const SetbackList = () => {
   const { t } = useTranslation();
   const formats = useFormats();
-  const { sync } = useSession();
+  const { sync } = useSignedIn();
   return useAtomValue(sync.outboxAtom).setbacks.map((setback) => {
     const dismiss = () => inBackground(sync.dismissSetback(setback.id));
     return setback.kind === "refused" ? (

@@ -4,7 +4,7 @@ import { Fragment, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
 import Svg, { Line, Text as SvgText } from "react-native-svg";
-import { useFormats } from "../../helpers/useFormats";
+import { useFormats } from "../../locales/useFormats";
 import { useFontScale, useTheme } from "../../themes/useTheme";
 import { ChartMarks, type Series } from "./chartMarks";
 

@@ -1,8 +1,8 @@
 import type { Flag, FlagKind } from "@athlete-monitor/domain/api/flags";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useServerAction } from "../../api/useServerData";
 import { describeError } from "../../helpers/describeError";
+import { useServerAction } from "../../state/useServerData";
 import { useHasLargeText, useTheme } from "../../themes/useTheme";
 import { Touchable } from "../button/touchable";
 import { Icon } from "../icon/icon";

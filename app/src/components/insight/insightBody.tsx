@@ -1,7 +1,7 @@
 import type { Insight } from "@athlete-monitor/domain/api/insights";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
-import { useFormats } from "../../helpers/useFormats";
+import { useFormats } from "../../locales/useFormats";
 import { useTheme } from "../../themes/useTheme";
 import type { Tone } from "../risk/riskStyles";
 import { RiskWord } from "../risk/riskWord";

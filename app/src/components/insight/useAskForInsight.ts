@@ -1,5 +1,5 @@
-import { useServerAction } from "../../api/useServerData";
 import { preferences } from "../../state/preferences";
+import { useServerAction } from "../../state/useServerData";
 
 /** Takes an athlete's id, or null for the whole team. The text arrives later, as a live update. */
 export const useAskForInsight = () =>

@@ -1,6 +1,6 @@
 import type { SessionLoad } from "@athlete-monitor/domain/api/sessions";
 import { useTranslation } from "react-i18next";
-import { useFormats } from "../../helpers/useFormats";
+import { useFormats } from "../../locales/useFormats";
 import { Row } from "../list/row";
 
 interface LoadRowProps {

@@ -5,7 +5,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import * as z from "zod";
 import { describeIssues } from "../../helpers/describeError";
-import { useFormats } from "../../helpers/useFormats";
+import { useFormats } from "../../locales/useFormats";
 import type { RatingPayload } from "../../sync/outbox";
 import { ErrorBanner } from "../banner/errorBanner";
 import { Button } from "../button/button";

@@ -1,6 +1,6 @@
 import type { Session } from "@athlete-monitor/domain/api/sessions";
 import { useTranslation } from "react-i18next";
-import { useFormats } from "../../helpers/useFormats";
+import { useFormats } from "../../locales/useFormats";
 
 /** "Training, Mon 9 Mar" */
 export const useSessionName = () => {

@@ -1,6 +1,6 @@
 import { displayRatio, type RiskBand } from "@athlete-monitor/domain/load";
 import { useTranslation } from "react-i18next";
-import { useFormats } from "../../helpers/useFormats";
+import { useFormats } from "../../locales/useFormats";
 import { Text } from "../text/text";
 import { useRiskStyles, type Tone } from "./riskStyles";
 import { RiskWord } from "./riskWord";

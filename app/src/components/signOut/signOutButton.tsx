@@ -1,35 +1,23 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { waitAtMost } from "../../helpers/waitAtMost";
-import { signOut } from "../../state/session";
-import { store } from "../../state/store";
-import { useSession } from "../../state/useSession";
+import { signOutWithQueue, type QueueChoice } from "../../state/signOutWithQueue";
+import { useSignedIn } from "../../state/useSignedIn";
 import { ErrorBanner } from "../banner/errorBanner";
 import { Button } from "../button/button";
 import { Dialog } from "../dialog/dialog";
 
-const LAST_TRY_MS = 3_000;
-
 /** Tries to send what waits, and asks about whatever is left. */
 export const SignOutButton = () => {
   const { t } = useTranslation();
-  const session = useSession();
+  const signedIn = useSignedIn();
   const [unsent, setUnsent] = useState(0);
 
   const leave = useMutation({
-    mutationFn: async (choice: "ask" | "keep" | "discard") => {
-      if (choice === "ask") {
-        await waitAtMost(session.sync.startRound(), LAST_TRY_MS);
-        const { pending, setbacks } = store.get(session.sync.outboxAtom);
-        const count = pending.length + setbacks.filter(({ kind }) => kind === "refused").length;
-        if (count > 0) return setUnsent(count);
-      }
-      if (choice !== "keep") await session.sync.discardQueue();
-      await signOut(session);
-    },
+    mutationFn: (choice: QueueChoice) => signOutWithQueue(signedIn, choice),
+    onSuccess: setUnsent,
   });
-  const choose = (choice: "ask" | "keep" | "discard") => ({
+  const choose = (choice: QueueChoice) => ({
     isBusy: leave.isPending && leave.variables === choice,
     onPress: () => leave.mutate(choice),
   });

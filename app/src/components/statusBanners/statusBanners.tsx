@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { describeError } from "../../helpers/describeError";
 import { problemAtom } from "../../state/store";
-import { SessionContext } from "../../state/useSession";
+import { SignedInContext } from "../../state/useSignedIn";
 import { Banner } from "../banner/banner";
 import { useBannerStyles } from "../banner/bannerStyles";
 import { SyncBanner } from "./syncBanner";
@@ -13,7 +13,7 @@ import { SyncBanner } from "./syncBanner";
 export const StatusBanners = () => {
   const { t } = useTranslation();
   const styles = useBannerStyles();
-  const session = useContext(SessionContext);
+  const signedIn = useContext(SignedInContext);
   const [problem, setProblem] = useAtom(problemAtom);
   return (
     <>
@@ -26,7 +26,7 @@ export const StatusBanners = () => {
           />
         </View>
       )}
-      {session && <SyncBanner session={session} />}
+      {signedIn && <SyncBanner signedIn={signedIn} />}
     </>
   );
 };

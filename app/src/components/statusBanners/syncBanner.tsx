@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View, useWindowDimensions } from "react-native";
 import { isReachableAtom } from "../../state/connection";
-import type { Session } from "../../state/session";
+import type { SignedIn } from "../../state/signedIn";
 import { syncNow } from "../../state/useKeepInSync";
 import type { PendingWrite } from "../../sync/outbox";
 import { useFontScale } from "../../themes/useTheme";
@@ -29,13 +29,13 @@ const useIsWaiting = (pending: PendingWrite[], isReachable: boolean) => {
 };
 
 interface SyncBannerProps {
-  session: Session;
+  signedIn: SignedIn;
 }
 
-export const SyncBanner = ({ session }: SyncBannerProps) => {
+export const SyncBanner = ({ signedIn }: SyncBannerProps) => {
   const { t } = useTranslation();
   const styles = useBannerStyles();
-  const { pending } = useAtomValue(session.sync.outboxAtom);
+  const { pending } = useAtomValue(signedIn.sync.outboxAtom);
   const isReachable = useAtomValue(isReachableAtom);
   const isWaiting = useIsWaiting(pending, isReachable);
   const hasRoom = useWindowDimensions().height / useFontScale() >= ROOMY_HEIGHT;
@@ -44,9 +44,9 @@ export const SyncBanner = ({ session }: SyncBannerProps) => {
 
   const retry = () => {
     setIsBusy(true);
-    void syncNow(session).finally(() => setIsBusy(false));
+    void syncNow(signedIn).finally(() => setIsBusy(false));
   };
-  const offlineDetail = session.me.role === "athlete" ? t("sync.stillWorks") : undefined;
+  const offlineDetail = signedIn.me.role === "athlete" ? t("sync.stillWorks") : undefined;
   const detail = isWaiting ? t("sync.waiting", { count: pending.length }) : offlineDetail;
 
   return (

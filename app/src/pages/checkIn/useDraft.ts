@@ -2,11 +2,11 @@ import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { atom, useAtomValue } from "jotai";
 import { useMemo } from "react";
 import { draftFor, type Draft } from "../../state/draft";
-import { useSession } from "../../state/useSession";
+import { useSignedIn } from "../../state/useSignedIn";
 import { useToday } from "../../state/useToday";
 
 export const useIsDraftOf = (date: CalendarDate | undefined): boolean => {
-  const stored = useSession().draft.atom;
+  const stored = useSignedIn().draft.atom;
   return useAtomValue(
     useMemo(() => atom((get) => date !== undefined && get(stored)?.date === date), [stored, date]),
   );
@@ -14,7 +14,7 @@ export const useIsDraftOf = (date: CalendarDate | undefined): boolean => {
 
 /** One part of today's form, so that a tap redraws only what it changes. `select` must be stable. */
 export const useDraft = <Part>(select: (draft: Draft) => Part): Part => {
-  const stored = useSession().draft.atom;
+  const stored = useSignedIn().draft.atom;
   const today = useToday();
   return useAtomValue(
     useMemo(() => atom((get) => select(draftFor(today, get(stored)))), [select, stored, today]),
@@ -23,7 +23,7 @@ export const useDraft = <Part>(select: (draft: Draft) => Part): Part => {
 
 /** The form's state is the draft on the disk, so that it survives the app being killed. */
 export const useDraftEditor = () => {
-  const stored = useSession().draft;
+  const stored = useSignedIn().draft;
   const today = useToday();
   // From the store, not the render: two quick taps can come before one render.
   const latest = () => draftFor(today, stored.get());

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { NoAthletes } from "../../components/noAthletes/noAthletes";
 import { NotLoaded } from "../../components/notLoaded/notLoaded";
 import { Page } from "../../components/page/page";
-import { useTeam } from "../../state/useSession";
+import { useTeam } from "../../state/useSignedIn";
 import { useToday } from "../../state/useToday";
 import { Squad } from "./components/squad";
 import { useDashboard } from "./useDashboard";

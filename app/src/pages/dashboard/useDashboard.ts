@@ -1,14 +1,14 @@
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { useAtomValue } from "jotai";
 import { useEffect } from "react";
-import { useServerData } from "../../api/useServerData";
 import { isForbidden } from "../../helpers/failures";
 import { isReachableAtom } from "../../state/connection";
-import { useSession } from "../../state/useSession";
+import { useServerData } from "../../state/useServerData";
+import { useSignedIn } from "../../state/useSignedIn";
 
 /** Today's dashboard from the server, or else the last one that this device was given. */
 export const useDashboard = (today: CalendarDate) => {
-  const { lastDashboard } = useSession();
+  const { lastDashboard } = useSignedIn();
   const kept = useAtomValue(lastDashboard.atom);
   const isReachable = useAtomValue(isReachableAtom);
   const query = useServerData("dashboard", { query: { date: today } });

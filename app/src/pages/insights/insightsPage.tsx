@@ -2,7 +2,6 @@ import type { Insight } from "@athlete-monitor/domain/api/insights";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import type { FlatList } from "react-native";
-import { useServerData } from "../../api/useServerData";
 import { ErrorBanner } from "../../components/banner/errorBanner";
 import { Button } from "../../components/button/button";
 import { EmptyState } from "../../components/emptyState/emptyState";
@@ -10,6 +9,7 @@ import { useAskForInsight } from "../../components/insight/useAskForInsight";
 import { PageList } from "../../components/list/pageList";
 import { NotLoaded } from "../../components/notLoaded/notLoaded";
 import { Page } from "../../components/page/page";
+import { useServerData } from "../../state/useServerData";
 import { InsightCard } from "./components/insightCard";
 
 const InsightsPage = () => {

@@ -2,7 +2,6 @@ import { INVITE_DAYS, SQUAD_CODE_MAX_USES, type Invite } from "@athlete-monitor/
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useServerAction } from "../../api/useServerData";
 import { Banner } from "../../components/banner/banner";
 import { ErrorBanner } from "../../components/banner/errorBanner";
 import { Button } from "../../components/button/button";
@@ -10,7 +9,8 @@ import { CheckList } from "../../components/list/checkList";
 import { Page } from "../../components/page/page";
 import { Heading, Text } from "../../components/text/text";
 import { shareText } from "../../device/share";
-import { useSession, useTeam } from "../../state/useSession";
+import { useServerAction } from "../../state/useServerData";
+import { useSignedIn, useTeam } from "../../state/useSignedIn";
 import { InviteCard } from "./components/inviteCard";
 
 const AUDIENCES = ["athlete", "squad", "staff"] as const;
@@ -24,7 +24,7 @@ const GRANTS: Record<Audience, Pick<Invite, "role" | "maxUses">> = {
 
 const InvitePage = () => {
   const { t } = useTranslation();
-  const { serverUrl } = useSession();
+  const { serverUrl } = useSignedIn();
   const team = useTeam();
   const [audience, setAudience] = useState<Audience>("athlete");
   const share = useMutation({ mutationFn: shareText });

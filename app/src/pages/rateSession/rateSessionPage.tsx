@@ -14,12 +14,12 @@ import { useSessionName } from "../../components/rating/useSessionName";
 import { Heading } from "../../components/text/text";
 import { isReachableAtom } from "../../state/connection";
 import { useRecords, useWaitingRatings } from "../../state/useRecords";
-import { useSession, useTeam } from "../../state/useSession";
+import { useSignedIn, useTeam } from "../../state/useSignedIn";
 import type { RatingPayload } from "../../sync/outbox";
 
 const RateSessionPage = () => {
   const { t } = useTranslation();
-  const { sync } = useSession();
+  const { sync } = useSignedIn();
   const team = useTeam();
   const nameOf = useSessionName();
   const { loads, isDownloaded } = useRecords();

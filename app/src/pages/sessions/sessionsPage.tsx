@@ -10,7 +10,7 @@ import { Row } from "../../components/list/row";
 import { NotLoaded } from "../../components/notLoaded/notLoaded";
 import { Page } from "../../components/page/page";
 import { Heading } from "../../components/text/text";
-import { useFormats } from "../../helpers/useFormats";
+import { useFormats } from "../../locales/useFormats";
 import { useToday } from "../../state/useToday";
 import { useSessionsStyles } from "./sessionsPageStyles";
 import { useSessions } from "./useSessions";

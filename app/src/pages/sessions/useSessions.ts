@@ -1,10 +1,10 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
-import { useSession } from "../../state/useSession";
+import { useSignedIn } from "../../state/useSignedIn";
 
 /** The team's sessions, newest first, a page at a time. */
 export const useSessions = () => {
-  const { client, folder } = useSession();
+  const { client, folder } = useSignedIn();
   return useInfiniteQuery({
     queryKey: [folder, "sessions"],
     queryFn: ({ pageParam }) => client.call("sessions", { query: { offset: pageParam } }),
@@ -17,7 +17,7 @@ export const useSessions = () => {
 
 /** One session with its ratings. Without an id, nothing is fetched. */
 export const useLoggedSession = (id = "") => {
-  const { client, folder } = useSession();
+  const { client, folder } = useSignedIn();
   return useQuery({
     queryKey: [folder, "session", id],
     queryFn: () => client.call("session", { params: { id } }),

@@ -9,9 +9,8 @@ import { Section } from "../../components/list/section";
 import { Page } from "../../components/page/page";
 import { ReminderSetting } from "../../components/reminderSetting/reminderSetting";
 import { SignOutButton } from "../../components/signOut/signOutButton";
-import { changePreferences, preferences } from "../../state/preferences";
-import { useSession } from "../../state/useSession";
-import { THEME_NAMES } from "../../themes/theme";
+import { THEME_NAMES, changePreferences, preferences } from "../../state/preferences";
+import { useSignedIn } from "../../state/useSignedIn";
 import { DeletionSection } from "./components/deletionSection";
 import { ExportSection } from "./components/exportSection";
 import { ProfileSection } from "./components/profileSection";
@@ -19,7 +18,7 @@ import { ProfileSection } from "./components/profileSection";
 const SettingsPage = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { team, role } = useSession().me;
+  const { team, role } = useSignedIn().me;
   const chosen = useAtomValue(preferences.atom);
   return (
     <Page title={t("tabs.settings")} hasBack={!team}>

@@ -10,7 +10,7 @@ import { Page } from "../../components/page/page";
 import { Text } from "../../components/text/text";
 import { TopTabs } from "../../components/topTabs/topTabs";
 import { servedFrom } from "../../device/host";
-import { hasExpiredAtom } from "../../state/session";
+import { hasExpiredAtom } from "../../state/signedIn";
 import { useSignInForm } from "./useSignInForm";
 
 const SignInPage = () => {

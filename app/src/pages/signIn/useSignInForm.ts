@@ -6,7 +6,7 @@ import { useCheckedForm } from "../../components/form/useCheckedForm";
 import { servedFrom } from "../../device/host";
 import { transportTo } from "../../state/connection";
 import { preferences } from "../../state/preferences";
-import { signIn } from "../../state/session";
+import { signIn } from "../../state/signedIn";
 
 interface Typed {
   serverUrl: string;

@@ -6,7 +6,7 @@ import { Button } from "../../components/button/button";
 import { FormField } from "../../components/form/formField";
 import { Page } from "../../components/page/page";
 import { TopTabs } from "../../components/topTabs/topTabs";
-import type { ScreenProps } from "../../navigators/routes";
+import type { ScreenProps } from "../../helpers/routes";
 import { TeamFields } from "./components/teamFields";
 import { useJoinForm, useTeamForm } from "./useTeamForms";
 

@@ -3,8 +3,8 @@ import { findTimeZone } from "@athlete-monitor/domain/teamDay";
 import { useCheckedForm } from "../../components/form/useCheckedForm";
 import { deviceTimeZone } from "../../device/locale";
 import { Refusal } from "../../helpers/failures";
-import { refreshMe } from "../../state/session";
-import { useSession } from "../../state/useSession";
+import { refreshMe } from "../../state/signedIn";
+import { useSignedIn } from "../../state/useSignedIn";
 
 const enterTeam = async (call: Promise<unknown>) => {
   await call.catch((error: unknown) => {
@@ -15,7 +15,7 @@ const enterTeam = async (call: Promise<unknown>) => {
 };
 
 export const useJoinForm = () => {
-  const { client } = useSession();
+  const { client } = useSignedIn();
   return useCheckedForm({
     schema: joinBody,
     defaultValues: { code: "" },
@@ -24,7 +24,7 @@ export const useJoinForm = () => {
 };
 
 export const useTeamForm = () => {
-  const { client } = useSession();
+  const { client } = useSignedIn();
   return useCheckedForm({
     schema: teamBody,
     defaultValues: { name: "", sport: "", timezone: findTimeZone(deviceTimeZone()) ?? "" },

@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { useServerData } from "../../../api/useServerData";
 import { ErrorBanner } from "../../../components/banner/errorBanner";
 import { Button } from "../../../components/button/button";
 import { Card } from "../../../components/card/card";
@@ -7,6 +6,7 @@ import { InsightBody } from "../../../components/insight/insightBody";
 import { useAskForInsight } from "../../../components/insight/useAskForInsight";
 import { NotLoaded } from "../../../components/notLoaded/notLoaded";
 import { Heading, Text } from "../../../components/text/text";
+import { useServerData } from "../../../state/useServerData";
 
 interface LatestInsightProps {
   athleteId: string;

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { Card } from "../../../components/card/card";
 import { DayChart } from "../../../components/dayChart/dayChart";
 import { Heading, Text } from "../../../components/text/text";
-import { useFormats } from "../../../helpers/useFormats";
+import { useFormats } from "../../../locales/useFormats";
 import { useTheme } from "../../../themes/useTheme";
 import { useAthleteStyles } from "../athletePageStyles";
 

@@ -3,7 +3,6 @@ import { noteBody, type Note } from "@athlete-monitor/domain/api/monitoring";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useServerAction, useServerData } from "../../../api/useServerData";
 import { ErrorBanner } from "../../../components/banner/errorBanner";
 import { Button } from "../../../components/button/button";
 import { IconButton } from "../../../components/button/iconButton";
@@ -14,7 +13,8 @@ import { FormField } from "../../../components/form/formField";
 import { useCheckedForm } from "../../../components/form/useCheckedForm";
 import { NotLoaded } from "../../../components/notLoaded/notLoaded";
 import { Text } from "../../../components/text/text";
-import { useFormats } from "../../../helpers/useFormats";
+import { useFormats } from "../../../locales/useFormats";
+import { useServerAction, useServerData } from "../../../state/useServerData";
 import { useAthleteStyles } from "../athletePageStyles";
 
 interface NotesViewProps {

@@ -6,7 +6,7 @@ import { AnswerList } from "../../../components/answers/answerList";
 import { Card } from "../../../components/card/card";
 import { FlagChip } from "../../../components/flagChip/flagChip";
 import { Heading, Text } from "../../../components/text/text";
-import { useFormats } from "../../../helpers/useFormats";
+import { useFormats } from "../../../locales/useFormats";
 import { useAthleteStyles } from "../athletePageStyles";
 import { LatestInsight } from "./latestInsight";
 import { WorkloadCard } from "./workloadCard";

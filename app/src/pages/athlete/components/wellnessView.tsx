@@ -8,7 +8,7 @@ import { Card } from "../../../components/card/card";
 import { DayChart } from "../../../components/dayChart/dayChart";
 import { TotalsChart } from "../../../components/dayChart/totalsChart";
 import { Heading, Text } from "../../../components/text/text";
-import { useFormats } from "../../../helpers/useFormats";
+import { useFormats } from "../../../locales/useFormats";
 import { useTheme } from "../../../themes/useTheme";
 
 interface WellnessViewProps {

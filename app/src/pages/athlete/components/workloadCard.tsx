@@ -7,7 +7,7 @@ import { Fact } from "../../../components/card/fact";
 import { describeLoadChange } from "../../../components/risk/describeLoadChange";
 import { Ratio } from "../../../components/risk/ratio";
 import { Heading, Text } from "../../../components/text/text";
-import { useFormats } from "../../../helpers/useFormats";
+import { useFormats } from "../../../locales/useFormats";
 import { useAthleteStyles } from "../athletePageStyles";
 
 interface WorkloadCardProps {

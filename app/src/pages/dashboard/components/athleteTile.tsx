@@ -9,7 +9,7 @@ import { FlagChip } from "../../../components/flagChip/flagChip";
 import { Icon } from "../../../components/icon/icon";
 import { Ratio } from "../../../components/risk/ratio";
 import { Text } from "../../../components/text/text";
-import { useFormats } from "../../../helpers/useFormats";
+import { useFormats } from "../../../locales/useFormats";
 import { useHasLargeText } from "../../../themes/useTheme";
 import { useDashboardStyles } from "../dashboardPageStyles";
 

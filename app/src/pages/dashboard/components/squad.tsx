@@ -10,7 +10,7 @@ import { Button } from "../../../components/button/button";
 import { EmptyState } from "../../../components/emptyState/emptyState";
 import { PageList } from "../../../components/list/pageList";
 import { Text } from "../../../components/text/text";
-import { useFormats } from "../../../helpers/useFormats";
+import { useFormats } from "../../../locales/useFormats";
 import { SIZES } from "../../../themes/theme";
 import { useFontScale } from "../../../themes/useTheme";
 import { useDashboardStyles } from "../dashboardPageStyles";

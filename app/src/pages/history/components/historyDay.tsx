@@ -9,9 +9,9 @@ import { Card } from "../../../components/card/card";
 import { Fact } from "../../../components/card/fact";
 import { Icon } from "../../../components/icon/icon";
 import { Text } from "../../../components/text/text";
-import { useFormats } from "../../../helpers/useFormats";
+import { useFormats } from "../../../locales/useFormats";
 import { useRecords } from "../../../state/useRecords";
-import { useSession } from "../../../state/useSession";
+import { useSignedIn } from "../../../state/useSignedIn";
 import { isSeenByStaff } from "../../../sync/records";
 import { useHistoryStyles } from "../historyPageStyles";
 
@@ -25,7 +25,7 @@ export const HistoryDay = ({ date }: HistoryDayProps) => {
   const formats = useFormats();
   const styles = useHistoryStyles();
   const records = useRecords();
-  const { pending } = useAtomValue(useSession().sync.outboxAtom);
+  const { pending } = useAtomValue(useSignedIn().sync.outboxAtom);
   const [isOpen, setIsOpen] = useState(false);
 
   const entry = records.entries.find((other) => other.date === date);

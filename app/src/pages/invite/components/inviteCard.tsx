@@ -4,7 +4,7 @@ import { useWindowDimensions } from "react-native";
 import { Card } from "../../../components/card/card";
 import { Fact } from "../../../components/card/fact";
 import { Text } from "../../../components/text/text";
-import { useFormats } from "../../../helpers/useFormats";
+import { useFormats } from "../../../locales/useFormats";
 import { useHasLargeText } from "../../../themes/useTheme";
 import { useInviteStyles } from "../invitePageStyles";
 

@@ -1,11 +1,11 @@
 import { byDisplayName } from "@athlete-monitor/domain/flagDisplay";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
-import { useServerData } from "../../../api/useServerData";
 import { NoAthletes } from "../../../components/noAthletes/noAthletes";
 import { NotLoaded } from "../../../components/notLoaded/notLoaded";
 import { Page } from "../../../components/page/page";
-import type { ScreenProps } from "../../../navigators/routes";
+import type { ScreenProps } from "../../../helpers/routes";
+import { useServerData } from "../../../state/useServerData";
 import { useLoggedSession } from "../useSessions";
 import { SessionForm } from "./components/sessionForm";
 

@@ -2,7 +2,7 @@ import type { sessionBody } from "@athlete-monitor/domain/api/sessions";
 import { useRef, useState } from "react";
 import { v4 as uuid } from "uuid";
 import type * as z from "zod";
-import { useServerAction } from "../../../api/useServerData";
+import { useServerAction } from "../../../state/useServerData";
 
 /** Corrects `existingId`, or makes one new session however often it is called. */
 export const useSaveSession = (existingId: string | undefined) => {

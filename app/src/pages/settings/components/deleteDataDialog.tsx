@@ -1,12 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { hasClosedAccountAtom } from "../../../components/accountClosed/accountClosedBanner";
 import { ConfirmDialog } from "../../../components/confirm/confirmDialog";
 import { CheckRow } from "../../../components/list/checkRow";
 import { Text } from "../../../components/text/text";
-import { signOut } from "../../../state/session";
-import { inBackground, store } from "../../../state/store";
-import { useSession } from "../../../state/useSession";
+import { deleteOwnData } from "../../../state/deleteOwnData";
+import { useSignedIn } from "../../../state/useSignedIn";
 
 interface DeleteDataDialogProps {
   onReceived: () => void;
@@ -15,29 +13,18 @@ interface DeleteDataDialogProps {
 
 export const DeleteDataDialog = ({ onReceived, onClose }: DeleteDataDialogProps) => {
   const { t } = useTranslation();
-  const session = useSession();
+  const signedIn = useSignedIn();
   const [closeAccount, setCloseAccount] = useState(false);
-
-  const request = async () => {
-    const { client, sync, draft, downloadRecords } = session;
-    await client.call("requestDeletion", { body: { scope: "my_data", closeAccount } });
-    if (closeAccount) store.set(hasClosedAccountAtom, true);
-    else onReceived();
-    draft.set(null);
-    await Promise.all([sync.discardQueue(), sync.discardRecords()]);
-    if (closeAccount) await signOut(session);
-    else if (downloadRecords) inBackground(downloadRecords());
-  };
 
   return (
     <ConfirmDialog
       title={t("deletion.confirmTitle")}
       message={t("deletion.message")}
       label={t("deletion.confirm")}
-      action={request}
+      action={() => deleteOwnData(signedIn, { closeAccount, onReceived })}
       onClose={onClose}
     >
-      {session.me.role === "owner" ? (
+      {signedIn.me.role === "owner" ? (
         <Text kind="quiet">{t("deletion.ownerNote")}</Text>
       ) : (
         <CheckRow

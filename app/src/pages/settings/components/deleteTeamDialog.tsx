@@ -2,8 +2,8 @@ import { deleteTeamBody } from "@athlete-monitor/domain/api/teams";
 import { useTranslation } from "react-i18next";
 import { FormField } from "../../../components/form/formField";
 import { useCheckedForm } from "../../../components/form/useCheckedForm";
-import { refreshMe } from "../../../state/session";
-import { useSession, useTeam } from "../../../state/useSession";
+import { refreshMe } from "../../../state/signedIn";
+import { useSignedIn, useTeam } from "../../../state/useSignedIn";
 import { FormDialog } from "./formDialog";
 
 interface DeleteTeamDialogProps {
@@ -12,7 +12,7 @@ interface DeleteTeamDialogProps {
 
 export const DeleteTeamDialog = ({ onClose }: DeleteTeamDialogProps) => {
   const { t } = useTranslation();
-  const { client } = useSession();
+  const { client } = useSignedIn();
   const team = useTeam();
   const form = useCheckedForm({
     schema: deleteTeamBody,

@@ -1,11 +1,11 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useServerData } from "../../../api/useServerData";
 import { Banner } from "../../../components/banner/banner";
 import { Row } from "../../../components/list/row";
 import { Section } from "../../../components/list/section";
-import { useFormats } from "../../../helpers/useFormats";
-import { useSession } from "../../../state/useSession";
+import { useFormats } from "../../../locales/useFormats";
+import { useServerData } from "../../../state/useServerData";
+import { useSignedIn } from "../../../state/useSignedIn";
 import { DeleteDataDialog } from "./deleteDataDialog";
 import { DeleteTeamDialog } from "./deleteTeamDialog";
 
@@ -14,7 +14,7 @@ const RECHECK_MS = 5_000;
 export const DeletionSection = () => {
   const { t } = useTranslation();
   const formats = useFormats();
-  const { role } = useSession().me;
+  const { role } = useSignedIn().me;
   const { data, refetch } = useServerData("deletionRequests");
   const [dialog, setDialog] = useState<"data" | "team">();
   const [wasReceived, setWasReceived] = useState(false);

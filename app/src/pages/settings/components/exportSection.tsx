@@ -7,15 +7,15 @@ import { Row } from "../../../components/list/row";
 import { Section } from "../../../components/list/section";
 import { saveDownload } from "../../../device/files";
 import { preferences } from "../../../state/preferences";
-import { refreshMe } from "../../../state/session";
-import { useSession } from "../../../state/useSession";
+import { refreshMe } from "../../../state/signedIn";
+import { useSignedIn } from "../../../state/useSignedIn";
 import { useToday } from "../../../state/useToday";
 
 const KINDS = exportQuery.shape.kind.unwrap().options;
 
 export const ExportSection = () => {
   const { t } = useTranslation();
-  const { client, serverUrl } = useSession();
+  const { client, serverUrl } = useSignedIn();
   const today = useToday();
   const download = useMutation({
     mutationFn: async (kind: (typeof KINDS)[number]) => {

@@ -2,8 +2,8 @@ import { profileBody } from "@athlete-monitor/domain/api/accounts";
 import { useTranslation } from "react-i18next";
 import { FormField } from "../../../components/form/formField";
 import { useCheckedForm } from "../../../components/form/useCheckedForm";
-import { refreshMe } from "../../../state/session";
-import { useSession } from "../../../state/useSession";
+import { refreshMe } from "../../../state/signedIn";
+import { useSignedIn } from "../../../state/useSignedIn";
 import { FormDialog } from "./formDialog";
 
 interface NameDialogProps {
@@ -12,7 +12,7 @@ interface NameDialogProps {
 
 export const NameDialog = ({ onClose }: NameDialogProps) => {
   const { t } = useTranslation();
-  const { client, me } = useSession();
+  const { client, me } = useSignedIn();
   const form = useCheckedForm({
     schema: profileBody,
     defaultValues: { displayName: me.user.displayName },

@@ -2,9 +2,9 @@ import { PASSWORD_MIN_LENGTH, passwordBody } from "@athlete-monitor/domain/api/a
 import { useTranslation } from "react-i18next";
 import { FormField } from "../../../components/form/formField";
 import { useCheckedForm } from "../../../components/form/useCheckedForm";
-import { refreshMe } from "../../../state/session";
+import { refreshMe } from "../../../state/signedIn";
 import { inBackground } from "../../../state/store";
-import { useSession } from "../../../state/useSession";
+import { useSignedIn } from "../../../state/useSignedIn";
 import { FormDialog } from "./formDialog";
 
 interface PasswordDialogProps {
@@ -14,7 +14,7 @@ interface PasswordDialogProps {
 
 export const PasswordDialog = ({ onChanged, onClose }: PasswordDialogProps) => {
   const { t } = useTranslation();
-  const { client, me } = useSession();
+  const { client, me } = useSignedIn();
   const form = useCheckedForm({
     schema: passwordBody,
     defaultValues: { currentPassword: me.canResetPassword ? undefined : "", newPassword: "" },

@@ -3,13 +3,13 @@ import { useTranslation } from "react-i18next";
 import { Banner } from "../../../components/banner/banner";
 import { Row } from "../../../components/list/row";
 import { Section } from "../../../components/list/section";
-import { useSession } from "../../../state/useSession";
+import { useSignedIn } from "../../../state/useSignedIn";
 import { NameDialog } from "./nameDialog";
 import { PasswordDialog } from "./passwordDialog";
 
 export const ProfileSection = () => {
   const { t } = useTranslation();
-  const { user } = useSession().me;
+  const { user } = useSignedIn().me;
   const [dialog, setDialog] = useState<"name" | "password">();
   const [hasNewPassword, setHasNewPassword] = useState(false);
   const close = () => setDialog(undefined);

@@ -1,19 +1,19 @@
 import type { Member } from "@athlete-monitor/domain/api/teams";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useServerData } from "../../../api/useServerData";
 import { PageList } from "../../../components/list/pageList";
 import { Row } from "../../../components/list/row";
 import { NoAthletes } from "../../../components/noAthletes/noAthletes";
 import { NotLoaded } from "../../../components/notLoaded/notLoaded";
 import { Page } from "../../../components/page/page";
-import type { ScreenProps } from "../../../navigators/routes";
-import { useSession } from "../../../state/useSession";
+import type { ScreenProps } from "../../../helpers/routes";
+import { useServerData } from "../../../state/useServerData";
+import { useSignedIn } from "../../../state/useSignedIn";
 import { MemberDialog } from "./components/memberDialog";
 
 const RosterPage = ({ navigation }: ScreenProps<"Roster">) => {
   const { t } = useTranslation();
-  const { user } = useSession().me;
+  const { user } = useSignedIn().me;
   const query = useServerData("members");
   const [chosen, setChosen] = useState<Member>();
   const members = query.data?.members;

@@ -8,30 +8,19 @@ import { Button } from "../../../components/button/button";
 import { Dialog } from "../../../components/dialog/dialog";
 import { servedFrom } from "../../../device/host";
 import { onSignInLink, phoneAppLink, type SignInLink } from "../../../device/links";
-import { transportTo } from "../../../state/connection";
-import { refreshMe, signIn, signOut } from "../../../state/session";
+import { signInByLink } from "../../../state/signInByLink";
 import { inBackground } from "../../../state/store";
-import { SessionContext } from "../../../state/useSession";
+import { SignedInContext } from "../../../state/useSignedIn";
 
 /** A link is spent only by a tap here: mail scanners open links, and anyone can send one. */
 export const SignInLinkDialog = () => {
   const { t } = useTranslation();
-  const session = useContext(SessionContext);
+  const signedIn = useContext(SignedInContext);
   const [link, setLink] = useState<SignInLink | null>(null);
   useEffect(() => onSignInLink(setLink), []);
 
   const redeem = useMutation({
-    mutationFn: async ({ token, serverUrl }: { token: string; serverUrl: string }) => {
-      // As the signed-in user where possible, which tells the server to leave their password alone.
-      const isSameServer = session?.serverUrl === serverUrl;
-      // The route is public and so never says 401: another call has to renew a stale token.
-      if (isSameServer) await refreshMe();
-      const { call } = isSameServer ? session.client : transportTo(serverUrl);
-      const answer = await call("redeemLink", { body: { token } });
-      if (session && !(isSameServer && session.me.user.id === answer.user.id))
-        await signOut(session);
-      await signIn(serverUrl, answer);
-    },
+    mutationFn: (checked: { token: string; serverUrl: string }) => signInByLink(checked, signedIn),
     onSuccess: () => setLink(null),
   });
 
@@ -43,14 +32,14 @@ export const SignInLinkDialog = () => {
     redeem.reset();
     setLink(null);
   };
-  const facts = { server: serverUrl, name: session?.me.user.displayName };
+  const facts = { server: serverUrl, name: signedIn?.me.user.displayName };
 
   return (
     <Dialog
       title={t("link.title")}
       message={
         serverUrl
-          ? t(session ? "link.replaces" : "link.message", facts)
+          ? t(signedIn ? "link.replaces" : "link.message", facts)
           : t("input.insecureAddress")
       }
       onClose={close}

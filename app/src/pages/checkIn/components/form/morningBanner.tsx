@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { DueBanner } from "../../../../components/athletePrompts/reminderBanners";
 import { Banner } from "../../../../components/banner/banner";
-import { useFormats } from "../../../../helpers/useFormats";
+import { useFormats } from "../../../../locales/useFormats";
 import { hasUnsentAnswers, type Draft } from "../../../../state/draft";
 import { useRecords } from "../../../../state/useRecords";
 import { useToday } from "../../../../state/useToday";

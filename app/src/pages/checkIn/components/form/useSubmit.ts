@@ -3,12 +3,12 @@ import { useRef, useState } from "react";
 import { Keyboard } from "react-native";
 import { readDraft } from "../../../../state/draft";
 import { useRecords } from "../../../../state/useRecords";
-import { useSession, useTeam } from "../../../../state/useSession";
+import { useSignedIn, useTeam } from "../../../../state/useSignedIn";
 import { useDraftEditor } from "../../useDraft";
 
 /** Saves the draft as today's check-in, or points to what stops it. */
 export const useSubmit = () => {
-  const { sync } = useSession();
+  const { sync } = useSignedIn();
   const team = useTeam();
   const { lastSleepHours } = useRecords();
   const draft = useDraftEditor();

@@ -3,8 +3,8 @@ import { endOfDay, isSameWallClock } from "@athlete-monitor/domain/teamDay";
 import { useTranslation } from "react-i18next";
 import { Text } from "../../../../components/text/text";
 import { deviceTimeZone } from "../../../../device/locale";
-import { useFormats } from "../../../../helpers/useFormats";
-import { useTeam } from "../../../../state/useSession";
+import { useFormats } from "../../../../locales/useFormats";
+import { useTeam } from "../../../../state/useSignedIn";
 import { useResultStyles } from "./resultStyles";
 
 interface EditWindowProps {

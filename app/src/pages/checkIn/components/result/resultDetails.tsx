@@ -10,7 +10,7 @@ import { TotalsChart } from "../../../../components/dayChart/totalsChart";
 import { Heading } from "../../../../components/text/text";
 import { draftOf } from "../../../../state/draft";
 import { useRecords } from "../../../../state/useRecords";
-import { useSession } from "../../../../state/useSession";
+import { useSignedIn } from "../../../../state/useSignedIn";
 import { EditWindow } from "./editWindow";
 import { useResultStyles } from "./resultStyles";
 
@@ -23,7 +23,7 @@ export const ResultDetails = ({ entry }: ResultDetailsProps) => {
   const { t } = useTranslation();
   const styles = useResultStyles();
   const navigation = useNavigation();
-  const { draft } = useSession();
+  const { draft } = useSignedIn();
   const { entries } = useRecords();
   return (
     <>

@@ -14,9 +14,9 @@ import { AccessibilityInfo, View } from "react-native";
 import { Card } from "../../../../components/card/card";
 import { Icon, type IconName } from "../../../../components/icon/icon";
 import { Heading, Text } from "../../../../components/text/text";
-import { useFormats } from "../../../../helpers/useFormats";
+import { useFormats } from "../../../../locales/useFormats";
 import { useRecords } from "../../../../state/useRecords";
-import { useSession } from "../../../../state/useSession";
+import { useSignedIn } from "../../../../state/useSignedIn";
 import { isSeenByStaff } from "../../../../sync/records";
 import { Total } from "../total";
 import { useResultStyles } from "./resultStyles";
@@ -60,7 +60,7 @@ export const ScoreCard = ({ entry }: ScoreCardProps) => {
   const formats = useFormats();
   const styles = useResultStyles();
   const records = useRecords();
-  const { pending } = useAtomValue(useSession().sync.outboxAtom);
+  const { pending } = useAtomValue(useSignedIn().sync.outboxAtom);
   const isQueued = pending.some(({ table, date }) => table === "wellness" && date === entry.date);
   const isSeen = isSeenByStaff(records, entry.date);
   // Staff often look after the athlete has put the phone away, so yesterday's answer counts too.

@@ -1,10 +1,10 @@
 import type { Session } from "@athlete-monitor/domain/api/sessions";
 import { nextStamp } from "@athlete-monitor/domain/stamps";
 import { useTranslation } from "react-i18next";
-import { useServerAction } from "../../../../api/useServerData";
 import { Dialog } from "../../../../components/dialog/dialog";
 import { RatingForm } from "../../../../components/rating/ratingForm";
 import { clock } from "../../../../state/connection";
+import { useServerAction } from "../../../../state/useServerData";
 import type { RatingPayload } from "../../../../sync/outbox";
 
 interface RatingDialogProps {

@@ -4,7 +4,7 @@ import { Text } from "../../../../components/text/text";
 import { FieldError } from "../../../../components/textField/fieldError";
 import { useTextFieldStyles } from "../../../../components/textField/textFieldStyles";
 import { DatePicker } from "../../../../device/datePicker";
-import { useFormats } from "../../../../helpers/useFormats";
+import { useFormats } from "../../../../locales/useFormats";
 import { useTheme } from "../../../../themes/useTheme";
 import { useSessionFormStyles } from "../sessionFormPageStyles";
 

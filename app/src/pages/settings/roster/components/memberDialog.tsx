@@ -5,7 +5,7 @@ import type { Client } from "../../../../api/client";
 import { Button } from "../../../../components/button/button";
 import { ConfirmDialog } from "../../../../components/confirm/confirmDialog";
 import { Dialog } from "../../../../components/dialog/dialog";
-import { refreshMe } from "../../../../state/session";
+import { refreshMe } from "../../../../state/signedIn";
 
 interface MemberDialogProps {
   member: Member;

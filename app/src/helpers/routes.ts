@@ -1,6 +1,5 @@
-import type { LinkingOptions, NavigatorScreenParams } from "@react-navigation/native";
+import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { StackScreenProps } from "@react-navigation/stack";
-import { Platform } from "react-native";
 
 export type TabRoutes = {
   CheckIn: undefined;
@@ -35,34 +34,3 @@ declare global {
     interface RootParamList extends StackRoutes {}
   }
 }
-
-/** Gives screens an address in a browser, so that its Back button and a reload work. */
-export const linking: LinkingOptions<StackRoutes> = {
-  enabled: Platform.OS === "web",
-  prefixes: [],
-  config: {
-    path: "app",
-    initialRouteName: "Tabs",
-    screens: {
-      SignIn: "sign-in",
-      TeamSetup: "team",
-      Account: "account",
-      Tabs: {
-        screens: {
-          CheckIn: "check-in",
-          History: "history",
-          Dashboard: "dashboard",
-          Sessions: "sessions",
-          Insights: "insights",
-          Settings: "settings",
-        },
-      },
-      RateSession: "rate",
-      Invite: "invite",
-      Athlete: "athletes/:athleteId",
-      Session: "sessions/:sessionId",
-      SessionForm: "session-form",
-      Roster: "roster",
-    },
-  },
-};

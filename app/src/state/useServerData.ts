@@ -1,16 +1,16 @@
 import type { ReadCallName, RequestArgs } from "@athlete-monitor/domain/api/request";
 import { useIsFocused } from "@react-navigation/native";
 import { useMutation, useQuery } from "@tanstack/react-query";
-import { queryClient } from "../state/queryClient";
-import { useSession } from "../state/useSession";
-import type { Client } from "./client";
+import type { Client } from "../api/client";
+import { queryClient } from "./queryClient";
+import { useSignedIn } from "./useSignedIn";
 
 /** A GET that follows the server's changes while its screen is in front. */
 export const useServerData = <Name extends ReadCallName>(
   name: Name,
   ...args: RequestArgs<Name>
 ) => {
-  const { client, folder } = useSession();
+  const { client, folder } = useSignedIn();
   return useQuery({
     queryKey: [folder, name, ...args],
     queryFn: () => client.call(name, ...args),
@@ -22,7 +22,7 @@ export const useServerData = <Name extends ReadCallName>(
 export const useServerAction = <Input = void, Answer = unknown>(
   action: (client: Client, input: Input) => Promise<Answer>,
 ) => {
-  const { client } = useSession();
+  const { client } = useSignedIn();
   return useMutation({
     mutationFn: (input: Input) => action(client, input),
     onSuccess: () => queryClient.invalidateQueries(),

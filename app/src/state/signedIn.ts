@@ -23,63 +23,61 @@ const account = createStored(
   null,
 );
 
-export interface Session extends Workspace {
+export interface SignedIn extends Workspace {
   me: Me;
 }
 
 /** Undefined until the disk has been read; null when nobody is signed in. */
-export const sessionAtom = atom<Session | null | undefined>(undefined);
+export const signedInAtom = atom<SignedIn | null | undefined>(undefined);
 /** The server ended the sign-in, which Sign-in explains. */
 export const hasExpiredAtom = atom(false);
 
-const isOwnerOf = (session: Session, other: { serverUrl: string; me: Me } | null) =>
-  other?.serverUrl === session.serverUrl && other.me.user.id === session.me.user.id;
+const isOwnerOf = (signedIn: SignedIn, other: { serverUrl: string; me: Me } | null) =>
+  other?.serverUrl === signedIn.serverUrl && other.me.user.id === signedIn.me.user.id;
 
-/** Forgets this session's user, and never one who has signed in since. The queue stays. */
-const forget = async (session: Session) => {
-  const owner = { serverUrl: session.serverUrl, userId: session.me.user.id };
-  await account.update((current) => (isOwnerOf(session, current) ? null : current));
+/** Forgets this user, and never one who has signed in since. The queue stays. */
+const forget = async (signedIn: SignedIn) => {
+  const owner = { serverUrl: signedIn.serverUrl, userId: signedIn.me.user.id };
+  await account.update((current) => (isOwnerOf(signedIn, current) ? null : current));
   if (await readTokens(vault, owner)) await vault.clear();
   await followAccount();
 };
 
 const expire = (folder: string) => {
-  const session = store.get(sessionAtom);
-  if (session?.folder !== folder || !account.get()) return;
+  const signedIn = store.get(signedInAtom);
+  if (signedIn?.folder !== folder || !account.get()) return;
   store.set(hasExpiredAtom, true);
-  inBackground(forget(session));
+  inBackground(forget(signedIn));
 };
 
 /** Makes the open workspace match the stored account, which another tab can change too. */
 const followAccount = coalesce(async () => {
-  const signedIn = account.get();
-  const previous = store.get(sessionAtom);
-  const folder = signedIn && folderOf(signedIn.serverUrl, signedIn.me);
-  if (signedIn && previous?.folder === folder) {
-    const isSame = JSON.stringify(previous.me) === JSON.stringify(signedIn.me);
-    if (!isSame) store.set(sessionAtom, { ...previous, me: signedIn.me });
+  const stored = account.get();
+  const previous = store.get(signedInAtom);
+  const folder = stored && folderOf(stored.serverUrl, stored.me);
+  if (stored && previous?.folder === folder) {
+    const isSame = JSON.stringify(previous.me) === JSON.stringify(stored.me);
+    if (!isSame) store.set(signedInAtom, { ...previous, me: stored.me });
     return;
   }
   await previous?.close();
   queryClient.clear();
   const workspace =
-    signedIn &&
-    folder &&
-    (await openWorkspace(signedIn.serverUrl, signedIn.me, () => expire(folder)));
-  store.set(sessionAtom, workspace ? { ...workspace, me: signedIn.me } : null);
+    stored && folder && (await openWorkspace(stored.serverUrl, stored.me, () => expire(folder)));
+  store.set(signedInAtom, workspace ? { ...workspace, me: stored.me } : null);
   await removeWhere(storage.disk, (key) => isOthersCache(key, folder));
-  if (signedIn?.me.role !== "athlete") await clearReminders();
+  if (stored?.me.role !== "athlete") await clearReminders();
 });
 
 /** Reads the disk, and nothing else: launch never waits for the network. */
-export const restoreSession = async (): Promise<void> => {
+export const restoreSignIn = async (): Promise<void> => {
   try {
     await Promise.all([preferences.load(), clock.offset.load(), account.load()]);
     await followAccount();
   } catch (error) {
     // Sign-in with the reason is better than a blank screen.
     report(error);
-    store.set(sessionAtom, (session) => session ?? null);
+    store.set(signedInAtom, (signedIn) => signedIn ?? null);
   }
   store.sub(account.atom, () => inBackground(followAccount()));
 };
@@ -95,12 +93,12 @@ export const signIn = async (serverUrl: string, answer: SignIn): Promise<void> =
 
 /** Asks the server who the user is now. A new team or role changes the screens. */
 export const refreshMe = coalesce(async () => {
-  const session = store.get(sessionAtom);
-  if (!session) return;
-  const me = await session.client.call("me");
+  const signedIn = store.get(signedInAtom);
+  if (!signedIn) return;
+  const me = await signedIn.client.call("me");
   if (JSON.stringify(me) === JSON.stringify(account.get()?.me)) return;
   await account.update((current) =>
-    isOwnerOf(session, current) ? { serverUrl: session.serverUrl, me } : current,
+    isOwnerOf(signedIn, current) ? { serverUrl: signedIn.serverUrl, me } : current,
   );
   await followAccount();
 });
@@ -109,8 +107,8 @@ export const refreshMe = coalesce(async () => {
 const LOGOUT_WAIT_MS = 3_000;
 
 /** Ends the sign-in and wipes caches, drafts and reminders. What is queued stays for this user. */
-export const signOut = async (session: Session): Promise<void> => {
-  await waitAtMost(session.client.call("logOut").catch(report), LOGOUT_WAIT_MS);
-  await forget(session);
+export const signOut = async (signedIn: SignedIn): Promise<void> => {
+  await waitAtMost(signedIn.client.call("logOut").catch(report), LOGOUT_WAIT_MS);
+  await forget(signedIn);
   store.set(hasExpiredAtom, false);
 };
