@@ -73,7 +73,7 @@ let names: Intl.Collator | undefined;
 export const byDisplayName = (a: { displayName: string }, b: { displayName: string }): number =>
   (names ??= new Intl.Collator("en", { numeric: true })).compare(a.displayName, b.displayName);
 
-export const inReadingOrder = (cards: readonly AthleteCard[]): AthleteCard[] =>
+export const inReadingOrder = <Card extends AthleteCard>(cards: readonly Card[]): Card[] =>
   cards
     .map((card) => ({ card, urgency: urgencyOf(card) }))
     .sort((a, b) => a.urgency - b.urgency || byDisplayName(a.card, b.card))

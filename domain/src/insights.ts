@@ -1,6 +1,6 @@
 import { FLAG_KINDS, type FlagChip, type FlagKind } from "./api/flags";
-import type { Insight } from "./api/insights";
-import type { AthleteCard } from "./api/monitoring";
+import type { InsightSeverity } from "./api/insights";
+import type { KnownCard } from "./api/monitoring";
 import { daysBetween, type CalendarDate } from "./calendar";
 import type { LoadDay, RiskBand } from "./load";
 import {
@@ -13,7 +13,7 @@ import {
   type WellnessScores,
 } from "./wellness";
 
-type Severity = Insight["severity"];
+type Severity = InsightSeverity;
 
 /** The numbers of a check-in. */
 export type ScoredDay = DatedTotal & WellnessScores & { sleepHours: number };
@@ -79,7 +79,7 @@ const fallenItemOf = (latest: ScoredDay, earlier: readonly ScoredDay[]) => {
 };
 
 /** `entries` are the athlete's check-ins from 28 days before `date`, oldest first. */
-const factsOf = (card: AthleteCard, entries: readonly ScoredDay[], date: CalendarDate) => {
+const factsOf = (card: KnownCard, entries: readonly ScoredDay[], date: CalendarDate) => {
   const last = entries.at(-1);
   const latest = last && daysBetween(last.date, date) < SPARKLINE_DAYS ? last : null;
   const baseline = baselineBefore(latest?.date ?? date, entries);
@@ -102,7 +102,7 @@ const rankOf = ({ flags: [first], riskBand }: Pick<AthleteFacts, "flags" | "risk
 
 /** Labels athletes A1, A2 and so on, most pressing first. Ties go by id, so order shows no name. */
 export const labelAthletes = (
-  cards: readonly AthleteCard[],
+  cards: readonly KnownCard[],
   entries: ReadonlyMap<string, readonly ScoredDay[]>,
   date: CalendarDate,
 ): { athleteId: string; facts: AthleteFacts }[] =>

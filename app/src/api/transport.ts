@@ -4,15 +4,17 @@ import { SERVER_TIME_HEADER } from "@athlete-monitor/domain/api/fields";
 import {
   pathOf,
   type AnswerOf,
+  type CallName,
   type JsonCallName,
   type RequestArgs,
 } from "@athlete-monitor/domain/api/request";
-import { Refusal, Unreachable } from "../helpers/failures";
+import type * as z from "zod";
+import { NotUnderstood, Refusal, Unreachable } from "../helpers/failures";
 import { parseJson } from "../helpers/parseJson";
 
 const TIMEOUT_MS = 10_000;
 
-/** Resolves with the checked answer; rejects with `Refusal` or `Unreachable`. */
+/** Resolves with the checked answer; rejects with `Refusal`, `NotUnderstood` or `Unreachable`. */
 export type Caller = <Name extends JsonCallName>(
   name: Name,
   ...args: RequestArgs<Name>
@@ -31,10 +33,12 @@ export interface TransportOptions {
   /** `serverTime` was read between the phone's `sentAt` and now. */
   onContact: (serverTime: number, sentAt: number) => void;
   onNoContact: () => void;
+  /** After each contact: whether this release could read what the server said. */
+  onAnswer: (name: CallName, isUnderstood: boolean) => void;
 }
 
 export const createTransport = (options: TransportOptions): Transport => {
-  const { serverUrl, fetch, phoneNow, onContact, onNoContact } = options;
+  const { serverUrl, fetch, phoneNow, onContact, onNoContact, onAnswer } = options;
 
   const unreachable = (cause?: unknown) => {
     onNoContact();
@@ -75,13 +79,18 @@ export const createTransport = (options: TransportOptions): Transport => {
         accessToken,
       );
       const serverTime = Number(response.headers.get(SERVER_TIME_HEADER));
-      const answer = response.ok ? call.answer.safeParse(json).data : undefined;
-      const refusal = response.ok ? undefined : errorAnswer.safeParse(json).data;
       // A proxy can answer in JSON of the same shape, but not with the server's own header.
-      if (!serverTime || (answer ?? refusal) === undefined) throw unreachable();
+      if (!serverTime) throw unreachable();
       onContact(serverTime, sentAt);
-      if (refusal) throw new Refusal(response.status, refusal.error);
-      return answer as AnswerOf<typeof name>;
+
+      const understand = <Answer>(schema: z.ZodType<Answer>) => {
+        const read = schema.safeParse(json);
+        onAnswer(name, read.success);
+        if (!read.success) throw new NotUnderstood(read.error);
+        return read.data;
+      };
+      if (!response.ok) throw new Refusal(response.status, understand(errorAnswer).error);
+      return understand<unknown>(call.answer) as AnswerOf<typeof name>;
     };
 
   return { call: callerFor(), withToken: callerFor };

@@ -5,6 +5,13 @@ export class Unreachable extends Error {
   }
 }
 
+/** The server itself answered, in a way that this release cannot read. Only an update helps. */
+export class NotUnderstood extends Error {
+  constructor(cause: unknown) {
+    super("The server's answer could not be understood", { cause });
+  }
+}
+
 /** The server itself said no. */
 export class Refusal extends Error {
   readonly status: number;
@@ -32,9 +39,10 @@ export class DiskFailure extends Error {
   }
 }
 
-/** Whether the same call could succeed later. */
+/** Whether the same call could succeed later, so that no write or sign-in is given up over it. */
 export const isTransient = (error: unknown): boolean =>
   error instanceof Unreachable ||
+  error instanceof NotUnderstood ||
   (error instanceof Refusal && (error.status >= 500 || [408, 429].includes(error.status)));
 
 /** The thing is gone, or no longer this user's to see, so an earlier copy must not be shown. */

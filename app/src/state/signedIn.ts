@@ -9,7 +9,7 @@ import { waitAtMost } from "../helpers/waitAtMost";
 import { removeWhere } from "../storage/disk";
 import { isOthersCache } from "../storage/keys";
 import { createStored } from "../storage/stored";
-import { clock, transportTo } from "./connection";
+import { clock, transportTo, unreadableCallsAtom } from "./connection";
 import { changePreferences, preferences } from "./preferences";
 import { queryClient } from "./queryClient";
 import { inBackground, report, storage, store } from "./store";
@@ -62,6 +62,7 @@ const followAccount = coalesce(async () => {
   }
   await previous?.close();
   queryClient.clear();
+  store.set(unreadableCallsAtom, []);
   const workspace =
     stored && folder && (await openWorkspace(stored.serverUrl, stored.me, () => expire(folder)));
   store.set(signedInAtom, workspace ? { ...workspace, me: stored.me } : null);

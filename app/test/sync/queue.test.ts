@@ -3,6 +3,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { DAY_MS } from "@athlete-monitor/domain/calendar";
 import { expect, onTestFinished, test } from "vitest";
 import { startTestServer } from "../../../server/test/support/testServer";
+import { NotUnderstood } from "../../src/helpers/failures";
 import { SET_ASIDE_PREFIX, isOthersCache, outboxKey } from "../../src/storage/keys";
 
 import { RETRIES_PER_ROUND, retryDelay } from "../../src/sync/backoff";
@@ -53,6 +54,24 @@ test("a round is a first try and five retries, after which the write is parked a
 
   phone.setNetwork("pass");
   await phone.app.sync.startRound();
+  expect(await totals()).toEqual({ [MONDAY]: 15 });
+});
+
+test("a write whose answer cannot be understood stays queued, and so does the sign-in", async () => {
+  const { server, phone, save, totals, drained } = await setUp();
+  // An hour on, the token has expired, so the refresh is not understood either.
+  server.setClock(`${MONDAY}T08:30:00Z`);
+  phone.setNetwork("newerServer", ["pass"]);
+  await save(3);
+  await expect.poll(() => phone.app.outbox().pending[0]?.attempts).toBe(1 + RETRIES_PER_ROUND);
+  expect(phone.count("POST /auth/refresh")).toBe(1);
+  await expect(phone.app.askWhoIAm()).rejects.toThrow(NotUnderstood);
+  expect(phone.reports).toEqual([]);
+
+  phone.setNetwork("pass");
+  await phone.app.sync.startRound();
+  await drained();
+  expect(phone.app.outbox().setbacks).toEqual([]);
   expect(await totals()).toEqual({ [MONDAY]: 15 });
 });
 

@@ -24,6 +24,7 @@ export const FATES = [
   "5xx",
   "portal",
   "proxy403",
+  "newerServer",
 ] as const;
 export type Fate = (typeof FATES)[number];
 
@@ -67,6 +68,10 @@ export const createPhone = async (server: TestServer, team: Team, person: Person
     }
     if (fate === "slow") await sleep(8);
     const response = await fetch(url, request);
+    if (fate === "newerServer") {
+      const { status, headers } = response;
+      return Response.json({ reshaped: await response.json() }, { status, headers });
+    }
     if (fate !== "lostReply") return response;
     await response.text();
     throw new TypeError("Network request failed");
@@ -107,6 +112,7 @@ export const createPhone = async (server: TestServer, team: Team, person: Person
       phoneNow,
       onContact: clock.observe,
       onNoContact: () => undefined,
+      onAnswer: () => undefined,
     });
     const onSignedOut = () => phone.reports.push("signed out");
     const client = createClient({

@@ -1,8 +1,15 @@
 import * as z from "zod";
 import { LANGUAGES } from "../languages";
-import { idField } from "./fields";
+import { idField, openEnum } from "./fields";
 
 export const INSIGHTS_PER_DAY = 20;
+
+export const INSIGHT_SEVERITIES = ["info", "watch", "act"] as const;
+export type InsightSeverity = (typeof INSIGHT_SEVERITIES)[number];
+export const INSIGHT_STATUSES = ["pending", "ready", "failed"] as const;
+export type InsightStatus = (typeof INSIGHT_STATUSES)[number];
+export const INSIGHT_SOURCES = ["model", "rules"] as const;
+export type InsightSource = (typeof INSIGHT_SOURCES)[number];
 
 export const insightBody = z
   .object({ athleteId: idField.optional(), team: z.literal(true).optional() })
@@ -17,13 +24,13 @@ export const insightSchema = z.object({
   athleteId: z.string().nullable(),
   athleteName: z.string().nullable(),
   createdAt: z.string(),
-  severity: z.enum(["info", "watch", "act"]),
+  severity: openEnum(INSIGHT_SEVERITIES),
   /** Empty unless ready. Names stand where the model saw labels. */
   text: z.string(),
   inputsFrom: z.string(),
   inputsTo: z.string(),
-  status: z.enum(["pending", "ready", "failed"]),
-  source: z.enum(["model", "rules"]),
+  status: openEnum(INSIGHT_STATUSES),
+  source: openEnum(INSIGHT_SOURCES),
 });
 export type Insight = z.infer<typeof insightSchema>;
 

@@ -1,13 +1,13 @@
 import * as z from "zod";
 import { daysBetween } from "../calendar";
-import { RISK_BANDS } from "../load";
-import { TEXT_LIMITS, dateField, requiredText } from "./fields";
+import { RISK_BANDS, type RiskBand } from "../load";
+import { TEXT_LIMITS, dateField, openEnum, requiredText } from "./fields";
 import { flagChipSchema, flagSchema } from "./flags";
 import { entrySchema } from "./wellness";
 
 const METRICS_MAX_DAYS = 731;
 
-const ratio = { acwr: z.number().nullable(), riskBand: z.enum(RISK_BANDS) };
+const ratio = { acwr: z.number().nullable(), riskBand: openEnum(RISK_BANDS) };
 
 export const dashboardQuery = z.object({ date: dateField.optional() });
 
@@ -23,6 +23,11 @@ export const cardSchema = z.object({
   flags: z.array(flagChipSchema),
 });
 export type AthleteCard = z.infer<typeof cardSchema>;
+
+/** A card as the server makes it, with none of a later release's values. */
+export interface KnownCard extends AthleteCard {
+  riskBand: RiskBand;
+}
 
 /** Cards come in reading order: flagged athletes first, then by name. */
 export const dashboardAnswer = z.object({

@@ -1,11 +1,12 @@
 import * as z from "zod";
 import { LANGUAGES } from "../languages";
-import { TEXT_LIMITS, requiredText } from "./fields";
+import { TEXT_LIMITS, openEnum, requiredText } from "./fields";
 
-const scope = z.enum(["my_data", "team"]);
+export const DELETION_SCOPES = ["my_data", "team"] as const;
+export const DELETION_STATUSES = ["received", "done"] as const;
 
 export const deletionBody = z.object({
-  scope,
+  scope: z.enum(DELETION_SCOPES),
   closeAccount: z.boolean().optional(),
   /** Required with the scope `team`. */
   confirmName: requiredText(TEXT_LIMITS.teamName).optional(),
@@ -13,8 +14,8 @@ export const deletionBody = z.object({
 
 export const deletionSchema = z.object({
   id: z.string(),
-  scope,
-  status: z.enum(["received", "done"]),
+  scope: openEnum(DELETION_SCOPES),
+  status: openEnum(DELETION_STATUSES),
   createdAt: z.string(),
 });
 /** The caller's own, newest first. */

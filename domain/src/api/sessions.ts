@@ -1,9 +1,11 @@
 import * as z from "zod";
 import { MINUTES_RANGE, RPE_RANGE } from "../load";
-import { dateField, idField, queuedWriteFields, wholeNumber } from "./fields";
+import { dateField, idField, openEnum, queuedWriteFields, wholeNumber } from "./fields";
 
 export const SESSION_TYPES = ["training", "match", "gym", "rehab", "other"] as const;
 export type SessionType = (typeof SESSION_TYPES)[number];
+export const LOAD_STATUSES = ["pending", "rated", "skipped"] as const;
+export type LoadStatus = (typeof LOAD_STATUSES)[number];
 const SESSION_MAX_ATHLETES = 1000;
 export const SESSIONS_PAGE_SIZE = 30;
 
@@ -37,7 +39,7 @@ export const sessionLoadSchema = z.object({
   rpe: z.number().nullable(),
   minutes: z.number(),
   load: z.number(),
-  status: z.enum(["pending", "rated", "skipped"]),
+  status: openEnum(LOAD_STATUSES),
   /** Null until someone rates or skips it. */
   updatedAt: z.string().nullable(),
 });
@@ -45,7 +47,11 @@ export type SessionLoad = z.infer<typeof sessionLoadSchema>;
 
 export const ratingAnswer = z.object({ applied: z.boolean(), sessionLoad: sessionLoadSchema });
 
-const sessionFacts = { date: z.string(), type: z.enum(SESSION_TYPES), plannedMinutes: z.number() };
+const sessionFacts = {
+  date: z.string(),
+  type: openEnum(SESSION_TYPES),
+  plannedMinutes: z.number(),
+};
 
 export const sessionSchema = z.object({
   id: z.string(),

@@ -1,5 +1,9 @@
-import type { Insight } from "@athlete-monitor/domain/api/insights";
-import type { SessionLoad, SessionType } from "@athlete-monitor/domain/api/sessions";
+import type {
+  InsightSeverity,
+  InsightSource,
+  InsightStatus,
+} from "@athlete-monitor/domain/api/insights";
+import type { LoadStatus, SessionType } from "@athlete-monitor/domain/api/sessions";
 import type { Answers } from "@athlete-monitor/domain/api/wellness";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import type { Language } from "@athlete-monitor/domain/languages";
@@ -99,7 +103,7 @@ export interface Tables {
     rpe: number | null;
     minutes: number;
     load: number;
-    status: SessionLoad["status"];
+    status: LoadStatus;
     enteredBy: string | null;
     updatedAt: Instant | null;
   };
@@ -116,8 +120,12 @@ export interface Tables {
       resolvedAt: Instant | null;
     };
   notes: AthleteKey & { id: string; text: string; authorId: string | null; createdAt: Instant };
-  insights: Pick<Insight, "severity" | "text" | "status" | "source"> & {
+  insights: {
     id: string;
+    severity: InsightSeverity;
+    text: string;
+    status: InsightStatus;
+    source: InsightSource;
     teamId: string;
     athleteId: string | null;
     inputsFrom: CalendarDate;

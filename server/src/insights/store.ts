@@ -1,5 +1,9 @@
 import { randomUUID } from "node:crypto";
-import { INSIGHTS_PER_DAY, type Insight } from "@athlete-monitor/domain/api/insights";
+import {
+  INSIGHTS_PER_DAY,
+  type Insight,
+  type InsightSource,
+} from "@athlete-monitor/domain/api/insights";
 import type { Team } from "@athlete-monitor/domain/api/teams";
 import { labelsIn, withNames, worstSeverity } from "@athlete-monitor/domain/insights";
 import { summaryByRules } from "@athlete-monitor/domain/insightsSummary";
@@ -19,7 +23,7 @@ interface Request {
   team: Team;
   athleteId?: string;
   language: Language;
-  source: Insight["source"];
+  source: InsightSource;
 }
 
 /**

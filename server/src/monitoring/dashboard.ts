@@ -1,4 +1,4 @@
-import type { AthleteCard, Dashboard } from "@athlete-monitor/domain/api/monitoring";
+import type { Dashboard, KnownCard } from "@athlete-monitor/domain/api/monitoring";
 import type { Team } from "@athlete-monitor/domain/api/teams";
 import { addDays, type CalendarDate } from "@athlete-monitor/domain/calendar";
 import { chipsOf, inReadingOrder } from "@athlete-monitor/domain/flagDisplay";
@@ -59,7 +59,7 @@ export const readDashboard = async (
   team: Team,
   now: number,
   askedDate?: CalendarDate,
-): Promise<Dashboard> => {
+): Promise<Omit<Dashboard, "cards"> & { cards: KnownCard[] }> => {
   const today = dateIn(team.timezone, now);
   const date = askedDate ?? today;
   const isPast = date < today;
@@ -70,7 +70,7 @@ export const readDashboard = async (
   ]);
   const chipsByAthlete = groupByAthlete(chips);
 
-  const cards = roster.map((row): AthleteCard => ({
+  const cards = roster.map((row): KnownCard => ({
     athleteId: row.userId,
     displayName: row.displayName,
     wellnessTotal: row.total,

@@ -1,14 +1,22 @@
-import type { Insight } from "@athlete-monitor/domain/api/insights";
+import { isOneOf } from "@athlete-monitor/domain/api/fields";
+import {
+  INSIGHT_SEVERITIES,
+  INSIGHT_SOURCES,
+  INSIGHT_STATUSES,
+  type Insight,
+  type InsightSeverity,
+} from "@athlete-monitor/domain/api/insights";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 import { useFormats } from "../../locales/useFormats";
+import { wordFor } from "../../locales/wordFor";
 import { useTheme } from "../../themes/useTheme";
 import type { Tone } from "../risk/riskStyles";
 import { RiskWord } from "../risk/riskWord";
 import { Text } from "../text/text";
 import { useInsightStyles } from "./insightStyles";
 
-const TONES: Record<Insight["severity"], Tone> = { info: "neutral", watch: "amber", act: "red" };
+const TONES: Record<InsightSeverity, Tone> = { info: "neutral", watch: "amber", act: "red" };
 
 interface InsightBodyProps {
   insight: Insight;
@@ -22,21 +30,29 @@ export const InsightBody = ({ insight }: InsightBodyProps) => {
   const theme = useTheme();
   const formats = useFormats();
   const period = { from: formats.dayAndMonth(inputsFrom), to: formats.dayAndMonth(inputsTo) };
+  const tone = isOneOf(INSIGHT_SEVERITIES, severity) ? TONES[severity] : "neutral";
+  const urgency = wordFor(INSIGHT_SEVERITIES, severity, (known) =>
+    t(`insights.severities.${known}`),
+  );
+  const body = wordFor(INSIGHT_STATUSES, status, (known) =>
+    known === "ready" ? text : t(`insights.${known}`),
+  );
+  const origin = wordFor(INSIGHT_SOURCES, source, (known) =>
+    t(`insights.sources.${known}`, period),
+  );
   return (
     <>
       <Text kind="quiet">
-        <RiskWord tone={TONES[severity]}>{t(`insights.severities.${severity}`)}</RiskWord>
+        <RiskWord tone={tone}>{urgency}</RiskWord>
         {` · ${formats.moment(createdAt)}`}
       </Text>
       <View aria-live="polite" style={styles.line}>
         {status === "pending" && <ActivityIndicator aria-hidden color={theme.highlight} />}
         <Text selectable kind={status === "failed" ? "strong" : "body"} style={styles.words}>
-          {status === "ready" ? text : t(`insights.${status}`)}
+          {body}
         </Text>
       </View>
-      {status === "ready" && (
-        <Text kind="caption">{`${t("insights.advisory")} ${t(`insights.sources.${source}`, period)}`}</Text>
-      )}
+      {status === "ready" && <Text kind="caption">{`${t("insights.advisory")} ${origin}`}</Text>}
     </>
   );
 };

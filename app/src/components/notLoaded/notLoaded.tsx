@@ -1,10 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { describeError } from "../../helpers/describeError";
-import { Unreachable, isTransient } from "../../helpers/failures";
+import { NotUnderstood, Unreachable, isTransient } from "../../helpers/failures";
 import { Button } from "../button/button";
 import { EmptyState } from "../emptyState/emptyState";
 import { Loading } from "../emptyState/loading";
+import { NeedsUpdate } from "./needsUpdate";
 
 interface NotLoadedProps {
   query: { error: Error | null; isFetching: boolean; refetch: () => Promise<unknown> };
@@ -18,7 +19,8 @@ export const NotLoaded = ({ query }: NotLoadedProps) => {
   if (query.error && query.error !== error) setError(query.error);
 
   if (!error) return <Loading />;
-  // The page's own banner already has the Retry for this.
+  // The page's own banner already has the Retry for these two.
+  if (error instanceof NotUnderstood) return <NeedsUpdate />;
   if (error instanceof Unreachable) {
     return <EmptyState title={t("lists.offline")} detail={t("lists.offlineDetail")} />;
   }

@@ -1,6 +1,8 @@
-import type { SessionLoad } from "@athlete-monitor/domain/api/sessions";
+import { isOneOf } from "@athlete-monitor/domain/api/fields";
+import { LOAD_STATUSES, type SessionLoad } from "@athlete-monitor/domain/api/sessions";
 import { useTranslation } from "react-i18next";
 import { useFormats } from "../../locales/useFormats";
+import { spellOut } from "../../locales/wordFor";
 import { Row } from "../list/row";
 
 interface LoadRowProps {
@@ -13,6 +15,7 @@ interface LoadRowProps {
 export const LoadRow = ({ load: { status, rpe, minutes, load }, ...row }: LoadRowProps) => {
   const { t } = useTranslation();
   const formats = useFormats();
+  if (!isOneOf(LOAD_STATUSES, status)) return <Row {...row} detail={spellOut(status)} />;
   if (status !== "rated") return <Row {...row} detail={t(`rating.${status}`)} />;
   return (
     <Row

@@ -1,6 +1,8 @@
-import { displayRatio, type RiskBand } from "@athlete-monitor/domain/load";
+import { isOneOf, type Open } from "@athlete-monitor/domain/api/fields";
+import { RISK_BANDS, displayRatio, type RiskBand } from "@athlete-monitor/domain/load";
 import { useTranslation } from "react-i18next";
 import { useFormats } from "../../locales/useFormats";
+import { wordFor } from "../../locales/wordFor";
 import { Text } from "../text/text";
 import { useRiskStyles, type Tone } from "./riskStyles";
 import { RiskWord } from "./riskWord";
@@ -15,7 +17,7 @@ const TONES: Record<RiskBand, Tone> = {
 
 interface RatioProps {
   acwr: number | null;
-  riskBand: RiskBand;
+  riskBand: Open<RiskBand>;
   unrated: number;
 }
 
@@ -25,10 +27,12 @@ export const Ratio = ({ acwr, riskBand, unrated }: RatioProps) => {
   const styles = useRiskStyles();
   const formats = useFormats();
   const figure = acwr === null ? "" : `${formats.number(displayRatio(acwr), 2)} `;
+  const tone = isOneOf(RISK_BANDS, riskBand) ? TONES[riskBand] : "neutral";
+  const word = wordFor(RISK_BANDS, riskBand, (known) => t(`workload.bands.${known}`));
   return (
     <Text kind="quiet" style={styles.ratio}>
       {`${t("workload.ratio")} `}
-      <RiskWord tone={TONES[riskBand]}>{figure + t(`workload.bands.${riskBand}`)}</RiskWord>
+      <RiskWord tone={tone}>{figure + word}</RiskWord>
       {unrated > 0 && `, ${t("workload.unrated", { count: unrated })}`}
     </Text>
   );

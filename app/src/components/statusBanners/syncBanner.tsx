@@ -2,7 +2,7 @@ import { useAtomValue } from "jotai";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View, useWindowDimensions } from "react-native";
-import { isReachableAtom } from "../../state/connection";
+import { isReachableAtom, needsUpdateAtom } from "../../state/connection";
 import type { SignedIn } from "../../state/signedIn";
 import { syncNow } from "../../state/useKeepInSync";
 import type { PendingWrite } from "../../sync/outbox";
@@ -37,23 +37,36 @@ export const SyncBanner = ({ signedIn }: SyncBannerProps) => {
   const styles = useBannerStyles();
   const { pending } = useAtomValue(signedIn.sync.outboxAtom);
   const isReachable = useAtomValue(isReachableAtom);
+  const needsUpdate = useAtomValue(needsUpdateAtom);
   const isWaiting = useIsWaiting(pending, isReachable);
   const hasRoom = useWindowDimensions().height / useFontScale() >= ROOMY_HEIGHT;
   const [isBusy, setIsBusy] = useState(false);
-  if (!isWaiting && isReachable) return null;
+  if (!isWaiting && isReachable && !needsUpdate) return null;
 
   const retry = () => {
     setIsBusy(true);
     void syncNow(signedIn).finally(() => setIsBusy(false));
   };
-  const offlineDetail = signedIn.me.role === "athlete" ? t("sync.stillWorks") : undefined;
-  const detail = isWaiting ? t("sync.waiting", { count: pending.length }) : offlineDetail;
+  const count = pending.length;
+  const stillWorks = signedIn.me.role === "athlete" ? t("sync.stillWorks") : undefined;
+  const { icon, title, detail } =
+    needsUpdate && isReachable
+      ? {
+          icon: "download-outline" as const,
+          title: t("sync.update"),
+          detail: isWaiting ? t("sync.waitingForUpdate", { count }) : t("sync.serverIsNewer"),
+        }
+      : {
+          icon: "cloud-offline-outline" as const,
+          title: t(isWaiting ? "sync.savedOffline" : "sync.unreachable"),
+          detail: isWaiting ? t("sync.waiting", { count }) : stillWorks,
+        };
 
   return (
     <View style={styles.dock}>
       <Banner
-        icon="cloud-offline-outline"
-        title={t(isWaiting ? "sync.savedOffline" : "sync.unreachable")}
+        icon={icon}
+        title={title}
         detail={hasRoom ? detail : undefined}
         actions={[{ label: t("common.retry"), icon: "refresh", onPress: retry, isBusy }]}
       />

@@ -1,7 +1,6 @@
 import { addDays, datesEnding } from "@athlete-monitor/domain/calendar";
 import { BASELINE_DAYS, baselineBefore, usualTotal } from "@athlete-monitor/domain/wellness";
 import { useNavigation } from "@react-navigation/native";
-import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { RatingsBanner } from "../../components/athletePrompts/ratingsBanner";
 import { DueBanner } from "../../components/athletePrompts/reminderBanners";
@@ -11,10 +10,9 @@ import { Card } from "../../components/card/card";
 import { Fact } from "../../components/card/fact";
 import { TotalsChart } from "../../components/dayChart/totalsChart";
 import { EmptyState } from "../../components/emptyState/emptyState";
-import { Loading } from "../../components/emptyState/loading";
+import { NotDownloaded } from "../../components/notLoaded/notDownloaded";
 import { Page } from "../../components/page/page";
 import { Heading } from "../../components/text/text";
-import { isReachableAtom } from "../../state/connection";
 import { useRecords } from "../../state/useRecords";
 import { useToday } from "../../state/useToday";
 import { HistoryDay } from "./components/historyDay";
@@ -24,7 +22,6 @@ const HistoryPage = () => {
   const navigation = useNavigation();
   const today = useToday();
   const { entries, loads, isDownloaded } = useRecords();
-  const isReachable = useAtomValue(isReachableAtom);
 
   const first = addDays(today, 1 - BASELINE_DAYS);
   const checkIns = entries.filter(({ date }) => date >= first && date <= today);
@@ -36,9 +33,13 @@ const HistoryPage = () => {
   const openCheckIn = () => navigation.navigate("Tabs", { screen: "CheckIn" });
 
   const nothingYet = () => {
-    if (!isDownloaded && isReachable) return <Loading />;
-    if (!isDownloaded)
-      return <EmptyState title={t("history.offline")} detail={t("history.offlineDetail")} />;
+    if (!isDownloaded) {
+      return (
+        <NotDownloaded
+          offline={{ title: t("history.offline"), detail: t("history.offlineDetail") }}
+        />
+      );
+    }
     return (
       <EmptyState title={t("history.empty")} detail={t("history.emptyDetail")}>
         <Button label={t("reminder.open")} onPress={openCheckIn} />

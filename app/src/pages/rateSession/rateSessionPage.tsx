@@ -1,18 +1,16 @@
 import type { OwnLoad } from "@athlete-monitor/domain/api/sessions";
-import { useAtomValue } from "jotai";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "../../components/banner/banner";
 import { Card } from "../../components/card/card";
 import { EmptyState } from "../../components/emptyState/emptyState";
-import { Loading } from "../../components/emptyState/loading";
 import { Section } from "../../components/list/section";
+import { NotDownloaded } from "../../components/notLoaded/notDownloaded";
 import { Page } from "../../components/page/page";
 import { LoadRow } from "../../components/rating/loadRow";
 import { RatingForm } from "../../components/rating/ratingForm";
 import { useSessionName } from "../../components/rating/useSessionName";
 import { Heading } from "../../components/text/text";
-import { isReachableAtom } from "../../state/connection";
 import { useRecords, useWaitingRatings } from "../../state/useRecords";
 import { useSignedIn, useTeam } from "../../state/useSignedIn";
 import type { RatingPayload } from "../../sync/outbox";
@@ -23,7 +21,6 @@ const RateSessionPage = () => {
   const team = useTeam();
   const nameOf = useSessionName();
   const { loads, isDownloaded } = useRecords();
-  const isReachable = useAtomValue(isReachableAtom);
   const waiting = useWaitingRatings();
   const [openId, setOpenId] = useState<string>();
   const [saved, setSaved] = useState<OwnLoad>();
@@ -49,11 +46,6 @@ const RateSessionPage = () => {
       });
   const waitingRows = rowsOf(waiting);
   const recentRows = rowsOf(loads.filter(({ status }) => status !== "pending"));
-  const notLoaded = isReachable ? (
-    <Loading />
-  ) : (
-    <EmptyState title={t("lists.offline")} detail={t("lists.offlineDetail")} />
-  );
 
   return (
     // The key starts each session's form afresh, at the top of the page.
@@ -69,7 +61,9 @@ const RateSessionPage = () => {
           />
         </Card>
       )}
-      {!open && !isDownloaded && notLoaded}
+      {!open && !isDownloaded && (
+        <NotDownloaded offline={{ title: t("lists.offline"), detail: t("lists.offlineDetail") }} />
+      )}
       {!open && isDownloaded && (
         <EmptyState title={t("rating.empty")} detail={t("rating.emptyDetail")} />
       )}

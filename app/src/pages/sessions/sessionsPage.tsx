@@ -11,6 +11,7 @@ import { NotLoaded } from "../../components/notLoaded/notLoaded";
 import { Page } from "../../components/page/page";
 import { Heading } from "../../components/text/text";
 import { useFormats } from "../../locales/useFormats";
+import { sessionTypeWord } from "../../locales/wordFor";
 import { useToday } from "../../state/useToday";
 import { useSessionsStyles } from "./sessionsPageStyles";
 import { useSessions } from "./useSessions";
@@ -60,7 +61,7 @@ const SessionsPage = () => {
             )}
             <Row
               isAlone
-              title={t(`sessionTypes.${type}`)}
+              title={sessionTypeWord(t, type)}
               detail={t("sessions.summary", { minutes: plannedMinutes, count: athletes })}
               value={
                 unrated > 0 && date <= today ? t("workload.unrated", { count: unrated }) : undefined

@@ -1,3 +1,4 @@
+import type { OwnLoad } from "@athlete-monitor/domain/api/sessions";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { useAtomValue } from "jotai";
 import { useState } from "react";
@@ -10,6 +11,7 @@ import { Fact } from "../../../components/card/fact";
 import { Icon } from "../../../components/icon/icon";
 import { Text } from "../../../components/text/text";
 import { useFormats } from "../../../locales/useFormats";
+import { sessionTypeWord, spellOut } from "../../../locales/wordFor";
 import { useRecords } from "../../../state/useRecords";
 import { useSignedIn } from "../../../state/useSignedIn";
 import { isSeenByStaff } from "../../../sync/records";
@@ -36,6 +38,10 @@ export const HistoryDay = ({ date }: HistoryDayProps) => {
     isSeenByStaff(records, date) && t("result.seen"),
     pending.some((write) => write.date === date) && t("history.waiting"),
   ].filter(Boolean);
+  const ratingOf = ({ status, rpe, minutes }: OwnLoad) => {
+    if (status === "rated") return t("setbacks.rating", { rpe, minutes });
+    return status === "skipped" ? t("setbacks.skipped") : spellOut(status);
+  };
 
   return (
     <Card style={styles.day}>
@@ -56,16 +62,8 @@ export const HistoryDay = ({ date }: HistoryDayProps) => {
       {isOpen && (
         <View style={styles.details}>
           {entry && <AnswerList answers={entry} />}
-          {loads.map(({ id, type, status, rpe, minutes }) => (
-            <Fact
-              key={id}
-              label={t(`sessionTypes.${type}`)}
-              value={
-                status === "skipped"
-                  ? t("setbacks.skipped")
-                  : t("setbacks.rating", { rpe, minutes })
-              }
-            />
+          {loads.map((load) => (
+            <Fact key={load.id} label={sessionTypeWord(t, load.type)} value={ratingOf(load)} />
           ))}
         </View>
       )}

@@ -12,6 +12,7 @@ import { useSessionName } from "../../../components/rating/useSessionName";
 import { isForbidden } from "../../../helpers/failures";
 import type { ScreenProps } from "../../../helpers/routes";
 import { useFormats } from "../../../locales/useFormats";
+import { sessionTypeWord } from "../../../locales/wordFor";
 import { useToday } from "../../../state/useToday";
 import { useLoggedSession } from "../useSessions";
 import { RatingDialog } from "./components/ratingDialog";
@@ -43,7 +44,7 @@ const SessionPage = ({ navigation, route }: ScreenProps<"Session">) => {
 
   return (
     <Page
-      title={t(`sessionTypes.${session.type}`)}
+      title={sessionTypeWord(t, session.type)}
       hasBack
       action={{ icon: "create-outline", label: t("sessions.edit"), onPress: correct }}
     >

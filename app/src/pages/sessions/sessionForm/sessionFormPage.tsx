@@ -1,7 +1,10 @@
+import { isOneOf } from "@athlete-monitor/domain/api/fields";
+import { SESSION_TYPES } from "@athlete-monitor/domain/api/sessions";
 import { byDisplayName } from "@athlete-monitor/domain/flagDisplay";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { NoAthletes } from "../../../components/noAthletes/noAthletes";
+import { NeedsUpdate } from "../../../components/notLoaded/needsUpdate";
 import { NotLoaded } from "../../../components/notLoaded/notLoaded";
 import { Page } from "../../../components/page/page";
 import type { ScreenProps } from "../../../helpers/routes";
@@ -29,6 +32,16 @@ const SessionFormPage = ({ navigation, route }: ScreenProps<"SessionForm">) => {
     );
   }
 
+  // A correction sends the type too, and this release could only replace one that it does not know.
+  const type = existing.data?.type ?? "training";
+  if (!isOneOf(SESSION_TYPES, type)) {
+    return (
+      <Page title={title} hasBack>
+        <NeedsUpdate />
+      </Page>
+    );
+  }
+
   // Former members stay in the sessions that they took part in.
   const present = existing.data?.loads ?? [];
   const presentIds = present.map((load) => load.athleteId);
@@ -48,6 +61,7 @@ const SessionFormPage = ({ navigation, route }: ScreenProps<"SessionForm">) => {
     <SessionForm
       title={title}
       session={existing.data}
+      initialType={type}
       candidates={candidates}
       athleteIds={athleteId ? [athleteId] : presentIds}
       onSaved={showSaved}

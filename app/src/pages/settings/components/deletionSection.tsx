@@ -1,9 +1,11 @@
+import { DELETION_SCOPES, DELETION_STATUSES } from "@athlete-monitor/domain/api/privacy";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "../../../components/banner/banner";
 import { Row } from "../../../components/list/row";
 import { Section } from "../../../components/list/section";
 import { useFormats } from "../../../locales/useFormats";
+import { wordFor } from "../../../locales/wordFor";
 import { useServerData } from "../../../state/useServerData";
 import { useSignedIn } from "../../../state/useSignedIn";
 import { DeleteDataDialog } from "./deleteDataDialog";
@@ -36,9 +38,9 @@ export const DeletionSection = () => {
         {requests.map(({ id, scope, status, createdAt }) => (
           <Row
             key={id}
-            title={t(`deletion.scopes.${scope}`)}
+            title={wordFor(DELETION_SCOPES, scope, (known) => t(`deletion.scopes.${known}`))}
             detail={formats.moment(createdAt)}
-            value={t(`deletion.statuses.${status}`)}
+            value={wordFor(DELETION_STATUSES, status, (known) => t(`deletion.statuses.${known}`))}
           />
         ))}
         {role === "owner" && <Row title={t("deletion.team")} onPress={() => setDialog("team")} />}

@@ -1,4 +1,9 @@
-import { SESSION_TYPES, sessionBody, type Session } from "@athlete-monitor/domain/api/sessions";
+import {
+  SESSION_TYPES,
+  sessionBody,
+  type Session,
+  type SessionType,
+} from "@athlete-monitor/domain/api/sessions";
 import { useEffect } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -25,6 +30,7 @@ interface SessionFormProps {
   title: string;
   /** The session to correct. */
   session: Session | undefined;
+  initialType: SessionType;
   candidates: Candidate[];
   athleteIds: string[];
   onSaved: (sessionId: string) => void;
@@ -33,6 +39,7 @@ interface SessionFormProps {
 export const SessionForm = ({
   title,
   session,
+  initialType,
   candidates,
   athleteIds,
   onSaved,
@@ -47,7 +54,7 @@ export const SessionForm = ({
     schema,
     defaultValues: {
       date: session?.date ?? today,
-      type: session?.type ?? "training",
+      type: initialType,
       plannedMinutes: String(session?.plannedMinutes ?? USUAL_MINUTES),
       athleteIds: stillListed(athleteIds),
     },
