@@ -1,4 +1,6 @@
 import { expect, onTestFinished, test } from "vitest";
+import { LEASE_MS } from "../../server/src/insights/leases";
+import { createInsight } from "../../server/src/insights/store";
 import { hangs, startModelServer, writes } from "../../server/test/support/modelServer";
 import { answers, logLoad } from "../../server/test/support/records";
 import { useClub } from "../support/useClub";
@@ -46,6 +48,20 @@ test("an insight shows as being written until the model answers", async () => {
   await expect.poll(() => model.requests, { timeout: 10_000 }).toHaveLength(1);
   model.release();
   await phone.sees("Athlete 01 is worth a word");
+});
+
+test("an insight whose server died shows as failed, with no event and no tap", async () => {
+  const club = await openClub();
+  const { context, now, setClock } = club.server;
+  const { team } = await club.coach.ok("GET", "/me");
+  await context.transact((trx) =>
+    createInsight(trx, { team, language: "en", source: "model" }, now),
+  );
+  const phone = await club.openPhone({ as: club.coach });
+  await phone.tab("Insights").click();
+  await phone.sees("Being written");
+  setClock(new Date(now() + LEASE_MS).toISOString());
+  await phone.sees("Insight unavailable, try again later");
 });
 
 test("with no model a team summary is labelled as rules, and the 21st is refused", async () => {

@@ -1,22 +1,26 @@
 import type { ReadCallName, RequestArgs } from "@athlete-monitor/domain/api/request";
 import { useIsFocused } from "@react-navigation/native";
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { queryOptions, useMutation, useQuery } from "@tanstack/react-query";
 import type { Client } from "../api/client";
 import { queryClient } from "./queryClient";
 import { useSignedIn } from "./useSignedIn";
 
-/** A GET that follows the server's changes while its screen is in front. */
-export const useServerData = <Name extends ReadCallName>(
+/** For a query that adds options of its own to those of `useServerData`. */
+export const useServerDataOptions = <Name extends ReadCallName>(
   name: Name,
   ...args: RequestArgs<Name>
 ) => {
   const { client, folder } = useSignedIn();
-  return useQuery({
+  return queryOptions({
     queryKey: [folder, name, ...args],
     queryFn: () => client.call(name, ...args),
     subscribed: useIsFocused(),
   });
 };
+
+/** A GET that follows the server's changes while its screen is in front. */
+export const useServerData = <Name extends ReadCallName>(name: Name, ...args: RequestArgs<Name>) =>
+  useQuery(useServerDataOptions(name, ...args));
 
 /** A change on the server. It counts as done once the lists on screen show it. */
 export const useServerAction = <Input = void, Answer = unknown>(

@@ -3,7 +3,7 @@ import type { Context } from "../context/context";
 import { backgroundWork } from "../http/background";
 import type { App } from "../http/route";
 import { findReadableAthlete } from "../teams/memberships";
-import { RENEW_EVERY_MS, failAbandonedInsights, renewLease, settleInsight } from "./leases";
+import { RENEW_EVERY_MS, renewLease, settleInsight } from "./leases";
 import { askModel } from "./modelClient";
 import { buildPrompt, type Prompt } from "./prompt";
 import { createInsight, listInsights } from "./store";
@@ -26,12 +26,6 @@ export const insightRoutes = (context: Context, app: App) => {
       await settleInsight(context, id, text);
     }
   };
-
-  // SQLite has one server, so whatever is pending when it starts was left by a crash.
-  app.addHook("onListen", async () => {
-    if (settings.DATABASE_URL) return;
-    inBackground(() => failAbandonedInsights(context, Number.MAX_SAFE_INTEGER));
-  });
 
   return {
     askForInsight: async ({ member: { team }, query: { language }, body: { athleteId } }) => {

@@ -105,7 +105,7 @@ export const listInsights = async (db: Db, teamId: string, now: number, athleteI
     ...row,
     createdAt: new Date(row.createdAt).toISOString(),
     text: withNames(row.text, names.get(row.id) ?? new Map()),
-    // So that the answer does not depend on the job that fails them having run.
+    // Its server stopped renewing the lease, and so will never write it.
     status: leasedUntil !== null && leasedUntil <= now ? "failed" : row.status,
   }));
 };

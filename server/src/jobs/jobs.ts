@@ -4,7 +4,6 @@ import type { FastifyBaseLogger } from "fastify";
 import type { Context } from "../context/context";
 import { processDeletions } from "../deletion/process";
 import { loggable } from "../http/errors";
-import { failAbandonedInsights } from "../insights/leases";
 import { sendRatingPrompts } from "../push/ratingPrompts";
 import { sendReminders } from "../push/reminders";
 import { createSender } from "../push/sender";
@@ -33,7 +32,6 @@ export const createJobs = (context: Context, log: FastifyBaseLogger) => {
     flags: { pauseMs: TICK_MS, run: () => catchUpTeams(context, signal) },
     push: { pauseMs: TICK_MS, run: push },
     deletions: { pauseMs: TICK_MS, run: () => processDeletions(context, signal) },
-    insights: { pauseMs: TICK_MS, run: () => failAbandonedInsights(context) },
     expiry: { pauseMs: HOUR_MS, run: () => removeExpired(context) },
   };
 

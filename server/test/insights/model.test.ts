@@ -1,5 +1,5 @@
 import { afterAll, beforeEach, expect, onTestFinished, test, vi } from "vitest";
-import { LEASE_MS, failAbandonedInsights, renewLease } from "../../src/insights/leases";
+import { LEASE_MS, renewLease, settleInsight } from "../../src/insights/leases";
 import { createInsight } from "../../src/insights/store";
 import {
   MODEL_TEXT,
@@ -152,7 +152,6 @@ test("a server that stops fails its own insights, and leaves another's", async (
     body: { team: true },
   });
   await asked(2);
-  await failAbandonedInsights(other.context);
   await other.close();
   expect((await settled(coach, theirs.body.id)).status).toBe("failed");
   model.release();
@@ -165,27 +164,20 @@ const leaveOrphan = async () => {
   const { id } = await server.context.transact((trx) =>
     createInsight(trx, { team, language: "en", source: "model" }, server.now),
   );
-  return { coach, team, id };
+  return { coach, id };
 };
 
-test("an insight stays pending while its lease is renewed, and fails once it is not", async () => {
-  const { coach, team, id } = await leaveOrphan();
+test("an insight stays pending while its lease is renewed, and fails for good once it is not", async () => {
+  const { coach, id } = await leaveOrphan();
   const wait = (ms: number) => server.setClock(new Date(server.now() + ms).toISOString());
   for (let round = 0; round < 4; round++) {
     wait(LEASE_MS / 2);
-    await failAbandonedInsights(server.context);
+    expect(await insightsOf(coach)).toMatchObject([{ status: "pending" }]);
     expect(await renewLease(server.context, id)).toBe(true);
   }
   wait(LEASE_MS);
   expect(await insightsOf(coach)).toMatchObject([{ status: "failed" }]);
-  await failAbandonedInsights(server.context);
-  expect(await storedStatuses(team.id)).toEqual(["failed"]);
   expect(await renewLease(server.context, id)).toBe(false);
-});
-
-test("a start fails what is pending on SQLite, and on PostgreSQL leaves it to its lease", async () => {
-  const { team } = await leaveOrphan();
-  const restarted = await startTestServer({ at: AT, env: server.env });
-  await restarted.close();
-  expect(await storedStatuses(team.id)).toEqual([server.env.DATABASE_URL ? "pending" : "failed"]);
+  await settleInsight(server.context, id, "Too late.");
+  expect(await insightsOf(coach)).toMatchObject([{ status: "failed", text: "" }]);
 });

@@ -6,15 +6,15 @@ import { ErrorBanner } from "../../components/banner/errorBanner";
 import { Button } from "../../components/button/button";
 import { EmptyState } from "../../components/emptyState/emptyState";
 import { useAskForInsight } from "../../components/insight/useAskForInsight";
+import { useInsights } from "../../components/insight/useInsights";
 import { PageList } from "../../components/list/pageList";
 import { NotLoaded } from "../../components/notLoaded/notLoaded";
 import { Page } from "../../components/page/page";
-import { useServerData } from "../../state/useServerData";
 import { InsightCard } from "./components/insightCard";
 
 const InsightsPage = () => {
   const { t } = useTranslation();
-  const query = useServerData("insights", { query: {} });
+  const query = useInsights();
   const ask = useAskForInsight();
   const list = useRef<FlatList<Insight>>(null);
   const insights = query.data?.insights;

@@ -4,9 +4,9 @@ import { Button } from "../../../components/button/button";
 import { Card } from "../../../components/card/card";
 import { InsightBody } from "../../../components/insight/insightBody";
 import { useAskForInsight } from "../../../components/insight/useAskForInsight";
+import { useInsights } from "../../../components/insight/useInsights";
 import { NotLoaded } from "../../../components/notLoaded/notLoaded";
 import { Heading, Text } from "../../../components/text/text";
-import { useServerData } from "../../../state/useServerData";
 
 interface LatestInsightProps {
   athleteId: string;
@@ -14,7 +14,7 @@ interface LatestInsightProps {
 
 export const LatestInsight = ({ athleteId }: LatestInsightProps) => {
   const { t } = useTranslation();
-  const query = useServerData("insights", { query: { athleteId } });
+  const query = useInsights(athleteId);
   const ask = useAskForInsight();
   const latest = query.data?.insights[0];
   return (
