@@ -62,7 +62,8 @@ test("the server's pushes are shown, and a tap opens the check-in or the rating"
 
   const receiveAndTap = async (title: string) => {
     await jobs.run("push");
-    const data = JSON.stringify(subscriptions[0].inbox.shift().message);
+    const { message } = subscriptions[0].inbox.shift();
+    const data = message ? JSON.stringify(message) : "";
     const target = { origin: phone.network.url, registrationId: await registered };
     await devTools.send("ServiceWorker.deliverPushMessage", { ...target, data });
     await expect.poll(() => worker.evaluate("self.lastShown"), { timeout: 15_000 }).toBe(title);
@@ -82,6 +83,12 @@ test("the server's pushes are shown, and a tap opens the check-in or the rating"
   await planSession(club.coach, MONDAY, [club.athlete]);
   await receiveAndTap("Rate today's session");
   await phone.page.waitForURL("**/app/rate");
+
+  // As after an upgrade from 0.1.0, which stored no keys: the push is empty.
+  const keyless = { p256dh: null, auth: null, remindAt: club.server.now() };
+  await club.server.context.db.updateTable("devices").set(keyless).execute();
+  await receiveAndTap("Time to check in");
+  await phone.page.waitForURL("**/app/check-in");
 });
 
 test("signing out with no signal ends the subscription, of which the server cannot be told", async () => {

@@ -1,12 +1,19 @@
 /// <reference lib="webworker" />
-import type { PushKind, PushMessage } from "@athlete-monitor/domain/push";
+import { LANGUAGES } from "@athlete-monitor/domain/languages";
+import { pushMessage, type PushKind, type PushMessage } from "@athlete-monitor/domain/pushMessages";
 
 declare const self: ServiceWorkerGlobalScope;
 
 const SCREENS: Record<PushKind, string> = { reminder: "/app/check-in", rating: "/app/rate" };
 
+/** What an empty push means. A server sends one while it lacks this browser's keys. */
+const plainReminder = () => {
+  const language = LANGUAGES.find((code) => self.navigator.language.startsWith(code));
+  return pushMessage("reminder", language ?? "en");
+};
+
 self.addEventListener("push", (event) => {
-  const { kind, title, body } = event.data?.json() as PushMessage;
+  const { kind, title, body } = event.data ? (event.data.json() as PushMessage) : plainReminder();
   const options = {
     body,
     icon: "/app/icon-192.png",

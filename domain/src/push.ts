@@ -1,32 +1,6 @@
 import { HOUR_MS, type CalendarDate } from "./calendar";
-import type { Language } from "./languages";
 import { reminderTimes } from "./reminders";
 import { endOfDay, hourIn } from "./teamDay";
-
-export type PushKind = "reminder" | "rating";
-
-export interface PushMessage {
-  kind: PushKind;
-  title: string;
-  body: string;
-}
-
-// The same for everyone, because a lock screen is public.
-const TEXTS: Record<Language, Record<PushKind, Omit<PushMessage, "kind">>> = {
-  en: {
-    reminder: { title: "Time to check in", body: "How are you today? It takes six taps." },
-    rating: { title: "Rate today's session", body: "How hard was it?" },
-  },
-  pt: {
-    reminder: { title: "Hora do check-in", body: "Como você está hoje? São só seis toques." },
-    rating: { title: "Avalie a sessão de hoje", body: "Qual foi o seu esforço?" },
-  },
-};
-
-export const pushMessage = (kind: PushKind, language: Language): PushMessage => ({
-  kind,
-  ...TEXTS[language][kind],
-});
 
 /** How long after 08:00 a reminder that was held up is still worth showing. */
 export const REMINDER_LIFE_MS = 4 * HOUR_MS;

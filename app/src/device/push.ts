@@ -1,5 +1,5 @@
 import type { PushAddress } from "@athlete-monitor/domain/api/devices";
-import type { PushKind } from "@athlete-monitor/domain/push";
+import type { PushKind } from "@athlete-monitor/domain/pushMessages";
 import notifee, { EventType } from "@notifee/react-native";
 import type PushNotificationIOS from "@react-native-community/push-notification-ios";
 import { Platform } from "react-native";

@@ -1,13 +1,18 @@
 import { Migrator } from "kysely";
 import { initial } from "./migrations/001Initial";
 import { push } from "./migrations/002Push";
+import { deviceKeys } from "./migrations/003DeviceKeys";
 import type { Db } from "./tables";
 
 const UNKNOWN_MIGRATION = /previously executed migration \S+ is missing/;
 
 /** Brings the schema up to date, whole or not at all. On failure it closes the database. */
 export const migrate = async (db: Db, isSqlite: boolean): Promise<void> => {
-  const migrations = { "001Initial": initial(isSqlite), "002Push": push };
+  const migrations = {
+    "001Initial": initial(isSqlite),
+    "002Push": push,
+    "003DeviceKeys": deviceKeys,
+  };
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
   const { error } = await migrator.migrateToLatest();
   if (!(error instanceof Error)) return;

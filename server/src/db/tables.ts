@@ -130,7 +130,7 @@ export interface Tables {
     athleteId: string | null;
     inputsFrom: CalendarDate;
     inputsTo: CalendarDate;
-    /** Set while it is pending, and renewed by the server that waits for the model. */
+    /** Renewed by the server that waits for the model. Once past, a pending insight has failed. */
     leasedUntil: Instant | null;
     createdAt: Instant;
   };
@@ -155,10 +155,11 @@ export interface Tables {
     address: string;
     timezone: string;
     language: Language;
-    /** For Web Push: this server's own address, and each message encrypted for the browser. */
+    /** For Web Push: this server's own address. */
     contact: string | null;
-    sealedReminder: string | null;
-    sealedRating: string | null;
+    /** A Web Push subscription's keys. Null too for a browser that last registered with 0.1.0. */
+    p256dh: string | null;
+    auth: string | null;
     /** Null for a device that schedules its own reminder. */
     remindAt: Instant | null;
   };

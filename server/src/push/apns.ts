@@ -1,4 +1,4 @@
-import { pushMessage } from "@athlete-monitor/domain/push";
+import { pushMessage } from "@athlete-monitor/domain/pushMessages";
 import apn from "@parse/node-apn";
 import type { Settings } from "../settings/settings";
 import { resultOfStatus, type Channel } from "./channel";

@@ -1,4 +1,4 @@
-import type { PushKind } from "@athlete-monitor/domain/push";
+import type { PushKind } from "@athlete-monitor/domain/pushMessages";
 import type { Device } from "./devices";
 
 export interface Push {

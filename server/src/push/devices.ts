@@ -1,44 +1,32 @@
 import type { DeviceBody } from "@athlete-monitor/domain/api/devices";
-import {
-  movedReminder,
-  nextReminder,
-  pushMessage,
-  type PushKind,
-} from "@athlete-monitor/domain/push";
+import { movedReminder, nextReminder } from "@athlete-monitor/domain/push";
 import type { Db, Tables } from "../db/tables";
 import { Refusal, invalidField } from "../http/refusal";
 import { isAllowedEndpoint } from "./pushHosts";
 
 export type Device = Tables["devices"];
-type Reach = Pick<Device, "channel" | "address" | "contact" | "sealedReminder" | "sealedRating">;
+type Reach = Pick<Device, "channel" | "address" | "contact" | "p256dh" | "auth">;
 
-/**
- * How to reach a device. The two messages never vary, so each is encrypted for a browser once:
- * 08:00 costs no key exchanges, and the database holds nothing to forge another message with.
- */
+/** How to reach a device. Refuses an address that nothing could be sent to. */
 export const reachOf = async (
-  { address, language }: DeviceBody,
+  { address }: DeviceBody,
   contact: string,
   listedHosts: string[],
 ): Promise<Reach> => {
   if (address.channel === "apns") {
-    const nothing = { contact: null, sealedReminder: null, sealedRating: null };
-    return { channel: "apns", address: address.token, ...nothing };
+    return { channel: "apns", address: address.token, contact: null, p256dh: null, auth: null };
   }
   if (!isAllowedEndpoint(address.endpoint, listedHosts)) {
     throw invalidField("address", "is not at a known push service or one in PUSH_HOSTS");
   }
+  const { endpoint, p256dh, auth } = address;
   const { encrypt } = await import("web-push");
-  const seal = (kind: PushKind) => {
-    const text = JSON.stringify(pushMessage(kind, language));
-    try {
-      return encrypt(address.p256dh, address.auth, text, "aes128gcm").cipherText.toString("base64");
-    } catch {
-      throw invalidField("address", "does not hold the keys of a push subscription");
-    }
-  };
-  const sealed = { sealedReminder: seal("reminder"), sealedRating: seal("rating") };
-  return { channel: "web", address: address.endpoint, contact, ...sealed };
+  try {
+    encrypt(p256dh, auth, "a trial", "aes128gcm");
+  } catch {
+    throw invalidField("address", "does not hold the keys of a push subscription");
+  }
+  return { channel: "web", address: endpoint, contact, p256dh, auth };
 };
 
 const firstReminder = (timezone: string, now: number, known?: Device) => {

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { MINUTE_MS } from "@athlete-monitor/domain/calendar";
 import type { FastifyBaseLogger } from "fastify";
 import type { Context } from "../context/context";
@@ -9,6 +10,8 @@ import type { Device } from "./devices";
 /** Taken from the database and sent together: few enough not to hold up requests. */
 export const PUSH_BATCH = 200;
 export const RETRY_MS = 5 * MINUTE_MS;
+/** web-push waits for ever on an answer that is cut off midway, and every later push would too. */
+export const SEND_DEADLINE_MS = 30_000;
 
 /** Sends by either channel, each loaded at its first message, and removes dead devices. */
 export const createSender = (context: Context, log: FastifyBaseLogger) => {
@@ -19,14 +22,18 @@ export const createSender = (context: Context, log: FastifyBaseLogger) => {
   };
   const channels: Partial<Record<Device["channel"], Channel>> = {};
 
-  const sendOne = async (push: Push): Promise<Outcome> => {
-    try {
-      const outcome = await channels[push.device.channel]?.send(push);
-      return outcome ?? { result: "later", reason: `${push.device.channel}: could not start` };
-    } catch (error) {
-      return { result: "failed", reason: messageOf(error) };
-    }
-  };
+  const sendOne = (push: Push) =>
+    new Promise<Outcome>((resolve) => {
+      const { channel: name } = push.device;
+      const channel = channels[name];
+      if (!channel) return resolve({ result: "later", reason: `${name}: could not start` });
+      const fail = (error: unknown) => resolve({ result: "failed", reason: messageOf(error) });
+      const deadline = setTimeout(fail, SEND_DEADLINE_MS, `${name}: no answer`);
+      channel
+        .send(push)
+        .then(resolve, fail)
+        .finally(() => clearTimeout(deadline));
+    });
 
   const openChannelsFor = async (pushes: Push[]) => {
     for (const name of new Set(pushes.map(({ device }) => device.channel))) {
@@ -42,9 +49,13 @@ export const createSender = (context: Context, log: FastifyBaseLogger) => {
   const send = async <Message extends Push>(pushes: Message[]) => {
     const possible = pushes.filter(({ device }) => device.channel === "web" || settings.APNS_KEY);
     await openChannelsFor(possible);
-    const tried = await Promise.all(
-      possible.map(async (push) => ({ ...push, ...(await sendOne(push)) })),
-    );
+    const sending = [];
+    for (const push of possible) {
+      sending.push(sendOne(push).then((outcome) => ({ ...push, ...outcome })));
+      // Encrypting a whole batch at once would hold up requests.
+      await nextTurn();
+    }
+    const tried = await Promise.all(sending);
 
     const unsent = tried.filter(({ result }) => result !== "sent");
     if (unsent.length > 0) {

@@ -1,46 +1,21 @@
-import { Agent, request, type RequestOptions } from "node:https";
 import { HOUR_MS } from "@athlete-monitor/domain/calendar";
+import { pushMessage } from "@athlete-monitor/domain/pushMessages";
 import { LRUCache } from "lru-cache";
-import { getVapidHeaders } from "web-push";
+import { WebPushError, getVapidHeaders, sendNotification } from "web-push";
 import type { Context } from "../context/context";
 import { messageOf } from "../settings/settings";
 import { resultOfStatus, type Channel, type Outcome } from "./channel";
+import { PushAgent } from "./pushAgent";
 import { isAllowedEndpoint } from "./pushHosts";
 import { vapidKeys } from "./vapidKeys";
 
 const TIMEOUT_MS = 10_000;
-/** Few enough that their handshakes do not hold up requests, and closed before a service would. */
-const CONNECTIONS = { keepAlive: true, maxSockets: 32, timeout: 4000 };
-/** A signature lasts 12 hours, and Apple asks that none be renewed within one. */
+/** A signature lasts 12 hours. Apple asks that none be renewed within one, as web-push would. */
 const SIGNATURE_REUSE_MS = 6 * HOUR_MS;
-
-/** `https.request` follows no redirect, so nothing leaves the list of hosts. */
-const post = (url: URL, options: RequestOptions, body: Buffer) =>
-  new Promise<Outcome>((resolve) => {
-    const outgoing = request(url, { method: "POST", ...options }, (response) => {
-      const status = response.statusCode ?? 0;
-      const result = status === 404 ? "gone" : resultOfStatus(status);
-      // After the body, which frees the connection for the next message.
-      response.resume().on("close", () => resolve({ result, reason: `${url.host}: ${status}` }));
-    });
-    const timer = setTimeout(() => outgoing.destroy(new Error("no answer")), TIMEOUT_MS);
-    // "finish" also comes when the connection failed with the message still unsent.
-    let hasLeft = false;
-    outgoing
-      .on("finish", () => (hasLeft = outgoing.socket?.writable === true))
-      .on("close", () => clearTimeout(timer))
-      .on("error", (error) =>
-        resolve({
-          result: hasLeft ? "failed" : "later",
-          reason: `${url.host}: ${messageOf(error)}`,
-        }),
-      )
-      .end(body);
-  });
 
 export const openWebPush = async (context: Context): Promise<Channel> => {
   const { publicKey, privateKey } = await vapidKeys(context);
-  const agent = new Agent(CONNECTIONS);
+  const agent = new PushAgent();
   const signatures = new LRUCache<string, string, [string, string]>({
     max: 1000,
     ttl: SIGNATURE_REUSE_MS,
@@ -48,26 +23,42 @@ export const openWebPush = async (context: Context): Promise<Channel> => {
       getVapidHeaders(audience, contact, publicKey, privateKey, "aes128gcm").Authorization,
   });
 
+  const outcomeOf = (host: string, error: unknown): Outcome => {
+    if (error instanceof WebPushError) {
+      const status = error.statusCode;
+      const result = status === 404 ? "gone" : resultOfStatus(status);
+      return { result, reason: `${host}: ${status}` };
+    }
+    const isUnsent = error instanceof Error && agent.connectionFailures.has(error);
+    return { result: isUnsent ? "later" : "failed", reason: `${host}: ${messageOf(error)}` };
+  };
+
   return {
     send: async ({ device, kind, expiresAt }) => {
-      const { address, contact } = device;
-      const sealed = kind === "reminder" ? device.sealedReminder : device.sealedRating;
+      const { address, contact, p256dh, auth, language } = device;
       // The operator may have taken the host off the list since the device was registered.
-      if (!isAllowedEndpoint(address, context.settings.PUSH_HOSTS) || !sealed || !contact) {
+      if (!isAllowedEndpoint(address, context.settings.PUSH_HOSTS) || !contact) {
         return { result: "gone", reason: "not an allowed host" };
       }
-      const url = new URL(address);
-      const headers = {
-        authorization: signatures.memo(`${url.origin} ${contact}`, {
-          context: [url.origin, contact],
-        }),
-        "content-type": "application/octet-stream",
-        "content-encoding": "aes128gcm",
-        ttl: Math.max(0, Math.floor((expiresAt - context.now()) / 1000)),
+      // Without keys only an empty push can go, which the service worker shows as the reminder.
+      const payload = p256dh ? JSON.stringify(pushMessage(kind, language)) : null;
+      if (!payload && kind !== "reminder") return { result: "later", reason: "no keys yet" };
+
+      const { origin, host } = new URL(address);
+      const signature = signatures.memo(`${origin} ${contact}`, { context: [origin, contact] });
+      const keys = { p256dh: p256dh ?? "", auth: auth ?? "" };
+      // It follows no redirect, so nothing leaves the list of hosts.
+      return sendNotification({ endpoint: address, keys }, payload, {
+        agent,
+        timeout: TIMEOUT_MS,
+        headers: { Authorization: signature },
+        TTL: Math.max(0, Math.floor((expiresAt - context.now()) / 1000)),
         // Anything lower waits until a dozing phone is next picked up.
         urgency: "high",
-      };
-      return post(url, { agent, headers }, Buffer.from(sealed, "base64"));
+      }).then(
+        (): Outcome => ({ result: "sent", reason: "" }),
+        (error: unknown) => outcomeOf(host, error),
+      );
     },
     close: () => agent.destroy(),
   };

@@ -77,6 +77,7 @@ const checkVapid = (authorization = "", serverKey: string, origin: string) => {
 /** RFC 8030. A subscription's `refusals` are answered in turn before anything is accepted. */
 export const startWebPushService = async () => {
   const subscriptions = new Map();
+  const signatures = new Set();
   const server = createServer(certificate, async (request, response) => {
     const { headers } = request;
     const body = await buffer(request);
@@ -88,16 +89,21 @@ export const startWebPushService = async () => {
     if (typeof refusal === "number") return response.writeHead(refusal).end();
     const token = checkVapid(headers.authorization, serverKey, `https://${service.host}`);
     if (!token) return response.writeHead(403).end();
+    signatures.add(headers.authorization);
     const isWellFormed = /^\d+$/.test(String(headers.ttl)) && headers["content-length"];
-    if (!isWellFormed || headers["content-encoding"] !== "aes128gcm" || request.method !== "POST") {
+    const isReadable = body.length === 0 || headers["content-encoding"] === "aes128gcm";
+    if (!isWellFormed || !isReadable || request.method !== "POST") {
       return response.writeHead(400).end();
     }
     inbox.push({
-      message: decrypt(body, browser, auth),
+      message: body.length > 0 ? decrypt(body, browser, auth) : null,
       ttl: Number(headers.ttl),
       from: token.sub,
     });
     if (refusal === "lose the answer") return response.destroy();
+    if (refusal === "cut the answer off") {
+      return response.writeHead(201).write("half", () => request.socket.end());
+    }
     response.writeHead(201).end();
   });
   const service = await listen(server);
@@ -116,7 +122,7 @@ export const startWebPushService = async () => {
     subscriptions.set(path, subscription);
     return subscription;
   };
-  return { ...service, subscribe };
+  return { ...service, subscribe, signatures };
 };
 
 /** Apple's provider API: HTTP/2, a signed provider token, and a JSON reason with each refusal. */

@@ -1,6 +1,9 @@
-import { expect, test } from "vitest";
+import { once } from "node:events";
+import { createServer } from "node:net";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { isAllowedEndpoint } from "../../src/push/pushHosts";
-import { answers } from "../support/records";
+import { SEND_DEADLINE_MS } from "../../src/push/sender";
+import { answers, planSession } from "../support/records";
 import { POSTGRES_URL } from "../support/testDatabase";
 import { registerDevice, startClub, startPushServer } from "./club";
 import { startWebPushService } from "./standIns";
@@ -100,4 +103,51 @@ test("when the service is back, those who have still not checked in are reminded
   await teammate.ok("PUT", "/wellness/2026-03-09", answers(19));
   await server.pushAt("2026-03-09T08:10:00Z");
   expect([waiting.inbox.length, done.inbox.length]).toEqual([1, 0]);
+});
+
+test("a connection that breaks in its handshake has sent nothing, and is tried again", async () => {
+  const { server, service, athlete, subscribe } = await startClub();
+  const { inbox } = await subscribe(athlete);
+  await service.stop();
+  const broken = createServer((socket) => socket.once("data", () => socket.destroy()));
+  await once(broken.listen(Number(service.host.split(":")[1]), "127.0.0.1"), "listening");
+  await server.pushAt("2026-03-09T08:00:00Z");
+  await once(broken.close(), "close");
+  await service.resume();
+  await server.pushAt("2026-03-09T08:10:00Z");
+  expect(inbox).toHaveLength(1);
+});
+
+test("an answer that is cut off neither stops the job nor repeats the message", async () => {
+  const { server, athlete, subscribe } = await startClub();
+  const { inbox, refusals } = await subscribe(athlete);
+  refusals.push("cut the answer off");
+  vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout"] });
+  onTestFinished(() => void vi.useRealTimers());
+  const job = server.pushAt("2026-03-09T08:00:00Z");
+  await vi.waitUntil(() => inbox.length > 0, { timeout: 15_000 });
+  vi.advanceTimersByTime(SEND_DEADLINE_MS);
+  vi.useRealTimers();
+  await job;
+  await server.pushAt("2026-03-09T08:10:00Z");
+  expect(inbox).toHaveLength(1);
+});
+
+test("messages to one service share a signature", async () => {
+  const { server, service, athlete, teammate, subscribe } = await startClub();
+  const browsers = [await subscribe(athlete), await subscribe(teammate)];
+  await server.pushAt("2026-03-09T08:00:00Z");
+  expect(browsers.map(({ inbox }) => inbox.length)).toEqual([1, 1]);
+  expect(service.signatures.size).toBe(1);
+});
+
+test("a browser without stored keys gets an empty reminder, and its prompt once it gives them", async () => {
+  const { server, coach, athlete, subscribe } = await startClub();
+  const { inbox, address } = await subscribe(athlete);
+  await server.context.db.updateTable("devices").set({ p256dh: null, auth: null }).execute();
+  await planSession(coach, "2026-03-09", [athlete]);
+  await server.pushAt("2026-03-09T08:00:00Z");
+  await registerDevice(athlete, address);
+  await server.pushAt("2026-03-09T08:10:00Z");
+  expect(inbox).toMatchObject([{ message: null }, { message: { kind: "rating" } }]);
 });
