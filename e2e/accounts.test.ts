@@ -1,18 +1,13 @@
 import { expect, test } from "vitest";
 import { answer, checkIn, sliderScores } from "./support/checkIn";
+import { readDisk } from "./support/disk";
 import type { Phone } from "./support/phone";
 import { useClub } from "./support/useClub";
 import { MONDAY } from "./support/world";
 
 const openClub = useClub();
 
-const storedKeys = ({ page }: Phone) =>
-  page.evaluate<string[]>(`new Promise((resolve) => {
-    indexedDB.open("athlete-monitor").onsuccess = ({ target: { result: db } }) => {
-      const name = db.objectStoreNames[0];
-      db.transaction(name).objectStore(name).getAllKeys().onsuccess = (event) => resolve(event.target.result);
-    };
-  })`);
+const storedKeys = async (phone: Phone) => Object.keys(await readDisk(phone));
 
 const signOut = async (phone: Phone) => {
   await phone.tab("Settings").click();

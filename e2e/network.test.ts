@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
 import { answer, answersOf, checkIn, sliderScores, total } from "./support/checkIn";
+import { readDisk, writeDisk } from "./support/disk";
 import { useClub } from "./support/useClub";
 import { MONDAY } from "./support/world";
 
@@ -109,6 +110,20 @@ test("two tabs do not overwrite each other's queue", async () => {
   await expect
     .poll(club.entries, { timeout: 10_000 })
     .toMatchObject([{ total: 19 }, { total: 10 }]);
+});
+
+test("a tab left open after an update leaves the newer release's queue alone, and says why", async () => {
+  const { club, phone } = await athletePhone();
+  await phone.goOffline();
+  const key = `outbox/${encodeURIComponent(phone.network.url)}/${club.athlete.id}`;
+  const newer = { [key]: '{"version":99,"data":{"writes":["unknown"]}}' };
+  await writeDisk(phone, newer);
+  await answer(phone, [4, 3, 3, 4, 5]);
+  await phone.button("Submit").tap();
+  await phone.sees("A newer version has saved your data");
+
+  expect(await sliderScores(phone)).toEqual([4, 3, 3, 4, 5]);
+  expect(await readDisk(phone)).toMatchObject(newer);
 });
 
 test("a write that the server refuses is listed as not sent, with its answers and the reason", async () => {

@@ -1,7 +1,7 @@
 import { ERROR_STATUS, type ErrorCode } from "@athlete-monitor/domain/api/errors";
 import type { TFunction } from "i18next";
 import type * as z from "zod";
-import { DiskFailure, NotUnderstood, Refusal, Unreachable } from "./failures";
+import { DiskFailure, NewerFormat, NotUnderstood, Refusal, Unreachable } from "./failures";
 
 const isKnownCode = (code: string): code is ErrorCode => Object.hasOwn(ERROR_STATUS, code);
 
@@ -16,6 +16,7 @@ export const describeError = (t: TFunction, error: unknown): string => {
   if (error instanceof Unreachable) return t("errors.unreachable");
   if (error instanceof NotUnderstood) return t("errors.notUnderstood");
   if (error instanceof DiskFailure) return t("errors.disk");
+  if (error instanceof NewerFormat) return t("errors.newerFormat");
   return t("errors.unexpected", {
     message: error instanceof Error ? error.message : String(error),
   });

@@ -33,6 +33,13 @@ export class SignedOut extends Error {
   }
 }
 
+/** A newer release has stored this, as in another tab after an update. This one must leave it be. */
+export class NewerFormat extends Error {
+  constructor() {
+    super("A newer release has stored this");
+  }
+}
+
 export class DiskFailure extends Error {
   constructor(cause: unknown) {
     super("The device's storage failed", { cause });

@@ -2,24 +2,8 @@ import { answersSchema, type Answers, type Entry } from "@athlete-monitor/domain
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { SLEEP_HOURS, parseSleepHours } from "@athlete-monitor/domain/sleepHours";
 import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
-import * as z from "zod";
 import { hasValues } from "../helpers/hasValues";
-
-/** The check-in form exactly as the athlete left it, mistakes included. */
-const formSchema = z.object({
-  date: z.string(),
-  scores: z.partialRecord(z.enum(WELLNESS_ITEMS), z.number()),
-  /** Text while it is as typed. Null until touched, which stands for the athlete's last value. */
-  sleepHours: z.union([z.number(), z.string()]).nullable(),
-  painArea: z.string(),
-  comment: z.string(),
-});
-
-export const draftSchema = formSchema.extend({
-  /** An earlier day's unsent form, on offer until it is used, discarded or today is submitted. */
-  leftOver: formSchema.optional(),
-});
-export type Draft = z.infer<typeof draftSchema>;
+import type { Draft } from "../storage/formats/draft";
 
 /** The form for a date: the stored one, or else a blank one that offers the stored one. */
 export const draftFor = (date: CalendarDate, stored: Draft | null): Draft => {

@@ -1,12 +1,12 @@
 import { meAnswer, type Me, type SignIn } from "@athlete-monitor/domain/api/accounts";
 import { atom } from "jotai";
-import * as z from "zod";
 import { readTokens, writeTokens } from "../api/tokens";
 import { clearReminders } from "../device/reminders";
 import { vault } from "../device/vault";
 import { coalesce } from "../helpers/coalesce";
 import { waitAtMost } from "../helpers/waitAtMost";
 import { removeWhere } from "../storage/disk";
+import { accountFormat } from "../storage/formats/account";
 import { isOthersCache } from "../storage/keys";
 import { createStored } from "../storage/stored";
 import { clock, transportTo, unreadableCallsAtom } from "./connection";
@@ -16,12 +16,7 @@ import { inBackground, report, storage, store } from "./store";
 import { folderOf, openWorkspace, type Workspace } from "./workspace";
 
 /** Who is signed in, kept on the disk so that the app opens with no network. */
-const account = createStored(
-  storage,
-  "account",
-  z.object({ serverUrl: z.string(), me: meAnswer }).nullable(),
-  null,
-);
+const account = createStored(storage, "account", accountFormat, null);
 
 export interface SignedIn extends Workspace {
   me: Me;

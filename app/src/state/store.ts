@@ -1,6 +1,7 @@
 import { atom, getDefaultStore } from "jotai";
 import { disk } from "../device/disk";
-import { SignedOut, isTransient } from "../helpers/failures";
+import { takeUpdate } from "../device/updates";
+import { NewerFormat, SignedOut, isTransient } from "../helpers/failures";
 import type { Storage } from "../storage/stored";
 
 export const store = getDefaultStore();
@@ -10,6 +11,7 @@ export const problemAtom = atom<{ error: unknown } | "setAside" | null>(null);
 
 /** Shows the error, unless the connection banner or Sign-in already tells the story. */
 export const report = (error: unknown): void => {
+  if (error instanceof NewerFormat) takeUpdate();
   if (!isTransient(error) && !(error instanceof SignedOut)) store.set(problemAtom, { error });
 };
 

@@ -1,6 +1,6 @@
 import type { OwnLoad } from "@athlete-monitor/domain/api/sessions";
 import { useAtomValue } from "jotai";
-import type { Records } from "../sync/records";
+import type { Records } from "../storage/formats/records";
 import { useSignedIn } from "./useSignedIn";
 import { useToday } from "./useToday";
 

@@ -1,17 +1,14 @@
 import type { Me } from "@athlete-monitor/domain/api/accounts";
-import { dashboardAnswer } from "@athlete-monitor/domain/api/monitoring";
-import * as z from "zod";
 import { createClient } from "../api/client";
 import { vault } from "../device/vault";
+import { draftFormat } from "../storage/formats/draft";
+import { lastDashboardFormat } from "../storage/formats/lastDashboard";
 import { cacheFolder } from "../storage/keys";
 import { createStored } from "../storage/stored";
 import { createAthleteSync } from "../sync/athleteSync";
 import { retryDelay } from "../sync/backoff";
 import { clock, transportTo } from "./connection";
-import { draftSchema } from "./draft";
 import { storage } from "./store";
-
-const lastDashboardSchema = z.object({ updatedAt: z.number(), dashboard: dashboardAnswer });
 
 export const folderOf = (serverUrl: string, { user, team, role }: Me) =>
   cacheFolder({ serverUrl, userId: user.id }, team?.id ?? null, role);
@@ -32,13 +29,8 @@ export const openWorkspace = async (serverUrl: string, me: Me, onSignedOut: () =
     now: clock.now,
     retryDelay,
   });
-  const draft = createStored(storage, `${folder}draft`, draftSchema.nullable(), null);
-  const lastDashboard = createStored(
-    storage,
-    `${folder}dashboard`,
-    lastDashboardSchema.nullable(),
-    null,
-  );
+  const draft = createStored(storage, `${folder}draft`, draftFormat, null);
+  const lastDashboard = createStored(storage, `${folder}dashboard`, lastDashboardFormat, null);
   await Promise.all([sync.load(), draft.load(), lastDashboard.load()]);
 
   return {

@@ -1,12 +1,10 @@
 import { atom, type Atom, type createStore } from "jotai/vanilla";
 import { v4 as uuid } from "uuid";
-import * as z from "zod";
+import { NewerFormat } from "../helpers/failures";
 import { parseJson } from "../helpers/parseJson";
 import type { Disk } from "./disk";
+import { readFormat, type Format } from "./format";
 import { CACHE_PREFIX, SET_ASIDE_PREFIX } from "./keys";
-
-/** Raise it, with a migration, when a released shape changes. */
-const FORMAT_VERSION = 1;
 
 /** What stored state needs from the app around it. */
 export interface Storage {
@@ -16,7 +14,10 @@ export interface Storage {
   onError: (error: unknown) => void;
 }
 
-/** An atom backed by one key on the disk. */
+/**
+ * An atom backed by one key on the disk. What a newer release has stored, as in another tab after
+ * an update, is left alone: unless it is refetchable, reading and writing fail with `NewerFormat`.
+ */
 export interface Stored<Value> {
   atom: Atom<Value>;
   get: () => Value;
@@ -32,10 +33,9 @@ export interface Stored<Value> {
 export const createStored = <Value>(
   { disk, store, onSetAside, onError }: Storage,
   key: string,
-  schema: z.ZodType<Value>,
+  format: Format<Value>,
   initial: Value,
 ): Stored<Value> => {
-  const envelope = z.object({ version: z.literal(FORMAT_VERSION), data: schema });
   const valueAtom = atom(initial);
   let isClosed = false;
 
@@ -44,21 +44,26 @@ export const createStored = <Value>(
     return value;
   };
 
+  const write = async (data: Value) => {
+    if (isClosed && key.startsWith(CACHE_PREFIX)) return;
+    await disk.write(key, JSON.stringify({ version: format.version, data }));
+  };
+
+  // A migrated value is not written back, so an older tab can read it until it next changes.
   const read = async () => {
     const text = await disk.read(key);
     if (text === null) return initial;
-    const parsed = envelope.safeParse(parseJson(text));
-    if (parsed.success) return parsed.data.data;
+    const reading = readFormat(format, parseJson(text));
+    if (reading.kind === "whole") return reading.value;
+    // The next fetch writes over it. Removing it now would blank the screen of a newer tab.
+    if (format.isRefetchable) return store.get(valueAtom);
+    if (reading.kind === "newer") throw new NewerFormat();
+
     // It may hold answers that a later release can rescue, so it is copied before the key is reused.
     await disk.write(`${SET_ASIDE_PREFIX}${key}/${uuid()}`, text);
-    await disk.remove([key]);
+    await (reading.salvaged === undefined ? disk.remove([key]) : write(reading.salvaged));
     onSetAside();
-    return initial;
-  };
-
-  const write = async (data: Value) => {
-    if (isClosed && key.startsWith(CACHE_PREFIX)) return;
-    await disk.write(key, JSON.stringify({ version: FORMAT_VERSION, data }));
+    return reading.salvaged ?? initial;
   };
 
   const load = () => disk.exclusive(key, async () => show(await read()));
@@ -78,7 +83,12 @@ export const createStored = <Value>(
       }),
     set: (value) => {
       show(value);
-      disk.exclusive(key, () => write(value)).catch(onError);
+      const save = async () => {
+        // For its checks: what this replaces may be damaged, or a newer release's.
+        if (!format.isRefetchable) await read();
+        await write(value);
+      };
+      disk.exclusive(key, save).catch(onError);
     },
     close: () => {
       isClosed = true;

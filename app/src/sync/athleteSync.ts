@@ -7,19 +7,14 @@ import { atom } from "jotai/vanilla";
 import { v4 as uuid } from "uuid";
 import type { Client } from "../api/client";
 import { coalesce } from "../helpers/coalesce";
+import { outboxFormat, type PendingWrite, type RatingPayload } from "../storage/formats/outbox";
+import { recordsFormat, type Records } from "../storage/formats/records";
 import { outboxKey, type Owner } from "../storage/keys";
 import { createStored, type Storage } from "../storage/stored";
 import { deliverWrite } from "./deliver";
 import { downloadRecords } from "./download";
-import {
-  EMPTY_OUTBOX,
-  outboxSchema,
-  withWrite,
-  withoutSetback,
-  type PendingWrite,
-  type RatingPayload,
-} from "./outbox";
-import { NO_RECORDS, recordsSchema, withPending, type Records } from "./records";
+import { EMPTY_OUTBOX, withWrite, withoutSetback } from "./outbox";
+import { NO_RECORDS, withPending } from "./records";
 import { createSender } from "./sender";
 
 interface SyncOptions {
@@ -37,8 +32,8 @@ interface SyncOptions {
 /** One user's queue and the records that it changes. Screens read and save only through this. */
 export const createAthleteSync = (options: SyncOptions) => {
   const { storage, client, owner, teamId, cacheFolder, now, retryDelay } = options;
-  const outbox = createStored(storage, outboxKey(owner), outboxSchema, EMPTY_OUTBOX);
-  const records = createStored(storage, `${cacheFolder}records`, recordsSchema, NO_RECORDS);
+  const outbox = createStored(storage, outboxKey(owner), outboxFormat, EMPTY_OUTBOX);
+  const records = createStored(storage, `${cacheFolder}records`, recordsFormat, NO_RECORDS);
 
   const sender = createSender({
     outbox,

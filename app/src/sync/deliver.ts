@@ -1,7 +1,8 @@
 import type { Client } from "../api/client";
 import { hasValues } from "../helpers/hasValues";
-import type { PendingWrite } from "./outbox";
-import { withEntry, withLoad, type Records } from "./records";
+import type { PendingWrite } from "../storage/formats/outbox";
+import type { Records } from "../storage/formats/records";
+import { withEntry, withLoad } from "./records";
 
 interface Delivery {
   /** Judged by the row, not by `applied`, which is also false for a write that arrived twice. */

@@ -1,8 +1,9 @@
 import { addDays, type CalendarDate } from "@athlete-monitor/domain/calendar";
 import { BASELINE_DAYS } from "@athlete-monitor/domain/wellness";
 import type { Client } from "../api/client";
+import type { Records } from "../storage/formats/records";
 import type { Stored } from "../storage/stored";
-import { withEntries, type Records } from "./records";
+import { withEntries } from "./records";
 
 /** Replaces the phone's copy with the server's, so that deletions reach the phone too. */
 export const downloadRecords = async (

@@ -1,27 +1,11 @@
-import { flagSchema } from "@athlete-monitor/domain/api/flags";
-import { ownLoadSchema, type OwnLoad } from "@athlete-monitor/domain/api/sessions";
-import { entrySchema, type Entry } from "@athlete-monitor/domain/api/wellness";
+import type { OwnLoad } from "@athlete-monitor/domain/api/sessions";
+import type { Entry } from "@athlete-monitor/domain/api/wellness";
 import { ENTRY_FLAG_KINDS } from "@athlete-monitor/domain/flags";
 import { sessionLoad } from "@athlete-monitor/domain/load";
 import { supersedes } from "@athlete-monitor/domain/stamps";
 import { wellnessTotal } from "@athlete-monitor/domain/wellness";
-import * as z from "zod";
-import type { PendingWrite } from "./outbox";
-
-/** The phone's copy of what the server holds about its athlete. */
-export const recordsSchema = z.object({
-  /** Counts delivered writes, so that a download which one of them overtook can be noticed. */
-  revision: z.number(),
-  /** Oldest first. */
-  entries: z.array(entrySchema),
-  flags: z.array(flagSchema),
-  loads: z.array(ownLoadSchema),
-  /** Survives a break longer than the entries reach back. */
-  lastSleepHours: z.number().nullable(),
-  /** False until the first download, when an empty history means "not known yet". */
-  isDownloaded: z.boolean(),
-});
-export type Records = z.infer<typeof recordsSchema>;
+import type { PendingWrite } from "../storage/formats/outbox";
+import type { Records } from "../storage/formats/records";
 
 export const NO_RECORDS: Records = {
   revision: 0,

@@ -1,13 +1,8 @@
 import { Refusal, SignedOut, isTransient } from "../helpers/failures";
+import type { Outbox, PendingWrite, Setback } from "../storage/formats/outbox";
 import type { Stored } from "../storage/stored";
 import { RETRIES_PER_ROUND } from "./backoff";
-import {
-  withAnswer,
-  withFailedAttempt,
-  type Outbox,
-  type PendingWrite,
-  type Setback,
-} from "./outbox";
+import { withAnswer, withFailedAttempt } from "./outbox";
 
 interface SenderOptions {
   outbox: Stored<Outbox>;

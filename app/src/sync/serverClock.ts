@@ -1,4 +1,4 @@
-import * as z from "zod";
+import { clockOffsetFormat } from "../storage/formats/clockOffset";
 import { createStored, type Storage } from "../storage/stored";
 
 /** A smaller difference is network delay, not a wrong clock. */
@@ -8,7 +8,7 @@ const FRESH_REPLY_MS = 15_000;
 
 /** The server's time, kept as an offset from the phone's so that it works offline. */
 export const createServerClock = (storage: Storage, phoneNow: () => number) => {
-  const offset = createStored(storage, "clockOffset", z.number(), 0);
+  const offset = createStored(storage, "clockOffset", clockOffsetFormat, 0);
   return {
     offset,
     now: () => phoneNow() + offset.get(),

@@ -4,7 +4,7 @@ import { describeRefusal } from "../../helpers/describeError";
 import { useFormats } from "../../locales/useFormats";
 import { inBackground } from "../../state/store";
 import { useSignedIn } from "../../state/useSignedIn";
-import type { PendingWrite } from "../../sync/outbox";
+import type { PendingWrite } from "../../storage/formats/outbox";
 import { AnswerList } from "../answers/answerList";
 import { Banner } from "../banner/banner";
 import { Text } from "../text/text";

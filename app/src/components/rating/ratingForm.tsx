@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import * as z from "zod";
 import { describeIssues } from "../../helpers/describeError";
 import { useFormats } from "../../locales/useFormats";
-import type { RatingPayload } from "../../sync/outbox";
+import type { RatingPayload } from "../../storage/formats/outbox";
 import { ErrorBanner } from "../banner/errorBanner";
 import { Button } from "../button/button";
 import { Fact } from "../card/fact";

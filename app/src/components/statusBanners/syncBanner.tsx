@@ -5,7 +5,7 @@ import { View, useWindowDimensions } from "react-native";
 import { isReachableAtom, needsUpdateAtom } from "../../state/connection";
 import type { SignedIn } from "../../state/signedIn";
 import { syncNow } from "../../state/useKeepInSync";
-import type { PendingWrite } from "../../sync/outbox";
+import type { PendingWrite } from "../../storage/formats/outbox";
 import { useFontScale } from "../../themes/useTheme";
 import { Banner } from "../banner/banner";
 import { useBannerStyles } from "../banner/bannerStyles";

@@ -1,9 +1,10 @@
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { atom, useAtomValue } from "jotai";
 import { useMemo } from "react";
-import { draftFor, type Draft } from "../../state/draft";
+import { draftFor } from "../../state/draft";
 import { useSignedIn } from "../../state/useSignedIn";
 import { useToday } from "../../state/useToday";
+import type { Draft } from "../../storage/formats/draft";
 
 export const useIsDraftOf = (date: CalendarDate | undefined): boolean => {
   const stored = useSignedIn().draft.atom;

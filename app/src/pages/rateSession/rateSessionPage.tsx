@@ -13,7 +13,7 @@ import { useSessionName } from "../../components/rating/useSessionName";
 import { Heading } from "../../components/text/text";
 import { useRecords, useWaitingRatings } from "../../state/useRecords";
 import { useSignedIn, useTeam } from "../../state/useSignedIn";
-import type { RatingPayload } from "../../sync/outbox";
+import type { RatingPayload } from "../../storage/formats/outbox";
 
 const RateSessionPage = () => {
   const { t } = useTranslation();

@@ -1,7 +1,8 @@
 import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
 import { useTranslation } from "react-i18next";
 import { FieldError } from "../../../../components/textField/fieldError";
-import { readDraft, type Draft } from "../../../../state/draft";
+import { readDraft } from "../../../../state/draft";
+import type { Draft } from "../../../../storage/formats/draft";
 import { useDraft } from "../../useDraft";
 
 const FIELD_LABELS: Record<string, "checkIn.sleepHours" | "pain.label" | "checkIn.comment"> = {

@@ -2,9 +2,10 @@ import { useTranslation } from "react-i18next";
 import { DueBanner } from "../../../../components/athletePrompts/reminderBanners";
 import { Banner } from "../../../../components/banner/banner";
 import { useFormats } from "../../../../locales/useFormats";
-import { hasUnsentAnswers, type Draft } from "../../../../state/draft";
+import { hasUnsentAnswers } from "../../../../state/draft";
 import { useRecords } from "../../../../state/useRecords";
 import { useToday } from "../../../../state/useToday";
+import type { Draft } from "../../../../storage/formats/draft";
 import { useDraft, useDraftEditor } from "../../useDraft";
 
 const leftOverOf = (draft: Draft) => draft.leftOver;

@@ -5,7 +5,8 @@ import { Platform } from "react-native";
 import { Card } from "../../../../components/card/card";
 import { Stepper } from "../../../../components/stepper/stepper";
 
-import { readSleepHours, shownSleepHours, type Draft } from "../../../../state/draft";
+import { readSleepHours, shownSleepHours } from "../../../../state/draft";
+import type { Draft } from "../../../../storage/formats/draft";
 import { useRecords } from "../../../../state/useRecords";
 import { useDraft, useDraftEditor } from "../../useDraft";
 import { useFormStyles } from "./formStyles";

@@ -2,7 +2,7 @@ import { wellnessTotal } from "@athlete-monitor/domain/wellness";
 import { View } from "react-native";
 import { Button } from "../../../../components/button/button";
 import { quickTap } from "../../../../device/quickTap";
-import type { Draft } from "../../../../state/draft";
+import type { Draft } from "../../../../storage/formats/draft";
 import { useDraft } from "../../useDraft";
 import { Total } from "../total";
 import { useFormStyles } from "./formStyles";

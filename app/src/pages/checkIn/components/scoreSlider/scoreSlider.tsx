@@ -7,7 +7,7 @@ import { useBroughtIntoSight } from "../../../../components/page/reveal";
 import { Text } from "../../../../components/text/text";
 import { focusView, sliderKeys } from "../../../../device/focus";
 import { TouchTrack } from "../../../../device/touchTrack";
-import type { Draft } from "../../../../state/draft";
+import type { Draft } from "../../../../storage/formats/draft";
 import { useFontScale } from "../../../../themes/useTheme";
 import { useDraft, useDraftEditor } from "../../useDraft";
 import { TRACK_INSET, useScoreSliderStyles } from "./scoreSliderStyles";

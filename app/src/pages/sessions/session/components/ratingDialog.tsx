@@ -5,7 +5,7 @@ import { Dialog } from "../../../../components/dialog/dialog";
 import { RatingForm } from "../../../../components/rating/ratingForm";
 import { clock } from "../../../../state/connection";
 import { useServerAction } from "../../../../state/useServerData";
-import type { RatingPayload } from "../../../../sync/outbox";
+import type { RatingPayload } from "../../../../storage/formats/outbox";
 
 interface RatingDialogProps {
   load: Session["loads"][number];

@@ -1,0 +1,86 @@
+// Usage, once for each release, after a build and server/test/ops/makeRelease.ts:
+//   npx tsx e2e/releases/makeRelease.ts [folder of the built web app]
+// Uses the app as an athlete and a coach, and keeps all that it stored for later releases to open.
+import { writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { version } from "../../package.json";
+import { distDir } from "../../scripts/lib/build.js";
+import { answer, checkIn } from "../support/checkIn";
+import { readDisk } from "../support/disk";
+import { openPhone, type Phone } from "../support/phone";
+import { launchBrowser } from "../support/world";
+import { FIXTURE_ADDRESS, moveServer, serveRelease } from "./release";
+
+const webRoot = process.argv[2] ?? join(distDir, "web");
+const { server, coach, athlete, close } = await serveRelease(version, webRoot);
+const browser = await launchBrowser();
+
+const capture = async (phone: Phone, { refreshToken }: { refreshToken: string }) => {
+  const text = moveServer(
+    JSON.stringify(await readDisk(phone)),
+    phone.network.url,
+    FIXTURE_ADDRESS,
+  );
+  const clock = await phone.page.evaluate<string>("new Date().toISOString()");
+  await phone.close();
+  const disk = Object.fromEntries(
+    Object.entries<string>(JSON.parse(text)).map(([key, value]) => [key, JSON.parse(value)]),
+  );
+  // This run's sign-in is only in the copy. The release's database holds this one.
+  disk.tokens.refreshToken = refreshToken;
+  return { clock, disk };
+};
+
+const coachPhone = await openPhone(browser, server.url, {
+  as: coach,
+  clock: "2026-03-09T13:00:00Z",
+});
+await coachPhone.sees("1 of 2 checked in");
+await coachPhone.goOffline();
+await coachPhone.restart();
+await coachPhone.sees("1 of 2 checked in");
+const coachStorage = await capture(coachPhone, coach);
+
+// This phone's clock is two days behind, so that it needs its offset to know the date.
+const phone = await openPhone(browser, server.url, { as: athlete, clock: "2026-03-07T13:00:00Z" });
+const travelOffline = async (clock: string) => {
+  await phone.goOffline();
+  await phone.setClock(clock);
+  await phone.restart();
+};
+await phone.sees("Today's total");
+await phone.tab("Settings").tap();
+await phone.page.getByRole("radio", { name: "Light" }).tap();
+
+// A check-in from too long ago, which the server refuses.
+await travelOffline("2026-01-31T13:00:00Z");
+await phone.tab("Check-in").tap();
+await checkIn(phone, [1, 2, 3, 4, 5]);
+await phone.setClock("2026-03-07T13:00:00Z");
+await phone.goOnline();
+await phone.sees("Not sent: Mon 2 Feb");
+
+// The next evening, with no signal: a rating, a check-in, and an edit left unfinished.
+await travelOffline("2026-03-08T19:00:00Z");
+await phone.button("Rate").tap();
+await phone.page.getByRole("radio", { name: /^7/ }).tap();
+await phone.button("Save rating").tap();
+await phone.sees("Nothing to rate");
+await phone.restart();
+await phone.button("Add comment").tap();
+await phone.field("Comment").fill("Dormi mal 😴");
+await checkIn(phone, [4, 3, 3, 4, 5]);
+await phone.button("Edit").tap();
+await answer(phone, [2]);
+await phone.field("Comment").fill("Half a thought");
+while (!JSON.stringify(await readDisk(phone)).includes("Half a thought"));
+const athleteStorage = await capture(phone, athlete);
+
+// Fails when the file exists: what a published release stored is never made again.
+writeFileSync(
+  new URL(`${version}.json`, import.meta.url),
+  `${JSON.stringify({ at: "2026-03-10T19:05:00Z", athlete: athleteStorage, coach: coachStorage })}\n`,
+  { flag: "wx" },
+);
+await browser.close();
+await close();
