@@ -6,7 +6,6 @@ import { MONDAY, type Club } from "../support/world";
 import { checkbox, choose, dialogButton, openAthlete, openSetting, radio } from "./screens";
 
 const openClub = useClub();
-const WAIT = { timeout: 15_000 };
 
 const loadOn = async (club: Club, date: string) =>
   (await metricsOf(club.coach, club.athlete, date, date)).days[0].dailyLoad;
@@ -67,7 +66,7 @@ test("an athlete rates, skips and corrects sessions offline, and all of it arriv
 
   await phone.goOnline();
   await expect
-    .poll(async () => (await club.athlete.ok("GET", "/session-loads")).loads, WAIT)
+    .poll(async () => (await club.athlete.ok("GET", "/session-loads")).loads)
     .toMatchObject([{ status: "pending" }, { load: 360 }, { status: "skipped" }]);
 });
 
@@ -137,12 +136,18 @@ test("the list says when it is offline, then loads, and reaches older sessions",
   await phone.goOffline();
   await phone.tab("Sessions").click();
   await phone.sees("Not loaded yet");
+  await phone.page.evaluate(`new MutationObserver(() => {
+    const text = document.body.textContent;
+    if (text.includes("Show older")) window.textWithButton ??= text;
+  }).observe(document.body, { childList: true, subtree: true })`);
   await phone.goOnline();
   await phone.button("Show older sessions").click();
+  // A row drawn later than the button would push it from under a thumb.
+  expect(await phone.page.evaluate("window.textWithButton")).toMatch(/Sun,? 8 Feb/);
   await expect
     .poll(async () => {
       await phone.page.mouse.wheel(0, 2000);
       return phone.text(/Sat,? 7 Feb/).isVisible();
-    }, WAIT)
+    })
     .toBe(true);
 });

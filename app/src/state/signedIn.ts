@@ -1,4 +1,4 @@
-import { meAnswer, type Me, type SignIn } from "@athlete-monitor/domain/api/accounts";
+import type { Me, SignIn } from "@athlete-monitor/domain/api/accounts";
 import { atom } from "jotai";
 import { readTokens, writeTokens } from "../api/tokens";
 import { clearReminders } from "../device/reminders";

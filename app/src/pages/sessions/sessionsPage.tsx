@@ -1,3 +1,4 @@
+import { SESSIONS_PAGE_SIZE } from "@athlete-monitor/domain/api/sessions";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
@@ -45,6 +46,9 @@ const SessionsPage = () => {
       <PageList
         data={sessions}
         keyExtractor={({ id }) => id}
+        // A page at a time: rows drawn later would push "Show older" from under a thumb.
+        initialNumToRender={SESSIONS_PAGE_SIZE}
+        maxToRenderPerBatch={SESSIONS_PAGE_SIZE}
         contentContainerStyle={styles.list}
         ListEmptyComponent={
           sessions ? (
