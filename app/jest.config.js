@@ -14,5 +14,5 @@ module.exports = {
   setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/native/setup.js"],
   transformIgnorePatterns: [`node_modules/(?!${untranspiled.join("|")})`],
   // The first screen of a run waits for Babel to compile React Native.
-  testTimeout: 60_000,
+  testTimeout: 300_000,
 };

@@ -34,7 +34,7 @@ test("the server is down through all five retries: still queued, and it arrives 
   await phone.page.waitForFunction(() => navigator.serviceWorker.controller !== null);
   phone.network.become({ status: 503 });
   await checkIn(phone, [4, 3, 3, 4, 5]);
-  await expect.poll(() => phone.network.count("PUT"), { timeout: 45_000 }).toBe(6);
+  await expect.poll(() => phone.network.count("PUT")).toBe(6);
   await phone.sees("Saved offline");
 
   phone.network.fate = (call) => (call.startsWith("PUT") ? "pass" : { status: 503 });
@@ -107,9 +107,7 @@ test("two tabs do not overwrite each other's queue", async () => {
   await phone.sees("2 will be sent");
 
   await phone.goOnline();
-  await expect
-    .poll(club.entries, { timeout: 10_000 })
-    .toMatchObject([{ total: 19 }, { total: 10 }]);
+  await expect.poll(club.entries).toMatchObject([{ total: 19 }, { total: 10 }]);
 });
 
 test("a tab left open after an update leaves the newer release's queue alone, and says why", async () => {
@@ -142,14 +140,17 @@ test("the coach's phone sleeps and the stream dies silently: the new score withi
   const club = await openClub();
   const coach = await club.openPhone({ as: club.coach });
   await coach.sees("0 of 1 checked in");
-  await coach.page.waitForTimeout(1_000);
+  await expect.poll(() => coach.network.heartbeats).toBeGreaterThan(0);
+  coach.network.fate = () => "hang";
   coach.network.silenceStreams();
   await club.athlete.ok("PUT", `/wellness/${MONDAY}`, answersOf([4, 3, 3, 4, 5]));
-  await coach.page.waitForTimeout(1_000);
   expect(await coach.text("19 / 25").count()).toBe(0);
 
+  const streams = coach.network.count("GET /stream");
+  coach.network.become("pass");
   await coach.wake();
   await coach.sees("19 / 25", 5_000);
+  await expect.poll(() => coach.network.count("GET /stream")).toBeGreaterThan(streams);
 });
 
 test("the dashboard polls while the stream is down, and follows it again when it is back", async () => {
@@ -161,11 +162,13 @@ test("the dashboard polls while the stream is down, and follows it again when it
   await club.athlete.ok("PUT", `/wellness/${MONDAY}`, answersOf([4, 3, 3, 4, 5]));
   await coach.sees("19 / 25");
 
-  const tries = coach.network.count("GET /stream");
   coach.network.become("pass");
-  await expect.poll(() => coach.network.count("GET /stream"), { timeout: 10_000 }).toBe(tries + 1);
-  await coach.page.waitForTimeout(6_000);
-  expect(coach.network.count("GET /stream")).toBe(tries + 1);
+  await expect.poll(() => coach.network.heartbeats).toBeGreaterThan(0);
+  const tries = coach.network.count("GET /stream");
+  // The next heartbeat is three polls away.
+  const { heartbeats } = coach.network;
+  await expect.poll(() => coach.network.heartbeats).toBeGreaterThan(heartbeats);
+  expect(coach.network.count("GET /stream")).toBe(tries);
   await club.athlete.ok("PUT", `/wellness/${MONDAY}`, answersOf([5, 3, 3, 4, 5]));
   await coach.sees("20 / 25");
 });

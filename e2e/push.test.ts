@@ -42,9 +42,7 @@ const start = async ({ hasPushService = true, at = `${MONDAY}T07:00:00Z` } = {})
 
 test("the server's pushes are shown, and a tap opens the check-in or the rating", async () => {
   const { club, phone, subscriptions, devices, jobs } = await start();
-  await expect
-    .poll(devices, { timeout: 15_000 })
-    .toEqual([{ timezone: "Europe/London", language: "en" }]);
+  await expect.poll(devices).toEqual([{ timezone: "Europe/London", language: "en" }]);
   const devTools = await phone.context.newCDPSession(phone.page);
   const registered = new Promise((resolve) =>
     devTools.on("ServiceWorker.workerRegistrationUpdated", ({ registrations: [first] }) => {
@@ -66,7 +64,7 @@ test("the server's pushes are shown, and a tap opens the check-in or the rating"
     const data = message ? JSON.stringify(message) : "";
     const target = { origin: phone.network.url, registrationId: await registered };
     await devTools.send("ServiceWorker.deliverPushMessage", { ...target, data });
-    await expect.poll(() => worker.evaluate("self.lastShown"), { timeout: 15_000 }).toBe(title);
+    await expect.poll(() => worker.evaluate("self.lastShown")).toBe(title);
     // Only a real tap may extend its event or focus a window.
     await worker.evaluate(`registration.getNotifications().then(([notification]) => {
       WindowClient.prototype.focus = async () => {};
@@ -93,11 +91,11 @@ test("the server's pushes are shown, and a tap opens the check-in or the rating"
 
 test("signing out with no signal ends the subscription, of which the server cannot be told", async () => {
   const { phone, subscriptions, devices } = await start();
-  await expect.poll(devices, { timeout: 15_000 }).toHaveLength(1);
+  await expect.poll(devices).toHaveLength(1);
   await phone.goOffline();
   await phone.tab("Settings").click();
   await phone.button("Sign out").click();
-  await expect.poll(() => subscriptions, { timeout: 15_000 }).toEqual([]);
+  await expect.poll(() => subscriptions).toEqual([]);
 });
 
 test("a browser with permission but no push service shows the banner instead", async () => {

@@ -31,9 +31,7 @@ const openBusyClub = async () => {
 const inspector = (phone: Phone) => async (text: string | RegExp) => {
   await phone.sees(text);
   // A pressed control is dimmed for a moment, and a screen slides in.
-  await expect
-    .poll(() => accessFaults(phone.page), { timeout: 10_000, message: String(text) })
-    .toEqual([]);
+  await expect.poll(() => accessFaults(phone.page), { message: String(text) }).toEqual([]);
 };
 
 test.for(["Dark", "Light"])("axe finds nothing on the staff screens: %s", async (theme) => {

@@ -45,7 +45,7 @@ test("an insight shows as being written until the model answers", async () => {
   await phone.tab("Insights").click();
   await phone.button("Team summary").click();
   await phone.sees("Being written");
-  await expect.poll(() => model.requests, { timeout: 10_000 }).toHaveLength(1);
+  await expect.poll(() => model.requests).toHaveLength(1);
   model.release();
   await phone.sees("Athlete 01 is worth a word");
 });
@@ -114,7 +114,7 @@ test("a note survives other views, a failed save and Back, and can be deleted", 
   await phone.sees("Check your connection");
   phone.network.become("pass");
   await phone.button("Save note").click();
-  await expect.poll(() => phone.field("New note").inputValue(), { timeout: 10_000 }).toBe("");
+  await expect.poll(() => phone.field("New note").inputValue()).toBe("");
   const { notes } = await club.coach.ok("GET", `/athletes/${club.athlete.id}/notes`);
   expect(notes).toMatchObject([{ text: "Bike only this week" }]);
 

@@ -6,7 +6,6 @@ import { MONDAY } from "../support/world";
 import { card, cardNames, choose, openAthlete, radio } from "./screens";
 
 const openClub = useClub();
-const WAIT = { timeout: 10_000 };
 
 test("an invite's share text carries the server's address and a code that works", async () => {
   const club = await openClub({ athletes: 0, env: { PUBLIC_URL: "https://monitor.example.test" } });
@@ -54,9 +53,7 @@ test("a flag says why, and one tap acknowledges all its days without moving the 
   await phone.sees("11, edited, now 19");
   await phone.tab("Sessions").click();
   await phone.tab("Dashboard").click();
-  await expect
-    .poll(() => cardNames(phone), WAIT)
-    .toEqual(["Athlete 02", "Athlete 03", "Athlete 01"]);
+  await expect.poll(() => cardNames(phone)).toEqual(["Athlete 02", "Athlete 03", "Athlete 01"]);
 });
 
 test("acceptance check 6: ACWR needs history", async () => {
@@ -99,7 +96,7 @@ test("acceptance check 7: high ACWR flag", async () => {
   await card(phone).getByText("ACWR 1.60 high").waitFor();
   await phone.button(/High load.*60% above the 4-week average/).waitFor();
   await choose(phone, "Risk band", "High");
-  await expect.poll(() => cardNames(phone), WAIT).toEqual(["Athlete 01"]);
+  await expect.poll(() => cardNames(phone)).toEqual(["Athlete 01"]);
 });
 
 test("the filter for missing check-ins follows them live, and unrated sessions are counted", async () => {
@@ -110,11 +107,11 @@ test("the filter for missing check-ins follows them live, and unrated sessions a
   const phone = await club.openPhone({ as: club.coach });
   await card(phone).getByText("2 unrated").waitFor();
   await phone.button("No check-in").click();
-  await expect.poll(() => cardNames(phone), WAIT).toEqual(["Athlete 02"]);
+  await expect.poll(() => cardNames(phone)).toEqual(["Athlete 02"]);
 
   await club.athletes[1].ok("PUT", `/wellness/${MONDAY}`, answers(19));
   await phone.button("Show everyone").click();
-  await expect.poll(() => cardNames(phone), WAIT).toHaveLength(2);
+  await expect.poll(() => cardNames(phone)).toHaveLength(2);
 });
 
 test("offline, the dashboard keeps its last data through a restart and dates it", async () => {
@@ -156,16 +153,13 @@ test("a squad of 200 is drawn a few screens at a time, in columns on a laptop", 
   await phone.page.setViewportSize({ width: 1280, height: 800 });
   const topOf = async (name: string) => (await card(phone, name).boundingBox())?.y;
   await expect
-    .poll(async () => (await topOf("Athlete 03")) === (await topOf("Athlete 01")), WAIT)
+    .poll(async () => (await topOf("Athlete 03")) === (await topOf("Athlete 01")))
     .toBe(true);
   await expect
-    .poll(
-      async () => {
-        await phone.page.mouse.move(640, 400);
-        await phone.page.mouse.wheel(0, 2000);
-        return cardNames(phone);
-      },
-      { timeout: 30_000 },
-    )
+    .poll(async () => {
+      await phone.page.mouse.move(640, 400);
+      await phone.page.mouse.wheel(0, 2000);
+      return cardNames(phone);
+    })
     .toContain("Athlete 200");
 });

@@ -28,7 +28,7 @@ test("acceptance check 11: deletion request", async () => {
   await openSetting(athlete, "Request deletion of my data");
   await dialogButton(athlete, "Delete my data").click();
   await athlete.sees("Deletion request received");
-  await athlete.sees(/^done$/, 60_000);
+  await athlete.sees(/^done$/);
 
   await card(coach).getByText("missing").waitFor();
   expect(await card(coach).textContent()).toMatch(/Load yesterday 0$/);
@@ -53,7 +53,7 @@ test("a user with no team closes their account and is told that the request was 
   const { email, password } = club.athlete;
   const signIn = async () =>
     (await club.server.inject("POST", "/auth/login", { body: { email, password } })).status;
-  await expect.poll(signIn, { timeout: 60_000, interval: 5_000 }).toBe(401);
+  await expect.poll(signIn, { interval: 5_000 }).toBe(401);
 });
 
 test("export downloads the team's records in the app's language, after the token has expired too", async () => {

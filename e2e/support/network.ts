@@ -22,7 +22,9 @@ export const startNetwork = async (serverUrl: string) => {
       }
       outgoing.writeHead(reply.statusCode!, reply.headers);
       reply.on("error", () => outgoing.destroy()).pipe(outgoing);
-      if (url === "/stream") streams.add(reply);
+      if (url !== "/stream") return;
+      streams.add(reply);
+      reply.on("data", (chunk) => String(chunk).includes("heartbeat") && network.heartbeats++);
     });
     upstream.on("error", () => outgoing.destroy());
     outgoing.on("close", () => upstream.destroy());
@@ -55,6 +57,8 @@ export const startNetwork = async (serverUrl: string) => {
     /** Every request so far, as "PUT /wellness/2026-03-09". */
     calls: [] as string[],
     fate: (() => "pass") as (call: string) => Fate,
+    /** A stream has one as it opens, and then one every 15 s. */
+    heartbeats: 0,
     bytesReceived: () => sockets.reduce((sum, socket) => sum + socket.bytesWritten, 0),
     count: (start: string) => network.calls.filter((call) => call.startsWith(start)).length,
     /** Sets the fate of every request, and breaks the connections that are open. */

@@ -1,5 +1,6 @@
 import type { Browser, BrowserContextOptions } from "playwright-core";
 import type { Person } from "../../server/test/support/person";
+import { WAIT_LIMIT_MS } from "../../server/test/support/waitLimit";
 import { startNetwork } from "./network";
 
 export const LARGE_PHONE = { width: 390, height: 844 };
@@ -41,7 +42,7 @@ export const openPhone = async (
     timezoneId: "Europe/London",
     ...contextOptions,
   });
-  context.setDefaultTimeout(15_000);
+  context.setDefaultTimeout(WAIT_LIMIT_MS);
   await context.addInitScript(FALSE_CLOCK);
 
   /** Uncaught errors and requests to anyone but the club's server. Any of them fails the test. */
@@ -79,7 +80,7 @@ export const openPhone = async (
     field: (name: string | RegExp) => phone.page.getByRole("textbox", { name, exact: true }),
     tab: (name: string | RegExp) => phone.page.getByRole("tab", { name }),
     text: (text: string | RegExp) => phone.page.getByText(text).filter({ visible: true }).first(),
-    /** Waits for the text to be on screen. */
+    /** Waits for the text to be on screen. `timeout` is only for a time that the product promises. */
     sees: (text: string | RegExp, timeout?: number) => phone.text(text).waitFor({ timeout }),
     /** Waits for the text to be gone. */
     losesSightOf: (text: string | RegExp) => phone.text(text).waitFor({ state: "hidden" }),

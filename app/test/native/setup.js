@@ -1,3 +1,12 @@
+// Not in a hook: a test that relaunches the app loads the library afresh, with its 1 s default.
+jest.mock("@testing-library/react-native/build/config", () => {
+  const config = jest.requireActual("@testing-library/react-native/build/config");
+  config.configure({
+    asyncUtilTimeout: require("../../../server/test/support/waitLimit").WAIT_LIMIT_MS,
+  });
+  return config;
+});
+
 // Stand-ins for the native modules: each library's own where it ships one.
 jest.mock("@notifee/react-native", () => require("@notifee/react-native/jest-mock"));
 jest.mock("@react-native-async-storage/async-storage", () =>

@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from "node:timers/promises";
 import { DAY_MS } from "@athlete-monitor/domain/calendar";
 import { expect, onTestFinished, test } from "vitest";
 import { startTestServer } from "../../../server/test/support/testServer";
@@ -43,17 +42,20 @@ const setUp = async () => {
   };
 };
 
-test("a round is a first try and five retries, after which the write is parked and not dropped", async () => {
-  const { phone, save, totals } = await setUp();
-  phone.setNetwork("5xx");
+test("after a try and five retries a write is parked, not dropped, and later ones go past it", async () => {
+  const { server, phone, save, totals } = await setUp();
+  phone.fate = (call) => (call.endsWith(MONDAY) ? "5xx" : "pass");
   await save(3);
   await expect.poll(() => phone.app.outbox().pending[0]?.attempts).toBe(1 + RETRIES_PER_ROUND);
-  await sleep(50);
-  expect(phone.count("PUT")).toBe(6);
+  server.setClock(`${TUESDAY}T07:00:00Z`);
+  await save(4);
+  // Writes go in order, so a seventh try would have come before this one.
+  await expect.poll(totals).toEqual({ [TUESDAY]: 20 });
+  expect(phone.count(`PUT /wellness/${MONDAY}`)).toBe(6);
 
   phone.setNetwork("pass");
   await phone.app.sync.startRound();
-  expect(await totals()).toEqual({ [MONDAY]: 15 });
+  expect(await totals()).toEqual({ [MONDAY]: 15, [TUESDAY]: 20 });
 });
 
 test("a write whose answer cannot be understood stays queued, and so does the sign-in", async () => {
@@ -83,19 +85,9 @@ test("the wait doubles with each failure, and is never the same on two phones", 
   expect(retryDelay(1)).not.toBe(delays[0]);
 });
 
-test("later writes go past a parked one", async () => {
-  const { server, phone, save, totals } = await setUp();
-  phone.fate = (call) => (call.endsWith(MONDAY) ? "5xx" : "pass");
-  await save(3);
-  server.setClock(`${TUESDAY}T07:00:00Z`);
-  await save(4);
-  await expect.poll(totals).toEqual({ [TUESDAY]: 20 });
-  await expect.poll(() => phone.app.outbox().pending.map(({ date }) => date)).toEqual([MONDAY]);
-});
-
 test("a save tries at once, even during a backoff", async () => {
   const { server, phone, save, totals } = await setUp();
-  phone.retryDelayMs = 60_000;
+  phone.retryDelayMs = DAY_MS;
   phone.setNetwork("pass", ["lostRequest"]);
   await save(3);
   await expect.poll(() => phone.app.outbox().pending[0]?.attempts).toBe(1);
@@ -106,7 +98,7 @@ test("a save tries at once, even during a backoff", async () => {
 
 test("an edit replaces a queued write, and survives the answer to one in flight", async () => {
   const { phone, save, totals, drained } = await setUp();
-  phone.retryDelayMs = 60_000;
+  phone.retryDelayMs = DAY_MS;
   phone.setNetwork("lostRequest");
   await save(1);
   await save(2);

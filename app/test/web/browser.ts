@@ -3,6 +3,7 @@ import { createServer } from "node:http";
 import { chromium } from "playwright-core";
 import { afterAll, beforeAll, onTestFinished } from "vitest";
 import { chromiumPath } from "../../../scripts/lib/chromium.js";
+import { WAIT_LIMIT_MS } from "../../../server/test/support/waitLimit";
 
 /** Gives a function that opens an empty Chromium profile beside a server for one test. */
 export const withBrowser = () => {
@@ -17,6 +18,7 @@ export const withBrowser = () => {
     await once(server, "listening");
     const origin = `http://127.0.0.1:${server.address().port}`;
     const context = await browser.newContext({ baseURL: origin, ...options });
+    context.setDefaultTimeout(WAIT_LIMIT_MS);
     const stopServer = () => server.close().closeAllConnections();
     onTestFinished(async () => {
       await context.close();

@@ -1,17 +1,16 @@
 import { execFileSync } from "node:child_process";
 import { sql } from "kysely";
-import { vi } from "vitest";
 import type { TestServer } from "../support/testServer";
+import { waitUntil } from "../support/waitUntil";
 
 export const allDone = ({ context: { db } }: TestServer) =>
-  vi.waitUntil(
+  waitUntil(
     async () =>
       !(await db
         .selectFrom("deletionRequests")
         .select("id")
         .where("status", "=", "received")
         .executeTakeFirst()),
-    { timeout: 30_000, interval: 10 },
   );
 
 /** The tables that have `text` in any column. */

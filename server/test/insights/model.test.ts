@@ -1,4 +1,4 @@
-import { afterAll, beforeEach, expect, onTestFinished, test, vi } from "vitest";
+import { afterAll, beforeEach, expect, onTestFinished, test } from "vitest";
 import { LEASE_MS, renewLease, settleInsight } from "../../src/insights/leases";
 import { createInsight } from "../../src/insights/store";
 import {
@@ -14,6 +14,7 @@ import { answers } from "../support/records";
 import { openStream } from "../support/stream";
 import { startTestServer } from "../support/testServer";
 import { useServer } from "../support/useServer";
+import { waitUntil } from "../support/waitUntil";
 import { generate, insightsOf, settled } from "./support";
 
 const AT = "2026-03-09T09:00:00Z";
@@ -29,8 +30,7 @@ beforeEach(() => {
 });
 afterAll(() => Promise.all([model.close(), elsewhere.close()]));
 
-const asked = (count = 1) =>
-  vi.waitUntil(() => model.requests.length >= count, { timeout: 10_000 });
+const asked = (count = 1) => waitUntil(() => model.requests.length >= count);
 const storedStatuses = async (teamId: string) =>
   (
     await server.context.db

@@ -1,14 +1,13 @@
 import type { Insight } from "@athlete-monitor/domain/api/insights";
-import { vi } from "vitest";
 import type { Person } from "../support/person";
+import { waitUntil } from "../support/waitUntil";
 
 export const insightsOf = async (coach: Person, query = ""): Promise<Insight[]> =>
   (await coach.ok("GET", `/insights${query}`)).insights;
 
 export const settled = (coach: Person, id: string) =>
-  vi.waitUntil(
-    async () => (await insightsOf(coach)).find((one) => one.id === id && one.status !== "pending"),
-    { timeout: 10_000, interval: 10 },
+  waitUntil(async () =>
+    (await insightsOf(coach)).find((one) => one.id === id && one.status !== "pending"),
   );
 
 /** Asks for an insight on an athlete, or on the team, and waits until it is ready or has failed. */

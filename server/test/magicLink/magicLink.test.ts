@@ -6,6 +6,7 @@ import { Person } from "../support/person";
 import { openStream } from "../support/stream";
 import { startTestServer } from "../support/testServer";
 import { useServer } from "../support/useServer";
+import { waitUntil } from "../support/waitUntil";
 
 const mail = await startMailServer();
 const env = {
@@ -116,7 +117,7 @@ test("neither the answer nor a stop waits for a mail server that is silent", asy
     env: { ...env, SMTP_URL: silent.url, LOG_LEVEL: "silent" },
   });
   expect((await ask((await other.signUp()).email, other)).body).toEqual({ ok: true });
-  await vi.waitUntil(() => onConnect.mock.calls.length > 0, { timeout: 10_000 });
+  await waitUntil(() => onConnect.mock.calls.length > 0);
   await other.close();
 });
 

@@ -2,10 +2,11 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { join } from "node:path";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
-import { onTestFinished, vi } from "vitest";
+import { onTestFinished } from "vitest";
 import { distDir } from "../../../scripts/lib/build.js";
 import { PASSWORD, Person, type Inject } from "../support/person";
 import { createTestDatabase } from "../support/testDatabase";
+import { waitUntil } from "../support/waitUntil";
 
 export const COMMAND = join(distDir, "server/main.js");
 
@@ -40,13 +41,10 @@ export const runCommand = (env: Env, ...words: string[]) => launch(env, words).e
 /** Starts the built server as a process of its own, on the real clock. */
 export const startProcess = async (env: Env) => {
   const { child, output, stop } = launch(env, []);
-  const [url] = await vi.waitUntil(
-    () => {
-      if (child.exitCode !== null) throw new Error(output.stderr);
-      return /https?:\/\/[^/]+(?=\/app)/.exec(output.stdout);
-    },
-    { timeout: 30_000, interval: 10 },
-  );
+  const [url] = await waitUntil(() => {
+    if (child.exitCode !== null) throw new Error(output.stderr);
+    return /https?:\/\/[^/]+(?=\/app)/.exec(output.stdout);
+  });
   const inject: Inject = async (method, path, { token, body } = {}) => {
     const response = await fetch(url + path, {
       method,

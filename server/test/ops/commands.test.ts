@@ -1,9 +1,10 @@
 import * as fs from "node:fs";
 import { dirname, join } from "node:path";
 import Sqlite from "better-sqlite3";
-import { describe, expect, test, vi } from "vitest";
+import { describe, expect, test } from "vitest";
 import { sqliteFile } from "../../src/db/dataDir";
 import { POSTGRES_URL } from "../support/testDatabase";
+import { waitUntil } from "../support/waitUntil";
 import { emptyDatabase, foundTeam, runCommand, startProcess } from "./command";
 import { scratchPath } from "./scratch";
 import { expectKept, keepWriting } from "./writers";
@@ -36,7 +37,7 @@ test("a backup taken under load restores whole", async () => {
   const team = await foundTeam(server, 6);
   const file = scratchPath();
   const { acknowledged, stop } = keepWriting(server, team);
-  await vi.waitUntil(() => acknowledged.size === 6, 20_000);
+  await waitUntil(() => acknowledged.size === 6);
   const beforeBackup = new Map(acknowledged);
   expect(await runCommand(env, "backup", file)).toMatchObject({ code: 0 });
   await stop();

@@ -4,12 +4,13 @@ import { existsSync, openSync } from "node:fs";
 import { request } from "node:http";
 import { setTimeout as sleep } from "node:timers/promises";
 import { sql } from "kysely";
-import { expect, onTestFinished, test, vi } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 import { freePort } from "../../../scripts/lib/freePort.js";
 import { answers, metricsOf } from "../support/records";
 import { openStream } from "../support/stream";
 import { POSTGRES_URL } from "../support/testDatabase";
 import { startTestServer } from "../support/testServer";
+import { waitUntil } from "../support/waitUntil";
 import { COMMAND, emptyDatabase, foundTeam, startProcess } from "./command";
 import { expectKept, keepWriting } from "./writers";
 
@@ -24,7 +25,7 @@ test(
     const team = await foundTeam(server, 8);
     for (let kill = 0; kill < KILLS; kill++) {
       const { acknowledged, stop } = keepWriting(server, team);
-      await vi.waitUntil(() => acknowledged.size === 8, 20_000);
+      await waitUntil(() => acknowledged.size === 8);
       await sleep((kill * 37) % 200);
       await server.stop("SIGKILL");
       await stop();
@@ -101,6 +102,6 @@ test.runIf(existsSync("/dev/full"))("a log on a full disk does not stop the serv
   });
   onTestFinished(() => void child.kill("SIGKILL"));
   const health = async () => (await fetch(`http://127.0.0.1:${PORT}/health`)).status;
-  await expect.poll(health, { timeout: 30_000 }).toBe(200);
+  await expect.poll(health).toBe(200);
   expect([await health(), await health()]).toEqual([200, 200]);
 });

@@ -82,7 +82,7 @@ describe.runIf(POSTGRES_URL)("several servers on one PostgreSQL", () => {
 
     const checkIn = async () =>
       (await athlete.call("PUT", `/wellness/${today}`, answers(19))).status;
-    await expect.poll(checkIn, { timeout: 10_000 }).toBe(200);
+    await expect.poll(checkIn).toBe(200);
     const later = await follow(second, athlete);
     await athlete.ok("PUT", `/wellness/${today}`, answers(20));
     await later.waitFor("changed");

@@ -5,6 +5,7 @@ import { isAllowedEndpoint } from "../../src/push/pushHosts";
 import { SEND_DEADLINE_MS } from "../../src/push/sender";
 import { answers, planSession } from "../support/records";
 import { POSTGRES_URL } from "../support/testDatabase";
+import { waitUntil } from "../support/waitUntil";
 import { registerDevice, startClub, startPushServer } from "./club";
 import { startWebPushService } from "./standIns";
 
@@ -125,7 +126,7 @@ test("an answer that is cut off neither stops the job nor repeats the message", 
   vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout"] });
   onTestFinished(() => void vi.useRealTimers());
   const job = server.pushAt("2026-03-09T08:00:00Z");
-  await vi.waitUntil(() => inbox.length > 0, { timeout: 15_000 });
+  await waitUntil(() => inbox.length > 0);
   vi.advanceTimersByTime(SEND_DEADLINE_MS);
   vi.useRealTimers();
   await job;

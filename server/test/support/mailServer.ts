@@ -2,7 +2,7 @@ import { once } from "node:events";
 import type { AddressInfo } from "node:net";
 import { text as readText } from "node:stream/consumers";
 import { SMTPServer, type SMTPServerOptions } from "smtp-server";
-import { vi } from "vitest";
+import { waitUntil } from "./waitUntil";
 
 export interface Mail {
   to: string[];
@@ -48,8 +48,7 @@ export const startMailServer = async (options: SMTPServerOptions = {}) => {
     mails,
     mailsTo,
     /** Waits for the `nth` mail to an address, counting from 1. */
-    waitForMail: (address: string, nth = 1) =>
-      vi.waitUntil(() => mailsTo(address)[nth - 1], { timeout: 10_000, interval: 10 }),
+    waitForMail: (address: string, nth = 1) => waitUntil(() => mailsTo(address)[nth - 1]),
     close: () => new Promise<void>((resolve) => smtp.close(resolve)),
   };
 };

@@ -1,4 +1,4 @@
-import { vi } from "vitest";
+import { waitUntil } from "./waitUntil";
 
 /** Follows /stream over a real connection, and collects the names of its events. */
 export const openStream = async (serverUrl: string, token: string | undefined) => {
@@ -22,10 +22,7 @@ export const openStream = async (serverUrl: string, token: string | undefined) =
     }),
     /** Waits until `count` events of this name have come in all. */
     waitFor: (name: string, count = 1) =>
-      vi.waitUntil(() => events().filter((event) => event === name).length >= count, {
-        timeout: 10_000,
-        interval: 5,
-      }),
+      waitUntil(() => events().filter((event) => event === name).length >= count),
     close: () => aborter.abort(),
   };
 };

@@ -6,7 +6,7 @@ const [[, receive]] = Linking.addEventListener.mock.calls;
 const linksHeard = async (...urls) => {
   const heard = [];
   const stop = onSignInLink((link) => heard.push(link));
-  await new Promise((resolve) => setTimeout(resolve));
+  await Linking.getInitialURL.mock.results.at(-1).value;
   urls.forEach((url) => receive({ url }));
   stop();
   return heard;

@@ -11,7 +11,6 @@ import {
 
 const TEXT = { title: "Check in", body: "How are you today?", channelName: "Reminders" };
 const inDays = (days) => Math.round(Date.now() / 1000) * 1000 + days * 86_400_000;
-const settle = () => new Promise((resolve) => setTimeout(resolve));
 
 const systemSays = (authorizationStatus, alarm = 0) =>
   notifee.getNotificationSettings.mockResolvedValue({ authorizationStatus, android: { alarm } });
@@ -109,7 +108,7 @@ test("a tap that launched the app is heard once, and later taps too", async () =
 
   const listener = jest.fn();
   const stop = onReminderOpened(listener);
-  await settle();
+  await notifee.getInitialNotification.mock.results.at(-1).value;
   expect(listener).toHaveBeenCalledTimes(1);
 
   inForeground(event(EventType.DELIVERED, "check-in-reminder-2"));
