@@ -1,7 +1,8 @@
-import { FLAG_KINDS, type FlagChip, type FlagKind } from "./api/flags";
+import type { KnownChip } from "./api/flags";
 import type { InsightSeverity } from "./api/insights";
 import type { KnownCard } from "./api/monitoring";
 import { daysBetween, type CalendarDate } from "./calendar";
+import { FLAG_KINDS, FLAG_RULES } from "./flags/kinds";
 import type { LoadDay, RiskBand } from "./load";
 import {
   SPARKLINE_DAYS,
@@ -18,8 +19,8 @@ type Severity = InsightSeverity;
 /** The numbers of a check-in. */
 export type ScoredDay = DatedTotal & WellnessScores & { sleepHours: number };
 
-export type FlagFacts = Pick<
-  FlagChip,
+export type FlagSummary = Pick<
+  KnownChip,
   "kind" | "date" | "days" | "total" | "usual" | "editedTo"
 > & {
   isResolved: boolean;
@@ -37,7 +38,7 @@ export interface AthleteFacts {
   acwr: number | null;
   riskBand: RiskBand;
   unrated: number;
-  flags: FlagFacts[];
+  flags: FlagSummary[];
 }
 
 export type InsightFacts = { date: CalendarDate } & (
@@ -47,17 +48,24 @@ export type InsightFacts = { date: CalendarDate } & (
 
 /** Most pressing first. */
 const SEVERITIES = ["act", "watch", "info"] as const;
-const KINDS_TO_ACT_ON: FlagKind[] = ["pain_reported", "high_acwr", "low_wellness"];
 
 export const worstSeverity = (all: readonly { severity: Severity }[]): Severity =>
   SEVERITIES.find((level) => all.some(({ severity }) => severity === level)) ?? "info";
 
-const severityOf = (flags: readonly FlagFacts[]): Severity => {
-  if (flags.some((flag) => !flag.isResolved && KINDS_TO_ACT_ON.includes(flag.kind))) return "act";
-  return flags.length > 0 ? "watch" : "info";
-};
+const severityOf = (flags: readonly FlagSummary[]): Severity =>
+  worstSeverity(
+    flags.map(({ kind, isResolved }) => (isResolved ? { severity: "watch" } : FLAG_RULES[kind])),
+  );
 
-const flagFacts = ({ kind, date, days, total, usual, editedTo, status }: FlagChip): FlagFacts => ({
+const summaryOf = ({
+  kind,
+  date,
+  days,
+  total,
+  usual,
+  editedTo,
+  status,
+}: KnownChip): FlagSummary => ({
   kind,
   date,
   days,
@@ -83,7 +91,7 @@ const factsOf = (card: KnownCard, entries: readonly ScoredDay[], date: CalendarD
   const last = entries.at(-1);
   const latest = last && daysBetween(last.date, date) < SPARKLINE_DAYS ? last : null;
   const baseline = baselineBefore(latest?.date ?? date, entries);
-  const flags = card.flags.filter((flag) => !flag.checkedInLate).map(flagFacts);
+  const flags = card.flags.filter((flag) => !flag.checkedInLate).map(summaryOf);
   return {
     severity: severityOf(flags),
     latest: latest && { date: latest.date, total: latest.total },

@@ -1,10 +1,12 @@
 import { TEXT_LIMITS } from "./api/fields";
 import type { CalendarDate } from "./calendar";
+import { FLAG_RULES, isAbsence } from "./flags/kinds";
+import { FLAG_WORDS, WELLNESS_PHRASE } from "./flags/words";
 import {
   labelsIn,
   squadWellness,
   type AthleteFacts,
-  type FlagFacts,
+  type FlagSummary,
   type InsightFacts,
 } from "./insights";
 import { INSIGHT_WORDS, type InsightWords } from "./insightsWords";
@@ -27,19 +29,13 @@ const loadChange = (words: InsightWords, acwr: number) => {
   return percent > 0 ? words.above(percent) : words.below(-percent);
 };
 
-/** Nothing for a standing high_acwr flag, which the change in load says better. */
-const flagPhrase = (words: InsightWords, flag: FlagFacts, { riskBand }: AthleteFacts) => {
-  const { kind, days, total, usual, editedTo } = flag;
-  const day = dayOf(words, flag.date);
-  const resolved = flag.isResolved ? words.resolved : "";
-  if (kind === "missing_checkin") return words.silent(day, days);
-  if (kind === "high_acwr") return riskBand === "high" ? [] : words.highLoad(day) + resolved;
-  if (kind === "pain_reported") {
-    return words.pain(day, days) + (editedTo === null ? "" : words.painTakenBack) + resolved;
-  }
-  if (total === null) return [];
-  const edited = editedTo === null ? "" : words.edited(editedTo);
-  return words.wellness(total, day) + edited + usually(words, usual) + resolved;
+/** Nothing for a ratio that is still high, which the change in load says better. */
+const flagPhrase = (words: InsightWords, flag: FlagSummary, { riskBand }: AthleteFacts) => {
+  const { kind, date, days, total, usual, editedTo, isResolved } = flag;
+  if (FLAG_RULES[kind].raisedBy === "ratio" && riskBand === "high") return [];
+  const phrase = FLAG_WORDS[kind].phrase[words.language]({ day: dayOf(words, date), days, total });
+  const edit = editedTo !== null && (total === null ? words.takenBack : words.edited(editedTo));
+  return phrase + (edit || "") + usually(words, usual) + (isResolved ? words.resolved : "");
 };
 
 /** One check-in can raise both wellness flags, and is then told once. */
@@ -51,9 +47,10 @@ const athleteSummary = (words: InsightWords, athlete: AthleteFacts, today?: Load
   const { label, severity, latest, usual, fallenItem: fallen, acwr, unrated, flags } = athlete;
   const phrases = flagPhrases(words, athlete);
   if (latest && !flags.some(({ date, total }) => date === latest.date && total !== null)) {
-    phrases.push(words.wellness(latest.total, dayOf(words, latest.date)) + usually(words, usual));
+    const mention = { total: latest.total, day: dayOf(words, latest.date) };
+    phrases.push(WELLNESS_PHRASE[words.language](mention) + usually(words, usual));
   }
-  if (!latest && !flags.some(({ kind }) => kind === "missing_checkin")) {
+  if (!latest && !flags.some(({ kind }) => isAbsence(kind))) {
     phrases.push(words.noCheckIn);
   }
   if (fallen) phrases.push(words.fallen(words.items[fallen.item], fallen.score, fallen.usual));

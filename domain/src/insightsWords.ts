@@ -1,6 +1,7 @@
 import type { Language } from "./languages";
 
 const en = {
+  language: "en" as Language,
   locale: "en-GB",
   items: {
     sleep: "sleep quality",
@@ -15,18 +16,12 @@ const en = {
     info: (label: string) => `No flags for ${label}.`,
   },
   headings: { act: "Talk to these athletes first:", watch: "Keep an eye on:" },
-  pain: (day: string, days: number) =>
-    days > 1 ? `pain reported on ${days} days, last on ${day}` : `pain reported on ${day}`,
-  highLoad: (day: string) => `high load on ${day}`,
-  wellness: (total: number, day: string) => `wellness ${total} of 25 on ${day}`,
   usually: (usual: number) => `, usually ${usual}`,
   edited: (total: number) => ` (edited to ${total})`,
-  painTakenBack: " (edited to no pain)",
+  takenBack: " (taken back)",
   resolved: " (since resolved)",
   fallen: (item: string, score: number, usual: number) =>
     `the ${item} score worsened most: ${score} of 5, usually ${usual}`,
-  silent: (day: string, days: number) =>
-    days > 1 ? `no check-in for ${days} days` : `no check-in on ${day}`,
   noCheckIn: "no check-in in the last 7 days",
   above: (percent: number) => `7-day load is ${percent}% above the 4-week average`,
   below: (percent: number) => `7-day load is ${percent}% below the 4-week average`,
@@ -45,6 +40,7 @@ const en = {
 export type InsightWords = typeof en;
 
 const pt: InsightWords = {
+  language: "pt",
   locale: "pt-BR",
   items: {
     sleep: "qualidade do sono",
@@ -59,17 +55,12 @@ const pt: InsightWords = {
     info: (label) => `Nenhum alerta para ${label}.`,
   },
   headings: { act: "Converse primeiro com:", watch: "Acompanhe de perto:" },
-  pain: (day, days) =>
-    days > 1 ? `dor relatada em ${days} dias, a última vez em ${day}` : `dor relatada em ${day}`,
-  highLoad: (day) => `carga alta em ${day}`,
-  wellness: (total, day) => `bem-estar ${total} de 25 em ${day}`,
   usually: (usual) => `, o habitual é ${usual}`,
   edited: (total) => ` (editado para ${total})`,
-  painTakenBack: " (editado para sem dor)",
+  takenBack: " (retirado)",
   resolved: " (já resolvido)",
   fallen: (item, score, usual) =>
     `a nota de ${item} foi a que mais piorou: ${score} de 5, o habitual é ${usual}`,
-  silent: (day, days) => (days > 1 ? `sem check-in há ${days} dias` : `sem check-in em ${day}`),
   noCheckIn: "sem check-in nos últimos 7 dias",
   above: (percent) => `carga de 7 dias ${percent}% acima da média de 4 semanas`,
   below: (percent) => `carga de 7 dias ${percent}% abaixo da média de 4 semanas`,

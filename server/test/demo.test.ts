@@ -1,4 +1,4 @@
-import { FLAG_KINDS } from "@athlete-monitor/domain/api/flags";
+import { FLAG_KINDS } from "@athlete-monitor/domain/flags/kinds";
 import type { Dashboard } from "@athlete-monitor/domain/api/monitoring";
 import { RISK_BANDS } from "@athlete-monitor/domain/load";
 import { expect, onTestFinished, test } from "vitest";

@@ -1,5 +1,4 @@
 import { addDays, datesBetween } from "@athlete-monitor/domain/calendar";
-import { highRatioFindings } from "@athlete-monitor/domain/flags";
 import { loadDays } from "@athlete-monitor/domain/load";
 import fc from "fast-check";
 import { beforeEach, describe, expect, test } from "vitest";
@@ -135,7 +134,11 @@ test("the same ratings in any order, or all at once, give the same metrics and h
     const expected = loadDays(loads, loads.map(({ date }) => date).sort()[0]!, day(-70), TODAY);
     for (const person of [inTurn, atOnce]) {
       expect((await metricsOf(coach, person, day(-70), TODAY)).days).toMatchObject(expected);
-      expect(await flagsOf(person, "high_acwr")).toMatchObject(highRatioFindings(expected));
+      expect(await flagsOf(person, "high_acwr")).toMatchObject(
+        expected
+          .filter(({ riskBand }) => riskBand === "high")
+          .map(({ date, acwr }) => ({ date, value: acwr })),
+      );
     }
   });
   await fc.assert(property, { seed: 20260329, numRuns: 25 });

@@ -1,6 +1,6 @@
 import type { OwnLoad } from "@athlete-monitor/domain/api/sessions";
 import type { Entry } from "@athlete-monitor/domain/api/wellness";
-import { ENTRY_FLAG_KINDS } from "@athlete-monitor/domain/flags";
+import { isFromEntry } from "@athlete-monitor/domain/flags/kinds";
 import { sessionLoad } from "@athlete-monitor/domain/load";
 import { supersedes } from "@athlete-monitor/domain/stamps";
 import { wellnessTotal } from "@athlete-monitor/domain/wellness";
@@ -68,7 +68,7 @@ export const isSeenByStaff = ({ entries, flags }: Records, date: string): boolea
   return flags.some(
     ({ date: flagDate, kind, acknowledgedAt }) =>
       flagDate === date &&
-      ENTRY_FLAG_KINDS.some((entryKind) => entryKind === kind) &&
+      isFromEntry(kind) &&
       entry &&
       acknowledgedAt &&
       acknowledgedAt >= entry.updatedAt,

@@ -1,30 +1,29 @@
 import * as z from "zod";
+import { FLAG_KINDS, type FlagKind } from "../flags/kinds";
+import { openEnum } from "./fields";
 
-/** Most pressing first. */
-export const FLAG_KINDS = [
-  "pain_reported",
-  "high_acwr",
-  "low_wellness",
-  "wellness_drop",
-  "missing_checkin",
-] as const;
-export type FlagKind = (typeof FLAG_KINDS)[number];
+/** What explains a flag. Each kind fills the fields that it needs. */
+const particularsSchema = z.object({
+  /** The total that raised it. */
+  total: z.number().nullable(),
+  /** The athlete's usual total then, when there was one. */
+  usual: z.number().nullable(),
+  /** The last area that was named on that day. */
+  painArea: z.string().nullable(),
+});
+export type Particulars = Partial<z.infer<typeof particularsSchema>>;
+export const NO_PARTICULARS: Required<Particulars> = { total: null, usual: null, painArea: null };
 
 export const flagSchema = z.object({
   id: z.string(),
   date: z.string(),
-  kind: z.enum(FLAG_KINDS),
+  kind: openEnum(FLAG_KINDS),
   /** What raised it: the total, the percent below the mean, the ratio, 1 for pain, 0 for missing. */
   value: z.number(),
-  status: z.enum(["open", "acknowledged", "resolved"]),
+  status: openEnum(["open", "acknowledged", "resolved"]),
   /** Kept when the flag resolves. */
   acknowledgedAt: z.string().nullable(),
-  /** The total that raised a low_wellness or wellness_drop flag. */
-  total: z.number().nullable(),
-  /** The athlete's usual total then, for those two kinds, when there was one. */
-  usual: z.number().nullable(),
-  /** The last area that was named on that day, for pain_reported. */
-  painArea: z.string().nullable(),
+  ...particularsSchema.shape,
   /** The day's present total, when a same-day edit changed the total or took back the pain. */
   editedTo: z.number().nullable(),
   syncedLate: z.boolean(),
@@ -36,6 +35,7 @@ export type Flag = z.infer<typeof flagSchema>;
 /** A card's newest flag of one kind, standing for `days` of them. */
 export const flagChipSchema = flagSchema.extend({ days: z.number() });
 export type FlagChip = z.infer<typeof flagChipSchema>;
+export type KnownChip = FlagChip & { kind: FlagKind };
 
 /** `withEarlier` covers the earlier days that the same chip stands for. */
 export const acknowledgeBody = z.object({ withEarlier: z.boolean().optional() }).nullish();

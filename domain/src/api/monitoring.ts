@@ -2,7 +2,7 @@ import * as z from "zod";
 import { daysBetween } from "../calendar";
 import { RISK_BANDS, type RiskBand } from "../load";
 import { TEXT_LIMITS, dateField, openEnum, requiredText } from "./fields";
-import { flagChipSchema, flagSchema } from "./flags";
+import { flagChipSchema, flagSchema, type KnownChip } from "./flags";
 import { entrySchema } from "./wellness";
 
 const METRICS_MAX_DAYS = 731;
@@ -27,6 +27,7 @@ export type AthleteCard = z.infer<typeof cardSchema>;
 /** A card as the server makes it, with none of a later release's values. */
 export interface KnownCard extends AthleteCard {
   riskBand: RiskBand;
+  flags: KnownChip[];
 }
 
 /** Cards come in reading order: flagged athletes first, then by name. */

@@ -2,6 +2,7 @@ import { Migrator } from "kysely";
 import { initial } from "./migrations/001Initial";
 import { push } from "./migrations/002Push";
 import { deviceKeys } from "./migrations/003DeviceKeys";
+import { flags } from "./migrations/004Flags";
 import type { Db } from "./tables";
 
 const UNKNOWN_MIGRATION = /previously executed migration \S+ is missing/;
@@ -12,6 +13,7 @@ export const migrate = async (db: Db, isSqlite: boolean): Promise<void> => {
     "001Initial": initial(isSqlite),
     "002Push": push,
     "003DeviceKeys": deviceKeys,
+    "004Flags": flags(isSqlite),
   };
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
   const { error } = await migrator.migrateToLatest();

@@ -7,7 +7,7 @@ import type { LoadStatus, SessionType } from "@athlete-monitor/domain/api/sessio
 import type { Answers } from "@athlete-monitor/domain/api/wellness";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import type { Language } from "@athlete-monitor/domain/languages";
-import type { FlagFacts } from "@athlete-monitor/domain/flagDisplay";
+import type { FlagState } from "@athlete-monitor/domain/flags/state";
 import type { LoadDay } from "@athlete-monitor/domain/load";
 import type { Role } from "@athlete-monitor/domain/roles";
 import type { Kysely } from "kysely";
@@ -16,6 +16,7 @@ import type { Kysely } from "kysely";
 // databases store, compare and return them alike.
 type Instant = number;
 type Bit = 0 | 1;
+type Json = string;
 
 /** An athlete within one team. Every record belongs to one, and goes when the membership goes. */
 export interface AthleteKey {
@@ -113,12 +114,7 @@ export interface Tables {
    */
   dailyMetrics: AthleteKey & LoadDay;
   flags: AthleteKey &
-    FlagFacts & {
-      raisedAt: Instant;
-      acknowledgedAt: Instant | null;
-      acknowledgedBy: string | null;
-      resolvedAt: Instant | null;
-    };
+    Omit<FlagState, "particulars" | "course"> & { id: string; particulars: Json; course: Json };
   notes: AthleteKey & { id: string; text: string; authorId: string | null; createdAt: Instant };
   insights: {
     id: string;

@@ -7,17 +7,10 @@ import { lockTeam, lockUser } from "../access/locks";
 import type { Db } from "../db/tables";
 import { Refusal, invalidField } from "../http/refusal";
 import type { LiveEvent } from "../context/liveEvents";
+import { ATHLETE_TABLES } from "./athleteTables";
 
 // A request's own transaction does all that anyone could see, so no later write can meet a
 // half-finished deletion. What is slow is left to `processDeletions`.
-
-const ATHLETE_TABLES = [
-  "wellnessEntries",
-  "sessionLoads",
-  "dailyMetrics",
-  "flags",
-  "notes",
-] as const;
 
 const membershipsOf = (trx: Db, userId: string) =>
   trx
@@ -27,7 +20,6 @@ const membershipsOf = (trx: Db, userId: string) =>
     .orderBy("teamId")
     .execute();
 
-/** The ids of past writes stay, which is what stops a resend without a stamp from coming back. */
 const eraseRecords = async (trx: Db, athleteId: string, teamIds: string[], now: number) => {
   await trx
     .updateTable("memberships")

@@ -19,8 +19,7 @@ const scrubSqlite = async (db: Db) => {
 
 // This frees dead rows for reuse. Overwriting them takes VACUUM FULL, which locks every team out.
 const scrubPostgres = async (db: Db) => {
-  await sql`vacuum (skip_locked) users, teams, memberships, "wellnessEntries", sessions,
-    "sessionLoads", "dailyMetrics", flags, notes, insights, "insightAthletes"`.execute(db);
+  await sql`vacuum (skip_locked)`.execute(db);
   return true;
 };
 

@@ -1,6 +1,6 @@
 import { Readable } from "node:stream";
 import { setImmediate as nextTurn } from "node:timers/promises";
-import { byDisplayName } from "@athlete-monitor/domain/flagDisplay";
+import { byDisplayName } from "@athlete-monitor/domain/names";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import { stringify, type Options } from "csv-stringify/sync";
 import { isStillMember } from "../access/caller";

@@ -1,4 +1,5 @@
 import { addDays, type CalendarDate } from "@athlete-monitor/domain/calendar";
+import { FLAG_WORDS } from "@athlete-monitor/domain/flags/words";
 import { NO_LOAD, displayRatio } from "@athlete-monitor/domain/load";
 import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
 import type { AthleteKey, Db } from "../db/tables";
@@ -81,7 +82,7 @@ const days: Sheet = {
         .orderBy("kind", "desc")
         .execute();
       for (const { date, kind } of flagged) {
-        flags.set(date, [...(flags.get(date) ?? []), words.flags[kind]]);
+        flags.set(date, [...(flags.get(date) ?? []), FLAG_WORDS[kind].name[words.language]]);
       }
       const dates = new Set([...entries.keys(), ...loads.keys(), ...flags.keys()]);
       return [...dates].sort().map((date) => {

@@ -1,6 +1,7 @@
 import type { Language } from "@athlete-monitor/domain/languages";
 
 const en = {
+  language: "en" as Language,
   delimiter: ",",
   decimalMark: ".",
   headers: {
@@ -37,13 +38,6 @@ const en = {
     caution: "caution",
     high: "high",
   },
-  flags: {
-    pain_reported: "pain",
-    high_acwr: "high load",
-    low_wellness: "low wellness",
-    wellness_drop: "wellness drop",
-    missing_checkin: "missing check-in",
-  },
   types: { training: "training", match: "match", gym: "gym", rehab: "rehab", other: "other" },
   statuses: { pending: "pending", rated: "rated", skipped: "skipped" },
 };
@@ -52,6 +46,7 @@ export type ExportWords = typeof en;
 
 // Excel splits on the region's list separator, which is a semicolon where a comma marks decimals.
 const pt: ExportWords = {
+  language: "pt",
   delimiter: ";",
   decimalMark: ",",
   headers: {
@@ -87,13 +82,6 @@ const pt: ExportWords = {
     optimal: "ideal",
     caution: "atenção",
     high: "alta",
-  },
-  flags: {
-    pain_reported: "dor",
-    high_acwr: "carga alta",
-    low_wellness: "bem-estar baixo",
-    wellness_drop: "queda no bem-estar",
-    missing_checkin: "sem check-in",
   },
   types: {
     training: "treino",

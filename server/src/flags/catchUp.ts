@@ -1,19 +1,19 @@
 import { addDays, type CalendarDate } from "@athlete-monitor/domain/calendar";
 import {
   deadlinesBetween,
-  highRatioFindings,
-  lastCalmDate,
   missedCheckIns,
   nextFlagChange,
-} from "@athlete-monitor/domain/flags";
+} from "@athlete-monitor/domain/flags/deadlines";
+import { reviewLoad } from "@athlete-monitor/domain/flags/reviewLoad";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import type { Context } from "../context/context";
 import { lockTeam } from "../access/locks";
 import type { Db, Tables } from "../db/tables";
 import { groupByAthlete } from "../db/groupByAthlete";
 import { forgetOldWrites } from "../access/queuedWrites";
-import { everyoneIn } from "./queries";
-import { raiseFlags, resolveFlags } from "./store";
+import { everyoneIn } from "../teams/memberships";
+import { rowOf } from "./rows";
+import { reviseFlags, storeFlags } from "./store";
 
 type Team = Tables["teams"];
 
@@ -35,21 +35,16 @@ const flagMissedDeadlines = async (
       .orderBy("date")
       .execute(),
   );
-  const findings = members
+  const rows = members
     .filter(({ role, status }) => role === "athlete" && status === "active")
     .flatMap(({ userId: athleteId, roleSince, dataDeletedAt }) => {
       const entries = entriesByAthlete.get(athleteId) ?? [];
-      const lastEntryDate = entries.at(-1)?.date ?? "";
-      return missedCheckIns(timezone, deadlines, { roleSince, dataDeletedAt, entries }).map(
-        (finding) => ({
-          teamId,
-          athleteId,
-          ...finding,
-          resolvedAt: finding.date < lastEntryDate ? now : null,
-        }),
+      const attendance = { roleSince, dataDeletedAt, entries };
+      return missedCheckIns(timezone, deadlines, attendance, now).map((flag) =>
+        rowOf({ teamId, athleteId }, flag),
       );
     });
-  await raiseFlags(trx, findings, now);
+  await storeFlags(trx, rows);
 };
 
 const flagNewDays = async (
@@ -69,11 +64,6 @@ const flagNewDays = async (
       .where("riskBand", "=", "high")
       .execute(),
   );
-  const findings = [...highDays].flatMap(([athleteId, days]) =>
-    highRatioFindings(days).map((finding) => ({ teamId, athleteId, ...finding })),
-  );
-  await raiseFlags(trx, findings, now);
-
   const flagged = await trx
     .selectFrom("flags")
     .select("athleteId")
@@ -81,10 +71,10 @@ const flagNewDays = async (
     .where((eb) => eb.and({ teamId, kind: "high_acwr" }))
     .where("resolvedAt", "is", null)
     .execute();
-  for (const { athleteId } of flagged) {
-    const highDates = (highDays.get(athleteId) ?? []).map(({ date }) => date);
-    const calm = lastCalmDate(highDates, from, today);
-    if (calm) await resolveFlags(trx, { teamId, athleteId }, new Map([["high_acwr", calm]]), now);
+  for (const athleteId of new Set([...highDays.keys(), ...flagged.map((row) => row.athleteId)])) {
+    await reviseFlags(trx, { teamId, athleteId }, from, (flags) =>
+      reviewLoad(flags, highDays.get(athleteId) ?? [], { from, today, now }),
+    );
   }
 };
 

@@ -1,92 +1,81 @@
-import { randomUUID } from "node:crypto";
-import type { FlagKind } from "@athlete-monitor/domain/api/flags";
-import type { CalendarDate } from "@athlete-monitor/domain/calendar";
-import type { Finding } from "@athlete-monitor/domain/flags";
+import { isDeepStrictEqual } from "node:util";
+import { DAY_MS, type CalendarDate } from "@athlete-monitor/domain/calendar";
+import { FLAG_KINDS } from "@athlete-monitor/domain/flags/kinds";
+import type { FlagState } from "@athlete-monitor/domain/flags/state";
 import { sql } from "kysely";
 import { inBatches } from "../db/batches";
 import { prepared } from "../db/prepared";
 import type { AthleteKey, Db, Tables } from "../db/tables";
+import { STATE_COLUMNS, rowOf, stateOf } from "./rows";
 
-const isNews = sql`excluded."painArea" <> flags."painArea" or excluded.total < flags.total`;
+const selectInPlay = prepared((trx, { since, ...athlete }: AthleteKey & { since: number }) => {
+  const flags = trx
+    .selectFrom("flags")
+    .select(STATE_COLUMNS)
+    .where((eb) => eb.and(athlete));
+  return (
+    flags
+      .where("resolvedAt", "is", null)
+      // Naming every kind leads to the index of the unresolved.
+      .where(
+        "kind",
+        "in",
+        FLAG_KINDS.map((kind) => sql.lit(kind)),
+      )
+      .unionAll(flags.where("resolvedAt", ">=", since))
+  );
+});
 
-const WHEN_RAISED_AGAIN = {
-  painArea: sql<string | null>`excluded."painArea"`,
-  value: sql<number>`case when flags.kind = 'high_acwr' then excluded.value else flags.value end`,
-  acknowledgedAt: sql<number | null>`case when ${isNews} then null else flags."acknowledgedAt" end`,
-  acknowledgedBy: sql<string | null>`case when ${isNews} then null else flags."acknowledgedBy" end`,
-};
-
-type NewFlag = Omit<Tables["flags"], "acknowledgedAt" | "acknowledgedBy" | "resolvedAt">;
-
-const insertFlags = prepared((trx, flags: NewFlag[]) =>
+const upsert = prepared((trx, rows: Tables["flags"][]) =>
   trx
     .insertInto("flags")
-    .values(flags)
+    .values(rows)
     .onConflict((conflict) =>
-      conflict.columns(["teamId", "athleteId", "date", "kind"]).doUpdateSet(WHEN_RAISED_AGAIN),
+      conflict.columns(["teamId", "athleteId", "date", "kind"]).doUpdateSet((eb) => ({
+        value: eb.ref("excluded.value"),
+        particulars: eb.ref("excluded.particulars"),
+        course: eb.ref("excluded.course"),
+        acknowledgedAt: eb.ref("excluded.acknowledgedAt"),
+        acknowledgedBy: eb.ref("excluded.acknowledgedBy"),
+        resolvedAt: eb.ref("excluded.resolvedAt"),
+      })),
     ),
 );
 
-const resolveBefore = prepared(
-  (trx, clear: AthleteKey & { kinds: FlagKind[]; date: CalendarDate; now: number }) =>
-    trx
-      .updateTable("flags")
-      .set({ resolvedAt: clear.now })
-      .where("teamId", "=", clear.teamId)
-      .where("kind", "in", clear.kinds)
-      .where("athleteId", "=", clear.athleteId)
-      .where("date", "<", clear.date)
-      .where("resolvedAt", "is", null),
-);
+export const storeFlags = async (trx: Db, rows: Tables["flags"][]): Promise<void> => {
+  for (const batch of inBatches(rows)) await upsert(trx, batch);
+};
 
-const deleteFlags = prepared(
-  (trx, { dates, ...flag }: AthleteKey & { kind: FlagKind; dates: CalendarDate[] }) =>
-    trx
-      .deleteFrom("flags")
-      .where((eb) => eb.and(flag))
-      .where("date", "in", dates),
-);
+const keyOf = ({ date, kind }: FlagState) => date + kind;
 
 /**
- * A flag that is already there keeps the total that raised it, and takes the area last named and
- * the corrected ratio. An edit to another area or a lower total is news, so it is unseen again.
+ * Gives a rule the athlete's flags that a change on `from` or later can touch, and stores what it
+ * makes of them. Those that it leaves out are withdrawn. Needs the athlete's lock.
  */
-export const raiseFlags = async (trx: Db, findings: (AthleteKey & Finding)[], now: number) => {
-  for (const batch of inBatches(findings)) {
-    await insertFlags(
-      trx,
-      batch.map(({ total = null, usual = null, painArea = null, ...finding }) => ({
-        id: randomUUID(),
-        ...finding,
-        total,
-        usual,
-        painArea,
-        raisedAt: now,
-      })),
-    );
-  }
-};
-
-/** Resolves the flags of each kind that are older than the date on which it was clear. */
-export const resolveFlags = async (
+export const reviseFlags = async (
   trx: Db,
   { teamId, athleteId }: AthleteKey,
-  clearOn: ReadonlyMap<FlagKind, CalendarDate>,
-  now: number,
-) => {
-  // Nearly always one date, and so one statement.
-  for (const date of new Set(clearOn.values())) {
-    const kinds = [...clearOn.keys()].filter((kind) => clearOn.get(kind) === date);
-    await resolveBefore(trx, { teamId, athleteId, kinds, date, now });
+  from: CalendarDate,
+  rule: (flags: FlagState[]) => FlagState[],
+): Promise<void> => {
+  const athlete = { teamId, athleteId };
+  // Nothing is resolved before its date has begun, and no zone is a day ahead of UTC.
+  const since = Date.parse(from) - DAY_MS;
+  const before = (await selectInPlay(trx, { ...athlete, since })).map(stateOf);
+  const left = new Map(before.map((flag) => [keyOf(flag), flag]));
+  const changed = rule(before).filter((flag) => {
+    const stored = left.get(keyOf(flag));
+    left.delete(keyOf(flag));
+    return !isDeepStrictEqual(flag, stored);
+  });
+  await storeFlags(
+    trx,
+    changed.map((flag) => rowOf(athlete, flag)),
+  );
+  for (const { date, kind } of left.values()) {
+    await trx
+      .deleteFrom("flags")
+      .where((eb) => eb.and({ ...athlete, date, kind }))
+      .execute();
   }
-};
-
-/** Deletes flags that turn out never to have been true. */
-export const withdrawFlags = async (
-  trx: Db,
-  { teamId, athleteId }: AthleteKey,
-  kind: FlagKind,
-  dates: CalendarDate[],
-) => {
-  if (dates.length > 0) await deleteFlags(trx, { teamId, athleteId, kind, dates });
 };

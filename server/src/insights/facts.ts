@@ -6,17 +6,17 @@ import type { Db } from "../db/tables";
 import { groupByAthlete } from "../db/groupByAthlete";
 import { Refusal } from "../http/refusal";
 import { readDashboard } from "../monitoring/dashboard";
+import { everyoneIn } from "../teams/memberships";
 
 /** The numbers behind an insight on one active athlete or, without one, on all of them. */
 export const gatherFacts = async (db: Db, team: Team, now: number, athleteId?: string) => {
   const { date, cards } = await readDashboard(db, team, now);
   const from = addDays(date, -BASELINE_DAYS);
-  const members = db.selectFrom("memberships").select("userId").where("teamId", "=", team.id);
   const entries = await db
     .selectFrom("wellnessEntries")
     .select(["athleteId", "date", "total", "sleepHours", ...WELLNESS_ITEMS])
     .where("teamId", "=", team.id)
-    .where("athleteId", "in", athleteId ? [athleteId] : members)
+    .where("athleteId", "in", athleteId ? [athleteId] : everyoneIn(db, team.id))
     .where((eb) => eb.between("date", from, date))
     .orderBy("date")
     .execute();

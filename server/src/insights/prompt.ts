@@ -1,8 +1,8 @@
-import { FLAG_KINDS } from "@athlete-monitor/domain/api/flags";
+import { FLAG_KINDS } from "@athlete-monitor/domain/flags/kinds";
+import { FLAG_WORDS } from "@athlete-monitor/domain/flags/words";
 import {
   squadWellness,
   type AthleteFacts,
-  type FlagFacts,
   type InsightFacts,
 } from "@athlete-monitor/domain/insights";
 import type { Language } from "@athlete-monitor/domain/languages";
@@ -14,14 +14,7 @@ const MOST_LISTED = 40;
 
 const LANGUAGE_NAMES: Record<Language, string> = { en: "English", pt: "Brazilian Portuguese" };
 
-/** Short, because a row can hold all five. */
-const FLAG_NAMES: Record<FlagFacts["kind"], string> = {
-  pain_reported: "pain",
-  high_acwr: "load",
-  low_wellness: "low",
-  wellness_drop: "drop",
-  missing_checkin: "absent",
-};
+const LEGEND = FLAG_KINDS.map((kind) => `${FLAG_WORDS[kind].code} (${FLAG_WORDS[kind].meaning})`);
 
 const instructions = (language: Language) => `You write a short note for a sports coach.
 Say what changed, by how much, and whom to talk to first. Name at most five athletes, each by \
@@ -31,8 +24,7 @@ wellness: the latest self-rated total, 5 to 25, higher is better. Its five items
 and 5 is always best. usual: the athlete's own mean. change: percent by which 7-day load is above \
 the 4-week average; over 30 is a sharp rise. unrated: sessions missing from load. An empty cell \
 is unknown.
-Flags, each with its number of days: pain (reported), load (change over 50), low (wellness 12 or \
-less), drop (wellness 20% under usual), absent (no check-in). * marks a resolved flag.
+Flags, each with its number of days: ${LEGEND.join(", ")}. * marks a resolved flag.
 Reply as JSON, {"text": "..."}: under 700 characters of plain ${LANGUAGE_NAMES[language]}.`;
 
 const row = (cells: (string | number | null | undefined)[]) => cells.join(",");
@@ -47,7 +39,9 @@ const athleteTable = (athletes: readonly AthleteFacts[]) => [
       acwr === null ? null : loadChangePercent(acwr),
       unrated,
       flags
-        .map(({ kind, days, isResolved }) => `${FLAG_NAMES[kind]}${days}${isResolved ? "*" : ""}`)
+        .map(
+          ({ kind, days, isResolved }) => `${FLAG_WORDS[kind].code}${days}${isResolved ? "*" : ""}`,
+        )
         .join(" "),
     ]),
   ),
@@ -57,7 +51,7 @@ const teamData = ({ date, athletes }: InsightFacts & { about: "team" }) => {
   const { checkedIn, mean } = squadWellness(athletes, date);
   const flagged = FLAG_KINDS.map((kind) => {
     const having = athletes.filter(({ flags }) => flags.some((flag) => flag.kind === kind));
-    return `${FLAG_NAMES[kind]} ${having.length}`;
+    return `${FLAG_WORDS[kind].code} ${having.length}`;
   });
   return [
     `Squad: ${athletes.length}. Checked in today: ${checkedIn}, mean ${mean ?? "unknown"}.`,

@@ -1,6 +1,6 @@
 import type { Team } from "@athlete-monitor/domain/api/teams";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
-import { highRatioFindings, lastCalmDate } from "@athlete-monitor/domain/flags";
+import { reviewLoad } from "@athlete-monitor/domain/flags/reviewLoad";
 import {
   chronicWindowStart,
   lastDayAffectedBy,
@@ -11,7 +11,7 @@ import { dateIn } from "@athlete-monitor/domain/teamDay";
 import { sql } from "kysely";
 import { prepared } from "../db/prepared";
 import type { AthleteKey, Db } from "../db/tables";
-import { raiseFlags, resolveFlags, withdrawFlags } from "../flags/store";
+import { reviseFlags } from "../flags/store";
 
 type Span = { athlete: AthleteKey; from: CalendarDate; to: CalendarDate };
 
@@ -42,14 +42,6 @@ const insertDays = prepared((trx, { athlete, days }: { athlete: AthleteKey; days
   trx.insertInto("dailyMetrics").values(days.map((day) => ({ ...athlete, ...day }))),
 );
 
-const selectHighDates = prepared((trx, { athlete, from }: Omit<Span, "to">) =>
-  trx
-    .selectFrom("flags")
-    .select("date")
-    .where((eb) => eb.and({ ...athlete, kind: "high_acwr" }))
-    .where("date", ">=", from),
-);
-
 /** Rewrites the 28 days that a load on `from` reaches, and returns them. */
 const storeDays = async (
   trx: Db,
@@ -64,31 +56,6 @@ const storeDays = async (
   const loaded = days.filter((day) => day.chronic28Avg > 0);
   if (loaded.length > 0) await insertDays(trx, { athlete, days: loaded });
   return days;
-};
-
-/** Makes the high_acwr flags agree with `days`, which start on `from`. */
-const reviewRatios = async (
-  trx: Db,
-  athlete: AthleteKey,
-  days: LoadDay[],
-  { from, today, now }: { from: CalendarDate; today: CalendarDate; now: number },
-) => {
-  const pastDays = days.filter(({ date }) => date <= today);
-  const calmDates = pastDays.filter(({ riskBand }) => riskBand !== "high").map(({ date }) => date);
-  await withdrawFlags(trx, athlete, "high_acwr", calmDates);
-  await raiseFlags(
-    trx,
-    highRatioFindings(pastDays).map((finding) => ({ ...athlete, ...finding })),
-    now,
-  );
-
-  const flagged = await selectHighDates(trx, { athlete, from });
-  const calm = lastCalmDate(
-    flagged.map(({ date }) => date),
-    from,
-    today,
-  );
-  if (calm) await resolveFlags(trx, athlete, new Map([["high_acwr", calm]]), now);
 };
 
 /** Brings metrics and flags in line after an athlete's rated loads changed on `dates`. Needs their lock. */
@@ -115,9 +82,8 @@ export const recomputeLoad = async (
     for (const day of await storeDays(trx, athlete, start, first)) days.set(day.date, day);
   }
   const from = dates.reduce((a, b) => (a < b ? a : b));
-  await reviewRatios(trx, athlete, [...days.values()], {
-    from,
-    today: dateIn(team.timezone, now),
-    now,
-  });
+  const today = dateIn(team.timezone, now);
+  await reviseFlags(trx, athlete, from, (flags) =>
+    reviewLoad(flags, [...days.values()], { from, today, now }),
+  );
 };

@@ -1,5 +1,5 @@
 import { SESSIONS_PAGE_SIZE, type Session } from "@athlete-monitor/domain/api/sessions";
-import { byDisplayName } from "@athlete-monitor/domain/flagDisplay";
+import { byDisplayName } from "@athlete-monitor/domain/names";
 import { sql } from "kysely";
 import type { Db } from "../db/tables";
 import { Refusal } from "../http/refusal";

@@ -1,13 +1,13 @@
 import type { Dashboard, KnownCard } from "@athlete-monitor/domain/api/monitoring";
 import type { Team } from "@athlete-monitor/domain/api/teams";
 import { addDays, type CalendarDate } from "@athlete-monitor/domain/calendar";
-import { chipsOf, inReadingOrder } from "@athlete-monitor/domain/flagDisplay";
+import { chipsOf, inReadingOrder } from "@athlete-monitor/domain/flags/cards";
 import { NO_LOAD } from "@athlete-monitor/domain/load";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import { sql } from "kysely";
 import { prepared } from "../db/prepared";
 import type { Db } from "../db/tables";
-import { chipsOfDate, currentChips } from "../flags/chips";
+import { flagsOfDate, flagsOnCards } from "../flags/queries";
 import { groupByAthlete } from "../db/groupByAthlete";
 import { countUnrated } from "../load/ratings";
 
@@ -63,12 +63,12 @@ export const readDashboard = async (
   const today = dateIn(team.timezone, now);
   const date = askedDate ?? today;
   const isPast = date < today;
-  const [roster, unrated, chips] = await Promise.all([
+  const [roster, unrated, flags] = await Promise.all([
     readRoster(db, { teamId: team.id, date, eve: addDays(date, -1) }),
     countUnrated(db, team.id, isPast ? date : today),
-    isPast ? chipsOfDate(db, team.id, date) : currentChips(db, team.id, now),
+    isPast ? flagsOfDate(db, team.id, date) : flagsOnCards(db, team.id, now),
   ]);
-  const chipsByAthlete = groupByAthlete(chips);
+  const flagsByAthlete = groupByAthlete(flags);
 
   const cards = roster.map((row): KnownCard => ({
     athleteId: row.userId,
@@ -79,7 +79,7 @@ export const readDashboard = async (
     acwr: row.acwr,
     riskBand: row.riskBand ?? NO_LOAD.riskBand,
     unrated: unrated.get(row.userId) ?? 0,
-    flags: chipsOf(chipsByAthlete.get(row.userId) ?? []),
+    flags: chipsOf(flagsByAthlete.get(row.userId) ?? []),
   }));
   return {
     date,

@@ -1,9 +1,9 @@
 import type { Metrics } from "@athlete-monitor/domain/api/monitoring";
 import { datesBetween, type CalendarDate } from "@athlete-monitor/domain/calendar";
-import { describeFlag } from "@athlete-monitor/domain/flagDisplay";
+import { describeFlag } from "@athlete-monitor/domain/flags/cards";
 import { NO_LOAD } from "@athlete-monitor/domain/load";
 import type { AthleteKey, Db } from "../db/tables";
-import { flagRecords } from "../flags/queries";
+import { flagsBetween } from "../flags/queries";
 import { describeEntry, entriesOf } from "../wellness/entries";
 
 /** An athlete's days, oldest first, and flags, newest first. `to` must not be after today. */
@@ -24,12 +24,7 @@ export const readHistory = async (
       .where((eb) => eb.and({ teamId, athleteId }))
       .where((eb) => eb.between("date", from, to))
       .execute(),
-    flagRecords(db, teamId)
-      .where("flags.athleteId", "=", athleteId)
-      .where((eb) => eb.between("flags.date", from, to))
-      .orderBy("flags.date", "desc")
-      .orderBy("kind", "desc")
-      .execute(),
+    flagsBetween(db, { teamId, athleteId }, from, to),
   ]);
   const entryOn = new Map(entries.map((row) => [row.date, describeEntry(row)]));
   const loadOn = new Map(metrics.map((row) => [row.date, row]));

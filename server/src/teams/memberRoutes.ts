@@ -1,4 +1,4 @@
-import { byDisplayName } from "@athlete-monitor/domain/flagDisplay";
+import { byDisplayName } from "@athlete-monitor/domain/names";
 import { ROLES } from "@athlete-monitor/domain/roles";
 import { lockAthlete } from "../access/locks";
 import type { Routes } from "../access/serveCalls";

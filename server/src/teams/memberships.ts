@@ -41,3 +41,7 @@ export const findReadableAthlete = async (
     .where("userId", "=", athleteId)
     .executeTakeFirstOrThrow(() => new Refusal("forbidden"));
 };
+
+/** Everyone who is or was in a team. Naming them lets an index skip their older records. */
+export const everyoneIn = (db: Db, teamId: string) =>
+  db.selectFrom("memberships").select("userId").where("teamId", "=", teamId);

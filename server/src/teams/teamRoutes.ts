@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { nextFlagChange } from "@athlete-monitor/domain/flags";
+import { nextFlagChange } from "@athlete-monitor/domain/flags/deadlines";
 import { limitGuesses } from "../access/attempts";
 import type { Routes } from "../access/serveCalls";
 import type { Context } from "../context/context";

@@ -1,14 +1,15 @@
 import type { wellnessBody } from "@athlete-monitor/domain/api/wellness";
 import { addDays, type CalendarDate } from "@athlete-monitor/domain/calendar";
-import { reviewEntry } from "@athlete-monitor/domain/flags";
+import { withoutFalseAbsence } from "@athlete-monitor/domain/flags/deadlines";
+import { reviewEntry } from "@athlete-monitor/domain/flags/reviewEntry";
 import { isInEditWindow, supersedes } from "@athlete-monitor/domain/stamps";
-import { checkInDeadline, dateIn } from "@athlete-monitor/domain/teamDay";
+import { dateIn } from "@athlete-monitor/domain/teamDay";
 import { BASELINE_DAYS, wellnessTotal } from "@athlete-monitor/domain/wellness";
 import type * as z from "zod";
 import type { TeamCaller } from "../access/caller";
 import { prepared } from "../db/prepared";
 import type { AthleteKey, Db, Tables } from "../db/tables";
-import { raiseFlags, resolveFlags, withdrawFlags } from "../flags/store";
+import { reviseFlags } from "../flags/store";
 import { Refusal, invalidField } from "../http/refusal";
 import { beginQueuedWrite } from "../access/queuedWrites";
 import { describeEntry, entriesOf } from "./entries";
@@ -72,19 +73,13 @@ export const saveCheckIn = async (
   const entry = { ...day, ...values };
   await storeEntry(trx, entry);
 
-  const deadline = checkInDeadline(team.timezone, date);
-  if (savedAt < deadline && deadline <= now) {
-    await withdrawFlags(trx, athlete, "missing_checkin", [date]);
-  }
-  if (applied) {
-    const others = await selectOthers(trx, { ...day, from: addDays(date, -BASELINE_DAYS) });
-    const { raised, clearOn } = reviewEntry(entry, others);
-    await raiseFlags(
-      trx,
-      raised.map((finding) => ({ ...athlete, ...finding })),
-      now,
-    );
-    await resolveFlags(trx, athlete, clearOn, now);
-  }
+  const others = await selectOthers(trx, { ...day, from: addDays(date, -BASELINE_DAYS) });
+  await reviseFlags(trx, athlete, date, (flags) =>
+    withoutFalseAbsence(
+      applied ? reviewEntry(flags, entry, others, now) : flags,
+      team.timezone,
+      entry,
+    ),
+  );
   return { applied, entry: describeEntry(entry) };
 };

@@ -18,7 +18,11 @@ const createSquad = async () => {
   const squad = await server.createTeam("UTC", ["Athlete 01", "Athlete 02"]);
   const { coach, athletes } = squad;
   for (const athlete of athletes) {
-    await athlete.ok("PUT", `/wellness/${TODAY}`, answers(11, { painArea: "Knee" }));
+    await athlete.ok(
+      "PUT",
+      `/wellness/${TODAY}`,
+      answers(11, { painArea: "Knee", writeId: randomUUID() }),
+    );
     await logLoad(coach, athlete, TODAY, 600);
     await coach.ok("POST", `/athletes/${athlete.id}/notes`, { text: "Rest" });
     await generate(coach, athlete);
@@ -30,6 +34,14 @@ const createSquad = async () => {
 test("acceptance check 11, deletion request: received, then staff see no records", async () => {
   const { coach, athlete, teammate } = await createSquad();
   const teammateBefore = await metricsOf(coach, teammate);
+  // So a table that is added later fails here until the squad has a row in it.
+  const tables = await server.context.db.introspection.getTables();
+  const ofAthletes = tables.filter(({ columns }) =>
+    columns.some(({ name }) => name === "athleteId"),
+  );
+  expect(await tablesHolding(server, athlete.id)).toEqual(
+    expect.arrayContaining(ofAthletes.map(({ name }) => name)),
+  );
   const { id, status } = await athlete.ok("POST", "/deletion-requests", MY_DATA);
   expect(status).toBe("received");
   await allDone(server);
@@ -72,8 +84,11 @@ test("it reaches every team that they were in, also when they are in none", asyn
 
 test("nothing comes back, and missing check-ins start again the next day", async () => {
   const { athlete } = await createSquad();
-  const unstamped = answers(12, { writeId: randomUUID() });
-  await athlete.ok("PUT", `/wellness/${TODAY}`, unstamped);
+  const sent = answers(12, {
+    writeId: randomUUID(),
+    updatedAt: new Date(server.now()).toISOString(),
+  });
+  await athlete.ok("PUT", `/wellness/${TODAY}`, sent);
   await athlete.ok("POST", "/deletion-requests", MY_DATA);
 
   const queued = await athlete.call(
@@ -83,7 +98,7 @@ test("nothing comes back, and missing check-ins start again the next day", async
   );
   expect([queued.status, queued.body.error.code]).toEqual([403, "data_deleted"]);
   server.setClock(`${TODAY}T10:00:00Z`);
-  expect((await athlete.call("PUT", `/wellness/${TODAY}`, unstamped)).status).toBe(400);
+  expect((await athlete.call("PUT", `/wellness/${TODAY}`, sent)).status).toBe(403);
   server.setClock("2026-03-10T12:01:00Z");
   expect(await statusesOf(athlete, "missing_checkin")).toEqual(["2026-03-10 open"]);
 });

@@ -1,4 +1,4 @@
-import { FLAG_KINDS } from "@athlete-monitor/domain/api/flags";
+import { FLAG_KINDS } from "@athlete-monitor/domain/flags/kinds";
 import { datesEnding } from "@athlete-monitor/domain/calendar";
 import type { AthleteFacts, InsightFacts } from "@athlete-monitor/domain/insights";
 

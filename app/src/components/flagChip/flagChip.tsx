@@ -1,7 +1,9 @@
-import type { Flag, FlagKind } from "@athlete-monitor/domain/api/flags";
+import type { Flag } from "@athlete-monitor/domain/api/flags";
+import { FLAG_KINDS, isAbsence, ruleOf } from "@athlete-monitor/domain/flags/kinds";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { describeError } from "../../helpers/describeError";
+import { wordFor } from "../../locales/wordFor";
 import { useServerAction } from "../../state/useServerData";
 import { useHasLargeText, useTheme } from "../../themes/useTheme";
 import { Touchable } from "../button/touchable";
@@ -13,12 +15,10 @@ import { FieldError } from "../textField/fieldError";
 import { explainFlag } from "./explainFlag";
 import { useFlagChipStyles } from "./flagChipStyles";
 
-const TONES: Record<FlagKind, Tone> = {
-  pain_reported: "red",
-  high_acwr: "red",
-  low_wellness: "red",
-  wellness_drop: "amber",
-  missing_checkin: "neutral",
+const toneOf = ({ kind, status }: Flag): Tone => {
+  const rule = ruleOf(kind);
+  if (!rule || isAbsence(kind) || status === "resolved") return "neutral";
+  return rule.severity === "act" ? "red" : "amber";
 };
 
 interface FlagChipProps {
@@ -44,12 +44,12 @@ export const FlagChip = ({ flag, day, onAcknowledge }: FlagChipProps) => {
 
   const isSeen = flag.acknowledgedAt !== null;
   const isQuiet = isSeen || flag.checkedInLate;
-  const name = t(`flags.kinds.${flag.kind}`);
+  const name = wordFor(FLAG_KINDS, flag.kind, (kind) => t(`flags.kinds.${kind}`));
   const reason = explainFlag(t, flag);
   const words = (
     <View style={styles.words}>
       <Text kind="quiet">
-        <RiskWord tone={flag.status === "resolved" ? "neutral" : TONES[flag.kind]}>{name}</RiskWord>
+        <RiskWord tone={toneOf(flag)}>{name}</RiskWord>
         {day && ` · ${day}`}
       </Text>
       {reason !== "" && (

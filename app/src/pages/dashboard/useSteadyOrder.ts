@@ -1,5 +1,5 @@
 import type { AthleteCard } from "@athlete-monitor/domain/api/monitoring";
-import { inReadingOrder } from "@athlete-monitor/domain/flagDisplay";
+import { inReadingOrder } from "@athlete-monitor/domain/flags/cards";
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useMemo, useState } from "react";
 

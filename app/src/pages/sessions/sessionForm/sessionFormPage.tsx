@@ -1,6 +1,6 @@
 import { isOneOf } from "@athlete-monitor/domain/api/fields";
 import { SESSION_TYPES } from "@athlete-monitor/domain/api/sessions";
-import { byDisplayName } from "@athlete-monitor/domain/flagDisplay";
+import { byDisplayName } from "@athlete-monitor/domain/names";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { NoAthletes } from "../../../components/noAthletes/noAthletes";

@@ -1,0 +1,17 @@
+import type { AthleteKey, Tables } from "../db/tables";
+
+type AthleteTable = {
+  [Name in keyof Tables]: Tables[Name] extends AthleteKey ? Name : never;
+}[keyof Tables];
+
+// A table of one athlete's records that is not named here is a compile error.
+const ERASED: Record<AthleteTable, true> = {
+  wellnessEntries: true,
+  seenWrites: true,
+  sessionLoads: true,
+  dailyMetrics: true,
+  flags: true,
+  notes: true,
+};
+
+export const ATHLETE_TABLES = Object.keys(ERASED) as AthleteTable[];
