@@ -2,6 +2,7 @@ import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { brotliCompressSync } from "node:zlib";
+import { SESSION_TYPES } from "@athlete-monitor/domain/api/sessions";
 import { afterAll, describe, expect, onTestFinished, test } from "vitest";
 import { readSettings } from "../src/settings/settings";
 import { startTestServer, type TestServerOptions } from "./support/testServer";
@@ -42,6 +43,16 @@ test("the OpenAPI document has each route's schemas and access", async () => {
     maximum: 5,
   });
   expect([security, paths["/auth/login"].post.security]).toEqual([[{ accessToken: [] }], []]);
+});
+
+test("the description lists an answer's known values as open, and a body's as closed", async () => {
+  const { paths } = (await server.inject("GET", "/openapi.json")).body;
+  const { requestBody, responses } = paths["/sessions"].post;
+  const typeIn = ({ content }: typeof requestBody) =>
+    content["application/json"].schema.properties.type;
+  const known = { type: "string", enum: SESSION_TYPES };
+  expect(typeIn(requestBody)).toEqual(known);
+  expect(typeIn(responses[200])).toEqual({ anyOf: [known, { type: "string" }] });
 });
 
 describe("the web app", () => {
