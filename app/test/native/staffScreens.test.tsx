@@ -104,11 +104,14 @@ test.each([
   [{ usual: null }, "11"],
   [{ editedTo: 19 }, "11, usually 18, edited, now 19"],
   [{ syncedLate: true, status: "resolved" }, "11, usually 18, synced late, resolved"],
-  [{ kind: "pain_reported", painArea: "Left knee", days: 3 }, "Left knee, 3 days"],
-  [{ kind: "pain_reported", painArea: "Neck", editedTo: 19 }, "Neck, edited, now no pain"],
-  [{ kind: "high_acwr", value: 1.6 }, "60% above the 4-week average"],
-  [{ kind: "missing_checkin", days: 4 }, "4 days"],
-  [{ kind: "missing_checkin", days: 4, checkedInLate: true }, "checked in late"],
+  [{ kind: "pain_reported", total: null, painArea: "Left knee", days: 3 }, "Left knee, 3 days"],
+  [
+    { kind: "pain_reported", total: null, painArea: "Neck", editedTo: 19 },
+    "Neck, edited, now no pain",
+  ],
+  [{ kind: "high_acwr", total: null, value: 1.6 }, "60% above the 4-week average"],
+  [{ kind: "missing_checkin", total: null, days: 4 }, "4 days"],
+  [{ kind: "missing_checkin", total: null, days: 4, checkedInLate: true }, "checked in late"],
 ] as const)("a flag with %j reads: %s", (change, words) => {
   expect(explainFlag(i18next.t, { ...lowWellness, ...change })).toBe(words);
 });
