@@ -1,7 +1,8 @@
 import type { KnownChip } from "./api/flags";
-import type { InsightSeverity } from "./api/insights";
+import type { Insight, InsightSeverity } from "./api/insights";
 import type { KnownCard } from "./api/monitoring";
 import { daysBetween, type CalendarDate } from "./calendar";
+import { rankOf } from "./flags/cards";
 import { FLAG_KINDS, FLAG_RULES } from "./flags/kinds";
 import type { LoadDay, RiskBand } from "./load";
 import {
@@ -11,19 +12,19 @@ import {
   usualTotal,
   type DatedTotal,
   type WellnessItem,
-  type WellnessScores,
+  type ScoredDay,
 } from "./wellness";
 
 type Severity = InsightSeverity;
 
-/** The numbers of a check-in. */
-export type ScoredDay = DatedTotal & WellnessScores & { sleepHours: number };
-
 export type FlagSummary = Pick<
   KnownChip,
-  "kind" | "date" | "days" | "total" | "usual" | "editedTo"
+  "kind" | "date" | "days" | "total" | "usual" | "editedTo" | "lowAnswers"
 > & {
   isResolved: boolean;
+  cannotTrain: boolean;
+  /** Lower is more pressing. */
+  rank: number;
 };
 
 /** All that an insight may know of an athlete. No field can hold a name, an id or typed text. */
@@ -57,23 +58,11 @@ const severityOf = (flags: readonly FlagSummary[]): Severity =>
     flags.map(({ kind, isResolved }) => (isResolved ? { severity: "watch" } : FLAG_RULES[kind])),
   );
 
-const summaryOf = ({
-  kind,
-  date,
-  days,
-  total,
-  usual,
-  editedTo,
-  status,
-}: KnownChip): FlagSummary => ({
-  kind,
-  date,
-  days,
-  total,
-  usual,
-  editedTo,
-  isResolved: status === "resolved",
-});
+const summaryOf = (chip: KnownChip): FlagSummary => {
+  const { kind, date, days, total, usual, editedTo, lowAnswers, status, canTrain } = chip;
+  const state = { isResolved: status === "resolved", cannotTrain: canTrain === "no" };
+  return { kind, date, days, total, usual, editedTo, lowAnswers, ...state, rank: rankOf(chip) };
+};
 
 const fallenItemOf = (latest: ScoredDay, earlier: readonly ScoredDay[]) => {
   const [fallen] = WELLNESS_ITEMS.map((item) => ({
@@ -91,7 +80,12 @@ const factsOf = (card: KnownCard, entries: readonly ScoredDay[], date: CalendarD
   const last = entries.at(-1);
   const latest = last && daysBetween(last.date, date) < SPARKLINE_DAYS ? last : null;
   const baseline = baselineBefore(latest?.date ?? date, entries);
-  const flags = card.flags.filter((flag) => !flag.checkedInLate).map(summaryOf);
+  // The first chip of each kind, which is the one that stands if any does.
+  const flags = card.flags
+    .filter(
+      (flag) => !flag.checkedInLate && flag === card.flags.find(({ kind }) => kind === flag.kind),
+    )
+    .map(summaryOf);
   return {
     severity: severityOf(flags),
     latest: latest && { date: latest.date, total: latest.total },
@@ -104,9 +98,9 @@ const factsOf = (card: KnownCard, entries: readonly ScoredDay[], date: CalendarD
   };
 };
 
-/** Lower is more pressing: by the first kind of flag, and with no flag by the load. */
-const rankOf = ({ flags: [first], riskBand }: Pick<AthleteFacts, "flags" | "riskBand">) =>
-  first ? FLAG_KINDS.indexOf(first.kind) : FLAG_KINDS.length + (riskBand === "caution" ? 0 : 1);
+/** Lower is more pressing: by the flags, and with none by the load. */
+const placeOf = ({ flags, riskBand }: Pick<AthleteFacts, "flags" | "riskBand">) =>
+  Math.min(FLAG_KINDS.length + (riskBand === "caution" ? 1 : 2), ...flags.map(({ rank }) => rank));
 
 /** Labels athletes A1, A2 and so on, most pressing first. Ties go by id, so order shows no name. */
 export const labelAthletes = (
@@ -122,7 +116,7 @@ export const labelAthletes = (
     .sort(
       (a, b) =>
         SEVERITIES.indexOf(a.facts.severity) - SEVERITIES.indexOf(b.facts.severity) ||
-        rankOf(a.facts) - rankOf(b.facts) ||
+        placeOf(a.facts) - placeOf(b.facts) ||
         b.facts.flags.length - a.facts.flags.length ||
         a.athleteId.localeCompare(b.athleteId),
     )
@@ -149,6 +143,15 @@ const LABEL = /\bA\d+\b/g;
 
 export const labelsIn = (text: string): string[] => text.match(LABEL) ?? [];
 
-/** In one pass, so that a name which looks like a label stays as it is. */
-export const withNames = (text: string, names: ReadonlyMap<string, string>): string =>
-  text.replace(LABEL, (label) => names.get(label) ?? label);
+/** The text in pieces, with a name for each label. A name which looks like a label stays as it is. */
+export const withNames = (
+  text: string,
+  athletes: ReadonlyMap<string, { athleteId: string; displayName: string }>,
+): Insight["parts"] =>
+  text
+    .split(new RegExp(`(${LABEL.source})`))
+    .filter(Boolean)
+    .map((piece) => {
+      const athlete = athletes.get(piece);
+      return { text: athlete?.displayName ?? piece, athleteId: athlete?.athleteId ?? null };
+    });

@@ -33,7 +33,17 @@ const loadChange = (words: InsightWords, acwr: number) => {
 const flagPhrase = (words: InsightWords, flag: FlagSummary, { riskBand }: AthleteFacts) => {
   const { kind, date, days, total, usual, editedTo, isResolved } = flag;
   if (FLAG_RULES[kind].raisedBy === "ratio" && riskBand === "high") return [];
-  const phrase = FLAG_WORDS[kind].phrase[words.language]({ day: dayOf(words, date), days, total });
+  const answers = Object.entries(words.items)
+    .flatMap(([item, name]) => {
+      const low = flag.lowAnswers.find((answer) => answer.item === item);
+      if (!low) return [];
+      const was = low.usual === null ? "" : words.usuallyAside(low.usual);
+      return `${name} ${low.score.toLocaleString(words.locale)}${was}`;
+    })
+    .join(", ");
+  const mention = { day: dayOf(words, date), days, total, answers };
+  const phrase =
+    FLAG_WORDS[kind].phrase[words.language](mention) + (flag.cannotTrain ? words.cannotTrain : "");
   const edit = editedTo !== null && (total === null ? words.takenBack : words.edited(editedTo));
   return phrase + (edit || "") + usually(words, usual) + (isResolved ? words.resolved : "");
 };
@@ -53,7 +63,11 @@ const athleteSummary = (words: InsightWords, athlete: AthleteFacts, today?: Load
   if (!latest && !flags.some(({ kind }) => isAbsence(kind))) {
     phrases.push(words.noCheckIn);
   }
-  if (fallen) phrases.push(words.fallen(words.items[fallen.item], fallen.score, fallen.usual));
+  const isTold = flags.some(({ lowAnswers }) =>
+    lowAnswers.some(({ item }) => item === fallen?.item),
+  );
+  if (fallen && !isTold)
+    phrases.push(words.fallen(words.items[fallen.item], fallen.score, fallen.usual));
 
   const whole = (load: number) => Math.round(load).toLocaleString(words.locale);
   phrases.push(

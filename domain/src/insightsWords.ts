@@ -9,6 +9,7 @@ const en = {
     soreness: "muscle soreness",
     stress: "stress",
     mood: "mood",
+    sleepHours: "hours slept",
   },
   advice: {
     act: (label: string) => `Talk to ${label} before the next session.`,
@@ -17,7 +18,9 @@ const en = {
   },
   headings: { act: "Talk to these athletes first:", watch: "Keep an eye on:" },
   usually: (usual: number) => `, usually ${usual}`,
+  usuallyAside: (usual: number) => ` (usually ${usual})`,
   edited: (total: number) => ` (edited to ${total})`,
+  cannotTrain: ", cannot train",
   takenBack: " (taken back)",
   resolved: " (since resolved)",
   fallen: (item: string, score: number, usual: number) =>
@@ -48,6 +51,7 @@ const pt: InsightWords = {
     soreness: "dor muscular",
     stress: "estresse",
     mood: "humor",
+    sleepHours: "horas de sono",
   },
   advice: {
     act: (label) => `Converse com ${label} antes da próxima sessão.`,
@@ -56,7 +60,9 @@ const pt: InsightWords = {
   },
   headings: { act: "Converse primeiro com:", watch: "Acompanhe de perto:" },
   usually: (usual) => `, o habitual é ${usual}`,
+  usuallyAside: (usual) => ` (habitual: ${usual})`,
   edited: (total) => ` (editado para ${total})`,
+  cannotTrain: ", não pode treinar",
   takenBack: " (retirado)",
   resolved: " (já resolvido)",
   fallen: (item, score, usual) =>

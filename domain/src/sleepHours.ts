@@ -1,4 +1,6 @@
-export const SLEEP_HOURS = { min: 0, max: 14, step: 0.5, initial: 8 } as const;
+export const SLEEP_HOURS = { min: 0, max: 14, step: 0.5 } as const;
+/** The whole hours that one tap gives. */
+export const COMMON_SLEEP_HOURS = [5, 6, 7, 8, 9, 10] as const;
 
 export const roundSleepHours = (hours: number): number => Math.round(hours * 100) / 100;
 

@@ -26,16 +26,20 @@ export interface Baseline {
   count: number;
 }
 
-/** The athlete's totals over the 28 days before `date`; null with fewer than 7 of them. */
-export const baselineBefore = (
+/** The numbers of a check-in. */
+export type ScoredDay = DatedTotal & WellnessScores & { sleepHours: number };
+
+/** The athlete's totals, or another figure, over the 28 days before `date`; null with fewer than 7. */
+export const baselineBefore = <Day extends DatedTotal>(
   date: CalendarDate,
-  entries: readonly DatedTotal[],
+  entries: readonly Day[],
+  figure: (entry: Day) => number = ({ total }) => total,
 ): Baseline | null => {
   const baseline = { sum: 0, count: 0 };
   const first = addDays(date, -BASELINE_DAYS);
   for (const entry of entries) {
     if (entry.date < first || entry.date >= date) continue;
-    baseline.sum += entry.total;
+    baseline.sum += figure(entry);
     baseline.count += 1;
   }
   return baseline.count >= BASELINE_MIN_ENTRIES ? baseline : null;
@@ -43,3 +47,26 @@ export const baselineBefore = (
 
 /** The whole number that people are told as "usually 18". */
 export const usualTotal = ({ sum, count }: Baseline): number => Math.round(sum / count);
+
+const FALL_IN_POINTS = 2;
+const SHORT_SLEEP_HOURS = 5;
+
+export interface LowAnswer {
+  /** One of the five items, or `sleepHours`. */
+  item: string;
+  score: number;
+  usual: number | null;
+}
+
+/** Each item that is 1, or 2 or more below its own mean, and a night of 5 hours or fewer. */
+export const lowAnswersOf = (day: ScoredDay, entries: readonly ScoredDay[]): LowAnswer[] =>
+  [...WELLNESS_ITEMS, "sleepHours" as const].flatMap((item) => {
+    const score = day[item];
+    // No mean is more than the top of the scale, so most answers need none worked out.
+    if (score > (item === "sleepHours" ? SHORT_SLEEP_HOURS : SCORE_RANGE.max - FALL_IN_POINTS))
+      return [];
+    const mean = baselineBefore(day.date, entries, (entry) => entry[item]);
+    const hasFallen = mean !== null && (score + FALL_IN_POINTS) * mean.count <= mean.sum;
+    const isLow = item === "sleepHours" || score === SCORE_RANGE.min || hasFallen;
+    return isLow ? { item, score, usual: mean && usualTotal(mean) } : [];
+  });

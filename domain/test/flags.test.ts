@@ -4,18 +4,23 @@ import { DAY_MS, datesEnding } from "../src/calendar";
 import { deadlinesBetween, missedCheckIns, nextFlagChange } from "../src/flags/deadlines";
 import { reviewEntry } from "../src/flags/reviewEntry";
 import { reviewLoad } from "../src/flags/reviewLoad";
+import type { FlagState } from "../src/flags/state";
+import { NO_CONCERNS } from "../src/concerns";
 import { dateIn } from "../src/teamDay";
 import { SEEDED, anyInstant, awkwardZone } from "./arbitraries";
 
-const entry = (date: string, total: number, painArea: string | null = null) => ({
-  date,
-  total,
-  painArea,
+const entry = (date: string, total: number, painWords: string | null = null) => ({
+  ...NO_CONCERNS,
+  ...{ sleep: 3, fatigue: 3, soreness: 3, stress: 3, mood: 3, sleepHours: 8 },
+  ...{ date, total, painWords },
 });
+type Entry = ReturnType<typeof entry>;
 const history = (totals: number[]) =>
   datesEnding("2026-03-08", totals.length).map((date, index) => entry(date, totals[index]!));
+const arrive = (flags: FlagState[], saved: Entry, others: Entry[]) =>
+  reviewEntry(flags, { save: { ...saved, savedAt: 1 }, entry: saved, isWorse: false, others }, 7);
 const kindsRaised = (total: number, totals: number[]) =>
-  reviewEntry([], entry("2026-03-09", total), history(totals), 0).map(({ kind }) => kind);
+  arrive([], entry("2026-03-09", total), history(totals)).map(({ kind }) => kind);
 
 describe("an entry", () => {
   test.each([
@@ -44,11 +49,12 @@ describe("an entry", () => {
     fc.assert(property, SEEDED);
   });
 
-  test("that comes late is cleared, kind by kind, by the last later day without that condition", () => {
-    const later = [entry("2026-03-10", 19, "Neck"), entry("2026-03-11", 10, "Neck")];
-    expect(reviewEntry([], entry("2026-03-09", 11, "Neck"), later, 7)).toMatchObject([
-      { date: "2026-03-09", kind: "pain_reported", resolvedAt: null },
+  test("that comes late is cleared, kind by kind, by a later day without that condition", () => {
+    const later = entry("2026-03-10", 19, "Neck");
+    expect(arrive(arrive([], later, []), entry("2026-03-09", 11, "Neck"), [later])).toMatchObject([
+      { date: "2026-03-09", kind: "pain_reported", resolvedAt: null, course: { isNews: true } },
       { date: "2026-03-09", kind: "low_wellness", resolvedAt: 7 },
+      { date: "2026-03-10", kind: "pain_reported", course: { isNews: false, runs: [{ days: 2 }] } },
     ]);
   });
 });
@@ -60,7 +66,9 @@ test("a calm day resolves the high days before it, and not the run that ends tod
     riskBand: "high" as const,
   }));
   const resolvedOn = (today: string) =>
-    reviewLoad([], days, { from: "2026-03-01", today, now: 7 }).map(({ resolvedAt }) => resolvedAt);
+    reviewLoad([], { days, from: "2026-03-01", today, cause: "rating" }, 7).map(
+      ({ resolvedAt }) => resolvedAt,
+    );
   expect(resolvedOn("2026-03-09")).toEqual([7, null, null]);
   expect(resolvedOn("2026-03-10")).toEqual([7, 7, 7]);
 });

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { beforeEach, describe, expect, test } from "vitest";
 import type { Person } from "./support/person";
-import { answers, metricsOf, statusesOf } from "./support/records";
+import { answers, metricsOf, flagsOf, statusesOf } from "./support/records";
 import { useServer } from "./support/useServer";
 
 const server = useServer("2026-03-09T07:00:00Z");
@@ -102,7 +102,8 @@ describe("competing writes", () => {
         entry: { total: 19 },
       });
     }
-    expect(await statusesOf(athlete, "low_wellness")).toEqual([]);
+    // The earlier save was true when it was made, as it would be had it arrived first.
+    expect(await flagsOf(athlete, "low_wellness")).toMatchObject([{ editedTo: 19 }]);
     expect((await save(21, { updatedAt: "2026-03-09T06:30:00.001Z" })).body.applied).toBe(true);
   });
 

@@ -3,7 +3,7 @@ import { loadDays } from "@athlete-monitor/domain/load";
 import fc from "fast-check";
 import { beforeEach, describe, expect, test } from "vitest";
 import type { Person } from "./support/person";
-import { cardOf, flagsOf, logLoad, metricsOf, statusesOf } from "./support/records";
+import { cardOf, flagsOf, logLoad, markCard, metricsOf, statusesOf } from "./support/records";
 import { useServer } from "./support/useServer";
 
 const TODAY = "2026-03-29";
@@ -99,12 +99,46 @@ describe("high_acwr", () => {
     expect(await highFlags()).toEqual([`${TODAY} resolved`, `${day(1)} open`]);
   });
 
+  test("a marked ratio is new again only 0.25 higher, that day or later in its run", async () => {
+    const isNew = async () => (await cardOf(coach, athlete)).isNew;
+    await log(-21, 1000);
+    await log(0, 620);
+    await markCard(coach, athlete);
+    await log(0, 100);
+    expect(await isNew()).toBe(false);
+    await log(0, 260);
+    expect(await cardOf(coach, athlete)).toMatchObject({ acwr: expect.closeTo(1.98), isNew: true });
+    await markCard(coach, athlete);
+    server.setClock(`${day(1)}T08:00:00Z`);
+    expect((await cardOf(coach, athlete)).flags[0]).toMatchObject({ days: 2, isNew: false });
+    await log(1, 300);
+    expect(await isNew()).toBe(true);
+  });
+
+  test("a back-filled spike 20 days ago is a run of its own, not part of today's", async () => {
+    await log(-45, 100);
+    await log(-20, 1000);
+    await log(0, 2000);
+    expect((await cardOf(coach, athlete)).flags).toMatchObject([
+      { status: "open", days: 1 },
+      { status: "resolved", days: 7 },
+    ]);
+  });
+
+  test("three high days that are back-filled oldest first are one open run", async () => {
+    await log(-24, 2000);
+    await log(-10, 1400);
+    for (const offset of [-2, -1, 0]) await log(offset, 1000);
+    expect(await highFlags()).toEqual([-2, -1, 0].map((offset) => `${day(offset)} open`));
+    expect((await cardOf(coach, athlete)).flags).toMatchObject([{ days: 3, isNew: true }]);
+  });
+
   test("days on which nobody writes get their flags", async () => {
     await log(-19, 1000);
     await log(-3, 1000);
     server.setClock(`${day(9)}T08:00:00Z`);
     expect(await highFlags()).toEqual([`${day(2)} resolved`, `${day(3)} resolved`]);
-    expect((await cardOf(coach, athlete)).flags[0]).toMatchObject({
+    expect((await cardOf(coach, athlete)).flags.at(-1)).toMatchObject({
       kind: "high_acwr",
       status: "resolved",
       days: 2,

@@ -41,6 +41,21 @@ test("staff and the athlete hear of a check-in, with no data; nobody else does",
   for (const stream of [staffs, own]) stream!.close();
 });
 
+test("on request, an event names the athlete when only their records changed", async () => {
+  const stream = await openStream(server.url, coach.accessToken, "?naming=athletes");
+  await stream.waitFor("heartbeat");
+  await athlete.ok("PUT", "/wellness/2026-03-09", answers(11));
+  await stream.waitFor("changed");
+  await planSession(coach, "2026-03-09", [athlete]);
+  await stream.waitFor("changed", 2);
+  expect(stream.text().match(/data: .*/g)).toEqual([
+    "data: {}",
+    `data: {"athleteIds":["${athlete.id}"]}`,
+    "data: {}",
+  ]);
+  stream.close();
+});
+
 test("an athlete hears of a session and an acknowledgement, but not of a staff note", async () => {
   await athlete.ok("PUT", "/wellness/2026-03-09", answers(11));
   const stream = await follow(athlete);

@@ -130,6 +130,21 @@ export const CALLS = {
     summary: "An athlete's days and flags: their own, or anyone's for staff",
     params: idParams, query: monitoring.metricsQuery, answer: monitoring.metricsAnswer,
   },
+  card: {
+    method: "GET", path: "/athletes/:id/card", access: "staff",
+    summary: "One card of today's dashboard",
+    params: idParams, answer: monitoring.cardAnswer,
+  },
+  markCard: {
+    method: "POST", path: "/athletes/:id/seen", access: "staff",
+    summary: "Mark a card as seen, unless the athlete has changed it since that version",
+    params: idParams, body: flags.markBody, answer: monitoring.cardAnswer,
+  },
+  undoMark: {
+    method: "DELETE", path: "/athletes/:id/seen", access: "staff",
+    summary: "Take a mark back",
+    params: idParams, body: flags.undoMarkBody, answer: monitoring.cardAnswer,
+  },
   acknowledgeFlag: {
     method: "POST", path: "/flags/:id/acknowledge", access: "staff",
     summary: "Mark a flag as seen by staff",
@@ -233,6 +248,6 @@ export const CALLS = {
   stream: {
     method: "GET", path: "/stream", access: "member",
     summary: "Server-sent `changed` events, and a `heartbeat` every 15 seconds",
-    answer: "text/event-stream",
+    query: monitoring.streamQuery, answer: "text/event-stream",
   },
 } as const satisfies Record<string, Call>;

@@ -16,6 +16,7 @@ export const ERROR_STATUS = {
   already_in_team: 409,
   owner_must_delete_team: 409,
   magic_links_off: 409,
+  card_changed: 409,
   too_large: 413,
   edit_window_closed: 422,
   session_in_future: 422,

@@ -54,7 +54,7 @@ export const dateField = z.iso
   .date("must be a date such as 2026-03-09")
   .refine((date) => date >= "2000" && date < "3000", "must be between the years 2000 and 2999");
 
-const instantField = z.iso.datetime({ offset: true });
+export const instantField = z.iso.datetime({ offset: true });
 
 export const timeZoneField = z
   .string()

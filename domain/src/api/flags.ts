@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { FLAG_KINDS, type FlagKind } from "../flags/kinds";
-import { openEnum } from "./fields";
+import { instantField, openEnum } from "./fields";
 
 /** What explains a flag. Each kind fills the fields that it needs. */
 const particularsSchema = z.object({
@@ -8,23 +8,40 @@ const particularsSchema = z.object({
   total: z.number().nullable(),
   /** The athlete's usual total then, when there was one. */
   usual: z.number().nullable(),
-  /** The last area that was named on that day. */
-  painArea: z.string().nullable(),
+  /** Each answer that is low. */
+  lowAnswers: z.array(
+    z.object({ item: z.string(), score: z.number(), usual: z.number().nullable() }),
+  ),
+  /** The pain last named on that day. */
+  painAreas: z.array(z.string()),
+  painWords: z.string().nullable(),
+  canTrain: z.string().nullable(),
+  comment: z.string().nullable(),
 });
-export type Particulars = Partial<z.infer<typeof particularsSchema>>;
-export const NO_PARTICULARS: Required<Particulars> = { total: null, usual: null, painArea: null };
+export type Particulars = z.infer<typeof particularsSchema>;
+export const NO_PARTICULARS: Particulars = {
+  total: null,
+  usual: null,
+  lowAnswers: [],
+  painAreas: [],
+  painWords: null,
+  canTrain: null,
+  comment: null,
+};
 
 export const flagSchema = z.object({
   id: z.string(),
   date: z.string(),
   kind: openEnum(FLAG_KINDS),
-  /** What raised it: the total, the percent below the mean, the ratio, 1 for pain, 0 for missing. */
+  /** What raised it: the total, the percent below the mean, the ratio, the number of low answers, 0 for missing, else 1. */
   value: z.number(),
   status: openEnum(["open", "acknowledged", "resolved"]),
   /** Kept when the flag resolves. */
   acknowledgedAt: z.string().nullable(),
   ...particularsSchema.shape,
-  /** The day's present total, when a same-day edit changed the total or took back the pain. */
+  /** The pain as English text. */
+  painArea: z.string().nullable(),
+  /** The day's present total, when a same-day edit changed the total or took back the cause. */
   editedTo: z.number().nullable(),
   syncedLate: z.boolean(),
   /** A missing_checkin whose day has an entry after all. */
@@ -32,10 +49,20 @@ export const flagSchema = z.object({
 });
 export type Flag = z.infer<typeof flagSchema>;
 
-/** A card's newest flag of one kind, standing for `days` of them. */
-export const flagChipSchema = flagSchema.extend({ days: z.number() });
+/** The newest flag of an unbroken run of one thing, standing for the whole run. */
+export const flagChipSchema = flagSchema.extend({
+  days: z.number(),
+  /** For pain and low answers: each area, the athlete's words or each item, with its own run's days. */
+  parts: z.array(z.object({ name: z.string(), days: z.number() })),
+  /** It has something that nobody on the staff has marked. */
+  isNew: z.boolean(),
+});
 export type FlagChip = z.infer<typeof flagChipSchema>;
 export type KnownChip = FlagChip & { kind: FlagKind };
 
 /** `withEarlier` covers the earlier days that the same chip stands for. */
 export const acknowledgeBody = z.object({ withEarlier: z.boolean().optional() }).nullish();
+
+export const markBody = z.object({ version: z.string().max(60) });
+/** `markedAt` is the `at` of the card's mark, so that no later one is undone. */
+export const undoMarkBody = z.object({ markedAt: instantField });

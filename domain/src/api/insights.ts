@@ -27,6 +27,8 @@ export const insightSchema = z.object({
   severity: openEnum(INSIGHT_SEVERITIES),
   /** Empty unless ready. Names stand where the model saw labels. */
   text: z.string(),
+  /** The same text in pieces, of which each name is one and has its athlete's id. */
+  parts: z.array(z.object({ text: z.string(), athleteId: z.string().nullable() })),
   inputsFrom: z.string(),
   inputsTo: z.string(),
   status: openEnum(INSIGHT_STATUSES),

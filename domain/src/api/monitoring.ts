@@ -16,11 +16,17 @@ export const cardSchema = z.object({
   displayName: z.string(),
   wellnessTotal: z.number().nullable(),
   hasComment: z.boolean(),
+  entry: entrySchema.nullable(),
   yesterdayLoad: z.number(),
   ...ratio,
   /** Sessions in the ratio's 28 days that still wait for a rating. */
   unrated: z.number(),
   flags: z.array(flagChipSchema),
+  isNew: z.boolean(),
+  /** Opaque. A mark names it, and is refused if the athlete has changed the card since. */
+  version: z.string(),
+  /** Today's last mark, until something is new again. `byName` is null for a closed account. */
+  mark: z.object({ at: z.string(), byName: z.string().nullable() }).nullable(),
 });
 export type AthleteCard = z.infer<typeof cardSchema>;
 
@@ -30,7 +36,10 @@ export interface KnownCard extends AthleteCard {
   flags: KnownChip[];
 }
 
-/** Cards come in reading order: flagged athletes first, then by name. */
+/** Today's. `card` is null for someone who is not, or no longer, an athlete of the team. */
+export const cardAnswer = z.object({ date: z.string(), card: cardSchema.nullable() });
+
+/** Cards come in reading order: the new ones first. */
 export const dashboardAnswer = z.object({
   date: z.string(),
   checkedIn: z.number(),
@@ -77,3 +86,7 @@ export const noteSchema = z.object({
 });
 export type Note = z.infer<typeof noteSchema>;
 export const notesAnswer = z.object({ notes: z.array(noteSchema) });
+
+/** With `naming=athletes`, a `changed` event says whose records changed, when that is all that did. */
+export const streamQuery = z.object({ naming: z.enum(["athletes"]).optional() });
+export const changedEvent = z.object({ athleteIds: z.array(z.string()).optional() });

@@ -1,32 +1,82 @@
 import * as z from "zod";
+import { CAN_TRAIN, answersOf, type Answers } from "../concerns";
+import { PAIN_AREAS, painText } from "../pain";
 import { SLEEP_HOURS, roundSleepHours } from "../sleepHours";
 import { SCORE_RANGE } from "../wellness";
-import { TEXT_LIMITS, dateField, optionalText, queuedWriteFields, wholeNumber } from "./fields";
+import {
+  TEXT_LIMITS,
+  dateField,
+  instantField,
+  openEnum,
+  optionalText,
+  queuedWriteFields,
+  wholeNumber,
+} from "./fields";
+
+export const MOST_REPLACED_SAVES = 50;
 
 const score = wholeNumber(SCORE_RANGE);
 const scores = { sleep: score, fatigue: score, soreness: score, stress: score, mood: score };
 
+/** Checked against the list but typed as text, so that an app can send back what it was sent. */
+const oneOf = (values: readonly string[]): z.ZodType<string, string> => z.enum(values);
+const tick = z.boolean().nullish().transform(Boolean);
+
 export const answersSchema = z.object({
   ...scores,
   sleepHours: z.number().min(SLEEP_HOURS.min).max(SLEEP_HOURS.max).overwrite(roundSleepHours),
-  painArea: optionalText(TEXT_LIMITS.painArea),
+  painAreas: z
+    .array(oneOf(PAIN_AREAS))
+    .max(PAIN_AREAS.length)
+    .nullish()
+    .transform((areas) => [...new Set(areas)]),
+  painWords: optionalText(TEXT_LIMITS.painArea),
+  ill: tick,
+  wantsToTalk: tick,
+  canTrain: oneOf(CAN_TRAIN)
+    .nullish()
+    .transform((answer) => answer ?? null),
   comment: optionalText(TEXT_LIMITS.comment),
 });
-export type Answers = z.infer<typeof answersSchema>;
 
 export const wellnessParams = z.object({ date: dateField });
-export const wellnessBody = answersSchema.extend(queuedWriteFields);
+export const wellnessBody = answersSchema.extend({
+  /** Pain as text, which counts as the athlete's own words. */
+  painArea: optionalText(TEXT_LIMITS.painArea),
+  /** The `updatedAt` of the entry that the form showed, or null for a blank form. */
+  basedOn: instantField.nullish(),
+  /** The stamps of this device's earlier saves that the form showed, which may never have arrived. */
+  replaces: z.array(instantField).max(MOST_REPLACED_SAVES).optional(),
+  ...queuedWriteFields,
+});
+export type WellnessBody = z.infer<typeof wellnessBody>;
+
+/** An entry that is sent back as it was read has its pain twice, and that adds no words. */
+export const answersIn = ({ painArea, ...body }: WellnessBody): Answers =>
+  answersOf(
+    painArea === null || painArea === painText(body, "en")
+      ? body
+      : { ...body, painWords: painArea },
+  );
 
 export const entrySchema = z.object({
   date: z.string(),
   ...scores,
   sleepHours: z.number(),
+  /** `painAreas` in English, then `painWords`. */
   painArea: z.string().nullable(),
+  painAreas: z.array(openEnum(PAIN_AREAS)),
+  painWords: z.string().nullable(),
+  ill: z.boolean(),
+  wantsToTalk: z.boolean(),
+  canTrain: openEnum(CAN_TRAIN).nullable(),
   comment: z.string().nullable(),
   total: z.number(),
   updatedAt: z.string(),
   /** It reached the server after its own day had ended. */
   syncedLate: z.boolean(),
+  /** Staff have marked these very answers. */
+  seen: z.boolean(),
 });
 export type Entry = z.infer<typeof entrySchema>;
 

@@ -1,86 +1,65 @@
-import { NO_PARTICULARS, type Flag, type FlagChip, type KnownChip } from "../api/flags";
+import type { FlagChip } from "../api/flags";
 import type { AthleteCard } from "../api/monitoring";
-import { HOUR_MS } from "../calendar";
+import type { CalendarDate } from "../calendar";
 import { byDisplayName } from "../names";
-import { FLAG_KINDS, isAbsence, isFromEntry, type FlagKind } from "./kinds";
-import type { FlagState } from "./state";
+import { isOfTheHead } from "../pain";
+import { URGENT_RANK, isAbsence, ruleOf } from "./kinds";
 
-/** How long after it was raised a resolved flag that nobody acknowledged stays on the card. */
-export const UNSEEN_FLAG_MS = 48 * HOUR_MS;
+/** After every known kind. */
+const LAST_RANK = 99;
 
-/** A stored flag, beside the entry of its date as that now stands. */
-export interface FlagRecord extends FlagState {
-  id: string;
-  entry: { total: number; syncedLate: boolean } | null;
-  /** Set on the newest flag of a silence, which is read alone and stands for them all. */
-  days?: number;
-}
+const isUrgent = ({ kind, canTrain, parts, isNew, editedTo }: FlagChip) =>
+  editedTo === null &&
+  (canTrain === "no" ||
+    (kind === "pain_reported" && isNew && parts.some(({ name }) => isOfTheHead(name))));
 
-const flagStatus = ({ resolvedAt, acknowledgedAt }: FlagState): Flag["status"] => {
-  if (resolvedAt !== null) return "resolved";
-  return acknowledgedAt === null ? "open" : "acknowledged";
+/** Lower is more pressing. */
+export const rankOf = (chip: FlagChip): number =>
+  Math.min(ruleOf(chip.kind)?.rank ?? LAST_RANK, isUrgent(chip) ? URGENT_RANK : LAST_RANK);
+
+/** A card's chips as its lines: those of one day and rank, such as the wellness kinds, share one. */
+export const linesOf = <Chip extends Pick<FlagChip, "kind" | "date" | "status">>(
+  chips: readonly Chip[],
+): Chip[][] => {
+  const lines = new Map<string, Chip[]>();
+  for (const chip of chips) {
+    const key = `${chip.date} ${ruleOf(chip.kind)?.rank ?? chip.kind} ${chip.status === "resolved"}`;
+    lines.set(key, [...(lines.get(key) ?? []), chip]);
+  }
+  return [...lines.values()];
 };
 
-export const describeFlag = (record: FlagRecord): Flag & { kind: FlagKind } => {
-  const { id, date, kind, value, particulars, course, entry, acknowledgedAt } = record;
-  const isEdited = course.isTakenBack || (particulars.total && particulars.total !== entry?.total);
-  return {
-    id,
-    date,
-    kind,
-    value,
-    status: flagStatus(record),
-    acknowledgedAt: acknowledgedAt === null ? null : new Date(acknowledgedAt).toISOString(),
-    ...NO_PARTICULARS,
-    ...particulars,
-    editedTo: isEdited && entry ? entry.total : null,
-    syncedLate: (isFromEntry(kind) || isAbsence(kind)) && entry?.syncedLate === true,
-    checkedInLate: isAbsence(kind) && entry !== null,
-  };
+/**
+ * Compared figure by figure, lower first. The first is the tier: news that stands, news that has
+ * resolved, the rest of those who answered, and then those who have not.
+ */
+const placeOf = ({ flags, entry }: AthleteCard): number[] => {
+  const news = flags.filter(({ isNew }) => isNew);
+  const standing = news.filter(({ status }) => status !== "resolved");
+  const ongoing = flags.filter(({ kind }) => !isAbsence(kind));
+  const tier = standing.length > 0 ? 0 : news.length > 0 ? 1 : entry ? 2 : 3;
+  const counted = [standing, news][tier] ?? ongoing;
+  const newest = Math.max(0, ...counted.map(({ date }) => Date.parse(date)));
+  const total = counted.length > 0 && entry ? entry.total : Number.MAX_SAFE_INTEGER;
+  return [tier, Math.min(LAST_RANK + 1, ...counted.map(rankOf)), -newest, total];
 };
 
-/** It stands, or it resolved before anyone saw it and stays for a while. */
-export const isOnCard = (flag: FlagState, now: number): boolean =>
-  flag.resolvedAt === null ||
-  (flag.acknowledgedAt === null && !isAbsence(flag.kind) && flag.raisedAt > now - UNSEEN_FLAG_MS);
+const comparePlaces = (a: number[], b: number[]) =>
+  a.reduce((order, figure, index) => order || figure - (b[index] ?? 0), 0);
 
-/** An athlete's newest flag of each kind, most pressing first. It is seen once all its days are. */
-export const chipsOf = (records: readonly FlagRecord[]): KnownChip[] =>
-  FLAG_KINDS.flatMap((kind) => {
-    const run = records.filter((record) => record.kind === kind);
-    if (run.length === 0) return [];
-    const newest = run.reduce((a, b) => (a.date > b.date ? a : b));
-    const isUnseen = run.some(({ acknowledgedAt }) => acknowledgedAt === null);
-    const shown = describeFlag(isUnseen ? { ...newest, acknowledgedAt: null } : newest);
-    return { ...shown, days: newest.days ?? run.length };
-  });
-
-/** Marks one flag as seen and, `withEarlier`, the earlier days that its chip stands for. */
-export const acknowledge = (
-  flags: readonly FlagState[],
-  { date, kind, withEarlier }: Pick<FlagState, "date" | "kind"> & { withEarlier: boolean },
-  userId: string,
-  now: number,
-): FlagState[] =>
-  flags.map((flag) => {
-    const isMeant = flag.date === date || (withEarlier && flag.date < date && isOnCard(flag, now));
-    return flag.kind === kind && isMeant && flag.acknowledgedAt === null
-      ? { ...flag, acknowledgedAt: now, acknowledgedBy: userId }
-      : flag;
-  });
-
-/** Lower is more pressing: unseen flags by kind, then seen ones, then late check-ins, then none. */
-const urgencyOf = ({ flags }: AthleteCard): number => {
-  const kinds = FLAG_KINDS.length;
-  const rank = ({ kind, acknowledgedAt, checkedInLate }: FlagChip) =>
-    checkedInLate
-      ? 2 * kinds
-      : FLAG_KINDS.findIndex((known) => known === kind) + (acknowledgedAt === null ? 0 : kinds);
-  return Math.min(2 * kinds + 1, ...flags.map(rank));
-};
-
-export const inReadingOrder = <Card extends AthleteCard>(cards: readonly Card[]): Card[] =>
+const inReadingOrder = <Card extends AthleteCard>(cards: readonly Card[]): Card[] =>
   cards
-    .map((card) => ({ card, urgency: urgencyOf(card) }))
-    .sort((a, b) => a.urgency - b.urgency || byDisplayName(a.card, b.card))
+    .map((card) => ({ card, place: placeOf(card) }))
+    .sort((a, b) => comparePlaces(a.place, b.place) || byDisplayName(a.card, b.card))
     .map(({ card }) => card);
+
+/** The server makes a dashboard with this, and so does an app that has fetched one card again. */
+export const dashboardOf = <Card extends AthleteCard>(
+  date: CalendarDate,
+  cards: readonly Card[],
+) => ({
+  date,
+  checkedIn: cards.filter(({ entry }) => entry).length,
+  rosterSize: cards.length,
+  cards: inReadingOrder(cards),
+});

@@ -1,65 +1,150 @@
 import type { Particulars } from "../api/flags";
-import { usualTotal, type Baseline, type DatedTotal } from "../wellness";
+import { isLessAbleToTrain, type Concerns } from "../concerns";
+import { hasPain } from "../pain";
+import { baselineBefore, lowAnswersOf, usualTotal, type ScoredDay } from "../wellness";
+import type { Course } from "./state";
 
 const LOW_TOTAL = 12;
 const DROP_PERCENT = 20;
+const RATIO_RISE = 0.25;
 
-export interface EntryFacts extends DatedTotal {
-  painArea: string | null;
-}
+export type EntryFacts = ScoredDay & Concerns;
 
 /** A condition that holds, with what explains it. */
 export interface Finding {
   value: number;
-  particulars: Particulars;
+  particulars: Partial<Particulars>;
 }
 
+type FlagDay = Finding & { course: Course };
+
+/** `entries` hold at least the athlete's 28 days before this one. */
+type EntryTest = (entry: EntryFacts, entries: readonly ScoredDay[]) => Finding | null;
+
 export interface FlagRule {
-  /** Lower is more pressing. */
+  /** Lower is more pressing. Kinds of one rank are one line on a card. */
   rank: number;
   /** What an insight says to do while the flag stands. */
   severity: "act" | "watch";
+  /** It is no sign of risk in itself, and so has no colour. */
+  isQuiet?: true;
   /** A test of the day's entry, a day whose ratio is high, or a cut-off with no check-in. */
-  raisedBy: ((entry: EntryFacts, usual: Baseline | null) => Finding | null) | "ratio" | "cutOff";
-  /** A later day's entry that does not raise it, or a later day whose ratio is not high. */
-  resolvedBy: "laterEntry" | "calmDay";
+  raisedBy: EntryTest | "ratio" | "cutOff";
   /** Its test reads the days before, so an entry that comes late can raise it on later days. */
   readsUsual?: true;
+  /** After a same-day edit it tells what was last said, unless this says otherwise. */
+  afterEdit?: "keepsFirst" | "withdrawnIfGone";
+  /**
+   * A later day's entry that does not raise it, or that names none of its parts; a later day whose
+   * ratio is not high; or being marked.
+   */
+  resolvedBy: "laterEntry" | "laterEntryWithoutItsParts" | "calmDay" | "mark";
+  /** Whether it asks for a mark. `earlier` are the days of its run, newest first. */
+  isNews: (flag: FlagDay, earlier: readonly FlagDay[]) => boolean;
 }
 
-const totals = (total: number, usual: Baseline | null): Particulars => ({
-  total,
-  usual: usual && usualTotal(usual),
-});
+/** Where "cannot train" or a new head pain puts a flag, whatever its kind. */
+export const URGENT_RANK = 2;
+
+const everyDay = () => true;
+const said = (particulars: Finding["particulars"] = {}): Finding => ({ value: 1, particulars });
+
+/** In millionths, because 1.77 − 1.52 ≥ 0.25 must not hang on floating point. */
+export const hasRisenSince = (marked: number | undefined, ratio: number): boolean =>
+  marked !== undefined && Math.round((ratio - marked - RATIO_RISE) * 1e6) >= 0;
 
 const RULES = {
-  pain_reported: {
+  wants_to_talk: {
     rank: 1,
     severity: "act",
-    raisedBy: ({ painArea }) => (painArea ? { value: 1, particulars: { painArea } } : null),
-    resolvedBy: "laterEntry",
+    raisedBy: ({ wantsToTalk }) => (wantsToTalk ? said() : null),
+    resolvedBy: "mark",
+    isNews: everyDay,
   },
-  high_acwr: { rank: 2, severity: "act", raisedBy: "ratio", resolvedBy: "calmDay" },
-  low_wellness: {
+  illness_reported: {
     rank: 3,
     severity: "act",
-    raisedBy: ({ total }, usual) =>
-      total <= LOW_TOTAL ? { value: total, particulars: totals(total, usual) } : null,
+    raisedBy: ({ ill, canTrain }) => (ill ? said({ canTrain }) : null),
     resolvedBy: "laterEntry",
+    isNews: everyDay,
+  },
+  pain_reported: {
+    rank: 4,
+    severity: "act",
+    raisedBy: ({ painAreas, painWords, canTrain }) =>
+      hasPain({ painAreas, painWords }) ? said({ painAreas, painWords, canTrain }) : null,
+    resolvedBy: "laterEntryWithoutItsParts",
+    isNews: ({ course, particulars }, [previous]) =>
+      course.runs.some(({ days }) => days === 1) ||
+      isLessAbleToTrain(particulars.canTrain, previous?.particulars.canTrain),
+  },
+  low_wellness: {
+    rank: 5,
+    severity: "act",
+    raisedBy: ({ date, total }, entries) => {
+      if (total > LOW_TOTAL) return null;
+      const mean = baselineBefore(date, entries);
+      return { value: total, particulars: { total, usual: mean && usualTotal(mean) } };
+    },
+    afterEdit: "keepsFirst",
+    resolvedBy: "laterEntry",
+    isNews: everyDay,
   },
   wellness_drop: {
-    rank: 4,
+    rank: 5,
     severity: "watch",
-    raisedBy: ({ total }, usual) => {
+    raisedBy: ({ date, total }, entries) => {
+      const mean = baselineBefore(date, entries);
       // In integers, because 1 − 16/20 ≥ 0.2 is false in floating point.
-      if (!usual || 100 * total * usual.count > (100 - DROP_PERCENT) * usual.sum) return null;
-      const percentBelow = (100 * (usual.sum - total * usual.count)) / usual.sum;
-      return { value: percentBelow, particulars: totals(total, usual) };
+      if (!mean || 100 * total * mean.count > (100 - DROP_PERCENT) * mean.sum) return null;
+      const percentBelow = (100 * (mean.sum - total * mean.count)) / mean.sum;
+      return { value: percentBelow, particulars: { total, usual: usualTotal(mean) } };
     },
-    resolvedBy: "laterEntry",
     readsUsual: true,
+    afterEdit: "keepsFirst",
+    resolvedBy: "laterEntry",
+    isNews: everyDay,
   },
-  missing_checkin: { rank: 5, severity: "watch", raisedBy: "cutOff", resolvedBy: "laterEntry" },
+  low_answer: {
+    rank: 5,
+    severity: "watch",
+    raisedBy: (entry, entries) => {
+      const lowAnswers = lowAnswersOf(entry, entries);
+      return lowAnswers.length > 0
+        ? { value: lowAnswers.length, particulars: { lowAnswers } }
+        : null;
+    },
+    readsUsual: true,
+    resolvedBy: "laterEntry",
+    isNews: everyDay,
+  },
+  comment_left: {
+    rank: 6,
+    severity: "watch",
+    isQuiet: true,
+    raisedBy: ({ comment }) => (comment === null ? null : said({ comment })),
+    afterEdit: "withdrawnIfGone",
+    resolvedBy: "mark",
+    isNews: everyDay,
+  },
+  high_acwr: {
+    rank: 7,
+    severity: "act",
+    raisedBy: "ratio",
+    resolvedBy: "calmDay",
+    isNews: (flag, earlier) => {
+      const marked = [flag, ...earlier].find(({ course }) => course.markedValue !== undefined);
+      return earlier.length === 0 || hasRisenSince(marked?.course.markedValue, flag.value);
+    },
+  },
+  missing_checkin: {
+    rank: 8,
+    severity: "watch",
+    isQuiet: true,
+    raisedBy: "cutOff",
+    resolvedBy: "laterEntry",
+    isNews: () => false,
+  },
 } satisfies Record<string, FlagRule>;
 
 export type FlagKind = keyof typeof RULES;

@@ -1,46 +1,120 @@
-import { baselineBefore } from "../wellness";
-import { FLAG_KINDS, FLAG_RULES, type EntryFacts, type Finding } from "./kinds";
-import { UNMARKED, newFlag, resolveBefore, type FlagState } from "./state";
+import { NO_CONCERNS } from "../concerns";
+import type { CalendarDate } from "../calendar";
+import type { ScoredDay } from "../wellness";
+import { FLAG_KINDS, FLAG_RULES, isFromEntry, type EntryFacts, type FlagKind } from "./kinds";
+import { reopened } from "./marks";
+import { isSamePart, withRuns } from "./runs";
+import { isUnsettled, newFlag, partsOf, resolvedBy, withCourse, type FlagState } from "./state";
 
-/**
- * A flag that is already there keeps the total that raised it, and takes the area last named. An
- * edit to another area or a lower total is news, so it is unseen again.
- */
-const afterEdit = (flag: FlagState, found: Finding | null): FlagState => {
-  const edited = { ...flag, course: { isTakenBack: !found } };
-  if (!found) return edited;
-  const [before, after] = [flag.particulars, found.particulars];
-  if (after.painArea !== before.painArea) return { ...edited, ...found, ...UNMARKED };
-  return (after.total ?? 0) < (before.total ?? 0) ? { ...edited, ...UNMARKED } : edited;
+export interface Arrival {
+  /** The save that has arrived. One that lost to a later edit was still true when it was made. */
+  save: EntryFacts & { savedAt: number };
+  /** The day's entry as it now stands. */
+  entry: EntryFacts;
+  /** The entry says more, or worse, than it did. */
+  isWorse: boolean;
+  /** The athlete's other entries from 28 days before it onwards, oldest first. */
+  others: readonly ScoredDay[];
+}
+
+const find = (kind: FlagKind, entry: EntryFacts, entries: readonly ScoredDay[]) => {
+  const { raisedBy } = FLAG_RULES[kind];
+  return typeof raisedBy === "function" ? raisedBy(entry, entries) : null;
 };
 
-/**
- * An athlete's flags once an entry is saved. `others` are their other entries from 28 days before it
- * onwards, oldest first: a late entry moves the mean of the days after it.
- */
+/** One kind's flag on the day of the save. It goes by stamps, never by the order of arrival. */
+const reviewDay = (
+  kind: FlagKind,
+  stored: FlagState | undefined,
+  { save, entry, isWorse, others }: Arrival,
+  now: number,
+): FlagState | undefined => {
+  const { afterEdit } = FLAG_RULES[kind];
+  const [inSave, inEntry] = [find(kind, save, others), find(kind, entry, others)];
+  const first = inSave ?? inEntry;
+  let flag = stored ?? (first ? newFlag(entry.date, kind, first, now) : undefined);
+  if (!flag || (afterEdit === "withdrawnIfGone" && !inEntry)) return undefined;
+
+  const keepsFirst = afterEdit === "keepsFirst";
+  const { savedAt = 0, ownFinding = { value: flag.value, particulars: flag.particulars } } =
+    flag.course;
+  const isTold =
+    inSave && (!stored || (keepsFirst ? save.savedAt < savedAt : save.savedAt > savedAt));
+  const own = isTold ? inSave : ownFinding;
+  const shown = keepsFirst ? own : (inEntry ?? own);
+  flag = withCourse(
+    { ...flag, ...shown },
+    {
+      savedAt: isTold ? save.savedAt : savedAt,
+      ownFinding: JSON.stringify(shown) === JSON.stringify(own) ? undefined : own,
+      isTakenBack: !inEntry,
+    },
+  );
+  return isWorse ? reopened(flag, now) : flag;
+};
+
+/** A late entry moves the mean of a later day. That can raise or add to a flag, but takes none back. */
+const recheck = (
+  kind: FlagKind,
+  stored: FlagState | undefined,
+  day: ScoredDay,
+  entries: readonly ScoredDay[],
+  now: number,
+) => {
+  const found = find(kind, { ...NO_CONCERNS, ...day }, entries);
+  if (!found) return stored;
+  if (!stored) return newFlag(day.date, kind, found, now);
+  const flag = withCourse(stored, { isTakenBack: false });
+  const addsAPart = partsOf(found).some((part) => !partsOf(flag).includes(part));
+  return addsAPart ? reopened({ ...flag, ...found }, now) : flag;
+};
+
+/** Whether the entry of a later day, which has the flag `later` or none, ends `flag`. */
+const isEndedBy = (flag: FlagState, later: FlagState | undefined) => {
+  if (!later || later.course.isTakenBack || !isFromEntry(flag.kind)) return true;
+  return (
+    FLAG_RULES[flag.kind].resolvedBy === "laterEntryWithoutItsParts" &&
+    !partsOf(flag).some((part) => partsOf(later).some((other) => isSamePart(part, other)))
+  );
+};
+
+/** An athlete's flags once a save has arrived. */
 export const reviewEntry = (
   stored: readonly FlagState[],
-  saved: EntryFacts,
-  others: readonly EntryFacts[],
+  arrival: Arrival,
   now: number,
 ): FlagState[] => {
-  const entries = [saved, ...others];
-  let flags = [...stored];
-  for (const entry of entries.filter(({ date }) => date >= saved.date)) {
-    const usual = baselineBefore(entry.date, entries);
-    for (const kind of FLAG_KINDS) {
-      const { raisedBy, resolvedBy, readsUsual } = FLAG_RULES[kind];
-      if (resolvedBy !== "laterEntry") continue;
-      const found = typeof raisedBy === "function" ? raisedBy(entry, usual) : null;
-      const index = flags.findIndex((flag) => flag.kind === kind && flag.date === entry.date);
-      const flag = flags[index];
-      if (flag && entry === saved && typeof raisedBy === "function") {
-        flags[index] = afterEdit(flag, found);
-      } else if (!flag && found && (entry === saved || readsUsual)) {
-        flags.push(newFlag(entry.date, kind, found, now));
-      }
-      if (!found) flags = resolveBefore(flags, kind, entry.date, now);
+  const { entry, others } = arrival;
+  const laterDays = others.filter(({ date }) => date > entry.date);
+  const flags = new Map(stored.map((flag) => [flag.date + flag.kind, flag]));
+  const revise = (
+    date: CalendarDate,
+    kind: FlagKind,
+    rule: (flag?: FlagState) => FlagState | undefined,
+  ) => {
+    const flag = rule(flags.get(date + kind));
+    if (flag) flags.set(date + kind, flag);
+    else flags.delete(date + kind);
+  };
+
+  for (const kind of FLAG_KINDS.filter(isFromEntry)) {
+    revise(entry.date, kind, (flag) => reviewDay(kind, flag, arrival, now));
+    for (const day of FLAG_RULES[kind].readsUsual ? laterDays : []) {
+      revise(day.date, kind, (flag) => recheck(kind, flag, day, [entry, ...others], now));
     }
   }
-  return flags;
+
+  const settled = [...flags.values()].map((flag) => {
+    const isByEntry = FLAG_RULES[flag.kind].resolvedBy.startsWith("laterEntry");
+    if (!isByEntry || !isUnsettled(flag, entry.date)) return flag;
+    const clearDay = [entry, ...laterDays].find(
+      ({ date }) => date > flag.date && isEndedBy(flag, flags.get(date + flag.kind)),
+    );
+    return resolvedBy(flag, clearDay?.date, now);
+  });
+  const fromEntries = settled.filter(({ kind }) => isFromEntry(kind));
+  return [
+    ...withRuns(fromEntries, entry.date),
+    ...settled.filter(({ kind }) => !isFromEntry(kind)),
+  ];
 };

@@ -1,30 +1,47 @@
 import { addDays, type CalendarDate } from "../calendar";
 import type { LoadDay } from "../load";
-import { newFlag, resolveBefore, type FlagState } from "./state";
+import { hasRisenSince } from "./kinds";
+import { reopened } from "./marks";
+import { withRuns } from "./runs";
+import { isUnsettled, newFlag, resolvedBy, withCourse, type FlagState } from "./state";
 
 const KIND = "high_acwr";
 
-export type RatioDay = Pick<LoadDay, "date" | "acwr" | "riskBand">;
+export interface LoadChange {
+  /** None is before `from`. A day that is left out keeps its flag, or its lack of one. */
+  days: readonly Pick<LoadDay, "date" | "acwr" | "riskBand">[];
+  from: CalendarDate;
+  today: CalendarDate;
+  /**
+   * What midnight resolves stays resolved, even if that day's training lifts the ratio again. What
+   * a rating resolves may only be waiting for the next back-filled day.
+   */
+  cause: "midnight" | "rating";
+}
 
-/**
- * An athlete's flags once the ratios of `days` are known, after a rating or a midnight. None of the
- * days is before `from`. A flag on a day that turns out not to be high is withdrawn.
- */
+/** An athlete's flags once some days' ratios are known. One on a day that is not high is withdrawn. */
 export const reviewLoad = (
   stored: readonly FlagState[],
-  days: readonly RatioDay[],
-  { from, today, now }: { from: CalendarDate; today: CalendarDate; now: number },
+  { days, from, today, cause }: LoadChange,
+  now: number,
 ): FlagState[] => {
   const high = new Map(stored.filter(({ kind }) => kind === KIND).map((flag) => [flag.date, flag]));
   for (const { date, acwr, riskBand } of days.filter((day) => day.date <= today)) {
-    if (riskBand !== "high" || acwr === null) high.delete(date);
-    else {
-      const finding = { value: acwr, particulars: {} };
-      high.set(date, { ...(high.get(date) ?? newFlag(date, KIND, finding, now)), value: acwr });
+    if (riskBand !== "high" || acwr === null) {
+      high.delete(date);
+      continue;
     }
+    const finding = { value: acwr, particulars: {} };
+    const flag = { ...(high.get(date) ?? newFlag(date, KIND, finding, now)), ...finding };
+    high.set(date, hasRisenSince(flag.course.markedValue, acwr) ? reopened(flag, now) : flag);
   }
-  let calm = today;
-  while (high.has(calm)) calm = addDays(calm, -1);
-  const flags = [...stored.filter(({ kind }) => kind !== KIND), ...high.values()];
-  return calm >= from ? resolveBefore(flags, KIND, calm, now) : flags;
+
+  const settled = [...high.values()].map((flag) => {
+    if (!isUnsettled(flag, from)) return flag;
+    let calm = flag.date < from ? from : flag.date;
+    while (high.has(calm)) calm = addDays(calm, 1);
+    const resolved = resolvedBy(flag, calm <= today ? calm : undefined, now);
+    return cause === "midnight" ? withCourse(resolved, { resolvedOn: undefined }) : resolved;
+  });
+  return [...stored.filter(({ kind }) => kind !== KIND), ...withRuns(settled, from)];
 };

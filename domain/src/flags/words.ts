@@ -6,6 +6,8 @@ export interface Mention {
   day: string;
   days: number;
   total: number | null;
+  /** The low answers in words, such as "mood 1". */
+  answers: string;
 }
 
 interface FlagWords {
@@ -20,12 +22,32 @@ interface FlagWords {
 }
 
 export const WELLNESS_PHRASE = {
-  en: ({ total, day }: Omit<Mention, "days">) => `wellness ${total} of 25 on ${day}`,
-  pt: ({ total, day }: Omit<Mention, "days">) => `bem-estar ${total} de 25 em ${day}`,
+  en: ({ total, day }: Pick<Mention, "total" | "day">) => `wellness ${total} of 25 on ${day}`,
+  pt: ({ total, day }: Pick<Mention, "total" | "day">) => `bem-estar ${total} de 25 em ${day}`,
 };
 
 /** What the server writes about each kind. The screens' words are in the app's locales. */
 export const FLAG_WORDS: Record<FlagKind, FlagWords> = {
+  wants_to_talk: {
+    code: "talk",
+    meaning: "asked to talk",
+    name: { en: "wants to talk", pt: "quer conversar" },
+    phrase: {
+      en: ({ day }) => `asked to talk on ${day}`,
+      pt: ({ day }) => `pediu para conversar em ${day}`,
+    },
+  },
+  illness_reported: {
+    code: "ill",
+    meaning: "feels ill",
+    name: { en: "illness", pt: "doença" },
+    phrase: {
+      en: ({ day, days }) =>
+        days > 1 ? `felt ill on ${days} days, last on ${day}` : `felt ill on ${day}`,
+      pt: ({ day, days }) =>
+        days > 1 ? `doente em ${days} dias, a última vez em ${day}` : `doente em ${day}`,
+    },
+  },
   pain_reported: {
     code: "pain",
     meaning: "reported",
@@ -56,6 +78,24 @@ export const FLAG_WORDS: Record<FlagKind, FlagWords> = {
     meaning: "wellness 20% under usual",
     name: { en: "wellness drop", pt: "queda no bem-estar" },
     phrase: WELLNESS_PHRASE,
+  },
+  low_answer: {
+    code: "item",
+    meaning: "one very low answer",
+    name: { en: "low answer", pt: "resposta baixa" },
+    phrase: {
+      en: ({ answers, day }) => `${answers} on ${day}`,
+      pt: ({ answers, day }) => `${answers} em ${day}`,
+    },
+  },
+  comment_left: {
+    code: "note",
+    meaning: "left a comment",
+    name: { en: "comment", pt: "comentário" },
+    phrase: {
+      en: ({ day }) => `left a comment on ${day}`,
+      pt: ({ day }) => `deixou um comentário em ${day}`,
+    },
   },
   missing_checkin: {
     code: "absent",

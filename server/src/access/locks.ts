@@ -12,7 +12,9 @@ const touchMemberships = (trx: Db, teamId: string) =>
     .where("teamId", "=", teamId);
 
 const touchAthlete = prepared((trx, { teamId, athleteId }: AthleteKey) =>
-  touchMemberships(trx, teamId).where("userId", "=", athleteId).returning("dataDeletedAt"),
+  touchMemberships(trx, teamId)
+    .where("userId", "=", athleteId)
+    .returning(["dataDeletedAt", "cardRevision"]),
 );
 
 /** Makes the writes to one athlete's records take turns. */

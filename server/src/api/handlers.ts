@@ -4,7 +4,6 @@ import { accountRoutes } from "../auth/accountRoutes";
 import { signInRoutes } from "../auth/signInRoutes";
 import { deletionRoutes } from "../deletion/routes";
 import { exportRoutes } from "../export/routes";
-import { flagRoutes } from "../flags/routes";
 import type { App } from "../http/route";
 import { serviceRoutes } from "./serviceRoutes";
 import { insightRoutes } from "../insights/routes";
@@ -12,6 +11,7 @@ import { streamRoutes } from "../live/routes";
 import { ratingRoutes } from "../load/ratingRoutes";
 import { sessionRoutes } from "../load/sessionRoutes";
 import { magicLinkRoutes } from "../magicLink/routes";
+import { markRoutes } from "../monitoring/markRoutes";
 import { noteRoutes } from "../monitoring/noteRoutes";
 import { monitoringRoutes } from "../monitoring/routes";
 import { pushRoutes } from "../push/routes";
@@ -30,7 +30,7 @@ export const handlersOf = (context: Context, app: App): Handlers => ({
   ...wellnessRoutes(context),
   ...sessionRoutes(context),
   ...ratingRoutes(context),
-  ...flagRoutes(context),
+  ...markRoutes(context),
   ...monitoringRoutes(context),
   ...noteRoutes(context),
   ...insightRoutes(context, app),

@@ -10,10 +10,13 @@ export type LiveEvent =
 
 type Topic = `${"staff" | "athlete" | "access"} ${string}`;
 
-const topicsOf = (event: LiveEvent): Topic[] => {
+/** A topic, and after a slash the athlete whom the event is about. */
+const messagesOf = (event: LiveEvent): string[] => {
   if (event.kind === "access") return [`access ${event.userId}`];
-  const staff = `staff ${event.teamId}` as const;
-  return event.athleteId ? [staff, `athlete ${event.teamId} ${event.athleteId}`] : [staff];
+  const { teamId, athleteId } = event;
+  return athleteId
+    ? [`staff ${teamId}/${athleteId}`, `athlete ${teamId} ${athleteId}`]
+    : [`staff ${teamId}`];
 };
 
 /** Passes events to the streams that this server holds, and to the other servers for theirs. */
@@ -24,22 +27,27 @@ export class LiveEvents {
   constructor(peers?: Peers) {
     this.#peers = peers;
     // After a gap nobody knows what was missed, so every client fetches again.
-    peers?.onMessage((topic) => this.#emit(topic === null ? this.#topics.eventNames() : [topic]));
+    peers?.onMessage((message) =>
+      this.#emit(message === null ? this.#topics.eventNames().map(String) : [message]),
+    );
   }
 
   publish(event: LiveEvent): void {
-    const topics = topicsOf(event);
-    this.#emit(topics);
-    for (const topic of topics) this.#peers?.tell(topic);
+    const messages = messagesOf(event);
+    this.#emit(messages);
+    for (const message of messages) this.#peers?.tell(message);
   }
 
   /** Returns what ends the subscription. */
-  subscribe(topic: Topic, listener: () => void): () => void {
+  subscribe(topic: Topic, listener: (athleteId?: string) => void): () => void {
     this.#topics.on(topic, listener);
     return () => this.#topics.off(topic, listener);
   }
 
-  #emit(topics: (string | symbol)[]) {
-    for (const topic of topics) this.#topics.emit(topic);
+  #emit(messages: string[]) {
+    for (const message of messages) {
+      const [topic = "", athleteId] = message.split("/");
+      this.#topics.emit(topic, athleteId);
+    }
   }
 }

@@ -3,6 +3,7 @@ import { initial } from "./migrations/001Initial";
 import { push } from "./migrations/002Push";
 import { deviceKeys } from "./migrations/003DeviceKeys";
 import { flags } from "./migrations/004Flags";
+import { marks } from "./migrations/005Marks";
 import type { Db } from "./tables";
 
 const UNKNOWN_MIGRATION = /previously executed migration \S+ is missing/;
@@ -14,6 +15,7 @@ export const migrate = async (db: Db, isSqlite: boolean): Promise<void> => {
     "002Push": push,
     "003DeviceKeys": deviceKeys,
     "004Flags": flags(isSqlite),
+    "005Marks": marks,
   };
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
   const { error } = await migrator.migrateToLatest();

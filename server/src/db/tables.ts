@@ -4,8 +4,8 @@ import type {
   InsightStatus,
 } from "@athlete-monitor/domain/api/insights";
 import type { LoadStatus, SessionType } from "@athlete-monitor/domain/api/sessions";
-import type { Answers } from "@athlete-monitor/domain/api/wellness";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
+import type { Answers } from "@athlete-monitor/domain/concerns";
 import type { Language } from "@athlete-monitor/domain/languages";
 import type { FlagState } from "@athlete-monitor/domain/flags/state";
 import type { LoadDay } from "@athlete-monitor/domain/load";
@@ -67,6 +67,11 @@ export interface Tables {
     roleSince: Instant;
     /** The last deletion request. Older writes are refused, and no check-in is due that day. */
     dataDeletedAt: Instant | null;
+    /** Counts the changes to what the athlete's card says, so that a mark can tell it is outdated. */
+    cardRevision: number;
+    /** The card's last mark. */
+    markedAt: Instant | null;
+    markedBy: string | null;
   };
   invites: {
     code: string;
@@ -78,8 +83,15 @@ export interface Tables {
     expiresAt: Instant;
   };
   wellnessEntries: AthleteKey &
-    Answers & {
+    Omit<Answers, "painAreas" | "ill" | "wantsToTalk"> & {
       date: CalendarDate;
+      painAreas: Json;
+      ill: Bit;
+      wantsToTalk: Bit;
+      /** Its `SaveLog`. Null stands for one save that made the entry whole. */
+      saves: Json | null;
+      /** When staff marked these answers. Any change clears it. */
+      seenAt: Instant | null;
       total: number;
       /** The earliest save of the day, which decides whether the deadline was met. */
       firstSavedAt: Instant;

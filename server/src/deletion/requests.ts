@@ -23,7 +23,12 @@ const membershipsOf = (trx: Db, userId: string) =>
 const eraseRecords = async (trx: Db, athleteId: string, teamIds: string[], now: number) => {
   await trx
     .updateTable("memberships")
-    .set({ dataDeletedAt: now })
+    .set((eb) => ({
+      dataDeletedAt: now,
+      markedAt: null,
+      markedBy: null,
+      cardRevision: eb("cardRevision", "+", 1),
+    }))
     .where("userId", "=", athleteId)
     .execute();
   for (const teamId of teamIds) {

@@ -1,8 +1,12 @@
+import { isOneOf } from "@athlete-monitor/domain/api/fields";
+import { CAN_TRAIN } from "@athlete-monitor/domain/concerns";
 import { addDays, type CalendarDate } from "@athlete-monitor/domain/calendar";
 import { FLAG_WORDS } from "@athlete-monitor/domain/flags/words";
 import { NO_LOAD, displayRatio } from "@athlete-monitor/domain/load";
+import { painText } from "@athlete-monitor/domain/pain";
 import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
 import type { AthleteKey, Db } from "../db/tables";
+import { SHOWN_COLUMNS, describeEntry, entriesOf } from "../wellness/entries";
 import type { ExportWords } from "./words";
 
 // Small pages and plain arrays let rows die young, which is what keeps the heap from growing.
@@ -24,7 +28,7 @@ interface Sheet {
 
 const DAY_TABLES = ["wellnessEntries", "dailyMetrics", "flags"] as const;
 type DayTable = (typeof DAY_TABLES)[number];
-const ANSWERS = [...WELLNESS_ITEMS, "total", "sleepHours", "painArea", "comment"] as const;
+const FIGURES = [...WELLNESS_ITEMS, "total", "sleepHours"] as const;
 const LOADS = ["dailyLoad", "acute7", "chronic28Avg", "acwr", "riskBand"] as const;
 
 const recordsBetween = (
@@ -62,15 +66,27 @@ const byDate = <Row extends { date: CalendarDate }>(rows: Row[]) =>
   new Map(rows.map((row) => [row.date, row]));
 
 const days: Sheet = {
-  columns: ["date", "athlete", ...ANSWERS, ...LOADS, "flags", "athleteId"],
+  columns: [
+    "date",
+    "athlete",
+    ...FIGURES,
+    "painArea",
+    "comment",
+    ...LOADS,
+    "flags",
+    "athleteId",
+    "ill",
+    "wantsToTalk",
+    "canTrain",
+  ],
   async *pages(db, athlete, words, today) {
     const readPage = async (from: CalendarDate, to: CalendarDate) => {
       const read = (table: DayTable) => recordsBetween(db, table, athlete, from, to);
-      const entries = byDate(
-        await read("wellnessEntries")
-          .select(["date", ...ANSWERS])
-          .execute(),
-      );
+      const rows = await entriesOf(db, athlete)
+        .select(SHOWN_COLUMNS)
+        .where((eb) => eb.between("date", from, to))
+        .execute();
+      const entries = byDate(rows.map(describeEntry));
       const loads = byDate(
         await read("dailyMetrics")
           .select(["date", ...LOADS])
@@ -91,7 +107,9 @@ const days: Sheet = {
         return [
           date,
           athlete.displayName,
-          ...ANSWERS.map((answer) => entry?.[answer]),
+          ...FIGURES.map((figure) => entry?.[figure]),
+          entry && painText(entry, words.language),
+          entry?.comment,
           dailyLoad,
           acute7,
           chronic28Avg,
@@ -99,6 +117,11 @@ const days: Sheet = {
           words.bands[riskBand],
           flags.get(date)?.join(" / "),
           athlete.athleteId,
+          entry && words.answers[entry.ill ? "yes" : "no"],
+          entry && words.answers[entry.wantsToTalk ? "yes" : "no"],
+          entry?.canTrain && isOneOf(CAN_TRAIN, entry.canTrain)
+            ? words.answers[entry.canTrain]
+            : null,
         ];
       });
     };

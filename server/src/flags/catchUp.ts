@@ -4,7 +4,6 @@ import {
   missedCheckIns,
   nextFlagChange,
 } from "@athlete-monitor/domain/flags/deadlines";
-import { reviewLoad } from "@athlete-monitor/domain/flags/reviewLoad";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import type { Context } from "../context/context";
 import { lockTeam } from "../access/locks";
@@ -13,7 +12,7 @@ import { groupByAthlete } from "../db/groupByAthlete";
 import { forgetOldWrites } from "../access/queuedWrites";
 import { everyoneIn } from "../teams/memberships";
 import { rowOf } from "./rows";
-import { reviseFlags, storeFlags } from "./store";
+import { reviseLoadFlags, storeFlags } from "./store";
 
 type Team = Tables["teams"];
 
@@ -72,8 +71,12 @@ const flagNewDays = async (
     .where("resolvedAt", "is", null)
     .execute();
   for (const athleteId of new Set([...highDays.keys(), ...flagged.map((row) => row.athleteId)])) {
-    await reviseFlags(trx, { teamId, athleteId }, from, (flags) =>
-      reviewLoad(flags, highDays.get(athleteId) ?? [], { from, today, now }),
+    const days = highDays.get(athleteId) ?? [];
+    await reviseLoadFlags(
+      trx,
+      { teamId, athleteId },
+      { days, from, today, cause: "midnight" },
+      now,
     );
   }
 };

@@ -1,11 +1,11 @@
-import type { CalendarDate } from "@athlete-monitor/domain/calendar";
-import { UNSEEN_FLAG_MS, isOnCard, type FlagRecord } from "@athlete-monitor/domain/flags/cards";
+import { DAY_MS, type CalendarDate } from "@athlete-monitor/domain/calendar";
+import { LINGER_DAYS, type FlagRecord } from "@athlete-monitor/domain/flags/chips";
 import { FLAG_KINDS, isAbsence } from "@athlete-monitor/domain/flags/kinds";
 import { sql, type InferResult } from "kysely";
 import { prepared } from "../db/prepared";
 import type { AthleteKey, Db } from "../db/tables";
 import { Refusal } from "../http/refusal";
-import { everyoneIn } from "../teams/memberships";
+import { athletesIn, type Scope } from "../teams/memberships";
 import { STATE_COLUMNS, stateOf } from "./rows";
 
 const records = (db: Db, teamId: string) =>
@@ -17,7 +17,7 @@ const records = (db: Db, teamId: string) =>
         .onRef("entry.athleteId", "=", "flags.athleteId")
         .onRef("entry.date", "=", "flags.date"),
     )
-    .select(["id", "flags.athleteId", ...STATE_COLUMNS, "total", "syncedLate"])
+    .select(["id", "flags.athleteId", ...STATE_COLUMNS, "entry.total", "entry.syncedLate"])
     .where("flags.teamId", "=", teamId);
 
 type Row = InferResult<ReturnType<typeof records>>[number];
@@ -32,58 +32,68 @@ const recordOf = (row: Row): FlagRecord & { athleteId: string } =>
 const ABSENCES = FLAG_KINDS.filter(isAbsence).map((kind) => sql.lit(kind));
 const OTHER_KINDS = FLAG_KINDS.filter((kind) => !isAbsence(kind)).map((kind) => sql.lit(kind));
 
-const selectRecent = prepared((db, { teamId, since }: { teamId: string; since: number }) =>
-  records(db, teamId)
-    .where("kind", "in", OTHER_KINDS)
+const selectRecent = prepared((db, { scope, since }: { scope: Scope; since: number }) => {
+  const flags = records(db, scope.teamId)
+    .where("flags.athleteId", "in", athletesIn(db, scope))
+    .where("kind", "in", OTHER_KINDS);
+  return flags
     .where("resolvedAt", "is", null)
-    .unionAll(
-      records(db, teamId)
-        .where("flags.athleteId", "in", everyoneIn(db, teamId))
-        .where("resolvedAt", ">", since)
-        .where("acknowledgedAt", "is", null)
-        .where("kind", "in", OTHER_KINDS),
-    ),
-);
+    .unionAll(flags.where("resolvedAt", ">", since).where("acknowledgedAt", "is", null));
+});
 
 /** A silence can last for years, so the database counts its days and gives only the newest. */
-const selectSilences = prepared((db, teamId: string) => {
+const selectSilences = prepared((db, scope: Scope) => {
   const silences = db
     .selectFrom("flags")
     .select((eb) => [
       "kind as silenceKind",
       "athleteId as silent",
+      eb.fn.min("date").as("oldest"),
       eb.fn.max("date").as("newest"),
       eb.fn.countAll<number>().as("days"),
     ])
-    .where("teamId", "=", teamId)
+    .where("teamId", "=", scope.teamId)
     .where("kind", "in", ABSENCES)
+    .where("athleteId", "in", athletesIn(db, scope))
     .where("resolvedAt", "is", null)
     .groupBy(["kind", "athleteId"]);
-  return records(db, teamId)
-    .innerJoin(silences.as("silences"), (join) =>
-      join
-        .onRef("silent", "=", "flags.athleteId")
-        .onRef("newest", "=", "flags.date")
-        .onRef("silenceKind", "=", "kind"),
-    )
-    .select("days");
+  return (
+    records(db, scope.teamId)
+      .innerJoin(silences.as("silences"), (join) =>
+        join
+          .onRef("silent", "=", "flags.athleteId")
+          .onRef("newest", "=", "flags.date")
+          .onRef("silenceKind", "=", "kind"),
+      )
+      // An entry resolves the days before it, so only the oldest can have had a late check-in.
+      .leftJoin("wellnessEntries as late", (join) =>
+        join
+          .on("late.teamId", "=", scope.teamId)
+          .onRef("late.athleteId", "=", "silent")
+          .onRef("late.date", "=", "oldest"),
+      )
+      .select(["oldest", "days", "late.date as lateOn"])
+  );
 });
 
-/** The flags on a team's cards at this moment. */
-export const flagsOnCards = async (db: Db, teamId: string, now: number) => {
+/** What `chipsOf` needs for the cards of this moment. */
+export const flagsOnCards = async (db: Db, scope: Scope, now: number) => {
   const [recent, silences] = await Promise.all([
-    selectRecent(db, { teamId, since: now - UNSEEN_FLAG_MS }),
-    selectSilences(db, teamId),
+    selectRecent(db, { scope, since: now - LINGER_DAYS * DAY_MS }),
+    selectSilences(db, scope),
   ]);
   return [
-    ...recent.map(recordOf).filter((flag) => isOnCard(flag, now)),
-    ...silences.map((row) => ({ ...recordOf(row), days: row.days })),
+    ...recent.map(recordOf),
+    ...silences.map((row) => {
+      const run = { part: "", since: row.oldest, days: row.days - (row.lateOn ? 1 : 0) };
+      return { ...recordOf(row), course: { runs: [run] } };
+    }),
   ];
 };
 
-export const flagsOfDate = async (db: Db, teamId: string, date: CalendarDate) => {
-  const rows = await records(db, teamId)
-    .where("flags.athleteId", "in", everyoneIn(db, teamId))
+export const flagsOfDate = async (db: Db, scope: Scope, date: CalendarDate) => {
+  const rows = await records(db, scope.teamId)
+    .where("flags.athleteId", "in", athletesIn(db, scope))
     .where("flags.date", "=", date)
     .execute();
   return rows.map(recordOf);

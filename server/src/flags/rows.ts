@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto";
-import type { Particulars } from "@athlete-monitor/domain/api/flags";
 import type { Course, FlagState } from "@athlete-monitor/domain/flags/state";
 import type { AthleteKey, Tables } from "../db/tables";
 
@@ -19,8 +18,8 @@ export const stateOf = (row: Omit<Tables["flags"], "id" | keyof AthleteKey>): Fl
   date: row.date,
   kind: row.kind,
   value: row.value,
-  particulars: JSON.parse(row.particulars) as Particulars,
-  course: JSON.parse(row.course) as Course,
+  particulars: JSON.parse(row.particulars) as FlagState["particulars"],
+  course: { runs: [], ...(JSON.parse(row.course) as Partial<Course>) },
   raisedAt: row.raisedAt,
   acknowledgedAt: row.acknowledgedAt,
   acknowledgedBy: row.acknowledgedBy,

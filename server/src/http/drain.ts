@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from "node:timers/promises";
+import { CALLS } from "@athlete-monitor/domain/api/calls";
 import type { App } from "./route";
 
 /** Under the 10 seconds after which container runtimes kill a process. */
@@ -10,7 +11,7 @@ export const drainOnClose = (app: App): void => {
   let inFlight = 0;
   const finish = () => inFlight--;
   app.addHook("onRequest", (request, reply, done) => {
-    if (request.url !== "/stream") {
+    if (request.routeOptions.url !== CALLS.stream.path) {
       inFlight++;
       reply.raw.once("close", finish);
     }

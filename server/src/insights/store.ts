@@ -75,17 +75,19 @@ export const createInsight = async (
 };
 
 const namesByInsight = async (db: Db, insights: { id: string; text: string }[]) => {
-  const names = new Map(insights.map(({ id }) => [id, new Map<string, string>()]));
+  const names = new Map(
+    insights.map(({ id }) => [id, new Map<string, { athleteId: string; displayName: string }>()]),
+  );
   const labels = new Set(insights.flatMap(({ text }) => labelsIn(text)));
   if (labels.size === 0) return names;
   const rows = await db
     .selectFrom("insightAthletes")
     .innerJoin("users", "users.id", "athleteId")
-    .select(["insightId", "label", "displayName"])
+    .select(["insightId", "label", "athleteId", "displayName"])
     .where("insightId", "in", [...names.keys()])
     .where("label", "in", [...labels])
     .execute();
-  for (const row of rows) names.get(row.insightId)?.set(row.label, row.displayName);
+  for (const row of rows) names.get(row.insightId)?.set(row.label, row);
   return names;
 };
 
@@ -101,11 +103,15 @@ export const listInsights = async (db: Db, teamId: string, now: number, athleteI
     .limit(LISTED)
     .execute();
   const names = await namesByInsight(db, rows);
-  return rows.map(({ leasedUntil, ...row }): Insight => ({
-    ...row,
-    createdAt: new Date(row.createdAt).toISOString(),
-    text: withNames(row.text, names.get(row.id) ?? new Map()),
-    // Its server stopped renewing the lease, and so will never write it.
-    status: leasedUntil !== null && leasedUntil <= now ? "failed" : row.status,
-  }));
+  return rows.map(({ leasedUntil, ...row }): Insight => {
+    const parts = withNames(row.text, names.get(row.id) ?? new Map());
+    return {
+      ...row,
+      createdAt: new Date(row.createdAt).toISOString(),
+      text: parts.map(({ text }) => text).join(""),
+      parts,
+      // Its server stopped renewing the lease, and so will never write it.
+      status: leasedUntil !== null && leasedUntil <= now ? "failed" : row.status,
+    };
+  });
 };

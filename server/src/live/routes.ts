@@ -8,7 +8,7 @@ const HEARTBEAT_MS = 15_000;
 
 export const streamRoutes = ({ db, live, now }: Context) =>
   ({
-    stream: async ({ caller: { signInId }, member }, { sse, raw, log }) => {
+    stream: async ({ caller: { signInId }, member, query }, { sse, raw, log }) => {
       // A client that left during the token check has had its close event already.
       if (raw.destroyed) return;
       const { userId, team } = member;
@@ -17,23 +17,29 @@ export const streamRoutes = ({ db, live, now }: Context) =>
         log.warn(loggable(error), "stream ended");
         sse.close();
       };
-      const send = (event: "changed" | "heartbeat") => {
-        // A client that is not reading has events waiting, and one is as good as many.
-        if (sse.isConnected && !raw.writableNeedDrain) sse.send({ event, data: {} }).catch(fail);
-      };
+      // A client that is not reading has events waiting, and gets no more until it has read them.
+      const canSend = () => sse.isConnected && !raw.writableNeedDrain;
+      const send = (event: "changed" | "heartbeat", data = {}) =>
+        void sse.send({ event, data }).catch(fail);
       const checkAccess = () => {
         isStillMember(db, signInId, member, now()).then(
           (isMember) => isMember || sse.close(),
           fail,
         );
       };
-      let pendingChange: NodeJS.Immediate | undefined;
-      const announceChange = () => {
-        pendingChange ??= setImmediate(() => {
-          pendingChange = undefined;
-          send("changed");
-        });
+      /** Whose changes are yet to be told. Undefined stands for anything else. */
+      const untold = new Set<string | undefined>();
+      const tellChanges = () => {
+        if (untold.size === 0 || !canSend()) return;
+        const isNamed = query.naming && !untold.has(undefined);
+        send("changed", isNamed ? { athleteIds: [...untold] } : {});
+        untold.clear();
       };
+      const announceChange = (athleteId?: string) => {
+        if (untold.size === 0) setImmediate(tellChanges);
+        untold.add(athleteId);
+      };
+      raw.on("drain", tellChanges);
 
       sse.keepAlive();
       const topic = isStaff(member.role)
@@ -42,7 +48,7 @@ export const streamRoutes = ({ db, live, now }: Context) =>
       sse.onClose(live.subscribe(topic, announceChange));
       sse.onClose(live.subscribe(`access ${userId}`, checkAccess));
       const heartbeat = setInterval(() => {
-        send("heartbeat");
+        if (canSend()) send("heartbeat");
         // Another process, such as the reset-password command, can end a sign-in without an event.
         checkAccess();
       }, HEARTBEAT_MS);

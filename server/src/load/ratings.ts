@@ -11,6 +11,7 @@ import { prepared } from "../db/prepared";
 import type { Db, Tables } from "../db/tables";
 import { Refusal } from "../http/refusal";
 import { beginQueuedWrite } from "../access/queuedWrites";
+import type { Scope } from "../teams/memberships";
 import { recomputeLoad } from "./recompute";
 
 export const describeLoad = (row: Tables["sessionLoads"]): SessionLoad => ({
@@ -24,18 +25,18 @@ export const describeLoad = (row: Tables["sessionLoads"]): SessionLoad => ({
 });
 
 const selectPending = prepared(
-  (db, { teamId, from, to }: { teamId: string; from: CalendarDate; to: CalendarDate }) =>
+  (db, { scope, from, to }: { scope: Scope; from: CalendarDate; to: CalendarDate }) =>
     db
       .selectFrom("sessionLoads")
       .select("athleteId")
-      .where("teamId", "=", teamId)
+      .where((eb) => eb.and(scope))
       .where("status", "=", sql.lit("pending"))
       .where((eb) => eb.between("date", from, to)),
 );
 
 /** How many sessions in the 28 days up to `date` each athlete has yet to rate. */
-export const countUnrated = async (db: Db, teamId: string, date: CalendarDate) => {
-  const rows = await selectPending(db, { teamId, from: chronicWindowStart(date), to: date });
+export const countUnrated = async (db: Db, scope: Scope, date: CalendarDate) => {
+  const rows = await selectPending(db, { scope, from: chronicWindowStart(date), to: date });
   const counts = new Map<string, number>();
   for (const { athleteId } of rows) counts.set(athleteId, (counts.get(athleteId) ?? 0) + 1);
   return counts;

@@ -1,6 +1,5 @@
 import type { Team } from "@athlete-monitor/domain/api/teams";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
-import { reviewLoad } from "@athlete-monitor/domain/flags/reviewLoad";
 import {
   chronicWindowStart,
   lastDayAffectedBy,
@@ -11,7 +10,7 @@ import { dateIn } from "@athlete-monitor/domain/teamDay";
 import { sql } from "kysely";
 import { prepared } from "../db/prepared";
 import type { AthleteKey, Db } from "../db/tables";
-import { reviseFlags } from "../flags/store";
+import { reviseLoadFlags } from "../flags/store";
 
 type Span = { athlete: AthleteKey; from: CalendarDate; to: CalendarDate };
 
@@ -83,7 +82,10 @@ export const recomputeLoad = async (
   }
   const from = dates.reduce((a, b) => (a < b ? a : b));
   const today = dateIn(team.timezone, now);
-  await reviseFlags(trx, athlete, from, (flags) =>
-    reviewLoad(flags, [...days.values()], { from, today, now }),
+  await reviseLoadFlags(
+    trx,
+    athlete,
+    { days: [...days.values()], from, today, cause: "rating" },
+    now,
   );
 };

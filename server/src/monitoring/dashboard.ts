@@ -1,26 +1,32 @@
-import type { Dashboard, KnownCard } from "@athlete-monitor/domain/api/monitoring";
+import type { KnownCard } from "@athlete-monitor/domain/api/monitoring";
 import type { Team } from "@athlete-monitor/domain/api/teams";
 import { addDays, type CalendarDate } from "@athlete-monitor/domain/calendar";
-import { chipsOf, inReadingOrder } from "@athlete-monitor/domain/flags/cards";
+import { dashboardOf } from "@athlete-monitor/domain/flags/cards";
+import { chipsOf, chipsOfDate } from "@athlete-monitor/domain/flags/chips";
 import { NO_LOAD } from "@athlete-monitor/domain/load";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import { sql } from "kysely";
 import { prepared } from "../db/prepared";
 import type { Db } from "../db/tables";
+import { writeVersion } from "../flags/cardVersion";
 import { flagsOfDate, flagsOnCards } from "../flags/queries";
 import { groupByAthlete } from "../db/groupByAthlete";
 import { countUnrated } from "../load/ratings";
+import type { Scope } from "../teams/memberships";
+import { SHOWN_COLUMNS, describeEntry, type ShownEntry } from "../wellness/entries";
 
 interface RosterDay {
-  teamId: string;
+  scope: Scope;
   date: CalendarDate;
   eve: CalendarDate;
 }
 
-const readRoster = prepared((db, { teamId, date, eve }: RosterDay) =>
-  db
+const readRoster = prepared((db, { scope, date, eve }: RosterDay) => {
+  const { teamId } = scope;
+  const roster = db
     .selectFrom("memberships")
     .innerJoin("users", "users.id", "userId")
+    .leftJoin("users as marker", "marker.id", "markedBy")
     .leftJoin("wellnessEntries as entry", (join) =>
       join
         .on("entry.teamId", "=", teamId)
@@ -39,52 +45,67 @@ const readRoster = prepared((db, { teamId, date, eve }: RosterDay) =>
         .onRef("eve.athleteId", "=", "userId")
         .on("eve.date", "=", eve),
     )
-    .select([
-      "userId",
-      "displayName",
-      "total",
-      "comment",
-      "day.acwr",
-      "day.riskBand",
-      "eve.dailyLoad",
-    ])
+    .select(["userId", "users.displayName", "day.acwr", "day.riskBand", "eve.dailyLoad"])
+    .select(["cardRevision", "markedAt", "marker.displayName as markerName"])
+    .select(SHOWN_COLUMNS.map((column) => `entry.${column}` as const))
     .where("memberships.teamId", "=", teamId)
     .where("role", "=", "athlete")
-    .where("status", "=", sql.lit("active")),
-);
+    .where("status", "=", sql.lit("active"));
+  return "athleteId" in scope ? roster.where("userId", "=", scope.athleteId) : roster;
+});
 
 /** Today's cards carry every flag that still stands; an earlier date's carry that date's flags. */
-export const readDashboard = async (
+const readCards = async (
   db: Db,
   team: Team,
+  scope: Scope,
   now: number,
   askedDate?: CalendarDate,
-): Promise<Omit<Dashboard, "cards"> & { cards: KnownCard[] }> => {
+) => {
   const today = dateIn(team.timezone, now);
   const date = askedDate ?? today;
   const isPast = date < today;
-  const [roster, unrated, flags] = await Promise.all([
-    readRoster(db, { teamId: team.id, date, eve: addDays(date, -1) }),
-    countUnrated(db, team.id, isPast ? date : today),
-    isPast ? flagsOfDate(db, team.id, date) : flagsOnCards(db, team.id, now),
+  const [roster, unrated, records] = await Promise.all([
+    readRoster(db, { scope, date, eve: addDays(date, -1) }),
+    countUnrated(db, scope, isPast ? date : today),
+    isPast ? flagsOfDate(db, scope, date) : flagsOnCards(db, scope, now),
   ]);
-  const flagsByAthlete = groupByAthlete(flags);
+  const recordsByAthlete = groupByAthlete(records);
 
-  const cards = roster.map((row): KnownCard => ({
-    athleteId: row.userId,
-    displayName: row.displayName,
-    wellnessTotal: row.total,
-    hasComment: row.comment !== null,
-    yesterdayLoad: row.dailyLoad ?? NO_LOAD.dailyLoad,
-    acwr: row.acwr,
-    riskBand: row.riskBand ?? NO_LOAD.riskBand,
-    unrated: unrated.get(row.userId) ?? 0,
-    flags: chipsOf(flagsByAthlete.get(row.userId) ?? []),
-  }));
-  return {
-    date,
-    checkedIn: cards.filter((card) => card.wellnessTotal !== null).length,
-    rosterSize: cards.length,
-    cards: inReadingOrder(cards),
-  };
+  const cards = roster.map((row): KnownCard => {
+    const { userId: athleteId, markedAt } = row;
+    const flags = (isPast ? chipsOfDate : chipsOf)(recordsByAthlete.get(athleteId) ?? []);
+    const isNew = flags.some((flag) => flag.isNew);
+    const isMarked =
+      !isNew && !isPast && markedAt !== null && dateIn(team.timezone, markedAt) === today;
+    return {
+      athleteId,
+      displayName: row.displayName,
+      wellnessTotal: row.total,
+      hasComment: row.comment !== null,
+      // The join gives all of an entry's columns, or none.
+      entry: row.total === null ? null : describeEntry(row as ShownEntry),
+      yesterdayLoad: row.dailyLoad ?? NO_LOAD.dailyLoad,
+      acwr: row.acwr,
+      riskBand: row.riskBand ?? NO_LOAD.riskBand,
+      unrated: unrated.get(athleteId) ?? 0,
+      flags,
+      isNew,
+      version: writeVersion({ date, isPast, revision: row.cardRevision }),
+      mark: isMarked
+        ? { at: new Date(markedAt).toISOString(), byName: row.markerName || null }
+        : null,
+    };
+  });
+  return { date, cards };
+};
+
+export const readDashboard = async (db: Db, team: Team, now: number, askedDate?: CalendarDate) => {
+  const { date, cards } = await readCards(db, team, { teamId: team.id }, now, askedDate);
+  return dashboardOf(date, cards);
+};
+
+export const readCard = async (db: Db, team: Team, athleteId: string, now: number) => {
+  const { date, cards } = await readCards(db, team, { teamId: team.id, athleteId }, now);
+  return { date, card: cards[0] ?? null };
 };

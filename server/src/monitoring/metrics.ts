@@ -1,6 +1,6 @@
 import type { Metrics } from "@athlete-monitor/domain/api/monitoring";
 import { datesBetween, type CalendarDate } from "@athlete-monitor/domain/calendar";
-import { describeFlag } from "@athlete-monitor/domain/flags/cards";
+import { describeFlag } from "@athlete-monitor/domain/flags/chips";
 import { NO_LOAD } from "@athlete-monitor/domain/load";
 import type { AthleteKey, Db } from "../db/tables";
 import { flagsBetween } from "../flags/queries";

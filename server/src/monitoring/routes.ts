@@ -3,12 +3,17 @@ import type { Routes } from "../access/serveCalls";
 import type { Context } from "../context/context";
 import { countUnrated } from "../load/ratings";
 import { findReadableAthlete } from "../teams/memberships";
-import { readDashboard } from "./dashboard";
+import { readCard, readDashboard } from "./dashboard";
 import { readHistory } from "./metrics";
 
 export const monitoringRoutes = ({ db, now }: Context) =>
   ({
     dashboard: ({ member, query }) => readDashboard(db, member.team, now(), query.date),
+
+    card: async ({ member, params }) => {
+      await findReadableAthlete(db, member, params.id);
+      return readCard(db, member.team, params.id, now());
+    },
 
     metrics: async ({ member, params, query: { from, to } }) => {
       const { displayName, ...athlete } = await findReadableAthlete(db, member, params.id);
@@ -16,7 +21,7 @@ export const monitoringRoutes = ({ db, now }: Context) =>
       const last = to < today ? to : today;
       const [history, unrated] = await Promise.all([
         readHistory(db, athlete, from, last),
-        countUnrated(db, athlete.teamId, last),
+        countUnrated(db, athlete, last),
       ]);
       return { displayName, unrated: unrated.get(athlete.athleteId) ?? 0, ...history };
     },

@@ -21,7 +21,7 @@ export const admit = async (trx: Db, teamId: string, userId: string, role: Role,
   const standing = { role, status: "active", roleSince: now } as const;
   await trx
     .insertInto("memberships")
-    .values({ teamId, userId, joinedAt: now, ...standing })
+    .values({ teamId, userId, joinedAt: now, cardRevision: 0, ...standing })
     .onConflict((conflict) => conflict.columns(["teamId", "userId"]).doUpdateSet(standing))
     .execute();
 };
@@ -45,3 +45,9 @@ export const findReadableAthlete = async (
 /** Everyone who is or was in a team. Naming them lets an index skip their older records. */
 export const everyoneIn = (db: Db, teamId: string) =>
   db.selectFrom("memberships").select("userId").where("teamId", "=", teamId);
+
+/** A whole team, or one of its athletes. */
+export type Scope = { teamId: string } | AthleteKey;
+
+export const athletesIn = (db: Db, scope: Scope) =>
+  "athleteId" in scope ? [scope.athleteId] : everyoneIn(db, scope.teamId);

@@ -1,20 +1,46 @@
 import type { Entry } from "@athlete-monitor/domain/api/wellness";
+import type { Answers } from "@athlete-monitor/domain/concerns";
+import { painText } from "@athlete-monitor/domain/pain";
+import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
 import type { AthleteKey, Db, Tables } from "../db/tables";
 
 export const entriesOf = (db: Db, { teamId, athleteId }: AthleteKey) =>
   db.selectFrom("wellnessEntries").where("teamId", "=", teamId).where("athleteId", "=", athleteId);
 
-export const describeEntry = (row: Tables["wellnessEntries"]): Entry => ({
-  date: row.date,
-  sleep: row.sleep,
-  fatigue: row.fatigue,
-  soreness: row.soreness,
-  stress: row.stress,
-  mood: row.mood,
-  sleepHours: row.sleepHours,
-  painArea: row.painArea,
-  comment: row.comment,
-  total: row.total,
-  updatedAt: new Date(row.updatedAt).toISOString(),
-  syncedLate: row.syncedLate === 1,
+// prettier-ignore
+export const SHOWN_COLUMNS = [
+  "date", ...WELLNESS_ITEMS, "sleepHours", "painAreas", "painWords", "ill", "wantsToTalk",
+  "canTrain", "comment", "total", "updatedAt", "syncedLate", "seenAt",
+] as const;
+export type ShownEntry = Pick<Tables["wellnessEntries"], (typeof SHOWN_COLUMNS)[number]>;
+
+export const describeEntry = (row: ShownEntry): Entry => {
+  const pain = { painAreas: JSON.parse(row.painAreas) as string[], painWords: row.painWords };
+  return {
+    date: row.date,
+    sleep: row.sleep,
+    fatigue: row.fatigue,
+    soreness: row.soreness,
+    stress: row.stress,
+    mood: row.mood,
+    sleepHours: row.sleepHours,
+    painArea: painText(pain, "en"),
+    painAreas: pain.painAreas,
+    painWords: pain.painWords,
+    ill: row.ill === 1,
+    wantsToTalk: row.wantsToTalk === 1,
+    canTrain: row.canTrain,
+    comment: row.comment,
+    total: row.total,
+    updatedAt: new Date(row.updatedAt).toISOString(),
+    syncedLate: row.syncedLate === 1,
+    seen: row.seenAt !== null,
+  };
+};
+
+export const answerColumns = (answers: Answers) => ({
+  ...answers,
+  painAreas: JSON.stringify(answers.painAreas),
+  ill: answers.ill ? (1 as const) : (0 as const),
+  wantsToTalk: answers.wantsToTalk ? (1 as const) : (0 as const),
 });

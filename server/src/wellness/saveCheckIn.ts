@@ -1,18 +1,29 @@
-import type { wellnessBody } from "@athlete-monitor/domain/api/wellness";
+import { answersIn, type WellnessBody } from "@athlete-monitor/domain/api/wellness";
 import { addDays, type CalendarDate } from "@athlete-monitor/domain/calendar";
+import {
+  addsOrWorsens,
+  answersOf,
+  isSameAnswers,
+  type Answers,
+} from "@athlete-monitor/domain/concerns";
 import { withoutFalseAbsence } from "@athlete-monitor/domain/flags/deadlines";
 import { reviewEntry } from "@athlete-monitor/domain/flags/reviewEntry";
-import { isInEditWindow, supersedes } from "@athlete-monitor/domain/stamps";
+import {
+  logOfOne,
+  mergeSave,
+  type MergedEntry,
+  type SaveLog,
+} from "@athlete-monitor/domain/mergeSaves";
+import { isInEditWindow } from "@athlete-monitor/domain/stamps";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
-import { BASELINE_DAYS, wellnessTotal } from "@athlete-monitor/domain/wellness";
-import type * as z from "zod";
+import { BASELINE_DAYS, WELLNESS_ITEMS, wellnessTotal } from "@athlete-monitor/domain/wellness";
 import type { TeamCaller } from "../access/caller";
 import { prepared } from "../db/prepared";
 import type { AthleteKey, Db, Tables } from "../db/tables";
-import { reviseFlags } from "../flags/store";
+import { outdateCard, reviseFlags } from "../flags/store";
 import { Refusal, invalidField } from "../http/refusal";
 import { beginQueuedWrite } from "../access/queuedWrites";
-import { describeEntry, entriesOf } from "./entries";
+import { answerColumns, describeEntry, entriesOf } from "./entries";
 
 const CLOSED = "date: a check-in must be saved on its own day, and arrive within 28 days";
 
@@ -24,7 +35,7 @@ const selectEntry = prepared((trx, day: Day) =>
 
 const selectOthers = prepared((trx, day: Day & { from: CalendarDate }) =>
   entriesOf(trx, day)
-    .select(["date", "total", "painArea"])
+    .select(["date", "total", "sleepHours", ...WELLNESS_ITEMS])
     .where("date", ">=", day.from)
     .where("date", "<>", day.date)
     .orderBy("date"),
@@ -40,46 +51,63 @@ const storeEntry = prepared((trx, entry: Tables["wellnessEntries"]) => {
     );
 });
 
-/** Stores a check-in and its flags, unless the stored one is newer or this one was seen before. */
+const mergedOf = (row: Tables["wellnessEntries"]): MergedEntry => {
+  const answers = answersOf(describeEntry(row));
+  const log = row.saves ? (JSON.parse(row.saves) as SaveLog) : logOfOne(answers, row.updatedAt);
+  return { answers, updatedAt: row.updatedAt, log };
+};
+
+const stampsShown = ({ basedOn, replaces = [] }: WellnessBody) =>
+  basedOn === undefined ? undefined : [...(basedOn ? [basedOn] : []), ...replaces].map(Date.parse);
+
+/** Merges a check-in into its day's entry and reviews the flags. `applied` if it is the newest. */
 export const saveCheckIn = async (
   trx: Db,
   { team, userId }: Pick<TeamCaller, "team" | "userId">,
   date: CalendarDate,
-  { updatedAt, writeId, teamId, ...answers }: z.infer<typeof wellnessBody>,
+  body: WellnessBody,
   clock: () => number,
 ) => {
   const athlete = { teamId: team.id, athleteId: userId };
-  const write = { updatedAt, writeId, teamId };
-  const { now, savedAt, isResend } = await beginQueuedWrite(trx, athlete, write, clock);
+  const { now, savedAt, isResend } = await beginQueuedWrite(trx, athlete, body, clock);
   const day = { ...athlete, date };
   const [stored] = await selectEntry(trx, day);
-  if (isResend) {
+  if (!isResend && !isInEditWindow(team.timezone, date, savedAt, now)) {
+    throw new Refusal("edit_window_closed", CLOSED, "date");
+  }
+  const before = stored && mergedOf(stored);
+  const save = { answers: answersIn(body), savedAt, saw: stampsShown(body) };
+  const after = isResend ? null : mergeSave(before, save);
+  if (!after) {
     if (!stored) throw invalidField("writeId", "was used for a record that is not there");
     return { applied: false, entry: describeEntry(stored) };
   }
-  if (!isInEditWindow(team.timezone, date, savedAt, now)) {
-    throw new Refusal("edit_window_closed", CLOSED, "date");
-  }
 
-  const applied = supersedes(savedAt, stored?.updatedAt);
-  const syncedLate = dateIn(team.timezone, now) > date ? (1 as const) : (0 as const);
-  const values = {
-    ...(applied || !stored
-      ? { ...answers, total: wellnessTotal(answers), updatedAt: savedAt, syncedLate }
-      : stored),
+  const isSame = before !== undefined && isSameAnswers(before.answers, after.answers);
+  const isLate = dateIn(team.timezone, now) > date;
+  const row: Tables["wellnessEntries"] = {
+    ...day,
+    ...answerColumns(after.answers),
+    total: wellnessTotal(after.answers),
     // Even a save that loses to a later edit shows that the athlete met the deadline.
     firstSavedAt: Math.min(savedAt, stored?.firstSavedAt ?? savedAt),
+    updatedAt: after.updatedAt,
+    syncedLate: stored && isSame ? stored.syncedLate : isLate ? 1 : 0,
+    saves: JSON.stringify(after.log),
+    seenAt: stored && isSame ? stored.seenAt : null,
   };
-  const entry = { ...day, ...values };
-  await storeEntry(trx, entry);
+  await storeEntry(trx, row);
 
-  const others = await selectOthers(trx, { ...day, from: addDays(date, -BASELINE_DAYS) });
-  await reviseFlags(trx, athlete, date, (flags) =>
-    withoutFalseAbsence(
-      applied ? reviewEntry(flags, entry, others, now) : flags,
-      team.timezone,
-      entry,
-    ),
+  const factsOf = (answers: Answers) => ({ ...answers, date, total: wellnessTotal(answers) });
+  const arrival = {
+    save: { ...factsOf(save.answers), savedAt },
+    entry: factsOf(after.answers),
+    isWorse: before !== undefined && addsOrWorsens(before.answers, after.answers),
+    others: await selectOthers(trx, { ...day, from: addDays(date, -BASELINE_DAYS) }),
+  };
+  const hasOtherFlags = await reviseFlags(trx, athlete, date, (flags) =>
+    withoutFalseAbsence(reviewEntry(flags, arrival, now), team.timezone, row),
   );
-  return { applied, entry: describeEntry(entry) };
+  if (hasOtherFlags || !isSame) await outdateCard(trx, athlete);
+  return { applied: after.isNewest, entry: describeEntry(row) };
 };

@@ -66,6 +66,7 @@ export const createScene = async (server: TestServer) => {
     sessionId: session.id as string,
     loadId: session.loads[0].id as string,
     flagId: cards[0].flags[0].id as string,
+    version: cards[0].version as string,
     noteId: note.id as string,
     code: code as string,
   };

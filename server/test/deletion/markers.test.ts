@@ -33,7 +33,13 @@ test("no marker reaches the model, and none of the athlete's outlives their acco
   await athlete.ok(
     "PUT",
     `/wellness/${TODAY}`,
-    answers(11, { painArea: "marker-own-pain", comment: "marker-own-comment" }),
+    answers(11, {
+      painArea: "marker-own-pain",
+      painAreas: ["hamstring_left"],
+      ill: true,
+      wantsToTalk: true,
+      comment: "marker-own-comment",
+    }),
   );
   await logLoad(coach, athlete, TODAY, 600);
   await coach.ok("POST", `/athletes/${athlete.id}/notes`, { text: "marker-own-note ".repeat(120) });
@@ -43,8 +49,8 @@ test("no marker reaches the model, and none of the athlete's outlives their acco
   }
   expect(model.requests).toHaveLength(2);
   const sent = JSON.stringify(model.requests);
-  expect(sent).toContain("pain1");
-  for (const hidden of ["marker", athlete.id, coach.id, team.id])
+  expect(sent).toContain("talk1 ill1 pain1");
+  for (const hidden of ["marker", "hamstring", athlete.id, coach.id, team.id])
     expect(sent).not.toContain(hidden);
 
   const exported = async () => {

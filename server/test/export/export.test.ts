@@ -20,7 +20,14 @@ test("days open in Excel in English and in Portuguese", async () => {
   await athlete.ok(
     "PUT",
     `/wellness/${TODAY}`,
-    answers(11, { sleepHours: 7.5, painArea: "Pé", comment: "Slept 7.5" }),
+    answers(11, {
+      sleepHours: 7.5,
+      painAreas: ["head"],
+      painWords: "Pé",
+      ill: true,
+      canTrain: "limited",
+      comment: "Slept 7.5",
+    }),
   );
   await logLoad(coach, athlete, addDays(TODAY, -21), 1000);
   await logLoad(coach, athlete, TODAY, 630);
@@ -31,14 +38,16 @@ test("days open in Excel in English and in Portuguese", async () => {
   expect(text).toMatch(/^\uFEFFDate,Athlete,Sleep quality,/);
   const rows = await rowsOf(coach);
   expect(rows).toHaveLength(22);
-  expect(rows[0]).toBe(`2026-02-16,Athlete 01,,,,,,,,,,1000,1000,250,,insufficient,,${athlete.id}`);
+  expect(rows[0]).toBe(
+    `2026-02-16,Athlete 01,,,,,,,,,,1000,1000,250,,insufficient,,${athlete.id},,,`,
+  );
   expect(rows[21]).toBe(
-    `${TODAY},Athlete 01,2,2,2,2,3,11,7.5,Pé,Slept 7.5,630,630,407.5,1.55,high,pain / low wellness / high load,${athlete.id}`,
+    `${TODAY},Athlete 01,2,2,2,2,3,11,7.5,"Head; Pé",Slept 7.5,630,630,407.5,1.55,high,pain / low wellness / illness / high load / comment,${athlete.id},yes,no,with limits`,
   );
 
   expect(await download(coach, "?language=pt")).toMatch(/^\uFEFFData;Atleta;Qualidade do sono;/);
   expect((await rowsOf(coach, "?language=pt"))[21]).toBe(
-    `${TODAY};Athlete 01;2;2;2;2;3;11;7,5;Pé;Slept 7.5;630;630;407,5;1,55;alta;dor / bem-estar baixo / carga alta;${athlete.id}`,
+    `${TODAY};Athlete 01;2;2;2;2;3;11;7,5;"Cabeça; Pé";Slept 7.5;630;630;407,5;1,55;alta;dor / bem-estar baixo / doença / carga alta / comentário;${athlete.id};sim;não;com limites`,
   );
 });
 

@@ -29,10 +29,17 @@ describe.each([
   test.each(LANGUAGES)("the %s summary by rules fits with the longest names", (language) => {
     const text = summaryByRules(facts, language);
     const names = new Map(
-      labelsIn(text).map((label) => [label, "n".repeat(TEXT_LIMITS.displayName)]),
+      labelsIn(text).map((label) => [
+        label,
+        { athleteId: label, displayName: "n".repeat(TEXT_LIMITS.displayName) },
+      ]),
     );
     expect(names.size).toBeGreaterThan(0);
-    expect(withNames(text, names).length).toBeLessThanOrEqual(TEXT_LIMITS.insight);
+    expect(
+      withNames(text, names)
+        .map((part) => part.text)
+        .join("").length,
+    ).toBeLessThanOrEqual(TEXT_LIMITS.insight);
   });
 });
 

@@ -4,6 +4,16 @@ import type { AthleteFacts, InsightFacts } from "@athlete-monitor/domain/insight
 
 const date = "2026-12-28";
 
+const scores = {
+  sleep: 3,
+  fatigue: 3,
+  soreness: 3,
+  stress: 3,
+  mood: 3,
+  total: 15,
+  sleepHours: 10.25,
+};
+
 /** Every flag at once, and every figure at its widest. */
 const athlete = (number: number): AthleteFacts => ({
   label: `A${number}`,
@@ -22,6 +32,9 @@ const athlete = (number: number): AthleteFacts => ({
     usual: 22,
     editedTo: 11,
     isResolved: true,
+    cannotTrain: true,
+    rank: index,
+    lowAnswers: Object.keys(scores).map((item) => ({ item, score: 1, usual: 5 })),
   })),
 });
 
@@ -32,15 +45,6 @@ export const worstSquad = (size: number): InsightFacts => ({
 });
 
 const dates = datesEnding(date, 29);
-const scores = {
-  sleep: 3,
-  fatigue: 3,
-  soreness: 3,
-  stress: 3,
-  mood: 3,
-  total: 15,
-  sleepHours: 10.25,
-};
 const load = {
   dailyLoad: 12_000,
   acute7: 84_000,

@@ -25,6 +25,11 @@ const serve = async (env: Record<string, string>, at?: string) => {
   return server;
 };
 
+const withFlagsById = (json: string) =>
+  JSON.parse(json, (key, value) =>
+    key === "flags" ? value.sort((a, b) => a.id.localeCompare(b.id)) : value,
+  );
+
 test.each(releases)("the database of release %s reads back as it did then", async (release) => {
   const { at, users } = JSON.parse(readFileSync(`${FOLDER}${release}.json`, "utf8"));
   const env = { ...(await emptyDatabase()), DATA_DIR: dataDirOf(release) };
@@ -36,8 +41,9 @@ test.each(releases)("the database of release %s reads back as it did then", asyn
     const { accessToken } = (await inject("POST", "/auth/refresh", { body: { refreshToken } }))
       .body;
     for (const [path, answer] of Object.entries(read)) {
-      // A later release may add fields.
-      expect((await inject("GET", path, { token: accessToken })).body, path).toMatchObject(answer);
+      const { text } = await inject("GET", path, { token: accessToken });
+      // A later release may add fields, and rank the kinds of flag anew.
+      expect(withFlagsById(text), path).toMatchObject(withFlagsById(JSON.stringify(answer)));
     }
   }
 });

@@ -45,3 +45,9 @@ export const logLoad = async (coach: Person, athlete: Person, date: string, load
   await coach.ok("PUT", `/session-loads/${session.loads[0].id}`, rating);
   return { sessionId: session.id as string, loadId: session.loads[0].id as string };
 };
+
+/** Marks an athlete's card as it now stands, and gives it back. */
+export const markCard = async (coach: Person, athlete: Person): Promise<AthleteCard> => {
+  const { version } = await cardOf(coach, athlete);
+  return (await coach.ok("POST", `/athletes/${athlete.id}/seen`, { version })).card;
+};

@@ -1,9 +1,9 @@
 import { waitUntil } from "./waitUntil";
 
 /** Follows /stream over a real connection, and collects the names of its events. */
-export const openStream = async (serverUrl: string, token: string | undefined) => {
+export const openStream = async (serverUrl: string, token: string | undefined, query = "") => {
   const aborter = new AbortController();
-  const response = await fetch(`${serverUrl}/stream`, {
+  const response = await fetch(`${serverUrl}/stream${query}`, {
     headers: token ? { authorization: `Bearer ${token}` } : {},
     signal: aborter.signal,
   });

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { PASSWORD } from "../../support/person";
 import { answers } from "../../support/records";
-import { SCENE_DATE, type Scene } from "../scene";
+import { SCENE_DATE, SCENE_TIME, type Scene } from "../scene";
 import {
   ANY_STAFF,
   ATHLETES,
@@ -92,7 +92,18 @@ export const rows: Row[] = [
     allowed: ATHLETES,
     request: (scene) => ({
       url: `/wellness/${SCENE_DATE}`,
-      body: answers(15, { painArea: "Neck", comment: "Stiff", ...queued(scene) }),
+      body: answers(15, {
+        painArea: "Stiff neck",
+        painAreas: ["neck"],
+        painWords: "Stiff neck",
+        ill: true,
+        wantsToTalk: true,
+        canTrain: "no",
+        comment: "Stiff",
+        basedOn: SCENE_TIME,
+        replaces: [SCENE_TIME],
+        ...queued(scene),
+      }),
     }),
   },
   {
@@ -111,6 +122,27 @@ export const rows: Row[] = [
     route: "POST /flags/:id/acknowledge",
     allowed: STAFF,
     request: ({ flagId }) => ({ url: `/flags/${flagId}/acknowledge`, body: { withEarlier: true } }),
+  },
+  {
+    route: "GET /athletes/:id/card",
+    allowed: STAFF,
+    request: ({ athleteId }) => ({ url: `/athletes/${athleteId}/card` }),
+  },
+  {
+    route: "POST /athletes/:id/seen",
+    allowed: STAFF,
+    request: ({ athleteId, version }) => ({
+      url: `/athletes/${athleteId}/seen`,
+      body: { version },
+    }),
+  },
+  {
+    route: "DELETE /athletes/:id/seen",
+    allowed: STAFF,
+    request: ({ athleteId }) => ({
+      url: `/athletes/${athleteId}/seen`,
+      body: { markedAt: SCENE_TIME },
+    }),
   },
   { route: "GET /stream", allowed: MEMBERS },
   { route: "GET /athletes/:id/notes", allowed: STAFF, request: notes },

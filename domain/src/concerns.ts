@@ -1,0 +1,73 @@
+import { hasPain, painKey, painParts, type Pain } from "./pain";
+import { WELLNESS_ITEMS, type WellnessScores } from "./wellness";
+
+/** Best first. */
+export const CAN_TRAIN = ["yes", "limited", "no"] as const;
+export type CanTrain = (typeof CAN_TRAIN)[number];
+
+/** What an athlete can say besides their scores. */
+export interface Concerns extends Pain {
+  ill: boolean;
+  wantsToTalk: boolean;
+  /** One of `CAN_TRAIN`, or a newer server's value. */
+  canTrain: string | null;
+  comment: string | null;
+}
+
+export interface Answers extends WellnessScores, Concerns {
+  sleepHours: number;
+}
+
+export const NO_CONCERNS: Concerns = {
+  painAreas: [],
+  painWords: null,
+  ill: false,
+  wantsToTalk: false,
+  canTrain: null,
+  comment: null,
+};
+
+export const concernsOf = ({
+  painAreas,
+  painWords,
+  ill,
+  wantsToTalk,
+  canTrain,
+  comment,
+}: Concerns): Concerns => ({ painAreas, painWords, ill, wantsToTalk, canTrain, comment });
+
+/** Just the answers of something that holds more. */
+export const answersOf = (given: Answers): Answers => {
+  const { sleep, fatigue, soreness, stress, mood, sleepHours } = given;
+  return { sleep, fatigue, soreness, stress, mood, sleepHours, ...concernsOf(given) };
+};
+
+export const isSameAnswers = (a: Answers, b: Answers): boolean =>
+  JSON.stringify(answersOf(a)) === JSON.stringify(answersOf(b));
+
+export const asksCanTrain = (concerns: Pain & { ill: boolean }): boolean =>
+  concerns.ill || hasPain(concerns);
+
+/** No answer counts as "yes". */
+export const isLessAbleToTrain = (now?: string | null, before?: string | null): boolean => {
+  const level = (answer?: string | null) =>
+    CAN_TRAIN.findIndex((known) => known === (answer ?? "yes"));
+  return level(now) > level(before);
+};
+
+/** What `after` says that `before` does not. */
+export const addedConcerns = (before: Concerns, after: Concerns) => {
+  const known = painParts(before).map(painKey);
+  const added = {
+    pain: painParts(after).some((part) => !known.includes(painKey(part))),
+    ill: after.ill && !before.ill,
+    wantsToTalk: after.wantsToTalk && !before.wantsToTalk,
+    comment: after.comment !== null && after.comment !== before.comment,
+  };
+  return (Object.keys(added) as (keyof typeof added)[]).filter((concern) => added[concern]);
+};
+
+export const addsOrWorsens = (before: Answers, after: Answers): boolean =>
+  [...WELLNESS_ITEMS, "sleepHours" as const].some((field) => after[field] < before[field]) ||
+  isLessAbleToTrain(after.canTrain, before.canTrain) ||
+  addedConcerns(before, after).length > 0;

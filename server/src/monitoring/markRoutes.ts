@@ -1,0 +1,33 @@
+import { describeFlag } from "@athlete-monitor/domain/flags/chips";
+import type { TeamCaller } from "../access/caller";
+import type { Routes } from "../access/serveCalls";
+import type { Context } from "../context/context";
+import { acknowledgeFlag, markCard, undoMark } from "../flags/marks";
+import { readCard } from "./dashboard";
+
+export const markRoutes = ({ db, transact, now, live }: Context) => {
+  const tellAndShow = ({ team }: TeamCaller, athleteId: string) => {
+    live.publish({ kind: "changed", teamId: team.id, athleteId });
+    return readCard(db, team, athleteId, now());
+  };
+
+  return {
+    markCard: async ({ member, params: { id }, body }) => {
+      await transact((trx) => markCard(trx, member, id, body.version, now));
+      return tellAndShow(member, id);
+    },
+
+    undoMark: async ({ member, params: { id }, body }) => {
+      const athlete = { teamId: member.team.id, athleteId: id };
+      await transact((trx) => undoMark(trx, athlete, Date.parse(body.markedAt)));
+      return tellAndShow(member, id);
+    },
+
+    acknowledgeFlag: async ({ member, params: { id }, body }) => {
+      const meant = { id, withEarlier: body?.withEarlier ?? false };
+      const flag = await transact((trx) => acknowledgeFlag(trx, member, meant, now));
+      live.publish({ kind: "changed", teamId: member.team.id, athleteId: flag.athleteId });
+      return describeFlag(flag);
+    },
+  } satisfies Routes;
+};
