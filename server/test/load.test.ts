@@ -126,9 +126,16 @@ describe("high_acwr", () => {
   });
 
   test("three high days that are back-filled oldest first are one open run", async () => {
-    await log(-24, 2000);
-    await log(-10, 1400);
-    for (const offset of [-2, -1, 0]) await log(offset, 1000);
+    // Each of the last three is calm until its own load is in, as an older one leaves its week.
+    const loads = [
+      [-24, 4000],
+      [-8, 1000],
+      [-7, 1000],
+      [-2, 500],
+      [-1, 1600],
+      [0, 1600],
+    ] as const;
+    for (const [offset, load] of loads) await log(offset, load);
     expect(await highFlags()).toEqual([-2, -1, 0].map((offset) => `${day(offset)} open`));
     expect((await cardOf(coach, athlete)).flags).toMatchObject([{ days: 3, isNew: true }]);
   });
