@@ -156,7 +156,7 @@ test("the coach's phone sleeps and the stream dies silently: the new score withi
 test("the dashboard polls while the stream is down, and follows it again when it is back", async () => {
   const club = await openClub();
   const coach = await club.openPhone();
-  coach.network.fate = (call) => (call === "GET /stream" ? { status: 502 } : "pass");
+  coach.network.fate = (call) => (call.startsWith("GET /stream") ? { status: 502 } : "pass");
   await coach.signIn(club.coach);
   await coach.sees("0 of 1 checked in");
   await club.athlete.ok("PUT", `/wellness/${MONDAY}`, answersOf([4, 3, 3, 4, 5]));

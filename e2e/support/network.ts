@@ -22,7 +22,7 @@ export const startNetwork = async (serverUrl: string) => {
       }
       outgoing.writeHead(reply.statusCode!, reply.headers);
       reply.on("error", () => outgoing.destroy()).pipe(outgoing);
-      if (url !== "/stream") return;
+      if (!url?.startsWith("/stream")) return;
       streams.add(reply);
       reply.on("data", (chunk) => String(chunk).includes("heartbeat") && network.heartbeats++);
     });

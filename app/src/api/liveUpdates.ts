@@ -1,6 +1,8 @@
+import { changedEvent } from "@athlete-monitor/domain/api/monitoring";
 import { pathOf } from "@athlete-monitor/domain/api/request";
 import { AppState } from "react-native";
 import EventSource from "react-native-sse";
+import { parseJson } from "../helpers/parseJson";
 
 const POLL_MS = 5_000;
 const TICK_MS = 1_000;
@@ -10,8 +12,8 @@ const SILENCE_MS = 35_000;
 interface LiveOptions {
   serverUrl: string;
   accessToken: () => Promise<string>;
-  /** Something changed on the server. */
-  onChanged: () => void;
+  /** Something changed on the server: only these athletes' records, when they are named. */
+  onChanged: (athleteIds?: string[]) => void;
   /** There is no stream, or it has just come back: anything may have been missed. */
   onOutOfTouch: () => void;
   onConnected: () => void;
@@ -32,11 +34,11 @@ export const followLiveUpdates = (options: LiveOptions) => {
     source = undefined;
   };
 
-  const hear = (isChange: boolean) => {
+  const hear = (change?: { athleteIds?: string[] }) => {
     const wasLive = heardAt !== null;
     heardAt = Date.now();
     if (!wasLive) options.onConnected();
-    if (isChange || !wasLive) options.onChanged();
+    if (change || !wasLive) options.onChanged(wasLive ? change?.athleteIds : undefined);
   };
 
   const connect = async () => {
@@ -45,16 +47,21 @@ export const followLiveUpdates = (options: LiveOptions) => {
     const thisAttempt = attempt;
     const token = await options.accessToken();
     if (thisAttempt !== attempt) return;
-    source = new EventSource(options.serverUrl + pathOf("stream"), {
-      headers: { Authorization: `Bearer ${token}` },
-      timeoutBeforeConnection: 0,
-      pollingInterval: TICK_MS,
-      lineEndingCharacter: "\n",
-    });
+    source = new EventSource(
+      options.serverUrl + pathOf("stream", { query: { naming: "athletes" } }),
+      {
+        headers: { Authorization: `Bearer ${token}` },
+        timeoutBeforeConnection: 0,
+        pollingInterval: TICK_MS,
+        lineEndingCharacter: "\n",
+      },
+    );
     // "open" proves nothing, since a captive portal opens too. Only an event does.
     source.addEventListener("open", () => (heardAt = null));
-    source.addEventListener("changed", () => hear(true));
-    source.addEventListener("heartbeat", () => hear(false));
+    source.addEventListener("changed", ({ data }) =>
+      hear(changedEvent.safeParse(parseJson(data ?? "")).data ?? {}),
+    );
+    source.addEventListener("heartbeat", () => hear());
     source.addEventListener("error", drop);
   };
 

@@ -3,6 +3,7 @@ import { followLiveUpdates } from "../api/liveUpdates";
 import { onWake } from "../device/connectivity";
 import { coalesce } from "../helpers/coalesce";
 import { isForbidden } from "../helpers/failures";
+import { changeLog } from "./changeLog";
 import { queryClient } from "./queryClient";
 import { refreshMe, type SignedIn } from "./signedIn";
 import { inBackground, report } from "./store";
@@ -16,8 +17,12 @@ const refetchScreens = coalesce(async () => {
   if (wasFetching) await refetch();
 });
 
-const refetchAll = ({ downloadRecords }: Pick<SignedIn, "downloadRecords">) =>
-  Promise.all([
+const refetchAll = (
+  { downloadRecords }: Pick<SignedIn, "downloadRecords">,
+  athleteIds?: string[],
+) => {
+  changeLog.note(athleteIds);
+  return Promise.all([
     refetchScreens(),
     downloadRecords?.().catch(async (error: unknown) => {
       // The user has been removed or given another role, which `/me` tells.
@@ -25,6 +30,7 @@ const refetchAll = ({ downloadRecords }: Pick<SignedIn, "downloadRecords">) =>
       else throw error;
     }),
   ]);
+};
 
 /** What every Retry button does: sends what waits and fetches what is shown. */
 export const syncNow = (signedIn: SignedIn): Promise<unknown> =>
@@ -36,7 +42,8 @@ export const useKeepInSync = ({ me, serverUrl, client, sync, downloadRecords }: 
 
   useEffect(() => {
     const sendQueue = () => void sync.startRound();
-    const onChanged = () => inBackground(refetchAll({ downloadRecords }));
+    const onChanged = (athleteIds?: string[]) =>
+      inBackground(refetchAll({ downloadRecords }, athleteIds));
     const onOutOfTouch = () => {
       inBackground(refreshMe());
       onChanged();

@@ -29,6 +29,8 @@ export const SIZES = {
   pageMargin: 20,
   gap: 10,
   touchTarget: 44,
+  /** Enough for a mouse, in a table. */
+  pointerTarget: 24,
   row: 56,
   /** A laptop shows a phone's column, except on screens that ask for more. */
   column: 560,

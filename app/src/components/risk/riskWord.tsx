@@ -3,14 +3,15 @@ import { useRiskStyles, type Tone } from "./riskStyles";
 
 interface RiskWordProps {
   tone: Tone;
+  kind?: "caption" | "quiet" | "strong" | "title";
   children: string;
 }
 
 /** The only place where green, amber and red are drawn, so a colour never comes without its word. */
-export const RiskWord = ({ tone, children }: RiskWordProps) => {
+export const RiskWord = ({ tone, kind = "quiet", children }: RiskWordProps) => {
   const styles = useRiskStyles();
   return (
-    <Text kind="quiet" style={[styles.word, styles[tone]]}>
+    <Text kind={kind} style={[styles.word, styles[tone]]}>
       {children}
     </Text>
   );

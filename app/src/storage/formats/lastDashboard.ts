@@ -8,7 +8,7 @@ const lastDashboardSchema = z
   .nullable();
 
 export const lastDashboardFormat: Format<z.infer<typeof lastDashboardSchema>> = {
-  version: 1,
+  version: 2,
   migrations: {},
   schema: lastDashboardSchema,
   isRefetchable: true,

@@ -4,9 +4,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AnswerList } from "../../../components/answers/answerList";
 import { Card } from "../../../components/card/card";
-import { FlagChip } from "../../../components/flagChip/flagChip";
+import { FlagLines } from "../../../components/flagLines/flagLines";
 import { Heading, Text } from "../../../components/text/text";
-import { useFormats } from "../../../locales/useFormats";
 import { useAthleteStyles } from "../athletePageStyles";
 import { LatestInsight } from "./latestInsight";
 import { WorkloadCard } from "./workloadCard";
@@ -19,7 +18,6 @@ interface TodayViewProps {
 export const TodayView = ({ athleteId, metrics: { days, flags, unrated } }: TodayViewProps) => {
   const { t } = useTranslation();
   const styles = useAthleteStyles();
-  const formats = useFormats();
   const day = days.at(-1);
   const entry = day?.entry;
   return (
@@ -45,9 +43,7 @@ export const TodayView = ({ athleteId, metrics: { days, flags, unrated } }: Toda
       <Card style={styles.tight}>
         <Heading>{t("athlete.flags")}</Heading>
         {flags.length === 0 && <Text kind="quiet">{t("athlete.noFlags")}</Text>}
-        {flags.map((flag) => (
-          <FlagChip key={flag.id} flag={flag} day={formats.day(flag.date)} />
-        ))}
+        {day && <FlagLines flags={flags} today={day.date} />}
       </Card>
     </>
   );

@@ -5,7 +5,8 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Touchable } from "../../../components/button/touchable";
-import { FlagChip } from "../../../components/flagChip/flagChip";
+import { FlagLines } from "../../../components/flagLines/flagLines";
+import { MarkCard } from "../../../components/markCard/markCard";
 import { Icon } from "../../../components/icon/icon";
 import { Ratio } from "../../../components/risk/ratio";
 import { Text } from "../../../components/text/text";
@@ -21,11 +22,10 @@ interface AthleteTileProps {
   /** Set where cards stand side by side. */
   width: number | undefined;
   onOpen: (athleteId: string) => void;
-  onAcknowledge: (flagId: string) => void;
 }
 
 export const AthleteTile = memo((props: AthleteTileProps) => {
-  const { card, date, today, width, onOpen, onAcknowledge } = props;
+  const { card, date, today, width, onOpen } = props;
   const { t } = useTranslation();
   const styles = useDashboardStyles();
   const formats = useFormats();
@@ -75,18 +75,10 @@ export const AthleteTile = memo((props: AthleteTileProps) => {
           </Text>
         </View>
       </Touchable>
-      {card.flags.length > 0 && (
-        <View style={styles.chips}>
-          {card.flags.map((flag) => (
-            <FlagChip
-              key={flag.id}
-              flag={flag}
-              day={flag.date === today ? undefined : formats.day(flag.date)}
-              onAcknowledge={onAcknowledge}
-            />
-          ))}
-        </View>
-      )}
+      <View style={styles.chips}>
+        <FlagLines flags={card.flags} today={today} />
+        <MarkCard card={card} />
+      </View>
     </View>
   );
 });

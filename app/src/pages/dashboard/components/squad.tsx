@@ -14,7 +14,6 @@ import { useFormats } from "../../../locales/useFormats";
 import { SIZES } from "../../../themes/theme";
 import { useFontScale } from "../../../themes/useTheme";
 import { useDashboardStyles } from "../dashboardPageStyles";
-import { useSteadyOrder } from "../useSteadyOrder";
 import { AthleteTile } from "./athleteTile";
 import { Filters, NO_FILTER, passes } from "./filters";
 
@@ -41,7 +40,6 @@ export const Squad = ({ dashboard, today, staleSince }: SquadProps) => {
   const navigation = useNavigation();
   const columns = useColumns();
   const [filter, setFilter] = useState(NO_FILTER);
-  const { ordered, hold } = useSteadyOrder(cards);
   const open = useCallback(
     (athleteId: string) => navigation.navigate("Athlete", { athleteId }),
     [navigation],
@@ -73,7 +71,7 @@ export const Squad = ({ dashboard, today, staleSince }: SquadProps) => {
       key={columns.count}
       numColumns={columns.count}
       columnWrapperStyle={columns.count > 1 ? styles.columns : undefined}
-      data={ordered.filter((card) => passes(filter, card))}
+      data={cards.filter((card) => passes(filter, card))}
       keyExtractor={(card) => card.athleteId}
       windowSize={7}
       ListHeaderComponent={top}
@@ -93,7 +91,6 @@ export const Squad = ({ dashboard, today, staleSince }: SquadProps) => {
           today={today}
           width={columns.cardWidth}
           onOpen={open}
-          onAcknowledge={hold}
         />
       )}
     />

@@ -1,0 +1,83 @@
+import type { AthleteCard } from "@athlete-monitor/domain/api/monitoring";
+import { useContext } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, View } from "react-native";
+import { describeError } from "../../helpers/describeError";
+import { useTheme } from "../../themes/useTheme";
+import { Touchable } from "../button/touchable";
+import { Icon } from "../icon/icon";
+import { Text } from "../text/text";
+import { FieldError } from "../textField/fieldError";
+import { useMarkCardStyles } from "./markCardStyles";
+import { PlacesContext } from "./places";
+import { useMark } from "./useMark";
+import { useSettledPress } from "./useSettledPress";
+
+interface MarkCardProps {
+  card: AthleteCard;
+  /** For a table's row under a mouse. */
+  isDense?: boolean;
+  /** Told of each mark and Undo, before the card changes. */
+  onAct?: () => void;
+}
+
+type MarkButtonProps = MarkCardProps & Pick<ReturnType<typeof useMark>, "toggle" | "isPending">;
+
+/** One button for both actions, so that the keyboard's focus stays on it. */
+const MarkButton = ({ card, isDense, onAct, toggle, isPending }: MarkButtonProps) => {
+  const { athleteId, version, mark, flags } = card;
+  const { t } = useTranslation();
+  const styles = useMarkCardStyles();
+  const theme = useTheme();
+  const place = useContext(PlacesContext).get(athleteId);
+  const news = flags.map(({ id, isNew }) => isNew && id);
+  const subject = [athleteId, version, mark?.at, news, place].join(" ");
+  const { isSettled, ...press } = useSettledPress(subject, () => {
+    if (isPending) return;
+    onAct?.();
+    toggle();
+  });
+
+  const author = mark?.byName ? t("flags.seenBy", { name: mark.byName }) : t("flags.states.seen");
+  return (
+    // The button itself is never disabled, which would take the keyboard's focus away.
+    <View aria-disabled={!isSettled} style={styles.row}>
+      {mark && !isDense && <Icon name="checkmark" size={18} color={theme.quiet} />}
+      {mark && (
+        <Text
+          kind={isDense ? "caption" : "quiet"}
+          numberOfLines={isDense ? 1 : undefined}
+          style={styles.author}
+        >
+          {author}
+        </Text>
+      )}
+      <Touchable
+        aria-busy={isPending}
+        style={[styles.button, !mark && styles.outlined, isDense && styles.dense]}
+        {...press}
+      >
+        {isPending && !isDense && <ActivityIndicator aria-hidden color={theme.highlight} />}
+        <Text kind={isDense ? "caption" : "strong"} style={styles.label}>
+          {t(mark ? "flags.undo" : "flags.acknowledge")}
+        </Text>
+      </Touchable>
+    </View>
+  );
+};
+
+/** "Mark seen" on a new card; who marked it, and Undo, on a marked one; nothing on any other. */
+export const MarkCard = (props: MarkCardProps) => {
+  const { card } = props;
+  const { t } = useTranslation();
+  const styles = useMarkCardStyles();
+  const { error, ...action } = useMark(card);
+  const hasButton = card.isNew || card.mark !== null;
+  if (!hasButton && !error) return null;
+  return (
+    <View style={styles.block}>
+      {hasButton && <MarkButton {...props} {...action} />}
+      <FieldError message={error ? describeError(t, error) : undefined} />
+    </View>
+  );
+};
