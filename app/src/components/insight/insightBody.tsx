@@ -7,24 +7,28 @@ import {
   type InsightSeverity,
 } from "@athlete-monitor/domain/api/insights";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, View } from "react-native";
+import { ActivityIndicator, Platform, View } from "react-native";
 import { useFormats } from "../../locales/useFormats";
 import { wordFor } from "../../locales/wordFor";
 import { useTheme } from "../../themes/useTheme";
 import type { Tone } from "../risk/riskStyles";
 import { RiskWord } from "../risk/riskWord";
 import { Text } from "../text/text";
+import { AthleteLink } from "./athleteLink";
 import { useInsightStyles } from "./insightStyles";
 
+const UNREADY_STATUSES = INSIGHT_STATUSES.filter((status) => status !== "ready");
 const TONES: Record<InsightSeverity, Tone> = { info: "neutral", watch: "amber", act: "red" };
 
 interface InsightBodyProps {
   insight: Insight;
+  /** The athlete whose page this is, to which a link would lead nowhere. */
+  openAthleteId?: string;
 }
 
 /** An insight in any of its states, for inside a card. */
-export const InsightBody = ({ insight }: InsightBodyProps) => {
-  const { status, severity, source, text, createdAt, inputsFrom, inputsTo } = insight;
+export const InsightBody = ({ insight, openAthleteId }: InsightBodyProps) => {
+  const { status, severity, source, parts, createdAt, inputsFrom, inputsTo } = insight;
   const { t } = useTranslation();
   const styles = useInsightStyles();
   const theme = useTheme();
@@ -34,9 +38,16 @@ export const InsightBody = ({ insight }: InsightBodyProps) => {
   const urgency = wordFor(INSIGHT_SEVERITIES, severity, (known) =>
     t(`insights.severities.${known}`),
   );
-  const body = wordFor(INSIGHT_STATUSES, status, (known) =>
-    known === "ready" ? text : t(`insights.${known}`),
-  );
+  const body =
+    status === "ready"
+      ? parts.map(({ text, athleteId }, index) =>
+          athleteId === null || athleteId === openAthleteId ? (
+            text
+          ) : (
+            <AthleteLink key={index} athleteId={athleteId} name={text} />
+          ),
+        )
+      : wordFor(UNREADY_STATUSES, status, (known) => t(`insights.${known}`));
   const origin = wordFor(INSIGHT_SOURCES, source, (known) =>
     t(`insights.sources.${known}`, period),
   );
@@ -48,7 +59,12 @@ export const InsightBody = ({ insight }: InsightBodyProps) => {
       </Text>
       <View aria-live="polite" style={styles.line}>
         {status === "pending" && <ActivityIndicator aria-hidden color={theme.highlight} />}
-        <Text selectable kind={status === "failed" ? "strong" : "body"} style={styles.words}>
+        <Text
+          // On a phone, selectable text can take the taps that are meant for its links.
+          selectable={Platform.OS === "web"}
+          kind={status === "failed" ? "strong" : "body"}
+          style={[styles.words, styles.roomy]}
+        >
           {body}
         </Text>
       </View>

@@ -22,7 +22,7 @@ export const LatestInsight = ({ athleteId }: LatestInsightProps) => {
       <Heading>{t("insights.latest")}</Heading>
       {!query.data && <NotLoaded query={query} />}
       {query.data && !latest && <Text kind="quiet">{t("insights.none")}</Text>}
-      {latest && <InsightBody insight={latest} />}
+      {latest && <InsightBody insight={latest} openAthleteId={athleteId} />}
       <ErrorBanner error={ask.error} />
       {latest?.status !== "pending" && (
         <Button
