@@ -14,8 +14,10 @@ export const focusView = (view: View): void =>
  * readers use accessibility actions, and would read a numeric value out as a percentage.
  */
 export const sliderKeys: (
-  score: number | undefined,
+  value: number | undefined,
   act: (action: "increment" | "decrement" | number) => void,
+  /** A score's, unless given. */
+  range?: { min: number; max: number },
 ) => ViewProps = () => ({});
 
 /** Makes Space press a radio, a checkbox or a tab. On a phone the system does that. */

@@ -3,29 +3,27 @@ import type { KeyboardEvent } from "react";
 import type { GestureResponderEvent, ViewProps } from "react-native";
 import type * as Native from "./focus";
 
-const { min, max } = SCORE_RANGE;
-
-const ACTIONS: Record<string, "increment" | "decrement" | number | undefined> = {
+const STEPS: Record<string, "increment" | "decrement" | undefined> = {
   ArrowRight: "increment",
   ArrowUp: "increment",
   ArrowLeft: "decrement",
   ArrowDown: "decrement",
-  Home: min,
-  End: max,
 };
 
 export const focusView: typeof Native.focusView = (view) => view.focus();
 
-export const sliderKeys: typeof Native.sliderKeys = (score, act) =>
+export const sliderKeys: typeof Native.sliderKeys = (value, act, { min, max } = SCORE_RANGE) =>
   ({
     tabIndex: 0,
     // ARIA has no unanswered slider, so it stands one below the scale and its text says why.
-    "aria-valuemin": score === undefined ? min - 1 : min,
-    "aria-valuenow": score ?? min - 1,
+    "aria-valuemin": value === undefined ? min - 1 : min,
+    "aria-valuenow": value ?? min - 1,
     "aria-valuemax": max,
     onKeyDown: (event: KeyboardEvent) => {
       const digit = Number(event.key);
-      const action = digit >= min && digit <= max ? digit : ACTIONS[event.key];
+      // A value can be typed only on a scale that one digit covers.
+      const isTyped = max < 10 && digit >= min && digit <= max;
+      const action = isTyped ? digit : { ...STEPS, Home: min, End: max }[event.key];
       if (action === undefined || event.ctrlKey || event.metaKey || event.altKey) return;
       event.preventDefault();
       act(action);

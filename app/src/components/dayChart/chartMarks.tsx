@@ -1,8 +1,14 @@
 import { Circle, Path, Rect } from "react-native-svg";
 
+export const KEY_SIZE = { width: 16, height: 12 };
+
 export interface Series {
+  /** Needed where a chart has more than one. */
+  name?: string;
   /** One a day; null is a gap, never a zero. */
   values: (number | null)[];
+  /** The fewest that a value is read out with. */
+  decimals?: number;
   color: string;
   /** `dots` is a line with a dot on each day; a plain line has one only where a day stands alone. */
   shape: "dots" | "line" | "dashed" | "bars";

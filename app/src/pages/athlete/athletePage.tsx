@@ -1,60 +1,88 @@
-import { chronicWindowStart } from "@athlete-monitor/domain/load";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "../../components/button/button";
+import { OnOneDay } from "../../components/dayChart/chosenDay";
 import { NotLoaded } from "../../components/notLoaded/notLoaded";
 import { Page } from "../../components/page/page";
 import { TopTabs } from "../../components/topTabs/topTabs";
-import { isForbidden } from "../../helpers/failures";
 import type { ScreenProps } from "../../helpers/routes";
-import { useServerData } from "../../state/useServerData";
-import { useToday } from "../../state/useToday";
+import { useIsWide } from "../../themes/useTheme";
 import { useAthleteStyles } from "./athletePageStyles";
+import { EarlierFlags } from "./components/earlierFlags";
+import { LatestInsight } from "./components/latestInsight";
 import { LoadView } from "./components/loadView";
 import { NotesView } from "./components/notesView";
-import { TodayView } from "./components/todayView";
+import { TodayCard } from "./components/todayCard";
 import { WellnessView } from "./components/wellnessView";
+import { WorkloadCard } from "./components/workloadCard";
+import { useAthlete } from "./useAthlete";
 
 const VIEWS = ["today", "wellness", "load", "notes"] as const;
+type ViewName = (typeof VIEWS)[number];
 
+/** A phone shows one view at a time, and a laptop all of them: words at the left, charts at the right. */
 const AthletePage = ({ navigation, route }: ScreenProps<"Athlete">) => {
   const { athleteId } = route.params;
   const { t } = useTranslation();
   const styles = useAthleteStyles();
-  const today = useToday();
-  const [view, setView] = useState<(typeof VIEWS)[number]>("today");
-  const query = useServerData("metrics", {
-    params: { id: athleteId },
-    query: { from: chronicWindowStart(today), to: today },
-  });
-  const metrics = isForbidden(query.error) ? undefined : query.data;
-  const isOnNotes = view === "notes";
+  const isWide = useIsWide();
+  const [view, setView] = useState<ViewName>("today");
+  const { athlete, awaited } = useAthlete(athleteId);
+  const shows = (name: ViewName) => isWide || view === name;
+  const isOnlyNotes = !isWide && view === "notes";
+  const lastDay = athlete?.days.at(-1);
   const logSession = (
-    <Button
-      label={t("athlete.logSession")}
-      onPress={() => navigation.navigate("SessionForm", { athleteId })}
-    />
+    <View style={isWide && styles.wideFooter}>
+      <Button
+        label={t("athlete.logSession")}
+        onPress={() => navigation.navigate("SessionForm", { athleteId })}
+      />
+    </View>
   );
 
   return (
     <Page
-      title={metrics?.displayName ?? t("athlete.title")}
+      title={athlete?.displayName ?? t("athlete.title")}
       hasBack
-      footer={metrics && !isOnNotes && logSession}
+      isWide={isWide}
+      footer={athlete && !isOnlyNotes && logSession}
     >
-      <TopTabs
-        tabs={VIEWS.map((value) => ({ value, label: t(`athlete.views.${value}`) }))}
-        value={view}
-        onChange={setView}
-      />
-      {!metrics && !isOnNotes && <NotLoaded query={query} />}
-      {metrics && view === "today" && <TodayView athleteId={athleteId} metrics={metrics} />}
-      {metrics && view === "wellness" && <WellnessView days={metrics.days} today={today} />}
-      {metrics && view === "load" && <LoadView days={metrics.days} />}
-      {/* Hidden, not removed, so that a half-written note survives a look at the charts. */}
-      <View style={isOnNotes ? styles.view : styles.hidden}>
-        <NotesView athleteId={athleteId} />
+      {!isWide && (
+        <TopTabs
+          tabs={VIEWS.map((value) => ({ value, label: t(`athlete.views.${value}`) }))}
+          value={view}
+          onChange={setView}
+        />
+      )}
+      {awaited && !isOnlyNotes && <NotLoaded query={awaited} />}
+      <View style={isWide && styles.sideBySide}>
+        <View style={[styles.view, isWide && styles.wordsColumn]}>
+          {athlete && shows("today") && (
+            <>
+              <TodayCard card={athlete.card} entries={athlete.entries} today={athlete.today} />
+              {lastDay && <WorkloadCard day={lastDay} unrated={athlete.unrated} />}
+              <LatestInsight athleteId={athleteId} />
+              <EarlierFlags days={athlete.flagDays} />
+            </>
+          )}
+          {/* Hidden, never removed or moved, so that a half-written note survives any view and width. */}
+          <View style={isOnlyNotes || (isWide && athlete) ? styles.view : styles.hidden}>
+            <NotesView athleteId={athleteId} isMainAction={isOnlyNotes} />
+          </View>
+        </View>
+        <View style={[styles.view, isWide && styles.chartsColumn]}>
+          <OnOneDay>
+            {athlete && shows("wellness") && (
+              <WellnessView
+                entries={athlete.entries}
+                today={athlete.today}
+                days={athlete.days.length}
+              />
+            )}
+            {athlete && shows("load") && <LoadView days={athlete.days} />}
+          </OnOneDay>
+        </View>
       </View>
     </Page>
   );

@@ -1,9 +1,18 @@
 import { SIZES } from "../../themes/theme";
 import { themedStyles } from "../../themes/useTheme";
 
+/** A phone's column has room for one chart in a row, and a laptop's for two. */
+const CHART_WIDTH = 270;
+
 export const useAthleteStyles = themedStyles((theme) => ({
   view: { gap: SIZES.gap },
   hidden: { display: "none" },
+  sideBySide: { flexDirection: "row", alignItems: "flex-start", gap: SIZES.gap },
+  wordsColumn: { flex: 1 },
+  chartsColumn: { flex: 2 },
+  grid: { flexDirection: "row", flexWrap: "wrap", gap: SIZES.gap },
+  cell: { flexGrow: 1, flexShrink: 1, flexBasis: CHART_WIDTH, gap: 4 },
+  wideFooter: { alignSelf: "flex-end", minWidth: CHART_WIDTH },
   tight: { gap: 4 },
   headingRow: {
     flexDirection: "row",
@@ -13,17 +22,7 @@ export const useAthleteStyles = themedStyles((theme) => ({
     columnGap: SIZES.gap,
   },
   heading: { flexShrink: 1 },
-  legend: { flexDirection: "row", flexWrap: "wrap", columnGap: 14 },
-  legendItem: { flexDirection: "row", alignItems: "center", gap: 6, flexShrink: 1 },
-  barsKey: { width: 8, height: 12, backgroundColor: theme.outline },
-  lineKey: { width: 16, height: 2, backgroundColor: theme.highlight },
-  dashedKey: {
-    width: 16,
-    height: 2,
-    borderLeftWidth: 6,
-    borderRightWidth: 6,
-    borderColor: theme.text,
-  },
+  flagDay: { gap: 4, paddingTop: SIZES.gap, borderTopWidth: 1, borderColor: theme.line },
   byline: {
     flexDirection: "row",
     alignItems: "center",

@@ -9,11 +9,17 @@ import { useFormats } from "../../../locales/useFormats";
 import { useTheme } from "../../../themes/useTheme";
 import { useAthleteStyles } from "../athletePageStyles";
 
-const LOAD_STEP = 1_000;
+const WEEK_STEP = 1_000;
+const DAY_STEP = 200;
 const USUAL_TOP_RATIO = 2;
 const FROM = BAND_EDGES.optimalFrom / 100;
 const TO = BAND_EDGES.optimalTo / 100;
 const HIGH = BAND_EDGES.cautionTo / 100;
+
+const loadTicks = (loads: number[], step: number) => {
+  const top = Math.ceil(Math.max(1, ...loads) / step) * step;
+  return [0, top / 2, top];
+};
 
 interface LoadViewProps {
   days: MetricsDay[];
@@ -25,51 +31,53 @@ export const LoadView = ({ days }: LoadViewProps) => {
   const theme = useTheme();
   const formats = useFormats();
   const dates = days.map(({ date }) => date);
+  const daily = days.map(({ dailyLoad }) => dailyLoad);
   const acute = days.map(({ acute7 }) => acute7);
-  const chronic = days.map(({ chronic28Avg }) => chronic28Avg);
+  const chronic = days.map(({ chronic28Avg }) => Math.round(chronic28Avg));
   const ratios = days.map(({ acwr }) => (acwr === null ? null : displayRatio(acwr)));
-  const topLoad = Math.ceil(Math.max(1, ...acute, ...chronic) / LOAD_STEP) * LOAD_STEP;
   const topRatio = Math.ceil(Math.max(USUAL_TOP_RATIO, ...ratios.map((ratio) => ratio ?? 0)));
   // On a taller scale, the labels of the two upper edges would touch.
   const edges = topRatio === USUAL_TOP_RATIO ? [FROM, TO, HIGH] : [FROM, HIGH];
-  const legend = [
-    { label: t("athlete.dailyLoad"), key: styles.barsKey },
-    { label: t("athlete.acute"), key: styles.lineKey },
-    { label: t("athlete.chronic"), key: styles.dashedKey },
-  ];
   return (
-    <>
-      <Card>
-        <Heading>{t("athlete.dailyLoad")}</Heading>
+    <View style={styles.grid}>
+      <Card style={styles.cell}>
+        <Heading>{t("athlete.loadTrend")}</Heading>
+        {/* A day is a seventh of a week's sum, and would be lost on the same scale. */}
         <DayChart
-          label={t("athlete.dailyLoad")}
+          label={t("athlete.loadTrend")}
           dates={dates}
-          height={200}
-          ticks={[0, topLoad / 2, topLoad]}
-          series={[
-            { values: days.map(({ dailyLoad }) => dailyLoad), color: theme.outline, shape: "bars" },
-            { values: chronic, color: theme.text, shape: "dashed" },
-            { values: acute, color: theme.highlight, shape: "line" },
+          bands={[
+            {
+              height: 130,
+              ticks: loadTicks([...acute, ...chronic], WEEK_STEP),
+              series: [
+                { name: t("athlete.acute"), values: acute, color: theme.highlight, shape: "line" },
+                { name: t("athlete.chronic"), values: chronic, color: theme.text, shape: "dashed" },
+              ],
+            },
+            {
+              height: 120,
+              ticks: loadTicks(daily, DAY_STEP),
+              series: [
+                { name: t("athlete.dailyLoad"), values: daily, color: theme.accent, shape: "bars" },
+              ],
+            },
           ]}
         />
-        <View style={styles.legend}>
-          {legend.map(({ label, key }) => (
-            <View key={label} style={styles.legendItem}>
-              <View style={key} />
-              <Text kind="quiet">{label}</Text>
-            </View>
-          ))}
-        </View>
       </Card>
-      <Card>
+      <Card style={styles.cell}>
         <Heading>{t("athlete.ratioTrend")}</Heading>
         {ratios.some((ratio) => ratio !== null) ? (
           <DayChart
             label={t("athlete.ratioTrend")}
             dates={dates}
-            height={190}
-            ticks={[0, ...edges, topRatio]}
-            series={[{ values: ratios, color: theme.highlight, shape: "dots" }]}
+            bands={[
+              {
+                height: 190,
+                ticks: [0, ...edges, topRatio],
+                series: [{ values: ratios, decimals: 2, color: theme.highlight, shape: "dots" }],
+              },
+            ]}
           />
         ) : (
           <Text>{t("athlete.noRatio", { days: RATIO_HISTORY_DAYS })}</Text>
@@ -83,6 +91,6 @@ export const LoadView = ({ days }: LoadViewProps) => {
           {t("athlete.ratioMeaning")}
         </Text>
       </Card>
-    </>
+    </View>
   );
 };

@@ -19,9 +19,11 @@ import { useAthleteStyles } from "../athletePageStyles";
 
 interface NotesViewProps {
   athleteId: string;
+  /** Nothing else is on the screen, so saving has its one filled button. */
+  isMainAction: boolean;
 }
 
-export const NotesView = ({ athleteId }: NotesViewProps) => {
+export const NotesView = ({ athleteId, isMainAction }: NotesViewProps) => {
   const { t } = useTranslation();
   const styles = useAthleteStyles();
   const formats = useFormats();
@@ -54,7 +56,12 @@ export const NotesView = ({ athleteId }: NotesViewProps) => {
         limit={TEXT_LIMITS.note}
       />
       <ErrorBanner error={form.failure} />
-      <Button label={t("notes.save")} isBusy={form.isBusy} onPress={form.submit} />
+      <Button
+        kind={isMainAction ? "filled" : "outlined"}
+        label={t("notes.save")}
+        isBusy={form.isBusy}
+        onPress={form.submit}
+      />
       {!notes && <NotLoaded query={query} />}
       {notes?.length === 0 && <Text kind="quiet">{t("notes.empty")}</Text>}
       {notes?.map((note) => (

@@ -1,73 +1,53 @@
-import type { MetricsDay } from "@athlete-monitor/domain/api/monitoring";
+import type { Entry } from "@athlete-monitor/domain/api/wellness";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { SLEEP_HOURS } from "@athlete-monitor/domain/sleepHours";
 import { SCORE_RANGE, WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Card } from "../../../components/card/card";
-import { DayChart } from "../../../components/dayChart/dayChart";
+import { FigureChart } from "../../../components/dayChart/figureChart";
 import { TotalsChart } from "../../../components/dayChart/totalsChart";
 import { Heading, Text } from "../../../components/text/text";
-import { useFormats } from "../../../locales/useFormats";
-import { useTheme } from "../../../themes/useTheme";
+import { useAthleteStyles } from "../athletePageStyles";
 
 interface WellnessViewProps {
-  days: MetricsDay[];
+  entries: Entry[];
   today: CalendarDate;
+  days: number;
 }
 
-export const WellnessView = ({ days, today }: WellnessViewProps) => {
+export const WellnessView = (period: WellnessViewProps) => {
   const { t } = useTranslation();
-  const theme = useTheme();
-  const formats = useFormats();
-  const dates = days.map(({ date }) => date);
-  const entries = days.flatMap(({ entry }) => entry ?? []);
-  const commented = entries.filter(({ comment }) => comment).reverse();
+  const styles = useAthleteStyles();
   const charts = [
-    ...WELLNESS_ITEMS.map((field) => ({ field, label: t(`items.${field}.name`), ...SCORE_RANGE })),
-    { field: "sleepHours", label: t("checkIn.sleepHours"), ...SLEEP_HOURS } as const,
+    ...WELLNESS_ITEMS.map((field) => ({
+      field,
+      label: t(`items.${field}.name`),
+      range: SCORE_RANGE,
+    })),
+    { field: "sleepHours", label: t("checkIn.sleepHours"), range: SLEEP_HOURS } as const,
   ];
   return (
     <>
-      <Card>
+      <Card style={styles.tight}>
         <Heading>{t("athlete.total")}</Heading>
-        <TotalsChart
-          label={t("athlete.total")}
-          entries={entries}
-          today={today}
-          days={days.length}
-        />
+        <TotalsChart label={t("athlete.total")} {...period} />
         <Text kind="quiet">{t("athlete.higherIsBetter")}</Text>
       </Card>
-      {charts.map(({ field, label, min, max }) => (
-        <Card key={field}>
-          <Heading>{label}</Heading>
-          <DayChart
-            label={label}
-            dates={dates}
-            height={90}
-            ticks={[min, (min + max) / 2, max]}
-            series={[
-              {
-                values: days.map(({ entry }) => entry?.[field] ?? null),
-                color: theme.highlight,
-                shape: "dots",
-              },
-            ]}
-          />
-        </Card>
-      ))}
-      {commented.length > 0 && (
-        <Card>
-          <Heading>{t("athlete.comments")}</Heading>
-          {commented.map(({ date, comment }) => (
-            <View key={date} accessible>
-              <Text kind="quiet">{formats.day(date)}</Text>
-              <Text>{comment}</Text>
-            </View>
-          ))}
-        </Card>
-      )}
+      <View style={styles.grid}>
+        {charts.map(({ field, label, range }) => (
+          <Card key={field} style={styles.cell}>
+            <Heading>{label}</Heading>
+            <FigureChart
+              label={label}
+              figure={(entry) => entry[field]}
+              range={range}
+              height={90}
+              {...period}
+            />
+          </Card>
+        ))}
+      </View>
     </>
   );
 };

@@ -1,0 +1,94 @@
+import type { CalendarDate } from "@athlete-monitor/domain/calendar";
+import { Fragment } from "react";
+import Svg, { Circle, Line, Rect, Text as SvgText } from "react-native-svg";
+import { useFormats } from "../../locales/useFormats";
+import { useTheme } from "../../themes/useTheme";
+import { ChartMarks, type Series } from "./chartMarks";
+import { shortened, useChartText } from "./chartText";
+import { UsualLine } from "./usual";
+
+const WEEK = 7;
+export const TICK_GAP = 6;
+
+/** Series that share a scale. */
+export interface Band {
+  series: Series[];
+  /** Rising values that get a grid line. The first and last are the ends of the scale. */
+  ticks: number[];
+  height: number;
+}
+
+interface DayBandProps extends Band {
+  dates: CalendarDate[];
+  usual: number | null;
+  /** The index of the day that is read out. */
+  chosen: number;
+  width: number;
+  /** Where the days start, to the right of the scale's labels. */
+  left: number;
+}
+
+/** The drawing of one band: its scale, its series and the dates. */
+export const DayBand = (props: DayBandProps) => {
+  const { series, ticks, height, dates, usual, chosen, width, left } = props;
+  const theme = useTheme();
+  const formats = useFormats();
+  const text = useChartText();
+  const { fontSize } = text;
+
+  const [min = 0, max = 1] = [ticks[0], ticks.at(-1)];
+  const top = fontSize / 2 + 2;
+  const baseline = height - fontSize - 10;
+  const dayWidth = (width - left) / dates.length;
+  const x = (index: number) => left + (index + 0.5) * dayWidth;
+  const y = (value: number) => baseline - ((value - min) / (max - min)) * (baseline - top);
+  const last = dates.length - 1;
+  const labelEvery = dayWidth * WEEK < fontSize * 5.5 ? 2 * WEEK : WEEK;
+
+  return (
+    <Svg width={width} height={height}>
+      <Rect
+        x={x(chosen) - dayWidth / 2}
+        width={dayWidth}
+        height={baseline + 4}
+        rx={3}
+        fill={theme.line}
+      />
+      {ticks.map((tick) => (
+        <Fragment key={tick}>
+          <Line x1={left} x2={width} y1={y(tick)} y2={y(tick)} stroke={theme.line} />
+          <SvgText {...text} x={left - TICK_GAP} y={y(tick) + fontSize / 3} textAnchor="end">
+            {formats.number(tick)}
+          </SvgText>
+        </Fragment>
+      ))}
+      {usual !== null && <UsualLine from={left} to={width} y={y(usual)} />}
+      {series.map((one, index) => {
+        const value = one.values[chosen] ?? null;
+        return (
+          <Fragment key={index}>
+            <ChartMarks {...one} {...{ x, y, dayWidth, baseline }} />
+            {value !== null && one.shape !== "bars" && (
+              <Circle cx={x(chosen)} cy={y(value)} r={4} fill={one.color} />
+            )}
+          </Fragment>
+        );
+      })}
+      {dates.map(
+        (date, index) =>
+          (last - index) % labelEvery === 0 && (
+            <SvgText
+              key={date}
+              {...text}
+              x={index === last ? width : x(index)}
+              y={height - 4}
+              fontWeight={index === last ? "bold" : "normal"}
+              textAnchor={index === last ? "end" : "middle"}
+            >
+              {shortened(formats.dayAndMonth(date))}
+            </SvgText>
+          ),
+      )}
+    </Svg>
+  );
+};

@@ -1,0 +1,42 @@
+import { datesEnding, type CalendarDate } from "@athlete-monitor/domain/calendar";
+import {
+  SPARKLINE_DAYS,
+  baselineBefore,
+  usualTotal,
+  type DatedTotal,
+} from "@athlete-monitor/domain/wellness";
+import { useTheme } from "../../themes/useTheme";
+import type { Series } from "./chartMarks";
+import { DayChart } from "./dayChart";
+import { Sparkline } from "./sparkline";
+
+export interface FigureChartProps<Day> {
+  label: string;
+  /** The usual needs those of the 28 days before `today`, however few days are drawn. */
+  entries: Day[];
+  figure: (entry: Day) => number;
+  /** The whole scale, so that a change of one point looks as small as it is. */
+  range: { min: number; max: number };
+  today: CalendarDate;
+  days: number;
+  height?: number;
+}
+
+/** One figure of the check-in by day, against the same usual that today's flags speak of. */
+export const FigureChart = <Day extends DatedTotal>(props: FigureChartProps<Day>) => {
+  const { label, entries, figure, range, today, days, height = 130 } = props;
+  const theme = useTheme();
+  const dates = datesEnding(today, days);
+  const values = dates.map((date) => {
+    const entry = entries.find((one) => one.date === date);
+    return entry ? figure(entry) : null;
+  });
+  const series: Series = { values, color: theme.highlight, shape: "dots" };
+  const baseline = baselineBefore(today, entries, figure);
+  const usual = baseline && usualTotal(baseline);
+
+  if (days <= SPARKLINE_DAYS)
+    return <Sparkline {...{ label, dates, series, range, usual, height }} />;
+  const ticks = [range.min, (range.min + range.max) / 2, range.max];
+  return <DayChart {...{ label, dates, usual }} bands={[{ series: [series], ticks, height }]} />;
+};

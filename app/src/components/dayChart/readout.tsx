@@ -1,0 +1,65 @@
+import { View } from "react-native";
+import Svg from "react-native-svg";
+import { useFontScale } from "../../themes/useTheme";
+import { Text } from "../text/text";
+import { ChartMarks, KEY_SIZE, type Series } from "./chartMarks";
+import { useDayChartStyles } from "./dayChartStyles";
+import { UsualKey } from "./usual";
+
+// Room for the longest date and value, so that no day wraps a row that another does not.
+const DAY_WIDTH = 140;
+const VALUE_WIDTH = 54;
+
+interface DayReadoutProps {
+  day: string;
+  /** Left out where each series has a row of its own. */
+  value: string | undefined;
+  usual: number | null;
+}
+
+export const DayReadout = ({ day, value, usual }: DayReadoutProps) => {
+  const styles = useDayChartStyles();
+  const width = DAY_WIDTH * useFontScale();
+  return (
+    <View style={styles.readout}>
+      <Text kind="quiet" numberOfLines={1} style={{ flexBasis: width, flexGrow: 1, flexShrink: 1 }}>
+        {day}
+        {value !== undefined && <Text kind="value">{` ${value}`}</Text>}
+      </Text>
+      {usual !== null && <UsualKey usual={usual} />}
+    </View>
+  );
+};
+
+interface SeriesReadoutProps {
+  series: Series;
+  value: string;
+}
+
+/** A series' sample, its name and its value on the chosen day. */
+export const SeriesReadout = ({ series, value }: SeriesReadoutProps) => {
+  const styles = useDayChartStyles();
+  const minWidth = VALUE_WIDTH * useFontScale();
+  const { width, height } = KEY_SIZE;
+  const isBar = series.shape === "bars";
+  return (
+    <View style={styles.keyed}>
+      <Svg {...KEY_SIZE}>
+        <ChartMarks
+          {...series}
+          values={isBar ? [1] : [1, 1]}
+          x={(index) => (isBar ? width / 2 : index * width)}
+          y={() => (isBar ? 0 : height / 2)}
+          dayWidth={height}
+          baseline={height}
+        />
+      </Svg>
+      <Text kind="quiet" style={styles.seriesName}>
+        {series.name}
+      </Text>
+      <Text kind="value" style={[styles.seriesValue, { minWidth }]}>
+        {value}
+      </Text>
+    </View>
+  );
+};

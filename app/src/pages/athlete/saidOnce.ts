@@ -1,0 +1,60 @@
+import { NO_PARTICULARS, type Flag } from "@athlete-monitor/domain/api/flags";
+import type { Entry } from "@athlete-monitor/domain/api/wellness";
+import type { CalendarDate } from "@athlete-monitor/domain/calendar";
+import { NO_CONCERNS } from "@athlete-monitor/domain/concerns";
+import { ruleOf, type FlagKind } from "@athlete-monitor/domain/flags/kinds";
+
+/** Today's answers without those that the card's lines tell. Marking takes some lines away. */
+export const answersBesideFlags = (entry: Entry, onCard: readonly Flag[]): Entry => {
+  const isTold = (kind: FlagKind) =>
+    onCard.some((flag) => flag.kind === kind && flag.date === entry.date);
+  const { painAreas, painWords, ill, canTrain, wantsToTalk, comment } = NO_CONCERNS;
+  return {
+    ...entry,
+    ...(isTold("pain_reported") && { painAreas, painWords, painArea: null, canTrain }),
+    ...(isTold("illness_reported") && { ill, canTrain }),
+    ...(isTold("wants_to_talk") && { wantsToTalk }),
+    ...(isTold("comment_left") && { comment }),
+  };
+};
+
+/** A card can tell just part of a flag: the hip that nobody marked, and not that day's knee. */
+const tellsAllOf = (chip: Flag, flag: Flag) =>
+  chip.id === flag.id &&
+  chip.painArea === flag.painArea &&
+  chip.lowAnswers.length === flag.lowAnswers.length;
+
+/** A comment that was stored before comments raised flags is listed as though it had one. */
+const commentLine = ({ date, comment, syncedLate }: Entry): Flag => ({
+  ...NO_PARTICULARS,
+  id: `comment ${date}`,
+  date,
+  kind: "comment_left",
+  value: 1,
+  status: "open",
+  acknowledgedAt: null,
+  comment,
+  painArea: null,
+  editedTo: null,
+  syncedLate,
+  checkedInLate: false,
+});
+
+const rankOfKind = ({ kind }: Flag) => ruleOf(kind)?.rank ?? Number.MAX_SAFE_INTEGER;
+
+/** Those of `dates` that have a flag which the card does not tell, each with its flags. */
+export const flagsByDay = (
+  dates: readonly CalendarDate[],
+  { flags, entries, onCard }: { flags: Flag[]; entries: Entry[]; onCard: Flag[] },
+) =>
+  dates.flatMap((date) => {
+    const raised = flags.filter((flag) => flag.date === date);
+    const entry = entries.find((one) => one.date === date);
+    if (entry?.comment && !raised.some(({ kind }) => kind === "comment_left")) {
+      raised.push(commentLine(entry));
+    }
+    const untold = raised
+      .filter((flag) => !onCard.some((chip) => tellsAllOf(chip, flag)))
+      .sort((a, b) => rankOfKind(a) - rankOfKind(b));
+    return untold.length > 0 ? { date, flags: untold } : [];
+  });

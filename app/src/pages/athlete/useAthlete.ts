@@ -1,0 +1,31 @@
+import { addDays } from "@athlete-monitor/domain/calendar";
+import { BASELINE_DAYS } from "@athlete-monitor/domain/wellness";
+import { isForbidden } from "../../helpers/failures";
+import { useServerData } from "../../state/useServerData";
+import { useToday } from "../../state/useToday";
+import { flagsByDay } from "./saidOnce";
+
+const SHOWN_DAYS = 28;
+
+/** What the page shows of an athlete once all of it is here, and until then the query to wait for. */
+export const useAthlete = (athleteId: string) => {
+  const today = useToday();
+  const params = { id: athleteId };
+  // The usual reads one day further back than the charts show.
+  const query = { from: addDays(today, -BASELINE_DAYS), to: today };
+  const metrics = useServerData("metrics", { params, query });
+  const current = useServerData("card", { params });
+
+  const refused = [metrics, current].find(({ error }) => isForbidden(error));
+  if (refused || !metrics.data || !current.data) {
+    return { awaited: refused ?? (metrics.data ? current : metrics) };
+  }
+
+  const { displayName, unrated, flags } = metrics.data;
+  const { card } = current.data;
+  const entries = metrics.data.days.flatMap(({ entry }) => entry ?? []);
+  const days = metrics.data.days.slice(-SHOWN_DAYS);
+  const earlier = days.flatMap(({ date }) => (date < today ? date : [])).reverse();
+  const flagDays = flagsByDay(earlier, { flags, entries, onCard: card?.flags ?? [] });
+  return { athlete: { displayName, unrated, today, card, entries, days, flagDays } };
+};
