@@ -1,13 +1,29 @@
+import { addDays } from "@athlete-monitor/domain/calendar";
+import type { Locator } from "playwright-core";
 import { expect, onTestFinished, test } from "vitest";
 import { LEASE_MS } from "../../server/src/insights/leases";
 import { createInsight } from "../../server/src/insights/store";
 import { hangs, startModelServer, writes } from "../../server/test/support/modelServer";
-import { answers, logLoad } from "../../server/test/support/records";
+import { answers, cardOf, logLoad, markCard } from "../../server/test/support/records";
+import { accessFaults } from "../support/axe";
+import { SMALL_PHONE, type Phone } from "../support/phone";
 import { useClub } from "../support/useClub";
-import { MONDAY } from "../support/world";
+import { MONDAY, type Club } from "../support/world";
 import { card, dialogButton, openAthlete } from "./screens";
 
 const openClub = useClub();
+
+const LAPTOP = { width: 1440, height: 900 };
+
+const section = ({ page }: Phone, name: string) => page.getByRole("region", { name });
+const chart = ({ page }: Phone, name: string) => page.getByRole("slider", { name });
+const reading = (slider: Locator) => slider.getAttribute("aria-valuetext");
+
+const checkInOn = async (club: Club, daysAgo: number, body: object) => {
+  const date = addDays(MONDAY, -daysAgo);
+  await club.travelTo(`${date}T07:00:00Z`);
+  await club.athlete.ok("PUT", `/wellness/${date}`, body);
+};
 
 test("acceptance check 9: AI unavailable", async () => {
   const model = await startModelServer();
@@ -81,21 +97,147 @@ test("with no model a team summary is labelled as rules, and the 21st is refused
   await phone.sees("The team has used its 20 insights for today");
 });
 
-test("an athlete's charts cover 28 days, with gaps, in words too", async () => {
-  const club = await openClub();
-  await club.athlete.ok("PUT", `/wellness/${MONDAY}`, answers(20, { comment: "Exam week" }));
-  await logLoad(club.coach, club.athlete, "2026-03-08", 500);
+test("each name in a team summary is a link to that athlete, for a finger and a keyboard", async () => {
+  const club = await openClub({ athletes: 2 });
+  for (const athlete of club.athletes) await athlete.ok("PUT", `/wellness/${MONDAY}`, answers(11));
+  const phone = await club.openPhone({ as: club.coach });
+  const link = (name: string) => phone.page.getByRole("link", { name });
+  const pageOf = (name: string) => phone.page.getByRole("heading", { level: 1, name });
+  await phone.tab("Insights").click();
+  await phone.button("Team summary").click();
+  expect(await link("Athlete 01").getAttribute("href")).toBe(`/app/athletes/${club.athlete.id}`);
+  await expect.poll(() => accessFaults(phone.page)).toEqual([]);
+
+  await link("Athlete 02").tap();
+  await pageOf("Athlete 02").waitFor();
+  await phone.button("Back").click();
+  await pageOf("Athlete 02").waitFor({ state: "hidden" });
+  await link("Athlete 01").press("Enter");
+  await pageOf("Athlete 01").waitFor();
+});
+
+test("a chart shows the usual, and a day's value for a tap or a key, with nothing moving", async () => {
+  const club = await openClub({ at: `${addDays(MONDAY, -28)}T07:00:00Z` });
+  // The first is not drawn, and without it there are too few for a usual.
+  for (const daysAgo of [28, 27, 6, 5, 4, 3, 2]) await checkInOn(club, daysAgo, answers(20));
+  await checkInOn(club, 0, answers(11, { sleepHours: 4.5 }));
   const phone = await club.openPhone({ as: club.coach });
   await openAthlete(phone);
-  await phone.sees("Exam week");
-  const spoken = (name: RegExp) => phone.page.getByRole("img", { name }).getAttribute("aria-label");
-
   await phone.tab("Wellness").click();
-  expect(await spoken(/^Wellness total/)).toMatch(/: 10 Feb \D+, .*, 8 Mar \D+, 9 Mar 20$/);
-  expect(await spoken(/^Mood/)).toMatch(/9 Mar 4$/);
+  const total = chart(phone, "Wellness total. Usual 20");
+  await total.getByText("Usual 20").waitFor();
+  expect(await reading(total)).toBe("Mon 9 Mar: 11");
+  expect(await reading(chart(phone, "Hours slept. Usual 8"))).toBe("Mon 9 Mar: 4.5");
+
+  const before = await total.boundingBox();
+  await total.tap({ position: { x: 24, y: 80 } });
+  await total.getByText("Tue 10 Feb 20").waitFor();
+  expect(await reading(chart(phone, "Mood. Usual 4"))).toBe("Tue 10 Feb: 4");
+  await total.press("ArrowRight");
+  await expect.poll(() => reading(total)).toBe("Wed 11 Feb: none");
+  expect(await total.boundingBox()).toEqual(before);
+  await total.press("End");
+  await expect.poll(() => reading(total)).toBe("Mon 9 Mar: 11");
+});
+
+test("a swipe that starts on a chart scrolls the page and picks no day", async () => {
+  const club = await openClub();
+  const phone = await club.openPhone({ as: club.coach });
+  await openAthlete(phone);
+  await phone.tab("Wellness").click();
+  const fatigue = chart(phone, "Fatigue");
+  await fatigue.tap({ trial: true });
+  const { x, y } = (await fatigue.boundingBox())!;
+  const devTools = await phone.context.newCDPSession(phone.page);
+  const finger = (type: "touchStart" | "touchMove", up: number) =>
+    devTools.send("Input.dispatchTouchEvent", {
+      type,
+      touchPoints: [{ x: x + 100, y: y + 60 - up }],
+    });
+  await finger("touchStart", 0);
+  for (let up = 20; up <= 200; up += 20) await finger("touchMove", up);
+  await devTools.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+  await expect.poll(async () => (await fatigue.boundingBox())?.y).toBeLessThan(y - 100);
+  expect(await reading(fatigue)).toBe("Mon 9 Mar: none");
+});
+
+test("daily load has its own scale under the weekly lines, and all three are read out", async () => {
+  const club = await openClub();
+  for (const daysAgo of [1, 2, 3, 4, 5, 6]) {
+    await logLoad(club.coach, club.athlete, addDays(MONDAY, -daysAgo), 500);
+  }
+  const phone = await club.openPhone({ as: club.coach });
+  await openAthlete(phone);
   await phone.tab("Load").click();
-  expect(await spoken(/^Daily load/)).toMatch(/7 Mar 0, 8 Mar 500, 9 Mar 0$/);
+  const load = chart(phone, "Load by week and day");
+  await load.press("ArrowLeft");
+  await expect
+    .poll(() => reading(load))
+    .toBe("Sun 8 Mar: Acute, last 7 days 3,000; Chronic, weekly average 750; Daily load 500");
+  const lastBar = await load.locator("rect").last().boundingBox();
+  expect(lastBar?.height).toBeGreaterThan(60);
   await phone.sees("The ratio needs 21 days");
+});
+
+test("unresolved pain older than 28 days is on the athlete's page, and is marked there", async () => {
+  const club = await openClub({ at: `${addDays(MONDAY, -35)}T07:00:00Z` });
+  await checkInOn(club, 35, answers(20, { painAreas: ["knee_left"] }));
+  await club.travelTo(`${MONDAY}T07:00:00Z`);
+  const phone = await club.openPhone({ as: club.coach });
+  await openAthlete(phone);
+  const today = section(phone, "Today's check-in");
+  await today.getByText(/Mon 2 Feb.*Left knee/).waitFor();
+  await today.getByRole("button", { name: "Mark seen" }).click();
+  await today.getByText("Seen by Coach").waitFor();
+  expect(await cardOf(club.coach, club.athlete)).toMatchObject({ isNew: false });
+  await today.getByText("Left knee").waitFor();
+});
+
+test("the page says each thing once, before a mark and after it", async () => {
+  const club = await openClub({ at: `${addDays(MONDAY, -2)}T07:00:00Z` });
+  await checkInOn(club, 2, answers(9, { comment: "Exam week" }));
+  await markCard(club.coach, club.athlete);
+  await checkInOn(club, 1, answers(20, { painAreas: ["head"] }));
+  const concerns = { ill: true, canTrain: "no", wantsToTalk: true, comment: "Sore throat" };
+  await checkInOn(club, 0, answers(20, concerns));
+  const phone = await club.openPhone({ as: club.coach, viewport: LAPTOP });
+  await phone.page.goto(`${phone.network.url}/app/athletes/${club.athlete.id}`);
+  const [today, earlier] = [section(phone, "Today's check-in"), section(phone, "Earlier flags")];
+  const expectEachOnce = async () => {
+    const text = `${await today.innerText()}\n${await earlier.innerText()}`;
+    for (const thing of [/talk/gi, /\bill/gi, /train/gi, /Sore throat/g, /Head/g, /Exam week/g]) {
+      expect(text.match(thing), `${thing} in ${text}`).toHaveLength(1);
+    }
+  };
+  await expectEachOnce();
+  expect(await earlier.innerText()).toMatch(/Sat 7 Mar\sLow wellness · 9.*Exam week/s);
+
+  await today.getByRole("button", { name: "Mark seen" }).click();
+  await today.getByText("Seen by Coach").waitFor();
+  await earlier.getByText("Head").waitFor();
+  await expectEachOnce();
+});
+
+test("a laptop shows every view side by side, and a half-written note survives resizing", async () => {
+  const club = await openClub();
+  await checkInOn(club, 0, answers(11, { painAreas: ["knee_left"] }));
+  const phone = await club.openPhone({ as: club.coach });
+  await openAthlete(phone);
+  await phone.tab("Notes").click();
+  await phone.field("New note").fill("Bike only");
+
+  await phone.page.setViewportSize(LAPTOP);
+  await chart(phone, "Load by week and day").waitFor();
+  const answersBox = (await section(phone, "Today's check-in").boundingBox())!;
+  const chartBox = (await chart(phone, "Wellness total").boundingBox())!;
+  expect(chartBox.x).toBeGreaterThan(answersBox.x + answersBox.width);
+  expect(chartBox.y).toBeLessThan(answersBox.y + answersBox.height);
+  expect(await phone.field("New note").inputValue()).toBe("Bike only");
+  await expect.poll(() => accessFaults(phone.page)).toEqual([]);
+
+  await phone.page.setViewportSize(SMALL_PHONE);
+  await phone.tab("Notes").waitFor();
+  expect(await phone.field("New note").inputValue()).toBe("Bike only");
 });
 
 test("a note survives other views, a failed save and Back, and can be deleted", async () => {

@@ -4,7 +4,7 @@ import { textScale } from "../device/host";
 import { preferences } from "../state/preferences";
 import { dark } from "./dark";
 import { light } from "./light";
-import type { Theme } from "./theme";
+import { SIZES, type Theme } from "./theme";
 
 const themes = { dark, light };
 const themeAtom = atom((get) => themes[get(preferences.atom).theme]);
@@ -27,3 +27,7 @@ export const useFontScale = (): number => useWindowDimensions().fontScale * text
 
 /** Rows of text side by side become columns from here on. */
 export const useHasLargeText = (): boolean => useFontScale() > 1.3;
+
+/** There is room for a laptop's layout. Larger text needs more. */
+export const useIsWide = (): boolean =>
+  useWindowDimensions().width / useFontScale() >= SIZES.wideFrom;
