@@ -9,11 +9,15 @@ export const tapScore = async (page: Page, index: number, score: number) => {
   await track.tap({ position: { x: ((score - 0.5) / 5) * width, y: 20 } });
 };
 
+/** Taps the first sliders. With all five, it also taps 8 hours unless the form has its hours. */
 export const answer = async ({ page }: Pick<Phone, "page">, scores: number[]) => {
   for (const [index, score] of scores.entries()) await tapScore(page, index, score);
+  if (scores.length < WELLNESS_ITEMS.length) return;
+  const hours = page.getByRole("textbox", { name: /^(Hours slept|Horas de sono)$/ });
+  if ((await hours.inputValue()) === "") await page.getByRole("button", { name: /^8 ho/ }).tap();
 };
 
-/** Five taps and Submit. */
+/** On a blank form, seven taps: five sliders, the hours and Submit. */
 export const checkIn = async ({ page }: Pick<Phone, "page">, scores: number[]) => {
   await answer({ page }, scores);
   await page.getByRole("button", { name: /^(Submit|Save changes|Enviar|Salvar)$/ }).tap();

@@ -1,42 +1,79 @@
-import { answersSchema, type Answers, type Entry } from "@athlete-monitor/domain/api/wellness";
+import type { Entry } from "@athlete-monitor/domain/api/wellness";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
-import { SLEEP_HOURS, parseSleepHours } from "@athlete-monitor/domain/sleepHours";
+import {
+  answersOf,
+  asksCanTrain,
+  isSameAnswers,
+  type Answers,
+} from "@athlete-monitor/domain/concerns";
+import { asPicked } from "@athlete-monitor/domain/pain";
+import { parseSleepHours } from "@athlete-monitor/domain/sleepHours";
 import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
-import { hasValues } from "../helpers/hasValues";
-import type { Draft } from "../storage/formats/draft";
+import type { Sight } from "../storage/formats/answers";
+import type { Draft, Fields } from "../storage/formats/draft";
+
+export const BLANK_FIELDS: Fields = {
+  scores: {},
+  sleepHours: null,
+  painAreas: [],
+  painWords: "",
+  ill: false,
+  wantsToTalk: false,
+  canTrain: null,
+  comment: "",
+};
 
 /** The form for a date: the stored one, or else a blank one that offers the stored one. */
 export const draftFor = (date: CalendarDate, stored: Draft | null): Draft => {
   if (stored?.date === date) return stored;
   const leftOver = stored ? { ...stored, leftOver: undefined } : undefined;
-  return { date, scores: {}, sleepHours: null, painArea: "", comment: "", leftOver };
+  return { ...BLANK_FIELDS, date, earlierPain: {}, openedOn: "blank", leftOver };
 };
 
-export const draftOf = (date: CalendarDate, answers: Answers): Draft => ({
-  date,
-  scores: Object.fromEntries(WELLNESS_ITEMS.map((item) => [item, answers[item]])),
-  sleepHours: answers.sleepHours,
-  painArea: answers.painArea ?? "",
-  comment: answers.comment ?? "",
+export const fieldsOf = (answers: Answers): Fields => {
+  const { painAreas, painWords } = asPicked(answers);
+  return {
+    scores: Object.fromEntries(WELLNESS_ITEMS.map((item) => [item, answers[item]])),
+    sleepHours: answers.sleepHours,
+    painAreas,
+    painWords: painWords ?? "",
+    ill: answers.ill,
+    wantsToTalk: answers.wantsToTalk,
+    canTrain: answers.canTrain,
+    comment: answers.comment ?? "",
+  };
+};
+
+/** The form that edits an entry. */
+export const draftOf = (entry: Entry, sight: Sight): Draft => ({
+  ...fieldsOf(entry),
+  date: entry.date,
+  earlierPain: {},
+  openedOn: { answers: answersOf(entry), sight },
 });
 
-export const shownSleepHours = (typed: Draft["sleepHours"], lastSleepHours: number | null) =>
-  typed ?? lastSleepHours ?? SLEEP_HOURS.initial;
-
-/** What the hours field means, or null when it means nothing. */
-export const readSleepHours = (shown: number | string): number | null =>
-  typeof shown === "string" ? parseSleepHours(shown) : shown;
-
-/** Checks the form with the schema that the server uses. */
-export const readDraft = (draft: Draft, lastSleepHours: number | null) => {
-  const sleepHours = readSleepHours(shownSleepHours(draft.sleepHours, lastSleepHours));
-  return answersSchema.safeParse({ ...draft, ...draft.scores, sleepHours });
+/** False for a stale form: one that was begun before the entry came to say what it says now. */
+export const isEditOf = (entry: Entry, draft: Draft | null): boolean => {
+  if (draft?.date !== entry.date || draft.openedOn === "blank") return false;
+  return draft.openedOn === "unknown" || isSameAnswers(draft.openedOn.answers, entry);
 };
 
-/** Whether a form holds anything that its own day's entry does not. */
-export const hasUnsentAnswers = (draft: Draft, entries: Entry[]): boolean => {
-  const saved = entries.find(({ date }) => date === draft.date);
-  const answers = readDraft(draft, saved?.sleepHours ?? null).data;
-  if (saved && answers) return !hasValues(saved, answers);
-  return Object.keys(draft.scores).length > 0 || draft.painArea !== "" || draft.comment !== "";
+/** What the hours field means, or null when it means nothing. */
+export const readSleepHours = (typed: Fields["sleepHours"]): number | null =>
+  typeof typed === "string" ? parseSleepHours(typed) : typed;
+
+/** What a form says so far, unchecked. */
+export const saidIn = (fields: Fields) => {
+  const { scores, painAreas, ill, wantsToTalk } = fields;
+  const pain = { painAreas, painWords: fields.painWords.trim() || null };
+  return {
+    ...scores,
+    sleepHours: readSleepHours(fields.sleepHours) ?? undefined,
+    ...pain,
+    ill,
+    wantsToTalk,
+    // The form holds on to the answer, in case the pain or illness is put back.
+    canTrain: asksCanTrain({ ...pain, ill }) ? fields.canTrain : null,
+    comment: fields.comment.trim() || null,
+  };
 };

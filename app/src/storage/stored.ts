@@ -37,6 +37,7 @@ export const createStored = <Value>(
   initial: Value,
 ): Stored<Value> => {
   const valueAtom = atom(initial);
+  const setAsideFolder = `${SET_ASIDE_PREFIX}${key}/`;
   let isClosed = false;
 
   const show = (value: Value) => {
@@ -44,13 +45,14 @@ export const createStored = <Value>(
     return value;
   };
 
-  const write = async (data: Value) => {
+  const write = async (data: Value, rejoinedKeys: string[] = []) => {
     if (isClosed && key.startsWith(CACHE_PREFIX)) return;
     await disk.write(key, JSON.stringify({ version: format.version, data }));
+    if (rejoinedKeys.length > 0) await disk.remove(rejoinedKeys);
   };
 
   // A migrated value is not written back, so an older tab can read it until it next changes.
-  const read = async () => {
+  const readKey = async () => {
     const text = await disk.read(key);
     if (text === null) return initial;
     const reading = readFormat(format, parseJson(text));
@@ -60,13 +62,29 @@ export const createStored = <Value>(
     if (reading.kind === "newer") throw new NewerFormat();
 
     // It may hold answers that a later release can rescue, so it is copied before the key is reused.
-    await disk.write(`${SET_ASIDE_PREFIX}${key}/${uuid()}`, text);
+    await disk.write(setAsideFolder + uuid(), text);
     await (reading.salvaged === undefined ? disk.remove([key]) : write(reading.salvaged));
     onSetAside();
     return reading.salvaged ?? initial;
   };
 
-  const load = () => disk.exclusive(key, async () => show(await read()));
+  // A copy stays where it is until the next change. Written back now, the older tab would hear of
+  // it and move it again, without end.
+  const read = async () => {
+    const { rejoin } = format;
+    const [stored, keys] = await Promise.all([readKey(), rejoin ? disk.keys() : []]);
+    let value: Value = stored;
+    const rejoinedKeys: string[] = [];
+    for (const copyKey of keys.filter((other) => other.startsWith(setAsideFolder))) {
+      const copy = readFormat(format, parseJson((await disk.read(copyKey)) ?? ""));
+      if (copy.kind !== "whole" || !rejoin) continue;
+      value = rejoin(value, copy.value);
+      rejoinedKeys.push(copyKey);
+    }
+    return { value, rejoinedKeys };
+  };
+
+  const load = () => disk.exclusive(key, async () => show((await read()).value));
   const stopWatching = disk.watch(key, () => void load().catch(onError));
 
   return {
@@ -76,17 +94,17 @@ export const createStored = <Value>(
     update: (change) =>
       disk.exclusive(key, async () => {
         // From the disk, not from memory: another tab may have written since.
-        const current = await read();
+        const { value: current, rejoinedKeys } = await read();
         const next = change(current);
-        if (next !== current) await write(next);
+        if (next !== current) await write(next, rejoinedKeys);
         return show(next);
       }),
     set: (value) => {
       show(value);
       const save = async () => {
         // For its checks: what this replaces may be damaged, or a newer release's.
-        if (!format.isRefetchable) await read();
-        await write(value);
+        const replaced = format.isRefetchable ? undefined : await read();
+        await write(value, replaced?.rejoinedKeys);
       };
       disk.exclusive(key, save).catch(onError);
     },

@@ -1,12 +1,14 @@
 import type { Team } from "@athlete-monitor/domain/api/teams";
 import type { OwnLoad } from "@athlete-monitor/domain/api/sessions";
-import type { Answers } from "@athlete-monitor/domain/api/wellness";
+import type { CalendarDate } from "@athlete-monitor/domain/calendar";
+import type { Answers } from "@athlete-monitor/domain/concerns";
 import { nextStamp } from "@athlete-monitor/domain/stamps";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import { atom } from "jotai/vanilla";
 import { v4 as uuid } from "uuid";
 import type { Client } from "../api/client";
 import { coalesce } from "../helpers/coalesce";
+import type { Sight } from "../storage/formats/answers";
 import { outboxFormat, type PendingWrite, type RatingPayload } from "../storage/formats/outbox";
 import { recordsFormat, type Records } from "../storage/formats/records";
 import { outboxKey, type Owner } from "../storage/keys";
@@ -16,6 +18,7 @@ import { downloadRecords } from "./download";
 import { EMPTY_OUTBOX, withWrite, withoutSetback } from "./outbox";
 import { NO_RECORDS, withPending } from "./records";
 import { createSender } from "./sender";
+import { sightOf } from "./sight";
 
 interface SyncOptions {
   storage: Storage;
@@ -41,16 +44,16 @@ export const createAthleteSync = (options: SyncOptions) => {
     onError: storage.onError,
     exclusive: (work) => storage.disk.exclusive(`send/${outboxKey(owner)}`, work),
     deliver: async (write) => {
-      const { isKept, remember } = await deliverWrite(client, write);
+      const { setback, remember } = await deliverWrite(client, write);
       // Before the write leaves the queue, so that the screen never has neither.
       await records.update((current) => ({ ...remember(current), revision: current.revision + 1 }));
-      return isKept;
+      return setback;
     },
   });
 
   const enqueue = async (build: (shown: Records) => PendingWrite) => {
     await outbox.update((current) =>
-      withWrite(current, build(withPending(records.get(), current.pending, teamId))),
+      withWrite(current, build(withPending(records.get(), current, teamId))),
     );
     void sender.send();
   };
@@ -64,17 +67,21 @@ export const createAthleteSync = (options: SyncOptions) => {
 
   return {
     outboxAtom: outbox.atom,
-    recordsAtom: atom((get) => withPending(get(records.atom), get(outbox.atom).pending, teamId)),
+    recordsAtom: atom((get) => withPending(get(records.atom), get(outbox.atom), teamId)),
     load: () => Promise.all([outbox.load(), records.load()]),
     startRound: sender.startRound,
 
-    /** Resolves once today's answers are on the disk. */
-    saveCheckIn: (team: Team, payload: Answers) => {
+    /** What a form sees that opens now on this day's entry. */
+    sightOf: (date: CalendarDate) => sightOf(records.get(), outbox.get(), teamId, date),
+
+    /** Resolves once today's answers are on the disk. `sight` is from when their form opened. */
+    saveCheckIn: (team: Team, payload: Answers, sight: Sight) => {
       const savedAt = now();
       const date = dateIn(team.timezone, savedAt);
       return enqueue(({ entries }) => {
         const edited = entries.find((entry) => entry.date === date);
-        return { ...newWrite(team, savedAt, edited?.updatedAt), table: "wellness", date, payload };
+        const write = newWrite(team, savedAt, edited?.updatedAt);
+        return { ...write, table: "wellness", date, payload, sight };
       });
     },
 

@@ -3,7 +3,6 @@ import { BASELINE_DAYS } from "@athlete-monitor/domain/wellness";
 import type { Client } from "../api/client";
 import type { Records } from "../storage/formats/records";
 import type { Stored } from "../storage/stored";
-import { withEntries } from "./records";
 
 /** Replaces the phone's copy with the server's, so that deletions reach the phone too. */
 export const downloadRecords = async (
@@ -15,7 +14,7 @@ export const downloadRecords = async (
   const { revision } = await records.load();
   const date = today();
   const query = { from: addDays(date, -BASELINE_DAYS), to: date };
-  const [{ days, flags }, { loads }] = await Promise.all([
+  const [{ days }, { loads }] = await Promise.all([
     client.call("metrics", { params: { id: athleteId }, query }),
     client.call("ownLoads"),
   ]);
@@ -23,9 +22,7 @@ export const downloadRecords = async (
   // A write delivered meanwhile, or a corrected clock, leaves this download out of date.
   const isCurrent = (current: Records) => current.revision === revision && today() === date;
   const stored = await records.update((current) =>
-    isCurrent(current)
-      ? { ...withEntries(current, entries), flags, loads, isDownloaded: true }
-      : current,
+    isCurrent(current) ? { ...current, entries, loads, isDownloaded: true } : current,
   );
   if (!isCurrent(stored)) await downloadRecords(client, records, athleteId, today);
 };

@@ -2,8 +2,14 @@ import type { Outbox, PendingWrite, Setback } from "../storage/formats/outbox";
 
 export const EMPTY_OUTBOX: Outbox = { pending: [], setbacks: [] };
 
-const rowOf = (write: PendingWrite) =>
-  write.table === "wellness" ? `${write.teamId}/${write.date}` : write.loadId;
+/** A check-in stands in only for those that its form showed: another tab's may say more. */
+const takesThePlaceOf = (write: PendingWrite, other: PendingWrite) =>
+  write.table === "rating"
+    ? other.table === "rating" && other.loadId === write.loadId
+    : other.table === "wellness" &&
+      other.teamId === write.teamId &&
+      other.date === write.date &&
+      write.sight?.replaces.includes(other.updatedAt);
 
 /**
  * A newer edit takes the place of a waiting one. It has an id of its own, so a request that is
@@ -11,7 +17,7 @@ const rowOf = (write: PendingWrite) =>
  */
 export const withWrite = (outbox: Outbox, write: PendingWrite): Outbox => ({
   ...outbox,
-  pending: [...outbox.pending.filter((other) => rowOf(other) !== rowOf(write)), write],
+  pending: [...outbox.pending.filter((other) => !takesThePlaceOf(write, other)), write],
 });
 
 export const withFailedAttempt = (outbox: Outbox, id: string): Outbox => ({

@@ -1,33 +1,31 @@
 import type { OwnLoad } from "@athlete-monitor/domain/api/sessions";
 import type { Entry } from "@athlete-monitor/domain/api/wellness";
-import { isFromEntry } from "@athlete-monitor/domain/flags/kinds";
+import { answersOf } from "@athlete-monitor/domain/concerns";
 import { sessionLoad } from "@athlete-monitor/domain/load";
+import { logOfOne, mergeSave, type MergedEntry } from "@athlete-monitor/domain/mergeSaves";
+import { painText } from "@athlete-monitor/domain/pain";
 import { supersedes } from "@athlete-monitor/domain/stamps";
 import { wellnessTotal } from "@athlete-monitor/domain/wellness";
-import type { PendingWrite } from "../storage/formats/outbox";
+import type { Outbox, PendingCheckIn, PendingWrite } from "../storage/formats/outbox";
 import type { Records } from "../storage/formats/records";
+import { stampsIn } from "./sight";
 
-export const NO_RECORDS: Records = {
-  revision: 0,
-  entries: [],
-  flags: [],
-  loads: [],
-  lastSleepHours: null,
-  isDownloaded: false,
-};
+export const NO_RECORDS: Records = { revision: 0, entries: [], loads: [], isDownloaded: false };
 
-export const withEntries = (records: Records, entries: Entry[]): Records => ({
+const entryOn = ({ entries }: Records, date: string) =>
+  entries.find((entry) => entry.date === date);
+
+const withEntry = (records: Records, entry: Entry): Records => ({
   ...records,
-  entries,
-  lastSleepHours: entries.at(-1)?.sleepHours ?? records.lastSleepHours,
+  entries: [...records.entries.filter(({ date }) => date !== entry.date), entry].sort((a, b) =>
+    a.date < b.date ? -1 : 1,
+  ),
 });
 
-export const withEntry = (records: Records, entry: Entry): Records => {
-  const others = records.entries.filter(({ date }) => date !== entry.date);
-  return withEntries(
-    records,
-    [...others, entry].sort((a, b) => (a.date < b.date ? -1 : 1)),
-  );
+/** A slow reply must not bring back a version that a download has since replaced. */
+export const withAnsweredEntry = (records: Records, entry: Entry): Records => {
+  const known = entryOn(records, entry.date);
+  return known && known.updatedAt > entry.updatedAt ? records : withEntry(records, entry);
 };
 
 export const withLoad = (records: Records, id: string, change: Partial<OwnLoad>): Records => ({
@@ -35,42 +33,68 @@ export const withLoad = (records: Records, id: string, change: Partial<OwnLoad>)
   loads: records.loads.map((load) => (load.id === id ? { ...load, ...change } : load)),
 });
 
-const withPendingWrite = (records: Records, write: PendingWrite): Records => {
-  const { date, updatedAt } = write;
-  const row =
-    write.table === "wellness"
-      ? records.entries.find((entry) => entry.date === date)
-      : records.loads.find((load) => load.id === write.loadId);
-  if (row?.updatedAt && !supersedes(Date.parse(updatedAt), Date.parse(row.updatedAt))) {
-    return records;
+const mergedOf = (entry: Entry): MergedEntry => {
+  const [answers, updatedAt] = [answersOf(entry), Date.parse(entry.updatedAt)];
+  return { answers, updatedAt, log: logOfOne(answers, updatedAt) };
+};
+
+/** One day's queued saves, merged as the server will merge them. Staff have seen none of that. */
+const withQueuedDay = (records: Records, date: string, saves: PendingCheckIn[]): Records => {
+  const stored = entryOn(records, date);
+  let merged = stored && mergedOf(stored);
+  for (const { payload, updatedAt, sight } of saves) {
+    const saw = sight && stampsIn(sight).map(Date.parse);
+    merged = mergeSave(merged, { answers: payload, savedAt: Date.parse(updatedAt), saw }) ?? merged;
   }
-  if (write.table === "wellness") {
-    const total = wellnessTotal(write.payload);
-    return withEntry(records, { ...write.payload, date, total, updatedAt, syncedLate: false });
-  }
-  const rating = write.payload;
+  if (!merged) return records;
+  return withEntry(records, {
+    ...merged.answers,
+    date,
+    painArea: painText(merged.answers, "en"),
+    total: wellnessTotal(merged.answers),
+    updatedAt: new Date(merged.updatedAt).toISOString(),
+    syncedLate: false,
+    seen: false,
+  });
+};
+
+const withQueuedRating = (records: Records, write: PendingWrite): Records => {
+  if (write.table !== "rating") return records;
+  const { loadId, updatedAt, payload: rating } = write;
+  const stored = records.loads.find((load) => load.id === loadId)?.updatedAt;
+  if (stored && !supersedes(Date.parse(updatedAt), Date.parse(stored))) return records;
   return withLoad(
     records,
-    write.loadId,
+    loadId,
     "skipped" in rating
       ? { status: "skipped", rpe: null, load: 0, updatedAt }
       : { status: "rated", ...rating, load: sessionLoad(rating.rpe, rating.minutes), updatedAt },
   );
 };
 
-/** The records as they will be once the queue has been sent. This is what the screens show. */
-export const withPending = (records: Records, pending: PendingWrite[], teamId: string | null) =>
-  pending.filter((write) => write.teamId === teamId).reduce(withPendingWrite, records);
+/** "Seen by staff" beside an edit that never reached them would be read as being about the edit. */
+const withRefusedEdit = (records: Records, { table, date, updatedAt }: PendingWrite): Records => {
+  const entry = entryOn(records, date);
+  return table === "wellness" && entry?.seen && updatedAt > entry.updatedAt
+    ? withEntry(records, { ...entry, seen: false })
+    : records;
+};
 
-/** Staff have acknowledged a flag that this day's answers raised, since they were last edited. */
-export const isSeenByStaff = ({ entries, flags }: Records, date: string): boolean => {
-  const entry = entries.find((other) => other.date === date);
-  return flags.some(
-    ({ date: flagDate, kind, acknowledgedAt }) =>
-      flagDate === date &&
-      isFromEntry(kind) &&
-      entry &&
-      acknowledgedAt &&
-      acknowledgedAt >= entry.updatedAt,
-  );
+/** The records as they will be once the queue has been sent. This is what the screens show. */
+export const withPending = (records: Records, outbox: Outbox, teamId: string | null): Records => {
+  const isOwn = (write: PendingWrite) => write.teamId === teamId;
+  const pending = outbox.pending.filter(isOwn);
+  const checkIns = pending.filter((write) => write.table === "wellness");
+  let shown = pending.reduce(withQueuedRating, records);
+  for (const date of new Set(checkIns.map((write) => write.date))) {
+    shown = withQueuedDay(
+      shown,
+      date,
+      checkIns.filter((write) => write.date === date),
+    );
+  }
+  return outbox.setbacks
+    .flatMap((setback) => (setback.kind === "refused" ? setback.write : []))
+    .filter(isOwn)
+    .reduce(withRefusedEdit, shown);
 };

@@ -6,8 +6,8 @@ import { withAnswer, withFailedAttempt } from "./outbox";
 
 interface SenderOptions {
   outbox: Stored<Outbox>;
-  /** Resolves with whether the server now holds this write's answers. */
-  deliver: (write: PendingWrite) => Promise<boolean>;
+  /** Resolves with how the server's copy differs from this write, if it does. */
+  deliver: (write: PendingWrite) => Promise<Setback | null>;
   /** Keeps other tabs from sending at the same time. */
   exclusive: (work: () => Promise<void>) => Promise<void>;
   retryDelay: (failures: number) => number;
@@ -36,16 +36,15 @@ export const createSender = ({
   const isParked = ({ id }: PendingWrite) => (failures.get(id) ?? 0) > RETRIES_PER_ROUND;
 
   const attempt = async (write: PendingWrite) => {
-    const { id, date } = write;
     let setback: Setback | null;
     try {
-      setback = (await deliver(write)) ? null : { kind: "superseded", id, date };
+      setback = await deliver(write);
     } catch (error) {
       if (isTransient(error)) return false;
       if (!(error instanceof Refusal)) throw error;
       setback = setbackFor(write, error);
     }
-    await outbox.update((current) => withAnswer(current, id, setback));
+    await outbox.update((current) => withAnswer(current, write.id, setback));
     return true;
   };
 

@@ -23,7 +23,7 @@ test("the reminder comes once at 08:00, only to those who have not checked in", 
       message: {
         kind: "reminder",
         title: "Time to check in",
-        body: "How are you today? It takes six taps.",
+        body: "How are you today? It takes seven taps.",
       },
       ttl: expect.closeTo(4 * 3600, -2),
       from: "https://monitor.example.org",

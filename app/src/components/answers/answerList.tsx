@@ -1,39 +1,53 @@
-import type { Answers } from "@athlete-monitor/domain/api/wellness";
+import { CAN_TRAIN, type Answers } from "@athlete-monitor/domain/concerns";
 import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useFormats } from "../../locales/useFormats";
+import { wordFor } from "../../locales/wordFor";
 import { Fact } from "../card/fact";
 import { Text } from "../text/text";
 import { useAnswerListStyles } from "./answerListStyles";
 import { scoreWord } from "./scoreWord";
+import { usePainText } from "./usePainText";
 
 interface AnswerListProps {
-  answers: Answers;
+  /** Whatever is left out, or says nothing, gets no row. */
+  answers: Partial<Answers>;
 }
 
 export const AnswerList = ({ answers }: AnswerListProps) => {
   const { t } = useTranslation();
   const formats = useFormats();
   const styles = useAnswerListStyles();
+  const pain = usePainText()(answers);
+  const { sleepHours, ill, canTrain, wantsToTalk, comment } = answers;
   return (
     <View style={styles.list}>
-      {WELLNESS_ITEMS.map((item) => (
+      {WELLNESS_ITEMS.map((item) => {
+        const score = answers[item];
+        if (score === undefined) return null;
+        const value = `${scoreWord(t, item, score)} · ${score}`;
+        return <Fact key={item} label={t(`items.${item}.name`)} value={value} />;
+      })}
+      {sleepHours !== undefined && (
         <Fact
-          key={item}
-          label={t(`items.${item}.name`)}
-          value={`${scoreWord(t, item, answers[item])} · ${answers[item]}`}
+          label={t("checkIn.sleepHours")}
+          value={t("result.hours", { hours: formats.number(sleepHours) })}
         />
-      ))}
-      <Fact
-        label={t("checkIn.sleepHours")}
-        value={t("result.hours", { hours: formats.number(answers.sleepHours) })}
-      />
-      {answers.painArea && <Fact label={t("pain.label")} value={answers.painArea} />}
-      {answers.comment && (
+      )}
+      {pain && <Fact label={t("pain.label")} value={pain} />}
+      {ill && <Fact label={t("checkIn.ill")} value={t("result.yes")} />}
+      {canTrain && (
+        <Fact
+          label={t("canTrain.question")}
+          value={wordFor(CAN_TRAIN, canTrain, (known) => t(`canTrain.${known}`))}
+        />
+      )}
+      {wantsToTalk && <Fact label={t("checkIn.wantsToTalk")} value={t("result.yes")} />}
+      {comment && (
         <View accessible>
           <Text kind="quiet">{t("checkIn.comment")}</Text>
-          <Text>{answers.comment}</Text>
+          <Text>{comment}</Text>
         </View>
       )}
     </View>

@@ -4,47 +4,67 @@ import { describeRefusal } from "../../helpers/describeError";
 import { useFormats } from "../../locales/useFormats";
 import { inBackground } from "../../state/store";
 import { useSignedIn } from "../../state/useSignedIn";
-import type { PendingWrite } from "../../storage/formats/outbox";
+import type { RatingPayload, Setback } from "../../storage/formats/outbox";
 import { AnswerList } from "../answers/answerList";
 import { Banner } from "../banner/banner";
 import { Text } from "../text/text";
 
-interface UnsentAnswersProps {
-  write: PendingWrite;
+interface RatingProps {
+  rating: RatingPayload;
 }
 
-const UnsentAnswers = ({ write }: UnsentAnswersProps) => {
+const Rating = ({ rating }: RatingProps) => {
   const { t } = useTranslation();
-  if (write.table === "wellness") return <AnswerList answers={write.payload} />;
-  const rating = write.payload;
   return <Text>{"skipped" in rating ? t("setbacks.skipped") : t("setbacks.rating", rating)}</Text>;
 };
 
-/** Every save that did not become the server's copy, with the reason, until it is dismissed. */
-export const SetbackList = () => {
+interface SetbackBannerProps {
+  setback: Setback;
+}
+
+const SetbackBanner = ({ setback }: SetbackBannerProps) => {
   const { t } = useTranslation();
   const formats = useFormats();
   const { sync } = useSignedIn();
-  return useAtomValue(sync.outboxAtom).setbacks.map((setback) => {
-    const dismiss = () => inBackground(sync.dismissSetback(setback.id));
-    return setback.kind === "refused" ? (
+  const dismiss = () => inBackground(sync.dismissSetback(setback.id));
+
+  if (setback.kind === "refused") {
+    const { write } = setback;
+    return (
       <Banner
-        key={setback.id}
         icon="alert-circle-outline"
-        title={t("setbacks.notSent", { day: formats.day(setback.write.date) })}
+        title={t("setbacks.notSent", { day: formats.day(write.date) })}
         detail={describeRefusal(t, setback)}
         actions={[{ label: t("setbacks.dismiss"), onPress: dismiss }]}
       >
-        <UnsentAnswers write={setback.write} />
+        {write.table === "wellness" ? (
+          <AnswerList answers={write.payload} />
+        ) : (
+          <Rating rating={write.payload} />
+        )}
       </Banner>
-    ) : (
-      <Banner
-        key={setback.id}
-        icon="information-circle-outline"
-        title={t(`setbacks.${setback.kind}`, { day: formats.day(setback.date) })}
-        detail={t(`setbacks.${setback.kind}Detail`)}
-        actions={[{ label: t("common.ok"), onPress: dismiss }]}
-      />
     );
-  });
+  }
+
+  const { kind, date } = setback;
+  const answers = kind === "dropped" ? undefined : setback.answers;
+  const rating = kind === "superseded" ? setback.rating : undefined;
+  const listed = answers ? <AnswerList answers={answers} /> : rating && <Rating rating={rating} />;
+  const detail = t(`setbacks.${kind}Detail`);
+  return (
+    <Banner
+      icon="information-circle-outline"
+      title={t(`setbacks.${kind}`, { day: formats.day(date) })}
+      detail={kind === "superseded" && listed ? `${detail} ${t("setbacks.notKept")}` : detail}
+      actions={[{ label: t("common.ok"), onPress: dismiss }]}
+    >
+      {listed}
+    </Banner>
+  );
 };
+
+/** Every save that did not become the server's copy, with the reason, until it is dismissed. */
+export const SetbackList = () =>
+  useAtomValue(useSignedIn().sync.outboxAtom).setbacks.map((setback) => (
+    <SetbackBanner key={setback.id} setback={setback} />
+  ));

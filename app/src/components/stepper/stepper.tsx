@@ -15,8 +15,12 @@ interface StepperProps {
   /** What the text means, or null when it means nothing. */
   value: number | null;
   range: { min: number; max: number; step: number };
+  /** Where the first step lands while there is no value. */
+  start?: number;
   keyboardType: TextInputProps["keyboardType"];
   error?: string;
+  /** For a fault that is worded elsewhere. */
+  isInvalid?: boolean;
   onType: (text: string) => void;
   onStep: (value: number) => void;
   onBlur?: () => void;
@@ -24,7 +28,7 @@ interface StepperProps {
 
 /** Two round buttons around a large value. A tap on the value types it. */
 export const Stepper = (props: StepperProps) => {
-  const { label, text, value, range, keyboardType, error, onType, onStep, onBlur } = props;
+  const { label, text, value, range, start, keyboardType, error, onType, onStep, onBlur } = props;
   const { t } = useTranslation();
   const styles = useStepperStyles();
   const theme = useTheme();
@@ -33,6 +37,7 @@ export const Stepper = (props: StepperProps) => {
   const width = 68 * Math.min(useFontScale(), 2);
 
   const step = (direction: 1 | -1) => {
+    if (value === null && start !== undefined) return onStep(start);
     const steps = (value ?? range.min) / range.step;
     // From a typed value between two steps, go to the nearer one in that direction.
     const next = (direction > 0 ? Math.floor(steps) + 1 : Math.ceil(steps) - 1) * range.step;
@@ -54,8 +59,10 @@ export const Stepper = (props: StepperProps) => {
           />
           <TextInput
             aria-label={label}
-            aria-invalid={Boolean(error)}
+            aria-invalid={props.isInvalid ?? Boolean(error)}
             value={text}
+            placeholder="–"
+            placeholderTextColor={theme.quiet}
             onChangeText={onType}
             onFocus={() => setIsFocused(true)}
             onBlur={() => {

@@ -2,18 +2,18 @@ import { useRecords } from "../../state/useRecords";
 import { useToday } from "../../state/useToday";
 import { CheckInForm } from "./components/form/checkInForm";
 import { CheckInResult } from "./components/result/checkInResult";
-import { useIsDraftOf } from "./useDraft";
+import { useIsBeingEdited } from "./useDraft";
 
-/** The form until today is answered, then the result. A draft for today means it is being edited. */
+/** The form until today is answered, then the result. */
 const CheckInPage = () => {
   const today = useToday();
 
   const entry = useRecords().entries.find(({ date }) => date === today);
-  const isEditing = useIsDraftOf(entry?.date);
+  const isEditing = useIsBeingEdited(entry);
   return entry && !isEditing ? (
     <CheckInResult entry={entry} />
   ) : (
-    <CheckInForm key={today} isEdit={entry !== undefined} />
+    <CheckInForm key={today} entry={entry} />
   );
 };
 

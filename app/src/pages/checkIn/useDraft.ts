@@ -1,15 +1,18 @@
-import type { CalendarDate } from "@athlete-monitor/domain/calendar";
+import type { Entry } from "@athlete-monitor/domain/api/wellness";
 import { atom, useAtomValue } from "jotai";
 import { useMemo } from "react";
-import { draftFor } from "../../state/draft";
+import { draftFor, isEditOf } from "../../state/draft";
 import { useSignedIn } from "../../state/useSignedIn";
 import { useToday } from "../../state/useToday";
 import type { Draft } from "../../storage/formats/draft";
 
-export const useIsDraftOf = (date: CalendarDate | undefined): boolean => {
+export const useIsBeingEdited = (entry: Entry | undefined): boolean => {
   const stored = useSignedIn().draft.atom;
   return useAtomValue(
-    useMemo(() => atom((get) => date !== undefined && get(stored)?.date === date), [stored, date]),
+    useMemo(
+      () => atom((get) => entry !== undefined && isEditOf(entry, get(stored))),
+      [stored, entry],
+    ),
   );
 };
 

@@ -1,25 +1,74 @@
+import { asPicked } from "@athlete-monitor/domain/pain";
 import * as z from "zod";
 import type { Format } from "../format";
+import { answerFields, sightSchema } from "./answers";
 
-/** The check-in form exactly as the athlete left it, mistakes included. */
-const formSchema = z.object({
-  date: z.string(),
-  scores: z.partialRecord(z.enum(["sleep", "fatigue", "soreness", "stress", "mood"]), z.number()),
-  /** Text while it is as typed. Null until touched, which stands for the athlete's last value. */
+const ITEMS = ["sleep", "fatigue", "soreness", "stress", "mood"] as const;
+
+/** The fields exactly as the athlete left them, mistakes included. */
+const fieldsSchema = z.object({
+  scores: z.partialRecord(z.enum(ITEMS), z.number()),
+  /** Text while it is as typed, and null until it is answered. */
   sleepHours: z.union([z.number(), z.string()]).nullable(),
-  painArea: z.string(),
+  painAreas: z.array(z.string()),
+  painWords: z.string(),
+  ill: z.boolean(),
+  wantsToTalk: z.boolean(),
+  canTrain: z.string().nullable(),
   comment: z.string(),
+});
+export type Fields = z.infer<typeof fieldsSchema>;
+
+const formSchema = fieldsSchema.extend({
+  date: z.string(),
+  /** What was said of each part of the last entry's pain. */
+  earlierPain: z.record(z.string(), z.enum(["still", "gone"])),
+  /** What the form showed when it opened. Version 1 did not record which entry an edit was of. */
+  openedOn: z.union([
+    z.enum(["blank", "unknown"]),
+    z.object({ answers: z.object(answerFields), sight: sightSchema }),
+  ]),
 });
 
 const draftSchema = formSchema.extend({
-  /** An earlier day's unsent form, on offer until it is used, discarded or today is submitted. */
+  /** A form that gave way, on offer until it is used, discarded or this one is submitted. */
   leftOver: formSchema.optional(),
 });
 export type Draft = z.infer<typeof draftSchema>;
 
+const version1Form = z.looseObject({
+  scores: z.looseObject({}),
+  sleepHours: z.unknown(),
+  painArea: z.string(),
+});
+
+const formFromVersion1 = (form: z.infer<typeof version1Form>) => {
+  const { painAreas, painWords } = asPicked({ painAreas: [], painWords: form.painArea });
+  // An edit began with every answer given.
+  const mayBeAnEdit = form.sleepHours !== null && ITEMS.every((item) => item in form.scores);
+  return {
+    ...form,
+    painAreas,
+    painWords: painWords ?? "",
+    ill: false,
+    wantsToTalk: false,
+    canTrain: null,
+    earlierPain: {},
+    openedOn: mayBeAnEdit ? "unknown" : "blank",
+  };
+};
+
 export const draftFormat: Format<Draft | null> = {
-  version: 1,
-  migrations: {},
+  version: 2,
+  migrations: {
+    1: version1Form
+      .extend({ leftOver: version1Form.transform(formFromVersion1).optional() })
+      .transform(formFromVersion1)
+      .nullable(),
+  },
   schema: draftSchema.nullable(),
+  // A form begun since, in the older tab, is the one in use. The other is offered beside it.
+  rejoin: (current, setAside) =>
+    current && setAside ? { ...current, leftOver: setAside } : (current ?? setAside),
   isRefetchable: false,
 };

@@ -2,28 +2,17 @@ import type { OwnLoad } from "@athlete-monitor/domain/api/sessions";
 import type { Entry } from "@athlete-monitor/domain/api/wellness";
 import * as z from "zod";
 import type { FieldsOf, Format } from "../format";
+import { answerFields, answersFromVersion1 } from "./answers";
 
 const entrySchema = z.object({
+  ...answerFields,
   date: z.string(),
-  sleep: z.number(),
-  fatigue: z.number(),
-  soreness: z.number(),
-  stress: z.number(),
-  mood: z.number(),
-  sleepHours: z.number(),
   painArea: z.string().nullable(),
-  comment: z.string().nullable(),
   total: z.number(),
   updatedAt: z.string(),
   syncedLate: z.boolean(),
+  seen: z.boolean(),
 } satisfies FieldsOf<Entry>);
-
-/** Only what tells that staff have seen a day, so that a new kind of flag changes nothing here. */
-const flagSchema = z.object({
-  date: z.string(),
-  kind: z.string(),
-  acknowledgedAt: z.string().nullable(),
-});
 
 const loadSchema = z.object({
   id: z.string(),
@@ -44,19 +33,21 @@ const recordsSchema = z.object({
   revision: z.number(),
   /** Oldest first. */
   entries: z.array(entrySchema),
-  flags: z.array(flagSchema),
   loads: z.array(loadSchema),
-  /** Survives a break longer than the entries reach back. */
-  lastSleepHours: z.number().nullable(),
   /** False until the first download, when an empty history means "not known yet". */
   isDownloaded: z.boolean(),
 });
 export type Records = z.infer<typeof recordsSchema>;
 
 export const recordsFormat: Format<Records> = {
-  version: 1,
+  version: 2,
   // Refetchable, but migrated all the same: offline, an answered day must not get a blank form.
-  migrations: {},
+  migrations: {
+    1: z.looseObject({
+      // Version 1 went by clocks to say what staff had seen, so that waits for the next download.
+      entries: z.array(answersFromVersion1.transform((entry) => ({ ...entry, seen: false }))),
+    }),
+  },
   schema: recordsSchema,
   isRefetchable: true,
 };

@@ -5,6 +5,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AnswerList } from "../../../components/answers/answerList";
+import { usePainText } from "../../../components/answers/usePainText";
 import { Touchable } from "../../../components/button/touchable";
 import { Card } from "../../../components/card/card";
 import { Fact } from "../../../components/card/fact";
@@ -14,7 +15,7 @@ import { useFormats } from "../../../locales/useFormats";
 import { sessionTypeWord, spellOut } from "../../../locales/wordFor";
 import { useRecords } from "../../../state/useRecords";
 import { useSignedIn } from "../../../state/useSignedIn";
-import { isSeenByStaff } from "../../../sync/records";
+import { useIsBeingEdited } from "../../checkIn/useDraft";
 import { useHistoryStyles } from "../historyPageStyles";
 
 interface HistoryDayProps {
@@ -26,16 +27,20 @@ export const HistoryDay = ({ date }: HistoryDayProps) => {
   const { t } = useTranslation();
   const formats = useFormats();
   const styles = useHistoryStyles();
+  const painText = usePainText();
   const records = useRecords();
   const { pending } = useAtomValue(useSignedIn().sync.outboxAtom);
   const [isOpen, setIsOpen] = useState(false);
 
   const entry = records.entries.find((other) => other.date === date);
+  const isBeingEdited = useIsBeingEdited(entry);
   const loads = records.loads.filter((load) => load.date === date && load.status !== "pending");
   const notes = [
     !entry && t("history.noEntry"),
-    entry?.painArea,
-    isSeenByStaff(records, date) && t("result.seen"),
+    entry && painText(entry),
+    entry?.ill && t("checkIn.ill"),
+    entry?.wantsToTalk && t("checkIn.wantsToTalk"),
+    entry?.seen && !isBeingEdited && t("result.seen"),
     pending.some((write) => write.date === date) && t("history.waiting"),
   ].filter(Boolean);
   const ratingOf = ({ status, rpe, minutes }: OwnLoad) => {

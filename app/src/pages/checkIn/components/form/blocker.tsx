@@ -1,24 +1,50 @@
-import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
+import type { Pain } from "@athlete-monitor/domain/pain";
+import type { TFunction } from "i18next";
+import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
+import { Text } from "../../../../components/text/text";
 import { FieldError } from "../../../../components/textField/fieldError";
-import { readDraft } from "../../../../state/draft";
 import type { Draft } from "../../../../storage/formats/draft";
+import { readDraft, type QuestionName } from "../../readDraft";
 import { useDraft } from "../../useDraft";
 
-const FIELD_LABELS: Record<string, "checkIn.sleepHours" | "pain.label" | "checkIn.comment"> = {
-  sleepHours: "checkIn.sleepHours",
-  painArea: "pain.label",
-  comment: "checkIn.comment",
+const describe = (t: TFunction, blocker: QuestionName, hasHours: boolean) => {
+  switch (blocker) {
+    case "sleepHours":
+      return t(hasHours ? "checkIn.fault" : "checkIn.gap", { name: t("checkIn.sleepHours") });
+    case "earlierPain":
+      return t("checkIn.gap", { name: t("pain.earlierName") });
+    case "canTrain":
+      return t("checkIn.gap", { name: t("canTrain.question") });
+    case "painWords":
+      return t("checkIn.fault", { name: t("pain.label") });
+    case "comment":
+      return t("checkIn.fault", { name: t("checkIn.comment") });
+    default:
+      return t("checkIn.gap", { name: t(`items.${blocker}.name`) });
+  }
 };
 
-const firstFaultyField = (draft: Draft) => String(readDraft(draft, null).error?.issues[0]?.path[0]);
+interface BlockerProps {
+  earlierPain: Pain | undefined;
+}
 
 /** Says beside Submit what stops it, because the field itself may be scrolled out of sight. */
-export const Blocker = () => {
+export const Blocker = ({ earlierPain }: BlockerProps) => {
   const { t } = useTranslation();
-  const field = useDraft(firstFaultyField);
-  const gap = WELLNESS_ITEMS.find((item) => item === field);
-  const label = FIELD_LABELS[field];
-  if (gap) return <FieldError message={t("checkIn.gap", { name: t(`items.${gap}.name`) })} />;
-  return <FieldError message={label && t("checkIn.fault", { name: t(label) })} />;
+  const message = useDraft(
+    useCallback(
+      (draft: Draft) => {
+        const { blocker } = readDraft(draft, earlierPain);
+        return blocker && describe(t, blocker, draft.sleepHours !== null);
+      },
+      [earlierPain, t],
+    ),
+  );
+  // The line stays, or a page that is scrolled to its end would slide down with the last answer.
+  return message ? (
+    <FieldError message={message} />
+  ) : (
+    <Text kind="quiet">{t("checkIn.ready")}</Text>
+  );
 };

@@ -1,5 +1,6 @@
+import type { Entry } from "@athlete-monitor/domain/api/wellness";
 import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
-import { memo } from "react";
+import { memo, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { RatingsBanner } from "../../../../components/athletePrompts/ratingsBanner";
 import { SetbackList } from "../../../../components/athletePrompts/setbackList";
@@ -8,29 +9,35 @@ import { Card } from "../../../../components/card/card";
 import { Page } from "../../../../components/page/page";
 import { Text } from "../../../../components/text/text";
 import { useIsDrawn } from "../../../../helpers/useIsDrawn";
+import { useRecords } from "../../../../state/useRecords";
 import { useToday } from "../../../../state/useToday";
-import { useDraftEditor } from "../../useDraft";
+import { earlierPainOf } from "../../earlierPain";
+import { useEntryEditor } from "../../useEntryEditor";
+import { Concerns } from "../concerns/concerns";
+import { GaveWayBanner } from "../gaveWayBanner";
 import { ScoreSlider } from "../scoreSlider/scoreSlider";
 import { Blocker } from "./blocker";
-import { Extras } from "./extras";
 import { useFormStyles } from "./formStyles";
 import { MorningBanner } from "./morningBanner";
 import { SleepHours } from "./sleepHours";
 import { SubmitRow } from "./submitRow";
-import { useSubmit } from "./useSubmit";
+import { cueFor, useSubmit } from "./useSubmit";
 
 interface CheckInFormProps {
-  isEdit: boolean;
+  /** Today's, when the form edits it. */
+  entry: Entry | undefined;
 }
 
-export const CheckInForm = memo(({ isEdit }: CheckInFormProps) => {
+export const CheckInForm = memo(({ entry }: CheckInFormProps) => {
   const { t } = useTranslation();
 
   const styles = useFormStyles();
   const today = useToday();
-  const { clear } = useDraftEditor();
-  const { tries, gap, failure, submit } = useSubmit();
-  const showsFaults = tries > 0;
+  const { entries } = useRecords();
+  const earlierPain = useMemo(() => earlierPainOf(entries, today), [entries, today]);
+  const { cancel } = useEntryEditor();
+  const { refusals, failure, submit } = useSubmit(earlierPain);
+  const showsFaults = refusals.tries > 0;
   // On a slow phone the sliders come first, and what is below them a frame or two later.
   const isDrawn = useIsDrawn();
 
@@ -38,33 +45,31 @@ export const CheckInForm = memo(({ isEdit }: CheckInFormProps) => {
     <Page
       title={t("tabs.checkIn")}
       date={today}
-      action={
-        isEdit ? { icon: "close", label: t("checkIn.cancelEdit"), onPress: clear } : undefined
-      }
+      action={entry && { icon: "close", label: t("checkIn.cancelEdit"), onPress: cancel }}
       footer={
         <>
           <ErrorBanner error={failure} />
-          {showsFaults && <Blocker />}
-          <SubmitRow label={t(isEdit ? "checkIn.saveEdit" : "checkIn.submit")} onSubmit={submit} />
+          {showsFaults && <Blocker earlierPain={earlierPain} />}
+          <SubmitRow label={t(entry ? "checkIn.saveEdit" : "checkIn.submit")} onSubmit={submit} />
         </>
       }
     >
       <SetbackList />
-      <MorningBanner />
+      {entry ? <GaveWayBanner entry={entry} /> : <MorningBanner />}
       <Card style={styles.sliderCard}>
         {WELLNESS_ITEMS.map((item) => (
           <ScoreSlider
             key={item}
             item={item}
             showsGap={showsFaults}
-            pointedAt={gap === item ? tries : undefined}
+            pointedAt={cueFor(refusals, item)}
           />
         ))}
       </Card>
       {isDrawn && (
         <>
-          <SleepHours showsError={showsFaults} />
-          <Extras />
+          <SleepHours showsFault={showsFaults} pointedAt={cueFor(refusals, "sleepHours")} />
+          <Concerns earlierPain={earlierPain} refusals={refusals} />
           <Text kind="caption" style={styles.audience}>
             {t("checkIn.audience")}
           </Text>

@@ -1,10 +1,30 @@
 import { SIZES } from "../../../../themes/theme";
 import { themedStyles } from "../../../../themes/useTheme";
 
-export const useFormStyles = themedStyles(() => ({
-  sliderCard: { paddingHorizontal: 2, paddingVertical: 6, gap: 2 },
-  sleepCard: { paddingVertical: 8 },
-  folded: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-evenly" },
+export const useFormStyles = themedStyles((theme) => ({
+  sliderCard: { paddingHorizontal: 2, paddingVertical: 4, gap: 0 },
+  // The border is always there, so that pointing to a question moves nothing.
+  question: {
+    gap: 6,
+    paddingHorizontal: 14,
+    paddingVertical: 6,
+    borderWidth: 2,
+    borderColor: theme.card,
+  },
+  missed: { borderColor: theme.text },
+  untouchable: { pointerEvents: "none" },
+  sleepCard: { gap: 0, paddingTop: 2, paddingBottom: 1 },
+  // Out to the card's edges, which six thumb-sized targets need on the narrowest phone.
+  hours: { flexDirection: "row", marginHorizontal: -8 },
+  roomyHours: { flexDirection: "row", marginHorizontal: -3 },
+  hour: { flex: 1, paddingHorizontal: 3, paddingVertical: 4 },
+  hourFace: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: SIZES.radius,
+    backgroundColor: theme.raised,
+  },
   audience: { textAlign: "center" },
   submitRow: { flexDirection: "row", alignItems: "center", gap: SIZES.gap },
   // Wide enough for two digits, so that Submit stays put as the total grows.

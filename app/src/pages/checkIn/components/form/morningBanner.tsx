@@ -2,10 +2,10 @@ import { useTranslation } from "react-i18next";
 import { DueBanner } from "../../../../components/athletePrompts/reminderBanners";
 import { Banner } from "../../../../components/banner/banner";
 import { useFormats } from "../../../../locales/useFormats";
-import { hasUnsentAnswers } from "../../../../state/draft";
 import { useRecords } from "../../../../state/useRecords";
 import { useToday } from "../../../../state/useToday";
 import type { Draft } from "../../../../storage/formats/draft";
+import { hasUnsentAnswers } from "../../unsentAnswers";
 import { useDraft, useDraftEditor } from "../../useDraft";
 
 const leftOverOf = (draft: Draft) => draft.leftOver;
@@ -18,18 +18,19 @@ export const MorningBanner = () => {
   const { entries } = useRecords();
   const leftOver = useDraft(leftOverOf);
   const { change } = useDraftEditor();
-  if (!leftOver || !hasUnsentAnswers(leftOver, entries)) return <DueBanner />;
+  const itsEntry = entries.find(({ date }) => date === leftOver?.date);
+  if (!leftOver || !hasUnsentAnswers(leftOver, itsEntry)) return <DueBanner />;
+  const carryOver = () =>
+    // What it said of an earlier pain, and the entry that it showed, belonged to its own day.
+    change({ ...leftOver, date: today, earlierPain: {}, openedOn: "blank", leftOver: undefined });
   return (
     <Banner
       icon="time-outline"
       title={t("checkIn.leftOver", { day: formats.day(leftOver.date) })}
-      detail={t("checkIn.leftOverDetail")}
+      detail={leftOver.date === today ? undefined : t("checkIn.leftOverDetail")}
       actions={[
         { label: t("checkIn.discard"), onPress: () => change({ leftOver: undefined }) },
-        {
-          label: t("checkIn.useToday"),
-          onPress: () => change({ ...leftOver, date: today, leftOver: undefined }),
-        },
+        { label: t("checkIn.useToday"), onPress: carryOver },
       ]}
     />
   );

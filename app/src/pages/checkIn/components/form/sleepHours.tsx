@@ -1,51 +1,63 @@
 import { answersSchema } from "@athlete-monitor/domain/api/wellness";
-import { SLEEP_HOURS } from "@athlete-monitor/domain/sleepHours";
+import { COMMON_SLEEP_HOURS, SLEEP_HOURS } from "@athlete-monitor/domain/sleepHours";
 import { useTranslation } from "react-i18next";
-import { Platform } from "react-native";
-import { Card } from "../../../../components/card/card";
+import { Platform, View, useWindowDimensions } from "react-native";
 import { Stepper } from "../../../../components/stepper/stepper";
-
-import { readSleepHours, shownSleepHours } from "../../../../state/draft";
+import { FieldError } from "../../../../components/textField/fieldError";
+import { readSleepHours } from "../../../../state/draft";
 import type { Draft } from "../../../../storage/formats/draft";
-import { useRecords } from "../../../../state/useRecords";
 import { useDraft, useDraftEditor } from "../../useDraft";
 import { useFormStyles } from "./formStyles";
+import { Question } from "./question";
+import { WholeHour } from "./wholeHour";
 
 // The keypad has to offer a colon for "7:30". Android's decimal one has none, so there it is 7.5.
 const KEYBOARD = Platform.OS === "ios" ? "numbers-and-punctuation" : "decimal-pad";
+/** The first step lands between the one-tap choices, which leans neither way. */
+const FIRST_STEP = (Math.min(...COMMON_SLEEP_HOURS) + Math.max(...COMMON_SLEEP_HOURS)) / 2;
+const ROOMY_WIDTH = 340;
 
 const hoursOf = (draft: Draft) => draft.sleepHours;
 
 interface SleepHoursProps {
-  showsError: boolean;
+  showsFault: boolean;
+  pointedAt: number | undefined;
 }
 
-export const SleepHours = ({ showsError }: SleepHoursProps) => {
+export const SleepHours = ({ showsFault, pointedAt }: SleepHoursProps) => {
   const { t } = useTranslation();
-
   const styles = useFormStyles();
-  const { lastSleepHours } = useRecords();
-  const hours = shownSleepHours(useDraft(hoursOf), lastSleepHours);
+  const isRoomy = useWindowDimensions().width >= ROOMY_WIDTH;
+  const hours = useDraft(hoursOf);
   const { change } = useDraftEditor();
-  const onChange = (sleepHours: number | string) => change({ sleepHours });
   const value = readSleepHours(hours);
-  const hasError = showsError && !answersSchema.shape.sleepHours.safeParse(value).success;
+  const isFaulty = showsFault && !answersSchema.shape.sleepHours.safeParse(value).success;
+  const label = t("checkIn.sleepHours");
   return (
-    <Card style={styles.sleepCard}>
+    <Question label={label} isMissed={isFaulty} pointedAt={pointedAt} style={styles.sleepCard}>
       <Stepper
-        label={t("checkIn.sleepHours")}
+        label={label}
         text={
-          typeof hours === "string" ? hours : String(hours).replace(".", t("common.decimalMark"))
+          typeof hours === "number"
+            ? String(hours).replace(".", t("common.decimalMark"))
+            : (hours ?? "")
         }
         value={value}
         range={SLEEP_HOURS}
+        start={FIRST_STEP}
         keyboardType={KEYBOARD}
-        error={hasError ? t("checkIn.sleepHoursError") : undefined}
-        onType={onChange}
-        onStep={onChange}
+        isInvalid={isFaulty}
+        onType={(text) => change({ sleepHours: text || null })}
+        onStep={(sleepHours) => change({ sleepHours })}
         // Shows how "7h30" was understood.
-        onBlur={() => typeof hours === "string" && value !== null && onChange(value)}
+        onBlur={() => typeof hours === "string" && value !== null && change({ sleepHours: value })}
       />
-    </Card>
+      <View style={isRoomy ? styles.roomyHours : styles.hours}>
+        {COMMON_SLEEP_HOURS.map((whole) => (
+          <WholeHour key={whole} hours={whole} isSelected={whole === value} />
+        ))}
+      </View>
+      <FieldError message={isFaulty && hours !== null ? t("checkIn.sleepHoursError") : undefined} />
+    </Question>
   );
 };

@@ -1,33 +1,46 @@
-import { WELLNESS_ITEMS, type WellnessItem } from "@athlete-monitor/domain/wellness";
+import type { Pain } from "@athlete-monitor/domain/pain";
 import { useRef, useState } from "react";
 import { Keyboard } from "react-native";
-import { readDraft } from "../../../../state/draft";
-import { useRecords } from "../../../../state/useRecords";
 import { useSignedIn, useTeam } from "../../../../state/useSignedIn";
+import { NO_SIGHT } from "../../../../sync/sight";
+import { readDraft, type QuestionName } from "../../readDraft";
 import { useDraftEditor } from "../../useDraft";
 
+/** How often Submit was refused, and for which question the last time. */
+export interface Refusals {
+  tries: number;
+  blocker?: QuestionName;
+}
+
+/** A new number each time that Submit points to this question. */
+export const cueFor = ({ tries, blocker }: Refusals, question: QuestionName) =>
+  blocker === question ? tries : undefined;
+
 /** Saves the draft as today's check-in, or points to what stops it. */
-export const useSubmit = () => {
+export const useSubmit = (earlierPain: Pain | undefined) => {
   const { sync } = useSignedIn();
   const team = useTeam();
-  const { lastSleepHours } = useRecords();
   const draft = useDraftEditor();
-  const [refused, setRefused] = useState<{ tries: number; gap?: WellnessItem }>({ tries: 0 });
+  const [refusals, setRefusals] = useState<Refusals>({ tries: 0 });
   const [failure, setFailure] = useState<unknown>();
   const isSaving = useRef(false);
 
   const submit = async () => {
     if (isSaving.current) return;
-    const answers = readDraft(draft.latest(), lastSleepHours).data;
+    const { openedOn } = draft.latest();
+    const { answers, blocker } = readDraft(draft.latest(), earlierPain);
     if (!answers) {
-      const gap = WELLNESS_ITEMS.find((item) => draft.latest().scores[item] === undefined);
-      if (gap) Keyboard.dismiss();
-      setRefused(({ tries }) => ({ tries: tries + 1, gap }));
+      if (blocker !== "comment" && blocker !== "painWords") Keyboard.dismiss();
+      setRefusals(({ tries }) => ({ tries: tries + 1, blocker }));
       return;
     }
     isSaving.current = true;
     try {
-      await sync.saveCheckIn(team, answers);
+      await sync.saveCheckIn(
+        team,
+        answers,
+        typeof openedOn === "string" ? NO_SIGHT : openedOn.sight,
+      );
       draft.clear();
     } catch (error) {
       setFailure(error);
@@ -35,5 +48,5 @@ export const useSubmit = () => {
     }
   };
 
-  return { ...refused, failure, submit: () => void submit() };
+  return { refusals, failure, submit: () => void submit() };
 };

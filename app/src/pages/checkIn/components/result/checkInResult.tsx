@@ -5,6 +5,7 @@ import { ReminderOffer } from "../../../../components/athletePrompts/reminderBan
 import { SetbackList } from "../../../../components/athletePrompts/setbackList";
 import { Page } from "../../../../components/page/page";
 import { useIsDrawn } from "../../../../helpers/useIsDrawn";
+import { GaveWayBanner } from "../gaveWayBanner";
 import { ResultDetails } from "./resultDetails";
 import { ScoreCard } from "./scoreCard";
 
@@ -24,6 +25,7 @@ export const CheckInResult = ({ entry }: CheckInResultProps) => {
       <ScoreCard entry={entry} />
       {showsDetails && (
         <>
+          <GaveWayBanner entry={entry} />
           <RatingsBanner />
           <ReminderOffer />
           <ResultDetails entry={entry} />

@@ -8,9 +8,8 @@ import { Button } from "../../../../components/button/button";
 import { Card } from "../../../../components/card/card";
 import { TotalsChart } from "../../../../components/dayChart/totalsChart";
 import { Heading } from "../../../../components/text/text";
-import { draftOf } from "../../../../state/draft";
 import { useRecords } from "../../../../state/useRecords";
-import { useSignedIn } from "../../../../state/useSignedIn";
+import { useEntryEditor } from "../../useEntryEditor";
 import { EditWindow } from "./editWindow";
 import { useResultStyles } from "./resultStyles";
 
@@ -23,7 +22,7 @@ export const ResultDetails = ({ entry }: ResultDetailsProps) => {
   const { t } = useTranslation();
   const styles = useResultStyles();
   const navigation = useNavigation();
-  const { draft } = useSignedIn();
+  const editor = useEntryEditor();
   const { entries } = useRecords();
   return (
     <>
@@ -52,7 +51,7 @@ export const ResultDetails = ({ entry }: ResultDetailsProps) => {
             kind="plain"
             icon="create-outline"
             label={t("result.edit")}
-            onPress={() => draft.set(draftOf(entry.date, entry))}
+            onPress={() => editor.open(entry)}
           />
         </View>
         <AnswerList answers={entry} />

@@ -17,7 +17,6 @@ import { Heading, Text } from "../../../../components/text/text";
 import { useFormats } from "../../../../locales/useFormats";
 import { useRecords } from "../../../../state/useRecords";
 import { useSignedIn } from "../../../../state/useSignedIn";
-import { isSeenByStaff } from "../../../../sync/records";
 import { Total } from "../total";
 import { useResultStyles } from "./resultStyles";
 
@@ -62,9 +61,8 @@ export const ScoreCard = ({ entry }: ScoreCardProps) => {
   const records = useRecords();
   const { pending } = useAtomValue(useSignedIn().sync.outboxAtom);
   const isQueued = pending.some(({ table, date }) => table === "wellness" && date === entry.date);
-  const isSeen = isSeenByStaff(records, entry.date);
   // Staff often look after the athlete has put the phone away, so yesterday's answer counts too.
-  const yesterday = addDays(entry.date, -1);
+  const yesterday = records.entries.find(({ date }) => date === addDays(entry.date, -1));
 
   // The form that had the focus is gone, so a screen reader needs telling.
   const announcement = useRef(`${t("result.title")} ${entry.total}`);
@@ -79,12 +77,12 @@ export const ScoreCard = ({ entry }: ScoreCardProps) => {
       )}
       <View role="status" style={styles.status}>
         {isQueued && <StatusLine icon="phone-portrait-outline" text={t("result.saved")} />}
-        {!isQueued && !isSeen && <StatusLine icon="checkmark" text={t("result.sent")} />}
-        {isSeen && <StatusLine icon="checkmark-done" text={t("result.seen")} />}
-        {!isSeen && isSeenByStaff(records, yesterday) && (
+        {!isQueued && !entry.seen && <StatusLine icon="checkmark" text={t("result.sent")} />}
+        {entry.seen && <StatusLine icon="checkmark-done" text={t("result.seen")} />}
+        {!entry.seen && yesterday?.seen && (
           <StatusLine
             icon="checkmark-done"
-            text={t("result.seenOn", { day: formats.day(yesterday) })}
+            text={t("result.seenOn", { day: formats.day(yesterday.date) })}
           />
         )}
       </View>

@@ -10,7 +10,7 @@ export const TRACK_INSET = PADDING + THUMB / 2;
 
 export const useScoreSliderStyles = themedStyles((theme) => ({
   slider: {
-    paddingVertical: 3,
+    paddingVertical: 2,
     borderRadius: SIZES.radius,
     borderWidth: 2,
     borderColor: "transparent",
@@ -20,7 +20,7 @@ export const useScoreSliderStyles = themedStyles((theme) => ({
   words: { flexDirection: "row", alignItems: "flex-end", gap: 8, paddingHorizontal: PADDING },
   question: { flex: 1 },
   stackedWords: { paddingHorizontal: PADDING },
-  touchArea: { paddingHorizontal: PADDING, paddingTop: 2 },
+  touchArea: { paddingHorizontal: PADDING },
   track: {
     height: THUMB,
     flexDirection: "row",

@@ -1,0 +1,52 @@
+import { CAN_TRAIN, asksCanTrain } from "@athlete-monitor/domain/concerns";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Chip } from "../../../../components/chip/chip";
+import { useChipStyles } from "../../../../components/chip/chipStyles";
+import { Text } from "../../../../components/text/text";
+import { saidIn } from "../../../../state/draft";
+import type { Draft } from "../../../../storage/formats/draft";
+import { useDraft, useDraftEditor } from "../../useDraft";
+import { Question } from "../form/question";
+import { cueFor, type Refusals } from "../form/useSubmit";
+import { useConcernStyles } from "./concernStyles";
+
+export const isCanTrainAsked = (draft: Draft) => asksCanTrain(saidIn(draft));
+const answerOf = (draft: Draft) => saidIn(draft).canTrain;
+
+interface CanTrainProps {
+  refusals: Refusals;
+}
+
+/** Dimmed without pain or illness. It keeps its place, so that giving either moves nothing. */
+export const CanTrain = ({ refusals }: CanTrainProps) => {
+  const { t } = useTranslation();
+  const styles = useConcernStyles();
+  const chipStyles = useChipStyles();
+  const isAsked = useDraft(isCanTrainAsked);
+  const answer = useDraft(answerOf);
+  const { change } = useDraftEditor();
+  return (
+    <Question
+      label={t("canTrain.question")}
+      isMissed={refusals.tries > 0 && isAsked && answer === null}
+      pointedAt={cueFor(refusals, "canTrain")}
+    >
+      <Text kind="strong" style={!isAsked && styles.notAsked}>
+        {t("canTrain.question")}
+      </Text>
+      <View style={chipStyles.row}>
+        {CAN_TRAIN.map((canTrain) => (
+          <Chip
+            key={canTrain}
+            label={t(`canTrain.${canTrain}`)}
+            isSelected={canTrain === answer}
+            disabled={!isAsked}
+            style={styles.oneOfThree}
+            onPress={() => change({ canTrain })}
+          />
+        ))}
+      </View>
+    </Question>
+  );
+};

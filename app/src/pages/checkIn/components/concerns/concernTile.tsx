@@ -1,0 +1,38 @@
+import { useWindowDimensions } from "react-native";
+import { Touchable } from "../../../../components/button/touchable";
+import { useChipStyles } from "../../../../components/chip/chipStyles";
+import { switchedOn } from "../../../../components/chip/switchedOn";
+import { Icon, type IconName } from "../../../../components/icon/icon";
+import { Text } from "../../../../components/text/text";
+import { useFontScale, useTheme } from "../../../../themes/useTheme";
+import { useConcernStyles } from "./concernStyles";
+
+/** The least room, at the usual text size, for all four in a row in either language. */
+const ONE_ROW_WIDTH = 375;
+
+interface ConcernTileProps {
+  icon: IconName;
+  label: string;
+  /** The check-in says this. */
+  isOn: boolean;
+  /** Given for a tile that unfolds a field, and left out for one that is the answer itself. */
+  isUnfolded?: boolean;
+  onPress: () => void;
+}
+
+export const ConcernTile = ({ icon, label, isOn, isUnfolded, onPress }: ConcernTileProps) => {
+  const styles = useConcernStyles();
+  const chipStyles = useChipStyles();
+  const theme = useTheme();
+  const isInTwoRows = useWindowDimensions().width / useFontScale() < ONE_ROW_WIDTH;
+  return (
+    <Touchable
+      {...(isUnfolded === undefined ? switchedOn(isOn) : { "aria-expanded": isUnfolded })}
+      onPress={onPress}
+      style={[styles.tile, isInTwoRows && styles.halfTile, isOn && chipStyles.selected]}
+    >
+      <Icon name={isOn ? "checkmark" : icon} size={20} color={isOn ? theme.onAccent : undefined} />
+      <Text style={[styles.tileLabel, isOn && chipStyles.selectedLabel]}>{label}</Text>
+    </Touchable>
+  );
+};

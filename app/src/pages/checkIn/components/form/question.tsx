@@ -1,0 +1,44 @@
+import { useEffect, type ReactNode } from "react";
+import { View, type StyleProp, type ViewStyle } from "react-native";
+import { Card } from "../../../../components/card/card";
+import { useBroughtIntoSight } from "../../../../components/page/reveal";
+import { focusView } from "../../../../device/focus";
+import { useIsSettled } from "../../useIsSettled";
+import { useFormStyles } from "./formStyles";
+
+interface QuestionProps {
+  label: string;
+  /** Submit has been tapped and this is still open, so it stands out. */
+  isMissed?: boolean;
+  /** Each new number brings the card into sight and gives it the focus. */
+  pointedAt: number | undefined;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** A card of the form that can be pointed to. */
+export const Question = ({ label, isMissed, pointedAt, style, children }: QuestionProps) => {
+  const styles = useFormStyles();
+  const view = useBroughtIntoSight(pointedAt);
+  // It may have scrolled to where the second tap of a double tap lands.
+  const isSettled = useIsSettled(pointedAt);
+
+  useEffect(() => {
+    if (pointedAt !== undefined && view.current) focusView(view.current);
+  }, [pointedAt, view]);
+
+  return (
+    <View ref={view} role="group" aria-label={label} tabIndex={-1} collapsable={false}>
+      <Card
+        style={[
+          styles.question,
+          style,
+          isMissed && styles.missed,
+          !isSettled && styles.untouchable,
+        ]}
+      >
+        {children}
+      </Card>
+    </View>
+  );
+};

@@ -1,0 +1,54 @@
+import type { Entry } from "@athlete-monitor/domain/api/wellness";
+import { useAtomValue } from "jotai";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AnswerList } from "../../../components/answers/answerList";
+import { Banner } from "../../../components/banner/banner";
+import { draftOf, fieldsOf, isEditOf, saidIn } from "../../../state/draft";
+import { useSignedIn } from "../../../state/useSignedIn";
+import { answersNotIn } from "../../../sync/answersNotIn";
+import { hasUnsentAnswers, withChangesOf } from "../unsentAnswers";
+import { useIsSettled } from "../useIsSettled";
+import { useFormStyles } from "./form/formStyles";
+
+interface GaveWayBannerProps {
+  entry: Entry;
+}
+
+/** Offers what was typed in a form that gave way to an entry made elsewhere. */
+export const GaveWayBanner = ({ entry }: GaveWayBannerProps) => {
+  const { t } = useTranslation();
+  const styles = useFormStyles();
+  const { draft, sync } = useSignedIn();
+  const stored = useAtomValue(draft.atom);
+  const edit = isEditOf(entry, stored) ? stored : null;
+  const stale = edit ? edit.leftOver : stored;
+  const isOnOffer = stale?.date === entry.date && hasUnsentAnswers(stale, entry);
+  // It can take the form's place at any moment, with a thumb on its way to a slider.
+  const isSettled = useIsSettled(isOnOffer ? 1 : undefined);
+  if (!isOnOffer) return null;
+
+  const unsent = answersNotIn(entry, saidIn(withChangesOf(stale, fieldsOf(entry))));
+  const add = () => {
+    const form = edit ?? draftOf(entry, sync.sightOf(entry.date));
+    draft.set({ ...form, ...withChangesOf(stale, form), leftOver: undefined });
+  };
+  return (
+    <View style={!isSettled && styles.untouchable}>
+      <Banner
+        icon="time-outline"
+        title={t("checkIn.gaveWay")}
+        detail={t("checkIn.gaveWayDetail")}
+        actions={[
+          {
+            label: t("checkIn.discard"),
+            onPress: () => draft.set(edit && { ...edit, leftOver: undefined }),
+          },
+          { label: t("checkIn.useThese"), onPress: add },
+        ]}
+      >
+        {unsent && <AnswerList answers={unsent} />}
+      </Banner>
+    </View>
+  );
+};

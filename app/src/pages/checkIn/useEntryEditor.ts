@@ -1,0 +1,18 @@
+import type { Entry } from "@athlete-monitor/domain/api/wellness";
+import { draftOf } from "../../state/draft";
+import { useSignedIn } from "../../state/useSignedIn";
+import { hasUnsentAnswers } from "./unsentAnswers";
+
+/** Opens and cancels an edit of today's entry. A form that gave way stays on offer through both. */
+export const useEntryEditor = () => {
+  const { draft, sync } = useSignedIn();
+  return {
+    open: (entry: Entry) => {
+      const stale = draft.get();
+      const isOnOffer = stale?.date === entry.date && hasUnsentAnswers(stale, entry);
+      const leftOver = isOnOffer ? { ...stale, leftOver: undefined } : undefined;
+      draft.set({ ...draftOf(entry, sync.sightOf(entry.date)), leftOver });
+    },
+    cancel: () => draft.set(draft.get()?.leftOver ?? null),
+  };
+};

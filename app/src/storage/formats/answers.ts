@@ -1,0 +1,41 @@
+import type { Answers } from "@athlete-monitor/domain/concerns";
+import * as z from "zod";
+import type { FieldsOf } from "../format";
+
+/**
+ * A check-in as the queue, the draft and the records hold it, so a change here raises all three
+ * versions. No limits: whether answers are acceptable is for the server to say.
+ */
+export const answerFields = {
+  sleep: z.number(),
+  fatigue: z.number(),
+  soreness: z.number(),
+  stress: z.number(),
+  mood: z.number(),
+  sleepHours: z.number(),
+  painAreas: z.array(z.string()),
+  painWords: z.string().nullable(),
+  ill: z.boolean(),
+  wantsToTalk: z.boolean(),
+  canTrain: z.string().nullable(),
+  comment: z.string().nullable(),
+} satisfies FieldsOf<Answers>;
+
+/** The versions of a day's entry that a form showed, as the API takes them. */
+export const sightSchema = z.object({
+  basedOn: z.string().nullable(),
+  replaces: z.array(z.string()),
+});
+export type Sight = z.infer<typeof sightSchema>;
+
+/** Version 1 had pain as one text, which becomes the athlete's own words. */
+export const answersFromVersion1 = z
+  .looseObject({ painArea: z.string().nullable() })
+  .transform((answers) => ({
+    ...answers,
+    painAreas: [],
+    painWords: answers.painArea,
+    ill: false,
+    wantsToTalk: false,
+    canTrain: null,
+  }));
