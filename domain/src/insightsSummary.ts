@@ -12,8 +12,10 @@ import {
 import { INSIGHT_WORDS, type InsightWords } from "./insightsWords";
 import type { Language } from "./languages";
 import { loadChangePercent, type LoadDay } from "./load";
+import type { LowAnswer } from "./wellness";
 
 const MOST_NAMED = 6;
+const MOST_ANSWERS = 2;
 
 const dayOf = ({ locale }: InsightWords, date: CalendarDate) =>
   new Date(date).toLocaleDateString(locale, { day: "numeric", month: "long", timeZone: "UTC" });
@@ -29,18 +31,25 @@ const loadChange = (words: InsightWords, acwr: number) => {
   return percent > 0 ? words.above(percent) : words.below(-percent);
 };
 
+/** The lowest few, a short night first: "hours slept 3, mood 1 (usually 4)". */
+const lowAnswersPhrase = (words: InsightWords, lowAnswers: readonly LowAnswer[]) => {
+  const names: Record<string, string> = words.items;
+  const weight = ({ item, score }: LowAnswer) => (item === "sleepHours" ? 0 : score);
+  return [...lowAnswers]
+    .sort((a, b) => weight(a) - weight(b))
+    .slice(0, MOST_ANSWERS)
+    .map(({ item, score, usual }) => {
+      const was = usual === null ? "" : words.usuallyAside(usual);
+      return `${names[item]} ${score.toLocaleString(words.locale)}${was}`;
+    })
+    .join(", ");
+};
+
 /** Nothing for a ratio that is still high, which the change in load says better. */
 const flagPhrase = (words: InsightWords, flag: FlagSummary, { riskBand }: AthleteFacts) => {
   const { kind, date, days, total, usual, editedTo, isResolved } = flag;
   if (FLAG_RULES[kind].raisedBy === "ratio" && riskBand === "high") return [];
-  const answers = Object.entries(words.items)
-    .flatMap(([item, name]) => {
-      const low = flag.lowAnswers.find((answer) => answer.item === item);
-      if (!low) return [];
-      const was = low.usual === null ? "" : words.usuallyAside(low.usual);
-      return `${name} ${low.score.toLocaleString(words.locale)}${was}`;
-    })
-    .join(", ");
+  const answers = lowAnswersPhrase(words, flag.lowAnswers);
   const mention = { day: dayOf(words, date), days, total, answers };
   const phrase =
     FLAG_WORDS[kind].phrase[words.language](mention) + (flag.cannotTrain ? words.cannotTrain : "");

@@ -34,13 +34,13 @@ test("without a model, rules say what changed, by how much and whom to talk to",
     text:
       "Talk to Athlete 01 before the next session.\n" +
       "Pain reported on 9 March. Wellness 11 of 25 on 9 March, usually 20. " +
-      "Sleep quality 1 (usually 4), fatigue 2 (usually 4), muscle soreness 2 (usually 4) on 9 March. " +
+      "Sleep quality 1 (usually 4), fatigue 2 (usually 4) on 9 March. " +
       "7-day load is 60% above the 4-week average (3,200 against 2,000).",
   });
   expect((await generate(coach, tired, "pt")).text).toBe(
     "Converse com Athlete 01 antes da próxima sessão.\n" +
       "Dor relatada em 9 de março. Bem-estar 11 de 25 em 9 de março, o habitual é 20. " +
-      "Qualidade do sono 1 (habitual: 4), fadiga 2 (habitual: 4), dor muscular 2 (habitual: 4) em 9 de março. " +
+      "Qualidade do sono 1 (habitual: 4), fadiga 2 (habitual: 4) em 9 de março. " +
       "Carga de 7 dias 60% acima da média de 4 semanas (3.200 contra 2.000).",
   );
   expect(await generate(coach, steady)).toMatchObject({
@@ -56,7 +56,7 @@ test("without a model, rules say what changed, by how much and whom to talk to",
       "2 of 2 checked in on 9 March; mean wellness 15 of 25, usually 20.\n\n" +
       "Talk to these athletes first:\n" +
       "• Athlete 01: pain reported on 9 March; wellness 11 of 25 on 9 March, usually 20; " +
-      "sleep quality 1 (usually 4), fatigue 2 (usually 4), muscle soreness 2 (usually 4) on 9 March; " +
+      "sleep quality 1 (usually 4), fatigue 2 (usually 4) on 9 March; " +
       "7-day load is 60% above the 4-week average.",
     parts: [{ athleteId: null }, { text: "Athlete 01", athleteId: tired.id }, { athleteId: null }],
   });
