@@ -1,17 +1,17 @@
 import { NO_PARTICULARS, type Flag } from "@athlete-monitor/domain/api/flags";
 import type { Entry } from "@athlete-monitor/domain/api/wellness";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
-import { NO_CONCERNS } from "@athlete-monitor/domain/concerns";
+import { NO_CONCERNS, type Answers } from "@athlete-monitor/domain/concerns";
 import { ruleOf, type FlagKind } from "@athlete-monitor/domain/flags/kinds";
 
 /** Today's answers without those that the card's lines tell. Marking takes some lines away. */
-export const answersBesideFlags = (entry: Entry, onCard: readonly Flag[]): Entry => {
+export const answersBesideFlags = (entry: Entry, onCard: readonly Flag[]): Answers => {
   const isTold = (kind: FlagKind) =>
     onCard.some((flag) => flag.kind === kind && flag.date === entry.date);
   const { painAreas, painWords, ill, canTrain, wantsToTalk, comment } = NO_CONCERNS;
   return {
     ...entry,
-    ...(isTold("pain_reported") && { painAreas, painWords, painArea: null, canTrain }),
+    ...(isTold("pain_reported") && { painAreas, painWords, canTrain }),
     ...(isTold("illness_reported") && { ill, canTrain }),
     ...(isTold("wants_to_talk") && { wantsToTalk }),
     ...(isTold("comment_left") && { comment }),
