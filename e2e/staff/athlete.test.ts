@@ -131,7 +131,7 @@ test("a chart shows the usual, and a day's value for a tap or a key, with nothin
 
   const before = await total.boundingBox();
   await total.tap({ position: { x: 24, y: 80 } });
-  await total.getByText("Tue 10 Feb 20").waitFor();
+  await total.getByText(/^Tue 10 Feb:\s*20$/).waitFor();
   expect(await reading(chart(phone, "Mood. Usual 4"))).toBe("Tue 10 Feb: 4");
   await total.press("ArrowRight");
   await expect.poll(() => reading(total)).toBe("Wed 11 Feb: none");
@@ -174,8 +174,8 @@ test("daily load has its own scale under the weekly lines, and all three are rea
   await expect
     .poll(() => reading(load))
     .toBe("Sun 8 Mar: Acute, last 7 days 3,000; Chronic, weekly average 750; Daily load 500");
-  const lastBar = await load.locator("rect").last().boundingBox();
-  expect(lastBar?.height).toBeGreaterThan(60);
+  const sundaysBar = await load.locator("rect").nth(-2).boundingBox();
+  expect(sundaysBar?.height).toBeGreaterThan(60);
   await phone.sees("The ratio needs 21 days");
 });
 
@@ -191,6 +191,9 @@ test("unresolved pain older than 28 days is on the athlete's page, and is marked
   await today.getByText("Seen by Coach").waitFor();
   expect(await cardOf(club.coach, club.athlete)).toMatchObject({ isNew: false });
   await today.getByText("Left knee").waitFor();
+  // The silent weeks are one line of the card, and not a line a day below it.
+  await today.getByText(/No check-in.*34 days/).waitFor();
+  await section(phone, "Earlier flags").getByText("None.").waitFor();
 });
 
 test("the page says each thing once, before a mark and after it", async () => {

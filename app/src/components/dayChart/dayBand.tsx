@@ -1,6 +1,6 @@
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { Fragment } from "react";
-import Svg, { Circle, Line, Rect, Text as SvgText } from "react-native-svg";
+import Svg, { Circle, Line, Text as SvgText } from "react-native-svg";
 import { useFormats } from "../../locales/useFormats";
 import { useTheme } from "../../themes/useTheme";
 import { ChartMarks, type Series } from "./chartMarks";
@@ -47,13 +47,7 @@ export const DayBand = (props: DayBandProps) => {
 
   return (
     <Svg width={width} height={height}>
-      <Rect
-        x={x(chosen) - dayWidth / 2}
-        width={dayWidth}
-        height={baseline + 4}
-        rx={3}
-        fill={theme.line}
-      />
+      <Line x1={x(chosen)} x2={x(chosen)} y1={0} y2={baseline + 5} stroke={theme.outline} />
       {ticks.map((tick) => (
         <Fragment key={tick}>
           <Line x1={left} x2={width} y1={y(tick)} y2={y(tick)} stroke={theme.line} />

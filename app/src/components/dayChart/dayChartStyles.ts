@@ -10,6 +10,8 @@ export const useDayChartStyles = themedStyles(() => ({
     justifyContent: "space-between",
     columnGap: SIZES.gap,
   },
+  day: { flexDirection: "row", alignItems: "baseline", gap: 4, flexGrow: 1, flexShrink: 1 },
+  dayName: { flexShrink: 1 },
   keyed: { flexDirection: "row", alignItems: "center", gap: 6 },
   seriesName: { flex: 1 },
   seriesValue: { textAlign: "right" },

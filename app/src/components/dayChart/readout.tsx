@@ -7,7 +7,7 @@ import { useDayChartStyles } from "./dayChartStyles";
 import { UsualKey } from "./usual";
 
 // Room for the longest date and value, so that no day wraps a row that another does not.
-const DAY_WIDTH = 140;
+const DAY_WIDTH = 150;
 const VALUE_WIDTH = 54;
 
 interface DayReadoutProps {
@@ -19,13 +19,15 @@ interface DayReadoutProps {
 
 export const DayReadout = ({ day, value, usual }: DayReadoutProps) => {
   const styles = useDayChartStyles();
-  const width = DAY_WIDTH * useFontScale();
+  const flexBasis = DAY_WIDTH * useFontScale();
   return (
     <View style={styles.readout}>
-      <Text kind="quiet" numberOfLines={1} style={{ flexBasis: width, flexGrow: 1, flexShrink: 1 }}>
-        {day}
-        {value !== undefined && <Text kind="value">{` ${value}`}</Text>}
-      </Text>
+      <View style={[styles.day, { flexBasis }]}>
+        <Text kind="quiet" numberOfLines={1} style={styles.dayName}>
+          {value === undefined ? day : `${day}:`}
+        </Text>
+        {value !== undefined && <Text kind="value">{value}</Text>}
+      </View>
       {usual !== null && <UsualKey usual={usual} />}
     </View>
   );

@@ -63,13 +63,13 @@ const AthletePage = ({ navigation, route }: ScreenProps<"Athlete">) => {
               <TodayCard card={athlete.card} entries={athlete.entries} today={athlete.today} />
               {lastDay && <WorkloadCard day={lastDay} unrated={athlete.unrated} />}
               <LatestInsight athleteId={athleteId} />
-              <EarlierFlags days={athlete.flagDays} />
             </>
           )}
           {/* Hidden, never removed or moved, so that a half-written note survives any view and width. */}
           <View style={isOnlyNotes || (isWide && athlete) ? styles.view : styles.hidden}>
             <NotesView athleteId={athleteId} isMainAction={isOnlyNotes} />
           </View>
+          {athlete && shows("today") && <EarlierFlags days={athlete.flagDays} />}
         </View>
         <View style={[styles.view, isWide && styles.chartsColumn]}>
           <OnOneDay>

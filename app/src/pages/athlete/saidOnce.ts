@@ -1,8 +1,8 @@
-import { NO_PARTICULARS, type Flag } from "@athlete-monitor/domain/api/flags";
+import { NO_PARTICULARS, type Flag, type FlagChip } from "@athlete-monitor/domain/api/flags";
 import type { Entry } from "@athlete-monitor/domain/api/wellness";
-import type { CalendarDate } from "@athlete-monitor/domain/calendar";
+import { datesEnding, type CalendarDate } from "@athlete-monitor/domain/calendar";
 import { NO_CONCERNS, type Answers } from "@athlete-monitor/domain/concerns";
-import { ruleOf, type FlagKind } from "@athlete-monitor/domain/flags/kinds";
+import { isAbsence, ruleOf, type FlagKind } from "@athlete-monitor/domain/flags/kinds";
 
 /** Today's answers without those that the card's lines tell. Marking takes some lines away. */
 export const answersBesideFlags = (entry: Entry, onCard: readonly Flag[]): Answers => {
@@ -23,6 +23,13 @@ const tellsAllOf = (chip: Flag, flag: Flag) =>
   chip.id === flag.id &&
   chip.painArea === flag.painArea &&
   chip.lowAnswers.length === flag.lowAnswers.length;
+
+/** "No check-in, 3 days" leaves nothing to say of those days, where pain or a ratio can vary. */
+const countsAbsence = (chip: FlagChip, flag: Flag) =>
+  isAbsence(chip.kind) &&
+  isAbsence(flag.kind) &&
+  !flag.checkedInLate &&
+  datesEnding(chip.date, chip.days).includes(flag.date);
 
 /** A comment that was stored before comments raised flags is listed as though it had one. */
 const commentLine = ({ date, comment, syncedLate }: Entry): Flag => ({
@@ -45,7 +52,7 @@ const rankOfKind = ({ kind }: Flag) => ruleOf(kind)?.rank ?? Number.MAX_SAFE_INT
 /** Those of `dates` that have a flag which the card does not tell, each with its flags. */
 export const flagsByDay = (
   dates: readonly CalendarDate[],
-  { flags, entries, onCard }: { flags: Flag[]; entries: Entry[]; onCard: Flag[] },
+  { flags, entries, onCard }: { flags: Flag[]; entries: Entry[]; onCard: FlagChip[] },
 ) =>
   dates.flatMap((date) => {
     const raised = flags.filter((flag) => flag.date === date);
@@ -54,7 +61,7 @@ export const flagsByDay = (
       raised.push(commentLine(entry));
     }
     const untold = raised
-      .filter((flag) => !onCard.some((chip) => tellsAllOf(chip, flag)))
+      .filter((flag) => !onCard.some((chip) => tellsAllOf(chip, flag) || countsAbsence(chip, flag)))
       .sort((a, b) => rankOfKind(a) - rankOfKind(b));
     return untold.length > 0 ? { date, flags: untold } : [];
   });

@@ -1,6 +1,7 @@
 import type { AthleteCard } from "@athlete-monitor/domain/api/monitoring";
 import type { Entry } from "@athlete-monitor/domain/api/wellness";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
+import { isAbsence } from "@athlete-monitor/domain/flags/kinds";
 import { TOTAL_RANGE } from "@athlete-monitor/domain/wellness";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -26,6 +27,7 @@ export const TodayCard = ({ card, entries, today }: TodayCardProps) => {
   // The card's own entry, so that a mark covers the very answers that are shown.
   const entry = card ? card.entry : entries.find(({ date }) => date === today);
   const flags = card?.flags ?? [];
+  const isFlaggedMissing = flags.some(({ kind, date }) => isAbsence(kind) && date === today);
   return (
     <Card role="region" aria-label={t("athlete.checkIn")}>
       <View style={styles.headingRow}>
@@ -37,7 +39,9 @@ export const TodayCard = ({ card, entries, today }: TodayCardProps) => {
           </Text>
         )}
       </View>
-      {!entry && <Text kind="quiet">{t(card ? "athlete.noCheckIn" : "athlete.hasLeft")}</Text>}
+      {!entry && !isFlaggedMissing && (
+        <Text kind="quiet">{t(card ? "athlete.noCheckIn" : "athlete.hasLeft")}</Text>
+      )}
       <FlagLines flags={flags} today={today} />
       {card && <MarkCard card={card} />}
       {entry && <AnswerList answers={answersBesideFlags(entry, flags)} />}
