@@ -20,9 +20,13 @@ export const dateIn = (timeZone: string, instant: number): CalendarDate =>
 
 /** The instant of a wall-clock hour. An hour that daylight saving skips gives the next one. */
 export const hourIn = (timeZone: string, date: CalendarDate, hour: number): number => {
-  const wallClock = Date.parse(date) + hour * HOUR_MS;
+  const wallClock = Date.parse(date) + Math.round(hour * HOUR_MS);
   return wallClock + (moment.tz.zone(timeZone)?.parse(wallClock) ?? 0) * MINUTE_MS;
 };
+
+/** The instant of a wall-clock time that is given as `HH:mm`. */
+export const timeIn = (timeZone: string, date: CalendarDate, time: string): number =>
+  hourIn(timeZone, date, Number(time.slice(0, 2)) + Number(time.slice(3)) / 60);
 
 /** The first instant of the day after `date`: when its edit window closes. */
 export const endOfDay = (timeZone: string, date: CalendarDate): number =>

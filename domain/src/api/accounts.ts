@@ -36,6 +36,8 @@ export const meAnswer = z.object({
   role: z.enum(ROLES).nullable(),
   /** True after a magic link, and for an account with no password. */
   canResetPassword: z.boolean(),
+  /** The last request to delete the user's records in this team. Nothing saved before it is taken. */
+  dataDeletedAt: z.string().nullable(),
 });
 export type Me = z.infer<typeof meAnswer>;
 

@@ -186,6 +186,11 @@ export const CALLS = {
     summary: "Correct a session",
     params: idParams, body: sessions.sessionBody, answer: sessions.sessionSchema,
   },
+  changeSession: {
+    method: "PATCH", path: "/sessions/:id", access: "staff",
+    summary: "Change some of a session, and leave the rest as it now is",
+    params: idParams, body: sessions.sessionChangeBody, answer: sessions.sessionSchema,
+  },
   deleteSession: {
     method: "DELETE", path: "/sessions/:id", access: "staff",
     summary: "Delete a session and its ratings",

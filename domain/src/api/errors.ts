@@ -17,6 +17,7 @@ export const ERROR_STATUS = {
   owner_must_delete_team: 409,
   magic_links_off: 409,
   card_changed: 409,
+  rating_changed: 409,
   too_large: 413,
   edit_window_closed: 422,
   session_in_future: 422,
@@ -24,6 +25,7 @@ export const ERROR_STATUS = {
   too_many_attempts: 429,
   insight_limit: 429,
   server_error: 500,
+  still_running: 503,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;

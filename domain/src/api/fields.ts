@@ -1,5 +1,6 @@
 import * as z from "zod";
 import { findTimeZone } from "../teamDay";
+import { parseTimeOfDay } from "../typed";
 
 /** Longest texts, in code points. */
 export const TEXT_LIMITS = {
@@ -17,6 +18,9 @@ export const TEXT_LIMITS = {
 export const BODY_LIMIT_BYTES = 64 * 1024;
 /** Every answer carries the server's clock, in epoch milliseconds, under this header. */
 export const SERVER_TIME_HEADER = "x-server-time";
+
+/** A write that is sent again with the same UUID under this header happens once, and gets the same answer. */
+export const REPEAT_KEY_HEADER = "idempotency-key";
 
 export const countCodePoints = (text: string): number => Array.from(text).length;
 
@@ -55,6 +59,13 @@ export const dateField = z.iso
   .refine((date) => date >= "2000" && date < "3000", "must be between the years 2000 and 2999");
 
 export const instantField = z.iso.datetime({ offset: true });
+
+/** A time of day, cleaned to `HH:mm`. */
+export const timeField = z
+  .string()
+  .max(20)
+  .transform((typed) => parseTimeOfDay(typed) ?? "")
+  .refine(Boolean, { message: "must be a time such as 07:30", params: { problem: "time" } });
 
 export const timeZoneField = z
   .string()

@@ -1,27 +1,46 @@
 import * as z from "zod";
 import { MINUTES_RANGE, RPE_RANGE } from "../load";
-import { dateField, idField, openEnum, queuedWriteFields, wholeNumber } from "./fields";
+import {
+  dateField,
+  idField,
+  instantField,
+  openEnum,
+  queuedWriteFields,
+  timeField,
+  wholeNumber,
+} from "./fields";
 
 export const SESSION_TYPES = ["training", "match", "gym", "rehab", "other"] as const;
 export type SessionType = (typeof SESSION_TYPES)[number];
 export const LOAD_STATUSES = ["pending", "rated", "skipped"] as const;
 export type LoadStatus = (typeof LOAD_STATUSES)[number];
-const SESSION_MAX_ATHLETES = 1000;
+export const SESSION_MAX_ATHLETES = 1000;
 export const SESSIONS_PAGE_SIZE = 30;
 
 export const sessionBody = z.object({
   date: dateField,
   type: z.enum(SESSION_TYPES),
+  /** On the team's clock. */
+  startTime: timeField.nullish(),
   plannedMinutes: wholeNumber(MINUTES_RANGE),
   athleteIds: z.array(idField).min(1).max(SESSION_MAX_ATHLETES),
 });
 /** The caller's `id` makes a second save harmless. */
 export const newSessionBody = sessionBody.extend({ id: idField.optional() });
 
+const someAthletes = z.array(idField).max(SESSION_MAX_ATHLETES).optional();
+/** Only what is to change, so that a colleague's changes to the rest stay. */
+export const sessionChangeBody = sessionBody
+  .omit({ athleteIds: true })
+  .partial()
+  .extend({ addAthleteIds: someAthletes, removeAthleteIds: someAthletes });
+
 const ratingFields = z.object({
   rpe: wholeNumber(RPE_RANGE).optional(),
   minutes: wholeNumber(MINUTES_RANGE).optional(),
   skipped: z.boolean().optional(),
+  /** The `updatedAt` that the form showed. If given, a rating that has changed since is a 409. */
+  basedOn: instantField.nullish(),
 });
 
 /** Either `rpe` and `minutes`, or `skipped: true`. */
@@ -42,6 +61,12 @@ export const sessionLoadSchema = z.object({
   status: openEnum(LOAD_STATUSES),
   /** Null until someone rates or skips it. */
   updatedAt: z.string().nullable(),
+  /** Staff entered what stands. */
+  isByStaff: z.boolean(),
+  /** The athlete's own arrived after staff's, and no staff entry has followed it. */
+  isDisputed: z.boolean(),
+  /** What the athlete gave, while staff's differing entry stands. A null `rpe` is a skip. */
+  overruled: z.object({ rpe: z.number().nullable(), minutes: z.number() }).nullable(),
 });
 export type SessionLoad = z.infer<typeof sessionLoadSchema>;
 
@@ -50,6 +75,7 @@ export const ratingAnswer = z.object({ applied: z.boolean(), sessionLoad: sessio
 const sessionFacts = {
   date: z.string(),
   type: openEnum(SESSION_TYPES),
+  startTime: z.string().nullable(),
   plannedMinutes: z.number(),
 };
 
@@ -65,6 +91,7 @@ const sessionSummarySchema = z.object({
   ...sessionFacts,
   athletes: z.number(),
   unrated: z.number(),
+  disputed: z.number(),
 });
 
 export const sessionsQuery = z.object({

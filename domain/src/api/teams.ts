@@ -1,5 +1,6 @@
 import * as z from "zod";
 import { ROLES } from "../roles";
+import { comparableText } from "../typed";
 import { TEXT_LIMITS, idField, requiredText, timeZoneField, wholeNumber } from "./fields";
 
 export const INVITE_CODE_LENGTH = 6;
@@ -24,9 +25,8 @@ export type Team = z.infer<typeof teamSchema>;
 
 export const deleteTeamBody = z.object({ confirmName: requiredText(TEXT_LIMITS.teamName) });
 
-const comparable = (name: string) => name.normalize().trim().replace(/\s+/g, " ").toLowerCase();
 export const confirmsTeamName = (typed: string, teamName: string): boolean =>
-  comparable(typed) === comparable(teamName);
+  comparableText(typed) === comparableText(teamName);
 
 export const inviteBody = z
   .object({

@@ -12,6 +12,7 @@ export interface TeamCaller {
   role: Role;
   team: Team;
   catchUpDueAt: number;
+  dataDeletedAt: number | null;
 }
 
 export interface Caller {
@@ -37,7 +38,7 @@ const selectCaller = prepared((db, { accessHash, now }: { accessHash: string; no
     .innerJoin("users", "users.id", "signIns.userId")
     .leftJoin("teams", "teams.id", "memberships.teamId")
     .select(["signInId", "canResetPassword", "users.id", "email", "displayName", "passwordHash"])
-    .select(["role", "teamId", "name", "sport", "timezone", "catchUpDueAt"])
+    .select(["role", "teamId", "name", "sport", "timezone", "catchUpDueAt", "dataDeletedAt"])
     .where("accessHash", "=", accessHash)
     .where("accessExpiresAt", ">", now),
 );
@@ -53,7 +54,13 @@ export const findCaller = async (db: Db, token: string, now: number): Promise<Ca
     user: { id, email, displayName },
     canResetPassword: row.canResetPassword === 1 || row.passwordHash === null,
     member: hasTeam
-      ? { userId: id, role, team: { id: teamId, name, sport, timezone }, catchUpDueAt }
+      ? {
+          userId: id,
+          role,
+          team: { id: teamId, name, sport, timezone },
+          catchUpDueAt,
+          dataDeletedAt: row.dataDeletedAt,
+        }
       : null,
   };
 };

@@ -4,6 +4,7 @@ import type { Context } from "../context/context";
 import { Refusal } from "../http/refusal";
 import type { App } from "../http/route";
 import { findCaller, type Caller } from "./caller";
+import { findEarlier } from "./repeats";
 
 declare module "fastify" {
   interface FastifyContextConfig {
@@ -12,6 +13,8 @@ declare module "fastify" {
   interface FastifyRequest {
     /** Set whenever a valid token came with the request, on a public route too. */
     caller: Caller | null;
+    /** Set when this repeats a write. No handler runs for it, so it needs no access. */
+    earlier: { answer: string | null } | undefined;
   }
 }
 
@@ -28,6 +31,7 @@ export const guardRoutes = (app: App, context: Context): void => {
   });
 
   app.decorateRequest("caller", null);
+  app.decorateRequest("earlier");
   app.addHook("onRequest", async (request, reply) => {
     const now = context.now();
     const [, token] = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "") ?? [];
@@ -35,7 +39,8 @@ export const guardRoutes = (app: App, context: Context): void => {
     await limitRate.call(app, request, reply);
 
     const { access } = request.routeOptions.config;
-    if (access === "public") return;
+    request.earlier = await findEarlier(context, request);
+    if (access === "public" || request.earlier) return;
     if (!request.caller) throw new Refusal("unauthorized");
     const role = request.caller.member?.role ?? null;
     if (!access || !isAdmitted(access, role)) throw new Refusal("forbidden");

@@ -7,8 +7,10 @@ import type {
   JsonCallName,
 } from "@athlete-monitor/domain/api/request";
 import type { FastifyReply } from "fastify";
+import type { Context } from "../context/context";
 import type { App } from "../http/route";
 import type { Caller, TeamCaller } from "./caller";
+import { answerOnce } from "./repeats";
 
 /** What the guard has made sure of by the time a handler runs. */
 type Identity<Access> = Access extends "public"
@@ -28,7 +30,7 @@ export type Handlers = {
 export type Routes = Partial<Handlers>;
 
 /** Registers every call of the table. Call it after `guardRoutes`. */
-export const serveCalls = (app: App, handlers: Handlers): void => {
+export const serveCalls = (app: App, context: Context, handlers: Handlers): void => {
   for (const name of Object.keys(CALLS) as CallName[]) {
     const { method, path, access, summary, params, query, body, answer }: Call = CALLS[name];
     const handle = handlers[name] as (request: object, reply: FastifyReply) => Promise<unknown>;
@@ -47,8 +49,11 @@ export const serveCalls = (app: App, handlers: Handlers): void => {
         ...(body && { body }),
         ...(isJson && { response: { 200: answer, "4xx": errorAnswer } }),
       },
-      handler: ({ params, query, body, caller }, reply) =>
-        handle({ params, query, body, caller, member: caller?.member }, reply),
+      handler: (request, reply) => {
+        const { params, query, body, caller } = request;
+        const parts = { params, query, body, caller, member: caller?.member };
+        return answerOnce(context, request, () => handle(parts, reply));
+      },
     });
   }
 };

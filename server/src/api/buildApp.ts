@@ -91,7 +91,7 @@ export const buildApp = (context: Context, webRoot: string): App => {
       const member = routeOptions.config.access === "public" ? null : caller?.member;
       if (member && member.catchUpDueAt <= now()) await catchUpTeam(context, member.team.id);
     });
-    serveCalls(scope, handlersOf(context, scope));
+    serveCalls(scope, context, handlersOf(context, scope));
     scope.get("/openapi.json", { config: { access: "public" }, schema: { hide: true } }, async () =>
       app.swagger(),
     );

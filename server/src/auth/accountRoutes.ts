@@ -13,6 +13,7 @@ const describeCaller = ({ user, member, canResetPassword }: Caller): Me => ({
   team: member?.team ?? null,
   role: member?.role ?? null,
   canResetPassword,
+  dataDeletedAt: member?.dataDeletedAt ? new Date(member.dataDeletedAt).toISOString() : null,
 });
 
 export const accountRoutes = (context: Context) => {

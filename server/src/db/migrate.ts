@@ -4,6 +4,7 @@ import { push } from "./migrations/002Push";
 import { deviceKeys } from "./migrations/003DeviceKeys";
 import { flags } from "./migrations/004Flags";
 import { marks } from "./migrations/005Marks";
+import { repeats } from "./migrations/006Repeats";
 import type { Db } from "./tables";
 
 const UNKNOWN_MIGRATION = /previously executed migration \S+ is missing/;
@@ -16,6 +17,7 @@ export const migrate = async (db: Db, isSqlite: boolean): Promise<void> => {
     "003DeviceKeys": deviceKeys,
     "004Flags": flags(isSqlite),
     "005Marks": marks,
+    "006Repeats": repeats,
   };
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
   const { error } = await migrator.migrateToLatest();

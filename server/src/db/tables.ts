@@ -46,6 +46,8 @@ export interface Tables {
   };
   magicLinks: { tokenHash: string; userId: string; expiresAt: Instant };
   attempts: { key: string; count: number; expiresAt: Instant };
+  /** `answer` is sealed with what only its caller knows, and is null while the write is under way. */
+  answeredWrites: { keyHash: string; answer: string | null; expiresAt: Instant };
   teams: {
     id: string;
     name: string;
@@ -104,6 +106,7 @@ export interface Tables {
     teamId: string;
     date: CalendarDate;
     type: SessionType;
+    startTime: string | null;
     plannedMinutes: number;
     createdBy: string | null;
     createdAt: Instant;
@@ -118,6 +121,10 @@ export interface Tables {
     load: number;
     status: LoadStatus;
     enteredBy: string | null;
+    /** The athlete's own rating, while staff's differing one stands. */
+    overruled: Json | null;
+    /** Theirs came after staff's, so staff have yet to weigh it. */
+    isDisputed: Bit;
     updatedAt: Instant | null;
   };
   /**

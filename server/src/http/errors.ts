@@ -28,7 +28,7 @@ export const sendError = (
   reply: FastifyReply,
 ): void => {
   const { statusCode, code, message, field } = refusalFor(error);
-  if (statusCode >= 500) {
+  if (code === "server_error") {
     request.log.error({ route: request.routeOptions.url, ...loggable(error) }, "request failed");
   }
   reply.code(statusCode).type("application/json").send({ error: { code, message, field } });

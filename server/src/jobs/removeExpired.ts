@@ -1,6 +1,13 @@
 import type { Context } from "../context/context";
 
-const TABLES = ["signIns", "invites", "attempts", "magicLinks", "ratingPrompts"] as const;
+const TABLES = [
+  "signIns",
+  "invites",
+  "attempts",
+  "answeredWrites",
+  "magicLinks",
+  "ratingPrompts",
+] as const;
 
 /** Only frees the space: every reader checks for expiry itself. */
 export const removeExpired = async ({ transact, now }: Context): Promise<void> => {

@@ -4,6 +4,7 @@ import { dateIn } from "@athlete-monitor/domain/teamDay";
 import type { Routes } from "../access/serveCalls";
 import type { Context } from "../context/context";
 import { describeLoad, saveRating } from "./ratings";
+import { LATEST_START_FIRST } from "./sessionQueries";
 
 /** Coming sessions are listed so that a phone can prompt for them while it is offline. */
 const DAYS_AHEAD = 7;
@@ -16,19 +17,20 @@ export const ratingRoutes = ({ db, transact, now, live }: Context) =>
         .selectFrom("sessionLoads")
         .innerJoin("sessions", "sessions.id", "sessionLoads.sessionId")
         .selectAll("sessionLoads")
-        .select(["type", "plannedMinutes"])
+        .select(["type", "startTime", "plannedMinutes"])
         .where("sessionLoads.teamId", "=", team.id)
         .where("athleteId", "=", userId)
         .where((eb) =>
           eb.between("sessionLoads.date", chronicWindowStart(today), addDays(today, DAYS_AHEAD)),
         )
         .orderBy("sessionLoads.date", "desc")
+        .orderBy(LATEST_START_FIRST)
         .orderBy("createdAt", "desc")
         .execute();
       return {
         loads: rows.map((row) => {
-          const { date, type, plannedMinutes } = row;
-          return { ...describeLoad(row), date, type, plannedMinutes };
+          const { date, type, startTime, plannedMinutes } = row;
+          return { ...describeLoad(row), date, type, startTime, plannedMinutes };
         }),
       };
     },
@@ -36,7 +38,7 @@ export const ratingRoutes = ({ db, transact, now, live }: Context) =>
     saveRating: async ({ member, params, body }) => {
       const answer = await transact((trx) => saveRating(trx, member, params.id, body, now));
       const { athleteId } = answer.sessionLoad;
-      if (answer.applied) live.publish({ kind: "changed", teamId: member.team.id, athleteId });
+      live.publish({ kind: "changed", teamId: member.team.id, athleteId });
       return answer;
     },
   }) satisfies Routes;

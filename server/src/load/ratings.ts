@@ -14,6 +14,19 @@ import { beginQueuedWrite } from "../access/queuedWrites";
 import type { Scope } from "../teams/memberships";
 import { recomputeLoad } from "./recompute";
 
+type Load = Tables["sessionLoads"];
+type Given = Pick<Load, "rpe" | "minutes">;
+
+/** An author whose account is closed was staff, since an athlete's loads go with their account. */
+const isByStaff = ({ status, enteredBy, athleteId }: Load) =>
+  status !== "pending" && enteredBy !== athleteId;
+
+/** The athlete's own rating as it is kept beside staff's, or null when the two agree. */
+const overruledBy = (staffs: Given, own: Given | null) =>
+  own && (own.rpe !== staffs.rpe || (own.rpe !== null && own.minutes !== staffs.minutes))
+    ? JSON.stringify({ rpe: own.rpe, minutes: own.minutes })
+    : null;
+
 export const describeLoad = (row: Tables["sessionLoads"]): SessionLoad => ({
   id: row.id,
   athleteId: row.athleteId,
@@ -22,6 +35,9 @@ export const describeLoad = (row: Tables["sessionLoads"]): SessionLoad => ({
   load: row.load,
   status: row.status,
   updatedAt: row.updatedAt === null ? null : new Date(row.updatedAt).toISOString(),
+  isByStaff: isByStaff(row),
+  isDisputed: row.isDisputed === 1,
+  overruled: row.overruled === null ? null : (JSON.parse(row.overruled) as Given),
 });
 
 const selectPending = prepared(
@@ -42,7 +58,7 @@ export const countUnrated = async (db: Db, scope: Scope, date: CalendarDate) => 
   return counts;
 };
 
-/** Rates or skips a session, as its athlete or as staff. The newest stamp wins. */
+/** Rates or skips a session, as its athlete or as staff. The newest stamp wins, but staff never lose sight of the athlete's own. */
 export const saveRating = async (
   trx: Db,
   { team, userId, role }: Pick<TeamCaller, "team" | "userId" | "role">,
@@ -63,22 +79,42 @@ export const saveRating = async (
 
   // Again, now that no other write can come between.
   const stored = await find();
-  if (isResend || !supersedes(savedAt, stored.updatedAt)) {
-    return { applied: false, sessionLoad: describeLoad(stored) };
+  const store = async (values: Partial<Load>) => {
+    await trx.updateTable("sessionLoads").set(values).where("id", "=", id).execute();
+    return describeLoad({ ...stored, ...values });
+  };
+  const current = describeLoad(stored);
+  if (isResend) return { applied: false, sessionLoad: current };
+  if (
+    rating.basedOn !== undefined &&
+    (rating.basedOn && Date.parse(rating.basedOn)) !== stored.updatedAt
+  ) {
+    throw new Refusal("rating_changed", "The rating has changed since this version. Read it again");
   }
   const { rpe = null, minutes = stored.minutes } = rating;
+  const isOwn = athleteId === userId;
+  if (!supersedes(savedAt, stored.updatedAt)) {
+    if (!isOwn || !current.isByStaff) return { applied: false, sessionLoad: current };
+    const overruled = overruledBy(stored, { rpe, minutes });
+    return {
+      applied: false,
+      sessionLoad: await store({ overruled, isDisputed: overruled ? 1 : 0 }),
+    };
+  }
   if (stored.date > dateIn(team.timezone, now)) {
     throw new Refusal("session_in_future", "A session cannot be rated before its day");
   }
-  const values = {
+  const own = stored.status === "pending" || current.isByStaff ? current.overruled : stored;
+  const saved = await store({
     rpe,
     minutes,
     load: sessionLoad(rpe ?? 0, minutes),
     status: rpe === null ? "skipped" : "rated",
     enteredBy: userId,
     updatedAt: savedAt,
-  } as const;
-  await trx.updateTable("sessionLoads").set(values).where("id", "=", id).execute();
+    overruled: isOwn ? null : overruledBy({ rpe, minutes }, own),
+    isDisputed: 0,
+  });
   await recomputeLoad(trx, team, athleteId, [stored.date], now);
-  return { applied: true, sessionLoad: describeLoad({ ...stored, ...values }) };
+  return { applied: true, sessionLoad: saved };
 };

@@ -5,10 +5,13 @@ import type { Db } from "../db/tables";
 import { Refusal } from "../http/refusal";
 import { describeLoad } from "./ratings";
 
+/** The two databases sort null to opposite ends. */
+export const LATEST_START_FIRST = sql`coalesce("startTime", '') desc`;
+
 const sessionsOf = (db: Db, teamId: string) =>
   db
     .selectFrom("sessions")
-    .select(["id", "date", "type", "plannedMinutes"])
+    .select(["id", "date", "type", "startTime", "plannedMinutes"])
     .where("teamId", "=", teamId);
 
 export const readSession = async (db: Db, teamId: string, id: string): Promise<Session> => {
@@ -38,10 +41,15 @@ export const listSessions = async (db: Db, teamId: string, offset: number) => {
         .whereRef("sessionLoads.teamId", "=", "sessions.teamId")
         .whereRef("sessionLoads.date", "=", "sessions.date")
         .where("status", "=", sql.lit("pending"));
-      return [loads.as("athletes"), pending.as("unrated")];
+      return [
+        loads.as("athletes"),
+        pending.as("unrated"),
+        loads.where("isDisputed", "=", 1).as("disputed"),
+      ];
     })
-    .$castTo<Omit<Session, "loads"> & { athletes: number; unrated: number }>()
+    .$castTo<Omit<Session, "loads"> & { athletes: number; unrated: number; disputed: number }>()
     .orderBy("date", "desc")
+    .orderBy(LATEST_START_FIRST)
     .orderBy("createdAt", "desc")
     .orderBy("id", "desc")
     .limit(SESSIONS_PAGE_SIZE + 1)

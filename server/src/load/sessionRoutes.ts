@@ -5,7 +5,13 @@ import type { Db } from "../db/tables";
 import { DONE } from "../http/route";
 import { planRatingPrompts } from "../push/ratingPrompts";
 import { listSessions, readSession } from "./sessionQueries";
-import { correctSession, createSession, deleteSession, type SessionChange } from "./sessionWrites";
+import {
+  correctSession,
+  createSession,
+  deleteSession,
+  planAfter,
+  type SessionChange,
+} from "./sessionWrites";
 
 export const sessionRoutes = ({ db, transact, now, live }: Context) => {
   const writeAndTell = async <Change extends SessionChange>(
@@ -34,7 +40,12 @@ export const sessionRoutes = ({ db, transact, now, live }: Context) => {
       writeAndTell(member, (trx) => createSession(trx, member, body, now)),
 
     correctSession: ({ member, params, body }) =>
-      writeAndTell(member, (trx) => correctSession(trx, member, params.id, body, now)),
+      writeAndTell(member, (trx) => correctSession(trx, member, params.id, () => body, now)),
+
+    changeSession: ({ member, params, body }) =>
+      writeAndTell(member, (trx) =>
+        correctSession(trx, member, params.id, (before) => planAfter(body, before), now),
+      ),
 
     deleteSession: async ({ member, params }) => {
       await writeAndTell(member, (trx) => deleteSession(trx, member, params.id, now));

@@ -1,12 +1,18 @@
 import { randomUUID } from "node:crypto";
-import type { Session, sessionBody } from "@athlete-monitor/domain/api/sessions";
+import {
+  SESSION_MAX_ATHLETES,
+  type Session,
+  type SessionType,
+  type sessionBody,
+  type sessionChangeBody,
+} from "@athlete-monitor/domain/api/sessions";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import type * as z from "zod";
 import type { TeamCaller } from "../access/caller";
 import { inBatches } from "../db/batches";
 import { lockTeam } from "../access/locks";
 import type { Db, Tables } from "../db/tables";
-import { Refusal } from "../http/refusal";
+import { Refusal, invalidField } from "../http/refusal";
 import { recomputeLoad } from "./recompute";
 import { readSession } from "./sessionQueries";
 
@@ -37,6 +43,7 @@ const addAthletes = async (
     minutes: plannedMinutes,
     load: 0,
     status: "pending",
+    isDisputed: 0,
   } as const;
   for (const batch of inBatches([...new Set(athleteIds)])) {
     const rows = batch.map((athleteId) => ({ id: randomUUID(), athleteId, ...pending }));
@@ -56,7 +63,7 @@ export const createSession = async (
 ) => {
   const { members } = await lockTeam(trx, team.id);
   if (members.length === 0) throw new Refusal("forbidden");
-  const { date, type, plannedMinutes } = plan;
+  const { date, type, startTime, plannedMinutes } = plan;
   const isNew = await trx
     .insertInto("sessions")
     .values({
@@ -64,6 +71,7 @@ export const createSession = async (
       teamId: team.id,
       date,
       type,
+      startTime,
       plannedMinutes,
       createdBy: userId,
       createdAt: clock(),
@@ -75,20 +83,39 @@ export const createSession = async (
   return { after: await readSession(trx, team.id, id) };
 };
 
+/** The plan that a change makes of a session as it now stands. */
+export const planAfter = (
+  { addAthleteIds = [], removeAthleteIds = [], ...change }: z.infer<typeof sessionChangeBody>,
+  { date, type, plannedMinutes, loads }: Session,
+): Plan => {
+  const athleteIds = [
+    ...new Set([...loads.map(({ athleteId }) => athleteId), ...addAthleteIds]),
+  ].filter((id) => !removeAthleteIds.includes(id));
+  if (
+    athleteIds.length > SESSION_MAX_ATHLETES ||
+    (athleteIds.length === 0 && removeAthleteIds.length > 0)
+  ) {
+    throw invalidField("athleteIds", `a session has 1 to ${SESSION_MAX_ATHLETES} athletes`);
+  }
+  return { date, type: type as SessionType, plannedMinutes, ...change, athleteIds };
+};
+
 /** Ratings move with the session. Those of athletes who are taken out of it are removed. */
 export const correctSession = async (
   trx: Db,
   { team }: Author,
   id: string,
-  plan: Plan,
+  planFor: (before: Session) => Plan,
   clock: () => number,
 ) => {
   const { members } = await lockTeam(trx, team.id);
   const now = clock();
   const before = await readSession(trx, team.id, id);
-  const { date, type, plannedMinutes } = plan;
+  const plan = planFor(before);
+  const { date, type, startTime = before.startTime, plannedMinutes } = plan;
   const staying = new Set(plan.athleteIds);
-  if (date > dateIn(team.timezone, now) && ratedIn(before).some((rated) => staying.has(rated))) {
+  const today = dateIn(team.timezone, now);
+  if (date > today && ratedIn(before).some((rated) => staying.has(rated))) {
     throw new Refusal(
       "session_in_future",
       "date: a rated session cannot move to a coming day",
@@ -98,16 +125,20 @@ export const correctSession = async (
 
   await trx
     .updateTable("sessions")
-    .set({ date, type, plannedMinutes })
+    .set({ date, type, startTime, plannedMinutes })
     .where("id", "=", id)
     .execute();
-  await trx
-    .deleteFrom("sessionLoads")
-    .where("sessionId", "=", id)
-    .where("athleteId", "not in", plan.athleteIds)
-    .execute();
+  const leaving = before.loads.filter(({ athleteId }) => !staying.has(athleteId));
+  for (const ids of inBatches(leaving.map((load) => load.id))) {
+    await trx.deleteFrom("sessionLoads").where("id", "in", ids).execute();
+  }
   const loads = trx.updateTable("sessionLoads").where("sessionId", "=", id);
   await loads.set({ date }).execute();
+  if (date > before.date && date >= today) {
+    // Whoever could not come on the old day is asked about the new one. The stamp outdates their skip.
+    const asked = { status: "pending", updatedAt: now, overruled: null, isDisputed: 0 } as const;
+    await loads.set(asked).where("status", "=", "skipped").execute();
+  }
   await loads.set({ minutes: plannedMinutes }).where("status", "<>", "rated").execute();
   const present = new Set(before.loads.map(({ athleteId }) => athleteId));
   const athleteIds = plan.athleteIds.filter((athleteId) => !present.has(athleteId));

@@ -1,20 +1,23 @@
 import type { Session } from "@athlete-monitor/domain/api/sessions";
-import { ratingPromptWindow } from "@athlete-monitor/domain/push";
+import { DAY_MS } from "@athlete-monitor/domain/calendar";
+import { endOfDay } from "@athlete-monitor/domain/teamDay";
+import { ratingPromptWindow } from "@athlete-monitor/domain/sessionTimes";
 import type { Context } from "../context/context";
 import { inBatches } from "../db/batches";
 import type { Db } from "../db/tables";
 import { athletesDevices } from "./devices";
 import { PUSH_BATCH, RETRY_MS, type Sender } from "./sender";
 
-/** Call it in the transaction that saves a session. Only a new athlete or date prompts anew. */
+/** Call it in the transaction that saves a session. A prompt that has gone is repeated only for a new date. */
 export const planRatingPrompts = async (
   trx: Db,
   teamZone: string,
-  { date, loads }: Session,
+  session: Session,
   now: number,
 ): Promise<void> => {
-  const window = ratingPromptWindow(teamZone, date, now);
-  for (const batch of inBatches(loads.map(({ id }) => id))) {
+  const window = ratingPromptWindow(teamZone, session, now);
+  const dayEnd = endOfDay(teamZone, session.date);
+  for (const batch of inBatches(session.loads.map(({ id }) => id))) {
     await (
       window.expiresAt <= now
         ? trx.deleteFrom("ratingPrompts").where("loadId", "in", batch)
@@ -25,7 +28,15 @@ export const planRatingPrompts = async (
               conflict
                 .column("loadId")
                 .doUpdateSet(window)
-                .where("ratingPrompts.expiresAt", "<>", window.expiresAt),
+                .where((eb) => {
+                  // A session that ends late keeps its prompt into the next morning.
+                  const isOtherDay = eb.not(
+                    eb.between("ratingPrompts.expiresAt", dayEnd, dayEnd + DAY_MS / 2),
+                  );
+                  return session.startTime === null
+                    ? isOtherDay
+                    : isOtherDay.or("ratingPrompts.dueAt", ">", now);
+                }),
             )
     ).execute();
   }

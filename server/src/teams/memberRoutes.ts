@@ -1,3 +1,5 @@
+import type { Team } from "@athlete-monitor/domain/api/teams";
+import { dateIn } from "@athlete-monitor/domain/teamDay";
 import { byDisplayName } from "@athlete-monitor/domain/names";
 import { ROLES } from "@athlete-monitor/domain/roles";
 import { lockAthlete } from "../access/locks";
@@ -9,7 +11,7 @@ import { DONE } from "../http/route";
 type Change = { role: "staff" | "athlete" } | { status: "removed" };
 
 export const memberRoutes = ({ db, transact, now, live }: Context) => {
-  const changeMember = async (teamId: string, userId: string, change: Change) => {
+  const changeMember = async ({ id: teamId, timezone }: Team, userId: string, change: Change) => {
     await transact(async (trx) => {
       await lockAthlete(trx, { teamId, athleteId: userId });
       const { role, status } = await trx
@@ -23,6 +25,12 @@ export const memberRoutes = ({ db, transact, now, live }: Context) => {
         .updateTable("memberships")
         .set({ ...change, roleSince: now() })
         .where((eb) => eb.and({ teamId, userId }))
+        .execute();
+      // They are no longer an athlete here, so nothing still to come waits for their rating.
+      await trx
+        .deleteFrom("sessionLoads")
+        .where((eb) => eb.and({ teamId, athleteId: userId, status: "pending" }))
+        .where("date", ">", dateIn(timezone, now()))
         .execute();
       // Or someone who has lost their rights could let another account of theirs back in.
       await trx
@@ -48,9 +56,9 @@ export const memberRoutes = ({ db, transact, now, live }: Context) => {
       return { members };
     },
 
-    changeRole: ({ member, params, body }) => changeMember(member.team.id, params.userId, body),
+    changeRole: ({ member, params, body }) => changeMember(member.team, params.userId, body),
 
     removeMember: ({ member, params }) =>
-      changeMember(member.team.id, params.userId, { status: "removed" }),
+      changeMember(member.team, params.userId, { status: "removed" }),
   } satisfies Routes;
 };

@@ -169,6 +169,21 @@ export const rows: Row[] = [
     allowed: STAFF,
     request: (scene) => ({ ...session(scene), body: scene.plan }),
   },
+  {
+    route: "PATCH /sessions/:id",
+    allowed: STAFF,
+    request: (scene) => ({
+      ...session(scene),
+      body: {
+        date: SCENE_DATE,
+        type: "match",
+        startTime: "7h30",
+        plannedMinutes: 45,
+        addAthleteIds: [scene.people.teammate.id],
+        removeAthleteIds: [scene.athleteId],
+      },
+    }),
+  },
   { route: "DELETE /sessions/:id", allowed: STAFF, request: session },
   { route: "GET /session-loads", allowed: ATHLETES },
   {

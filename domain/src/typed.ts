@@ -1,0 +1,56 @@
+// What people really type, read like the clean form.
+
+const isDigit = (codePoint: number) => /\p{Nd}/u.test(String.fromCodePoint(codePoint));
+
+/** Unicode keeps each script's digits together, from 0 to 9. */
+const latinDigit = (digit: string) => {
+  const codePoint = digit.codePointAt(0) ?? 0;
+  let first = codePoint;
+  while (isDigit(first - 1)) first -= 1;
+  return String((codePoint - first) % 10);
+};
+
+/** Any script's digits, and full-width or Arabic marks, as they are on a Latin keyboard. */
+export const inLatinDigits = (typed: string): string =>
+  typed
+    .normalize("NFKC")
+    .replace(/\p{Cf}/gu, "")
+    .replace(/\p{Nd}/gu, latinDigit)
+    .replaceAll("\u066B", ".")
+    .replace(/[\u066C\u060C]/g, ",");
+
+/** Lower case, with no space at the ends or beside a mark or letter. */
+export const tidyFigure = (typed: string): string =>
+  inLatinDigits(typed)
+    .trim()
+    .toLowerCase()
+    .replace(/\s*([^\d\s])\s*/g, "$1");
+
+/** Reads `90`, `90 min` and `90,0` alike, and `1,000` as a thousand; NaN for what is no number. */
+export const parseMinutes = (typed: string): number => {
+  const text = tidyFigure(typed).replace(/(?:m|mins?|minutes?|minutos?)$/, "");
+  if (/^[1-9]\d{0,2}(?:[., ]\d{3})+$/.test(text)) return Number(text.replace(/\D/g, ""));
+  return /^-?\d+(?:[.,]\d*)?$/.test(text) ? Number(text.replace(",", ".")) : NaN;
+};
+
+const TIME_OF_DAY = /^(\d{1,2}?)(?:[:.,h]?([0-5]\d))?h?(?:([ap])\.?m\.?)?$/;
+
+/** Reads `7:30`, `7.30`, `7h30`, `0730` and `7:30 am` as "07:30"; null for anything else. */
+export const parseTimeOfDay = (typed: string): string | null => {
+  const [, hour, minutes = "00", half] = TIME_OF_DAY.exec(tidyFigure(typed)) ?? [];
+  if (hour === undefined || Number(hour) > (half ? 12 : 23)) return null;
+  const hours = half ? (Number(hour) % 12) + (half === "p" ? 12 : 0) : Number(hour);
+  return `${String(hours).padStart(2, "0")}:${minutes}`;
+};
+
+/** For telling whether two typings are the same words: keyboards curl quotes and lengthen dashes. */
+export const comparableText = (typed: string): string =>
+  typed
+    .replace(/[‘’‚‛ʼ`´′]/g, "'")
+    .replace(/[“”„‟″]/g, '"')
+    .replace(/[‐-―−]/g, "-")
+    .normalize("NFKC")
+    .replace(/\p{Cf}/gu, "")
+    .trim()
+    .replace(/\s+/g, " ")
+    .toLowerCase();
