@@ -21,13 +21,18 @@ const meSchema = z.object({
   team: teamSchema.nullable(),
   role: z.enum(["owner", "staff", "athlete"]).nullable(),
   canResetPassword: z.boolean(),
+  dataDeletedAt: z.string().nullable(),
 } satisfies FieldsOf<Me>);
 
 const accountSchema = z.object({ serverUrl: z.string(), me: meSchema }).nullable();
 
 export const accountFormat: Format<z.infer<typeof accountSchema>> = {
-  version: 1,
-  migrations: {},
+  version: 2,
+  migrations: {
+    1: z
+      .looseObject({ me: z.looseObject({}).transform((me) => ({ ...me, dataDeletedAt: null })) })
+      .nullable(),
+  },
   schema: accountSchema,
   isRefetchable: false,
 };

@@ -19,13 +19,25 @@ const loadSchema = z.object({
   athleteId: z.string(),
   date: z.string(),
   type: z.string(),
+  startTime: z.string().nullable(),
   plannedMinutes: z.number(),
   rpe: z.number().nullable(),
   minutes: z.number(),
   load: z.number(),
   status: z.string(),
   updatedAt: z.string().nullable(),
+  isByStaff: z.boolean(),
+  isDisputed: z.boolean(),
+  overruled: z.object({ rpe: z.number().nullable(), minutes: z.number() }).nullable(),
 } satisfies FieldsOf<OwnLoad>);
+
+const loadFromVersion1 = z.looseObject({}).transform((load) => ({
+  ...load,
+  startTime: null,
+  isByStaff: false,
+  isDisputed: false,
+  overruled: null,
+}));
 
 /** The phone's copy of what the server holds about its athlete. */
 const recordsSchema = z.object({
@@ -46,6 +58,7 @@ export const recordsFormat: Format<Records> = {
     1: z.looseObject({
       // Version 1 went by clocks to say what staff had seen, so that waits for the next download.
       entries: z.array(answersFromVersion1.transform((entry) => ({ ...entry, seen: false }))),
+      loads: z.array(loadFromVersion1),
     }),
   },
   schema: recordsSchema,
