@@ -35,5 +35,6 @@ export const SIZES = {
   /** A laptop shows a phone's column, except on screens that ask for more. */
   column: 560,
   wideColumn: 1200,
+  fullColumn: 1680,
   wideFrom: 900,
 } as const;

@@ -16,6 +16,8 @@ export interface HeaderProps {
   hasBack?: boolean;
   action?: Omit<IconButtonProps, "kind">;
   isWide?: boolean;
+  /** For a table, which has a use for more than `isWide` gives. */
+  isFullWidth?: boolean;
 }
 
 interface HeaderDateProps {
@@ -33,7 +35,7 @@ const HeaderDate = ({ date }: HeaderDateProps) => {
   );
 };
 
-export const Header = ({ title, date, hasBack, action, isWide }: HeaderProps) => {
+export const Header = ({ title, date, hasBack, action, isWide, isFullWidth }: HeaderProps) => {
   const { t } = useTranslation();
   const styles = usePageStyles();
   const navigation = useNavigation();
@@ -43,7 +45,7 @@ export const Header = ({ title, date, hasBack, action, isWide }: HeaderProps) =>
       role="banner"
       style={[styles.header, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
-      <View style={[styles.headerRow, isWide ? styles.wideColumn : styles.column]}>
+      <View style={[styles.headerRow, isWide ? styles.wideColumn : styles.column, isFullWidth && styles.fullColumn]}>
         {hasBack && (
           <View style={styles.back}>
             <IconButton icon="arrow-back" label={t("common.back")} onPress={navigation.goBack} />

@@ -8,6 +8,7 @@ export const usePageStyles = themedStyles((theme) => ({
   body: { flex: 1 },
   column: column(SIZES.column),
   wideColumn: column(SIZES.wideColumn),
+  fullColumn: column(SIZES.fullColumn),
   scrolled: { flexGrow: 1 },
   content: {
     flexGrow: 1,

@@ -19,20 +19,23 @@ interface RatioProps {
   acwr: number | null;
   riskBand: Open<RiskBand>;
   unrated: number;
+  /** For a table, whose column has the name. */
+  isDense?: boolean;
 }
 
 /** "ACWR 1.60 high, 2 unrated" */
-export const Ratio = ({ acwr, riskBand, unrated }: RatioProps) => {
+export const Ratio = ({ acwr, riskBand, unrated, isDense }: RatioProps) => {
   const { t } = useTranslation();
   const styles = useRiskStyles();
   const formats = useFormats();
   const figure = acwr === null ? "" : `${formats.number(displayRatio(acwr), 2)} `;
   const tone = isOneOf(RISK_BANDS, riskBand) ? TONES[riskBand] : "neutral";
   const word = wordFor(RISK_BANDS, riskBand, (known) => t(`workload.bands.${known}`));
+  const kind = isDense ? "caption" : "quiet";
   return (
-    <Text kind="quiet" style={styles.ratio}>
-      {`${t("workload.ratio")} `}
-      <RiskWord tone={tone}>{figure + word}</RiskWord>
+    <Text kind={kind} style={styles.ratio}>
+      {!isDense && `${t("workload.ratio")} `}
+      <RiskWord kind={kind} tone={tone}>{figure + word}</RiskWord>
       {unrated > 0 && `, ${t("workload.unrated", { count: unrated })}`}
     </Text>
   );

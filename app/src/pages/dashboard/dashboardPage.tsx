@@ -6,6 +6,7 @@ import { Page } from "../../components/page/page";
 import { useTeam } from "../../state/useSignedIn";
 import { useToday } from "../../state/useToday";
 import { Squad } from "./components/squad";
+import { useIsTable } from "./components/table/useTableLayout";
 import { useDashboard } from "./useDashboard";
 
 const DashboardPage = () => {
@@ -14,7 +15,8 @@ const DashboardPage = () => {
 
   const today = useToday();
   const { query, shown, isCurrent } = useDashboard(today);
-  const header = { title: useTeam().name, date: today, isWide: true };
+  const isTable = useIsTable();
+  const header = { title: useTeam().name, date: today, isWide: true, isFullWidth: isTable };
   const invite = { label: t("invite.title"), onPress: () => navigation.navigate("Invite") };
 
   if (!shown) {
@@ -34,7 +36,7 @@ const DashboardPage = () => {
   return (
     <Page {...header} isList action={{ icon: "person-add-outline", ...invite }}>
       <Squad
-        dashboard={shown.dashboard}
+        latest={shown.dashboard} isTable={isTable}
         today={today}
         staleSince={isCurrent ? null : shown.updatedAt}
       />

@@ -2,6 +2,7 @@ import { SIZES } from "../../themes/theme";
 import { themedStyles } from "../../themes/useTheme";
 
 export const useDashboardStyles = themedStyles((theme) => ({
+  squad: { flex: 1 },
   top: { gap: SIZES.gap },
   summary: {
     flexDirection: "row",
@@ -11,27 +12,14 @@ export const useDashboardStyles = themedStyles((theme) => ({
     columnGap: SIZES.pageMargin,
     rowGap: 4,
   },
-  count: { flexGrow: 100, flexShrink: 1 },
+  count: { flexGrow: 100, flexShrink: 1, flexBasis: 240 },
+  missingCount: { color: theme.text, fontWeight: "700" },
+  stepper: { flexDirection: "row", alignItems: "center", minHeight: 50 },
+  day: { minWidth: 132, textAlign: "center" },
   filters: { flexGrow: 1, flexShrink: 1, flexBasis: 350, flexDirection: "row", gap: SIZES.gap },
   stacked: { flexDirection: "column" },
   band: { flexGrow: 1, flexBasis: 0 },
   missing: { flexDirection: "row", alignSelf: "flex-end", minWidth: 124, minHeight: 50 },
-  columns: { gap: SIZES.gap },
-  card: { flexGrow: 1, flexShrink: 1, borderRadius: SIZES.radius, backgroundColor: theme.card },
-  opener: { paddingHorizontal: 14, paddingVertical: 10, gap: 2 },
-  line: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "baseline",
-    justifyContent: "space-between",
-    columnGap: SIZES.gap,
-  },
-  heading: { flexDirection: "row", alignItems: "center", gap: 8 },
-  wrapped: { flexWrap: "wrap", rowGap: 0 },
-  name: { flex: 1 },
-  ownLine: { width: "100%" },
-  shrinking: { flexShrink: 1 },
-  score: { color: theme.highlight },
-  load: { color: theme.highlight, fontWeight: "700" },
-  chips: { gap: 4, paddingHorizontal: 6, paddingBottom: 6 },
+  figure: { color: theme.highlight, fontWeight: "700" },
+  answer: { color: theme.text, fontWeight: "400" },
 }));

@@ -1,25 +1,42 @@
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
+import { useIsFocused } from "@react-navigation/native";
+import { useQuery } from "@tanstack/react-query";
 import { useAtomValue } from "jotai";
 import { useEffect } from "react";
 import { isForbidden } from "../../helpers/failures";
 import { isReachableAtom } from "../../state/connection";
-import { useServerData } from "../../state/useServerData";
+import { queryClient } from "../../state/queryClient";
 import { useSignedIn } from "../../state/useSignedIn";
+import { fetchDashboard, type LiveDashboard } from "./fetchDashboard";
+
+/** Writing a large squad to the disk takes several frames, so it waits for a lull. */
+const KEEP_AFTER_MS = 1_000;
 
 /** Today's dashboard from the server, or else the last one that this device was given. */
 export const useDashboard = (today: CalendarDate) => {
-  const { lastDashboard } = useSignedIn();
+  const { client, folder, lastDashboard } = useSignedIn();
   const kept = useAtomValue(lastDashboard.atom);
   const isReachable = useAtomValue(isReachableAtom);
-  const query = useServerData("dashboard", { query: { date: today } });
+  const query = useQuery({
+    queryKey: [folder, "liveDashboard", today],
+    queryFn: ({ queryKey }): Promise<LiveDashboard> =>
+      fetchDashboard(client, today, queryClient.getQueryData(queryKey)),
+    // It would compare cards by their place in the list.
+    structuralSharing: false,
+    subscribed: useIsFocused(),
+  });
   const { dataUpdatedAt, error, errorUpdatedAt } = query;
-  // After a failure only the kept copy counts, since that is the one a refusal wipes.
-  const data = error ? undefined : query.data;
+  // A refusal wipes the kept copy, and no later failure may bring the fetched one back.
+  const data = error && !kept ? undefined : query.data?.dashboard;
   const hasLostAccess = isForbidden(error);
 
   useEffect(() => {
-    if (hasLostAccess) lastDashboard.set(null);
-    else if (data) lastDashboard.set({ dashboard: data, updatedAt: dataUpdatedAt });
+    if (hasLostAccess) return lastDashboard.set(null);
+    if (!data) return;
+    const keep = () => lastDashboard.set({ dashboard: data, updatedAt: dataUpdatedAt });
+    if (lastDashboard.get()?.dashboard.date !== data.date) return keep();
+    const timer = setTimeout(keep, KEEP_AFTER_MS);
+    return () => clearTimeout(timer);
   }, [lastDashboard, hasLostAccess, data, dataUpdatedAt]);
 
   const hasFailed = !isReachable || errorUpdatedAt > dataUpdatedAt;

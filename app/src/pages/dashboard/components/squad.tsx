@@ -1,98 +1,100 @@
 import type { Dashboard } from "@athlete-monitor/domain/api/monitoring";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { useNavigation } from "@react-navigation/native";
-import { useCallback, useState } from "react";
+import { useQuery } from "@tanstack/react-query";
+import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View, useWindowDimensions } from "react-native";
+import { View } from "react-native";
 import { SetbackList } from "../../../components/athletePrompts/setbackList";
 import { Banner } from "../../../components/banner/banner";
 import { Button } from "../../../components/button/button";
 import { EmptyState } from "../../../components/emptyState/emptyState";
-import { PageList } from "../../../components/list/pageList";
-import { Text } from "../../../components/text/text";
-import { useFormats } from "../../../locales/useFormats";
-import { SIZES } from "../../../themes/theme";
-import { useFontScale } from "../../../themes/useTheme";
+import { PlacesContext } from "../../../components/markCard/places";
+import { NotLoaded } from "../../../components/notLoaded/notLoaded";
+import { useServerDataOptions } from "../../../state/useServerData";
 import { useDashboardStyles } from "../dashboardPageStyles";
-import { AthleteTile } from "./athleteTile";
+import { placesOf } from "../order/placesOf";
+import { READING_ORDER } from "../order/sort";
+import { useHold } from "../order/useHold";
+import { useSteadyOrder } from "../order/useSteadyOrder";
+import { CardList } from "./cards/cardList";
+import { DayStepper } from "./dayStepper";
 import { Filters, NO_FILTER, passes } from "./filters";
-
-const NARROWEST_CARD = 340;
-
-const useColumns = () => {
-  const room = Math.min(useWindowDimensions().width, SIZES.wideColumn) - 2 * SIZES.pageMargin;
-  const count = Math.max(1, Math.floor(room / (NARROWEST_CARD * useFontScale())));
-  return { count, cardWidth: count > 1 ? (room - (count - 1) * SIZES.gap) / count : undefined };
-};
+import { Summary } from "./summary";
+import { SquadTable } from "./table/squadTable";
 
 interface SquadProps {
-  dashboard: Dashboard;
+  /** Today's, or offline the last that was fetched. */
+  latest: Dashboard;
   today: CalendarDate;
-  /** When the server last answered, if what is shown may be out of date. */
+  /** When the server last answered, if `latest` may be out of date. */
   staleSince: number | null;
+  isTable: boolean;
 }
 
-export const Squad = ({ dashboard, today, staleSince }: SquadProps) => {
-  const { date, checkedIn, rosterSize, cards } = dashboard;
+export const Squad = ({ latest, today, staleSince, isTable }: SquadProps) => {
   const { t } = useTranslation();
   const styles = useDashboardStyles();
-  const formats = useFormats();
   const navigation = useNavigation();
-  const columns = useColumns();
   const [filter, setFilter] = useState(NO_FILTER);
+  const [sort, setSort] = useState(READING_ORDER);
+  const [pickedDay, pickDay] = useState<CalendarDate | null>(null);
+  const [topHeight, setTopHeight] = useState(0);
+  const { isHeld, pinned, hold, pin } = useHold();
   const open = useCallback(
     (athleteId: string) => navigation.navigate("Athlete", { athleteId }),
     [navigation],
   );
 
-  const day = formats.dayAndMonth(date);
-  const updated = staleSince && t("dashboard.updated", { time: formats.moment(staleSince) });
+  const earlierDay = isTable ? pickedDay : null;
+  const earlier = useQuery({
+    ...useServerDataOptions("dashboard", { query: { date: earlierDay ?? undefined } }),
+    enabled: earlierDay !== null,
+  });
+  const dashboard = earlierDay ? earlier.data : latest;
+  const ordered = useSteadyOrder(dashboard ?? latest, isTable ? sort : READING_ORDER, isHeld);
+  const cards = useMemo(
+    () => (dashboard ? ordered.filter((card) => passes(filter, card)) : []),
+    [dashboard, ordered, filter],
+  );
+  const places = useMemo(() => placesOf(cards, pinned, String(topHeight)), [cards, pinned, topHeight]);
+
   const top = (
-    <View style={styles.top}>
+    <View style={styles.top} onLayout={({ nativeEvent }) => setTopHeight(nativeEvent.layout.height)}>
       {/* An athlete who was made staff may have had a save waiting. */}
       <SetbackList />
-      {date !== today && <Banner icon="time-outline" title={t("dashboard.olderDay")} />}
+      {latest.date !== today && <Banner icon="time-outline" title={t("dashboard.olderDay")} />}
       <View style={styles.summary}>
         <View style={styles.count}>
-          <Text kind="quiet">
-            <Text kind="large">{t("dashboard.count", { checkedIn, rosterSize })}</Text>
-            {` ${date === today ? t("dashboard.checkedIn") : t("dashboard.checkedInOn", { day })}`}
-          </Text>
-          {updated ? <Text kind="quiet">{updated}</Text> : null}
+          {dashboard && (
+            <Summary dashboard={dashboard} today={today} staleSince={earlierDay ? null : staleSince} />
+          )}
         </View>
+        {isTable && <DayStepper today={today} earlierDay={earlierDay} onChange={pickDay} />}
         <Filters filter={filter} onChange={setFilter} />
       </View>
     </View>
   );
+  const empty = dashboard ? (
+    <EmptyState title={t("dashboard.noMatch")}>
+      <Button kind="outlined" label={t("dashboard.showAll")} onPress={() => setFilter(NO_FILTER)} />
+    </EmptyState>
+  ) : (
+    <NotLoaded key={earlierDay} query={earlier} />
+  );
+  const days = { date: earlierDay ?? latest.date, today: earlierDay ?? today };
+  const list = { cards, pinned, top, empty, ...days, onOpen: open, onMark: pin, onScroll: hold };
 
   return (
-    <PageList
-      // A list cannot change its number of columns.
-      key={columns.count}
-      numColumns={columns.count}
-      columnWrapperStyle={columns.count > 1 ? styles.columns : undefined}
-      data={cards.filter((card) => passes(filter, card))}
-      keyExtractor={(card) => card.athleteId}
-      windowSize={7}
-      ListHeaderComponent={top}
-      ListEmptyComponent={
-        <EmptyState title={t("dashboard.noMatch")}>
-          <Button
-            kind="outlined"
-            label={t("dashboard.showAll")}
-            onPress={() => setFilter(NO_FILTER)}
-          />
-        </EmptyState>
-      }
-      renderItem={({ item }) => (
-        <AthleteTile
-          card={item}
-          date={date}
-          today={today}
-          width={columns.cardWidth}
-          onOpen={open}
-        />
-      )}
-    />
+    <View style={styles.squad} onTouchStart={hold} onTouchMove={hold} onPointerMove={hold}>
+      <PlacesContext value={places}>
+        {isTable ? (
+          // An earlier day is only read: its unmarked news is on today's row, where a mark has Undo.
+          <SquadTable {...list} sort={sort} onSort={setSort} canMark={!earlierDay} />
+        ) : (
+          <CardList {...list} />
+        )}
+      </PlacesContext>
+    </View>
   );
 };

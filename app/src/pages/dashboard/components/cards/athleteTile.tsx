@@ -1,0 +1,91 @@
+import { addDays } from "@athlete-monitor/domain/calendar";
+import { lowsOf } from "@athlete-monitor/domain/flags/lows";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Touchable } from "../../../../components/button/touchable";
+import { FlagLines } from "../../../../components/flagLines/flagLines";
+import { MarkCard } from "../../../../components/markCard/markCard";
+import { Ratio } from "../../../../components/risk/ratio";
+import { Text } from "../../../../components/text/text";
+import { useFormats } from "../../../../locales/useFormats";
+import { useHasLargeText } from "../../../../themes/useTheme";
+import { ANSWERS } from "../../order/sort";
+import { usePinnedHeight } from "../../order/usePinnedHeight";
+import { CommentSign } from "../commentSign";
+import { AnswerFigure, Total } from "../figures";
+import type { AthleteProps } from "../listProps";
+import { useCardListStyles } from "./cardListStyles";
+
+interface AthleteTileProps extends AthleteProps {
+  /** Set where cards stand side by side. */
+  width: number | undefined;
+}
+
+export const AthleteTile = memo((props: AthleteTileProps) => {
+  const { card, date, today, width, isPinned, onOpen, onMark } = props;
+  const { athleteId, displayName, entry, flags } = card;
+  const { t } = useTranslation();
+  const styles = useCardListStyles();
+  const formats = useFormats();
+  const hasLargeText = useHasLargeText();
+  const { onLayout, pinHeight, pinnedStyle } = usePinnedHeight(isPinned);
+  const lows = lowsOf(card);
+  const isToday = date === today;
+  const loadLabel = isToday
+    ? t("dashboard.yesterdayLoad")
+    : t("dashboard.loadOn", { day: formats.dayAndMonth(addDays(date, -1)) });
+
+  return (
+    <View
+      role="group"
+      aria-label={displayName}
+      onLayout={onLayout}
+      style={[styles.card, { width, maxWidth: width }, pinnedStyle]}
+    >
+      <Touchable onPress={() => onOpen(athleteId)} style={styles.opener}>
+        <View style={[styles.heading, hasLargeText && styles.wrapped]}>
+          <Text kind="title" style={hasLargeText ? styles.ownLine : styles.name}>
+            {displayName}
+          </Text>
+          <CommentSign card={card} />
+          <Text kind="quiet" style={styles.shrinking}>
+            {!isToday && `${formats.dayAndMonth(date)}: `}
+            <Total total={card.wellnessTotal} lows={lows} />
+          </Text>
+        </View>
+        {entry && (
+          <View style={styles.answers}>
+            {ANSWERS.map((answer) => (
+              <View key={answer} style={hasLargeText ? styles.largeAnswer : styles.answer}>
+                <Text kind="caption">{t(`flags.answers.${answer}`)}</Text>
+                <AnswerFigure entry={entry} answer={answer} lows={lows} kind="strong" />
+              </View>
+            ))}
+          </View>
+        )}
+        <View style={styles.line}>
+          <Ratio acwr={card.acwr} riskBand={card.riskBand} unrated={card.unrated} />
+          <Text kind="quiet" style={styles.shrinking}>
+            {`${loadLabel} `}
+            <Text kind="quiet" style={styles.load}>
+              {formats.number(card.yesterdayLoad)}
+            </Text>
+          </Text>
+        </View>
+      </Touchable>
+      <View style={[styles.flags, (flags.length > 0 || card.mark) && styles.padded]}>
+        <View style={styles.lines}>
+          <FlagLines flags={flags} today={today} />
+        </View>
+        <MarkCard
+          card={card}
+          onAct={() => {
+            pinHeight();
+            onMark(athleteId);
+          }}
+        />
+      </View>
+    </View>
+  );
+});

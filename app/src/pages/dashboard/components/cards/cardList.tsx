@@ -1,0 +1,42 @@
+import { useWindowDimensions } from "react-native";
+import { PageList } from "../../../../components/list/pageList";
+import { SIZES } from "../../../../themes/theme";
+import { useFontScale } from "../../../../themes/useTheme";
+import type { ListProps } from "../listProps";
+import { AthleteTile } from "./athleteTile";
+import { useCardListStyles } from "./cardListStyles";
+
+const NARROWEST_CARD = 340;
+
+const useColumns = () => {
+  const room = Math.min(useWindowDimensions().width, SIZES.wideColumn) - 2 * SIZES.pageMargin;
+  const count = Math.max(1, Math.floor(room / (NARROWEST_CARD * useFontScale())));
+  return { count, cardWidth: count > 1 ? (room - (count - 1) * SIZES.gap) / count : undefined };
+};
+
+export const CardList = ({ cards, pinned, top, empty, onScroll, ...shared }: ListProps) => {
+  const styles = useCardListStyles();
+  const columns = useColumns();
+  return (
+    <PageList
+      // A list cannot change its number of columns.
+      key={columns.count}
+      numColumns={columns.count}
+      columnWrapperStyle={columns.count > 1 ? styles.columns : undefined}
+      data={cards}
+      keyExtractor={(card) => card.athleteId}
+      windowSize={7}
+      onScroll={onScroll}
+      ListHeaderComponent={top}
+      ListEmptyComponent={empty}
+      renderItem={({ item }) => (
+        <AthleteTile
+          card={item}
+          width={columns.cardWidth}
+          isPinned={pinned.includes(item.athleteId)}
+          {...shared}
+        />
+      )}
+    />
+  );
+};

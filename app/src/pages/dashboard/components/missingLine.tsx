@@ -1,0 +1,29 @@
+import type { AthleteCard } from "@athlete-monitor/domain/api/monitoring";
+import { byDisplayName } from "@athlete-monitor/domain/names";
+import { useTranslation } from "react-i18next";
+import { Text } from "../../../components/text/text";
+import { useDashboardStyles } from "../dashboardPageStyles";
+
+/** More than fit the line on any screen. The "No check-in" filter lists them all. */
+const MOST_NAMES = 60;
+
+interface MissingLineProps {
+  cards: AthleteCard[];
+}
+
+/** Who has no check-in, by their entries: it is right before the cut-off too. */
+export const MissingLine = ({ cards }: MissingLineProps) => {
+  const { t } = useTranslation();
+  const styles = useDashboardStyles();
+  const missing = cards.filter(({ entry }) => !entry).sort(byDisplayName);
+  if (missing.length === 0) return null;
+  const names = missing.slice(0, MOST_NAMES).map(({ displayName }) => displayName);
+  return (
+    <Text kind="quiet" numberOfLines={2}>
+      <Text kind="quiet" style={styles.missingCount}>
+        {t("dashboard.missingCount", { count: missing.length })}
+      </Text>
+      {` ${names.join(", ")}${missing.length > MOST_NAMES ? "…" : ""}`}
+    </Text>
+  );
+};

@@ -1,0 +1,95 @@
+import { lowsOf } from "@athlete-monitor/domain/flags/lows";
+import { memo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Platform, View } from "react-native";
+import { Touchable } from "../../../../components/button/touchable";
+import { FlagLines } from "../../../../components/flagLines/flagLines";
+import { MarkCard } from "../../../../components/markCard/markCard";
+import { Ratio } from "../../../../components/risk/ratio";
+import { Text } from "../../../../components/text/text";
+import { useFormats } from "../../../../locales/useFormats";
+import { ANSWERS, type Column } from "../../order/sort";
+import { usePinnedHeight } from "../../order/usePinnedHeight";
+import { CommentSign } from "../commentSign";
+import { AnswerFigure, Total } from "../figures";
+import type { AthleteProps } from "../listProps";
+import { columnName } from "./columnName";
+import { useTableStyles } from "./tableStyles";
+import type { TableLayout } from "./useTableLayout";
+
+interface AthleteRowProps extends AthleteProps {
+  layout: TableLayout;
+  canMark: boolean;
+}
+
+/** The cells of one row. The row itself knows its index, and so is redrawn whenever it moves. */
+export const AthleteRow = memo((props: AthleteRowProps) => {
+  const { card, today, layout, canMark, isPinned, onOpen, onMark } = props;
+  const { athleteId, displayName, entry } = card;
+  const { t } = useTranslation();
+  const styles = useTableStyles();
+  const formats = useFormats();
+  const { onLayout, pinHeight, pinnedStyle } = usePinnedHeight(isPinned);
+  const lows = lowsOf(card);
+
+  // A phone's screen reader knows no tables, so there each figure says its column.
+  const drawFigure = (column: Column, figure: ReactNode) => (
+    <View
+      key={column}
+      role="cell"
+      {...(Platform.OS !== "web" && { accessible: true, accessibilityHint: columnName(t, column) })}
+      style={layout.cell(column)}
+    >
+      {figure}
+    </View>
+  );
+
+  return (
+    <View onLayout={onLayout} style={[styles.row, layout.isOneLine && styles.oneLine, pinnedStyle]}>
+      <View style={styles.cells}>
+        <View role="rowheader" style={layout.cell("name")}>
+          <Touchable onPress={() => onOpen(athleteId)} style={[styles.pressed, layout.target]}>
+            <Text kind="quiet" style={styles.name}>
+              {displayName}
+            </Text>
+            <CommentSign card={card} />
+          </Touchable>
+        </View>
+        {drawFigure(
+          "total",
+          <Text kind="quiet">
+            <Total total={card.wellnessTotal} lows={lows} isDense />
+          </Text>,
+        )}
+        {ANSWERS.map((answer) =>
+          drawFigure(
+            answer,
+            entry && <AnswerFigure entry={entry} answer={answer} lows={lows} kind="quiet" />,
+          ),
+        )}
+        {drawFigure("yesterdayLoad", <Text kind="quiet">{formats.number(card.yesterdayLoad)}</Text>)}
+        {drawFigure(
+          "acwr",
+          <Ratio acwr={card.acwr} riskBand={card.riskBand} unrated={card.unrated} isDense />,
+        )}
+      </View>
+      <View style={[styles.cells, layout.isOneLine && styles.rest]}>
+        <View role="cell" style={[layout.cell("flags"), styles.flags]}>
+          <FlagLines flags={card.flags} today={today} isDense />
+        </View>
+        <View role="cell" style={layout.cell("mark")}>
+          {canMark && (
+            <MarkCard
+              card={card}
+              isDense={layout.isDense}
+              onAct={() => {
+                pinHeight();
+                onMark(athleteId);
+              }}
+            />
+          )}
+        </View>
+      </View>
+    </View>
+  );
+});

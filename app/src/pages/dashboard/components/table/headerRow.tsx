@@ -1,0 +1,65 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Touchable } from "../../../../components/button/touchable";
+import { Icon } from "../../../../components/icon/icon";
+import { Text } from "../../../../components/text/text";
+import { ANSWERS, afterPressing, type Column, type Sort } from "../../order/sort";
+import { columnName } from "./columnName";
+import { useTableStyles } from "./tableStyles";
+import type { TableLayout } from "./useTableLayout";
+
+const FIGURE_COLUMNS = ["name", "total", ...ANSWERS, "yesterdayLoad", "acwr"] as const;
+
+interface HeaderRowProps {
+  layout: TableLayout;
+  sort: Sort;
+  onSort: (sort: Sort) => void;
+}
+
+export const HeaderRow = ({ layout, sort, onSort }: HeaderRowProps) => {
+  const { t } = useTranslation();
+  const styles = useTableStyles();
+  const direction = sort.isDescending ? "descending" : "ascending";
+
+  const drawHeader = (column: Column) => {
+    const isSorted = column === sort.column;
+    return (
+      <View
+        key={column}
+        role="columnheader"
+        {...(isSorted && { "aria-sort": direction })}
+        style={layout.cell(column)}
+      >
+        <Touchable
+          // A phone's screen reader knows no aria-sort.
+          accessibilityHint={isSorted ? t(`dashboard.sorted.${direction}`) : undefined}
+          onPress={() => onSort(afterPressing(column, sort))}
+          style={[styles.pressed, layout.target, column === "flags" && styles.inset]}
+        >
+          <Text kind="caption" style={[styles.columnName, isSorted && styles.sorted]}>
+            {columnName(t, column)}
+          </Text>
+          {isSorted && <Icon name={sort.isDescending ? "caret-down" : "caret-up"} size={10} />}
+        </Touchable>
+      </View>
+    );
+  };
+
+  return (
+    <View
+      role="row"
+      {...{ "aria-rowindex": 1 }}
+      style={[styles.row, styles.header, layout.isOneLine && styles.oneLine]}
+    >
+      <View style={styles.cells}>{FIGURE_COLUMNS.map(drawHeader)}</View>
+      <View style={[styles.cells, layout.isOneLine && styles.rest]}>
+        {drawHeader("flags")}
+        <View role="columnheader" style={layout.cell("mark")}>
+          <Text kind="caption" style={styles.columnName}>
+            {columnName(t, "mark")}
+          </Text>
+        </View>
+      </View>
+    </View>
+  );
+};

@@ -1,0 +1,24 @@
+import { SIZES } from "../../../../themes/theme";
+import { themedStyles } from "../../../../themes/useTheme";
+
+export const useTableStyles = themedStyles((theme) => ({
+  frame: { flex: 1, gap: 6, paddingHorizontal: SIZES.pageMargin, paddingTop: 4 },
+  rows: { flexGrow: 0, gap: 0, paddingHorizontal: 0, paddingVertical: 0 },
+  table: { flexGrow: 0, borderRadius: SIZES.radius, backgroundColor: theme.card },
+  row: {
+    justifyContent: "space-between",
+    paddingHorizontal: SIZES.gap,
+    borderTopWidth: 1,
+    borderColor: theme.raised,
+  },
+  header: { borderTopWidth: 0, backgroundColor: theme.raised },
+  oneLine: { flexDirection: "row" },
+  cells: { flexDirection: "row", alignItems: "center" },
+  rest: { flex: 1 },
+  pressed: { flexDirection: "row", alignItems: "center", gap: 2 },
+  inset: { paddingLeft: 6 },
+  columnName: { flexShrink: 1, fontWeight: "700" },
+  sorted: { color: theme.highlight },
+  name: { flexShrink: 1, marginRight: 4, color: theme.text, fontWeight: "700" },
+  flags: { paddingRight: 6 },
+}));

@@ -1,0 +1,53 @@
+import { useMemo } from "react";
+import { useWindowDimensions, type ViewStyle } from "react-native";
+import { hasFinePointer } from "../../../../device/pointer";
+import { SIZES } from "../../../../themes/theme";
+import { useFontScale } from "../../../../themes/useTheme";
+import type { Column } from "../../order/sort";
+
+const TABLE_FROM = 900;
+/** Below this, a row's flags go under its figures. */
+const ONE_LINE_FROM = 1200;
+
+export const useIsTable = (): boolean => useWindowDimensions().width / useFontScale() >= TABLE_FROM;
+
+export interface TableLayout {
+  /** A mouse needs less room than a thumb. */
+  isDense: boolean;
+  isOneLine: boolean;
+  target: ViewStyle;
+  cell: (column: Column | "mark") => ViewStyle;
+}
+
+const ANSWER_WIDTH = 60;
+const WIDTHS: Partial<Record<Column | "mark", number>> = {
+  name: 140,
+  total: 68,
+  soreness: 66,
+  stress: 64,
+  sleepHours: 64,
+  yesterdayLoad: 56,
+  acwr: 104,
+  flags: 0,
+  mark: 132,
+};
+
+export const useTableLayout = (): TableLayout => {
+  const scale = useFontScale();
+  const isOneLine = useWindowDimensions().width / scale >= ONE_LINE_FROM;
+  const isDense = hasFinePointer();
+  return useMemo(
+    () => ({
+      isDense,
+      isOneLine,
+      target: { minHeight: isDense ? SIZES.pointerTarget : SIZES.touchTarget },
+      cell: (column) => {
+        const width = (WIDTHS[column] ?? ANSWER_WIDTH) * scale;
+        if (column === "flags") return { flex: 1 };
+        if (column === "mark" || isOneLine) return { width };
+        return { flexBasis: width, flexGrow: width };
+      },
+    }),
+    [scale, isOneLine, isDense],
+  );
+};

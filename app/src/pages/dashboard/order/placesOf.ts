@@ -1,0 +1,21 @@
+import type { AthleteCard } from "@athlete-monitor/domain/api/monitoring";
+
+/** All that can change a card's height. */
+const shapeOf = ({ athleteId, version, flags, mark, riskBand, unrated }: AthleteCard) =>
+  [athleteId, version, mark?.at, riskBand, unrated, flags.map(({ id }) => id)].join();
+
+/**
+ * By athlete, a text that changes when anything above their button does. `top` stands for what is
+ * above the list. It is worked out rather than measured, so it is known before the frame is drawn.
+ */
+export const placesOf = (cards: AthleteCard[], pinned: string[], top: string) => {
+  const places = new Map<string, string>();
+  let above = top;
+  for (const card of cards) {
+    // A pinned card keeps its height through the mark, and shrinks when it is let go.
+    const mayShrink = card.mark !== null && pinned.includes(card.athleteId);
+    above += `${shapeOf(card)} ${mayShrink};`;
+    places.set(card.athleteId, above);
+  }
+  return places;
+};
