@@ -72,10 +72,10 @@ test("acceptance check 4: low wellness flag", async () => {
   const { coach, athlete } = await coachAndAthlete();
   await checkIn(athlete, [2, 2, 3, 2, 2]);
   expect(await total(athlete)).toBe("11 / 25");
-  const flag = cardOf(coach).getByRole("button", { name: /Low wellness.*11/ });
+  const flag = cardOf(coach).getByText("Low wellness · 11");
   await flag.waitFor({ timeout: 5_000 });
 
-  await flag.click();
+  await cardOf(coach).getByRole("button", { name: "Mark seen" }).click();
   await athlete.sees("Seen by staff");
   await athlete.button("Edit").tap();
   await checkIn(athlete, [3]);

@@ -37,14 +37,14 @@ test("the dashboard draws a flag and a band that it does not know", async () => 
   const club = await openClub();
   await club.athlete.ok("PUT", `/wellness/${MONDAY}`, answers(10));
   const phone = await openPhone(club);
-  const values = { kind: "illness_reported", status: "under_review", riskBand: "very_high" };
+  const values = { kind: "travel_strain", status: "under_review", riskBand: "very_high" };
   await alterAnswers(phone, /^\/dashboard|\/metrics$/, withValues(values));
   await phone.signIn(club.coach);
 
-  await card(phone).getByText("Illness reported").waitFor();
+  await card(phone).getByText("Travel strain").waitFor();
   expect(await card(phone).textContent()).toContain("ACWR Very high");
   await openAthlete(phone);
-  await phone.sees("Illness reported");
+  await phone.sees("Travel strain");
   expect(await phone.text("Update the app").count()).toBe(0);
 });
 

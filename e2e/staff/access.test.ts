@@ -73,7 +73,7 @@ test.for(["Dark", "Light"])("axe finds nothing on the staff screens: %s", async 
   await press("Back");
 
   await phone.tab("Dashboard").click();
-  await step(/^Pain/, /^Seen$/);
+  await step("Mark seen", "Seen by Coach");
   await step(/^Athlete 01/, "Advisory only");
   for (const [view, text] of [
     ["Wellness", "Wellness total"],

@@ -1,9 +1,10 @@
 import { addDays } from "@athlete-monitor/domain/calendar";
 import { expect, test } from "vitest";
-import { answers, flagsOf, logLoad, planSession } from "../../server/test/support/records";
+import { answers, flagsOf, logLoad, markCard, planSession } from "../../server/test/support/records";
+import { readDisk } from "../support/disk";
 import { useClub } from "../support/useClub";
 import { MONDAY } from "../support/world";
-import { card, cardNames, choose, openAthlete, radio } from "./screens";
+import { card, cardNames, choose, markButton, openAthlete, radio } from "./screens";
 
 const openClub = useClub();
 
@@ -30,7 +31,7 @@ test("an invite's share text carries the server's address and a code that works"
   await phone.sees("0 of 2 checked in today");
 });
 
-test("a flag says why, and one tap acknowledges all its days without moving the card", async () => {
+test("a flag says why, and one tap marks all its days without moving the card", async () => {
   const club = await openClub({ athletes: 3, at: "2026-03-07T07:00:00Z" });
   const [, low, hurt] = club.athletes;
   for (const date of ["2026-03-07", "2026-03-08", MONDAY]) {
@@ -43,8 +44,9 @@ test("a flag says why, and one tap acknowledges all its days without moving the 
   await phone.sees("3 of 3 checked in today");
   expect(await cardNames(phone)).toEqual(["Athlete 03", "Athlete 02", "Athlete 01"]);
 
-  await phone.button(/Left knee, 3 days/).click();
-  await card(phone, "Athlete 03").getByText("Seen", { exact: true }).waitFor();
+  await phone.sees("Left knee, 3 days");
+ await markButton(phone, "Athlete 03").click();
+  await card(phone, "Athlete 03").getByText("Seen by Coach").waitFor();
   const statuses = (await flagsOf(hurt, "pain_reported")).map(({ status }) => status);
   expect(statuses).toEqual(["acknowledged", "acknowledged", "acknowledged"]);
   expect(await cardNames(phone)).toEqual(["Athlete 03", "Athlete 02", "Athlete 01"]);
@@ -54,6 +56,88 @@ test("a flag says why, and one tap acknowledges all its days without moving the 
   await phone.tab("Sessions").click();
   await phone.tab("Dashboard").click();
   await expect.poll(() => cardNames(phone)).toEqual(["Athlete 02", "Athlete 03", "Athlete 01"]);
+});
+
+test("a card has the answers, says which are poor, and says each thing once", async () => {
+  const club = await openClub({ at: "2026-03-01T07:00:00Z" });
+  for (let daysAgo = 7; daysAgo > 0; daysAgo -= 1) {
+    await club.travelTo(`${addDays(MONDAY, -daysAgo)}T07:00:00Z`);
+    await club.athlete.ok("PUT", `/wellness/${addDays(MONDAY, -daysAgo)}`, answers(20));
+  }
+  await club.travelTo(`${MONDAY}T07:00:00Z`);
+  const scores = { sleep: 3, fatigue: 3, soreness: 1, stress: 3, mood: 2, sleepHours: 7.5 };
+  const said = { painArea: "Joelho esquerdo", ill: true, canTrain: "no", comment: "Fever" };
+  await club.athlete.ok("PUT", `/wellness/${MONDAY}`, { ...scores, ...said, wantsToTalk: true });
+  const phone = await club.openPhone({ as: club.coach });
+  await markButton(phone).waitFor();
+  expect((await card(phone).innerText()).split("\n").join("|")).toBe(
+    [
+      "Athlete 01|12 / 25 low",
+      "Sleep|3|Fatigue|3|Soreness|1 poor|Stress|3|Mood|2 poor|Hours|7.5",
+      "ACWR insufficient|Load yesterday 0",
+      "Wants to talk|New",
+      "Feels ill · Cannot train|New",
+      "Pain · Left knee|New",
+      "Low wellness · 12, usually 20. Soreness 1, usually 4. Mood 2, usually 4|New",
+      "Comment · “Fever”|New",
+      "Mark seen",
+    ].join("|"),
+  );
+});
+
+test("knee, knee, head is a new head and a resolved knee, in the reader's language", async () => {
+  const club = await openClub({ at: "2026-03-07T07:00:00Z" });
+  for (const [index, area] of ["knee_left", "knee_left", "head"].entries()) {
+    const date = addDays(MONDAY, index - 2);
+    await club.travelTo(`${date}T07:00:00Z`);
+    await club.athlete.ok("PUT", `/wellness/${date}`, answers(20, { painAreas: [area] }));
+  }
+  const phone = await club.openPhone({ as: club.coach });
+  await phone.sees(/Pain · HeadNew/);
+  await phone.sees(/Pain · Sun,? 8 Mar · Left knee, 2 daysResolved/);
+  const portuguese = await club.openPhone({ as: club.coach, locale: "pt-BR" });
+  await portuguese.sees(/Dor · CabeçaNovo/);
+  await portuguese.sees(/Joelho esquerdo, 2 diasResolvido/);
+});
+
+test("today's news is first, then what resolved unseen and what goes on, and the missing last", async () => {
+  const club = await openClub({ athletes: 6, at: "2026-03-06T16:00:00Z" });
+  const [, , ongoing, healed, alsoHealed, hurt] = club.athletes;
+  const knee = { painAreas: ["knee_left"] };
+  for (const athlete of [healed, alsoHealed]) {
+    await athlete.ok("PUT", "/wellness/2026-03-06", answers(20, knee));
+  }
+  await club.travelTo("2026-03-08T07:00:00Z");
+  await ongoing.ok("PUT", "/wellness/2026-03-08", answers(20, knee));
+  await markCard(club.coach, ongoing);
+  await club.travelTo(`${MONDAY}T07:00:00Z`);
+  for (const athlete of [healed, alsoHealed]) await athlete.ok("PUT", `/wellness/${MONDAY}`, answers(20));
+  await ongoing.ok("PUT", `/wellness/${MONDAY}`, answers(20, knee));
+  await hurt.ok("PUT", `/wellness/${MONDAY}`, answers(10, knee));
+  await club.travelTo(`${MONDAY}T13:00:00Z`);
+
+  const phone = await club.openPhone({ as: club.coach });
+  await phone.sees("2 missing: Athlete 01, Athlete 02");
+  expect(await cardNames(phone)).toEqual([6, 4, 5, 3, 1, 2].map((number) => `Athlete 0${number}`));
+  const button = (await markButton(phone, "Athlete 06").boundingBox())!;
+  expect(button.y + button.height).toBeLessThan(phone.page.viewportSize()!.height);
+  expect(await card(phone, "Athlete 03").textContent()).toContain("Left knee, 2 daysOngoing");
+  expect(await card(phone).textContent()).toContain("No check-in by 12:00");
+  expect(await phone.button("Mark seen").count()).toBe(3);
+});
+
+test("a check-in fetches its own card only, and the stored dashboard follows", async () => {
+  const club = await openClub({ athletes: 2 });
+  const phone = await club.openPhone({ as: club.coach });
+  await expect.poll(() => phone.network.heartbeats).toBeGreaterThan(0);
+  await club.athlete.ok("PUT", `/wellness/${MONDAY}`, answers(19));
+  await phone.sees("19 / 25");
+
+  const before = phone.network.calls.length;
+  await club.athletes[1].ok("PUT", `/wellness/${MONDAY}`, answers(21));
+  await phone.sees("2 of 2 checked in today");
+  expect(phone.network.calls.slice(before)).toContain(`GET /athletes/${club.athletes[1].id}/card`);
+  await expect.poll(async () => JSON.stringify(await readDisk(phone))).toMatch(/checkedIn\\?":2/);
 });
 
 test("acceptance check 6: ACWR needs history", async () => {
@@ -94,7 +178,7 @@ test("acceptance check 7: high ACWR flag", async () => {
   await phone.button("Back").click();
 
   await card(phone).getByText("ACWR 1.60 high").waitFor();
-  await phone.button(/High load.*60% above the 4-week average/).waitFor();
+  await card(phone).getByText("High load · 60% above the 4-week average").waitFor();
   await choose(phone, "Risk band", "High");
   await expect.poll(() => cardNames(phone)).toEqual(["Athlete 01"]);
 });
@@ -144,16 +228,16 @@ test("an open dashboard turns at the team's midnight", async () => {
   expect(await card(phone).textContent()).toContain("missing");
 });
 
-test("a squad of 200 is drawn a few screens at a time, in columns on a laptop", async () => {
+test("a squad of 200 is drawn a few screens at a time, in columns on a tablet", async () => {
   const club = await openClub({ athletes: 200 });
   const phone = await club.openPhone({ as: club.coach });
   await phone.sees("0 of 200 checked in today");
   expect((await cardNames(phone)).length).toBeLessThan(100);
 
-  await phone.page.setViewportSize({ width: 1280, height: 800 });
+  await phone.page.setViewportSize({ width: 820, height: 1180 });
   const topOf = async (name: string) => (await card(phone, name).boundingBox())?.y;
   await expect
-    .poll(async () => (await topOf("Athlete 03")) === (await topOf("Athlete 01")))
+    .poll(async () => (await topOf("Athlete 02")) === (await topOf("Athlete 01")))
     .toBe(true);
   await expect
     .poll(async () => {

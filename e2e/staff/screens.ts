@@ -1,9 +1,17 @@
 import type { Phone } from "../support/phone";
 
+export const LAPTOP = { viewport: { width: 1440, height: 900 }, hasTouch: false };
+
 export const card = ({ page }: Phone, name = "Athlete 01") => page.getByRole("group", { name });
 
 export const cardNames = ({ page }: Phone) =>
   page.getByRole("group").evaluateAll((cards) => cards.map((one) => one.ariaLabel));
+
+export const markButton = (phone: Phone, name?: string) =>
+  card(phone, name).getByRole("button", { name: "Mark seen" });
+
+export const undoButton = (phone: Phone, name?: string) =>
+  card(phone, name).getByRole("button", { name: "Undo" });
 
 export const openAthlete = async (phone: Phone, name = "Athlete 01") => {
   await card(phone, name).getByRole("button").first().click();

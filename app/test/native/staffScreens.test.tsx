@@ -1,13 +1,14 @@
 import type { Me } from "@athlete-monitor/domain/api/accounts";
-import type { FlagChip } from "@athlete-monitor/domain/api/flags";
+import { NO_PARTICULARS, type FlagChip } from "@athlete-monitor/domain/api/flags";
+import { NO_CONCERNS } from "@athlete-monitor/domain/concerns";
 import { NavigationContainer } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { act, fireEventAsync, renderAsync, screen } from "@testing-library/react-native";
-import i18next from "i18next";
+import { Dimensions } from "react-native";
 import DateTimePickerModal from "react-native-modal-datetime-picker";
 import Share from "react-native-share";
-import { explainFlag } from "../../src/components/flagChip/explainFlag";
+import { FlagLines } from "../../src/components/flagLines/flagLines";
 import { RatingForm } from "../../src/components/rating/ratingForm";
 import { DiskFailure, Refusal } from "../../src/helpers/failures";
 import "../../src/locales/i18n";
@@ -26,6 +27,7 @@ const me: Me = {
   canResetPassword: false,
 };
 const lowWellness: FlagChip = {
+  ...NO_PARTICULARS,
   id: "flag",
   date: "2026-03-09",
   kind: "low_wellness",
@@ -39,7 +41,26 @@ const lowWellness: FlagChip = {
   syncedLate: false,
   checkedInLate: false,
   days: 1,
+  parts: [],
+  isNew: true,
 };
+const scores = { sleep: 3, fatigue: 3, soreness: 1, stress: 2, mood: 2, sleepHours: 7 };
+const card = {
+  athleteId: ATHLETE_ID,
+  displayName: "Athlete 01",
+  wellnessTotal: 11,
+  hasComment: false,
+  entry: { date: "2026-03-09", ...scores, ...NO_CONCERNS, total: 11 },
+  yesterdayLoad: 630,
+  acwr: 1.503,
+  riskBand: "high",
+  unrated: 2,
+  flags: [lowWellness],
+  isNew: true,
+  version: "shown",
+  mark: null,
+};
+const dashboard = { date: "2026-03-09", checkedIn: 1, rosterSize: 1, cards: [card] };
 
 const Stack = createStackNavigator();
 
@@ -68,28 +89,21 @@ const press = async (role, name) => fireEventAsync.press(await screen.findByRole
 beforeEach(() => jest.useFakeTimers({ now: Date.parse("2026-03-09T07:00:00Z") }));
 afterEach(() => queryClient.clear());
 
-test("the dashboard acknowledges a flag with one tap, and forgets everything once refused", async () => {
+test("the dashboard marks a card with one tap, and forgets everything once refused", async () => {
   let isRefused = false;
-  const card = {
-    athleteId: ATHLETE_ID,
-    displayName: "Athlete 01",
-    wellnessTotal: 11,
-    hasComment: false,
-    yesterdayLoad: 630,
-    acwr: 1.503,
-    riskBand: "high",
-    unrated: 2,
-    flags: [lowWellness],
-  };
-  const { call, signedIn } = await show(DashboardPage, () => {
+  const { call, signedIn } = await show(DashboardPage, (name) => {
     if (isRefused) throw new Refusal(403, { code: "forbidden", message: "Forbidden" });
-    return { date: "2026-03-09", checkedIn: 1, rosterSize: 1, cards: [card] };
+    return name === "dashboard" ? dashboard : { date: dashboard.date, card };
   });
   expect(await screen.findByText("ACWR 1.51 high, 2 unrated")).toBeOnTheScreen();
-  await press("button", /11, usually 18/);
-  expect(call).toHaveBeenCalledWith("acknowledgeFlag", {
-    params: { id: "flag" },
-    body: { withEarlier: true },
+  expect(screen.getByText("11 / 25 low")).toBeOnTheScreen();
+  await press("button", "Mark seen");
+  expect(call).toHaveBeenCalledTimes(1);
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await press("button", "Mark seen");
+  expect(call).toHaveBeenCalledWith("markCard", {
+    params: { id: ATHLETE_ID },
+    body: { version: "shown" },
   });
   expect(signedIn.lastDashboard.get()?.dashboard.cards).toEqual([card]);
 
@@ -100,20 +114,40 @@ test("the dashboard acknowledges a flag with one tap, and forgets everything onc
   expect(signedIn.lastDashboard.get()).toBeNull();
 });
 
+test("a tablet has the table, whose figures name their column for a screen reader", async () => {
+  const phone = Dimensions.get("window");
+  Dimensions.set({ window: { ...phone, width: 1180, fontScale: 1 } });
+  await show(DashboardPage, () => dashboard);
+  expect(await screen.findByHintText("Soreness")).toHaveTextContent("1 poor");
+  await press("button", "Mood");
+  expect(screen.getByHintText("Sorted, ascending")).toHaveTextContent(/^Mood/);
+  await act(() => Dimensions.set({ window: phone }));
+});
+
+const other = (kind: string, said: object = {}) => ({ kind, total: null, ...said });
+const knee = { painAreas: ["knee_left"], parts: [{ name: "knee_left", days: 3 }] };
+
 test.each([
-  [{ usual: null }, "11"],
-  [{ editedTo: 19 }, "11, usually 18, edited, now 19"],
-  [{ syncedLate: true, status: "resolved" }, "11, usually 18, synced late, resolved"],
-  [{ kind: "pain_reported", total: null, painArea: "Left knee", days: 3 }, "Left knee, 3 days"],
+  [{ usual: null }, "Low wellness · 11"],
+  [{ editedTo: 19 }, "Low wellness · 11, usually 18, edited, now 19"],
+  [{ syncedLate: true, days: 2 }, "Low wellness · 11, usually 18, 2 days, synced late"],
   [
-    { kind: "pain_reported", total: null, painArea: "Neck", editedTo: 19 },
-    "Neck, edited, now no pain",
+    other("pain_reported", { ...knee, painWords: "since the match", canTrain: "limited" }),
+    "Pain · Left knee, 3 days. “since the match”. Can train with limits",
   ],
-  [{ kind: "high_acwr", total: null, value: 1.6 }, "60% above the 4-week average"],
-  [{ kind: "missing_checkin", total: null, days: 4 }, "4 days"],
-  [{ kind: "missing_checkin", total: null, days: 4, checkedInLate: true }, "checked in late"],
-] as const)("a flag with %j reads: %s", (change, words) => {
-  expect(explainFlag(i18next.t, { ...lowWellness, ...change })).toBe(words);
+  [other("pain_reported", { painWords: "Pescoço", editedTo: 19 }), "Pain · Neck, edited, now no pain"],
+  [other("wants_to_talk", { editedTo: 19 }), "Wants to talk · taken back in an edit"],
+  [
+    other("low_answer", { lowAnswers: [{ item: "sleepHours", score: 4.5, usual: 8 }] }),
+    "Poor answer · Slept 4.5 h, usually 8",
+  ],
+  [other("high_acwr", { value: 1.6 }), "High load · 60% above the 4-week average"],
+  [other("missing_checkin", { days: 4 }), "No check-in by 12:00 · 4 days"],
+  [other("missing_checkin", { days: 4, checkedInLate: true }), "No check-in by 12:00 · checked in late"],
+  [other("travel_strain"), "Travel strain"],
+])("a flag with %j reads: %s", async (change, words) => {
+  await renderAsync(<FlagLines flags={[{ ...lowWellness, ...change }]} today="2026-03-09" />);
+  expect(screen.getByText(words)).toBeOnTheScreen();
 });
 
 test("an invite opens the share sheet with the code and the address signed in to", async () => {

@@ -1,0 +1,158 @@
+import { expect, test } from "vitest";
+import { answers, cardOf } from "../../server/test/support/records";
+import type { Phone } from "../support/phone";
+import { useClub } from "../support/useClub";
+import { MONDAY } from "../support/world";
+import { card, cardNames, markButton, undoButton } from "./screens";
+
+const openClub = useClub();
+
+const KNEE = { painAreas: ["knee_left"] };
+const HEAD = { painAreas: ["head"] };
+const TODAY = `/wellness/${MONDAY}`;
+
+/** Athletes 01 and 02 are in pain, and 03 is fine. */
+const openMorning = async (first: object = KNEE) => {
+  const club = await openClub({ athletes: 3 });
+  for (const [index, said] of [first, KNEE, {}].entries()) {
+    await club.athletes[index].ok("PUT", TODAY, answers(20, said));
+  }
+  const phone = await club.openPhone({ as: club.coach });
+  await markButton(phone).tap({ trial: true });
+  const { x, y, width, height } = (await markButton(phone).boundingBox())!;
+  const news = () =>
+    Promise.all(club.athletes.map(async (athlete) => (await cardOf(club.coach, athlete)).isNew));
+  // At the right, which is where Undo appears.
+  return { club, phone, news, thumb: { x: x + width - 24, y: y + height / 2 } };
+};
+
+/**
+ * Presses what is under the thumb `gapMs` after the next tap, or after `text` appears. It is timed
+ * in the page, where a busy machine cannot stretch the gap. Gives a way to await what it pressed.
+ */
+const pressAfter = async (
+  { page }: Phone,
+  thumb: { x: number; y: number },
+  gapMs: number,
+  text?: string,
+) => {
+  await page.evaluate(`void (window.pressed = new Promise((resolve) => {
+    const text = ${JSON.stringify(text ?? null)};
+    const press = () => setTimeout(() => {
+      const target = document.elementFromPoint(${thumb.x}, ${thumb.y});
+      resolve(target.closest("[role=group]").ariaLabel + ": " + target.closest("button")?.textContent);
+      target.click();
+    }, ${gapMs});
+    if (text === null) return addEventListener("click", press, { once: true, capture: true });
+    new MutationObserver((_, observer) => {
+      if (!document.body.textContent.includes(text)) return;
+      observer.disconnect();
+      press();
+    }).observe(document, { subtree: true, childList: true, characterData: true });
+  }))`);
+  return () => page.evaluate<string>("window.pressed");
+};
+
+const writes = ({ network }: Phone) => network.calls.filter((call) => call.endsWith("/seen"));
+
+test("one tap marks a card, a colleague sees who did, and Undo brings it all back", async () => {
+  const { club, phone, news } = await openMorning({ ...KNEE, wantsToTalk: true, comment: "Fell" });
+  const colleague = await club.openPhone({ as: await club.server.join(club.coach, "Physio", "staff") });
+  await markButton(colleague).tap();
+  await card(phone).getByText("Seen by Physio").waitFor();
+  expect(await card(phone).textContent()).not.toMatch(/Fell|Wants to talk|New/);
+  await card(phone).getByRole("img", { name: "Left a comment" }).waitFor();
+  expect(await news()).toEqual([false, true, false]);
+
+  await undoButton(phone).tap();
+  await card(phone).getByText("“Fell”").waitFor();
+  expect(await news()).toEqual([true, true, false]);
+});
+
+test.for([150, 300])("a double tap %i ms apart marks that athlete and does no more", async (gap) => {
+  // The mark takes two lines off the card.
+  const { phone, news, thumb } = await openMorning({ ...KNEE, wantsToTalk: true, comment: "Fell" });
+  const next = await markButton(phone, "Athlete 02").boundingBox();
+  const pressed = await pressAfter(phone, thumb, gap);
+  await phone.page.touchscreen.tap(thumb.x, thumb.y);
+  expect(await pressed()).toMatch(/^Athlete 01: (Undo|Mark seen)$/);
+
+  await undoButton(phone).waitFor();
+  expect(await markButton(phone, "Athlete 02").boundingBox()).toEqual(next);
+  await undoButton(phone).tap({ trial: true });
+  expect(writes(phone)).toHaveLength(1);
+  expect(await news()).toEqual([false, true, false]);
+});
+
+test("a check-in just before the tap gets to the top, and is not marked unseen", async () => {
+  const { club, phone, news, thumb } = await openMorning();
+  const pressed = await pressAfter(phone, thumb, 200, "Head");
+  await club.athletes[2].ok("PUT", TODAY, answers(20, HEAD));
+  expect(await pressed()).toBe("Athlete 03: Mark seen");
+
+  await markButton(phone, "Athlete 03").tap({ trial: true });
+  expect(writes(phone)).toEqual([]);
+  expect(await news()).toEqual([true, true, true]);
+});
+
+test("a button that another card has pushed under the thumb ignores the tap", async () => {
+  const { club, phone } = await openMorning();
+  const { x, y, height } = (await markButton(phone, "Athlete 02").boundingBox())!;
+  const pressed = await pressAfter(phone, { x: x + 24, y: y + height / 2 }, 200, "Head");
+  await club.athletes[2].ok("PUT", TODAY, answers(20, HEAD));
+  expect(await pressed()).toBe("Athlete 01: Mark seen");
+
+  await markButton(phone).tap({ trial: true });
+  expect(writes(phone)).toEqual([]);
+});
+
+test("an edit just before the tap is not marked unseen", async () => {
+  const { club, phone, thumb } = await openMorning();
+  const pressed = await pressAfter(phone, thumb, 200, "Cannot train");
+  await club.athlete.ok("PUT", TODAY, answers(20, { ...KNEE, canTrain: "no" }));
+  expect(await pressed()).toBe("Athlete 01: Mark seen");
+
+  await markButton(phone).tap({ trial: true });
+  expect(writes(phone)).toEqual([]);
+});
+
+test("the order holds while a hand is on the list, and then news rises above marked cards", async () => {
+  const { club, phone } = await openMorning({ wantsToTalk: true });
+  await markButton(phone).tap();
+  await undoButton(phone).waitFor();
+  await phone.page.evaluate(`window.hand = setInterval(() => document.querySelector("[role=group]")
+    .dispatchEvent(new PointerEvent("pointermove", { bubbles: true })), 100)`);
+  await club.athletes[2].ok("PUT", TODAY, answers(20, HEAD));
+  await card(phone, "Athlete 03").getByText("Head").waitFor();
+  expect(await cardNames(phone)).toEqual(["Athlete 01", "Athlete 02", "Athlete 03"]);
+
+  await phone.page.evaluate("clearInterval(window.hand)");
+  await expect.poll(() => cardNames(phone)).toEqual(["Athlete 03", "Athlete 02", "Athlete 01"]);
+});
+
+test("a mark of a version that has changed is refused, and the new one is shown", async () => {
+  const { club, phone, news } = await openMorning();
+  await expect.poll(() => phone.network.heartbeats).toBeGreaterThan(0);
+  phone.network.silenceStreams();
+  await club.athlete.ok("PUT", TODAY, answers(20, { ...KNEE, painWords: "It gave way" }));
+  await markButton(phone).tap();
+  await card(phone).getByText("Not marked: this card has changed").waitFor();
+  expect(await card(phone).textContent()).toContain("“It gave way”");
+  expect(await news()).toEqual([true, true, false]);
+
+  await markButton(phone).tap();
+  await card(phone).getByText("Seen by Coach").waitFor();
+  await phone.losesSightOf("Not marked");
+});
+
+test("a mark whose reply is lost reads as done, and one that never arrived says so", async () => {
+  const { phone } = await openMorning();
+  phone.network.fate = (call) => (call.endsWith("/seen") ? "cut" : "pass");
+  await markButton(phone).tap();
+  await card(phone).getByText("Can't reach the server").waitFor();
+
+  phone.network.fate = (call) => (call.endsWith("/seen") ? "loseReply" : "pass");
+  await markButton(phone).tap();
+  await card(phone).getByText("Seen by Coach").waitFor();
+  await expect.poll(() => card(phone).getByRole("alert").count()).toBe(0);
+});
