@@ -1,6 +1,12 @@
 import { addDays } from "@athlete-monitor/domain/calendar";
 import { expect, test } from "vitest";
-import { answers, flagsOf, logLoad, markCard, planSession } from "../../server/test/support/records";
+import {
+  answers,
+  flagsOf,
+  logLoad,
+  markCard,
+  planSession,
+} from "../../server/test/support/records";
 import { readDisk } from "../support/disk";
 import { useClub } from "../support/useClub";
 import { MONDAY } from "../support/world";
@@ -45,7 +51,7 @@ test("a flag says why, and one tap marks all its days without moving the card", 
   expect(await cardNames(phone)).toEqual(["Athlete 03", "Athlete 02", "Athlete 01"]);
 
   await phone.sees("Left knee, 3 days");
- await markButton(phone, "Athlete 03").click();
+  await markButton(phone, "Athlete 03").click();
   await card(phone, "Athlete 03").getByText("Seen by Coach").waitFor();
   const statuses = (await flagsOf(hurt, "pain_reported")).map(({ status }) => status);
   expect(statuses).toEqual(["acknowledged", "acknowledged", "acknowledged"]);
@@ -73,7 +79,7 @@ test("a card has the answers, says which are poor, and says each thing once", as
   expect((await card(phone).innerText()).split("\n").join("|")).toBe(
     [
       "Athlete 01|12 / 25 low",
-      "Sleep|3|Fatigue|3|Soreness|1 poor|Stress|3|Mood|2 poor|Hours|7.5",
+      "Sleep|3|Fatigue|3|Soreness|1|poor|Stress|3|Mood|2|poor|Hours|7.5",
       "ACWR insufficient|Load yesterday 0",
       "Wants to talk|New",
       "Feels ill · Cannot train|New",
@@ -111,7 +117,8 @@ test("today's news is first, then what resolved unseen and what goes on, and the
   await ongoing.ok("PUT", "/wellness/2026-03-08", answers(20, knee));
   await markCard(club.coach, ongoing);
   await club.travelTo(`${MONDAY}T07:00:00Z`);
-  for (const athlete of [healed, alsoHealed]) await athlete.ok("PUT", `/wellness/${MONDAY}`, answers(20));
+  for (const athlete of [healed, alsoHealed])
+    await athlete.ok("PUT", `/wellness/${MONDAY}`, answers(20));
   await ongoing.ok("PUT", `/wellness/${MONDAY}`, answers(20, knee));
   await hurt.ok("PUT", `/wellness/${MONDAY}`, answers(10, knee));
   await club.travelTo(`${MONDAY}T13:00:00Z`);
@@ -151,7 +158,7 @@ test("acceptance check 6: ACWR needs history", async () => {
   expect(await card(phone).textContent()).not.toContain("High load");
   await openAthlete(phone);
   await phone.sees("The ratio needs 21 days");
-  await phone.sees("No flags.");
+  await phone.page.getByRole("region", { name: "Earlier flags" }).getByText("None.").waitFor();
 });
 
 test("acceptance check 7: high ACWR flag", async () => {

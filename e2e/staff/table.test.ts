@@ -27,7 +27,7 @@ test("the table sorts by a column, marks and opens from a row, and steps to earl
   const phone = await club.openPhone({ as: club.coach, ...LAPTOP });
   await phone.sees("1 missing: Athlete 04");
   expect(await order(phone)).toEqual([3, 1, 2, 4]);
-  expect((await cells(phone, "Athlete 03")).slice(0, 7).join()).toBe("17,4,4,1 poor,4,4,8");
+  expect((await cells(phone, "Athlete 03")).slice(0, 7).join()).toBe("17,4,4,1poor,4,4,8");
 
   for (const [direction, athletes] of [
     ["ascending", [2, 3, 1, 4]],
@@ -60,7 +60,7 @@ test("a bad Monday's answers fit a laptop, and axe finds nothing on the table or
   const phone = await club.openPhone({ as: coach, ...LAPTOP });
   await phone.sees("22 of 25 checked in today");
   const table = (await phone.page.getByRole("table").boundingBox())!;
-  const last = (await phone.page.getByRole("row").nth(22).boundingBox())!;
+  const last = (await phone.page.getByRole("row").nth(25).boundingBox())!;
   expect(last.y + last.height).toBeLessThanOrEqual(table.y + table.height);
   await phone.button("Mark seen").first().click();
   await phone.sees("Seen by Coach");

@@ -118,7 +118,7 @@ test("a tablet has the table, whose figures name their column for a screen reade
   const phone = Dimensions.get("window");
   Dimensions.set({ window: { ...phone, width: 1180, fontScale: 1 } });
   await show(DashboardPage, () => dashboard);
-  expect(await screen.findByHintText("Soreness")).toHaveTextContent("1 poor");
+  expect(await screen.findByHintText("Soreness")).toHaveTextContent("1poor");
   await press("button", "Mood");
   expect(screen.getByHintText("Sorted, ascending")).toHaveTextContent(/^Mood/);
   await act(() => Dimensions.set({ window: phone }));
@@ -135,7 +135,10 @@ test.each([
     other("pain_reported", { ...knee, painWords: "since the match", canTrain: "limited" }),
     "Pain · Left knee, 3 days. “since the match”. Can train with limits",
   ],
-  [other("pain_reported", { painWords: "Pescoço", editedTo: 19 }), "Pain · Neck, edited, now no pain"],
+  [
+    other("pain_reported", { painWords: "Pescoço", editedTo: 19 }),
+    "Pain · Neck, edited, now no pain",
+  ],
   [other("wants_to_talk", { editedTo: 19 }), "Wants to talk · taken back in an edit"],
   [
     other("low_answer", { lowAnswers: [{ item: "sleepHours", score: 4.5, usual: 8 }] }),
@@ -143,7 +146,10 @@ test.each([
   ],
   [other("high_acwr", { value: 1.6 }), "High load · 60% above the 4-week average"],
   [other("missing_checkin", { days: 4 }), "No check-in by 12:00 · 4 days"],
-  [other("missing_checkin", { days: 4, checkedInLate: true }), "No check-in by 12:00 · checked in late"],
+  [
+    other("missing_checkin", { days: 4, checkedInLate: true }),
+    "No check-in by 12:00 · checked in late",
+  ],
   [other("travel_strain"), "Travel strain"],
 ])("a flag with %j reads: %s", async (change, words) => {
   await renderAsync(<FlagLines flags={[{ ...lowWellness, ...change }]} today="2026-03-09" />);

@@ -21,7 +21,8 @@ export const lowsOf = ({ entry, flags }: Pick<AthleteCard, "entry" | "flags">): 
 
   const isRaisedByTotal = (kind: FlagKind) => {
     const { raisedBy, readsUsual } = FLAG_RULES[kind];
-    if (readsUsual) return ofDay.some((flag) => flag.kind === kind && entry.total <= (flag.total ?? 0));
+    if (readsUsual)
+      return ofDay.some((flag) => flag.kind === kind && entry.total <= (flag.total ?? 0));
     return typeof raisedBy === "function" && raisedBy(entry, [])?.particulars.total !== undefined;
   };
   return {

@@ -13,12 +13,13 @@ import { Text } from "../text/text";
 import { explainLine, type LineFlag } from "./explainLine";
 import { useFlagLinesStyles } from "./flagLinesStyles";
 
-const stateOf = (first: LineFlag, line: LineFlag[]) => {
+const stateOf = (first: LineFlag, line: LineFlag[], today: CalendarDate) => {
   if (isAbsence(first.kind)) return null;
   if (first.status === "resolved") return "resolved";
   if (line.some(({ isNew }) => isNew)) return "new";
-  if (line.some(({ days = 1 }) => days > 1)) return "ongoing";
-  return first.acknowledgedAt === null ? null : "seen";
+  // A card says once, below its lines, that it has been seen. A day's flags say it themselves.
+  if (first.isNew === undefined) return first.acknowledgedAt === null ? null : "seen";
+  return first.date < today || line.some(({ days = 1 }) => days > 1) ? "ongoing" : null;
 };
 
 /** A day's flags come in any order, and the most pressing kind names their line. */
@@ -46,7 +47,7 @@ export const FlagLines = ({ flags, today, isDense }: FlagLinesProps) => {
   const drawLine = (line: LineFlag[], index: number) => {
     const [first] = line;
     if (!first) return null;
-    const state = stateOf(first, line);
+    const state = stateOf(first, line, today);
     const name = wordFor(FLAG_KINDS, first.kind, (known) => t(`flags.kinds.${known}`));
     const reason = explainLine(wording, line, lines.slice(0, index).flat());
     const isPlain = ruleOf(first.kind)?.isQuiet && state !== "new";
@@ -73,7 +74,8 @@ export const FlagLines = ({ flags, today, isDense }: FlagLinesProps) => {
         {reason !== "" && (
           <Text kind={kind} style={state === "new" && styles.newReason}>{` · ${reason}`}</Text>
         )}
-        {isDense && stateWord && <> · {stateWord}</>}
+        {/* In a row, the lines that are new are the filled ones, and need no word. */}
+        {isDense && state !== "new" && stateWord && <> · {stateWord}</>}
       </Text>
     );
     const frame = isDense ? styles.denseLine : [styles.line, isStacked && styles.stacked];

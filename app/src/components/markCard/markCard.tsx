@@ -41,7 +41,7 @@ const MarkButton = ({ card, isDense, onAct, toggle, isPending }: MarkButtonProps
   const author = mark?.byName ? t("flags.seenBy", { name: mark.byName }) : t("flags.states.seen");
   return (
     // The button itself is never disabled, which would take the keyboard's focus away.
-    <View aria-disabled={!isSettled} style={styles.row}>
+    <View aria-disabled={!isSettled} style={[styles.row, mark && !isDense && styles.marked]}>
       {mark && !isDense && <Icon name="checkmark" size={18} color={theme.quiet} />}
       {mark && (
         <Text
@@ -54,7 +54,11 @@ const MarkButton = ({ card, isDense, onAct, toggle, isPending }: MarkButtonProps
       )}
       <Touchable
         aria-busy={isPending}
-        style={[styles.button, !mark && styles.outlined, isDense && styles.dense]}
+        style={[
+          styles.button,
+          !mark && styles.outlined,
+          isDense && [styles.dense, !mark && styles.thin],
+        ]}
         {...press}
       >
         {isPending && !isDense && <ActivityIndicator aria-hidden color={theme.highlight} />}

@@ -45,7 +45,13 @@ export const Header = ({ title, date, hasBack, action, isWide, isFullWidth }: He
       role="banner"
       style={[styles.header, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
-      <View style={[styles.headerRow, isWide ? styles.wideColumn : styles.column, isFullWidth && styles.fullColumn]}>
+      <View
+        style={[
+          styles.headerRow,
+          isWide ? styles.wideColumn : styles.column,
+          isFullWidth && styles.fullColumn,
+        ]}
+      >
         {hasBack && (
           <View style={styles.back}>
             <IconButton icon="arrow-back" label={t("common.back")} onPress={navigation.goBack} />

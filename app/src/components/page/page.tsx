@@ -24,7 +24,10 @@ export const Page = ({ children, footer, isList, isWide, ...header }: PageProps)
   const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
   const scroller = useRef<ScrollView>(null);
   const { contentRef, hold, scrollProps } = useRevealer(scroller);
-  const column = [isWide ? styles.wideColumn : styles.column, header.isFullWidth && styles.fullColumn];
+  const column = [
+    isWide ? styles.wideColumn : styles.column,
+    header.isFullWidth && styles.fullColumn,
+  ];
   const safeArea = {
     paddingLeft: insets.left,
     paddingRight: insets.right,

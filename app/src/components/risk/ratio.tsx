@@ -35,7 +35,9 @@ export const Ratio = ({ acwr, riskBand, unrated, isDense }: RatioProps) => {
   return (
     <Text kind={kind} style={styles.ratio}>
       {!isDense && `${t("workload.ratio")} `}
-      <RiskWord kind={kind} tone={tone}>{figure + word}</RiskWord>
+      <RiskWord kind={kind} tone={tone}>
+        {figure + word}
+      </RiskWord>
       {unrated > 0 && `, ${t("workload.unrated", { count: unrated })}`}
     </Text>
   );

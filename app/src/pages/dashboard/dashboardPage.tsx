@@ -36,7 +36,8 @@ const DashboardPage = () => {
   return (
     <Page {...header} isList action={{ icon: "person-add-outline", ...invite }}>
       <Squad
-        latest={shown.dashboard} isTable={isTable}
+        latest={shown.dashboard}
+        isTable={isTable}
         today={today}
         staleSince={isCurrent ? null : shown.updatedAt}
       />

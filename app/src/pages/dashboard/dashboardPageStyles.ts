@@ -10,7 +10,7 @@ export const useDashboardStyles = themedStyles((theme) => ({
     alignItems: "flex-end",
     justifyContent: "space-between",
     columnGap: SIZES.pageMargin,
-    rowGap: 4,
+    rowGap: 8,
   },
   count: { flexGrow: 100, flexShrink: 1, flexBasis: 240 },
   missingCount: { color: theme.text, fontWeight: "700" },
@@ -20,6 +20,7 @@ export const useDashboardStyles = themedStyles((theme) => ({
   stacked: { flexDirection: "column" },
   band: { flexGrow: 1, flexBasis: 0 },
   missing: { flexDirection: "row", alignSelf: "flex-end", minWidth: 124, minHeight: 50 },
+  beside: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 3 },
   figure: { color: theme.highlight, fontWeight: "700" },
   answer: { color: theme.text, fontWeight: "400" },
 }));

@@ -23,11 +23,22 @@ export const DayStepper = ({ today, earlierDay, onChange }: DayStepperProps) => 
   };
   return (
     <View style={styles.stepper}>
-      <IconButton kind="ring" icon="chevron-back" label={t("dashboard.dayBefore")} onPress={() => step(-1)} />
+      <IconButton
+        kind="ring"
+        icon="chevron-back"
+        label={t("dashboard.dayBefore")}
+        onPress={() => step(-1)}
+      />
       <Text kind="strong" aria-live="polite" style={styles.day}>
         {earlierDay ? formats.day(earlierDay) : t("dashboard.today")}
       </Text>
-      <IconButton kind="ring" icon="chevron-forward" label={t("dashboard.dayAfter")} disabled={!earlierDay} onPress={() => step(1)} />
+      <IconButton
+        kind="ring"
+        icon="chevron-forward"
+        label={t("dashboard.dayAfter")}
+        disabled={!earlierDay}
+        onPress={() => step(1)}
+      />
     </View>
   );
 };

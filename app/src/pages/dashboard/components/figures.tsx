@@ -3,6 +3,7 @@ import { FLAG_RULES } from "@athlete-monitor/domain/flags/kinds";
 import type { Lows } from "@athlete-monitor/domain/flags/lows";
 import { TOTAL_RANGE } from "@athlete-monitor/domain/wellness";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { RiskWord } from "../../../components/risk/riskWord";
 import { toneOfKind } from "../../../components/risk/toneOfKind";
 import { Text } from "../../../components/text/text";
@@ -52,13 +53,15 @@ interface AnswerFigureProps {
   entry: Entry;
   answer: Answer;
   lows: Lows;
-  kind: "quiet" | "strong";
+  /** In a table the word stands beside the figure. A card has no room, and puts it below. */
+  isDense?: boolean;
 }
 
 /** "4" or "1 poor". Not "low", which would read as good news beside fatigue or stress. */
-export const AnswerFigure = ({ entry, answer, lows, kind }: AnswerFigureProps) => {
+export const AnswerFigure = ({ entry, answer, lows, isDense }: AnswerFigureProps) => {
   const { t } = useTranslation();
   const styles = useDashboardStyles();
+  const kind = isDense ? "quiet" : "strong";
   const figure = useFormats().number(entry[answer]);
   if (!lows.answers.includes(answer)) {
     return (
@@ -69,11 +72,13 @@ export const AnswerFigure = ({ entry, answer, lows, kind }: AnswerFigureProps) =
   }
   const tone = toneOfKind("low_answer");
   return (
-    <Text kind={kind}>
+    <View style={isDense && styles.beside}>
       <RiskWord kind={kind} tone={tone}>
         {figure}
       </RiskWord>
-      <RiskWord kind="caption" tone={tone}>{` ${t("dashboard.poor")}`}</RiskWord>
-    </Text>
+      <RiskWord kind="caption" tone={tone}>
+        {t("dashboard.poor")}
+      </RiskWord>
+    </View>
   );
 };

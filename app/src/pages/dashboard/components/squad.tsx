@@ -57,17 +57,27 @@ export const Squad = ({ latest, today, staleSince, isTable }: SquadProps) => {
     () => (dashboard ? ordered.filter((card) => passes(filter, card)) : []),
     [dashboard, ordered, filter],
   );
-  const places = useMemo(() => placesOf(cards, pinned, String(topHeight)), [cards, pinned, topHeight]);
+  const places = useMemo(
+    () => placesOf(cards, pinned, String(topHeight)),
+    [cards, pinned, topHeight],
+  );
 
   const top = (
-    <View style={styles.top} onLayout={({ nativeEvent }) => setTopHeight(nativeEvent.layout.height)}>
+    <View
+      style={styles.top}
+      onLayout={({ nativeEvent }) => setTopHeight(nativeEvent.layout.height)}
+    >
       {/* An athlete who was made staff may have had a save waiting. */}
       <SetbackList />
       {latest.date !== today && <Banner icon="time-outline" title={t("dashboard.olderDay")} />}
       <View style={styles.summary}>
         <View style={styles.count}>
           {dashboard && (
-            <Summary dashboard={dashboard} today={today} staleSince={earlierDay ? null : staleSince} />
+            <Summary
+              dashboard={dashboard}
+              today={today}
+              staleSince={earlierDay ? null : staleSince}
+            />
           )}
         </View>
         {isTable && <DayStepper today={today} earlierDay={earlierDay} onChange={pickDay} />}

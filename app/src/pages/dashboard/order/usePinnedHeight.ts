@@ -9,7 +9,8 @@ export const usePinnedHeight = (isPinned: boolean) => {
   const measured = useRef(0);
   const [height, setHeight] = useState(0);
   return {
-    onLayout: ({ nativeEvent }: LayoutChangeEvent) => void (measured.current = nativeEvent.layout.height),
+    onLayout: ({ nativeEvent }: LayoutChangeEvent) =>
+      void (measured.current = nativeEvent.layout.height),
     pinHeight: () => setHeight(measured.current),
     pinnedStyle: isPinned && { minHeight: height },
   };

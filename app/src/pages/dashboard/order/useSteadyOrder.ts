@@ -19,11 +19,18 @@ const rankAgain = (ranked: AthleteCard[], { date, cards }: Dashboard): AthleteCa
   const hasNews = cards.some((card) => card.isNew && !whenNew(card));
   const hasMarked = cards.some((card) => !card.isNew && whenNew(card));
   if (hasNews || !hasMarked) return cards;
-  return dashboardOf(date, cards.map((card) => whenNew(card) ?? card)).cards;
+  return dashboardOf(
+    date,
+    cards.map((card) => whenNew(card) ?? card),
+  ).cards;
 };
 
 /** The present cards, in an order that does not change while the list `isHeld`. */
-export const useSteadyOrder = (dashboard: Dashboard, sort: Sort, isHeld: boolean): AthleteCard[] => {
+export const useSteadyOrder = (
+  dashboard: Dashboard,
+  sort: Sort,
+  isHeld: boolean,
+): AthleteCard[] => {
   const [order, setOrder] = useState({ of: dashboard, ranked: dashboard.cards });
   if (order.of.date !== dashboard.date) setOrder({ of: dashboard, ranked: dashboard.cards });
   else if (!isHeld && order.of !== dashboard) {

@@ -59,7 +59,7 @@ export const AthleteTile = memo((props: AthleteTileProps) => {
             {ANSWERS.map((answer) => (
               <View key={answer} style={hasLargeText ? styles.largeAnswer : styles.answer}>
                 <Text kind="caption">{t(`flags.answers.${answer}`)}</Text>
-                <AnswerFigure entry={entry} answer={answer} lows={lows} kind="strong" />
+                <AnswerFigure entry={entry} answer={answer} lows={lows} />
               </View>
             ))}
           </View>

@@ -45,7 +45,15 @@ export const AthleteRow = memo((props: AthleteRowProps) => {
   );
 
   return (
-    <View onLayout={onLayout} style={[styles.row, layout.isOneLine && styles.oneLine, pinnedStyle]}>
+    <View
+      onLayout={onLayout}
+      style={[
+        styles.row,
+        layout.isOneLine && styles.oneLine,
+        !layout.isDense && styles.roomy,
+        pinnedStyle,
+      ]}
+    >
       <View style={styles.cells}>
         <View role="rowheader" style={layout.cell("name")}>
           <Touchable onPress={() => onOpen(athleteId)} style={[styles.pressed, layout.target]}>
@@ -64,10 +72,13 @@ export const AthleteRow = memo((props: AthleteRowProps) => {
         {ANSWERS.map((answer) =>
           drawFigure(
             answer,
-            entry && <AnswerFigure entry={entry} answer={answer} lows={lows} kind="quiet" />,
+            entry && <AnswerFigure entry={entry} answer={answer} lows={lows} isDense />,
           ),
         )}
-        {drawFigure("yesterdayLoad", <Text kind="quiet">{formats.number(card.yesterdayLoad)}</Text>)}
+        {drawFigure(
+          "yesterdayLoad",
+          <Text kind="quiet">{formats.number(card.yesterdayLoad)}</Text>,
+        )}
         {drawFigure(
           "acwr",
           <Ratio acwr={card.acwr} riskBand={card.riskBand} unrated={card.unrated} isDense />,

@@ -12,6 +12,7 @@ export const useTableStyles = themedStyles((theme) => ({
     borderColor: theme.raised,
   },
   header: { borderTopWidth: 0, backgroundColor: theme.raised },
+  roomy: { paddingVertical: 4 },
   oneLine: { flexDirection: "row" },
   cells: { flexDirection: "row", alignItems: "center" },
   rest: { flex: 1 },

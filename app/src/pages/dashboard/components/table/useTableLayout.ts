@@ -7,7 +7,7 @@ import type { Column } from "../../order/sort";
 
 const TABLE_FROM = 900;
 /** Below this, a row's flags go under its figures. */
-const ONE_LINE_FROM = 1200;
+const ONE_LINE_FROM = 1260;
 
 export const useIsTable = (): boolean => useWindowDimensions().width / useFontScale() >= TABLE_FROM;
 
@@ -19,17 +19,19 @@ export interface TableLayout {
   cell: (column: Column | "mark") => ViewStyle;
 }
 
-const ANSWER_WIDTH = 60;
+const ANSWER_WIDTH = 54;
+/** Room for who marked a row beside a full-sized Undo. */
+const ROOMY_MARK_WIDTH = 200;
 const WIDTHS: Partial<Record<Column | "mark", number>> = {
-  name: 140,
-  total: 68,
-  soreness: 66,
+  name: 136,
+  total: 70,
+  soreness: 68,
+  fatigue: 58,
   stress: 64,
-  sleepHours: 64,
-  yesterdayLoad: 56,
-  acwr: 104,
-  flags: 0,
-  mark: 132,
+  sleepHours: 62,
+  yesterdayLoad: 66,
+  acwr: 134,
+  mark: 128,
 };
 
 export const useTableLayout = (): TableLayout => {
@@ -42,8 +44,9 @@ export const useTableLayout = (): TableLayout => {
       isOneLine,
       target: { minHeight: isDense ? SIZES.pointerTarget : SIZES.touchTarget },
       cell: (column) => {
-        const width = (WIDTHS[column] ?? ANSWER_WIDTH) * scale;
         if (column === "flags") return { flex: 1 };
+        if (column === "mark" && !isDense) return { width: ROOMY_MARK_WIDTH * scale };
+        const width = (WIDTHS[column] ?? ANSWER_WIDTH) * scale;
         if (column === "mark" || isOneLine) return { width };
         return { flexBasis: width, flexGrow: width };
       },
