@@ -38,7 +38,7 @@ test("the dashboard draws a flag and a band that it does not know", async () => 
   await club.athlete.ok("PUT", `/wellness/${MONDAY}`, answers(10));
   const phone = await openPhone(club);
   const values = { kind: "travel_strain", status: "under_review", riskBand: "very_high" };
-  await alterAnswers(phone, /^\/dashboard|\/metrics$/, withValues(values));
+  await alterAnswers(phone, /^\/dashboard|\/(metrics|card)$/, withValues(values));
   await phone.signIn(club.coach);
 
   await card(phone).getByText("Travel strain").waitFor();

@@ -15,7 +15,7 @@ import { useSettledPress } from "./useSettledPress";
 
 interface MarkCardProps {
   card: AthleteCard;
-  /** For a table's row under a mouse. */
+  /** For a table's row under a mouse, whose column says "Seen by". */
   isDense?: boolean;
   /** Told of each mark and Undo, before the card changes. */
   onAct?: () => void;
@@ -49,7 +49,7 @@ const MarkButton = ({ card, isDense, onAct, toggle, isPending }: MarkButtonProps
           numberOfLines={isDense ? 1 : undefined}
           style={styles.author}
         >
-          {author}
+          {(isDense && mark.byName) || author}
         </Text>
       )}
       <Touchable
