@@ -39,6 +39,7 @@ export const createStored = <Value>(
   const valueAtom = atom(initial);
   const setAsideFolder = `${SET_ASIDE_PREFIX}${key}/`;
   let isClosed = false;
+  let unwrittenSets = 0;
 
   const show = (value: Value) => {
     store.set(valueAtom, value);
@@ -84,7 +85,12 @@ export const createStored = <Value>(
     return { value, rejoinedKeys };
   };
 
-  const load = () => disk.exclusive(key, async () => show((await read()).value));
+  const load = () =>
+    disk.exclusive(key, async () => {
+      const { value } = await read();
+      // A tap that is still on its way to the disk is newer than what was read.
+      return unwrittenSets > 0 ? store.get(valueAtom) : show(value);
+    });
   const stopWatching = disk.watch(key, () => void load().catch(onError));
 
   return {
@@ -101,12 +107,13 @@ export const createStored = <Value>(
       }),
     set: (value) => {
       show(value);
+      unwrittenSets += 1;
       const save = async () => {
         // For its checks: what this replaces may be damaged, or a newer release's.
         const replaced = format.isRefetchable ? undefined : await read();
         await write(value, replaced?.rejoinedKeys);
       };
-      disk.exclusive(key, save).catch(onError);
+      disk.exclusive(key, () => save().finally(() => (unwrittenSets -= 1))).catch(onError);
     },
     close: () => {
       isClosed = true;

@@ -4,6 +4,29 @@ import type { Client } from "../api/client";
 import type { Records } from "../storage/formats/records";
 import type { Stored } from "../storage/stored";
 
+/** How far back the last entry is looked for. */
+const LONGEST_BREAK_DAYS = 365;
+
+/** The last 28 days' entries. After a longer break, the last one: the form asks about its pain. */
+const downloadEntries = async (
+  client: Client,
+  athleteId: string,
+  today: CalendarDate,
+  lastKnown: CalendarDate | undefined,
+) => {
+  const since = async (from: CalendarDate) => {
+    const query = { from, to: today };
+    const { days } = await client.call("metrics", { params: { id: athleteId }, query });
+    return days.flatMap(({ entry }) => entry ?? []);
+  };
+  const first = addDays(today, -BASELINE_DAYS);
+  const recent = await since(first);
+  if (recent.length > 0) return recent;
+  const earliest = addDays(today, -LONGEST_BREAK_DAYS);
+  const isInReach = lastKnown !== undefined && lastKnown > earliest && lastKnown < first;
+  return (await since(isInReach ? lastKnown : earliest)).slice(-1);
+};
+
 /** Replaces the phone's copy with the server's, so that deletions reach the phone too. */
 export const downloadRecords = async (
   client: Client,
@@ -11,14 +34,12 @@ export const downloadRecords = async (
   athleteId: string,
   today: () => CalendarDate,
 ): Promise<void> => {
-  const { revision } = await records.load();
+  const { revision, entries: known } = await records.load();
   const date = today();
-  const query = { from: addDays(date, -BASELINE_DAYS), to: date };
-  const [{ days }, { loads }] = await Promise.all([
-    client.call("metrics", { params: { id: athleteId }, query }),
+  const [entries, { loads }] = await Promise.all([
+    downloadEntries(client, athleteId, date, known.at(-1)?.date),
     client.call("ownLoads"),
   ]);
-  const entries = days.flatMap(({ entry }) => entry ?? []);
   // A write delivered meanwhile, or a corrected clock, leaves this download out of date.
   const isCurrent = (current: Records) => current.revision === revision && today() === date;
   const stored = await records.update((current) =>

@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+import { MOST_REPLACED_SAVES } from "@athlete-monitor/domain/api/wellness";
 import { DAY_MS } from "@athlete-monitor/domain/calendar";
 import { expect, onTestFinished, test } from "vitest";
 import { startTestServer } from "../../../server/test/support/testServer";
@@ -5,6 +7,7 @@ import { NotUnderstood } from "../../src/helpers/failures";
 import { SET_ASIDE_PREFIX, isOthersCache, outboxKey } from "../../src/storage/keys";
 
 import { RETRIES_PER_ROUND, retryDelay } from "../../src/sync/backoff";
+import { NO_SIGHT } from "../../src/sync/sight";
 import { answers, createPhone } from "./simulatedPhone";
 
 const MONDAY = "2026-03-09";
@@ -28,7 +31,7 @@ const setUp = async () => {
     athlete,
     phone,
     addPhone,
-    save: (score: number, on = phone) => on.app.sync.saveCheckIn(team, answers(score)),
+    save: (score: number, on = phone) => on.app.save(answers(score)),
     drained: (on = phone) => expect.poll(() => on.app.outbox().pending).toEqual([]),
     totals: async () => {
       const { days } = await coach.ok(
@@ -157,7 +160,95 @@ test("the older of two phones' saves loses, and that phone shows the winner and 
   await phone.app.sync.startRound();
   expect(await totals()).toEqual({ [MONDAY]: 20 });
   expect(phone.app.records().entries).toMatchObject([{ total: 20 }]);
-  expect(phone.app.outbox().setbacks).toMatchObject([{ kind: "superseded", date: MONDAY }]);
+  expect(phone.app.outbox().setbacks).toMatchObject([
+    { kind: "superseded", date: MONDAY, answers: { sleep: 2, mood: 2 } },
+  ]);
+});
+
+const HURT = { ...answers(3, "Dizzy"), painAreas: ["head"], canTrain: "no" };
+
+test("a save whose form did not show a queued one leaves it in the queue, and both add up", async () => {
+  const { team, phone, drained } = await setUp();
+  phone.setNetwork("lostRequest");
+  await phone.app.save(HURT);
+  await phone.app.sync.saveCheckIn(team, answers(4), NO_SIGHT);
+  const both = [{ total: 20, painAreas: ["head"], canTrain: "no", comment: "Dizzy" }];
+  expect(phone.app.outbox().pending).toHaveLength(2);
+  expect(phone.app.records().entries).toMatchObject(both);
+
+  phone.setNetwork("pass");
+  await phone.app.sync.startRound();
+  await drained();
+  expect(phone.app.records().entries).toMatchObject(both);
+  expect(phone.app.outbox().setbacks.map(({ kind, ...rest }) => [kind, rest["answers"]])).toEqual([
+    ["merged", { painAreas: ["head"], canTrain: "no", comment: "Dizzy" }],
+  ]);
+});
+
+test("edits made offline take back what their forms showed, even a save whose reply was lost", async () => {
+  const { phone, drained } = await setUp();
+  await phone.app.save(HURT);
+  await drained();
+  const basedOn = phone.app.records().entries[0]!.updatedAt;
+  phone.setNetwork("lostRequest", ["lostReply"]);
+  await phone.app.save({ ...HURT, ill: true });
+  await expect.poll(() => phone.app.outbox().pending[0]?.attempts).toBeGreaterThan(0);
+  const replaces = [phone.app.outbox().pending[0]!.updatedAt];
+  await phone.app.save(answers(4));
+  expect(phone.app.outbox().pending).toMatchObject([{ sight: { basedOn, replaces } }]);
+
+  phone.setNetwork("pass");
+  await phone.app.sync.startRound();
+  await drained();
+  expect(phone.app.records().entries).toMatchObject([answers(4)]);
+  expect(phone.app.outbox().setbacks).toEqual([]);
+});
+
+test("more offline edits than the API lets a save name still arrive", async () => {
+  const { phone, save, totals } = await setUp();
+  phone.setNetwork("lostRequest");
+  for (let edit = 0; edit < MOST_REPLACED_SAVES + 2; edit += 1) await save(2);
+  await save(4);
+  expect(phone.app.outbox().pending).toHaveLength(1);
+  phone.setNetwork("pass");
+  await phone.app.sync.startRound();
+  await expect.poll(totals).toEqual({ [MONDAY]: 20 });
+});
+
+test("a queue that an older tab has set aside is sent, beside what that tab queued since", async () => {
+  const { server, team, phone, totals, drained } = await setUp();
+  phone.setNetwork("lostRequest");
+  await phone.app.save(HURT);
+  await phone.app.kill();
+  const key = outboxKey(phone.owner);
+  await phone.files.write(`${SET_ASIDE_PREFIX}${key}/1`, (await phone.files.read(key))!);
+  server.setClock(`${TUESDAY}T07:00:00Z`);
+  const scores = { sleep: 4, fatigue: 4, soreness: 4, stress: 4, mood: 4, sleepHours: 8 };
+  const write = {
+    id: randomUUID(),
+    teamId: team.id,
+    table: "wellness",
+    date: TUESDAY,
+    updatedAt: `${TUESDAY}T06:00:00.000Z`,
+    attempts: 0,
+    payload: { ...scores, painArea: "Joelho esquerdo", comment: null },
+  };
+  await phone.files.write(
+    key,
+    JSON.stringify({ version: 1, data: { pending: [write], setbacks: [] } }),
+  );
+
+  await phone.restart();
+  expect(phone.app.outbox().pending.map((queued) => "sight" in queued)).toEqual([true, false]);
+  phone.setNetwork("pass");
+  await phone.app.sync.startRound();
+  await drained();
+  expect(await totals()).toEqual({ [MONDAY]: 15, [TUESDAY]: 20 });
+  expect(phone.app.records().entries).toMatchObject([HURT, { painWords: "Joelho esquerdo" }]);
+  expect((await phone.files.keys()).filter((name) => name.startsWith(SET_ASIDE_PREFIX))).toEqual(
+    [],
+  );
+  expect(phone.reports).toEqual([]);
 });
 
 test("a write that waited too long is shown as not sent, with its answers", async () => {
@@ -213,9 +304,9 @@ test("one unreadable write costs only itself: the rest is sent, and the queue's 
 });
 
 test("answers beyond the API's limits are shown as not sent, and set nothing aside", async () => {
-  const { team, phone, drained } = await setUp();
+  const { phone, drained } = await setUp();
   const tooLong = answers(3, "x".repeat(1000));
-  await phone.app.sync.saveCheckIn(team, tooLong);
+  await phone.app.save(tooLong);
   await drained();
   expect(phone.app.outbox().setbacks).toMatchObject([{ write: { payload: tooLong } }]);
   expect(phone.reports).toEqual([]);

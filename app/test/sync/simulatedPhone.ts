@@ -4,6 +4,8 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import type { Team } from "@athlete-monitor/domain/api/teams";
+import { NO_CONCERNS, type Answers } from "@athlete-monitor/domain/concerns";
+import { dateIn } from "@athlete-monitor/domain/teamDay";
 import { createStore } from "jotai/vanilla";
 import type { Person } from "../../../server/test/support/person";
 import type { TestServer } from "../../../server/test/support/testServer";
@@ -135,6 +137,9 @@ export const createPhone = async (server: TestServer, team: Team, person: Person
     return {
       sync,
       vault,
+      /** Saves from a form that has just opened on what the phone shows for today. */
+      save: (given: Answers) =>
+        sync.saveCheckIn(team, given, sync.sightOf(dateIn(team.timezone, clock.now()))),
       download: sync.downloader(team),
       askWhoIAm: () => client.call("me"),
       outbox: () => store.get(sync.outboxAtom),
@@ -187,6 +192,6 @@ export const answers = (score: number, comment: string | null = null) => ({
   stress: score,
   mood: score,
   sleepHours: 8,
-  painArea: null,
+  ...NO_CONCERNS,
   comment,
 });

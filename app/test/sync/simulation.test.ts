@@ -1,9 +1,19 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { DAY_MS, HOUR_MS, addDays } from "@athlete-monitor/domain/calendar";
+import {
+  CAN_TRAIN,
+  NO_CONCERNS,
+  answersOf,
+  asksCanTrain,
+  concernsOf,
+  type Concerns,
+} from "@athlete-monitor/domain/concerns";
+import { PAIN_AREAS } from "@athlete-monitor/domain/pain";
 import { LATE_SYNC_DAYS } from "@athlete-monitor/domain/stamps";
 import { dateIn, endOfDay } from "@athlete-monitor/domain/teamDay";
 import fc from "fast-check";
 import { expect, onTestFinished, test } from "vitest";
+import { cardOf } from "../../../server/test/support/records";
 import { startTestServer } from "../../../server/test/support/testServer";
 import { isTransient } from "../../src/helpers/failures";
 import { FATES, answers, createPhone } from "./simulatedPhone";
@@ -20,8 +30,18 @@ const onPhone = (kind: string, fields = {}) =>
 const fate = fc.constantFrom(...FATES);
 const pass = (weight: number, span: string) => ({ weight, arbitrary: fc.constant({ kind: span }) });
 
+const checkIn = {
+  score: fc.integer({ min: 1, max: 5 }),
+  /** What the athlete adds to what the form shows, or to nothing once they have cleared it. */
+  adds: fc.subarray(["area", "words", "ill", "talk", "comment"] as const, { maxLength: 2 }),
+  clears: fc.constantFrom(false, false, true),
+};
+
 const action = fc.oneof(
-  { weight: 24, arbitrary: onPhone("checkIn", { score: fc.integer({ min: 1, max: 5 }) }) },
+  { weight: 24, arbitrary: onPhone("checkIn", checkIn) },
+  // One tab saves while another's form is open. That phone's next check-in comes from that form.
+  { weight: 6, arbitrary: onPhone("twoTabs") },
+  { weight: 10, arbitrary: onPhone("mark") },
   { weight: 8, arbitrary: onPhone("rate", { rpe: fc.nat(10) }) },
   { weight: 16, arbitrary: onPhone("network", { fate, script: fc.array(fate, { maxLength: 6 }) }) },
   { weight: 8, arbitrary: onPhone("restart") },
@@ -40,10 +60,39 @@ interface Save {
   order: number;
   phone: number;
   at: number;
+  /** The concerns that a check-in's form showed, and those that it was saved with. */
+  shown?: Concerns;
+  said?: Concerns;
 }
 
+/** Hours have two decimals, so they can carry which save gave an entry its scores. */
+const hoursFor = (order: number) => order / 100;
+const orderIn = ({ sleepHours }: { sleepHours: number }) => Math.round(sleepHours * 100);
+
+const withAdded = (before: Concerns, adds: string[], order: number): Concerns => {
+  const area = PAIN_AREAS[order % PAIN_AREAS.length]!;
+  const said = {
+    painAreas: [...new Set([...before.painAreas, ...(adds.includes("area") ? [area] : [])])],
+    painWords: adds.includes("words") ? `Words ${order}` : before.painWords,
+    ill: before.ill || adds.includes("ill"),
+    wantsToTalk: before.wantsToTalk || adds.includes("talk"),
+    comment: adds.includes("comment") ? `Comment ${order}` : before.comment,
+  };
+  return { ...said, canTrain: asksCanTrain(said) ? CAN_TRAIN[order % CAN_TRAIN.length]! : null };
+};
+
+/** Each thing that is said. A text counts as one, since the newest text stands for the older. */
+const thingsIn = ({ painAreas, painWords, ill, wantsToTalk, comment }: Concerns) =>
+  [
+    ...painAreas,
+    painWords && "words",
+    ill && "ill",
+    wantsToTalk && "talk",
+    comment && "comment",
+  ].filter((thing) => typeof thing === "string");
+
 test(
-  `no answer is lost in ${RUNS} runs of saves, failures, restarts and midnights on two phones`,
+  `no answer is lost or falsely seen in ${RUNS} runs of saves, marks, failures, restarts and midnights on two phones`,
   { timeout: RUNS * 2_000 },
   async ({ annotate }) => {
     const server = await startTestServer({ at: "2026-01-05T12:00:00Z" });
@@ -64,7 +113,7 @@ test(
       const isAtMidnight = dateIn(ZONE, instant - STEP_MS) !== dateIn(ZONE, instant + STEP_MS);
       server.setClock(new Date(instant + (isAtMidnight ? 3 * STEP_MS : 0)).toISOString());
     };
-    const outcomes = { stored: 0, replaced: 0, refused: 0 };
+    const outcomes = { stored: 0, replaced: 0, refused: 0, seen: 0, keptUnseen: 0, takenBack: 0 };
 
     const run = async (actions, clockErrors: number[]) => {
       moveTo(endOfDay(ZONE, today()) + 7 * HOUR_MS);
@@ -83,15 +132,76 @@ test(
       }
 
       const saves: Save[] = [];
-      const noteSave = (row: string, phone: number) =>
-        saves.push({ row, phone, order: saves.length + 1, at: server.now() });
+      const noteSave = (row: string, phone: number, concerns = {}) =>
+        saves.push({ row, phone, order: saves.length + 1, at: server.now(), ...concerns });
+
+      const openForm = ({ app }: (typeof phones)[number]) => {
+        const date = today();
+        const entry = app.records().entries.find((other) => other.date === date);
+        return { date, shown: concernsOf(entry ?? NO_CONCERNS), sight: app.sync.sightOf(date) };
+      };
+      const openForms = new Map<number, ReturnType<typeof openForm>>();
+
+      const marked: object[] = [];
+      const readEntries = async () => {
+        const path = `/athletes/${athlete.id}/metrics?from=${firstDay}&to=${today()}`;
+        return (await coach.ok("GET", path)).days.flatMap(({ entry }) => entry ?? []);
+      };
+      const markCard = async () => {
+        const { version } = await cardOf(coach, athlete);
+        const entries = await readEntries();
+        const { status } = await coach.call("POST", `/athletes/${athlete.id}/seen`, { version });
+        // A save that arrived since the card was read has changed it.
+        expect([200, 409]).toContain(status);
+        if (status === 200)
+          marked.push(...entries.map((entry) => ({ date: entry.date, ...answersOf(entry) })));
+      };
+      const expectSeenToBeTrue = () => {
+        for (const [index, { app }] of phones.entries()) {
+          for (const entry of app.records().entries) {
+            const { date, seen } = entry;
+            if (!seen || date < firstDay) continue;
+            outcomes.seen += 1;
+            expect(marked, "staff marked these very answers").toContainEqual({
+              date,
+              ...answersOf(entry),
+            });
+            const ownSaves = saves.filter(({ row, phone }) => row === date && phone === index);
+            expect(orderIn(entry), "no later edit").toBeGreaterThanOrEqual(
+              ownSaves.at(-1)?.order ?? 0,
+            );
+            expect(app.outbox().pending).not.toContainEqual(
+              expect.objectContaining({ table: "wellness", date }),
+            );
+          }
+        }
+      };
 
       for (const step of actions) {
         moveTo(server.now() + STEP_MS);
         const phone = phones[step.phone]!;
         if (step.kind === "checkIn") {
-          const order = noteSave(today(), step.phone);
-          await phone.app.sync.saveCheckIn(team, answers(step.score, String(order)));
+          const left = openForms.get(step.phone);
+          openForms.delete(step.phone);
+          const { shown, sight } = left?.date === today() ? left : openForm(phone);
+          const said = withAdded(step.clears ? NO_CONCERNS : shown, step.adds, saves.length + 1);
+          const sleepHours = hoursFor(noteSave(today(), step.phone, { shown, said }));
+          await phone.app.sync.saveCheckIn(
+            team,
+            { ...answers(step.score), ...said, sleepHours },
+            sight,
+          );
+        } else if (step.kind === "twoTabs") {
+          const form = openForm(phone);
+          const said = withAdded(form.shown, ["area", "comment"], saves.length + 1);
+          const sleepHours = hoursFor(noteSave(today(), step.phone, { shown: form.shown, said }));
+          await phone.app.save({ ...answers(3), ...said, sleepHours });
+          openForms.set(step.phone, form);
+        } else if (step.kind === "mark") {
+          await markCard();
+          await phone.app
+            .download()
+            .catch((error) => isTransient(error) || phone.reports.push(String(error)));
         } else if (step.kind === "rate") {
           const order = noteSave("rating", step.phone);
           await phone.app.sync.saveRating(team, load, { rpe: step.rpe, minutes: order });
@@ -111,24 +221,27 @@ test(
             .download()
             .catch((error) => isTransient(error) || phone.reports.push(String(error)));
         }
+        expectSeenToBeTrue();
       }
 
       for (const phone of phones) phone.setNetwork("pass");
       // Twice: the first round can meet a request that had already met its fate.
       for (const phone of [...phones, ...phones]) await phone.app.sync.startRound();
+      expectSeenToBeTrue();
 
-      const path = `/athletes/${athlete.id}/metrics?from=${firstDay}&to=${today()}`;
-      const entries = (await coach.ok("GET", path)).days.flatMap(({ entry }) => entry ?? []);
+      const entries = await readEntries();
       const [rating] = (await coach.ok("GET", `/sessions/${session.id}`)).loads;
       const onServer = new Map<string, number>(
-        entries.map((entry) => [entry.date, Number(entry.comment)]),
+        entries.map((entry) => [entry.date, orderIn(entry)]),
       );
       if (rating.status === "rated") onServer.set("rating", rating.minutes);
       const refused = phones.flatMap((phone) =>
         phone.app
           .outbox()
           .setbacks.flatMap((setback) =>
-            setback.kind === "refused" ? saves[Number(setback.write.payload["comment"]) - 1]! : [],
+            setback.kind === "refused" && setback.write.table === "wellness"
+              ? saves[orderIn(setback.write.payload) - 1]!
+              : [],
           ),
       );
 
@@ -145,6 +258,23 @@ test(
         expect(winner >= save.order || isShownAsRefused, `save ${save.order} was lost`).toBe(true);
         outcomes[winner === save.order ? "stored" : winner > save.order ? "replaced" : "refused"] +=
           1;
+        if (!save.said || isShownAsRefused) continue;
+
+        const entry = entries.find(({ date }) => date === save.row);
+        const later = saves.filter(({ row, order }) => row === save.row && order > save.order);
+        for (const thing of thingsIn(save.said)) {
+          const isTakenBack = later.some(
+            ({ shown, said }) =>
+              thingsIn(shown!).includes(thing) && !thingsIn(said!).includes(thing),
+          );
+          const isThere = entry !== undefined && thingsIn(entry).includes(thing);
+          expect(isThere || isTakenBack, `${thing} of save ${save.order} was blanked unseen`).toBe(
+            true,
+          );
+          if (!isThere) outcomes.takenBack += 1;
+          else if (later.some(({ said }) => !thingsIn(said!).includes(thing)))
+            outcomes.keptUnseen += 1;
+        }
       }
 
       for (const phone of phones) {

@@ -15,6 +15,7 @@ const noteFormat: Format<{ text: string; isUrgent: boolean } | null> = {
     2: z.looseObject({}).transform((note) => ({ ...note, isUrgent: false })),
   },
   schema: z.object({ text: z.string(), isUrgent: z.boolean() }).nullable(),
+  rejoin: (current, setAside) => current ?? setAside,
   isRefetchable: false,
 };
 const NOTE = { text: "New", isUrgent: true };
@@ -71,6 +72,26 @@ test("what a newer release stored is neither set aside nor written over", async 
   note.set(NOTE);
   await expect.poll(() => onError).toHaveBeenCalledWith(expect.any(NewerFormat));
   expect(onDisk()).toEqual([NEWER]);
+});
+
+test("a readable copy that was set aside counts again, and goes only with the next change", async () => {
+  const { note, disk } = open('{"version":3,"data":null}');
+  await disk.write("setAside/note/1", JSON.stringify({ version: 3, data: NOTE }));
+  await disk.write("setAside/note/2", NEWER);
+  expect(await note.load()).toEqual(NOTE);
+  expect(await disk.keys()).toHaveLength(3);
+
+  await note.update(() => null);
+  expect(await note.load()).toBeNull();
+  expect(await disk.keys()).toEqual(["note", "setAside/note/2"]);
+});
+
+test("a read that another tab prompts does not undo a tap that is still being written", async () => {
+  const { note } = open('{"version":1,"data":"Old"}');
+  const loaded = note.load();
+  note.set(NOTE);
+  await loaded;
+  expect(note.get()).toEqual(NOTE);
 });
 
 test("tokens stay where release 0.1.0 reads them, and a newer release's sign nobody out", async () => {

@@ -1,0 +1,79 @@
+import { expect, test } from "vitest";
+import { readFormat } from "../../src/storage/format";
+import { draftFormat } from "../../src/storage/formats/draft";
+import { outboxFormat } from "../../src/storage/formats/outbox";
+import { recordsFormat } from "../../src/storage/formats/records";
+
+const SCORES = { sleep: 4, fatigue: 3, soreness: 3, stress: 4, mood: 5 };
+const OLD = { ...SCORES, sleepHours: 7.5, painArea: "Wrist", comment: "Fell" };
+const NEW = {
+  ...SCORES,
+  sleepHours: 7.5,
+  painAreas: [],
+  painWords: "Wrist",
+  ill: false,
+  wantsToTalk: false,
+  canTrain: null,
+  comment: "Fell",
+};
+const DAY = { date: "2026-03-09", updatedAt: "2026-03-09T07:00:00.000Z" };
+const WRITE = { ...DAY, id: "1", teamId: "team", attempts: 2, table: "wellness" };
+
+test("a version 1 queue keeps every write and notice, and no write claims to have seen anything", () => {
+  const rating = { ...WRITE, id: "2", table: "rating", loadId: "3", payload: { skipped: true } };
+  const outbox = (payload: object) => ({
+    pending: [{ ...WRITE, payload }, rating],
+    setbacks: [
+      { kind: "refused", id: "4", code: "code", message: "Why", write: { ...WRITE, payload } },
+      { kind: "superseded", id: "5", date: DAY.date },
+      { kind: "dropped", id: "6", date: DAY.date },
+    ],
+  });
+  expect(readFormat(outboxFormat, { version: 1, data: outbox(OLD) })).toEqual({
+    kind: "whole",
+    value: outbox(NEW),
+  });
+});
+
+test("one damaged write in a version 1 queue costs only itself", () => {
+  const data = {
+    pending: [
+      { ...WRITE, payload: 7 },
+      { ...WRITE, payload: OLD },
+    ],
+  };
+  expect(readFormat(outboxFormat, { version: 1, data })).toEqual({
+    kind: "damaged",
+    salvaged: { pending: [{ ...WRITE, payload: NEW }], setbacks: [] },
+  });
+});
+
+test("a version 1 draft keeps its text, and has no hours where they were untouched", () => {
+  const form = { date: DAY.date, scores: SCORES, sleepHours: null, comment: "Half a " };
+  const leftOver = { ...form, sleepHours: "7h", painArea: "my wrist " };
+  const data = { ...form, painArea: "Joelho esquerdo", leftOver };
+  expect(readFormat(draftFormat, { version: 1, data })).toMatchObject({
+    value: {
+      ...form,
+      painAreas: ["knee_left"],
+      painWords: "",
+      openedOn: "blank",
+      leftOver: { sleepHours: "7h", painAreas: [], painWords: "my wrist ", openedOn: "unknown" },
+    },
+  });
+  expect(readFormat(draftFormat, { version: 1, data: null })).toEqual({
+    kind: "whole",
+    value: null,
+  });
+});
+
+test("version 1 records keep their entries, and call none seen", () => {
+  const entry = { ...DAY, total: 19, syncedLate: false };
+  const rest = { revision: 3, loads: [], isDownloaded: true };
+  const flags = [{ date: DAY.date, kind: "pain_reported", acknowledgedAt: "2026-03-09T08:00:00Z" }];
+  const data = { ...rest, entries: [{ ...entry, ...OLD }], flags, lastSleepHours: 7.5 };
+  expect(readFormat(recordsFormat, { version: 1, data })).toEqual({
+    kind: "whole",
+    value: { ...rest, entries: [{ ...entry, ...NEW, painArea: "Wrist", seen: false }] },
+  });
+});
