@@ -1,5 +1,13 @@
 import { expect, test } from "vitest";
-import { answer, answersOf, checkIn, sliderScores, total } from "./support/checkIn";
+import {
+  answer,
+  answersOf,
+  checkIn,
+  places,
+  sliderScores,
+  tapScore,
+  total,
+} from "./support/checkIn";
 import { SMALL_PHONE, type Phone } from "./support/phone";
 import { useClub } from "./support/useClub";
 import { MONDAY } from "./support/world";
@@ -30,31 +38,82 @@ const isOnTop = (locator) =>
     );
   });
 
-test("a usual morning is six taps with no scrolling, and no banner flashes", async () => {
-  const { club, phone } = await athletePhone();
-  const { page } = phone;
-  expect(await sliderScores(phone)).toEqual([0, 0, 0, 0, 0]);
-  await page.evaluate(`new MutationObserver(() => {
-    window.sawBanner ||= document.body.textContent.includes("Saved offline");
-  }).observe(document.body, { childList: true, subtree: true })`);
+/** What a one-line banner takes, with its gap. */
+const BANNER_HEIGHT = 54;
 
-  // All places are taken first: nothing may scroll or move between the taps.
-  const tracks = await Promise.all(
-    (await page.getByTestId(/-track$/).all()).map((track) => track.boundingBox()),
-  );
-  const submit = (await phone.button("Submit").boundingBox())!;
-  for (const [index, score] of [1, 2, 3, 4, 5].entries()) {
-    const { x, y, width, height } = tracks[index]!;
-    expect(height).toBeGreaterThanOrEqual(44);
-    await page.touchscreen.tap(x + ((score - 0.5) / 5) * width, y + height / 2);
-  }
-  expect(await total(phone)).toBe("15 / 25");
-  await page.touchscreen.tap(submit.x + submit.width / 2, submit.y + submit.height / 2);
+test.each([
+  { locale: "en-GB", hours: "7 hours", submit: "Submit", last: "I'd like to talk" },
+  { locale: "pt-BR", hours: "7 horas", submit: "Enviar", last: "Quero conversar" },
+])(
+  "a usual morning in $locale is seven taps with no scrolling, and no banner flashes",
+  async ({ locale, hours, submit, last }) => {
+    const { club, phone } = await athletePhone({ locale });
+    const { page } = phone;
+    expect(await sliderScores(phone)).toEqual([0, 0, 0, 0, 0]);
+    expect(await phone.field(/^Ho/).inputValue()).toBe("");
+    await page.evaluate(`new MutationObserver(() => {
+      window.sawBanner ||= /Saved offline|Salvo offline|Unsent|não enviadas/.test(document.body.textContent);
+    }).observe(document.body, { childList: true, subtree: true })`);
 
-  await phone.sees("Sent to staff");
-  expect(await club.entries()).toMatchObject([{ date: MONDAY, ...answersOf([1, 2, 3, 4, 5]) }]);
-  expect(await page.evaluate("window.sawBanner")).toBe(false);
-});
+    const room = await phone.text(/^(Only you|Só você)/).evaluate((lastLine) => {
+      const scroller = lastLine.closest("[tabindex='0']")!;
+      const spare =
+        scroller.getBoundingClientRect().bottom - lastLine.getBoundingClientRect().bottom;
+      return { overflow: scroller.scrollHeight - scroller.clientHeight, spare };
+    });
+    expect(room.overflow).toBe(0);
+    expect(room.spare).toBeGreaterThanOrEqual(BANNER_HEIGHT);
+    expect(await isOnTop(phone.button(last))).toBe(true);
+
+    // All places are taken first: nothing may scroll or move between the taps.
+    const before = await places(phone);
+    const targets = [
+      ...(await page.getByTestId(/-track$/).all()),
+      phone.button(hours),
+      phone.button(submit),
+    ];
+    const boxes = await Promise.all(targets.map((target) => target.boundingBox()));
+    expect(boxes).toHaveLength(7);
+    for (const [index, box] of boxes.entries()) {
+      const { x, y, width, height } = box!;
+      expect(height).toBeGreaterThanOrEqual(44);
+      expect(await places(phone)).toEqual(before);
+      await page.touchscreen.tap(x + (index < 5 ? (index + 0.5) / 5 : 0.5) * width, y + height / 2);
+    }
+
+    await phone.sees(/Sent to staff|Enviado à/);
+    expect(await total(phone)).toBe("15 / 25");
+    expect(await club.entries()).toMatchObject([
+      { date: MONDAY, ...answersOf([1, 2, 3, 4, 5], { sleepHours: 7, canTrain: null }) },
+    ]);
+    expect(await page.evaluate("window.sawBanner")).toBe(false);
+  },
+);
+
+test.each(["en-GB", "pt-BR"])(
+  "on the smallest phone, no word in %s moves a slider or cuts its question short",
+  async (locale) => {
+    const { phone } = await athletePhone({ locale, viewport: SMALL_PHONE });
+    await sliderScores(phone);
+    const sliders = phone.page.getByRole("slider");
+    const measure = () =>
+      sliders.evaluateAll((all) =>
+        all.map((slider) => {
+          const question = slider.querySelector("[dir]")!;
+          return {
+            height: slider.clientHeight,
+            cutOff: question.scrollWidth - question.clientWidth,
+          };
+        }),
+      );
+    const before = await measure();
+    expect(before.map(({ cutOff }) => cutOff)).toEqual([0, 0, 0, 0, 0]);
+    for (const score of [1, 2, 3, 4, 5]) {
+      await answer(phone, Array(5).fill(score));
+      expect(await measure()).toEqual(before);
+    }
+  },
+);
 
 test("a sideways drag moves the thumb, and an upward one scrolls without answering", async () => {
   const { phone } = await athletePhone({ viewport: SMALL_PHONE });
@@ -73,7 +132,7 @@ test("the check-in can be done by keyboard alone, and each slider speaks its val
   const { keyboard } = phone.page;
   const focused = phone.page.locator(":focus");
   const tabTo = async (matches: string) => {
-    for (let presses = 0; presses < 15; presses += 1) {
+    for (let presses = 0; presses < 25; presses += 1) {
       await keyboard.press("Tab");
       if (await focused.and(phone.page.locator(matches)).count()) return;
     }
@@ -94,14 +153,14 @@ test("the check-in can be done by keyboard alone, and each slider speaks its val
     spoken.push(await focused.getAttribute("aria-valuetext"));
   }
   expect(spoken[1]).toBe("Fatigue, 4 of 5, fresh");
-  for (const label of ["Report pain", "Knee", "Right", "Submit"]) {
-    await tabTo(`button:has-text("${label}")`);
+  for (const label of ["9 hours", "Pain", "Right knee", "With limits", "Submit"]) {
+    await tabTo(`button[aria-label="${label}"], button:has-text("${label}")`);
     await keyboard.press("Enter");
   }
 
   await phone.sees("Sent to staff");
   expect(await club.entries()).toMatchObject([
-    answersOf([5, 4, 2, 1, 3], { painArea: "Right knee" }),
+    answersOf([5, 4, 2, 1, 3], { sleepHours: 9, painAreas: ["knee_right"], canTrain: "limited" }),
   ]);
 });
 
@@ -118,31 +177,29 @@ test("Submit with a gap points to it and saves nothing", async () => {
   expect(phone.network.count("PUT")).toBe(0);
 });
 
-test("yesterday's pain is offered and never filled in, and its sleep hours carry over", async () => {
+test("last night's hours are not filled in, and Submit waits for today's", async () => {
   const club = await openClub({ at: "2026-03-08T07:00:00Z" });
-  await club.athlete.ok(
-    "PUT",
-    "/wellness/2026-03-08",
-    answersOf([3, 3, 3, 3, 3], { painArea: "Left knee", sleepHours: 6.5 }),
-  );
+  await club.athlete.ok("PUT", "/wellness/2026-03-08", answersOf([3, 3, 3, 3, 3]));
   await club.travelTo(`${MONDAY}T07:00:00Z`);
-  const phone = await club.openPhone({ as: club.athlete });
-  await phone.sees("Still the left knee?");
-  await checkIn(phone, [3, 3, 3, 3, 3]);
-  await expect
-    .poll(async () => (await club.entries())[1])
-    .toMatchObject({ painArea: null, sleepHours: 6.5 });
+  const phone = await club.openPhone({ as: club.athlete, viewport: SMALL_PHONE });
+  for (const index of [0, 1, 2, 3, 4]) await tapScore(phone.page, index, 3);
+  await phone.button("Submit").tap();
+  await phone.sees("Still to answer: Hours slept");
+  await expect.poll(() => isOnTop(phone.button("10 hours"))).toBe(true);
+  expect(phone.network.count("PUT")).toBe(0);
 
-  await phone.button("Edit").tap();
-  await phone.button("Still the left knee?").tap();
-  await phone.button("Save changes").tap();
-  await expect.poll(async () => (await club.entries())[1].painArea).toBe("Left knee");
+  const before = await places(phone);
+  await phone.button("10 hours").tap();
+  await phone.sees("Everything is answered");
+  expect(await places(phone)).toEqual(before);
+  await checkIn(phone, []);
+  await expect.poll(club.entries).toMatchObject([{ sleepHours: 8 }, { sleepHours: 10 }]);
 });
 
 test("the comment counts code points, keeps what is too long, and stays above the keyboard", async () => {
   const { club, phone } = await athletePhone();
   await answer(phone, [3, 3, 3, 3, 3]);
-  await phone.button("Add comment").tap();
+  await phone.button("Comment").tap();
   // What a keyboard does to the page.
   await phone.page.setViewportSize({ width: 390, height: 460 });
   await phone.field("Comment").fill("😴".repeat(281));
@@ -173,6 +230,12 @@ test("7,5 typed in Portuguese, reopened and saved again is 7.5 each time", async
 test("sleep hours step by a half, take 7h30, and name the range when they are wrong", async () => {
   const { phone } = await athletePhone();
   const hours = phone.field("Hours slept");
+  await phone.button("Increase: Hours slept").tap();
+  expect(await hours.inputValue()).toBe("7.5");
+  await phone.button("6 hours").tap();
+  await phone.button("Increase: Hours slept").tap();
+  expect(await hours.inputValue()).toBe("6.5");
+  expect(await phone.button("6 hours").getAttribute("aria-pressed")).toBe("false");
   await hours.fill("7h20");
   await phone.button("Increase: Hours slept").tap();
   expect(await hours.inputValue()).toBe("7.5");
@@ -189,7 +252,11 @@ test("sleep hours step by a half, take 7h30, and name the range when they are wr
 test("a half-filled form survives the app being killed", async () => {
   const { phone } = await athletePhone();
   await answer(phone, [2, 5]);
-  await phone.button("Add comment").tap();
+  await phone.button("Comment").tap();
+  for (const name of ["6 hours", "I feel ill", "I'd like to talk", "Pain", "Left ankle", "No"]) {
+    await phone.button(name).tap();
+  }
+  await phone.field("In your own words").fill("Swollen");
   await phone.field("Comment").fill("Half a thou");
   // Shown in a second tab means that it has reached the disk.
   const witness = await phone.openTab();
@@ -198,6 +265,8 @@ test("a half-filled form survives the app being killed", async () => {
   await phone.restart();
   expect(await sliderScores(phone)).toEqual([2, 5, 0, 0, 0]);
   expect(await phone.field("Comment").inputValue()).toBe("Half a thou");
+  expect(await phone.field("In your own words").inputValue()).toBe("Swollen");
+  expect(await phone.page.getByRole("button", { pressed: true }).count()).toBe(5);
 });
 
 test("Edit reopens the saved answers, and cancelling it changes nothing", async () => {

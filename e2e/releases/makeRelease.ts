@@ -67,7 +67,7 @@ await phone.page.getByRole("radio", { name: /^7/ }).tap();
 await phone.button("Save rating").tap();
 await phone.sees("Nothing to rate");
 await phone.restart();
-await phone.button("Add comment").tap();
+await phone.button("Comment").tap();
 await phone.field("Comment").fill("Dormi mal 😴");
 await checkIn(phone, [4, 3, 3, 4, 5]);
 await phone.button("Edit").tap();

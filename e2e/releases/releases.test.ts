@@ -4,7 +4,7 @@ import { afterAll, beforeAll, describe, expect, onTestFinished, test } from "vit
 import { lastDashboardFormat } from "../../app/src/storage/formats/lastDashboard";
 import { distDir } from "../../scripts/lib/build.js";
 import { Person } from "../../server/test/support/person";
-import { sliderScores } from "../support/checkIn";
+import { checkIn, sliderScores } from "../support/checkIn";
 import { readDisk, writeDisk } from "../support/disk";
 import { openPhone } from "../support/phone";
 import { launchBrowser } from "../support/world";
@@ -68,6 +68,18 @@ describe.each(releases)("what release %s stored", (release) => {
       { entry: { total: 19, comment: "Dormi mal 😴" }, dailyLoad: 630 },
     ]);
     expect(await setAside()).toEqual([]);
+  });
+
+  test("on an athlete's phone has a draft that can be finished, on top of its queue", async () => {
+    const { phone, disk, coach } = await upgrade(release, "athlete");
+    await phone.button("I'd like to talk").tap();
+    await checkIn(phone, []);
+    await phone.goOnline();
+    await phone.sees("Sent to staff");
+    const path = `/athletes/${disk.tokens.userId}/metrics?from=2026-03-10&to=2026-03-10`;
+    expect((await coach.ok("GET", path)).days).toMatchObject([
+      { entry: { total: 17, sleepHours: 8, wantsToTalk: true, comment: "Half a thought" } },
+    ]);
   });
 
   test("on a coach's phone opens signed in, with the last dashboard unless its version has ended", async () => {

@@ -1,6 +1,8 @@
 import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
 import type { Page } from "playwright-core";
+import { cardOf } from "../../server/test/support/records";
 import type { Phone } from "./phone";
+import type { Club } from "./world";
 
 /** Taps a slider at a score's fifth of its track. */
 export const tapScore = async (page: Page, index: number, score: number) => {
@@ -42,3 +44,18 @@ export const answersOf = (scores: number[], more: object = {}) => ({
   sleepHours: 8,
   ...more,
 });
+
+/** The coach marks the first athlete's card as it now stands. */
+export const markCard = async ({ coach, athlete }: Pick<Club, "coach" | "athlete">) => {
+  const { version } = await cardOf(coach, athlete);
+  await coach.ok("POST", `/athletes/${athlete.id}/seen`, { version });
+};
+
+/** Where each control of the form is, to show that answering moves none. */
+export const places = ({ page }: Pick<Phone, "page">) =>
+  page.evaluate(() =>
+    [...document.querySelectorAll("main button, main [role=slider]")].map((control) => {
+      const { x, y } = control.getBoundingClientRect();
+      return `${control.ariaLabel ?? control.textContent!.replace(/[^ -~À-ú]/g, "")} ${x} ${y}`;
+    }),
+  );

@@ -1,5 +1,5 @@
 import { addDays } from "@athlete-monitor/domain/calendar";
-import { answer, answersOf, checkIn } from "./checkIn";
+import { answer, answersOf, checkIn, markCard } from "./checkIn";
 import type { Phone, PhoneOptions } from "./phone";
 import { MONDAY, type Club } from "./world";
 
@@ -19,10 +19,16 @@ export const liveAWeek = async (
     await pause(state, phone);
   };
   const tap = (name: RegExp) => phone.button(name).tap();
-  const morningOf = async (day: number) => {
-    await club.travelTo(`${addDays(MONDAY, day)}T08:10:00Z`);
+  const morningOf = async (day: number, time = "08:10") => {
+    await club.travelTo(`${addDays(MONDAY, day)}T${time}:00Z`);
     await phone.wake();
   };
+  const saveElsewhere = (day: number, scores: number[], more = {}) =>
+    club.athlete.ok(
+      "PUT",
+      `/wellness/${addDays(MONDAY, day)}`,
+      answersOf(scores, { basedOn: null, ...more }),
+    );
   const openTab = (name: RegExp) => phone.tab(name).tap();
   const FORM = /How did you sleep|Como você dormiu/;
 
@@ -38,19 +44,23 @@ export const liveAWeek = async (
   await tap(/^(Submit|Enviar)$/);
   await at("gap", /Still to answer|Falta responder/);
   await answer(phone, [4, 3, 3, 4, 5]);
-  await tap(/Report pain|Relatar dor/);
-  await tap(/^(Knee|Joelho)$/);
-  await tap(/^(Left|Esquerdo)$/);
+  await tap(/^(I feel ill|Estou doente)$/);
+  await at("ill", /Can you train|Consegue treinar/);
+  await tap(/^(Pain|Dor)$/);
+  await tap(/^(Left knee|Joelho, lado esquerdo)$/);
+  await tap(/^(Right hamstring|Posterior, lado direito)$/);
+  await phone.field(/own words|suas palavras/).fill("Since the match");
   await at("pain", /Where does it hurt|Onde dói/);
-  await tap(/Add comment|Comentar/);
-  await phone.field(/^Com/).fill("Twisted it in the last drill");
+  await tap(/^(With limits|Com limites)$/);
+  await tap(/^(I'd like to talk|Quero conversar)$/);
+  await tap(/^(Comment|Comentar)$/);
+  await phone.field(/^Coment|^Comment/).fill("Twisted it in the last drill");
   await at("comment", /28\/280/);
   await tap(/^(Submit|Enviar)$/);
   await at("first result", /Sent to staff|Enviado à/);
   await tap(/No thanks|Agora não/);
 
-  const { cards } = await club.coach.ok("GET", "/dashboard");
-  await club.coach.ok("POST", `/flags/${cards[0].flags[0].id}/acknowledge`);
+  await markCard(club);
   await at("seen", /Seen by staff|Visto pela/);
   await tap(/^Edit(ar)?$/);
   await answer(phone, [2]);
@@ -58,12 +68,37 @@ export const liveAWeek = async (
   await morningOf(1);
   await at("left over", /Unsent answers|Respostas não enviadas/);
   await tap(/^(Discard|Descartar)$/);
-  await at("second morning", /Still the left knee|Ainda com dor/);
+  await at("second morning", /Hurt on|Doía em/);
+  await answer(phone, [2, 3]);
+  await tap(/^(Still: Left knee|Ainda: Joelho esquerdo)$/);
+  await tap(/^(Gone: Right|Passou: Posterior)/);
+  await at("still and gone", /Hurt on|Doía em/);
+  await saveElsewhere(1, [4, 4, 3, 3, 4]);
+  await at("gave way", /on this device|neste aparelho/);
+  await tap(/^(Discard|Descartar)$/);
 
-  for (const day of [1, 2, 3, 4, 5, 6]) {
+  for (const day of [2, 3, 4, 5, 6]) {
     await morningOf(day);
     const scores = [3 + (day % 3), 4, 3, 2 + (day % 4), 4];
-    await club.athlete.ok("PUT", `/wellness/${addDays(MONDAY, day)}`, answersOf(scores));
+    if (day < 5) {
+      await saveElsewhere(day, scores);
+      await phone.sees(/Today's total|Total de hoje/);
+      continue;
+    }
+    // Two saves that know nothing of each other: first the phone's is the newer, then the other.
+    // A reply during the jump in time sets the phone's clock wrong, until the next one.
+    const date = String(Number(addDays(MONDAY, day).slice(-2)));
+    await phone.page.getByRole("banner").getByText(date).waitFor();
+    await phone.goOffline();
+    if (day === 5) await saveElsewhere(day, scores, { wantsToTalk: true, comment: "Exams" });
+    await morningOf(day, "08:20");
+    await checkIn(phone, [3, 3, 3, 3, 3]);
+    await morningOf(day, "08:30");
+    if (day === 6) await saveElsewhere(day, scores);
+    await phone.goOnline();
+    if (day === 5) await at("merged", /Also in your|Também no seu/);
+    else await at("superseded", /Newer answers|mais novas/);
+    await tap(/^OK$/);
   }
   await morningOf(7);
   const session = { date: addDays(MONDAY, 6), type: "match", plannedMinutes: 90 };
@@ -73,6 +108,8 @@ export const liveAWeek = async (
   await phone.goOffline();
   await phone.wake();
   await at("offline form", /Can't reach|Sem conexão/);
+  await tap(/^(I feel ill|Estou doente)$/);
+  await tap(/^(No|Não)$/);
   await checkIn(phone, [2, 2, 3, 2, 2]);
   await at("offline result", /Saved offline|Salvo offline/);
   await openTab(/Hist/);

@@ -69,8 +69,10 @@ const launch = async (at: string, me: typeof ATHLETE | null = ATHLETE) => {
     disk,
     notifee,
     act,
+    waitFor,
     checkIn: async () => {
       for (const slider of await screen.findAllByRole("slider")) await step(slider, "increment");
+      await fire.press(await screen.findByRole("button", { name: "7 hours" }));
       await fire.press(screen.getByRole("button", { name: "Submit" }));
       await screen.findByText("Today's total");
     },
@@ -107,6 +109,30 @@ test("with no signal, a check-in goes to the disk and says so", async () => {
   expect(await screen.findByText("Saved offline")).toBeOnTheScreen();
   const outbox = JSON.parse(await disk.read(`outbox/${encodeURIComponent(SERVER)}/athlete-1`));
   expect(outbox.data.pending).toMatchObject([{ date: "2026-03-09", payload: { mood: 3 } }]);
+});
+
+test("pain, illness and a request to talk are spoken as selected, and Submit waits for Can you train", async () => {
+  const { screen, fire, step, disk, waitFor } = await launch("2026-03-09T07:00:00Z");
+  const press = async (name: string) => fire.press(await screen.findByRole("button", { name }));
+  for (const slider of await screen.findAllByRole("slider")) await step(slider, "increment");
+  const answers = ["6 hours", "I feel ill", "I'd like to talk", "Left knee", "Head"];
+  await press("Pain");
+  // The form takes no touch until a double tap on Pain would be over.
+  const guard = screen.UNSAFE_getByProps({ cue: 1 }).children[0];
+  await waitFor(() => expect(guard.props.style).not.toContainEqual({ pointerEvents: "none" }));
+  for (const name of answers) await press(name);
+  await fire.changeText(screen.getByLabelText("In your own words"), "Since the match");
+  for (const name of answers) expect(screen.getByRole("button", { name })).toBeSelected();
+
+  await press("Submit");
+  expect(screen.getByText("Still to answer: Can you train?")).toBeOnTheScreen();
+  await press("With limits");
+  await press("Submit");
+  expect(await screen.findByText("Left knee, Head; Since the match")).toBeOnTheScreen();
+  const outbox = JSON.parse(await disk.read(`outbox/${encodeURIComponent(SERVER)}/athlete-1`));
+  expect(outbox.data.pending).toMatchObject([
+    { payload: { sleepHours: 6, ill: true, wantsToTalk: true, canTrain: "limited" } },
+  ]);
 });
 
 test("in London on 24 and 25 October 2026 the reminders are at 07:00Z and then 08:00Z", async () => {

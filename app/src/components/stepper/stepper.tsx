@@ -34,7 +34,8 @@ export const Stepper = (props: StepperProps) => {
   const theme = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const field = useHeldInSight(isFocused);
-  const width = 68 * Math.min(useFontScale(), 2);
+  const fontScale = useFontScale();
+  const width = 68 * Math.min(fontScale, 2);
 
   const step = (direction: 1 | -1) => {
     if (value === null && start !== undefined) return onStep(start);
@@ -47,7 +48,7 @@ export const Stepper = (props: StepperProps) => {
   return (
     <View ref={field} collapsable={false} style={styles.stepper}>
       <View style={styles.row}>
-        <Text kind="strong" aria-hidden style={styles.label}>
+        <Text kind="strong" aria-hidden style={[styles.label, { flexBasis: 88 * fontScale }]}>
           {label}
         </Text>
         <View style={styles.controls}>
@@ -61,7 +62,7 @@ export const Stepper = (props: StepperProps) => {
             aria-label={label}
             aria-invalid={props.isInvalid ?? Boolean(error)}
             value={text}
-            placeholder="–"
+            placeholder="?"
             placeholderTextColor={theme.quiet}
             onChangeText={onType}
             onFocus={() => setIsFocused(true)}

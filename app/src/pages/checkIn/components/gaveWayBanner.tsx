@@ -1,15 +1,13 @@
 import type { Entry } from "@athlete-monitor/domain/api/wellness";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { AnswerList } from "../../../components/answers/answerList";
 import { Banner } from "../../../components/banner/banner";
 import { draftOf, fieldsOf, isEditOf, saidIn } from "../../../state/draft";
 import { useSignedIn } from "../../../state/useSignedIn";
 import { answersNotIn } from "../../../sync/answersNotIn";
 import { hasUnsentAnswers, withChangesOf } from "../unsentAnswers";
-import { useIsSettled } from "../useIsSettled";
-import { useFormStyles } from "./form/formStyles";
+import { DoubleTapGuard } from "./doubleTapGuard";
 
 interface GaveWayBannerProps {
   entry: Entry;
@@ -18,14 +16,11 @@ interface GaveWayBannerProps {
 /** Offers what was typed in a form that gave way to an entry made elsewhere. */
 export const GaveWayBanner = ({ entry }: GaveWayBannerProps) => {
   const { t } = useTranslation();
-  const styles = useFormStyles();
   const { draft, sync } = useSignedIn();
   const stored = useAtomValue(draft.atom);
   const edit = isEditOf(entry, stored) ? stored : null;
   const stale = edit ? edit.leftOver : stored;
   const isOnOffer = stale?.date === entry.date && hasUnsentAnswers(stale, entry);
-  // It can take the form's place at any moment, with a thumb on its way to a slider.
-  const isSettled = useIsSettled(isOnOffer ? 1 : undefined);
   if (!isOnOffer) return null;
 
   const unsent = answersNotIn(entry, saidIn(withChangesOf(stale, fieldsOf(entry))));
@@ -34,7 +29,8 @@ export const GaveWayBanner = ({ entry }: GaveWayBannerProps) => {
     draft.set({ ...form, ...withChangesOf(stale, form), leftOver: undefined });
   };
   return (
-    <View style={!isSettled && styles.untouchable}>
+    // It can take the form's place at any moment, with a thumb on its way to a slider.
+    <DoubleTapGuard cue={1}>
       <Banner
         icon="time-outline"
         title={t("checkIn.gaveWay")}
@@ -49,6 +45,6 @@ export const GaveWayBanner = ({ entry }: GaveWayBannerProps) => {
       >
         {unsent && <AnswerList answers={unsent} />}
       </Banner>
-    </View>
+    </DoubleTapGuard>
   );
 };

@@ -10,6 +10,7 @@ import { useDraft, useDraftEditor } from "../../useDraft";
 import { Question } from "../form/question";
 import { cueFor, type Refusals } from "../form/useSubmit";
 import { useConcernStyles } from "./concernStyles";
+import { useIsRoomy } from "./useIsRoomy";
 
 export const isCanTrainAsked = (draft: Draft) => asksCanTrain(saidIn(draft));
 const answerOf = (draft: Draft) => saidIn(draft).canTrain;
@@ -23,6 +24,7 @@ export const CanTrain = ({ refusals }: CanTrainProps) => {
   const { t } = useTranslation();
   const styles = useConcernStyles();
   const chipStyles = useChipStyles();
+  const isRoomy = useIsRoomy();
   const isAsked = useDraft(isCanTrainAsked);
   const answer = useDraft(answerOf);
   const { change } = useDraftEditor();
@@ -31,8 +33,9 @@ export const CanTrain = ({ refusals }: CanTrainProps) => {
       label={t("canTrain.question")}
       isMissed={refusals.tries > 0 && isAsked && answer === null}
       pointedAt={cueFor(refusals, "canTrain")}
+      style={isRoomy && styles.canTrainRow}
     >
-      <Text kind="strong" style={!isAsked && styles.notAsked}>
+      <Text kind="strong" style={[isRoomy && styles.besideAnswers, !isAsked && styles.notAsked]}>
         {t("canTrain.question")}
       </Text>
       <View style={chipStyles.row}>
@@ -42,7 +45,7 @@ export const CanTrain = ({ refusals }: CanTrainProps) => {
             label={t(`canTrain.${canTrain}`)}
             isSelected={canTrain === answer}
             disabled={!isAsked}
-            style={styles.oneOfThree}
+            style={isRoomy ? styles.snugAnswer : styles.oneOfThree}
             onPress={() => change({ canTrain })}
           />
         ))}

@@ -3,6 +3,7 @@ import { SIZES } from "../../../../themes/theme";
 import { themedStyles } from "../../../../themes/useTheme";
 
 export const useConcernStyles = themedStyles((theme) => ({
+  stack: { gap: SIZES.gap },
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
   tile: {
     flexGrow: 1,
@@ -23,5 +24,8 @@ export const useConcernStyles = themedStyles((theme) => ({
   stackedName: { width: "100%" },
   rowAnswer: { flexGrow: 0, minWidth: "26%" },
   oneOfThree: { minWidth: "22%" },
+  canTrainRow: { flexDirection: "row", alignItems: "center" },
+  besideAnswers: { flex: 1 },
+  snugAnswer: { minWidth: SIZES.touchTarget, paddingHorizontal: 8 },
   notAsked: { color: theme.quiet, fontWeight: "400" },
 }));

@@ -1,14 +1,11 @@
-import { useWindowDimensions } from "react-native";
 import { Touchable } from "../../../../components/button/touchable";
 import { useChipStyles } from "../../../../components/chip/chipStyles";
 import { switchedOn } from "../../../../components/chip/switchedOn";
 import { Icon, type IconName } from "../../../../components/icon/icon";
 import { Text } from "../../../../components/text/text";
-import { useFontScale, useTheme } from "../../../../themes/useTheme";
+import { useTheme } from "../../../../themes/useTheme";
 import { useConcernStyles } from "./concernStyles";
-
-/** The least room, at the usual text size, for all four in a row in either language. */
-const ONE_ROW_WIDTH = 375;
+import { useIsRoomy } from "./useIsRoomy";
 
 interface ConcernTileProps {
   icon: IconName;
@@ -24,12 +21,12 @@ export const ConcernTile = ({ icon, label, isOn, isUnfolded, onPress }: ConcernT
   const styles = useConcernStyles();
   const chipStyles = useChipStyles();
   const theme = useTheme();
-  const isInTwoRows = useWindowDimensions().width / useFontScale() < ONE_ROW_WIDTH;
+  const isRoomy = useIsRoomy();
   return (
     <Touchable
       {...(isUnfolded === undefined ? switchedOn(isOn) : { "aria-expanded": isUnfolded })}
       onPress={onPress}
-      style={[styles.tile, isInTwoRows && styles.halfTile, isOn && chipStyles.selected]}
+      style={[styles.tile, !isRoomy && styles.halfTile, isOn && chipStyles.selected]}
     >
       <Icon name={isOn ? "checkmark" : icon} size={20} color={isOn ? theme.onAccent : undefined} />
       <Text style={[styles.tileLabel, isOn && chipStyles.selectedLabel]}>{label}</Text>

@@ -6,6 +6,7 @@ import { saidIn } from "../../../../state/draft";
 import type { Draft } from "../../../../storage/formats/draft";
 import type { EarlierPain } from "../../earlierPain";
 import { useDraft, useDraftEditor } from "../../useDraft";
+import { DoubleTapGuard } from "../doubleTapGuard";
 import { cueFor, type Refusals } from "../form/useSubmit";
 import { CanTrain, isCanTrainAsked } from "./canTrain";
 import { useConcernStyles } from "./concernStyles";
@@ -56,44 +57,47 @@ export const Concerns = ({ earlierPain, refusals }: ConcernsProps) => {
 
   return (
     <>
-      {earlierPain && (
-        <>
-          <EarlierPainQuestion pain={earlierPain} refusals={refusals} />
-          <CanTrain refusals={refusals} />
-        </>
-      )}
-      <View style={styles.tiles}>
-        <ConcernTile
-          icon="bandage-outline"
-          label={t("pain.add")}
-          isOn={useDraft(saysPain)}
-          isUnfolded={showsPicker}
-          onPress={() => setPainTaps(painTaps + 1)}
-        />
-        <ConcernTile
-          icon="thermometer-outline"
-          label={t("checkIn.ill")}
-          isOn={useDraft(saysIll)}
-          onPress={() => change({ ill: !latest().ill })}
-        />
-        <ConcernTile
-          icon="people-outline"
-          label={t("checkIn.wantsToTalk")}
-          isOn={useDraft(asksToTalk)}
-          onPress={() => change({ wantsToTalk: !latest().wantsToTalk })}
-        />
-        <ConcernTile
-          icon="chatbubble-outline"
-          label={t("checkIn.addComment")}
-          isOn={isCommented}
-          isUnfolded={showsComment}
-          onPress={() => setCommentTaps(commentTaps + 1)}
-        />
-      </View>
-      {showsPicker && (
-        <PainPicker openedAt={painTaps} wordsPointedAt={cueFor(refusals, "painWords")} />
-      )}
-      {showsCanTrain && !earlierPain && <CanTrain refusals={refusals} />}
+      <DoubleTapGuard cue={painTaps + commentTaps} style={styles.stack}>
+        {earlierPain && (
+          <>
+            <EarlierPainQuestion pain={earlierPain} refusals={refusals} />
+            <CanTrain refusals={refusals} />
+          </>
+        )}
+        <View style={styles.tiles}>
+          <ConcernTile
+            icon="bandage-outline"
+            label={t("pain.add")}
+            isOn={useDraft(saysPain)}
+            isUnfolded={showsPicker}
+            onPress={() => setPainTaps(painTaps + 1)}
+          />
+          <ConcernTile
+            icon="thermometer-outline"
+            label={t("checkIn.ill")}
+            isOn={useDraft(saysIll)}
+            onPress={() => change({ ill: !latest().ill })}
+          />
+          <ConcernTile
+            icon="people-outline"
+            label={t("checkIn.wantsToTalk")}
+            isOn={useDraft(asksToTalk)}
+            onPress={() => change({ wantsToTalk: !latest().wantsToTalk })}
+          />
+          <ConcernTile
+            icon="chatbubble-outline"
+            label={t("checkIn.addComment")}
+            isOn={isCommented}
+            isUnfolded={showsComment}
+            onPress={() => setCommentTaps(commentTaps + 1)}
+          />
+        </View>
+        {showsPicker && (
+          <PainPicker openedAt={painTaps} wordsPointedAt={cueFor(refusals, "painWords")} />
+        )}
+        {showsCanTrain && !earlierPain && <CanTrain refusals={refusals} />}
+      </DoubleTapGuard>
+      {/* Outside the guard: iOS takes the focus from a field that cannot be touched. */}
       {showsComment && (
         <DraftTextField
           field="comment"

@@ -41,7 +41,7 @@ const Part = ({ pain, part }: PartProps) => {
       }
     >
       <Text kind="strong">{name}</Text>
-      <Text kind="caption">{t("pain.earlier", { day: formats.day(pain.date) })}</Text>
+      <Text kind="caption">{t("pain.earlier", { day: formats.dayAndMonth(pain.date) })}</Text>
     </AnswerRow>
   );
 };

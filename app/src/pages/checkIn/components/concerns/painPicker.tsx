@@ -25,21 +25,28 @@ interface AreaChipProps {
   style?: StyleProp<ViewStyle>;
 }
 
-const AreaChip = ({ area, side, style }: AreaChipProps) => {
+const AreaChip = ({ area: bareArea, side, style }: AreaChipProps) => {
   const { t } = useTranslation();
-  const name = areaName(area, useLanguage());
+  const language = useLanguage();
+  const area = side ? `${bareArea}_${side}` : bareArea;
+  const name = areaName(area, language);
+  const label = side ? t(`pain.${side}`) : name;
+  // It has to hold the word on the chip, which in Portuguese does not agree with every area.
+  const spokenLabel =
+    side &&
+    t("pain.spokenSide", { name, area: areaName(bareArea, language), side: label.toLowerCase() });
   const isPicked = useDraft(useCallback((draft: Draft) => draft.painAreas.includes(area), [area]));
   const { latest, change } = useDraftEditor();
   const toggle = () => {
     const { painAreas } = latest();
     // With a side, the same area without one has nothing more to say.
-    const others = painAreas.filter((other) => other !== area && `${other}_${side}` !== area);
+    const others = painAreas.filter((other) => other !== area && other !== bareArea);
     change({ painAreas: painAreas.includes(area) ? others : [...others, area] });
   };
   return (
     <Chip
-      label={side ? t(`pain.${side}`) : name}
-      spokenLabel={name}
+      label={label}
+      spokenLabel={spokenLabel}
       isSelected={isPicked}
       style={style}
       onPress={toggle}
@@ -89,9 +96,7 @@ export const PainPicker = memo(({ openedAt, wordsPointedAt }: PainPickerProps) =
         <AnswerRow
           key={area}
           answers={(style) =>
-            SIDES.map((side) => (
-              <AreaChip key={side} area={`${area}_${side}`} side={side} style={style} />
-            ))
+            SIDES.map((side) => <AreaChip key={side} area={area} side={side} style={style} />)
           }
         >
           <Text>{areaName(area, language)}</Text>

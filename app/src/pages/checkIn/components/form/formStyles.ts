@@ -12,11 +12,10 @@ export const useFormStyles = themedStyles((theme) => ({
     borderColor: theme.card,
   },
   missed: { borderColor: theme.text },
-  untouchable: { pointerEvents: "none" },
   sleepCard: { gap: 0, paddingTop: 2, paddingBottom: 1 },
   // Out to the card's edges, which six thumb-sized targets need on the narrowest phone.
   hours: { flexDirection: "row", marginHorizontal: -8 },
-  roomyHours: { flexDirection: "row", marginHorizontal: -3 },
+  insetHours: { flexDirection: "row", marginHorizontal: -3 },
   hour: { flex: 1, paddingHorizontal: 3, paddingVertical: 4 },
   hourFace: {
     flexGrow: 1,

@@ -3,7 +3,6 @@ import { View, type StyleProp, type ViewStyle } from "react-native";
 import { Card } from "../../../../components/card/card";
 import { useBroughtIntoSight } from "../../../../components/page/reveal";
 import { focusView } from "../../../../device/focus";
-import { useIsSettled } from "../../useIsSettled";
 import { useFormStyles } from "./formStyles";
 
 interface QuestionProps {
@@ -20,8 +19,6 @@ interface QuestionProps {
 export const Question = ({ label, isMissed, pointedAt, style, children }: QuestionProps) => {
   const styles = useFormStyles();
   const view = useBroughtIntoSight(pointedAt);
-  // It may have scrolled to where the second tap of a double tap lands.
-  const isSettled = useIsSettled(pointedAt);
 
   useEffect(() => {
     if (pointedAt !== undefined && view.current) focusView(view.current);
@@ -29,16 +26,7 @@ export const Question = ({ label, isMissed, pointedAt, style, children }: Questi
 
   return (
     <View ref={view} role="group" aria-label={label} tabIndex={-1} collapsable={false}>
-      <Card
-        style={[
-          styles.question,
-          style,
-          isMissed && styles.missed,
-          !isSettled && styles.untouchable,
-        ]}
-      >
-        {children}
-      </Card>
+      <Card style={[styles.question, style, isMissed && styles.missed]}>{children}</Card>
     </View>
   );
 };

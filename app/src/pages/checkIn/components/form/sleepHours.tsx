@@ -15,7 +15,7 @@ import { WholeHour } from "./wholeHour";
 const KEYBOARD = Platform.OS === "ios" ? "numbers-and-punctuation" : "decimal-pad";
 /** The first step lands between the one-tap choices, which leans neither way. */
 const FIRST_STEP = (Math.min(...COMMON_SLEEP_HOURS) + Math.max(...COMMON_SLEEP_HOURS)) / 2;
-const ROOMY_WIDTH = 340;
+const INSET_HOURS_WIDTH = 340;
 
 const hoursOf = (draft: Draft) => draft.sleepHours;
 
@@ -27,7 +27,7 @@ interface SleepHoursProps {
 export const SleepHours = ({ showsFault, pointedAt }: SleepHoursProps) => {
   const { t } = useTranslation();
   const styles = useFormStyles();
-  const isRoomy = useWindowDimensions().width >= ROOMY_WIDTH;
+  const isInset = useWindowDimensions().width >= INSET_HOURS_WIDTH;
   const hours = useDraft(hoursOf);
   const { change } = useDraftEditor();
   const value = readSleepHours(hours);
@@ -52,7 +52,7 @@ export const SleepHours = ({ showsFault, pointedAt }: SleepHoursProps) => {
         // Shows how "7h30" was understood.
         onBlur={() => typeof hours === "string" && value !== null && change({ sleepHours: value })}
       />
-      <View style={isRoomy ? styles.roomyHours : styles.hours}>
+      <View style={isInset ? styles.insetHours : styles.hours}>
         {COMMON_SLEEP_HOURS.map((whole) => (
           <WholeHour key={whole} hours={whole} isSelected={whole === value} />
         ))}

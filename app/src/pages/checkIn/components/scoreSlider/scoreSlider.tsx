@@ -68,7 +68,12 @@ export const ScoreSlider = ({ item, showsGap, pointedAt }: ScoreSliderProps) => 
       style={[styles.slider, isMissed && styles.missed]}
     >
       <View style={isStacked ? styles.stackedWords : styles.words}>
-        <Text kind="strong" style={!isStacked && styles.question}>
+        {/* One line, whatever the font: a word that made it wrap would move the sliders below. */}
+        <Text
+          kind="strong"
+          numberOfLines={isStacked ? undefined : 1}
+          style={!isStacked && styles.question}
+        >
           {question}
         </Text>
         <Text kind={word ? "value" : "strong"}>

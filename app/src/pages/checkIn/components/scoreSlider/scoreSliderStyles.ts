@@ -10,7 +10,8 @@ export const TRACK_INSET = PADDING + THUMB / 2;
 
 export const useScoreSliderStyles = themedStyles((theme) => ({
   slider: {
-    paddingVertical: 2,
+    marginVertical: 1,
+    paddingVertical: 1,
     borderRadius: SIZES.radius,
     borderWidth: 2,
     borderColor: "transparent",

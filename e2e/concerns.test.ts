@@ -1,0 +1,199 @@
+import { expect, test } from "vitest";
+import { cardOf } from "../server/test/support/records";
+import { answer, answersOf, checkIn, markCard, places } from "./support/checkIn";
+import { readDisk } from "./support/disk";
+import { SMALL_PHONE, type Phone, type PhoneOptions } from "./support/phone";
+import { useClub } from "./support/useClub";
+import { MONDAY } from "./support/world";
+
+const openClub = useClub();
+const FINE = [4, 4, 4, 4, 4];
+
+const athletePhone = async (options: PhoneOptions = {}) => {
+  const club = await openClub();
+  return { club, phone: await club.openPhone({ as: club.athlete, ...options }) };
+};
+
+/** Monday morning, for an athlete whose last check-in was on `date`. */
+const morningAfter = async (date: string, pain: object, options: PhoneOptions = {}) => {
+  const club = await openClub({ at: `${date}T07:00:00Z` });
+  await club.athlete.ok("PUT", `/wellness/${date}`, answersOf(FINE, pain));
+  await club.travelTo(`${MONDAY}T07:00:00Z`);
+  const phone = await club.openPhone({ as: club.athlete, ...options });
+  return { phone, today: async () => (await club.entries())[1] };
+};
+
+const tap = async (phone: Phone, ...names: string[]) => {
+  for (const name of names) await phone.button(name).tap();
+};
+
+test("no tap erases another area or typed words, and none moves the form", async () => {
+  const { club, phone } = await athletePhone();
+  await answer(phone, FINE);
+  await tap(phone, "Pain");
+  await phone.field("In your own words").fill("Since the match");
+  await tap(phone, "Left knee");
+  const before = await places(phone);
+  await tap(phone, "Right knee", "Left calf", "Right ankle", "Left calf");
+  expect(await places(phone)).toEqual(before);
+
+  await tap(phone, "Head", "Submit");
+  await phone.sees("Still to answer: Can you train?");
+  expect(phone.network.count("PUT")).toBe(0);
+  await tap(phone, "With limits", "Submit");
+  await phone.sees("Left knee, Right knee, Right ankle, Head; Since the match");
+  await expect.poll(club.entries).toMatchObject([
+    {
+      painAreas: ["knee_left", "knee_right", "ankle_right", "head"],
+      painWords: "Since the match",
+      canTrain: "limited",
+    },
+  ]);
+});
+
+test("a double tap on Pain picks no area, though the picker scrolls under the thumb", async () => {
+  const { phone } = await athletePhone({ viewport: SMALL_PHONE });
+  await phone.button("Pain").scrollIntoViewIfNeeded();
+  // Whether a second tap would count, at the first moment that there is something to hit.
+  const touch = phone.page.waitForFunction(() => {
+    const chip = document.querySelector("[aria-label='Left knee']");
+    if (!chip) return null;
+    chip.scrollIntoView();
+    const { x, y } = chip.getBoundingClientRect();
+    return chip.contains(document.elementFromPoint(x + 20, y + 20)) ? "hits" : "misses";
+  });
+  await tap(phone, "Pain");
+  expect(await (await touch).jsonValue()).toBe("misses");
+  await tap(phone, "Left knee");
+  expect(await phone.button("Left knee").getAttribute("aria-pressed")).toBe("true");
+});
+
+test("illness and a request to talk are a tap each, offline, on the result, in History and in Not sent", async () => {
+  const { club, phone } = await athletePhone();
+  await phone.goOffline();
+  await phone.wake();
+  await phone.sees("Can't reach the server");
+  await answer(phone, FINE);
+  const before = await places(phone);
+  await tap(phone, "I feel ill", "I'd like to talk");
+  expect(await places(phone)).toEqual(expect.arrayContaining(before));
+  await tap(phone, "No");
+  await checkIn(phone, []);
+  const said = /I feel illYesCan you train\?NoI'd like to talkYes/;
+  await phone.sees(said);
+  await phone.tab("History").tap();
+  await phone.button(/I feel ill · I'd like to talk · Waiting to be sent/).tap();
+  await phone.sees(said);
+
+  await club.travelTo("2026-04-09T07:00:00Z");
+  await phone.goOnline();
+  await phone.page
+    .getByRole("status")
+    .filter({ hasText: "Not sent" })
+    .getByText(said)
+    .first()
+    .waitFor();
+  expect(await club.entries()).toEqual([]);
+});
+
+test("Can you train is not sent once the illness is taken back", async () => {
+  const { club, phone } = await athletePhone();
+  await tap(phone, "I feel ill", "No", "I feel ill", "I'd like to talk");
+  expect(await phone.button("No").isDisabled()).toBe(true);
+  await checkIn(phone, FINE);
+  await expect
+    .poll(club.entries)
+    .toMatchObject([{ ill: false, canTrain: null, wantsToTalk: true }]);
+});
+
+test.each(["2026-03-08", "2026-03-06", "2026-01-20"])(
+  "pain in the last entry, on %s, makes Submit wait for Still or Gone",
+  async (date) => {
+    const { phone, today } = await morningAfter(date, { painAreas: ["hamstring_left"] });
+    await phone.sees("Left hamstring");
+    await answer(phone, FINE);
+    await tap(phone, "Submit");
+    await phone.sees("Still to answer: Is the pain still there?");
+    expect(phone.network.count("PUT")).toBe(0);
+
+    const before = await places(phone);
+    await tap(phone, "Still: Left hamstring", "Gone: Left hamstring");
+    expect(await places(phone)).toEqual(before);
+    await checkIn(phone, []);
+    await expect.poll(today).toMatchObject({ painArea: null, canTrain: null });
+  },
+);
+
+test("of several pains only some can be left, and each needs its own answer", async () => {
+  const pain = { painAreas: ["knee_left", "head"], painWords: "wrist" };
+  const { phone, today } = await morningAfter("2026-03-08", pain);
+  await answer(phone, FINE);
+  await tap(phone, "Pain");
+  await phone.field("In your own words").fill("thumb");
+  await tap(phone, "Still: Left knee", "Still: “wrist”", "Yes", "Submit");
+  await phone.sees("Still to answer: Is the pain still there?");
+  await tap(phone, "Gone: Head", "Submit");
+  await expect
+    .poll(today)
+    .toMatchObject({ painAreas: ["knee_left"], painWords: "wrist; thumb", canTrain: "yes" });
+});
+
+test("pain that an older app stored in Portuguese is read in English, and stays the same pain", async () => {
+  const { phone, today } = await morningAfter("2026-03-08", { painArea: "Joelho esquerdo" });
+  await phone.sees("Left knee");
+  const before = await places(phone);
+  await tap(phone, "Still: Left knee", "With limits");
+  expect(await places(phone), "both are in sight with no scrolling").toEqual(before);
+  await checkIn(phone, FINE);
+  await expect.poll(today).toMatchObject({ painAreas: ["knee_left"], painWords: null });
+  await phone.tab("History").tap();
+  await phone.button(/Sun 8 Mar.*Left knee/).waitFor();
+});
+
+test("head pain, more added offline, a mark, then signal: sent, not seen, and new again", async () => {
+  const { club, phone } = await athletePhone();
+  await tap(phone, "Pain", "Head", "No");
+  await checkIn(phone, FINE);
+  await phone.sees("Sent to staff");
+  await phone.goOffline();
+  await tap(phone, "Edit");
+  await phone.field("In your own words").fill("now vomiting");
+  await checkIn(phone, []);
+  await club.travelTo(`${MONDAY}T07:30:00Z`);
+  await markCard(club);
+
+  // The mark reaches the phone before its queue gets through.
+  phone.network.fate = (call) => (call.startsWith("PUT") ? { status: 503 } : "pass");
+  await phone.context.setOffline(false);
+  await expect.poll(async () => JSON.stringify(await readDisk(phone))).toContain('seen\\":true');
+  await phone.sees("Saved on this device");
+  expect(await phone.text("Seen by staff").count()).toBe(0);
+
+  phone.network.become("pass");
+  await phone.wake();
+  await phone.sees("Sent to staff");
+  expect(await phone.text("Seen by staff").count()).toBe(0);
+  expect(await cardOf(club.coach, club.athlete)).toMatchObject({
+    isNew: true,
+    entry: { painArea: "Head; now vomiting", seen: false },
+  });
+});
+
+test("marked pain is seen until a comment is added, and again once that is marked", async () => {
+  const { club, phone } = await athletePhone();
+  await tap(phone, "Pain", "Left knee", "Yes");
+  await checkIn(phone, FINE);
+  await phone.sees("Sent to staff");
+  await markCard(club);
+  await phone.sees("Seen by staff");
+
+  await tap(phone, "Edit", "Comment");
+  await phone.field("Comment").fill("It has swollen");
+  await checkIn(phone, []);
+  await phone.sees("Sent to staff");
+  await phone.tab("History").tap();
+  await phone.button(/Mon 9 Mar.*Left knee/).waitFor();
+  expect(await phone.text("Seen by staff").count()).toBe(0);
+  await markCard(club);
+  await phone.button(/Left knee · Seen by staff/).waitFor();
+});

@@ -1,0 +1,150 @@
+import { expect, test } from "vitest";
+import { answer, answersOf, checkIn, sliderScores, total } from "./support/checkIn";
+import { readDisk } from "./support/disk";
+import type { Phone } from "./support/phone";
+import { useClub } from "./support/useClub";
+import { MONDAY } from "./support/world";
+
+const openClub = useClub();
+const HURT = { painAreas: ["head"], ill: true, canTrain: "no", comment: "Dizzy" };
+
+const setUp = async () => {
+  const club = await openClub();
+  const phone = await club.openPhone({ as: club.athlete });
+  const saveElsewhere = (scores: number[], more = {}) =>
+    club.athlete.ok("PUT", `/wellness/${MONDAY}`, answersOf(scores, { basedOn: null, ...more }));
+  return { club, phone, saveElsewhere };
+};
+
+const bannerText = ({ page }: Phone, title: string) =>
+  page.getByRole("status").filter({ hasText: title }).textContent();
+
+const comment = async (phone: Phone, text: string) => {
+  await phone.button("Comment").tap();
+  await phone.field("Comment").fill(text);
+};
+
+test("a second device's blank form wins the scores, blanks nothing, and says what was kept", async () => {
+  const { club, phone, saveElsewhere } = await setUp();
+  await phone.goOffline();
+  await saveElsewhere([2, 2, 2, 2, 2], HURT);
+  await club.travelTo(`${MONDAY}T07:30:00Z`);
+  await checkIn(phone, [4, 4, 4, 4, 4]);
+  await phone.goOnline();
+  expect(await bannerText(phone, "Also in your check-in")).toMatch(
+    /kept\.PainHeadI feel illYesCan you train\?NoCommentDizzy/,
+  );
+  expect(await club.entries()).toMatchObject([{ total: 20, ...HURT }]);
+
+  // Now that a form shows them, it can take them back.
+  for (const name of ["OK", "Edit", "Head", "I feel ill"]) await phone.button(name).tap();
+  await phone.field("Comment").fill("");
+  await checkIn(phone, []);
+  await expect
+    .poll(club.entries)
+    .toMatchObject([{ painArea: null, ill: false, canTrain: null, comment: null }]);
+});
+
+test("an older save that arrives later shows the answers that were not kept, and only those", async () => {
+  const { club, phone, saveElsewhere } = await setUp();
+  await phone.goOffline();
+  await phone.button("I'd like to talk").tap();
+  await comment(phone, "Bad night");
+  await checkIn(phone, [1, 4, 4, 4, 4]);
+  await club.travelTo(`${MONDAY}T07:30:00Z`);
+  await saveElsewhere([4, 4, 4, 4, 4], { comment: "Better now" });
+  await phone.goOnline();
+  expect(await bannerText(phone, "Newer answers")).toMatch(
+    /not kept:Sleep qualityVery badly · 1CommentBad nightOK$/,
+  );
+  expect(await club.entries()).toMatchObject([
+    { total: 20, wantsToTalk: true, comment: "Better now" },
+  ]);
+});
+
+test("a half-filled form gives way to an entry made elsewhere, and what was typed can be added", async () => {
+  const { club, phone, saveElsewhere } = await setUp();
+  await answer(phone, [1]);
+  await comment(phone, "Up all night");
+  await saveElsewhere([4, 4, 4, 4, 4], HURT);
+  await phone.sees("Today's total");
+  expect(await total(phone)).toBe("20 / 25");
+
+  // Neither a restart nor an edit that is cancelled loses it.
+  await phone.restart();
+  await phone.button("Edit").tap();
+  expect(await sliderScores(phone)).toEqual([4, 4, 4, 4, 4]);
+  await phone.button("Cancel the edit").tap();
+  await phone.sees("Today's total");
+  expect(await bannerText(phone, "Unsent answers")).toMatch(/Very badly · 1.*Up all night/);
+
+  await phone.button("Add these").tap();
+  await checkIn(phone, []);
+  await expect
+    .poll(club.entries)
+    .toMatchObject([{ ...HURT, total: 17, comment: "Dizzy; Up all night" }]);
+  expect(await phone.text("Unsent answers").count()).toBe(0);
+});
+
+test("an open edit gives way too, offers only what it changed, and can be discarded", async () => {
+  const { club, phone, saveElsewhere } = await setUp();
+  await checkIn(phone, [3, 3, 3, 3, 3]);
+  await phone.sees("Sent to staff");
+  await phone.button("Edit").tap();
+  await answer(phone, [2]);
+  await club.travelTo(`${MONDAY}T07:30:00Z`);
+  await saveElsewhere([3, 5, 5, 5, 5]);
+  expect(await bannerText(phone, "Unsent answers")).toMatch(/\.Sleep qualityBadly · 2Discard/);
+  await phone.button("Discard").tap();
+  await phone.losesSightOf("Unsent answers");
+  expect(await total(phone)).toBe("23 / 25");
+});
+
+// All that release 0.1.0 does when another tab changes a key to a version that it cannot read.
+const OLD_TAB = `{
+  const [heard, told] = [1, 2].map(() => new BroadcastChannel("athlete-monitor-disk"));
+  heard.onmessage = ({ data: key }) => {
+    if (key.startsWith("setAside/") || !/^outbox|draft$/.test(key)) return;
+    void navigator.locks.request(key, () => new Promise((resolve) => {
+      indexedDB.open("athlete-monitor").onsuccess = ({ target: { result: db } }) => {
+        const transaction = db.transaction(db.objectStoreNames[0], "readwrite");
+        const store = transaction.objectStore(db.objectStoreNames[0]);
+        store.get(key).onsuccess = ({ target: { result: text } }) => {
+          if (text === undefined) return resolve();
+          store.put(text, "setAside/" + key + "/" + crypto.randomUUID());
+          store.delete(key);
+          transaction.oncomplete = () => resolve(told.postMessage(key));
+        };
+      };
+    }));
+  };
+}`;
+
+test("a tab of release 0.1.0 that sets every change aside loses neither the draft nor the queue", async () => {
+  const { club, phone } = await setUp();
+  await phone.goOffline();
+  const oldTab = await phone.context.newPage();
+  await oldTab.route("**/old-tab", (route) =>
+    route.fulfill({ contentType: "text/html", body: "" }),
+  );
+  await oldTab.goto(`${phone.network.url}/old-tab`);
+  await oldTab.evaluate(OLD_TAB);
+  const setAside = async () =>
+    Object.entries(await readDisk(phone))
+      .flatMap(([key, text]) => (key.startsWith("setAside/") ? text : []))
+      .join();
+
+  await answer(phone, [4, 3, 3, 4, 5]);
+  await comment(phone, "Two tabs");
+  await expect.poll(setAside).toContain("Two tabs");
+  await phone.restart();
+  expect(await sliderScores(phone)).toEqual([4, 3, 3, 4, 5]);
+  await checkIn(phone, []);
+  await expect.poll(setAside).toContain('"table":"wellness"');
+  await phone.restart();
+  await phone.sees("Saved offline");
+
+  await phone.goOnline();
+  await phone.sees("Sent to staff");
+  expect(await club.entries()).toMatchObject([{ total: 19, comment: "Two tabs" }]);
+});
