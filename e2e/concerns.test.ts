@@ -33,6 +33,7 @@ test("no tap erases another area or typed words, and none moves the form", async
   await tap(phone, "Pain");
   await phone.field("In your own words").fill("Since the match");
   await tap(phone, "Left knee");
+  await phone.button("Left calf").evaluate((chip) => chip.scrollIntoView({ block: "center" }));
   const before = await places(phone);
   await tap(phone, "Right knee", "Left calf", "Right ankle", "Left calf");
   expect(await places(phone)).toEqual(before);
