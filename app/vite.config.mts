@@ -4,6 +4,7 @@ import { defineConfig, type Plugin } from "vite";
 import { VitePWA } from "vite-plugin-pwa";
 import { iconFont } from "./iconFont.mts";
 import { quietStart } from "./quietStart.mts";
+import { ALL_ZONES, writeRecentZones } from "./recentZones.mjs";
 
 const extensions = [".web.tsx", ".web.ts", ".web.js", ".tsx", ".ts", ".mjs", ".js", ".json"];
 
@@ -36,14 +37,6 @@ const installable = VitePWA({
   },
 });
 
-// Chromium compiles a classic script once, as the service worker stores it, and keeps the result.
-// A module it compiles anew at every launch.
-const classicScript: Plugin = {
-  name: "classic-script",
-  apply: "build",
-  transformIndexHtml: (html) => html.replace('type="module" crossorigin', "defer"),
-};
-
 // One accented letter would make the browser hold the whole script at two bytes a character.
 const asciiScript: Plugin = {
   name: "ascii-script",
@@ -58,12 +51,13 @@ const asciiScript: Plugin = {
 export default defineConfig(({ mode }) => ({
   root: folder("web"),
   base: "/app/",
-  plugins: [react(), iconFont(folder("src")), classicScript, asciiScript, quietStart, installable],
+  plugins: [react(), iconFont(folder("src")), asciiScript, quietStart, installable],
   define: { __DEV__: JSON.stringify(mode === "development"), global: "globalThis" },
   resolve: {
     extensions,
     alias: [
       { find: /^react-native$/, replacement: "react-native-web" },
+      { find: ALL_ZONES, replacement: writeRecentZones() },
       { find: /^lodash$/, replacement: folder("web/lodashDebounce.js") },
       // Its ES module build calls require().
       {
@@ -78,11 +72,9 @@ export default defineConfig(({ mode }) => ({
     emptyOutDir: true,
     assetsInlineLimit: 0,
     cssCodeSplit: false,
-    modulePreload: false,
+    modulePreload: { polyfill: false },
     chunkSizeWarningLimit: 4000,
     rolldownOptions: {
-      // One script, so that an open page never asks for a part that an update has removed.
-      output: { format: "iife", strict: true, codeSplitting: false },
       // The stack navigator checks for an API that react-native-web has dropped.
       onLog: (level, log, print) => {
         if (!log.message.includes("`InteractionManager`")) print(level, log);

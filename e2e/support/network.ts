@@ -5,7 +5,14 @@ import { setTimeout as sleep } from "node:timers/promises";
 
 /** What happens to one request on its way. */
 export type Fate =
-  "pass" | "cut" | "hang" | "loseReply" | "portal" | { status: number } | { delayMs: number };
+  | "pass"
+  | "cut"
+  | "hang"
+  | "loseReply"
+  | "portal"
+  | { status: number }
+  | { json: object; headers: Record<string, string> }
+  | { delayMs: number };
 
 /** The network between one phone and the real server, as a proxy on loopback that can misbehave. */
 export const startNetwork = async (serverUrl: string) => {
@@ -44,6 +51,9 @@ export const startNetwork = async (serverUrl: string) => {
     }
     if (typeof fate === "object") {
       if ("status" in fate) return void outgoing.writeHead(fate.status).end("From a proxy");
+      if ("json" in fate) {
+        return void outgoing.writeHead(200, fate.headers).end(JSON.stringify(fate.json));
+      }
       await sleep(fate.delayMs);
     }
     forward(incoming, outgoing, fate === "loseReply");

@@ -29,9 +29,10 @@ export const openClub = async (
     athletes: count = 1,
     at = `${MONDAY}T07:00:00Z`,
     env,
+    webRoot = join(distDir, "web"),
   }: ClubOptions = {},
 ) => {
-  const server = await startTestServer({ at, env, webRoot: join(distDir, "web") });
+  const server = await startTestServer({ at, env, webRoot });
   const names = Array.from(
     { length: count },
     (_, index) => `Athlete ${String(index + 1).padStart(2, "0")}`,

@@ -19,6 +19,7 @@ const PARTS = [
       "app/vite.config.mts",
       "app/iconFont.mts",
       "app/quietStart.mts",
+      "app/recentZones.mjs",
     ],
   },
 ];
@@ -30,7 +31,8 @@ const filesIn = (path) =>
 
 // Contents rather than times of change, which a checkout, a copy or a wrong clock all disturb.
 const fingerprintOf = (inputs) => {
-  const hash = createHash("sha256");
+  // With the year, from which the web app's time zones are counted.
+  const hash = createHash("sha256").update(String(new Date().getUTCFullYear()));
   for (const file of inputs.flatMap((input) => filesIn(join(root, input))).sort()) {
     hash.update(relative(root, file)).update(fs.readFileSync(file));
   }

@@ -14,11 +14,13 @@ let isWantedNow = false;
 
 const isMidForm = () => holds.size > 0 || isMidInput();
 
+export const reloadApp: typeof Native.reloadApp = () => location.reload();
+
 const reloadIfDue = () => {
   const isDue = isOutdated && (isWantedNow || unusedForMs() >= IDLE_MS);
   if (!isDue || isMidForm() || isUnderThumb() || isWriting()) return;
   isOutdated = false;
-  location.reload();
+  reloadApp();
 };
 
 /** Asks for the page that a reload would get, so a reload that changes nothing never happens. */
@@ -40,7 +42,7 @@ const isActiveOrFailed = (worker: ServiceWorker) =>
 /** Has the service worker store the server's release, if that is another one. */
 const download = async () => {
   const registration = await workers?.getRegistration();
-  await registration?.update();
+  if (!registration?.installing) await registration?.update();
   const worker = registration?.installing ?? registration?.waiting;
   if (worker) await isActiveOrFailed(worker);
 };

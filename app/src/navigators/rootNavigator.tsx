@@ -1,8 +1,11 @@
 import { isStaff } from "@athlete-monitor/domain/roles";
 import { createStackNavigator } from "@react-navigation/stack";
+import { useAtomValue } from "jotai";
 import { useContext } from "react";
+import { areZonesKnownAt } from "../device/timeZone";
 import type { StackRoutes } from "../helpers/routes";
 import { SignedInContext } from "../state/useSignedIn";
+import { clockAtom } from "../state/useToday";
 import {
   AthletePage,
   InvitePage,
@@ -15,6 +18,7 @@ import {
   TeamSetupPage,
 } from "./deferredPages";
 import { ScreenBoundary } from "./screenBoundary";
+import { ZonesRunOut } from "./standInPages";
 import { TabNavigator } from "./tabNavigator";
 
 const Stack = createStackNavigator<StackRoutes>();
@@ -22,10 +26,15 @@ const Stack = createStackNavigator<StackRoutes>();
 // Without the flex, a long page grows the document in a browser and takes the footer with it.
 const screenOptions = { headerShown: false, cardStyle: { flex: 1 } };
 
+const areZonesKnownAtom = clockAtom(areZonesKnownAt);
+
 /** A user has only the screens of their role, so no address or stale state can show another's. */
 export const RootNavigator = () => {
   const signedIn = useContext(SignedInContext);
   const role = signedIn?.me.role ?? null;
+  const areZonesKnown = useAtomValue(areZonesKnownAtom);
+  // Signing in needs no zone, and corrects a device's wrong clock.
+  if (role && !areZonesKnown) return <ZonesRunOut />;
   return (
     <Stack.Navigator
       screenOptions={screenOptions}

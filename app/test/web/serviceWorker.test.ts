@@ -1,6 +1,7 @@
-import { readdirSync, readFileSync } from "node:fs";
+import { existsSync, readdirSync, readFileSync } from "node:fs";
 import { extname, join } from "node:path";
 import { expect, test } from "vitest";
+import { copyRelease, hearsOfNextRelease, reachesNextRelease } from "../../../e2e/support/release";
 import { distDir } from "../../../scripts/lib/build.js";
 import { withBrowser } from "./browser";
 
@@ -11,43 +12,40 @@ const open = withBrowser();
 
 /** The built app, from a server on which a test can publish a next release. */
 const install = async () => {
-  let isNextRelease = false;
+  const { webRoot, publishNext } = copyRelease();
   const { page, stopServer } = await open((request, response) => {
-    const file = request.url.replace(/^\/app\//, "") || "index.html";
-    if (!built.includes(file)) return response.end("An answer of the API");
-    let content = readFileSync(join(WEB, file));
-    if (isNextRelease && ["index.html", "serviceWorker.js"].includes(file)) {
-      content = String(content)
-        .replace("<head>", '<head><meta name="next-release">')
-        .replace(/"revision":"/g, '"revision":"next');
-    }
+    const file = join(webRoot, request.url.replace(/^\/app\//, "") || "index.html");
+    if (!existsSync(file)) return response.end("An answer of the API");
     response.setHeader("content-type", TYPES[extname(file)] ?? "application/octet-stream");
-    response.end(content);
+    response.end(readFileSync(file));
   });
   await page.clock.install();
+  // The launch's own look for an update, which would take one at once.
+  const looked = page.waitForResponse((answer) => answer.request().resourceType() === "fetch");
   await page.goto("/app/");
+  await (await looked).finished();
   await page.waitForFunction(() => navigator.serviceWorker.controller);
 
   const wake = () => page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
   const publish = async () => {
-    isNextRelease = true;
-    await page.evaluate(() =>
-      navigator.serviceWorker.addEventListener("controllerchange", () => (window.isOld = true)),
-    );
-    await wake();
-    await page.waitForFunction(() => window.isOld);
+    publishNext();
+    await page.evaluate(() => {
+      window.isStaying = true;
+      navigation.addEventListener("navigate", ({ navigationType }) => {
+        if (navigationType === "reload") window.isStaying = false;
+      });
+    });
+    await Promise.all([hearsOfNextRelease(page), wake()]);
   };
   const sleepOvernight = async () => {
     await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + 8 * 3_600_000);
     await wake();
   };
   const staysOnOldRelease = async () => {
-    await page.waitForTimeout(500);
-    expect(await page.evaluate(() => window.isOld)).toBe(true);
+    await page.clock.runFor(5_000);
+    expect(await page.evaluate(() => window.isStaying)).toBe(true);
   };
-  const reachesNextRelease = () =>
-    page.locator("meta[name=next-release]").waitFor({ state: "attached" });
-  return { page, stopServer, publish, sleepOvernight, staysOnOldRelease, reachesNextRelease };
+  return { page, stopServer, publish, sleepOvernight, staysOnOldRelease };
 };
 
 test("the app opens at any of its addresses with no server, and API answers are not kept", async () => {
@@ -81,7 +79,7 @@ test("an app that is never closed takes a new release when it next wakes, not wh
   await app.staysOnOldRelease();
 
   await app.sleepOvernight();
-  await app.reachesNextRelease();
+  await reachesNextRelease(app.page);
 });
 
 test("a new release waits for as long as a field holds typed text", async () => {
@@ -94,11 +92,17 @@ test("a new release waits for as long as a field holds typed text", async () => 
 
   await field.clear();
   await app.page.clock.fastForward("31:00");
-  await app.reachesNextRelease();
+  await reachesNextRelease(app.page);
 });
 
-test("the app is one script, so no open page can lack a part after an update", () => {
-  expect(built.filter((file) => /^assets.*\.js$/.test(file))).toHaveLength(1);
+test("a launch's script holds neither the staff screens nor the whole table of time zones", () => {
+  const [, entry] = /src="\/app\/(assets.*?\.js)"/.exec(
+    readFileSync(join(WEB, "index.html"), "utf8"),
+  );
+  const script = readFileSync(join(WEB, entry), "utf8");
+  expect(built).toContainEqual(expect.stringMatching(/dashboardPage.*\.js$/));
+  expect(script).toMatch(/\d{4}[a-z] until \d{4}/);
+  expect(script).not.toContain("|LMT ");
 });
 
 test("a first visit is under 600 kB, even if it fetches every file", () => {

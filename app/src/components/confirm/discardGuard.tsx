@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from "@react-navigation/native";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { holdUpdates } from "../../device/updates";
 import { Button } from "../button/button";
 import { Dialog } from "../dialog/dialog";
 
@@ -8,12 +9,13 @@ interface DiscardGuardProps {
   hasChanges: boolean;
 }
 
-/** Asks before the screen is left with something unsaved. */
+/** Asks before the screen is left with something unsaved, and keeps an update from reloading it. */
 export const DiscardGuard = ({ hasChanges }: DiscardGuardProps) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
   usePreventRemove(hasChanges, ({ data }) => setLeaving(data.action));
+  useEffect(() => (hasChanges ? holdUpdates() : undefined), [hasChanges]);
   if (!leaving) return null;
 
   const discard = () => {

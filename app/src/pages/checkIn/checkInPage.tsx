@@ -1,3 +1,5 @@
+import { useEffect } from "react";
+import { holdUpdates } from "../../device/updates";
 import { useRecords } from "../../state/useRecords";
 import { useToday } from "../../state/useToday";
 import { CheckInForm } from "./components/form/checkInForm";
@@ -9,8 +11,10 @@ const CheckInPage = () => {
   const today = useToday();
 
   const entry = useRecords().entries.find(({ date }) => date === today);
-  const isEditing = useIsDraftOf(entry?.date);
-  return entry && !isEditing ? (
+  const isBegun = useIsDraftOf(today);
+  // The draft would survive a reload, but the athlete's next tap would not.
+  useEffect(() => (isBegun ? holdUpdates() : undefined), [isBegun]);
+  return entry && !isBegun ? (
     <CheckInResult entry={entry} />
   ) : (
     <CheckInForm key={today} isEdit={entry !== undefined} />

@@ -6,11 +6,9 @@ import { useSignedIn } from "../../state/useSignedIn";
 import { useToday } from "../../state/useToday";
 import type { Draft } from "../../storage/formats/draft";
 
-export const useIsDraftOf = (date: CalendarDate | undefined): boolean => {
+export const useIsDraftOf = (date: CalendarDate): boolean => {
   const stored = useSignedIn().draft.atom;
-  return useAtomValue(
-    useMemo(() => atom((get) => date !== undefined && get(stored)?.date === date), [stored, date]),
-  );
+  return useAtomValue(useMemo(() => atom((get) => get(stored)?.date === date), [stored, date]));
 };
 
 /** One part of today's form, so that a tap redraws only what it changes. `select` must be stable. */
