@@ -8,7 +8,6 @@ import { Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "../components/icon/icon";
 import type { TabRoutes } from "../helpers/routes";
-import { useIsDrawn } from "../helpers/useIsDrawn";
 import CheckInPage from "../pages/checkIn/checkInPage";
 import { useSignedIn } from "../state/useSignedIn";
 import { useTheme } from "../themes/useTheme";
@@ -34,14 +33,7 @@ const TABS = {
 
 const BAR_HEIGHT = 56;
 
-/** Its place is kept for the first frame or two, in which a slow phone draws the screen itself. */
 const TabBar = (props: BottomTabBarProps) => {
-  const theme = useTheme();
-  const isDrawn = useIsDrawn();
-  if (!isDrawn)
-    return (
-      <View style={{ height: BAR_HEIGHT + props.insets.bottom, backgroundColor: theme.card }} />
-    );
   const bar = <BottomTabBar {...props} />;
   return Platform.OS === "web" ? <View role="navigation">{bar}</View> : bar;
 };

@@ -3,7 +3,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useIsDrawn } from "../../helpers/useIsDrawn";
 import { useFormats } from "../../locales/useFormats";
 import { IconButton, type IconButtonProps } from "../button/iconButton";
 import { Text } from "../text/text";
@@ -18,23 +17,9 @@ export interface HeaderProps {
   isWide?: boolean;
 }
 
-interface HeaderDateProps {
-  date: CalendarDate;
-}
-
-const HeaderDate = ({ date }: HeaderDateProps) => {
-  const formats = useFormats();
-  // A launch's first use of Intl is slow, so the screen is drawn before it.
-  const isDrawn = useIsDrawn();
-  return (
-    <Text kind="quiet" maxFontSizeMultiplier={1.3}>
-      {isDrawn && formats.day(date)}
-    </Text>
-  );
-};
-
 export const Header = ({ title, date, hasBack, action, isWide }: HeaderProps) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const styles = usePageStyles();
   const navigation = useNavigation();
   const { top, left, right } = useSafeAreaInsets();
@@ -60,7 +45,11 @@ export const Header = ({ title, date, hasBack, action, isWide }: HeaderProps) =>
           >
             {title}
           </Text>
-          {date && <HeaderDate date={date} />}
+          {date && (
+            <Text kind="quiet" maxFontSizeMultiplier={1.3}>
+              {formats.day(date)}
+            </Text>
+          )}
         </View>
         {action && (
           <View style={styles.action}>

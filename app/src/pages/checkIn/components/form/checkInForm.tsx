@@ -7,7 +7,6 @@ import { ErrorBanner } from "../../../../components/banner/errorBanner";
 import { Card } from "../../../../components/card/card";
 import { Page } from "../../../../components/page/page";
 import { Text } from "../../../../components/text/text";
-import { useIsDrawn } from "../../../../helpers/useIsDrawn";
 import { useToday } from "../../../../state/useToday";
 import { useDraftEditor } from "../../useDraft";
 import { ScoreSlider } from "../scoreSlider/scoreSlider";
@@ -31,8 +30,6 @@ export const CheckInForm = memo(({ isEdit }: CheckInFormProps) => {
   const { clear } = useDraftEditor();
   const { tries, gap, failure, submit } = useSubmit();
   const showsFaults = tries > 0;
-  // On a slow phone the sliders come first, and what is below them a frame or two later.
-  const isDrawn = useIsDrawn();
 
   return (
     <Page
@@ -61,16 +58,12 @@ export const CheckInForm = memo(({ isEdit }: CheckInFormProps) => {
           />
         ))}
       </Card>
-      {isDrawn && (
-        <>
-          <SleepHours showsError={showsFaults} />
-          <Extras />
-          <Text kind="caption" style={styles.audience}>
-            {t("checkIn.audience")}
-          </Text>
-          <RatingsBanner />
-        </>
-      )}
+      <SleepHours showsError={showsFaults} />
+      <Extras />
+      <Text kind="caption" style={styles.audience}>
+        {t("checkIn.audience")}
+      </Text>
+      <RatingsBanner />
     </Page>
   );
 });

@@ -4,7 +4,6 @@ import { RatingsBanner } from "../../../../components/athletePrompts/ratingsBann
 import { ReminderOffer } from "../../../../components/athletePrompts/reminderBanners";
 import { SetbackList } from "../../../../components/athletePrompts/setbackList";
 import { Page } from "../../../../components/page/page";
-import { useIsDrawn } from "../../../../helpers/useIsDrawn";
 import { ResultDetails } from "./resultDetails";
 import { ScoreCard } from "./scoreCard";
 
@@ -16,19 +15,13 @@ interface CheckInResultProps {
 export const CheckInResult = ({ entry }: CheckInResultProps) => {
   const { t } = useTranslation();
 
-  // On a slow phone the total answers the tap first, and the rest follows a frame or two later.
-  const showsDetails = useIsDrawn();
   return (
     <Page title={t("tabs.checkIn")} date={entry.date}>
       <SetbackList />
       <ScoreCard entry={entry} />
-      {showsDetails && (
-        <>
-          <RatingsBanner />
-          <ReminderOffer />
-          <ResultDetails entry={entry} />
-        </>
-      )}
+      <RatingsBanner />
+      <ReminderOffer />
+      <ResultDetails entry={entry} />
     </Page>
   );
 };
