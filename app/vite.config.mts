@@ -1,9 +1,8 @@
 import { fileURLToPath } from "node:url";
 import react from "@vitejs/plugin-react";
-import { defineConfig, type Plugin } from "vite";
+import { defineConfig } from "vite";
 import { VitePWA } from "vite-plugin-pwa";
 import { iconFont } from "./iconFont.mts";
-import { quietStart } from "./quietStart.mts";
 import { ALL_ZONES, writeRecentZones } from "./recentZones.mjs";
 
 const extensions = [".web.tsx", ".web.ts", ".web.js", ".tsx", ".ts", ".mjs", ".js", ".json"];
@@ -37,28 +36,16 @@ const installable = VitePWA({
   },
 });
 
-// One accented letter would make the browser hold the whole script at two bytes a character.
-const asciiScript: Plugin = {
-  name: "ascii-script",
-  generateBundle: (_, bundle) => {
-    const escape = (letter: string) => `\\u${letter.charCodeAt(0).toString(16).padStart(4, "0")}`;
-    for (const file of Object.values(bundle)) {
-      if (file.type === "chunk") file.code = file.code.replace(/[\u0080-\uffff]/g, escape);
-    }
-  },
-};
-
 export default defineConfig(({ mode }) => ({
   root: folder("web"),
   base: "/app/",
-  plugins: [react(), iconFont(folder("src")), asciiScript, quietStart, installable],
+  plugins: [react(), iconFont(folder("src")), installable],
   define: { __DEV__: JSON.stringify(mode === "development"), global: "globalThis" },
   resolve: {
     extensions,
     alias: [
       { find: /^react-native$/, replacement: "react-native-web" },
       { find: ALL_ZONES, replacement: writeRecentZones() },
-      { find: /^lodash$/, replacement: folder("web/lodashDebounce.js") },
       // Its ES module build calls require().
       {
         find: /^react-native-element-dropdown$/,
@@ -73,7 +60,7 @@ export default defineConfig(({ mode }) => ({
     assetsInlineLimit: 0,
     cssCodeSplit: false,
     modulePreload: { polyfill: false },
-    chunkSizeWarningLimit: 4000,
+    chunkSizeWarningLimit: 1500,
     rolldownOptions: {
       // The stack navigator checks for an API that react-native-web has dropped.
       onLog: (level, log, print) => {

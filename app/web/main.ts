@@ -9,9 +9,9 @@ import { keepUpToDate } from "../src/device/updates.web";
 AppRegistry.registerComponent(name, () => App);
 AppRegistry.runApplication(name, { rootTag: document.getElementById("root") });
 
-// After the script, in which either call would make V8 parse it again to learn where it was made.
+// After the launch, whose own files come first.
 addEventListener("load", () => {
-  // Now rather than at the first icon, by when a new release may have replaced the file.
+  // Now rather than at the first icon, by when the network may be gone.
   void document.fonts.load("1em Ionicons");
   if (!__DEV__) void keepUpToDate();
 });

@@ -18,7 +18,6 @@ const PARTS = [
       "app/app.json",
       "app/vite.config.mts",
       "app/iconFont.mts",
-      "app/quietStart.mts",
       "app/recentZones.mjs",
     ],
   },

@@ -1,7 +1,6 @@
 import { wellnessTotal } from "@athlete-monitor/domain/wellness";
 import { View } from "react-native";
 import { Button } from "../../../../components/button/button";
-import { quickTap } from "../../../../device/quickTap";
 import type { Draft } from "../../../../storage/formats/draft";
 import { useDraft } from "../../useDraft";
 import { Total } from "../total";
@@ -23,7 +22,7 @@ export const SubmitRow = ({ label, onSubmit }: SubmitRowProps) => {
       <View style={styles.runningTotal}>
         <RunningTotal />
       </View>
-      <View style={styles.submit} {...quickTap(onSubmit)}>
+      <View style={styles.submit}>
         <Button label={label} onPress={onSubmit} />
       </View>
     </View>
