@@ -1,6 +1,6 @@
 import { fileURLToPath } from "node:url";
 import react from "@vitejs/plugin-react";
-import { defineConfig } from "vite";
+import { defineConfig, type Plugin } from "vite";
 import { VitePWA } from "vite-plugin-pwa";
 import { iconFont } from "./iconFont.mts";
 import { ALL_ZONES, writeRecentZones } from "./recentZones.mjs";
@@ -36,10 +36,22 @@ const installable = VitePWA({
   },
 });
 
+// Chromium compiles a classic script once, as the service worker stores it, and keeps the result.
+// A module it compiles anew at every launch, which then takes a quarter longer or more.
+const classicScript: Plugin = {
+  name: "classic-script",
+  apply: "build",
+  transformIndexHtml: (html) => {
+    const asModule = 'type="module" crossorigin';
+    if (!html.includes(asModule)) throw new Error("Vite no longer writes the script's tag so");
+    return html.replace(asModule, "defer");
+  },
+};
+
 export default defineConfig(({ mode }) => ({
   root: folder("web"),
   base: "/app/",
-  plugins: [react(), iconFont(folder("src")), installable],
+  plugins: [react(), iconFont(folder("src")), classicScript, installable],
   define: { __DEV__: JSON.stringify(mode === "development"), global: "globalThis" },
   resolve: {
     extensions,
@@ -59,9 +71,13 @@ export default defineConfig(({ mode }) => ({
     emptyOutDir: true,
     assetsInlineLimit: 0,
     cssCodeSplit: false,
-    modulePreload: { polyfill: false },
+    modulePreload: false,
     chunkSizeWarningLimit: 1500,
     rolldownOptions: {
+      // One script, so that an open page never asks for a part that an update has removed.
+      output: { format: "iife", strict: true, codeSplitting: false },
+      // A classic script has none, and Vite's loader of parts has no parts to load.
+      transform: { define: { "import.meta": "{}" } },
       // The stack navigator checks for an API that react-native-web has dropped.
       onLog: (level, log, print) => {
         if (!log.message.includes("`InteractionManager`")) print(level, log);

@@ -3,6 +3,3 @@ export const takeUpdate = (): void => {};
 
 /** Keeps an update from reloading the app until the returned function is called. */
 export const holdUpdates = (): (() => void) => () => {};
-
-/** Starts the app again from its files. A phone has all its code from the start, so never needs to. */
-export const reloadApp = (): void => {};

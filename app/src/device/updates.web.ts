@@ -14,13 +14,11 @@ let isWantedNow = false;
 
 const isMidForm = () => holds.size > 0 || isMidInput();
 
-export const reloadApp: typeof Native.reloadApp = () => location.reload();
-
 const reloadIfDue = () => {
   const isDue = isOutdated && (isWantedNow || unusedForMs() >= IDLE_MS);
   if (!isDue || isMidForm() || isUnderThumb() || isWriting()) return;
   isOutdated = false;
-  reloadApp();
+  location.reload();
 };
 
 /** Asks for the page that a reload would get, so a reload that changes nothing never happens. */

@@ -1,22 +1,17 @@
 import { atom, useAtomValue } from "jotai";
 import { unwrap } from "jotai/utils";
 import type { ComponentType } from "react";
-import { PageNotLoaded } from "./standInPages";
 
 /** Like React's `lazy`, but without the 300 ms for which Suspense holds its fallback on screen. */
 const deferred = <Props extends object>(load: () => Promise<{ default: ComponentType<Props> }>) => {
-  const standIn = (error: unknown) => {
-    console.error(error);
-    return { default: PageNotLoaded };
-  };
-  const moduleAtom = unwrap(atom(() => load().catch(standIn)));
+  const moduleAtom = unwrap(atom(load));
   return function DeferredPage(props: Props) {
     const loaded = useAtomValue(moduleAtom);
     return loaded && <loaded.default {...props} />;
   };
 };
 
-// Their code is loaded when they are opened, so that it adds nothing to the check-in's launch.
+// Their code first runs when they are opened, so that it adds nothing to the check-in's launch.
 export const SignInPage = deferred(() => import("../pages/signIn/signInPage"));
 export const TeamSetupPage = deferred(() => import("../pages/teamSetup/teamSetupPage"));
 export const HistoryPage = deferred(() => import("../pages/history/historyPage"));

@@ -18,7 +18,7 @@ import {
   TeamSetupPage,
 } from "./deferredPages";
 import { ScreenBoundary } from "./screenBoundary";
-import { ZonesRunOut } from "./standInPages";
+import { ZonesRunOut } from "./zonesRunOut";
 import { TabNavigator } from "./tabNavigator";
 
 const Stack = createStackNavigator<StackRoutes>();
