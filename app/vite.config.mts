@@ -3,7 +3,7 @@ import react from "@vitejs/plugin-react";
 import { defineConfig, type Plugin } from "vite";
 import { VitePWA } from "vite-plugin-pwa";
 import { iconFont } from "./iconFont.mts";
-import { quietStart } from "./quietStart.mts";
+import { ALL_ZONES, writeRecentZones } from "./recentZones.mjs";
 
 const extensions = [".web.tsx", ".web.ts", ".web.js", ".tsx", ".ts", ".mjs", ".js", ".json"];
 
@@ -37,34 +37,27 @@ const installable = VitePWA({
 });
 
 // Chromium compiles a classic script once, as the service worker stores it, and keeps the result.
-// A module it compiles anew at every launch.
+// A module it compiles anew at every launch, which then takes a quarter longer or more.
 const classicScript: Plugin = {
   name: "classic-script",
   apply: "build",
-  transformIndexHtml: (html) => html.replace('type="module" crossorigin', "defer"),
-};
-
-// One accented letter would make the browser hold the whole script at two bytes a character.
-const asciiScript: Plugin = {
-  name: "ascii-script",
-  generateBundle: (_, bundle) => {
-    const escape = (letter: string) => `\\u${letter.charCodeAt(0).toString(16).padStart(4, "0")}`;
-    for (const file of Object.values(bundle)) {
-      if (file.type === "chunk") file.code = file.code.replace(/[\u0080-\uffff]/g, escape);
-    }
+  transformIndexHtml: (html) => {
+    const asModule = 'type="module" crossorigin';
+    if (!html.includes(asModule)) throw new Error("Vite no longer writes the script's tag so");
+    return html.replace(asModule, "defer");
   },
 };
 
 export default defineConfig(({ mode }) => ({
   root: folder("web"),
   base: "/app/",
-  plugins: [react(), iconFont(folder("src")), classicScript, asciiScript, quietStart, installable],
+  plugins: [react(), iconFont(folder("src")), classicScript, installable],
   define: { __DEV__: JSON.stringify(mode === "development"), global: "globalThis" },
   resolve: {
     extensions,
     alias: [
       { find: /^react-native$/, replacement: "react-native-web" },
-      { find: /^lodash$/, replacement: folder("web/lodashDebounce.js") },
+      { find: ALL_ZONES, replacement: writeRecentZones() },
       // Its ES module build calls require().
       {
         find: /^react-native-element-dropdown$/,
@@ -79,10 +72,12 @@ export default defineConfig(({ mode }) => ({
     assetsInlineLimit: 0,
     cssCodeSplit: false,
     modulePreload: false,
-    chunkSizeWarningLimit: 4000,
+    chunkSizeWarningLimit: 1500,
     rolldownOptions: {
       // One script, so that an open page never asks for a part that an update has removed.
       output: { format: "iife", strict: true, codeSplitting: false },
+      // A classic script has none, and Vite's loader of parts has no parts to load.
+      transform: { define: { "import.meta": "{}" } },
       // The stack navigator checks for an API that react-native-web has dropped.
       onLog: (level, log, print) => {
         if (!log.message.includes("`InteractionManager`")) print(level, log);

@@ -8,7 +8,6 @@ import { ErrorBanner } from "../../../../components/banner/errorBanner";
 import { Card } from "../../../../components/card/card";
 import { Page } from "../../../../components/page/page";
 import { Text } from "../../../../components/text/text";
-import { useIsDrawn } from "../../../../helpers/useIsDrawn";
 import { useRecords } from "../../../../state/useRecords";
 import { useToday } from "../../../../state/useToday";
 import { earlierPainOf } from "../../earlierPain";
@@ -38,8 +37,6 @@ export const CheckInForm = memo(({ entry }: CheckInFormProps) => {
   const { cancel } = useEntryEditor();
   const { refusals, failure, submit } = useSubmit(earlierPain);
   const showsFaults = refusals.tries > 0;
-  // On a slow phone the sliders come first, and what is below them a frame or two later.
-  const isDrawn = useIsDrawn();
 
   return (
     <Page
@@ -66,16 +63,12 @@ export const CheckInForm = memo(({ entry }: CheckInFormProps) => {
           />
         ))}
       </Card>
-      {isDrawn && (
-        <>
-          <SleepHours showsFault={showsFaults} pointedAt={cueFor(refusals, "sleepHours")} />
-          <Concerns earlierPain={earlierPain} refusals={refusals} />
-          <Text kind="caption" style={styles.audience}>
-            {t("checkIn.audience")}
-          </Text>
-          <RatingsBanner />
-        </>
-      )}
+      <SleepHours showsFault={showsFaults} pointedAt={cueFor(refusals, "sleepHours")} />
+      <Concerns earlierPain={earlierPain} refusals={refusals} />
+      <Text kind="caption" style={styles.audience}>
+        {t("checkIn.audience")}
+      </Text>
+      <RatingsBanner />
     </Page>
   );
 });
