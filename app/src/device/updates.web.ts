@@ -40,7 +40,7 @@ const isActiveOrFailed = (worker: ServiceWorker) =>
 /** Has the service worker store the server's release, if that is another one. */
 const download = async () => {
   const registration = await workers?.getRegistration();
-  await registration?.update();
+  if (!registration?.installing) await registration?.update();
   const worker = registration?.installing ?? registration?.waiting;
   if (worker) await isActiveOrFailed(worker);
 };

@@ -15,7 +15,7 @@ import { useSettledPress } from "./useSettledPress";
 
 interface MarkCardProps {
   card: AthleteCard;
-  /** For a table's row under a mouse. */
+  /** For a table's row under a mouse, whose column says "Seen by". */
   isDense?: boolean;
   /** Told of each mark and Undo, before the card changes. */
   onAct?: () => void;
@@ -41,7 +41,7 @@ const MarkButton = ({ card, isDense, onAct, toggle, isPending }: MarkButtonProps
   const author = mark?.byName ? t("flags.seenBy", { name: mark.byName }) : t("flags.states.seen");
   return (
     // The button itself is never disabled, which would take the keyboard's focus away.
-    <View aria-disabled={!isSettled} style={styles.row}>
+    <View aria-disabled={!isSettled} style={[styles.row, mark && !isDense && styles.marked]}>
       {mark && !isDense && <Icon name="checkmark" size={18} color={theme.quiet} />}
       {mark && (
         <Text
@@ -49,12 +49,16 @@ const MarkButton = ({ card, isDense, onAct, toggle, isPending }: MarkButtonProps
           numberOfLines={isDense ? 1 : undefined}
           style={styles.author}
         >
-          {author}
+          {(isDense && mark.byName) || author}
         </Text>
       )}
       <Touchable
         aria-busy={isPending}
-        style={[styles.button, !mark && styles.outlined, isDense && styles.dense]}
+        style={[
+          styles.button,
+          !mark && styles.outlined,
+          isDense && [styles.dense, !mark && styles.thin],
+        ]}
         {...press}
       >
         {isPending && !isDense && <ActivityIndicator aria-hidden color={theme.highlight} />}

@@ -3,7 +3,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useIsDrawn } from "../../helpers/useIsDrawn";
 import { useFormats } from "../../locales/useFormats";
 import { IconButton, type IconButtonProps } from "../button/iconButton";
 import { Text } from "../text/text";
@@ -16,25 +15,13 @@ export interface HeaderProps {
   hasBack?: boolean;
   action?: Omit<IconButtonProps, "kind">;
   isWide?: boolean;
+  /** For a table, which has a use for more than `isWide` gives. */
+  isFullWidth?: boolean;
 }
 
-interface HeaderDateProps {
-  date: CalendarDate;
-}
-
-const HeaderDate = ({ date }: HeaderDateProps) => {
-  const formats = useFormats();
-  // A launch's first use of Intl is slow, so the screen is drawn before it.
-  const isDrawn = useIsDrawn();
-  return (
-    <Text kind="quiet" maxFontSizeMultiplier={1.3}>
-      {isDrawn && formats.day(date)}
-    </Text>
-  );
-};
-
-export const Header = ({ title, date, hasBack, action, isWide }: HeaderProps) => {
+export const Header = ({ title, date, hasBack, action, isWide, isFullWidth }: HeaderProps) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const styles = usePageStyles();
   const navigation = useNavigation();
   const { top, left, right } = useSafeAreaInsets();
@@ -43,7 +30,13 @@ export const Header = ({ title, date, hasBack, action, isWide }: HeaderProps) =>
       role="banner"
       style={[styles.header, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
-      <View style={[styles.headerRow, isWide ? styles.wideColumn : styles.column]}>
+      <View
+        style={[
+          styles.headerRow,
+          isWide ? styles.wideColumn : styles.column,
+          isFullWidth && styles.fullColumn,
+        ]}
+      >
         {hasBack && (
           <View style={styles.back}>
             <IconButton icon="arrow-back" label={t("common.back")} onPress={navigation.goBack} />
@@ -60,7 +53,11 @@ export const Header = ({ title, date, hasBack, action, isWide }: HeaderProps) =>
           >
             {title}
           </Text>
-          {date && <HeaderDate date={date} />}
+          {date && (
+            <Text kind="quiet" maxFontSizeMultiplier={1.3}>
+              {formats.day(date)}
+            </Text>
+          )}
         </View>
         {action && (
           <View style={styles.action}>

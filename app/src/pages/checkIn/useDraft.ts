@@ -1,4 +1,5 @@
 import type { Entry } from "@athlete-monitor/domain/api/wellness";
+import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { atom, useAtomValue } from "jotai";
 import { useMemo } from "react";
 import { draftFor, isEditOf } from "../../state/draft";
@@ -14,6 +15,11 @@ export const useIsBeingEdited = (entry: Entry | undefined): boolean => {
       [stored, entry],
     ),
   );
+};
+
+export const useIsDraftOf = (date: CalendarDate): boolean => {
+  const stored = useSignedIn().draft.atom;
+  return useAtomValue(useMemo(() => atom((get) => get(stored)?.date === date), [stored, date]));
 };
 
 /** One part of today's form, so that a tap redraws only what it changes. `select` must be stable. */

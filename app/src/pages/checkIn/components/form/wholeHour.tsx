@@ -5,7 +5,6 @@ import { Touchable } from "../../../../components/button/touchable";
 import { useChipStyles } from "../../../../components/chip/chipStyles";
 import { switchedOn } from "../../../../components/chip/switchedOn";
 import { Text } from "../../../../components/text/text";
-import { quickTap } from "../../../../device/quickTap";
 import { useDraftEditor } from "../../useDraft";
 import { useFormStyles } from "./formStyles";
 
@@ -25,7 +24,6 @@ export const WholeHour = memo(({ hours, isSelected }: WholeHourProps) => {
     <Touchable
       aria-label={t("checkIn.wholeHours", { hours })}
       {...switchedOn(isSelected)}
-      {...quickTap(choose)}
       onPress={choose}
       style={styles.hour}
     >
