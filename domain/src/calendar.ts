@@ -31,3 +31,6 @@ export const datesBetween = (from: CalendarDate, to: CalendarDate): CalendarDate
 /** The `count` dates that end on `last`, oldest first. */
 export const datesEnding = (last: CalendarDate, count: number): CalendarDate[] =>
   datesBetween(addDays(last, 1 - count), last);
+
+/** 1 is Monday and 7 is Sunday. */
+export const weekdayOf = (date: CalendarDate): number => new Date(date).getUTCDay() || 7;

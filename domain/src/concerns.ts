@@ -1,5 +1,5 @@
 import { hasPain, painKey, painParts, type Pain } from "./pain";
-import { WELLNESS_ITEMS, type WellnessScores } from "./wellness";
+import { SCORE_RANGE, WELLNESS_ITEMS, type WellnessScores } from "./wellness";
 
 /** Best first. */
 export const CAN_TRAIN = ["yes", "limited", "no"] as const;
@@ -71,3 +71,7 @@ export const addsOrWorsens = (before: Answers, after: Answers): boolean =>
   [...WELLNESS_ITEMS, "sleepHours" as const].some((field) => after[field] < before[field]) ||
   isLessAbleToTrain(after.canTrain, before.canTrain) ||
   addedConcerns(before, after).length > 0;
+
+/** After these, the result says whom to contact. */
+export const needsSomeoneToTalkTo = ({ wantsToTalk, mood, stress }: Answers): boolean =>
+  wantsToTalk || Math.min(mood, stress) === SCORE_RANGE.min;

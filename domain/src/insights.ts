@@ -30,6 +30,8 @@ export type FlagSummary = Pick<
 /** All that an insight may know of an athlete. No field can hold a name, an id or typed text. */
 export interface AthleteFacts {
   label: string;
+  /** False on a day off, in a break or away. It never says which. */
+  isExpected: boolean;
   severity: Severity;
   /** The last check-in of the past week. */
   latest: DatedTotal | null;
@@ -88,6 +90,7 @@ const factsOf = (card: KnownCard, entries: readonly ScoredDay[], date: CalendarD
     .map(summaryOf);
   return {
     severity: severityOf(flags),
+    isExpected: card.freeDay === null,
     latest: latest && { date: latest.date, total: latest.total },
     usual: baseline && usualTotal(baseline),
     fallenItem: latest && baseline && fallenItemOf(latest, entries.slice(0, -1)),
@@ -134,6 +137,7 @@ export const squadWellness = (athletes: readonly AthleteFacts[], date: CalendarD
   const usuals = present.flatMap(({ usual }) => usual ?? []);
   return {
     checkedIn: present.length,
+    expected: athletes.filter((athlete) => athlete.isExpected || present.includes(athlete)).length,
     mean: roundedMean(present.flatMap(({ latest }) => latest?.total ?? [])),
     usual: usuals.length === present.length ? roundedMean(usuals) : null,
   };

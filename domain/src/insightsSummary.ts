@@ -69,7 +69,7 @@ const athleteSummary = (words: InsightWords, athlete: AthleteFacts, today?: Load
     const mention = { total: latest.total, day: dayOf(words, latest.date) };
     phrases.push(WELLNESS_PHRASE[words.language](mention) + usually(words, usual));
   }
-  if (!latest && !flags.some(({ kind }) => isAbsence(kind))) {
+  if (!latest && athlete.isExpected && !flags.some(({ kind }) => isAbsence(kind))) {
     phrases.push(words.noCheckIn);
   }
   const isTold = flags.some(({ lowAnswers }) =>
@@ -108,9 +108,11 @@ const fitsWithAnyNames = (text: string) =>
 
 const teamSummary = (words: InsightWords, athletes: AthleteFacts[], date: CalendarDate) => {
   if (athletes.length === 0) return words.noAthletes;
-  const { checkedIn, mean, usual } = squadWellness(athletes, date);
+  const { checkedIn, expected, mean, usual } = squadWellness(athletes, date);
   const opening = sentence(
-    words.checkedIn(checkedIn, athletes.length, dayOf(words, date)) +
+    (expected > 0
+      ? words.checkedIn(checkedIn, expected, dayOf(words, date))
+      : words.freeDay(dayOf(words, date))) +
       (mean === null ? "" : words.mean(mean) + usually(words, usual)),
   );
   const notable = athletes.filter((athlete) => athlete.flags.length > 0 || isLoadUp(athlete));

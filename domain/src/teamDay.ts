@@ -1,8 +1,6 @@
 import moment from "moment-timezone";
 import { HOUR_MS, MINUTE_MS, addDays, utcDate, type CalendarDate } from "./calendar";
 
-const CHECK_IN_DEADLINE_HOUR = 12;
-
 export const timeZoneNames = (): string[] => moment.tz.names();
 
 /** The zone's proper spelling, or undefined when there is no such zone. */
@@ -31,10 +29,6 @@ export const timeIn = (timeZone: string, date: CalendarDate, time: string): numb
 /** The first instant of the day after `date`: when its edit window closes. */
 export const endOfDay = (timeZone: string, date: CalendarDate): number =>
   hourIn(timeZone, addDays(date, 1), 0);
-
-/** From this instant, a day with no check-in counts as missing. */
-export const checkInDeadline = (timeZone: string, date: CalendarDate): number =>
-  hourIn(timeZone, date, CHECK_IN_DEADLINE_HOUR);
 
 /** Whether two zones' clocks read the same at an instant, as Lisbon's and London's do. */
 export const isSameWallClock = (zone: string, otherZone: string, instant: number): boolean =>

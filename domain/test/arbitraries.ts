@@ -20,3 +20,5 @@ export const awkwardZone = fc.constantFrom(
   "Pacific/Kiritimati",
   "Pacific/Pago_Pago",
 );
+
+export const usualTeam = (timezone: string) => ({ timezone, weeks: [], breaks: [] });

@@ -3,8 +3,9 @@ import moment from "moment-timezone";
 import { describe, expect, test } from "vitest";
 import { HOUR_MS, addDays, datesBetween, datesEnding, daysBetween } from "../src/calendar";
 import { reminderTimes } from "../src/reminders";
-import { checkInDeadline, dateIn, endOfDay, findTimeZone, hourIn } from "../src/teamDay";
-import { SEEDED, anyDate, anyInstant, awkwardZone } from "./arbitraries";
+import { dateIn, endOfDay, findTimeZone, hourIn } from "../src/teamDay";
+import { cutOffOn } from "../src/teamWeek";
+import { SEEDED, anyDate, anyInstant, awkwardZone, usualTeam } from "./arbitraries";
 
 const iso = (instant: number) => new Date(instant).toISOString().replace(":00.000", "");
 
@@ -52,7 +53,7 @@ describe("the team's day", () => {
     ["Asia/Kathmandu", "2026-03-09", 24, "2026-03-09T06:15Z"],
   ])("in %s, %s has %i hours and its noon at %s", (zone, date, hours, noon) => {
     expect((endOfDay(zone, date) - endOfDay(zone, addDays(date, -1))) / HOUR_MS).toBe(hours);
-    expect(iso(checkInDeadline(zone, date))).toBe(noon);
+    expect(iso(cutOffOn(usualTeam(zone), date))).toBe(noon);
   });
 
   test("ends at the first instant that has the next date", () => {
@@ -85,22 +86,31 @@ describe("the team's day", () => {
 });
 
 describe("reminders", () => {
-  const london = { deviceZone: "Europe/London", teamZone: "Europe/London", checkedIn: [], days: 1 };
+  const london = { team: usualTeam("Europe/London"), statuses: [], checkedIn: [] };
   const now = Date.parse("2026-10-24T06:30Z");
 
   test("stay at 08:00 when the clocks go back", () => {
-    expect(reminderTimes({ ...london, now }).map(iso)).toEqual([
+    expect(reminderTimes(london, "Europe/London", now, 1).map(iso)).toEqual([
       "2026-10-24T07:00Z",
       "2026-10-25T08:00Z",
     ]);
   });
 
+  test("follow the team's week from its first day, and skip days off, breaks and days away", () => {
+    const weeks = [
+      { from: "2026-10-25", reminderTime: "06:45", cutOffTime: "07:30", daysOff: [7] },
+    ];
+    const team = { ...london.team, weeks, breaks: [{ from: "2026-10-27", to: "2026-10-28" }] };
+    const statuses = [{ status: "away", from: "2026-10-29", until: "2026-10-29", note: null }];
+    expect(
+      reminderTimes({ team, statuses, checkedIn: [] }, team.timezone, now, 6).map(iso),
+    ).toEqual(["2026-10-24T07:00Z", "2026-10-26T06:45Z", "2026-10-30T06:45Z"]);
+  });
+
   test("skip a day that is answered, and follow the phone's zone", () => {
-    expect(reminderTimes({ ...london, now, checkedIn: ["2026-10-24"] }).map(iso)).toEqual([
-      "2026-10-25T08:00Z",
-    ]);
-    expect(reminderTimes({ ...london, now, deviceZone: "Asia/Kathmandu" }).map(iso)).toEqual([
-      "2026-10-25T02:15Z",
-    ]);
+    expect(
+      reminderTimes({ ...london, checkedIn: ["2026-10-24"] }, "Europe/London", now, 1).map(iso),
+    ).toEqual(["2026-10-25T08:00Z"]);
+    expect(reminderTimes(london, "Asia/Kathmandu", now, 1).map(iso)).toEqual(["2026-10-25T02:15Z"]);
   });
 });

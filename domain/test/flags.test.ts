@@ -7,7 +7,7 @@ import { reviewLoad } from "../src/flags/reviewLoad";
 import type { FlagState } from "../src/flags/state";
 import { NO_CONCERNS } from "../src/concerns";
 import { dateIn } from "../src/teamDay";
-import { SEEDED, anyInstant, awkwardZone } from "./arbitraries";
+import { SEEDED, anyInstant, awkwardZone, usualTeam } from "./arbitraries";
 
 const entry = (date: string, total: number, painWords: string | null = null) => ({
   ...NO_CONCERNS,
@@ -84,9 +84,9 @@ describe("deadlines", () => {
       (zone, start, first, second) => {
         const [middle, end] = [start + first, start + first + second];
         expect([
-          ...deadlinesBetween(zone, start, middle),
-          ...deadlinesBetween(zone, middle, end),
-        ]).toEqual(deadlinesBetween(zone, start, end));
+          ...deadlinesBetween(usualTeam(zone), start, middle),
+          ...deadlinesBetween(usualTeam(zone), middle, end),
+        ]).toEqual(deadlinesBetween(usualTeam(zone), start, end));
       },
     );
     fc.assert(property, SEEDED);
@@ -95,8 +95,9 @@ describe("deadlines", () => {
   test("nothing falls due before the next flag change, and something does then", () => {
     const property = fc.property(awkwardZone, anyInstant, (zone, now) => {
       const isDue = (at: number) =>
-        deadlinesBetween(zone, now, at).length > 0 || dateIn(zone, at) !== dateIn(zone, now);
-      const next = nextFlagChange(zone, now);
+        deadlinesBetween(usualTeam(zone), now, at).length > 0 ||
+        dateIn(zone, at) !== dateIn(zone, now);
+      const next = nextFlagChange(usualTeam(zone), now);
       expect([isDue(next - 1), isDue(next)]).toEqual([false, true]);
     });
     fc.assert(property, SEEDED);
@@ -104,16 +105,16 @@ describe("deadlines", () => {
 
   test("are missed by those who were there before noon and had not saved by then", () => {
     const at = (time: string) => Date.parse(`2026-03-${time}Z`);
-    const deadlines = deadlinesBetween("UTC", at("01T00:00"), at("05T12:00"));
+    const deadlines = deadlinesBetween(usualTeam("UTC"), at("01T00:00"), at("05T12:00"));
     const entries = [
       { date: "2026-03-03", firstSavedAt: at("03T11:59") },
       { date: "2026-03-04", firstSavedAt: at("04T12:00") },
     ];
     const missed = (dataDeletedAt: number | null) =>
       missedCheckIns(
-        "UTC",
+        usualTeam("UTC"),
         deadlines,
-        { roleSince: at("01T12:00"), dataDeletedAt, entries },
+        { roleSince: at("01T12:00"), dataDeletedAt, statuses: [], entries },
         0,
       ).map(({ date }) => date);
     expect(missed(null)).toEqual(["2026-03-02", "2026-03-04", "2026-03-05"]);

@@ -8,6 +8,7 @@ import * as insights from "./insights";
 import * as monitoring from "./monitoring";
 import * as privacy from "./privacy";
 import * as sessions from "./sessions";
+import * as statuses from "./statuses";
 import * as teams from "./teams";
 import * as wellness from "./wellness";
 
@@ -89,6 +90,11 @@ export const CALLS = {
     summary: "Create a team and own it",
     body: teams.teamBody, answer: teams.teamSchema,
   },
+  changeTeam: {
+    method: "PATCH", path: "/teams/:id", access: "staff",
+    summary: "Correct the team, or set its week, its breaks or its contact line",
+    params: idParams, body: teams.teamChangeBody, answer: teams.teamSchema,
+  },
   createInvite: {
     method: "POST", path: "/invites", access: "staff",
     summary: "Make an invite code",
@@ -144,6 +150,21 @@ export const CALLS = {
     method: "DELETE", path: "/athletes/:id/seen", access: "staff",
     summary: "Take a mark back",
     params: idParams, body: flags.undoMarkBody, answer: monitoring.cardAnswer,
+  },
+  recentReplies: {
+    method: "GET", path: "/replies", access: "staff",
+    summary: "The caller's last few different replies",
+    answer: flags.recentRepliesAnswer,
+  },
+  setStatus: {
+    method: "PUT", path: "/athletes/:id/status", access: "staff",
+    summary: "Set an athlete's status, for today and on or for some days",
+    params: idParams, body: statuses.statusBody, answer: monitoring.cardAnswer,
+  },
+  remind: {
+    method: "POST", path: "/reminders", access: "staff",
+    summary: "Notify today's missing athletes, at most once an hour",
+    answer: monitoring.remindAnswer,
   },
   acknowledgeFlag: {
     method: "POST", path: "/flags/:id/acknowledge", access: "staff",
@@ -241,18 +262,18 @@ export const CALLS = {
   },
 
   pushKey: {
-    method: "GET", path: "/push-key", access: "athlete",
+    method: "GET", path: "/push-key", access: "member",
     summary: "The key for a Web Push subscription",
     answer: devices.pushKeyAnswer,
   },
   registerDevice: {
-    method: "PUT", path: "/devices", access: "athlete",
-    summary: "Send this sign-in's reminders and rating prompts to a device",
+    method: "PUT", path: "/devices", access: "member",
+    summary: "Send this sign-in's notifications to a device",
     body: devices.deviceBody, answer: doneAnswer,
   },
   stream: {
     method: "GET", path: "/stream", access: "member",
-    summary: "Server-sent `changed` events, and a `heartbeat` every 15 seconds",
+    summary: "Server-sent `changed` and `team` events, and a `heartbeat` every 15 seconds",
     query: monitoring.streamQuery, answer: "text/event-stream",
   },
 } as const satisfies Record<string, Call>;

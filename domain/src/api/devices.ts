@@ -26,7 +26,7 @@ export const deviceBody = z.object({
   address: pushAddress,
   timezone: timeZoneField,
   language: z.enum(LANGUAGES),
-  /** True for a device that shows the 08:00 reminder by itself. It gets only rating prompts. */
+  /** True for a device that shows the daily reminder by itself. It gets the other notifications. */
   schedulesLocally: z.boolean(),
 });
 export type DeviceBody = z.infer<typeof deviceBody>;

@@ -24,6 +24,7 @@ export const ERROR_STATUS = {
   rate_limited: 429,
   too_many_attempts: 429,
   insight_limit: 429,
+  reminded_recently: 429,
   server_error: 500,
   still_running: 503,
 } as const;

@@ -11,6 +11,9 @@ export const TEXT_LIMITS = {
   sport: 60,
   painArea: 120,
   comment: 280,
+  reply: 280,
+  statusNote: 280,
+  contact: 280,
   note: 2000,
   insight: 1200,
 } as const;
@@ -49,6 +52,12 @@ export const requiredText = (maximum: number) =>
 export const optionalText = (maximum: number) =>
   bounded(z.string().trim(), maximum)
     .nullish()
+    .transform((text) => text || null);
+
+/** For a change: null, blank and all-space text clear it, and it must not be taken as given when absent. */
+export const clearableText = (maximum: number) =>
+  bounded(z.string().trim(), maximum)
+    .nullable()
     .transform((text) => text || null);
 
 export const idField = z.uuid().toLowerCase();

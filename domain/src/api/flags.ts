@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { FLAG_KINDS, type FlagKind } from "../flags/kinds";
-import { instantField, openEnum } from "./fields";
+import { TEXT_LIMITS, instantField, openEnum, optionalText } from "./fields";
 
 /** What explains a flag. Each kind fills the fields that it needs. */
 const particularsSchema = z.object({
@@ -63,6 +63,15 @@ export type KnownChip = FlagChip & { kind: FlagKind };
 /** `withEarlier` covers the earlier days that the same chip stands for. */
 export const acknowledgeBody = z.object({ withEarlier: z.boolean().optional() }).nullish();
 
-export const markBody = z.object({ version: z.string().max(60) });
+export const markBody = z.object({
+  version: z.string().max(60),
+  /** For the check-in that the card's `lastCheckIn` names. */
+  reply: optionalText(TEXT_LIMITS.reply),
+  /** The `at` of the reply that the form showed, or null. If there is another now, the answer is 409. */
+  basedOn: instantField.nullish(),
+});
+export type MarkBody = z.infer<typeof markBody>;
+/** The caller's own, newest first. */
+export const recentRepliesAnswer = z.object({ replies: z.array(z.string()) });
 /** `markedAt` is the `at` of the card's mark, so that no later one is undone. */
 export const undoMarkBody = z.object({ markedAt: instantField });

@@ -1,9 +1,12 @@
 import * as z from "zod";
 import { daysBetween } from "../calendar";
 import { RISK_BANDS, type RiskBand } from "../load";
+import { STATUSES } from "../statuses";
+import { FREE_DAYS } from "../teamWeek";
 import { TEXT_LIMITS, dateField, openEnum, requiredText } from "./fields";
 import { flagChipSchema, flagSchema, type KnownChip } from "./flags";
-import { entrySchema } from "./wellness";
+import { statusPeriodSchema } from "./statuses";
+import { entrySchema, replySchema } from "./wellness";
 
 const METRICS_MAX_DAYS = 731;
 
@@ -17,6 +20,14 @@ export const cardSchema = z.object({
   wellnessTotal: z.number().nullable(),
   hasComment: z.boolean(),
   entry: entrySchema.nullable(),
+  /** The check-in that a reply goes to: this date's, or else the last one before it. */
+  lastCheckIn: z.object({ date: z.string(), reply: replySchema.nullable() }).nullable(),
+  /** Why no check-in is expected, if none is. */
+  freeDay: openEnum(FREE_DAYS).nullable(),
+  status: openEnum(STATUSES),
+  /** The period in force, if staff have set one, and then those that are planned. */
+  statuses: z.array(statusPeriodSchema),
+  statusVersion: z.string(),
   yesterdayLoad: z.number(),
   ...ratio,
   /** Sessions in the ratio's 28 days that still wait for a rating. */
@@ -43,6 +54,8 @@ export const cardAnswer = z.object({ date: z.string(), card: cardSchema.nullable
 export const dashboardAnswer = z.object({
   date: z.string(),
   checkedIn: z.number(),
+  /** Those who have checked in, and those who should. */
+  expected: z.number(),
   rosterSize: z.number(),
   cards: z.array(cardSchema),
 });
@@ -73,6 +86,10 @@ export const metricsAnswer = z.object({
   unrated: z.number(),
   days: z.array(metricsDaySchema),
   flags: z.array(flagSchema),
+  /** Every period that reaches `from` or later, planned ones too. */
+  statuses: z.array(statusPeriodSchema),
+  /** The day from which their check-ins count: when they last joined, or had their data deleted. */
+  since: z.string(),
 });
 export type Metrics = z.infer<typeof metricsAnswer>;
 
@@ -86,6 +103,12 @@ export const noteSchema = z.object({
 });
 export type Note = z.infer<typeof noteSchema>;
 export const notesAnswer = z.object({ notes: z.array(noteSchema) });
+
+export const remindAnswer = z.object({
+  missing: z.number(),
+  /** How many of them have no device that a notification can reach. */
+  withoutNotifications: z.number(),
+});
 
 /** With `naming=athletes`, a `changed` event says whose records changed, when that is all that did. */
 export const streamQuery = z.object({ naming: z.enum(["athletes"]).optional() });

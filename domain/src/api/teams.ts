@@ -1,7 +1,16 @@
 import * as z from "zod";
 import { ROLES } from "../roles";
 import { comparableText } from "../typed";
-import { TEXT_LIMITS, idField, requiredText, timeZoneField, wholeNumber } from "./fields";
+import {
+  TEXT_LIMITS,
+  clearableText,
+  dateField,
+  idField,
+  requiredText,
+  timeField,
+  timeZoneField,
+  wholeNumber,
+} from "./fields";
 
 export const INVITE_CODE_LENGTH = 6;
 export const INVITE_DAYS = 7;
@@ -15,11 +24,46 @@ export const teamBody = z.object({
   timezone: timeZoneField,
 });
 
+export const MOST_BREAKS = 50;
+
+export const breakField = z
+  .object({ from: dateField, to: dateField })
+  .refine(({ from, to }) => from <= to, {
+    path: ["to"],
+    message: "must not end before it starts",
+    params: { problem: "endsEarly" },
+  });
+
+/** Only what is to change. `addBreak` and `removeBreak` leave a colleague's breaks alone. */
+export const teamChangeBody = teamBody
+  .extend({
+    reminderTime: timeField,
+    cutOffTime: timeField,
+    daysOff: z
+      .array(wholeNumber({ min: 1, max: 7 }))
+      .max(7)
+      .transform((days) => [...new Set(days)].sort()),
+    breaks: z.array(breakField).max(MOST_BREAKS),
+    addBreak: breakField,
+    removeBreak: breakField,
+    contact: clearableText(TEXT_LIMITS.contact),
+  })
+  .partial();
+export type TeamChange = z.infer<typeof teamChangeBody>;
+
+const week = { reminderTime: z.string(), cutOffTime: z.string(), daysOff: z.array(z.number()) };
+
 export const teamSchema = z.object({
   id: z.string(),
   name: z.string(),
   sport: z.string(),
   timezone: z.string(),
+  /** As last set. `weeks` says from when. */
+  ...week,
+  weeks: z.array(z.object({ from: z.string(), ...week })),
+  breaks: z.array(z.object({ from: z.string(), to: z.string() })),
+  /** Whom an athlete can talk to, in the team's own words. */
+  contact: z.string().nullable(),
 });
 export type Team = z.infer<typeof teamSchema>;
 

@@ -59,6 +59,14 @@ export const answersIn = ({ painArea, ...body }: WellnessBody): Answers =>
       : { ...body, painWords: painArea },
   );
 
+export const replySchema = z.object({
+  text: z.string(),
+  /** Null once the author has closed their account. */
+  authorName: z.string().nullable(),
+  at: z.string(),
+});
+export type Reply = z.infer<typeof replySchema>;
+
 export const entrySchema = z.object({
   date: z.string(),
   ...scores,
@@ -77,6 +85,7 @@ export const entrySchema = z.object({
   syncedLate: z.boolean(),
   /** Staff have marked these very answers. */
   seen: z.boolean(),
+  reply: replySchema.nullable(),
 });
 export type Entry = z.infer<typeof entrySchema>;
 

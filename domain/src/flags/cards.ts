@@ -13,6 +13,20 @@ const isUrgent = ({ kind, canTrain, parts, isNew, editedTo }: FlagChip) =>
   (canTrain === "no" ||
     (kind === "pain_reported" && isNew && parts.some(({ name }) => isOfTheHead(name))));
 
+/** A request to talk, illness, "cannot train" or a new head pain that nobody has marked. */
+export const cannotWait = (chip: FlagChip): boolean =>
+  chip.isNew && chip.status !== "resolved" && (ruleOf(chip.kind)?.cannotWait ?? isUrgent(chip));
+
+/** Whether an athlete's chips now hold a reason to notify staff that they did not hold before. */
+export const callsForStaff = (before: readonly FlagChip[], after: readonly FlagChip[]): boolean => {
+  const reasons = (chips: readonly FlagChip[]) =>
+    chips.filter(cannotWait).map((chip) => `${chip.date} ${chip.kind} ${isUrgent(chip)}`);
+  return reasons(after).some((reason) => !reasons(before).includes(reason));
+};
+
+/** Expected, and not checked in. */
+export const isMissing = ({ entry, freeDay }: AthleteCard): boolean => !entry && !freeDay;
+
 /** Lower is more pressing. */
 export const rankOf = (chip: FlagChip): number =>
   Math.min(ruleOf(chip.kind)?.rank ?? LAST_RANK, isUrgent(chip) ? URGENT_RANK : LAST_RANK);
@@ -31,13 +45,13 @@ export const linesOf = <Chip extends Pick<FlagChip, "kind" | "date" | "status">>
 
 /**
  * Compared figure by figure, lower first. The first is the tier: news that stands, news that has
- * resolved, the rest of those who answered, and then those who have not.
+ * resolved, the rest of those who answered, those who are missing, and those who were not expected.
  */
-const placeOf = ({ flags, entry }: AthleteCard): number[] => {
+const placeOf = ({ flags, entry, freeDay }: AthleteCard): number[] => {
   const news = flags.filter(({ isNew }) => isNew);
   const standing = news.filter(({ status }) => status !== "resolved");
   const ongoing = flags.filter(({ kind }) => !isAbsence(kind));
-  const tier = standing.length > 0 ? 0 : news.length > 0 ? 1 : entry ? 2 : 3;
+  const tier = standing.length > 0 ? 0 : news.length > 0 ? 1 : entry ? 2 : freeDay ? 4 : 3;
   const counted = [standing, news][tier] ?? ongoing;
   const newest = Math.max(0, ...counted.map(({ date }) => Date.parse(date)));
   const total = counted.length > 0 && entry ? entry.total : Number.MAX_SAFE_INTEGER;
@@ -60,6 +74,7 @@ export const dashboardOf = <Card extends AthleteCard>(
 ) => ({
   date,
   checkedIn: cards.filter(({ entry }) => entry).length,
+  expected: cards.filter(({ entry, freeDay }) => entry || !freeDay).length,
   rosterSize: cards.length,
   cards: inReadingOrder(cards),
 });

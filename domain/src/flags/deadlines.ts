@@ -1,5 +1,7 @@
 import { datesBetween, type CalendarDate } from "../calendar";
-import { checkInDeadline, dateIn, endOfDay } from "../teamDay";
+import type { StatusPeriod } from "../statuses";
+import { dateIn, endOfDay } from "../teamDay";
+import { cutOffOn, freeDayOn, type TeamCalendar } from "../teamWeek";
 import { isAbsence } from "./kinds";
 import { newFlag, type FlagState } from "./state";
 
@@ -9,36 +11,39 @@ export interface Deadline {
 }
 
 /** The check-in deadlines that fall after `since`, up to and including `now`. */
-export const deadlinesBetween = (timeZone: string, since: number, now: number): Deadline[] =>
-  datesBetween(dateIn(timeZone, since), dateIn(timeZone, now))
-    .map((date) => ({ date, at: checkInDeadline(timeZone, date) }))
+export const deadlinesBetween = (team: TeamCalendar, since: number, now: number): Deadline[] =>
+  datesBetween(dateIn(team.timezone, since), dateIn(team.timezone, now))
+    .map((date) => ({ date, at: cutOffOn(team, date) }))
     .filter(({ at }) => at > since && at <= now);
 
-/** The next noon or midnight: the only instants at which time alone changes a flag. */
-export const nextFlagChange = (timeZone: string, now: number): number => {
-  const today = dateIn(timeZone, now);
-  const deadline = checkInDeadline(timeZone, today);
-  return now < deadline ? deadline : endOfDay(timeZone, today);
+/** The next cut-off or midnight: the only instants at which time alone changes a flag. */
+export const nextFlagChange = (team: TeamCalendar, now: number): number => {
+  const today = dateIn(team.timezone, now);
+  const deadline = cutOffOn(team, today);
+  return now < deadline ? deadline : endOfDay(team.timezone, today);
 };
 
 export interface Attendance {
   /** When the person became an athlete of this team. */
   roleSince: number;
   dataDeletedAt: number | null;
+  statuses: readonly StatusPeriod[];
   entries: readonly { date: CalendarDate; firstSavedAt: number }[];
 }
 
-/** A flag for each deadline that an athlete was there for and did not meet. Entries are oldest first. */
+/** A flag for each deadline at which an athlete was expected, and which they did not meet. Entries are oldest first. */
 export const missedCheckIns = (
-  timeZone: string,
+  team: TeamCalendar,
   deadlines: readonly Deadline[],
-  { roleSince, dataDeletedAt, entries }: Attendance,
+  { roleSince, dataDeletedAt, statuses, entries }: Attendance,
   now: number,
 ): FlagState[] => {
   const lastEntryDate = entries.at(-1)?.date ?? "";
-  const deletedOn = dataDeletedAt === null ? "" : dateIn(timeZone, dataDeletedAt);
+  const deletedOn = dataDeletedAt === null ? "" : dateIn(team.timezone, dataDeletedAt);
   return deadlines
-    .filter(({ date, at }) => roleSince < at && date > deletedOn)
+    .filter(
+      ({ date, at }) => roleSince < at && date > deletedOn && !freeDayOn(team, date, statuses),
+    )
     .filter(({ date, at }) => !entries.some((e) => e.date === date && e.firstSavedAt < at))
     .map(({ date }) => ({
       ...newFlag(date, "missing_checkin", { value: 0, particulars: {} }, now),
@@ -49,14 +54,9 @@ export const missedCheckIns = (
 /** A check-in that was saved in time and arrived late shows that its day was never missed. */
 export const withoutFalseAbsence = (
   flags: readonly FlagState[],
-  timeZone: string,
+  team: TeamCalendar,
   { date, firstSavedAt }: Attendance["entries"][number],
 ): FlagState[] =>
   flags.filter(
-    (flag) =>
-      !(
-        isAbsence(flag.kind) &&
-        flag.date === date &&
-        firstSavedAt < checkInDeadline(timeZone, date)
-      ),
+    (flag) => !(isAbsence(flag.kind) && flag.date === date && firstSavedAt < cutOffOn(team, date)),
   );

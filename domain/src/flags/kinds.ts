@@ -28,6 +28,8 @@ export interface FlagRule {
   severity: "act" | "watch";
   /** It is no sign of risk in itself, and so has no colour. */
   isQuiet?: true;
+  /** Staff are notified of it. */
+  cannotWait?: true;
   /** A test of the day's entry, a day whose ratio is high, or a cut-off with no check-in. */
   raisedBy: EntryTest | "ratio" | "cutOff";
   /** Its test reads the days before, so an entry that comes late can raise it on later days. */
@@ -56,6 +58,7 @@ export const hasRisenSince = (marked: number | undefined, ratio: number): boolea
 const RULES = {
   wants_to_talk: {
     rank: 1,
+    cannotWait: true,
     severity: "act",
     raisedBy: ({ wantsToTalk }) => (wantsToTalk ? said() : null),
     resolvedBy: "mark",
@@ -63,6 +66,7 @@ const RULES = {
   },
   illness_reported: {
     rank: 3,
+    cannotWait: true,
     severity: "act",
     raisedBy: ({ ill, canTrain }) => (ill ? said({ canTrain }) : null),
     resolvedBy: "laterEntry",

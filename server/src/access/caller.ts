@@ -4,6 +4,7 @@ import type { Role } from "@athlete-monitor/domain/roles";
 import { sql } from "kysely";
 import { prepared } from "../db/prepared";
 import type { Db } from "../db/tables";
+import { TEAM_COLUMNS, describeTeam, type TeamRow } from "../db/teamRows";
 import { hashToken } from "./signIns";
 
 /** A caller as an active member of their team. */
@@ -11,6 +12,7 @@ export interface TeamCaller {
   userId: string;
   role: Role;
   team: Team;
+  formerZone: string | null;
   catchUpDueAt: number;
   dataDeletedAt: number | null;
 }
@@ -38,7 +40,7 @@ const selectCaller = prepared((db, { accessHash, now }: { accessHash: string; no
     .innerJoin("users", "users.id", "signIns.userId")
     .leftJoin("teams", "teams.id", "memberships.teamId")
     .select(["signInId", "canResetPassword", "users.id", "email", "displayName", "passwordHash"])
-    .select(["role", "teamId", "name", "sport", "timezone", "catchUpDueAt", "dataDeletedAt"])
+    .select(["role", "teamId", ...TEAM_COLUMNS, "formerZone", "catchUpDueAt", "dataDeletedAt"])
     .where("accessHash", "=", accessHash)
     .where("accessExpiresAt", ">", now),
 );
@@ -47,21 +49,17 @@ const selectCaller = prepared((db, { accessHash, now }: { accessHash: string; no
 export const findCaller = async (db: Db, token: string, now: number): Promise<Caller | null> => {
   const [row] = await selectCaller(db, { accessHash: hashToken(token), now });
   if (!row) return null;
-  const { id, email, displayName, role, teamId, name, sport, timezone, catchUpDueAt } = row;
-  const hasTeam = role && teamId && name && sport && timezone && catchUpDueAt !== null;
+  const { id, email, displayName, role, teamId, formerZone, catchUpDueAt, dataDeletedAt } = row;
+  // The join gives all of a team's columns, or none.
+  const team = teamId && describeTeam({ ...row, id: teamId } as TeamRow);
   return {
     signInId: row.signInId,
     user: { id, email, displayName },
     canResetPassword: row.canResetPassword === 1 || row.passwordHash === null,
-    member: hasTeam
-      ? {
-          userId: id,
-          role,
-          team: { id: teamId, name, sport, timezone },
-          catchUpDueAt,
-          dataDeletedAt: row.dataDeletedAt,
-        }
-      : null,
+    member:
+      team && role && catchUpDueAt !== null
+        ? { userId: id, role, team, formerZone, catchUpDueAt, dataDeletedAt }
+        : null,
   };
 };
 

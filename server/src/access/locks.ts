@@ -14,7 +14,7 @@ const touchMemberships = (trx: Db, teamId: string) =>
 const touchAthlete = prepared((trx, { teamId, athleteId }: AthleteKey) =>
   touchMemberships(trx, teamId)
     .where("userId", "=", athleteId)
-    .returning(["dataDeletedAt", "cardRevision"]),
+    .returning(["role", "status", "dataDeletedAt", "cardRevision"]),
 );
 
 /** Makes the writes to one athlete's records take turns. */

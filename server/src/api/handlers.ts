@@ -17,6 +17,7 @@ import { monitoringRoutes } from "../monitoring/routes";
 import { pushRoutes } from "../push/routes";
 import { memberRoutes } from "../teams/memberRoutes";
 import { teamRoutes } from "../teams/teamRoutes";
+import { weekRoutes } from "../week/routes";
 import { wellnessRoutes } from "../wellness/routes";
 
 /** Its type makes a call that nothing handles a compile error. */
@@ -27,6 +28,7 @@ export const handlersOf = (context: Context, app: App): Handlers => ({
   ...accountRoutes(context),
   ...teamRoutes(context),
   ...memberRoutes(context),
+  ...weekRoutes(context),
   ...wellnessRoutes(context),
   ...sessionRoutes(context),
   ...ratingRoutes(context),

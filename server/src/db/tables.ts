@@ -10,6 +10,8 @@ import type { Language } from "@athlete-monitor/domain/languages";
 import type { FlagState } from "@athlete-monitor/domain/flags/state";
 import type { LoadDay } from "@athlete-monitor/domain/load";
 import type { Role } from "@athlete-monitor/domain/roles";
+import type { PushKind } from "@athlete-monitor/domain/pushMessages";
+import type { StatusPeriod } from "@athlete-monitor/domain/statuses";
 import type { Kysely } from "kysely";
 
 // Ids and dates are text, instants are epoch milliseconds and booleans are 0 or 1, so that both
@@ -53,6 +55,11 @@ export interface Tables {
     name: string;
     sport: string;
     timezone: string;
+    /** Its `weeks` and `breaks`. */
+    calendar: Json;
+    contact: string | null;
+    /** The zone before the last correction, in which a phone that is offline still counts its days. */
+    formerZone: string | null;
     ownerId: string;
     createdAt: Instant;
     /** The flags that time alone raises are right up to `caughtUpAt`, and stay so until `catchUpDueAt`. */
@@ -94,12 +101,17 @@ export interface Tables {
       saves: Json | null;
       /** When staff marked these answers. Any change clears it. */
       seenAt: Instant | null;
+      reply: string | null;
+      repliedAt: Instant | null;
+      repliedBy: string | null;
       total: number;
       /** The earliest save of the day, which decides whether the deadline was met. */
       firstSavedAt: Instant;
       updatedAt: Instant;
       syncedLate: Bit;
     };
+  /** `date` is its first day. */
+  statuses: AthleteKey & Omit<StatusPeriod, "from"> & { date: CalendarDate };
   seenWrites: AthleteKey & { writeId: string; seenAt: Instant };
   sessions: {
     id: string;
@@ -177,6 +189,13 @@ export interface Tables {
     auth: string | null;
     /** Null for a device that schedules its own reminder. */
     remindAt: Instant | null;
+  };
+  /** The last notification of each kind to or about an athlete. `dueAt` is null once it is taken. */
+  notices: AthleteKey & {
+    kind: Exclude<PushKind, "rating">;
+    dueAt: Instant | null;
+    sentAt: Instant | null;
+    expiresAt: Instant;
   };
   /** `dueAt` is null once a server has taken the prompt to send it. */
   ratingPrompts: { loadId: string; dueAt: Instant | null; expiresAt: Instant };

@@ -12,6 +12,8 @@ const ERASED: Record<AthleteTable, true> = {
   dailyMetrics: true,
   flags: true,
   notes: true,
+  statuses: true,
+  notices: true,
 };
 
 export const ATHLETE_TABLES = Object.keys(ERASED) as AthleteTable[];

@@ -1,12 +1,14 @@
 import { isOneOf } from "@athlete-monitor/domain/api/fields";
 import { CAN_TRAIN } from "@athlete-monitor/domain/concerns";
-import { addDays, type CalendarDate } from "@athlete-monitor/domain/calendar";
+import { addDays, datesBetween, type CalendarDate } from "@athlete-monitor/domain/calendar";
 import { FLAG_WORDS } from "@athlete-monitor/domain/flags/words";
 import { NO_LOAD, displayRatio } from "@athlete-monitor/domain/load";
 import { painText } from "@athlete-monitor/domain/pain";
+import { STATUSES, periodOn } from "@athlete-monitor/domain/statuses";
 import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
 import type { AthleteKey, Db } from "../db/tables";
-import { SHOWN_COLUMNS, describeEntry, entriesOf } from "../wellness/entries";
+import { readStatuses } from "../teams/statuses";
+import { describeEntry, wholeEntriesOf } from "../wellness/entries";
 import type { ExportWords } from "./words";
 
 // Small pages and plain arrays let rows die young, which is what keeps the heap from growing.
@@ -26,7 +28,7 @@ interface Sheet {
   ) => AsyncGenerator<Cell[][]>;
 }
 
-const DAY_TABLES = ["wellnessEntries", "dailyMetrics", "flags"] as const;
+const DAY_TABLES = ["wellnessEntries", "dailyMetrics", "flags", "statuses"] as const;
 type DayTable = (typeof DAY_TABLES)[number];
 const FIGURES = [...WELLNESS_ITEMS, "total", "sleepHours"] as const;
 const LOADS = ["dailyLoad", "acute7", "chronic28Avg", "acwr", "riskBand"] as const;
@@ -45,7 +47,7 @@ const recordsBetween = (
     .where("date", ">=", from)
     .where("date", "<=", to);
 
-/** The first date in a range that has a check-in, a flag or a load in its 28 days. */
+/** The first date in a range that starts a status, or has a check-in, a flag or a load in its 28 days. */
 const firstRecordedDate = async (db: Db, athlete: AthleteKey, from: string, to: CalendarDate) => {
   const firsts = await Promise.all(
     DAY_TABLES.map((table) =>
@@ -78,12 +80,17 @@ const days: Sheet = {
     "ill",
     "wantsToTalk",
     "canTrain",
+    "availability",
+    "statusNote",
+    "reply",
+    "replyAuthor",
   ],
   async *pages(db, athlete, words, today) {
+    const { teamId, athleteId } = athlete;
+    const periods = (await readStatuses(db, { teamId, athleteId }, ""))(athleteId);
     const readPage = async (from: CalendarDate, to: CalendarDate) => {
       const read = (table: DayTable) => recordsBetween(db, table, athlete, from, to);
-      const rows = await entriesOf(db, athlete)
-        .select(SHOWN_COLUMNS)
+      const rows = await wholeEntriesOf(db, athlete)
         .where((eb) => eb.between("date", from, to))
         .execute();
       const entries = byDate(rows.map(describeEntry));
@@ -100,9 +107,13 @@ const days: Sheet = {
       for (const { date, kind } of flagged) {
         flags.set(date, [...(flags.get(date) ?? []), FLAG_WORDS[kind].name[words.language]]);
       }
-      const dates = new Set([...entries.keys(), ...loads.keys(), ...flags.keys()]);
+      const notAvailable = datesBetween(from, to).filter(
+        (date) => (periodOn(periods, date)?.status ?? "available") !== "available",
+      );
+      const dates = new Set([...entries.keys(), ...loads.keys(), ...flags.keys(), ...notAvailable]);
       return [...dates].sort().map((date) => {
         const entry = entries.get(date);
+        const period = periodOn(periods, date);
         const { dailyLoad, acute7, chronic28Avg, acwr, riskBand } = loads.get(date) ?? NO_LOAD;
         return [
           date,
@@ -122,6 +133,10 @@ const days: Sheet = {
           entry?.canTrain && isOneOf(CAN_TRAIN, entry.canTrain)
             ? words.answers[entry.canTrain]
             : null,
+          period && isOneOf(STATUSES, period.status) ? words.availability[period.status] : null,
+          period?.note,
+          entry?.reply?.text,
+          entry?.reply?.authorName,
         ];
       });
     };

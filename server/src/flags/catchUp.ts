@@ -10,20 +10,23 @@ import { lockTeam } from "../access/locks";
 import type { Db, Tables } from "../db/tables";
 import { groupByAthlete } from "../db/groupByAthlete";
 import { forgetOldWrites } from "../access/queuedWrites";
+import { describeTeam } from "../db/teamRows";
 import { everyoneIn } from "../teams/memberships";
+import { readStatuses } from "../teams/statuses";
 import { rowOf } from "./rows";
 import { reviseLoadFlags, storeFlags } from "./store";
 
-type Team = Tables["teams"];
-
 const flagMissedDeadlines = async (
   trx: Db,
-  { id: teamId, timezone, caughtUpAt }: Team,
+  row: Tables["teams"],
   members: Tables["memberships"][],
   now: number,
 ) => {
-  const deadlines = deadlinesBetween(timezone, caughtUpAt, now);
+  const team = describeTeam(row);
+  const teamId = team.id;
+  const deadlines = deadlinesBetween(team, row.caughtUpAt, now);
   if (!deadlines[0]) return;
+  const statusesOf = await readStatuses(trx, { teamId }, deadlines[0].date);
   const entriesByAthlete = groupByAthlete(
     await trx
       .selectFrom("wellnessEntries")
@@ -38,15 +41,16 @@ const flagMissedDeadlines = async (
     .filter(({ role, status }) => role === "athlete" && status === "active")
     .flatMap(({ userId: athleteId, roleSince, dataDeletedAt }) => {
       const entries = entriesByAthlete.get(athleteId) ?? [];
-      const attendance = { roleSince, dataDeletedAt, entries };
-      return missedCheckIns(timezone, deadlines, attendance, now).map((flag) =>
+      const attendance = { roleSince, dataDeletedAt, statuses: statusesOf(athleteId), entries };
+      return missedCheckIns(team, deadlines, attendance, now).map((flag) =>
         rowOf({ teamId, athleteId }, flag),
       );
     });
   await storeFlags(trx, rows);
 };
 
-const flagNewDays = async (
+/** Brings the flags of high ratios up to the days from `from` to `today`, which have just begun. */
+export const flagNewDays = async (
   trx: Db,
   teamId: string,
   from: CalendarDate,
@@ -82,7 +86,7 @@ const flagNewDays = async (
 };
 
 /**
- * Raises and resolves the flags of every noon and midnight that a team has passed since it was last
+ * Raises and resolves the flags of every cut-off and midnight that a team has passed since it was last
  * caught up. Call it when `teams.catchUpDueAt` has come; any number of callers may do so at once.
  */
 export const catchUpTeam = async ({ transact, now: clock, live }: Context, teamId: string) => {
@@ -100,7 +104,7 @@ export const catchUpTeam = async ({ transact, now: clock, live }: Context, teamI
     }
     await trx
       .updateTable("teams")
-      .set({ caughtUpAt: now, catchUpDueAt: nextFlagChange(team.timezone, now) })
+      .set({ caughtUpAt: now, catchUpDueAt: nextFlagChange(describeTeam(team), now) })
       .where("id", "=", teamId)
       .execute();
     return true;

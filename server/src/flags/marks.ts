@@ -53,14 +53,14 @@ const mark = async (
   await membershipOf(trx, athlete).set({ markedAt: now, markedBy: userId }).execute();
 };
 
-/** Marks all that one version of a card showed, or nothing. */
+/** Marks all that one version of a card showed, or nothing. Gives the card's date. */
 export const markCard = async (
   trx: Db,
   { team, userId }: TeamCaller,
   athleteId: string,
   version: string,
   clock: () => number,
-): Promise<void> => {
+): Promise<CalendarDate> => {
   const athlete = { teamId: team.id, athleteId };
   const { cardRevision } = await lockAthlete(trx, athlete);
   const shown = readVersion(version);
@@ -71,6 +71,7 @@ export const markCard = async (
   const isMeant = (flag: FlagState) =>
     !isAbsence(flag.kind) && (shown.isPast ? flag.date === shown.date : isOnCard(flag, now));
   await mark(trx, athlete, { date: shown.date, hasSeenEntry: true, isMeant }, { userId, now });
+  return shown.date;
 };
 
 /** Marks one flag and, `withEarlier`, the earlier ones of its kind that are on the card. */

@@ -48,13 +48,13 @@ const athleteTable = (athletes: readonly AthleteFacts[]) => [
 ];
 
 const teamData = ({ date, athletes }: InsightFacts & { about: "team" }) => {
-  const { checkedIn, mean } = squadWellness(athletes, date);
+  const { checkedIn, expected, mean } = squadWellness(athletes, date);
   const flagged = FLAG_KINDS.map((kind) => {
     const having = athletes.filter(({ flags }) => flags.some((flag) => flag.kind === kind));
     return `${FLAG_WORDS[kind].code} ${having.length}`;
   });
   return [
-    `Squad: ${athletes.length}. Checked in today: ${checkedIn}, mean ${mean ?? "unknown"}.`,
+    `Squad: ${athletes.length}. Checked in today: ${checkedIn} of ${expected} expected, mean ${mean ?? "unknown"}.`,
     `Athletes with each flag: ${flagged.join(", ")}.`,
     "Most pressing first:",
     ...athleteTable(athletes.slice(0, MOST_LISTED)),

@@ -4,7 +4,7 @@ import { catchUpTeam } from "../flags/catchUp";
 /** These share a commit on SQLite, and leave most of the pool to requests on PostgreSQL. */
 const TEAMS_AT_ONCE = 4;
 
-/** Raises the flags of noon and midnight. A team that fails does not hold up the others. */
+/** Raises the flags of the cut-off and midnight. A team that fails does not hold up the others. */
 export const catchUpTeams = async (context: Context, signal: AbortSignal): Promise<void> => {
   const due = await context.db
     .selectFrom("teams")

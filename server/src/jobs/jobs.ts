@@ -4,6 +4,7 @@ import type { FastifyBaseLogger } from "fastify";
 import type { Context } from "../context/context";
 import { processDeletions } from "../deletion/process";
 import { loggable } from "../http/errors";
+import { sendNotices } from "../push/notices";
 import { sendRatingPrompts } from "../push/ratingPrompts";
 import { sendReminders } from "../push/reminders";
 import { createSender } from "../push/sender";
@@ -24,7 +25,8 @@ export const createJobs = (context: Context, log: FastifyBaseLogger) => {
   const push = async () => {
     let hasMore = true;
     while (hasMore && !signal.aborted) {
-      hasMore = await sendRatingPrompts(context, sender);
+      hasMore = await sendNotices(context, sender);
+      hasMore = (await sendRatingPrompts(context, sender)) || hasMore;
       hasMore = (await sendReminders(context, sender)) || hasMore;
     }
   };

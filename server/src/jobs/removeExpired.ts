@@ -7,6 +7,7 @@ const TABLES = [
   "answeredWrites",
   "magicLinks",
   "ratingPrompts",
+  "notices",
 ] as const;
 
 /** Only frees the space: every reader checks for expiry itself. */

@@ -19,7 +19,7 @@ export const streamRoutes = ({ db, live, now }: Context) =>
       };
       // A client that is not reading has events waiting, and gets no more until it has read them.
       const canSend = () => sse.isConnected && !raw.writableNeedDrain;
-      const send = (event: "changed" | "heartbeat", data = {}) =>
+      const send = (event: "changed" | "team" | "heartbeat", data = {}) =>
         void sse.send({ event, data }).catch(fail);
       const checkAccess = () => {
         isStillMember(db, signInId, member, now()).then(
@@ -46,6 +46,7 @@ export const streamRoutes = ({ db, live, now }: Context) =>
         ? (`staff ${team.id}` as const)
         : (`athlete ${team.id} ${userId}` as const);
       sse.onClose(live.subscribe(topic, announceChange));
+      sse.onClose(live.subscribe(`team ${team.id}`, () => sse.isConnected && send("team")));
       sse.onClose(live.subscribe(`access ${userId}`, checkAccess));
       const heartbeat = setInterval(() => {
         if (canSend()) send("heartbeat");

@@ -5,6 +5,8 @@ import { dashboardOf } from "@athlete-monitor/domain/flags/cards";
 import { chipsOf, chipsOfDate } from "@athlete-monitor/domain/flags/chips";
 import { NO_LOAD } from "@athlete-monitor/domain/load";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
+import { periodOn } from "@athlete-monitor/domain/statuses";
+import { freeDayOn } from "@athlete-monitor/domain/teamWeek";
 import { sql } from "kysely";
 import { prepared } from "../db/prepared";
 import type { Db } from "../db/tables";
@@ -13,7 +15,8 @@ import { flagsOfDate, flagsOnCards } from "../flags/queries";
 import { groupByAthlete } from "../db/groupByAthlete";
 import { countUnrated } from "../load/ratings";
 import type { Scope } from "../teams/memberships";
-import { SHOWN_COLUMNS, describeEntry, type ShownEntry } from "../wellness/entries";
+import { readStatuses, versionOfStatuses } from "../teams/statuses";
+import { SHOWN_COLUMNS, describeEntry, describeReply, type ShownEntry } from "../wellness/entries";
 
 interface RosterDay {
   scope: Scope;
@@ -31,8 +34,16 @@ const readRoster = prepared((db, { scope, date, eve }: RosterDay) => {
       join
         .on("entry.teamId", "=", teamId)
         .onRef("entry.athleteId", "=", "userId")
-        .on("entry.date", "=", date),
+        .on("entry.date", "=", (eb) =>
+          eb
+            .selectFrom("wellnessEntries as earlier")
+            .select((last) => last.fn.max("earlier.date").as("date"))
+            .where("earlier.teamId", "=", teamId)
+            .whereRef("earlier.athleteId", "=", "memberships.userId")
+            .where("earlier.date", "<=", date),
+        ),
     )
+    .leftJoin("users as replier", "replier.id", "repliedBy")
     .leftJoin("dailyMetrics as day", (join) =>
       join
         .on("day.teamId", "=", teamId)
@@ -46,7 +57,12 @@ const readRoster = prepared((db, { scope, date, eve }: RosterDay) => {
         .on("eve.date", "=", eve),
     )
     .select(["userId", "users.displayName", "day.acwr", "day.riskBand", "eve.dailyLoad"])
-    .select(["cardRevision", "markedAt", "marker.displayName as markerName"])
+    .select([
+      "cardRevision",
+      "markedAt",
+      "marker.displayName as markerName",
+      "replier.displayName as replierName",
+    ])
     .select(SHOWN_COLUMNS.map((column) => `entry.${column}` as const))
     .where("memberships.teamId", "=", teamId)
     .where("role", "=", "athlete")
@@ -65,26 +81,35 @@ const readCards = async (
   const today = dateIn(team.timezone, now);
   const date = askedDate ?? today;
   const isPast = date < today;
-  const [roster, unrated, records] = await Promise.all([
+  const [roster, unrated, records, statusesOf] = await Promise.all([
     readRoster(db, { scope, date, eve: addDays(date, -1) }),
     countUnrated(db, scope, isPast ? date : today),
     isPast ? flagsOfDate(db, scope, date) : flagsOnCards(db, scope, now),
+    readStatuses(db, scope, date),
   ]);
   const recordsByAthlete = groupByAthlete(records);
 
   const cards = roster.map((row): KnownCard => {
     const { userId: athleteId, markedAt } = row;
     const flags = (isPast ? chipsOfDate : chipsOf)(recordsByAthlete.get(athleteId) ?? []);
+    // The join gives all of an entry's columns, or none.
+    const entry = row.date === date ? describeEntry(row as ShownEntry) : null;
+    const periods = statusesOf(athleteId);
+    const inForce = periodOn(periods, date);
     const isNew = flags.some((flag) => flag.isNew);
     const isMarked =
       !isNew && !isPast && markedAt !== null && dateIn(team.timezone, markedAt) === today;
     return {
       athleteId,
       displayName: row.displayName,
-      wellnessTotal: row.total,
-      hasComment: row.comment !== null,
-      // The join gives all of an entry's columns, or none.
-      entry: row.total === null ? null : describeEntry(row as ShownEntry),
+      wellnessTotal: entry?.total ?? null,
+      hasComment: Boolean(entry?.comment),
+      entry,
+      lastCheckIn: row.date === null ? null : { date: row.date, reply: describeReply(row) },
+      freeDay: freeDayOn(team, date, periods),
+      status: inForce?.status ?? "available",
+      statuses: periods.filter((period) => period === inForce || period.from > date),
+      statusVersion: versionOfStatuses(periods, date),
       yesterdayLoad: row.dailyLoad ?? NO_LOAD.dailyLoad,
       acwr: row.acwr,
       riskBand: row.riskBand ?? NO_LOAD.riskBand,

@@ -3,6 +3,7 @@ import type { TeamCaller } from "../access/caller";
 import type { Routes } from "../access/serveCalls";
 import type { Context } from "../context/context";
 import { acknowledgeFlag, markCard, undoMark } from "../flags/marks";
+import { recentReplies, saveReply } from "../wellness/replies";
 import { readCard } from "./dashboard";
 
 export const markRoutes = ({ db, transact, now, live }: Context) => {
@@ -13,9 +14,14 @@ export const markRoutes = ({ db, transact, now, live }: Context) => {
 
   return {
     markCard: async ({ member, params: { id }, body }) => {
-      await transact((trx) => markCard(trx, member, id, body.version, now));
+      await transact(async (trx) => {
+        const date = await markCard(trx, member, id, body.version, now);
+        if (body.reply) await saveReply(trx, member, { athleteId: id, date }, body, now());
+      });
       return tellAndShow(member, id);
     },
+
+    recentReplies: async ({ member }) => ({ replies: await recentReplies(db, member) }),
 
     undoMark: async ({ member, params: { id }, body }) => {
       const athlete = { teamId: member.team.id, athleteId: id };

@@ -4,7 +4,8 @@ import { describeFlag } from "@athlete-monitor/domain/flags/chips";
 import { NO_LOAD } from "@athlete-monitor/domain/load";
 import type { AthleteKey, Db } from "../db/tables";
 import { flagsBetween } from "../flags/queries";
-import { describeEntry, entriesOf } from "../wellness/entries";
+import { readStatuses } from "../teams/statuses";
+import { describeEntry, wholeEntriesOf } from "../wellness/entries";
 
 /** An athlete's days, oldest first, and flags, newest first. `to` must not be after today. */
 export const readHistory = async (
@@ -12,10 +13,9 @@ export const readHistory = async (
   { teamId, athleteId }: AthleteKey,
   from: CalendarDate,
   to: CalendarDate,
-): Promise<Pick<Metrics, "days" | "flags">> => {
-  const [entries, metrics, flags] = await Promise.all([
-    entriesOf(db, { teamId, athleteId })
-      .selectAll()
+): Promise<Pick<Metrics, "days" | "flags" | "statuses">> => {
+  const [entries, metrics, flags, statusesOf] = await Promise.all([
+    wholeEntriesOf(db, { teamId, athleteId })
       .where((eb) => eb.between("date", from, to))
       .execute(),
     db
@@ -25,6 +25,7 @@ export const readHistory = async (
       .where((eb) => eb.between("date", from, to))
       .execute(),
     flagsBetween(db, { teamId, athleteId }, from, to),
+    readStatuses(db, { teamId, athleteId }, from),
   ]);
   const entryOn = new Map(entries.map((row) => [row.date, describeEntry(row)]));
   const loadOn = new Map(metrics.map((row) => [row.date, row]));
@@ -32,5 +33,5 @@ export const readHistory = async (
     const entry = entryOn.get(date) ?? null;
     return { date, entry, wellnessTotal: entry?.total ?? null, ...(loadOn.get(date) ?? NO_LOAD) };
   });
-  return { days, flags: flags.map(describeFlag) };
+  return { days, flags: flags.map(describeFlag), statuses: statusesOf(athleteId) };
 };

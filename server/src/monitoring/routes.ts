@@ -16,13 +16,18 @@ export const monitoringRoutes = ({ db, now }: Context) =>
     },
 
     metrics: async ({ member, params, query: { from, to } }) => {
-      const { displayName, ...athlete } = await findReadableAthlete(db, member, params.id);
+      const { displayName, roleSince, dataDeletedAt, ...athlete } = await findReadableAthlete(
+        db,
+        member,
+        params.id,
+      );
       const today = dateIn(member.team.timezone, now());
       const last = to < today ? to : today;
       const [history, unrated] = await Promise.all([
         readHistory(db, athlete, from, last),
         countUnrated(db, athlete, last),
       ]);
-      return { displayName, unrated: unrated.get(athlete.athleteId) ?? 0, ...history };
+      const since = dateIn(member.team.timezone, Math.max(roleSince, dataDeletedAt ?? 0));
+      return { displayName, since, unrated: unrated.get(athlete.athleteId) ?? 0, ...history };
     },
   }) satisfies Routes;

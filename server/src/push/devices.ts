@@ -1,5 +1,6 @@
 import type { DeviceBody } from "@athlete-monitor/domain/api/devices";
-import { movedReminder, nextReminder } from "@athlete-monitor/domain/push";
+import { movedReminder, nextReminder } from "@athlete-monitor/domain/reminders";
+import type { Team } from "@athlete-monitor/domain/api/teams";
 import type { Db, Tables } from "../db/tables";
 import { Refusal, invalidField } from "../http/refusal";
 import { isAllowedEndpoint } from "./pushHosts";
@@ -29,17 +30,17 @@ export const reachOf = async (
   return { channel: "web", address: endpoint, contact, p256dh, auth };
 };
 
-const firstReminder = (timezone: string, now: number, known?: Device) => {
-  if (!known?.remindAt) return nextReminder(timezone, now);
+const firstReminder = (team: Team, timezone: string, now: number, known?: Device) => {
+  if (!known?.remindAt) return nextReminder(team, timezone, now);
   return known.timezone === timezone
     ? known.remindAt
-    : movedReminder(timezone, known.remindAt, now);
+    : movedReminder(team, timezone, known.remindAt, now);
 };
 
 /** A sign-in has one device, and an address belongs to the last sign-in that gave it. */
 export const saveDevice = async (
   trx: Db,
-  signInId: string,
+  { signInId, team }: { signInId: string; team: Team },
   { timezone, language, schedulesLocally }: DeviceBody,
   reach: Reach,
   now: number,
@@ -56,7 +57,7 @@ export const saveDevice = async (
     .where("signInId", "=", signInId)
     .returningAll()
     .executeTakeFirst();
-  const remindAt = schedulesLocally ? null : firstReminder(timezone, now, known);
+  const remindAt = schedulesLocally ? null : firstReminder(team, timezone, now, known);
   const device = { signInId, ...reach, timezone, language, remindAt };
   await trx
     .insertInto("devices")
@@ -65,14 +66,16 @@ export const saveDevice = async (
     .execute();
 };
 
-/** The devices whose user is still signed in and an athlete in a team. */
-export const athletesDevices = (db: Db, now: number) =>
+/** The devices whose user is still signed in and in a team. */
+export const membersDevices = (db: Db, now: number) =>
   db
     .selectFrom("devices")
     .innerJoin("signIns", "signIns.id", "devices.signInId")
     .innerJoin("memberships", "memberships.userId", "signIns.userId")
     .where("signIns.expiresAt", ">", now)
     .where("memberships.status", "=", "active")
-    .where("memberships.role", "=", "athlete")
     .selectAll("devices")
-    .select(["memberships.teamId", "memberships.userId as athleteId"]);
+    .select(["memberships.teamId", "memberships.userId", "memberships.role"]);
+
+export const athletesDevices = (db: Db, now: number) =>
+  membersDevices(db, now).where("memberships.role", "=", "athlete");

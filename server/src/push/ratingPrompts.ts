@@ -6,7 +6,7 @@ import type { Context } from "../context/context";
 import { inBatches } from "../db/batches";
 import type { Db } from "../db/tables";
 import { athletesDevices } from "./devices";
-import { PUSH_BATCH, RETRY_MS, type Sender } from "./sender";
+import { PUSH_BATCH, RETRY_MS, worthRepeating, type Sender } from "./sender";
 
 /** Call it in the transaction that saves a session. A prompt that has gone is repeated only for a new date. */
 export const planRatingPrompts = async (
@@ -87,11 +87,7 @@ export const sendRatingPrompts = async (context: Context, sender: Sender): Promi
       loadId,
     })),
   );
-  const loadsWith = (...results: string[]) =>
-    tried.filter(({ result }) => results.includes(result)).map(({ loadId }) => loadId);
-  // A prompt goes to all of an athlete's devices, so it is repeated only if none can have it.
-  const perhapsShown = new Set(loadsWith("sent", "failed"));
-  const again = [...new Set(loadsWith("later"))].filter((loadId) => !perhapsShown.has(loadId));
+  const again = worthRepeating(tried, ({ loadId }) => loadId);
   if (again.length > 0) {
     await context.transact((trx) => setDue(trx, again, context.now() + RETRY_MS));
   }

@@ -9,11 +9,11 @@ export const pushRoutes = (context: Context) => {
   return {
     pushKey: async () => ({ publicKey: (await vapidKeys(context)).publicKey }),
 
-    registerDevice: async ({ caller, body }, { request }) => {
+    registerDevice: async ({ caller: { signInId }, member: { team }, body }, { request }) => {
       // Push services ask who is sending, and Apple's refuses a made-up name.
       const { hostname } = URL.parse(settings.PUBLIC_URL ?? "") ?? request;
       const reach = await reachOf(body, `https://${hostname}`, settings.PUSH_HOSTS);
-      await transact((trx) => saveDevice(trx, caller.signInId, body, reach, now()));
+      await transact((trx) => saveDevice(trx, { signInId, team }, body, reach, now()));
       return DONE;
     },
   } satisfies Routes;

@@ -3,7 +3,7 @@ import { MINUTE_MS } from "@athlete-monitor/domain/calendar";
 import type { FastifyBaseLogger } from "fastify";
 import type { Context } from "../context/context";
 import { inBatches } from "../db/batches";
-import { messageOf } from "../settings/settings";
+import { messageOf, type Settings } from "../settings/settings";
 import type { Channel, Outcome, Push } from "./channel";
 import type { Device } from "./devices";
 
@@ -12,6 +12,20 @@ export const PUSH_BATCH = 200;
 export const RETRY_MS = 5 * MINUTE_MS;
 /** web-push waits for ever on an answer that is cut off midway, and every later push would too. */
 export const SEND_DEADLINE_MS = 30_000;
+
+export const canSendTo = ({ APNS_KEY }: Settings, { channel }: Device): boolean =>
+  channel === "web" || Boolean(APNS_KEY);
+
+/** A message goes to several devices, so it is repeated only if none of them can have it. */
+export const worthRepeating = <Tried extends Outcome, Key>(
+  tried: Tried[],
+  keyOf: (one: Tried) => Key,
+): Key[] => {
+  const keysWith = (...results: Outcome["result"][]) =>
+    new Set(tried.filter(({ result }) => results.includes(result)).map(keyOf));
+  const perhapsShown = keysWith("sent", "failed");
+  return [...keysWith("later")].filter((key) => !perhapsShown.has(key));
+};
 
 /** Sends by either channel, each loaded at its first message, and removes dead devices. */
 export const createSender = (context: Context, log: FastifyBaseLogger) => {
@@ -47,7 +61,7 @@ export const createSender = (context: Context, log: FastifyBaseLogger) => {
 
   /** Returns each message that was tried, with how it went. Calls must not overlap. */
   const send = async <Message extends Push>(pushes: Message[]) => {
-    const possible = pushes.filter(({ device }) => device.channel === "web" || settings.APNS_KEY);
+    const possible = pushes.filter(({ device }) => canSendTo(settings, device));
     await openChannelsFor(possible);
     const sending = [];
     for (const push of possible) {

@@ -3,6 +3,7 @@ import { INVITE_CODE_LENGTH, INVITE_DAYS, type Invite } from "@athlete-monitor/d
 import { DAY_MS } from "@athlete-monitor/domain/calendar";
 import type { TeamCaller } from "../access/caller";
 import type { Db } from "../db/tables";
+import { TEAM_COLUMNS, describeTeam } from "../db/teamRows";
 import { admit, requireNoTeam } from "./memberships";
 
 /** Without 0 O Q, 1 I L, 2 Z, 5 S, 8 B and U V, which are taken for each other. */
@@ -67,8 +68,8 @@ export const redeemInvite = async (trx: Db, userId: string, code: string, now: n
   await admit(trx, invite.teamId, userId, invite.role, now);
   const team = await trx
     .selectFrom("teams")
-    .select(["id", "name", "sport", "timezone"])
+    .select(["id", ...TEAM_COLUMNS])
     .where("id", "=", invite.teamId)
     .executeTakeFirstOrThrow();
-  return { team, role: invite.role };
+  return { team: describeTeam(team), role: invite.role };
 };

@@ -31,12 +31,14 @@ export const findReadableAthlete = async (
   db: Db,
   reader: TeamCaller,
   athleteId: string,
-): Promise<AthleteKey & { displayName: string }> => {
+): Promise<
+  AthleteKey & { displayName: string; roleSince: number; dataDeletedAt: number | null }
+> => {
   if (!isStaff(reader.role) && athleteId !== reader.userId) throw new Refusal("forbidden");
   return db
     .selectFrom("memberships")
     .innerJoin("users", "users.id", "memberships.userId")
-    .select(["teamId", "userId as athleteId", "displayName"])
+    .select(["teamId", "userId as athleteId", "displayName", "roleSince", "dataDeletedAt"])
     .where("teamId", "=", reader.team.id)
     .where("userId", "=", athleteId)
     .executeTakeFirstOrThrow(() => new Refusal("forbidden"));

@@ -3,6 +3,7 @@ import { nextFlagChange } from "@athlete-monitor/domain/flags/deadlines";
 import { limitGuesses } from "../access/attempts";
 import type { Routes } from "../access/serveCalls";
 import type { Context } from "../context/context";
+import { calendarIn, describeTeam } from "../db/teamRows";
 import { Refusal } from "../http/refusal";
 import { createInvite, redeemInvite } from "./invites";
 import { admit, requireNoTeam } from "./memberships";
@@ -14,12 +15,18 @@ export const teamRoutes = (context: Context) => {
       transact(async (trx) => {
         const ownerId = caller.user.id;
         await requireNoTeam(trx, ownerId);
-        const team = { id: randomUUID(), ...body };
+        const row = {
+          id: randomUUID(),
+          ...body,
+          calendar: JSON.stringify(calendarIn(null)),
+          contact: null,
+        };
+        const team = describeTeam(row);
         const createdAt = now();
-        const catchUpDueAt = nextFlagChange(team.timezone, createdAt);
+        const catchUpDueAt = nextFlagChange(team, createdAt);
         await trx
           .insertInto("teams")
-          .values({ ...team, ownerId, createdAt, caughtUpAt: createdAt, catchUpDueAt })
+          .values({ ...row, ownerId, createdAt, caughtUpAt: createdAt, catchUpDueAt })
           .execute();
         await admit(trx, team.id, ownerId, "owner", createdAt);
         return team;

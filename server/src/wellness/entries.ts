@@ -10,9 +10,27 @@ export const entriesOf = (db: Db, { teamId, athleteId }: AthleteKey) =>
 // prettier-ignore
 export const SHOWN_COLUMNS = [
   "date", ...WELLNESS_ITEMS, "sleepHours", "painAreas", "painWords", "ill", "wantsToTalk",
-  "canTrain", "comment", "total", "updatedAt", "syncedLate", "seenAt",
+  "canTrain", "comment", "total", "updatedAt", "syncedLate", "seenAt", "reply", "repliedAt",
 ] as const;
-export type ShownEntry = Pick<Tables["wellnessEntries"], (typeof SHOWN_COLUMNS)[number]>;
+export type ShownEntry = Pick<Tables["wellnessEntries"], (typeof SHOWN_COLUMNS)[number]> & {
+  replierName: string | null;
+};
+
+/** Every column of an athlete's entries, with the name of whoever replied. */
+export const wholeEntriesOf = (db: Db, athlete: AthleteKey) =>
+  entriesOf(db, athlete)
+    .leftJoin("users", "users.id", "repliedBy")
+    .selectAll("wellnessEntries")
+    .select("displayName as replierName");
+
+export const describeReply = ({
+  reply,
+  repliedAt,
+  replierName,
+}: Pick<ShownEntry, "reply" | "repliedAt" | "replierName">): Entry["reply"] =>
+  reply === null || repliedAt === null
+    ? null
+    : { text: reply, authorName: replierName || null, at: new Date(repliedAt).toISOString() };
 
 export const describeEntry = (row: ShownEntry): Entry => {
   const pain = { painAreas: JSON.parse(row.painAreas) as string[], painWords: row.painWords };
@@ -35,6 +53,7 @@ export const describeEntry = (row: ShownEntry): Entry => {
     updatedAt: new Date(row.updatedAt).toISOString(),
     syncedLate: row.syncedLate === 1,
     seen: row.seenAt !== null,
+    reply: describeReply(row),
   };
 };
 

@@ -6,6 +6,9 @@ import {
   isSameAnswers,
   type Answers,
 } from "@athlete-monitor/domain/concerns";
+import { callsForStaff } from "@athlete-monitor/domain/flags/cards";
+import { chipsOf } from "@athlete-monitor/domain/flags/chips";
+import type { FlagState } from "@athlete-monitor/domain/flags/state";
 import { withoutFalseAbsence } from "@athlete-monitor/domain/flags/deadlines";
 import { reviewEntry } from "@athlete-monitor/domain/flags/reviewEntry";
 import {
@@ -22,15 +25,22 @@ import { prepared } from "../db/prepared";
 import type { AthleteKey, Db, Tables } from "../db/tables";
 import { outdateCard, reviseFlags } from "../flags/store";
 import { Refusal, invalidField } from "../http/refusal";
+import { planNotices } from "../push/notices";
 import { beginQueuedWrite } from "../access/queuedWrites";
-import { answerColumns, describeEntry, entriesOf } from "./entries";
+import {
+  answerColumns,
+  describeEntry,
+  entriesOf,
+  wholeEntriesOf,
+  type ShownEntry,
+} from "./entries";
 
 const CLOSED = "date: a check-in must be saved on its own day, and arrive within 28 days";
 
 type Day = AthleteKey & { date: CalendarDate };
 
 const selectEntry = prepared((trx, day: Day) =>
-  entriesOf(trx, day).selectAll().where("date", "=", day.date),
+  wholeEntriesOf(trx, day).where("date", "=", day.date),
 );
 
 const selectOthers = prepared((trx, day: Day & { from: CalendarDate }) =>
@@ -51,7 +61,7 @@ const storeEntry = prepared((trx, entry: Tables["wellnessEntries"]) => {
     );
 });
 
-const mergedOf = (row: Tables["wellnessEntries"]): MergedEntry => {
+const mergedOf = (row: ShownEntry & { saves: string | null }): MergedEntry => {
   const answers = answersOf(describeEntry(row));
   const log = row.saves ? (JSON.parse(row.saves) as SaveLog) : logOfOne(answers, row.updatedAt);
   return { answers, updatedAt: row.updatedAt, log };
@@ -60,10 +70,18 @@ const mergedOf = (row: Tables["wellnessEntries"]): MergedEntry => {
 const stampsShown = ({ basedOn, replaces = [] }: WellnessBody) =>
   basedOn === undefined ? undefined : [...(basedOn ? [basedOn] : []), ...replaces].map(Date.parse);
 
+/** What was taken back is no reason to notify anyone. */
+const chipsFor = (flags: FlagState[]) =>
+  chipsOf(
+    flags
+      .filter(({ course }) => !course.isTakenBack)
+      .map((flag) => ({ ...flag, id: "", entry: null })),
+  );
+
 /** Merges a check-in into its day's entry and reviews the flags. `applied` if it is the newest. */
 export const saveCheckIn = async (
   trx: Db,
-  { team, userId }: Pick<TeamCaller, "team" | "userId">,
+  { team, formerZone, userId }: TeamCaller,
   date: CalendarDate,
   body: WellnessBody,
   clock: () => number,
@@ -72,7 +90,8 @@ export const saveCheckIn = async (
   const { now, savedAt, isResend } = await beginQueuedWrite(trx, athlete, body, clock);
   const day = { ...athlete, date };
   const [stored] = await selectEntry(trx, day);
-  if (!isResend && !isInEditWindow(team.timezone, date, savedAt, now)) {
+  const zones = [team.timezone, formerZone ?? team.timezone];
+  if (!isResend && !zones.some((zone) => isInEditWindow(zone, date, savedAt, now))) {
     throw new Refusal("edit_window_closed", CLOSED, "date");
   }
   const before = stored && mergedOf(stored);
@@ -95,6 +114,9 @@ export const saveCheckIn = async (
     syncedLate: stored && isSame ? stored.syncedLate : isLate ? 1 : 0,
     saves: JSON.stringify(after.log),
     seenAt: stored && isSame ? stored.seenAt : null,
+    reply: stored?.reply ?? null,
+    repliedAt: stored?.repliedAt ?? null,
+    repliedBy: stored?.repliedBy ?? null,
   };
   await storeEntry(trx, row);
 
@@ -105,9 +127,16 @@ export const saveCheckIn = async (
     isWorse: before !== undefined && addsOrWorsens(before.answers, after.answers),
     others: await selectOthers(trx, { ...day, from: addDays(date, -BASELINE_DAYS) }),
   };
-  const hasOtherFlags = await reviseFlags(trx, athlete, date, (flags) =>
-    withoutFalseAbsence(reviewEntry(flags, arrival, now), team.timezone, row),
-  );
+  let isPressing = false;
+  const hasOtherFlags = await reviseFlags(trx, athlete, date, (flags) => {
+    const reviewed = withoutFalseAbsence(reviewEntry(flags, arrival, now), team, row);
+    isPressing = callsForStaff(chipsFor(flags), chipsFor(reviewed));
+    return reviewed;
+  });
+  if (isPressing) await planNotices(trx, team.id, [userId], "attention", now);
   if (hasOtherFlags || !isSame) await outdateCard(trx, athlete);
-  return { applied: after.isNewest, entry: describeEntry(row) };
+  return {
+    applied: after.isNewest,
+    entry: describeEntry({ ...row, replierName: stored?.replierName ?? null }),
+  };
 };

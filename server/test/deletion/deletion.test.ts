@@ -25,6 +25,9 @@ const createSquad = async () => {
     );
     await logLoad(coach, athlete, TODAY, 600);
     await coach.ok("POST", `/athletes/${athlete.id}/notes`, { text: "Rest" });
+    await coach.ok("PUT", `/athletes/${athlete.id}/status`, { status: "out", note: "Knee" });
+    const { version } = await cardOf(coach, athlete);
+    await coach.ok("POST", `/athletes/${athlete.id}/seen`, { version, reply: "Rest" });
     await generate(coach, athlete);
   }
   await generate(coach);

@@ -18,6 +18,7 @@ const scores = {
 const athlete = (number: number): AthleteFacts => ({
   label: `A${number}`,
   severity: "act",
+  isExpected: true,
   latest: { date, total: 11 },
   usual: 22,
   fallenItem: { item: "sleep", score: 1, usual: 5 },

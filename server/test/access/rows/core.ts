@@ -79,6 +79,32 @@ export const rows: Row[] = [
     request: ({ code }) => ({ body: { code } }),
     status: oneTeamEach,
   },
+  {
+    route: "PATCH /teams/:id",
+    allowed: STAFF,
+    request: ({ team }) => ({
+      url: `/teams/${team.id}`,
+      body: {
+        name: "U19",
+        sport: "Futsal",
+        timezone: "Europe/Lisbon",
+        reminderTime: "7.30",
+        cutOffTime: "09:00",
+        daysOff: [7],
+        breaks: [{ from: SCENE_DATE, to: SCENE_DATE }],
+        contact: "The club's welfare officer",
+      },
+    }),
+  },
+  { route: "GET /replies", allowed: ANY_STAFF },
+  {
+    route: "PUT /athletes/:id/status",
+    allowed: STAFF,
+    request: ({ athleteId }) => ({
+      url: `/athletes/${athleteId}/status`,
+      body: { status: "out", from: SCENE_DATE, until: SCENE_DATE, note: "Resting" },
+    }),
+  },
   { route: "GET /members", allowed: ANY_STAFF },
   {
     route: "PATCH /members/:userId",
@@ -133,7 +159,7 @@ export const rows: Row[] = [
     allowed: STAFF,
     request: ({ athleteId, version }) => ({
       url: `/athletes/${athleteId}/seen`,
-      body: { version },
+      body: { version, reply: "See the physio" },
     }),
   },
   {

@@ -1,11 +1,12 @@
 import { randomBytes } from "node:crypto";
-import { ATHLETES, type Row } from "../table";
+import { ANY_STAFF, MEMBERS, type Row } from "../table";
 
 export const rows: Row[] = [
-  { route: "GET /push-key", allowed: ATHLETES },
+  { route: "POST /reminders", allowed: ANY_STAFF },
+  { route: "GET /push-key", allowed: MEMBERS },
   {
     route: "PUT /devices",
-    allowed: ATHLETES,
+    allowed: MEMBERS,
     request: () => ({
       body: {
         address: { channel: "apns", token: randomBytes(32).toString("hex") },
