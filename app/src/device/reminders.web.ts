@@ -5,7 +5,7 @@ const PERMISSIONS = { granted: "granted", denied: "denied", default: "undecided"
 // Safari on an iPhone has notifications only once the app is on the home screen.
 const hasNotifications = () => "Notification" in window;
 
-/** A page cannot wake itself at 08:00. The server sends the reminder by Web Push instead. */
+/** A page cannot wake itself at a set time. The server sends the reminder by Web Push instead. */
 export const schedulesLocally: typeof Native.schedulesLocally = false;
 
 export const scheduleReminders: typeof Native.scheduleReminders = () => Promise.resolve();

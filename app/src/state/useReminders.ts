@@ -9,31 +9,23 @@ import { onReminderOpened, scheduleReminders, schedulesLocally } from "../device
 import { clock } from "./connection";
 import { permissionAtom } from "./notifications";
 import { inBackground } from "./store";
-import { useRecords } from "./useRecords";
-import { useTeam } from "./useSignedIn";
+import { useReminded } from "./useReminded";
 
 /** One notification a day, since a repeating one cannot skip a day. iOS holds at most 64. */
 const DAYS_AHEAD = 30;
 
-/** Keeps the phone's 08:00 reminders in step with the check-ins, the language and the zone. */
+/** Keeps the phone's reminders in step with the check-ins, the free days, the language and the zone. */
 export const useReminders = (): void => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const teamZone = useTeam().timezone;
-  const lastCheckIn = useRecords().entries.at(-1)?.date;
+  const reminded = useReminded();
   const isAllowed = useAtomValue(permissionAtom) === "granted";
   const offset = useAtomValue(clock.offset.atom);
 
   useEffect(() => {
     if (!isAllowed || !schedulesLocally) return;
     const schedule = () => {
-      const times = reminderTimes({
-        now: clock.now(),
-        deviceZone: deviceTimeZone(),
-        teamZone,
-        checkedIn: lastCheckIn ? [lastCheckIn] : [],
-        days: DAYS_AHEAD,
-      });
+      const times = reminderTimes(reminded, deviceTimeZone(), clock.now(), DAYS_AHEAD);
       const text = {
         title: t("reminder.title"),
         body: t("reminder.body"),
@@ -49,7 +41,7 @@ export const useReminders = (): void => {
     };
     schedule();
     return onWake(schedule);
-  }, [isAllowed, lastCheckIn, offset, t, teamZone]);
+  }, [isAllowed, offset, reminded, t]);
 
   useEffect(
     () => onReminderOpened(() => navigation.navigate("Tabs", { screen: "CheckIn" }, { pop: true })),

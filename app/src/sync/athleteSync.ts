@@ -17,6 +17,7 @@ import { deliverWrite } from "./deliver";
 import { downloadRecords } from "./download";
 import { EMPTY_OUTBOX, withWrite, withoutSetback } from "./outbox";
 import { NO_RECORDS, withPending } from "./records";
+import { withRepliesRead, type DatedReply } from "./replies";
 import { createSender } from "./sender";
 import { sightOf } from "./sight";
 
@@ -97,6 +98,9 @@ export const createAthleteSync = (options: SyncOptions) => {
       coalesce(() =>
         downloadRecords(client, records, owner.userId, () => dateIn(team.timezone, now())),
       ),
+
+    markRepliesRead: (replies: DatedReply[], today: CalendarDate) =>
+      records.update((current) => withRepliesRead(current, replies, today)),
 
     dismissSetback: (id: string) => outbox.update((current) => withoutSetback(current, id)),
     discardQueue: () => outbox.update(() => EMPTY_OUTBOX),

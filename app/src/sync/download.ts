@@ -3,28 +3,33 @@ import { BASELINE_DAYS } from "@athlete-monitor/domain/wellness";
 import type { Client } from "../api/client";
 import type { Records } from "../storage/formats/records";
 import type { Stored } from "../storage/stored";
+import { withOldRepliesRead } from "./replies";
 
 /** How far back the last entry is looked for. */
 const LONGEST_BREAK_DAYS = 365;
 
 /** The last 28 days' entries. After a longer break, the last one: the form asks about its pain. */
-const downloadEntries = async (
+const downloadDays = async (
   client: Client,
   athleteId: string,
   today: CalendarDate,
   lastKnown: CalendarDate | undefined,
 ) => {
-  const since = async (from: CalendarDate) => {
+  const daysFrom = async (from: CalendarDate) => {
     const query = { from, to: today };
-    const { days } = await client.call("metrics", { params: { id: athleteId }, query });
-    return days.flatMap(({ entry }) => entry ?? []);
+    const { days, statuses, since } = await client.call("metrics", {
+      params: { id: athleteId },
+      query,
+    });
+    return { entries: days.flatMap(({ entry }) => entry ?? []), statuses, since };
   };
   const first = addDays(today, -BASELINE_DAYS);
-  const recent = await since(first);
-  if (recent.length > 0) return recent;
+  const recent = await daysFrom(first);
+  if (recent.entries.length > 0) return recent;
   const earliest = addDays(today, -LONGEST_BREAK_DAYS);
   const isInReach = lastKnown !== undefined && lastKnown > earliest && lastKnown < first;
-  return (await since(isInReach ? lastKnown : earliest)).slice(-1);
+  const { entries } = await daysFrom(isInReach ? lastKnown : earliest);
+  return { ...recent, entries: entries.slice(-1) };
 };
 
 /** Replaces the phone's copy with the server's, so that deletions reach the phone too. */
@@ -36,14 +41,16 @@ export const downloadRecords = async (
 ): Promise<void> => {
   const { revision, entries: known } = await records.load();
   const date = today();
-  const [entries, { loads }] = await Promise.all([
-    downloadEntries(client, athleteId, date, known.at(-1)?.date),
+  const [days, { loads }] = await Promise.all([
+    downloadDays(client, athleteId, date, known.at(-1)?.date),
     client.call("ownLoads"),
   ]);
   // A write delivered meanwhile, or a corrected clock, leaves this download out of date.
   const isCurrent = (current: Records) => current.revision === revision && today() === date;
-  const stored = await records.update((current) =>
-    isCurrent(current) ? { ...current, entries, loads, isDownloaded: true } : current,
-  );
+  const stored = await records.update((current) => {
+    if (!isCurrent(current)) return current;
+    const downloaded = { ...current, ...days, loads, isDownloaded: true };
+    return current.isDownloaded ? downloaded : withOldRepliesRead(downloaded, date);
+  });
   if (!isCurrent(stored)) await downloadRecords(client, records, athleteId, today);
 };

@@ -10,7 +10,15 @@ import type { Outbox, PendingCheckIn, PendingWrite } from "../storage/formats/ou
 import type { Records } from "../storage/formats/records";
 import { stampsIn } from "./sight";
 
-export const NO_RECORDS: Records = { revision: 0, entries: [], loads: [], isDownloaded: false };
+export const NO_RECORDS: Records = {
+  revision: 0,
+  entries: [],
+  loads: [],
+  statuses: [],
+  since: null,
+  readReplies: [],
+  isDownloaded: false,
+};
 
 const entryOn = ({ entries }: Records, date: string) =>
   entries.find((entry) => entry.date === date);
@@ -55,6 +63,7 @@ const withQueuedDay = (records: Records, date: string, saves: PendingCheckIn[]):
     updatedAt: new Date(merged.updatedAt).toISOString(),
     syncedLate: false,
     seen: false,
+    reply: stored?.reply ?? null,
   });
 };
 

@@ -74,6 +74,12 @@ test("version 1 records keep their entries, and call none seen", () => {
   const data = { ...rest, entries: [{ ...entry, ...OLD }], flags, lastSleepHours: 7.5 };
   expect(readFormat(recordsFormat, { version: 1, data })).toEqual({
     kind: "whole",
-    value: { ...rest, entries: [{ ...entry, ...NEW, painArea: "Wrist", seen: false }] },
+    value: {
+      ...rest,
+      entries: [{ ...entry, ...NEW, painArea: "Wrist", seen: false, reply: null }],
+      statuses: [],
+      since: null,
+      readReplies: [],
+    },
   });
 });

@@ -1,11 +1,13 @@
 import { isReminderDue } from "@athlete-monitor/domain/reminders";
 import { atom, useAtomValue } from "jotai";
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { deviceTimeZone } from "../../device/locale";
 import { askForPermission, permissionAtom } from "../../state/notifications";
 import { changePreferences, preferences } from "../../state/preferences";
-import { useRecords } from "../../state/useRecords";
-import { clockAtom, useToday } from "../../state/useToday";
+import { useReminded } from "../../state/useReminded";
+import { useTeam } from "../../state/useSignedIn";
+import { clockAtom } from "../../state/useToday";
 import { Banner } from "../banner/banner";
 
 /** Shown after a check-in, when the athlete knows what they would be reminded of. */
@@ -13,11 +15,12 @@ export const ReminderOffer = () => {
   const { t } = useTranslation();
   const permission = useAtomValue(permissionAtom);
   const { hasDeclinedReminder } = useAtomValue(preferences.atom);
+  const { reminderTime } = useTeam();
   if (permission !== "undecided" || hasDeclinedReminder) return null;
   return (
     <Banner
       icon="notifications-outline"
-      title={t("reminder.offer")}
+      title={t("reminder.offer", { time: reminderTime })}
       detail={t("reminder.offerDetail")}
       actions={[
         {
@@ -30,27 +33,32 @@ export const ReminderOffer = () => {
   );
 };
 
-const isPastReminderAtom = clockAtom((now) => isReminderDue(deviceTimeZone(), now));
-
-const isDueAtom = atom((get) => {
+const isRefusedAtom = atom((get) => {
   const permission = get(permissionAtom);
-  const isRefused =
+  return (
     permission === "denied" ||
-    (permission === "undecided" && get(preferences.atom).hasDeclinedReminder);
-  return isRefused && get(isPastReminderAtom);
+    (permission === "undecided" && get(preferences.atom).hasDeclinedReminder)
+  );
 });
+
+const useIsDue = () => {
+  const reminded = useReminded();
+  const isDueAtom = useMemo(
+    () => clockAtom((now) => isReminderDue(reminded, deviceTimeZone(), now)),
+    [reminded],
+  );
+  const isRefused = useAtomValue(isRefusedAtom);
+  return useAtomValue(isDueAtom) && isRefused;
+};
 
 interface DueBannerProps {
   onOpen?: () => void;
 }
 
-/** Stands in for the 08:00 notification where that is not allowed. */
+/** Stands in for the daily notification where that is not allowed. */
 export const DueBanner = ({ onOpen }: DueBannerProps) => {
   const { t } = useTranslation();
-  const today = useToday();
-  const hasCheckedIn = useRecords().entries.some(({ date }) => date === today);
-  const isDue = useAtomValue(isDueAtom);
-  if (!isDue || hasCheckedIn) return null;
+  if (!useIsDue()) return null;
   return (
     <Banner
       icon="alarm-outline"

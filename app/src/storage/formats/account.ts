@@ -1,13 +1,20 @@
 import type { Me } from "@athlete-monitor/domain/api/accounts";
 import type { Team } from "@athlete-monitor/domain/api/teams";
+import { USUAL_WEEK } from "@athlete-monitor/domain/teamWeek";
 import * as z from "zod";
 import type { FieldsOf, Format } from "../format";
+
+const week = { reminderTime: z.string(), cutOffTime: z.string(), daysOff: z.array(z.number()) };
 
 const teamSchema = z.object({
   id: z.string(),
   name: z.string(),
   sport: z.string(),
   timezone: z.string(),
+  ...week,
+  weeks: z.array(z.object({ from: z.string(), ...week })),
+  breaks: z.array(z.object({ from: z.string(), to: z.string() })),
+  contact: z.string().nullable(),
 } satisfies FieldsOf<Team>);
 
 const userSchema = z.object({
@@ -26,12 +33,18 @@ const meSchema = z.object({
 
 const accountSchema = z.object({ serverUrl: z.string(), me: meSchema }).nullable();
 
+const teamFromVersion1 = z
+  .looseObject({})
+  .transform((team) => ({ ...team, ...USUAL_WEEK, weeks: [], breaks: [], contact: null }));
+
+const meFromVersion1 = z
+  .looseObject({ team: teamFromVersion1.nullable() })
+  .transform((me) => ({ ...me, dataDeletedAt: null }));
+
 export const accountFormat: Format<z.infer<typeof accountSchema>> = {
   version: 2,
   migrations: {
-    1: z
-      .looseObject({ me: z.looseObject({}).transform((me) => ({ ...me, dataDeletedAt: null })) })
-      .nullable(),
+    1: z.looseObject({ me: meFromVersion1 }).nullable(),
   },
   schema: accountSchema,
   isRefetchable: false,

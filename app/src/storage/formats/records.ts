@@ -1,8 +1,22 @@
 import type { OwnLoad } from "@athlete-monitor/domain/api/sessions";
-import type { Entry } from "@athlete-monitor/domain/api/wellness";
+import type { Entry, Reply } from "@athlete-monitor/domain/api/wellness";
+import type { StatusPeriod } from "@athlete-monitor/domain/statuses";
 import * as z from "zod";
 import type { FieldsOf, Format } from "../format";
 import { answerFields, answersFromVersion1 } from "./answers";
+
+const replySchema = z.object({
+  text: z.string(),
+  authorName: z.string().nullable(),
+  at: z.string(),
+} satisfies FieldsOf<Reply>);
+
+const statusSchema = z.object({
+  status: z.string(),
+  from: z.string(),
+  until: z.string().nullable(),
+  note: z.string().nullable(),
+} satisfies FieldsOf<StatusPeriod>);
 
 const entrySchema = z.object({
   ...answerFields,
@@ -12,6 +26,7 @@ const entrySchema = z.object({
   updatedAt: z.string(),
   syncedLate: z.boolean(),
   seen: z.boolean(),
+  reply: replySchema.nullable(),
 } satisfies FieldsOf<Entry>);
 
 const loadSchema = z.object({
@@ -46,6 +61,11 @@ const recordsSchema = z.object({
   /** Oldest first. */
   entries: z.array(entrySchema),
   loads: z.array(loadSchema),
+  statuses: z.array(statusSchema),
+  /** The day from which their check-ins count. Null until a download has told. */
+  since: z.string().nullable(),
+  /** Only this device knows these: the check-in's date, the reply's `at`, and the day of reading. */
+  readReplies: z.array(z.object({ date: z.string(), at: z.string(), readOn: z.string() })),
   /** False until the first download, when an empty history means "not known yet". */
   isDownloaded: z.boolean(),
 });
@@ -55,11 +75,15 @@ export const recordsFormat: Format<Records> = {
   version: 2,
   // Refetchable, but migrated all the same: offline, an answered day must not get a blank form.
   migrations: {
-    1: z.looseObject({
-      // Version 1 went by clocks to say what staff had seen, so that waits for the next download.
-      entries: z.array(answersFromVersion1.transform((entry) => ({ ...entry, seen: false }))),
-      loads: z.array(loadFromVersion1),
-    }),
+    1: z
+      .looseObject({
+        // Version 1 went by clocks to say what staff had seen, so that waits for the next download.
+        entries: z.array(
+          answersFromVersion1.transform((entry) => ({ ...entry, seen: false, reply: null })),
+        ),
+        loads: z.array(loadFromVersion1),
+      })
+      .transform((records) => ({ ...records, statuses: [], since: null, readReplies: [] })),
   },
   schema: recordsSchema,
   isRefetchable: true,
