@@ -41,7 +41,7 @@ const isRefusedAtom = atom((get) => {
   );
 });
 
-const useIsDue = () => {
+export const useIsDue = (): boolean => {
   const reminded = useReminded();
   const isDueAtom = useMemo(
     () => clockAtom((now) => isReminderDue(reminded, deviceTimeZone(), now)),
@@ -52,7 +52,7 @@ const useIsDue = () => {
 };
 
 interface DueBannerProps {
-  onOpen?: () => void;
+  onOpen: () => void;
 }
 
 /** Stands in for the daily notification where that is not allowed. */
@@ -63,7 +63,7 @@ export const DueBanner = ({ onOpen }: DueBannerProps) => {
     <Banner
       icon="alarm-outline"
       title={t("reminder.due")}
-      actions={onOpen && [{ label: t("reminder.open"), onPress: onOpen }]}
+      actions={[{ label: t("reminder.open"), onPress: onOpen }]}
     />
   );
 };

@@ -7,6 +7,8 @@ export interface Series {
   name?: string;
   /** One a day; null is a gap, never a zero. */
   values: (number | null)[];
+  /** One a day. A free day with no value is no gap: the line runs on over it. */
+  isFree?: boolean[];
   /** The fewest that a value is read out with. */
   decimals?: number;
   color: string;
@@ -21,8 +23,11 @@ interface ChartMarksProps extends Series {
   baseline: number;
 }
 
-export const ChartMarks = ({ values, color, shape, x, y, dayWidth, baseline }: ChartMarksProps) => {
+export const ChartMarks = (props: ChartMarksProps) => {
+  const { values, isFree, color, shape, x, y, dayWidth, baseline } = props;
   const hasValue = (index: number) => typeof values[index] === "number";
+  const isReached = (index: number): boolean =>
+    hasValue(index - 1) || (isFree?.[index - 1] === true && isReached(index - 1));
   const points = values.flatMap((value, index) =>
     value === null ? [] : { index, left: x(index), top: y(value) },
   );
@@ -42,7 +47,7 @@ export const ChartMarks = ({ values, color, shape, x, y, dayWidth, baseline }: C
   }
 
   const path = points.map(
-    ({ index, left, top }) => `${hasValue(index - 1) ? "L" : "M"}${left} ${top}`,
+    ({ index, left, top }) => `${isReached(index) ? "L" : "M"}${left} ${top}`,
   );
   const radius = Math.min(4.5, Math.max(2.5, dayWidth / 4));
   return (

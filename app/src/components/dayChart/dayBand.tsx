@@ -16,6 +16,8 @@ export interface Band {
   /** Rising values that get a grid line. The first and last are the ends of the scale. */
   ticks: number[];
   height: number;
+  /** It leaves the dates to a band below it. */
+  isUndated?: boolean;
 }
 
 interface DayBandProps extends Band {
@@ -30,7 +32,7 @@ interface DayBandProps extends Band {
 
 /** The drawing of one band: its scale, its series and the dates. */
 export const DayBand = (props: DayBandProps) => {
-  const { series, ticks, height, dates, usual, chosen, width, left } = props;
+  const { series, ticks, height, isUndated, dates, usual, chosen, width, left } = props;
   const theme = useTheme();
   const formats = useFormats();
   const text = useChartText();
@@ -38,7 +40,7 @@ export const DayBand = (props: DayBandProps) => {
 
   const [min = 0, max = 1] = [ticks[0], ticks.at(-1)];
   const top = fontSize / 2 + 2;
-  const baseline = height - fontSize - 10;
+  const baseline = isUndated ? height - top : height - fontSize - 10;
   const dayWidth = (width - left) / dates.length;
   const x = (index: number) => left + (index + 0.5) * dayWidth;
   const y = (value: number) => baseline - ((value - min) / (max - min)) * (baseline - top);
@@ -70,6 +72,7 @@ export const DayBand = (props: DayBandProps) => {
       })}
       {dates.map(
         (date, index) =>
+          !isUndated &&
           (last - index) % labelEvery === 0 && (
             <SvgText
               key={date}

@@ -45,9 +45,10 @@ export const DayChart = ({ label, dates, bands, usual = null }: DayChartProps) =
 
   const tickLabels = bands.flatMap(({ ticks }) => ticks.map((tick) => formats.number(tick)));
   const left = Math.max(...tickLabels.map((tick) => labelWidth(tick, fontSize))) + TICK_GAP;
-  const valueOf = ({ values, decimals }: Series, gap = GAP_SIGN) => {
+  const valueOf = ({ values, isFree, decimals }: Series, gap = GAP_SIGN) => {
     const value = values[chosen] ?? null;
-    return value === null ? gap : formats.number(value, decimals);
+    if (value !== null) return formats.number(value, decimals);
+    return isFree?.[chosen] ? t("notices.freeSign") : gap;
   };
   const allSeries = bands.flatMap(({ series }) => series);
   const unnamed = allSeries.find(({ name }) => !name);

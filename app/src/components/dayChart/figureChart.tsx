@@ -1,4 +1,5 @@
 import { datesEnding, type CalendarDate } from "@athlete-monitor/domain/calendar";
+import type { FreeDay } from "@athlete-monitor/domain/teamWeek";
 import {
   SPARKLINE_DAYS,
   baselineBefore,
@@ -20,18 +21,32 @@ export interface FigureChartProps<Day> {
   today: CalendarDate;
   days: number;
   height?: number;
+  freeDayOn?: (date: CalendarDate) => FreeDay | null;
 }
+
+export const valuesByDay = <Day extends DatedTotal>(
+  dates: CalendarDate[],
+  entries: Day[],
+  figure: (entry: Day) => number,
+  freeDayOn: FigureChartProps<Day>["freeDayOn"],
+): Pick<Series, "values" | "isFree"> => ({
+  values: dates.map((date) => {
+    const entry = entries.find((one) => one.date === date);
+    return entry ? figure(entry) : null;
+  }),
+  isFree: dates.map((date) => Boolean(freeDayOn?.(date))),
+});
 
 /** One figure of the check-in by day, against the same usual that today's flags speak of. */
 export const FigureChart = <Day extends DatedTotal>(props: FigureChartProps<Day>) => {
-  const { label, entries, figure, range, today, days, height = 130 } = props;
+  const { label, entries, figure, range, today, days, height = 130, freeDayOn } = props;
   const theme = useTheme();
   const dates = datesEnding(today, days);
-  const values = dates.map((date) => {
-    const entry = entries.find((one) => one.date === date);
-    return entry ? figure(entry) : null;
-  });
-  const series: Series = { values, color: theme.highlight, shape: "dots" };
+  const series: Series = {
+    ...valuesByDay(dates, entries, figure, freeDayOn),
+    color: theme.highlight,
+    shape: "dots",
+  };
   const baseline = baselineBefore(today, entries, figure);
   const usual = baseline && usualTotal(baseline);
 

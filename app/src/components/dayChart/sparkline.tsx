@@ -40,7 +40,8 @@ export const Sparkline = ({ label, dates, series, range, usual, height }: Sparkl
   const y = (value: number) => baseline - ((value - min) / (max - min)) * (baseline - top);
   const days = dates.map((date, index) => {
     const value = series.values[index] ?? null;
-    const written = value === null ? null : formats.number(value);
+    const blank = series.isFree?.[index] ? t("notices.freeSign") : null;
+    const written = value === null ? blank : formats.number(value);
     return { name: formats.weekday(date), written, labelY: y(value ?? min) - LABEL_LIFT };
   });
   const spoken = days.map(({ name, written }) => `${name} ${written ?? t("chart.noValue")}`);

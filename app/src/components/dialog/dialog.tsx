@@ -12,12 +12,14 @@ interface DialogProps {
   title: string;
   message?: string;
   onClose: () => void;
+  /** In place of Cancel, where there is nothing to cancel. */
+  closeLabel?: string;
   /** Fields and buttons. Cancel is added below them. */
   children: ReactNode;
 }
 
 /** Open for as long as it is rendered. */
-export const Dialog = ({ title, message, onClose, children }: DialogProps) => {
+export const Dialog = ({ title, message, onClose, closeLabel, children }: DialogProps) => {
   const { t } = useTranslation();
   const styles = useDialogStyles();
   return (
@@ -38,7 +40,7 @@ export const Dialog = ({ title, message, onClose, children }: DialogProps) => {
               <Heading kind="title">{title}</Heading>
               {message && <Text>{message}</Text>}
               <RevealContext value={null}>{children}</RevealContext>
-              <Button kind="plain" label={t("common.cancel")} onPress={onClose} />
+              <Button kind="plain" label={closeLabel ?? t("common.cancel")} onPress={onClose} />
             </Card>
           </ScrollView>
         </SafeAreaView>

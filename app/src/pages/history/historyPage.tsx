@@ -1,5 +1,6 @@
-import { addDays, datesEnding } from "@athlete-monitor/domain/calendar";
-import { BASELINE_DAYS, baselineBefore, usualTotal } from "@athlete-monitor/domain/wellness";
+import { attendanceOf, outcomeOn } from "@athlete-monitor/domain/attendance";
+import { datesEnding } from "@athlete-monitor/domain/calendar";
+import { BASELINE_DAYS } from "@athlete-monitor/domain/wellness";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { RatingsBanner } from "../../components/athletePrompts/ratingsBanner";
@@ -8,28 +9,43 @@ import { SetbackList } from "../../components/athletePrompts/setbackList";
 import { Button } from "../../components/button/button";
 import { Card } from "../../components/card/card";
 import { Fact } from "../../components/card/fact";
+import { OnOneDay } from "../../components/dayChart/chosenDay";
 import { TotalsChart } from "../../components/dayChart/totalsChart";
 import { EmptyState } from "../../components/emptyState/emptyState";
 import { NotDownloaded } from "../../components/notLoaded/notDownloaded";
 import { Page } from "../../components/page/page";
 import { Heading } from "../../components/text/text";
+import { useFormats } from "../../locales/useFormats";
+import { useFreeDay } from "../../state/useFreeDay";
 import { useRecords } from "../../state/useRecords";
+import { useTeam } from "../../state/useSignedIn";
 import { useToday } from "../../state/useToday";
+import { EmptyDay } from "./components/emptyDay";
 import { HistoryDay } from "./components/historyDay";
+import { ItemCharts } from "./components/itemCharts";
 
 const HistoryPage = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const { entries, loads, isDownloaded } = useRecords();
+  const formats = useFormats();
+  const team = useTeam();
+  const freeDayOn = useFreeDay();
+  const records = useRecords();
+  const { entries, loads, statuses, isDownloaded } = records;
 
-  const first = addDays(today, 1 - BASELINE_DAYS);
-  const checkIns = entries.filter(({ date }) => date >= first && date <= today);
+  const dates = datesEnding(today, BASELINE_DAYS);
+  const checkedIn = entries.map(({ date }) => date);
+  const since = records.since ?? checkedIn[0] ?? today;
   const answeredLoads = loads.filter(({ status }) => status !== "pending");
-  const days = datesEnding(today, BASELINE_DAYS)
-    .filter((day) => [...checkIns, ...answeredLoads].some(({ date }) => date === day))
-    .reverse();
-  const baseline = baselineBefore(today, entries);
+  const days = dates.map((date) => ({
+    date,
+    outcome: outcomeOn({ team, statuses, checkedIn, since }, date, today),
+    hasRecords: checkedIn.includes(date) || answeredLoads.some((load) => load.date === date),
+  }));
+  const attendance = attendanceOf(days.map(({ outcome }) => outcome));
+  const firstCounted = days.find(({ outcome }) => outcome !== null)?.date;
+  const isEmpty = !days.some(({ hasRecords }) => hasRecords);
   const openCheckIn = () => navigation.navigate("Tabs", { screen: "CheckIn" });
 
   const nothingYet = () => {
@@ -50,29 +66,45 @@ const HistoryPage = () => {
   return (
     <Page title={t("tabs.history")}>
       <SetbackList />
-      {days.length > 0 && <DueBanner onOpen={openCheckIn} />}
+      {!isEmpty && <DueBanner onOpen={openCheckIn} />}
       <RatingsBanner />
-      {days.length === 0 ? (
+      {isEmpty ? (
         nothingYet()
       ) : (
-        <Card>
-          <Heading>{t("history.period")}</Heading>
-          <TotalsChart
-            label={t("history.period")}
-            entries={entries}
-            today={today}
-            days={BASELINE_DAYS}
-          />
-          <Fact
-            label={t("history.checkIns")}
-            value={t("history.ofDays", { count: checkIns.length, days: BASELINE_DAYS })}
-          />
-          {baseline && <Fact label={t("history.usual")} value={String(usualTotal(baseline))} />}
-        </Card>
+        <OnOneDay>
+          <Card>
+            <Heading>{t("history.period")}</Heading>
+            <TotalsChart
+              label={t("history.period")}
+              days={BASELINE_DAYS}
+              {...{ entries, today, freeDayOn }}
+            />
+            {firstCounted && attendance.expected > 0 && (
+              <Fact
+                label={
+                  firstCounted === dates[0]
+                    ? t("history.checkIns")
+                    : t("history.since", { day: formats.dayAndMonth(firstCounted) })
+                }
+                value={t("history.ofDays", {
+                  count: attendance.checkedIn,
+                  days: attendance.expected,
+                })}
+              />
+            )}
+          </Card>
+          {attendance.checkedIn > 1 && <ItemCharts dates={dates} />}
+          {[...days]
+            .reverse()
+            .map(({ hasRecords, date, outcome }) =>
+              hasRecords ? (
+                <HistoryDay key={date} date={date} outcome={outcome} />
+              ) : (
+                outcome && <EmptyDay key={date} date={date} outcome={outcome} />
+              ),
+            )}
+        </OnOneDay>
       )}
-      {days.map((date) => (
-        <HistoryDay key={date} date={date} />
-      ))}
       {answeredLoads.length > 0 && (
         <Button
           kind="plain"

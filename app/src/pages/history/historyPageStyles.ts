@@ -11,5 +11,14 @@ export const useHistoryStyles = themedStyles(() => ({
   },
   dayHead: { flexDirection: "row", alignItems: "center", gap: SIZES.gap },
   dayName: { flex: 1 },
+  emptyDay: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: SIZES.gap,
+    paddingHorizontal: 16,
+    paddingVertical: 4,
+  },
+  reply: { paddingHorizontal: 16, paddingBottom: 12 },
   details: { gap: 4, paddingHorizontal: 16, paddingBottom: 14 },
 }));

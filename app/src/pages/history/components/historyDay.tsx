@@ -1,4 +1,5 @@
 import type { OwnLoad } from "@athlete-monitor/domain/api/sessions";
+import type { DayOutcome } from "@athlete-monitor/domain/attendance";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { useAtomValue } from "jotai";
 import { useState } from "react";
@@ -6,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AnswerList } from "../../../components/answers/answerList";
 import { usePainText } from "../../../components/answers/usePainText";
+import { replyTitle } from "../../../components/athletePrompts/notices";
 import { Touchable } from "../../../components/button/touchable";
 import { Card } from "../../../components/card/card";
 import { Fact } from "../../../components/card/fact";
@@ -17,13 +19,15 @@ import { useRecords } from "../../../state/useRecords";
 import { useSignedIn } from "../../../state/useSignedIn";
 import { useIsBeingEdited } from "../../checkIn/useDraft";
 import { useHistoryStyles } from "../historyPageStyles";
+import { whyNoEntry } from "./emptyDay";
 
 interface HistoryDayProps {
   date: CalendarDate;
+  outcome: DayOutcome | null;
 }
 
 /** A day's total, which opens to its answers and ratings. */
-export const HistoryDay = ({ date }: HistoryDayProps) => {
+export const HistoryDay = ({ date, outcome }: HistoryDayProps) => {
   const { t } = useTranslation();
   const formats = useFormats();
   const styles = useHistoryStyles();
@@ -36,7 +40,7 @@ export const HistoryDay = ({ date }: HistoryDayProps) => {
   const isBeingEdited = useIsBeingEdited(entry);
   const loads = records.loads.filter((load) => load.date === date && load.status !== "pending");
   const notes = [
-    !entry && t("history.noEntry"),
+    !entry && whyNoEntry(t, outcome),
     entry && painText(entry),
     entry?.ill && t("checkIn.ill"),
     entry?.wantsToTalk && t("checkIn.wantsToTalk"),
@@ -64,6 +68,12 @@ export const HistoryDay = ({ date }: HistoryDayProps) => {
         </View>
         {notes.length > 0 && <Text kind="quiet">{notes.join(" · ")}</Text>}
       </Touchable>
+      {entry?.reply && (
+        <View style={styles.reply}>
+          <Text kind="value">{replyTitle(t, entry.reply)}</Text>
+          <Text selectable>{entry.reply.text}</Text>
+        </View>
+      )}
       {isOpen && (
         <View style={styles.details}>
           {entry && <AnswerList answers={entry} />}

@@ -7,7 +7,6 @@ import { SetbackList } from "../../../../components/athletePrompts/setbackList";
 import { ErrorBanner } from "../../../../components/banner/errorBanner";
 import { Card } from "../../../../components/card/card";
 import { Page } from "../../../../components/page/page";
-import { Text } from "../../../../components/text/text";
 import { useRecords } from "../../../../state/useRecords";
 import { useToday } from "../../../../state/useToday";
 import { earlierPainOf } from "../../earlierPain";
@@ -18,6 +17,7 @@ import { ScoreSlider } from "../scoreSlider/scoreSlider";
 import { Blocker } from "./blocker";
 import { useFormStyles } from "./formStyles";
 import { MorningBanner } from "./morningBanner";
+import { NoticeLine } from "./noticeLine";
 import { SleepHours } from "./sleepHours";
 import { SubmitRow } from "./submitRow";
 import { cueFor, useSubmit } from "./useSubmit";
@@ -51,6 +51,7 @@ export const CheckInForm = memo(({ entry }: CheckInFormProps) => {
         </>
       }
     >
+      <NoticeLine />
       <SetbackList />
       {entry ? <GaveWayBanner entry={entry} /> : <MorningBanner />}
       <Card style={styles.sliderCard}>
@@ -65,9 +66,6 @@ export const CheckInForm = memo(({ entry }: CheckInFormProps) => {
       </Card>
       <SleepHours showsFault={showsFaults} pointedAt={cueFor(refusals, "sleepHours")} />
       <Concerns earlierPain={earlierPain} refusals={refusals} />
-      <Text kind="caption" style={styles.audience}>
-        {t("checkIn.audience")}
-      </Text>
       <RatingsBanner />
     </Page>
   );

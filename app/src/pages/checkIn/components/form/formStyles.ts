@@ -1,3 +1,4 @@
+import { font } from "../../../../components/text/textStyles";
 import { SIZES } from "../../../../themes/theme";
 import { themedStyles } from "../../../../themes/useTheme";
 
@@ -24,7 +25,16 @@ export const useFormStyles = themedStyles((theme) => ({
     borderRadius: SIZES.radius,
     backgroundColor: theme.raised,
   },
-  audience: { textAlign: "center" },
+  notice: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SIZES.gap,
+    paddingHorizontal: 12,
+  },
+  raised: { backgroundColor: theme.raised, borderRadius: SIZES.radius },
+  noticeWords: { flex: 1 },
+  noticeTitle: font(15, theme.text, "700"),
   submitRow: { flexDirection: "row", alignItems: "center", gap: SIZES.gap },
   // Wide enough for two digits, so that Submit stays put as the total grows.
   runningTotal: { minWidth: 72 },

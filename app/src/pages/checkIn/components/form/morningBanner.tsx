@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { DueBanner } from "../../../../components/athletePrompts/reminderBanners";
 import { Banner } from "../../../../components/banner/banner";
 import { useFormats } from "../../../../locales/useFormats";
 import { useRecords } from "../../../../state/useRecords";
@@ -10,7 +9,7 @@ import { useDraft, useDraftEditor } from "../../useDraft";
 
 const leftOverOf = (draft: Draft) => draft.leftOver;
 
-/** Offers the answers that were on screen when the day turned, or else stands in for the reminder. */
+/** Offers the answers that were on screen when the day turned. */
 export const MorningBanner = () => {
   const { t } = useTranslation();
   const formats = useFormats();
@@ -19,7 +18,7 @@ export const MorningBanner = () => {
   const leftOver = useDraft(leftOverOf);
   const { change } = useDraftEditor();
   const itsEntry = entries.find(({ date }) => date === leftOver?.date);
-  if (!leftOver || !hasUnsentAnswers(leftOver, itsEntry)) return <DueBanner />;
+  if (!leftOver || !hasUnsentAnswers(leftOver, itsEntry)) return null;
   const carryOver = () =>
     // What it said of an earlier pain, and the entry that it showed, belonged to its own day.
     change({ ...leftOver, date: today, earlierPain: {}, openedOn: "blank", leftOver: undefined });

@@ -5,6 +5,7 @@ import { useSignedIn, useTeam } from "../../../../state/useSignedIn";
 import { NO_SIGHT } from "../../../../sync/sight";
 import { readDraft, type QuestionName } from "../../readDraft";
 import { useDraftEditor } from "../../useDraft";
+import { useReplies } from "../../useReplies";
 
 /** How often Submit was refused, and for which question the last time. */
 export interface Refusals {
@@ -21,6 +22,7 @@ export const useSubmit = (earlierPain: Pain | undefined) => {
   const { sync } = useSignedIn();
   const team = useTeam();
   const draft = useDraftEditor();
+  const { unread, markRead } = useReplies();
   const [refusals, setRefusals] = useState<Refusals>({ tries: 0 });
   const [failure, setFailure] = useState<unknown>();
   const isSaving = useRef(false);
@@ -42,6 +44,8 @@ export const useSubmit = (earlierPain: Pain | undefined) => {
         typeof openedOn === "string" ? NO_SIGHT : openedOn.sight,
       );
       draft.clear();
+      // They were at the top of the form, and the result shows them whole for the rest of the day.
+      markRead(unread);
     } catch (error) {
       setFailure(error);
       isSaving.current = false;

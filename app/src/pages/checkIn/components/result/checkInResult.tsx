@@ -7,6 +7,7 @@ import { Page } from "../../../../components/page/page";
 import { GaveWayBanner } from "../gaveWayBanner";
 import { ResultDetails } from "./resultDetails";
 import { ScoreCard } from "./scoreCard";
+import { TeamNotices } from "./teamNotices";
 
 interface CheckInResultProps {
   entry: Entry;
@@ -20,6 +21,7 @@ export const CheckInResult = ({ entry }: CheckInResultProps) => {
     <Page title={t("tabs.checkIn")} date={entry.date}>
       <SetbackList />
       <ScoreCard entry={entry} />
+      <TeamNotices entry={entry} />
       <GaveWayBanner entry={entry} />
       <RatingsBanner />
       <ReminderOffer />

@@ -8,10 +8,12 @@ import { Button } from "../../../../components/button/button";
 import { Card } from "../../../../components/card/card";
 import { TotalsChart } from "../../../../components/dayChart/totalsChart";
 import { Heading } from "../../../../components/text/text";
+import { useFreeDay } from "../../../../state/useFreeDay";
 import { useRecords } from "../../../../state/useRecords";
 import { useEntryEditor } from "../../useEntryEditor";
 import { EditWindow } from "./editWindow";
 import { useResultStyles } from "./resultStyles";
+import { Trends } from "./trends";
 
 interface ResultDetailsProps {
   entry: Entry;
@@ -24,6 +26,7 @@ export const ResultDetails = ({ entry }: ResultDetailsProps) => {
   const navigation = useNavigation();
   const editor = useEntryEditor();
   const { entries } = useRecords();
+  const freeDayOn = useFreeDay();
   return (
     <>
       <Card style={styles.section}>
@@ -36,11 +39,13 @@ export const ResultDetails = ({ entry }: ResultDetailsProps) => {
             onPress={() => navigation.navigate("Tabs", { screen: "History" })}
           />
         </View>
+        <Trends entry={entry} />
         <TotalsChart
           label={t("result.week")}
           entries={entries}
           today={entry.date}
           days={SPARKLINE_DAYS}
+          freeDayOn={freeDayOn}
           height={116}
         />
       </Card>

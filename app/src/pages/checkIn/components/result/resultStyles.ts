@@ -13,5 +13,7 @@ export const useResultStyles = themedStyles(() => ({
     justifyContent: "space-between",
     marginRight: -8,
   },
+  trends: { marginBottom: 8 },
+  contact: { gap: 6 },
   editWindow: { marginTop: 10 },
 }));

@@ -1,0 +1,72 @@
+import type { Reply } from "@athlete-monitor/domain/api/wellness";
+import type { CalendarDate } from "@athlete-monitor/domain/calendar";
+import { STATUSES, periodOn, type StatusPeriod } from "@athlete-monitor/domain/statuses";
+import type { TFunction } from "i18next";
+import { useTranslation } from "react-i18next";
+import { useFormats } from "../../locales/useFormats";
+import { wordFor } from "../../locales/wordFor";
+import { useRecords } from "../../state/useRecords";
+import { useToday } from "../../state/useToday";
+import type { DatedReply } from "../../sync/replies";
+import type { IconName } from "../icon/icon";
+
+/** Something that the team tells the athlete. */
+export interface Notice {
+  key: string;
+  icon: IconName;
+  title: string;
+  /** What it is about, where that needs saying. */
+  detail?: string;
+  text: string;
+}
+
+export const replyTitle = (t: TFunction, { authorName }: Reply): string =>
+  authorName ? t("notices.reply", { name: authorName }) : t("notices.replyFromStaff");
+
+export const useReplyNotice = () => {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const today = useToday();
+  return (reply: DatedReply): Notice => ({
+    key: `reply ${reply.date}`,
+    icon: "chatbubble-outline",
+    title: replyTitle(t, reply),
+    detail:
+      reply.date === today ? undefined : t("notices.replyTo", { day: formats.day(reply.date) }),
+    text: reply.text,
+  });
+};
+
+const saysSomething = ({ status, note }: StatusPeriod) => status !== "available" || note !== null;
+
+/** The status in force, unless it is plainly available, and those that staff have planned. */
+export const useStatusNotices = (): { current: Notice[]; planned: Notice[] } => {
+  const { t } = useTranslation();
+  const { day } = useFormats();
+  const today = useToday();
+  const { statuses } = useRecords();
+
+  const titleOf = (status: string, from: CalendarDate, until: CalendarDate | null) => {
+    if (from <= today) return until ? t("notices.until", { status, until: day(until) }) : status;
+    return until
+      ? t("notices.plannedUntil", { status, from: day(from), until: day(until) })
+      : t("notices.planned", { status, from: day(from) });
+  };
+  const noticeOf = ({ status, from, until, note }: StatusPeriod): Notice => ({
+    key: `status ${from}`,
+    icon: status === "away" ? "airplane-outline" : "clipboard-outline",
+    title: titleOf(
+      wordFor(STATUSES, status, (known) => t(`notices.statuses.${known}`)),
+      from,
+      until,
+    ),
+    text: note ?? t("notices.setByStaff"),
+  });
+  const inForce = periodOn(statuses, today);
+  return {
+    current: inForce && saysSomething(inForce) ? [noticeOf(inForce)] : [],
+    planned: statuses
+      .filter((period) => period.from > today && saysSomething(period))
+      .map(noticeOf),
+  };
+};

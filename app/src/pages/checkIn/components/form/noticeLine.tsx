@@ -1,0 +1,89 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { NoticeBanner } from "../../../../components/athletePrompts/noticeBanner";
+import {
+  useReplyNotice,
+  useStatusNotices,
+  type Notice,
+} from "../../../../components/athletePrompts/notices";
+import { useIsDue } from "../../../../components/athletePrompts/reminderBanners";
+import { Touchable } from "../../../../components/button/touchable";
+import { Dialog } from "../../../../components/dialog/dialog";
+import { Icon } from "../../../../components/icon/icon";
+import { Text } from "../../../../components/text/text";
+import { useFreeDay } from "../../../../state/useFreeDay";
+import { useToday } from "../../../../state/useToday";
+import { useFontScale, useHasLargeText } from "../../../../themes/useTheme";
+import { useReplies } from "../../useReplies";
+import { useFormStyles } from "./formStyles";
+
+const HEIGHT = 48;
+
+const useFreeDayNotices = (): Notice[] => {
+  const { t } = useTranslation();
+  const reason = useFreeDay()(useToday());
+  if (!reason) return [];
+  const title = t(`notices.freeDays.${reason}`);
+  return [{ key: reason, icon: "sunny-outline", title, text: t("notices.free") }];
+};
+
+/**
+ * The top of the form: replies, the status and a free day, which open in full on a tap. It is as
+ * high with none of them, so that one which arrives moves no slider.
+ */
+export const NoticeLine = () => {
+  const { t } = useTranslation();
+  const styles = useFormStyles();
+  const height = HEIGHT * Math.max(1, useFontScale());
+  const hasLargeText = useHasLargeText();
+  const [isOpen, setIsOpen] = useState(false);
+  const { replies, unread, markRead } = useReplies();
+  const replyNotices = replies.map(useReplyNotice());
+  const notices = [...replyNotices, ...useStatusNotices().current, ...useFreeDayNotices()];
+  const isDue = useIsDue();
+
+  const [first] = notices;
+  // Away is a status and a free day: the one has the title, and the other the kinder words.
+  const away = notices.find(({ key }) => key === "away");
+  const titles = new Set(notices.filter((one) => one !== away).map(({ title }) => title));
+  const close = () => {
+    markRead(unread);
+    setIsOpen(false);
+  };
+
+  return (
+    <View role="status" aria-live="polite" style={{ height }}>
+      {first ? (
+        <Touchable onPress={() => setIsOpen(true)} style={[styles.notice, styles.raised]}>
+          {!hasLargeText && <Icon name={first.icon} />}
+          <View style={styles.noticeWords}>
+            <Text numberOfLines={1} style={styles.noticeTitle}>
+              {[...titles].join(" · ")}
+            </Text>
+            <Text kind="quiet" numberOfLines={1}>
+              {(replyNotices[0] ?? away ?? first).text}
+            </Text>
+          </View>
+          <Icon name="chevron-forward" size={18} />
+        </Touchable>
+      ) : (
+        <View style={[styles.notice, isDue && styles.raised]}>
+          {!hasLargeText && (
+            <Icon name={isDue ? "alarm-outline" : "lock-closed-outline"} size={18} />
+          )}
+          <Text kind="caption" style={[styles.noticeWords, isDue && styles.noticeTitle]}>
+            {t(isDue ? "reminder.due" : "checkIn.audience")}
+          </Text>
+        </View>
+      )}
+      {isOpen && (
+        <Dialog title={t("notices.title")} closeLabel={t("notices.read")} onClose={close}>
+          {notices.map((notice) => (
+            <NoticeBanner key={notice.key} notice={notice} />
+          ))}
+        </Dialog>
+      )}
+    </View>
+  );
+};

@@ -1,0 +1,51 @@
+import type { Entry } from "@athlete-monitor/domain/api/wellness";
+import { needsSomeoneToTalkTo } from "@athlete-monitor/domain/concerns";
+import { useTranslation } from "react-i18next";
+import { NoticeBanner } from "../../../../components/athletePrompts/noticeBanner";
+import { useReplyNotice, useStatusNotices } from "../../../../components/athletePrompts/notices";
+import { Card } from "../../../../components/card/card";
+import { Heading, Text } from "../../../../components/text/text";
+import { useTeam } from "../../../../state/useSignedIn";
+import { useReplies } from "../../useReplies";
+import { useResultStyles } from "./resultStyles";
+
+const SomeoneToTalkTo = () => {
+  const { t } = useTranslation();
+  const styles = useResultStyles();
+  const { contact } = useTeam();
+  return (
+    <Card style={styles.contact}>
+      <Heading>{t("result.talk")}</Heading>
+      <Text kind="strong" selectable>
+        {contact ?? t("result.talkToAnAdult")}
+      </Text>
+      <Text kind="quiet">{t("result.notForEmergencies")}</Text>
+    </Card>
+  );
+};
+
+interface TeamNoticesProps {
+  entry: Entry;
+}
+
+/** What the athlete hears back: whom to contact, staff's replies, and their status. */
+export const TeamNotices = ({ entry }: TeamNoticesProps) => {
+  const { replies, unread, markRead } = useReplies();
+  const noticeOf = useReplyNotice();
+  const { current, planned } = useStatusNotices();
+  return (
+    <>
+      {needsSomeoneToTalkTo(entry) && <SomeoneToTalkTo />}
+      {replies.map((reply) => (
+        <NoticeBanner
+          key={reply.date}
+          notice={noticeOf(reply)}
+          onRead={unread.includes(reply) ? () => markRead([reply]) : undefined}
+        />
+      ))}
+      {[...current, ...planned].map((notice) => (
+        <NoticeBanner key={notice.key} notice={notice} />
+      ))}
+    </>
+  );
+};

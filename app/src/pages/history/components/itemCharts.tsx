@@ -1,0 +1,48 @@
+import type { CalendarDate } from "@athlete-monitor/domain/calendar";
+import { SLEEP_HOURS } from "@athlete-monitor/domain/sleepHours";
+import { SCORE_RANGE, WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
+import { useTranslation } from "react-i18next";
+import { Card } from "../../../components/card/card";
+import type { Band } from "../../../components/dayChart/dayBand";
+import { DayChart } from "../../../components/dayChart/dayChart";
+import { valuesByDay } from "../../../components/dayChart/figureChart";
+import { Heading, Text } from "../../../components/text/text";
+import { useFreeDay } from "../../../state/useFreeDay";
+import { useRecords } from "../../../state/useRecords";
+import { useTheme } from "../../../themes/useTheme";
+
+const ITEM_HEIGHT = 44;
+const HOURS_HEIGHT = 72;
+
+interface ItemChartsProps {
+  dates: CalendarDate[];
+}
+
+/** A small line for each answer, all read out for one day. */
+export const ItemCharts = ({ dates }: ItemChartsProps) => {
+  const { t } = useTranslation();
+  const { highlight: color } = useTheme();
+  const { entries } = useRecords();
+  const freeDayOn = useFreeDay();
+
+  const bands = [...WELLNESS_ITEMS, "sleepHours" as const].map((field): Band => {
+    const isHours = field === "sleepHours";
+    const { min, max } = isHours ? SLEEP_HOURS : SCORE_RANGE;
+    const name = isHours ? t("checkIn.sleepHours") : t(`items.${field}.name`);
+    const values = valuesByDay(dates, entries, (entry) => entry[field], freeDayOn);
+    return {
+      series: [{ ...values, name, color, shape: "line" }],
+      ticks: [min, max],
+      height: isHours ? HOURS_HEIGHT : ITEM_HEIGHT,
+      isUndated: !isHours,
+    };
+  });
+
+  return (
+    <Card>
+      <Heading>{t("history.items")}</Heading>
+      <DayChart label={t("history.items")} dates={dates} bands={bands} />
+      <Text kind="quiet">{t("history.scale")}</Text>
+    </Card>
+  );
+};
