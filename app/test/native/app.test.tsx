@@ -155,6 +155,34 @@ test("reminders move when the phone changes zone", async () => {
   await expectReminders(["2026-03-09T06:00", "2026-03-10T06:00"]);
 });
 
+test("reminders follow a new time, a day off, a break and an absence as each arrives", async () => {
+  const { act, disk, expectReminders } = await launch("2026-03-09T05:00:00Z");
+  await expectReminders(["2026-03-09T08:00", "2026-03-10T08:00"]);
+  const { store } = require("../../src/state/store");
+  const { refreshMe, signedInAtom } = require("../../src/state/signedIn");
+  const signedIn = store.get(signedInAtom);
+  const week = { reminderTime: "06:45", cutOffTime: "07:30", daysOff: [3] };
+  const team = {
+    ...signedIn.me.team,
+    ...week,
+    weeks: [{ ...week, from: "2026-03-10" }],
+    breaks: [{ from: "2026-03-12", to: "2026-03-13" }],
+  };
+  const away = { status: "away", from: "2026-03-10", until: "2026-03-14", note: null };
+  const answers = {
+    me: { ...signedIn.me, team },
+    metrics: { days: [], statuses: [away], since: "2026-03-09" },
+    ownLoads: { loads: [] },
+  };
+  jest.spyOn(signedIn.client, "call").mockImplementation(async (name) => answers[name]);
+
+  await act(() => refreshMe());
+  await expectReminders(["2026-03-09T08:00", "2026-03-10T06:45", "2026-03-14T06:45"]);
+  await act(() => signedIn.downloadRecords());
+  await expectReminders(["2026-03-09T08:00", "2026-03-15T06:45"]);
+  expect(JSON.parse(await disk.read("account")).data.me.team).toEqual(team);
+});
+
 test("a tap on the reminder opens the check-in", async () => {
   const { screen, fire, act, notifee } = await launch("2026-03-09T08:00:30Z");
   await fire.press(await screen.findByText("History"));

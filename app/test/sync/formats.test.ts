@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
 import { readFormat } from "../../src/storage/format";
+import { accountFormat } from "../../src/storage/formats/account";
 import { draftFormat } from "../../src/storage/formats/draft";
 import { outboxFormat } from "../../src/storage/formats/outbox";
 import { recordsFormat } from "../../src/storage/formats/records";
@@ -65,6 +66,22 @@ test("a version 1 draft keeps its text, and has no hours where they were untouch
     kind: "whole",
     value: null,
   });
+});
+
+test("a version 1 account has the usual week, or still no team", () => {
+  const user = { id: "1", email: "a@example.test", displayName: "Ana" };
+  const team = { id: "2", name: "U18", sport: "Football", timezone: "Europe/London" };
+  const read = (stored: object | null) =>
+    readFormat(accountFormat, {
+      version: 1,
+      data: { serverUrl: "", me: { user, team: stored, role: null, canResetPassword: false } },
+    });
+  expect(read(team)).toMatchObject({
+    value: {
+      me: { team: { ...team, reminderTime: "08:00", weeks: [], breaks: [], contact: null } },
+    },
+  });
+  expect(read(null)).toMatchObject({ value: { me: { team: null } } });
 });
 
 test("version 1 records keep their entries, and call none seen", () => {

@@ -1,0 +1,259 @@
+import { addDays } from "@athlete-monitor/domain/calendar";
+import { expect, test } from "vitest";
+import { cardOf } from "../server/test/support/records";
+import { accessFaults } from "./support/axe";
+import { answer, answersOf, checkIn, places, sliderScores } from "./support/checkIn";
+import { SMALL_PHONE, type Phone } from "./support/phone";
+import { useClub } from "./support/useClub";
+import { MONDAY, type Club } from "./support/world";
+
+const openClub = useClub();
+
+const USUAL = [4, 4, 4, 3, 3];
+const PHYSIO = "See the physio at 08:30";
+const LONG = "Ice it tonight, skip the sprints, and find me before the warm-up. ".repeat(4).trim();
+
+const day = (days: number) => addDays(MONDAY, days);
+const morningOf = (club: Club, days: number, time = "07:00") =>
+  club.travelTo(`${day(days)}T${time}:00Z`);
+const save = (club: Club, days: number, more = {}) =>
+  club.athlete.ok("PUT", `/wellness/${day(days)}`, answersOf(USUAL, more));
+const reply = async ({ coach, athlete }: Club, text: string) => {
+  const { version } = await cardOf(coach, athlete);
+  await coach.ok("POST", `/athletes/${athlete.id}/seen`, { version, reply: text });
+};
+const setStatus = ({ coach, athlete }: Club, status: object) =>
+  coach.ok("PUT", `/athletes/${athlete.id}/status`, status);
+const changeTeam = ({ coach, team }: Club, change: object) =>
+  coach.ok("PATCH", `/teams/${team.id}`, change);
+
+const reopenOffline = async (phone: Phone) => {
+  await phone.goOffline();
+  await phone.restart();
+};
+const openOn = async (club: Club, phone: Phone, days: number, time?: string) => {
+  await phone.kill();
+  await morningOf(club, days, time);
+  await phone.launch();
+  await sliderScores(phone);
+};
+
+test("a reply shows live on the result, on the next form while unread, and in History, offline too", async () => {
+  const club = await openClub();
+  const phone = await club.openPhone({ as: club.athlete });
+  await checkIn(phone, USUAL);
+  await phone.sees("Sent to staff");
+  await reply(club, PHYSIO);
+  await phone.sees("Reply from Coach");
+  await phone.sees(PHYSIO);
+  expect(await accessFaults(phone.page)).toEqual([]);
+
+  await phone.goOffline();
+  await openOn(club, phone, 1);
+  await phone.sees(PHYSIO);
+  await checkIn(phone, USUAL);
+  await phone.sees(/To your check-in of Mon,? 9 Mar/);
+  await phone.button("Got it").waitFor({ state: "hidden" });
+
+  await openOn(club, phone, 2);
+  expect(await phone.text(PHYSIO).count()).toBe(0);
+  await phone.tab("History").tap();
+  await phone.sees("Reply from Coach");
+  await phone.sees(PHYSIO);
+});
+
+test("a reply that was read stays through an edit and is not shown again, unless staff change it", async () => {
+  const club = await openClub();
+  await save(club, 0);
+  await reply(club, PHYSIO);
+  const phone = await club.openPhone({ as: club.athlete });
+  await phone.button("Got it").tap();
+  await phone.button("Got it").waitFor({ state: "hidden" });
+  await phone.goOffline();
+  await phone.button("Edit").tap();
+  await checkIn(phone, [2]);
+  await phone.sees(PHYSIO);
+  await phone.goOnline();
+  await phone.sees("Sent to staff");
+
+  await openOn(club, phone, 1);
+  expect(await phone.text(PHYSIO).count()).toBe(0);
+  await reply(club, "Make that 09:00");
+  await phone.sees("Make that 09:00");
+});
+
+test("a reply to yesterday reaches an athlete who has already answered today", async () => {
+  const club = await openClub();
+  await save(club, 0);
+  await morningOf(club, 1);
+  const phone = await club.openPhone({ as: club.athlete });
+  await sliderScores(phone);
+  await phone.goOffline();
+  await checkIn(phone, USUAL);
+  await reply(club, PHYSIO);
+  await phone.goOnline();
+  await phone.sees(/To your check-in of Mon,? 9 Mar/);
+  await phone.button("Got it").waitFor();
+});
+
+test("a new sign-in is not shown the replies that earlier forms showed", async () => {
+  const club = await openClub();
+  for (const days of [0, 1]) {
+    await morningOf(club, days);
+    await save(club, days);
+    await reply(club, `Reply ${days}`);
+  }
+  await morningOf(club, 2);
+  const phone = await club.openPhone({ as: club.athlete });
+  await phone.button(/Reply 1/).tap();
+  expect(await phone.page.getByRole("dialog").textContent()).not.toContain("Reply 0");
+});
+
+test.each([
+  { locale: "en-GB", hours: "7 hours", submit: "Submit" },
+  { locale: "pt-BR", hours: "7 horas", submit: "Enviar" },
+])(
+  "with a long reply and a status, $locale is still seven taps with no scrolling",
+  async (words) => {
+    const club = await openClub();
+    await save(club, 0);
+    await reply(club, LONG);
+    await setStatus(club, { status: "modified", until: day(4), note: "No sprints" });
+    await morningOf(club, 1, "08:30");
+    const phone = await club.openPhone({ as: club.athlete, locale: words.locale });
+    const overflow = await phone.text(LONG).evaluate((line) => {
+      const scroller = line.closest("[tabindex='0']:not(button)")!;
+      return scroller.scrollHeight - scroller.clientHeight;
+    });
+    expect(overflow).toBe(0);
+    expect(await accessFaults(phone.page)).toEqual([]);
+
+    const tracks = await phone.page.getByTestId(/-track$/).all();
+    const targets = [...tracks, phone.button(words.hours), phone.button(words.submit)];
+    const boxes = await Promise.all(targets.map((target) => target.boundingBox()));
+    expect(boxes).toHaveLength(7);
+    for (const box of boxes) {
+      await phone.page.touchscreen.tap(box!.x + box!.width / 2, box!.y + box!.height / 2);
+    }
+    await phone.sees(/^(Today's total|Total de hoje)$/);
+    await phone.sees(LONG);
+  },
+);
+
+test.each([{}, { viewport: SMALL_PHONE, textScale: 2 }])(
+  "a reply, a status and a break that arrive move no slider, and open in full (%o)",
+  async (options) => {
+    const club = await openClub();
+    await save(club, 0);
+    await morningOf(club, 1);
+    const phone = await club.openPhone({ as: club.athlete, ...options });
+    await answer(phone, [2]);
+    const before = await places(phone);
+    await reply(club, LONG);
+    await setStatus(club, { status: "out", note: "Until the scan" });
+    await changeTeam(club, { addBreak: { from: day(1), to: day(2) } });
+    const line = phone.button(/Reply from Coach · Out of training · Team break/);
+    await line.waitFor();
+    expect((await places(phone)).slice(1)).toEqual(before);
+
+    await line.tap();
+    const dialog = phone.page.getByRole("dialog");
+    await dialog.getByText(LONG).waitFor();
+    await dialog.getByText("Until the scan").waitFor();
+    expect(await accessFaults(phone.page)).toEqual([]);
+    await phone.button("Got it").tap();
+    await dialog.waitFor({ state: "detached" });
+    expect(await sliderScores(phone)).toEqual([2, 0, 0, 0, 0]);
+  },
+);
+
+test("the status, its last day and its note show offline, and end by themselves", async () => {
+  const club = await openClub();
+  const phone = await club.openPhone({ as: club.athlete });
+  await setStatus(club, { status: "away", from: day(7), until: day(8) });
+  await setStatus(club, { status: "modified", until: day(1), note: "No sprints" });
+  await phone.sees(/Modified training until Tue,? 10 Mar/);
+  await reopenOffline(phone);
+  await checkIn(phone, USUAL);
+  await phone.sees("No sprints");
+  await phone.sees(/Away from Mon,? 16 Mar until Tue,? 17 Mar/);
+  await openOn(club, phone, 2);
+  expect(await phone.text("Modified").count()).toBe(0);
+});
+
+test("the offer and the banner follow the team's time, and a free day asks for nothing", async () => {
+  const club = await openClub();
+  const phone = await club.openPhone({ as: club.athlete });
+  await checkIn(phone, USUAL);
+  await changeTeam(club, { reminderTime: "06:45", daysOff: [3] });
+  await setStatus(club, { status: "away", from: day(3), until: day(3) });
+  await phone.sees("Get a reminder at 06:45?");
+  await phone.sees("Away from");
+  await phone.button("No thanks").tap();
+  await phone.losesSightOf("Get a reminder");
+
+  await openOn(club, phone, 1, "06:50");
+  await phone.sees("Today's check-in is waiting");
+  for (const [days, why] of [
+    [2, "Day off"],
+    [3, "Away until"],
+  ] as const) {
+    await openOn(club, phone, days, "09:00");
+    await phone.sees(why);
+    await phone.sees("Check in only if you feel like it.");
+    await phone.tab("History").tap();
+    await phone.sees("Last 28 days");
+    expect(await phone.text("check-in is waiting").count()).toBe(0);
+  }
+  await phone.tab("Check-in").tap();
+  await checkIn(phone, USUAL);
+  await phone.sees("Sent to staff");
+});
+
+test("the result says what moved, and History counts expected days from joining", async () => {
+  const club = await openClub();
+  await changeTeam(club, { daysOff: [7] });
+  for (const days of [0, 1, 2, 3, 4, 5, 7, 8, 10, 11, 12]) {
+    await morningOf(club, days);
+    await save(club, days, { sleepHours: days < 8 ? 9 : 6 });
+  }
+  await morningOf(club, 14);
+  const phone = await club.openPhone({ as: club.athlete });
+  await checkIn(phone, [4, 4, 2, 3, 3]);
+  await phone.sees("Muscle soreness moved most: “Sore” today, usually “Barely”.");
+  await phone.sees("You slept 6.4 h a night in the last 7 days, and 9 h the week before.");
+  await phone.sees("Usual 18");
+  expect(
+    await phone.page.getByRole("img", { name: /^Last 7 days/ }).getAttribute("aria-label"),
+  ).toBe("Last 7 days: Tue 18, Wed none, Thu 18, Fri 18, Sat 18, Sun off, Mon 16");
+  expect(await phone.text("Someone to talk to").count()).toBe(0);
+
+  await phone.tab("History").tap();
+  await phone.sees("Check-ins since 9 Mar");
+  await phone.sees("12 of 13");
+  const history = phone.page.getByRole("main").filter({ hasText: "Each answer" });
+  expect(await history.getByText(/usual/i).count()).toBe(1);
+  expect(await history.getByText("No check-in").count()).toBe(1);
+  expect(await history.getByText("Day off").count()).toBe(2);
+  const items = phone.page.getByRole("slider", { name: "Each answer" });
+  expect(await items.getAttribute("aria-valuetext")).toContain("Muscle soreness 2; Stress 3");
+  expect(await accessFaults(phone.page)).toEqual([]);
+});
+
+test("a request to talk or the lowest mood shows whom to contact, offline too", async () => {
+  const club = await openClub();
+  const phone = await club.openPhone({ as: club.athlete });
+  await checkIn(phone, [3, 3, 3, 3, 1]);
+  await phone.sees("Speak to a coach or another trusted adult.");
+  const contact = "Jo, our welfare officer: 07700 900123";
+  await changeTeam(club, { contact });
+  await phone.sees(contact);
+
+  await phone.goOffline();
+  await openOn(club, phone, 1);
+  await phone.button("I'd like to talk").tap();
+  await checkIn(phone, USUAL);
+  await phone.sees(contact);
+  await phone.sees("Staff may not see your check-in at once. This app is not for emergencies.");
+  expect(await accessFaults(phone.page)).toEqual([]);
+});
