@@ -1,6 +1,18 @@
-import type { CalendarDate } from "./calendar";
+import { addDays, type CalendarDate } from "./calendar";
 import type { Reminded } from "./reminders";
-import { freeDayOn, type FreeDay } from "./teamWeek";
+import { dateIn } from "./teamDay";
+import { cutOffOn, freeDayOn, type FreeDay, type TeamCalendar } from "./teamWeek";
+
+/** The day of joining counts if that was before its cut-off. The day of a deletion never does. */
+export const firstExpectedDay = (
+  team: TeamCalendar,
+  roleSince: number,
+  dataDeletedAt: number | null,
+): CalendarDate => {
+  const date = dateIn(team.timezone, Math.max(roleSince, dataDeletedAt ?? 0));
+  const isDeletedThen = dataDeletedAt !== null && dateIn(team.timezone, dataDeletedAt) === date;
+  return roleSince < cutOffOn(team, date) && !isDeletedThen ? date : addDays(date, 1);
+};
 
 export type DayOutcome = "checkedIn" | "missed" | FreeDay;
 

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { attendanceOf, outcomeOn } from "../src/attendance";
+import { attendanceOf, firstExpectedDay, outcomeOn } from "../src/attendance";
 import { addDays, datesEnding } from "../src/calendar";
 import { USUAL_WEEK } from "../src/teamWeek";
 import { movedAnswerOf, sleepChangeOf } from "../src/trends";
@@ -47,6 +47,17 @@ test.each([
     hours.map((sleepHours, index) => day(from + 3 * index, { sleepHours }));
   const entries = [...nights(thisWeek, 0), ...nights(lastWeek, 7), day(14, { sleepHours: 0 })];
   expect(sleepChangeOf(TODAY, entries)).toEqual(change);
+});
+
+test.each([
+  ["2026-03-09T11:59Z", null, "2026-03-09"],
+  ["2026-03-09T12:00Z", null, "2026-03-10"],
+  ["2026-03-09T07:00Z", "2026-03-12T07:00Z", "2026-03-13"],
+  ["2026-03-09T07:00Z", "2026-03-02T07:00Z", "2026-03-09"],
+])("joining at %s, with a deletion at %s, counts from %s", (joined, deleted, since) => {
+  const team = { timezone: "Europe/London", weeks: [], breaks: [] };
+  const deletedAt = deleted === null ? null : Date.parse(deleted);
+  expect(firstExpectedDay(team, Date.parse(joined), deletedAt)).toBe(since);
 });
 
 test("days count from joining, and neither a free day nor today is missed", () => {

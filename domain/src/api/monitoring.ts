@@ -88,7 +88,7 @@ export const metricsAnswer = z.object({
   flags: z.array(flagSchema),
   /** Every period that reaches `from` or later, planned ones too. */
   statuses: z.array(statusPeriodSchema),
-  /** The day from which their check-ins count: when they last joined, or had their data deleted. */
+  /** The first day that can count as missed since they last joined, or had their data deleted. */
   since: z.string(),
 });
 export type Metrics = z.infer<typeof metricsAnswer>;

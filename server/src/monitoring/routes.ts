@@ -1,3 +1,4 @@
+import { firstExpectedDay } from "@athlete-monitor/domain/attendance";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import type { Routes } from "../access/serveCalls";
 import type { Context } from "../context/context";
@@ -27,7 +28,7 @@ export const monitoringRoutes = ({ db, now }: Context) =>
         readHistory(db, athlete, from, last),
         countUnrated(db, athlete, last),
       ]);
-      const since = dateIn(member.team.timezone, Math.max(roleSince, dataDeletedAt ?? 0));
+      const since = firstExpectedDay(member.team, roleSince, dataDeletedAt);
       return { displayName, since, unrated: unrated.get(athlete.athleteId) ?? 0, ...history };
     },
   }) satisfies Routes;

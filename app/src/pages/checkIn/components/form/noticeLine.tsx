@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { NoticeBanner } from "../../../../components/athletePrompts/noticeBanner";
+import { NoticeCard } from "../../../../components/athletePrompts/noticeCard";
 import {
   useReplyNotice,
   useStatusNotices,
@@ -80,7 +80,7 @@ export const NoticeLine = () => {
       {isOpen && (
         <Dialog title={t("notices.title")} closeLabel={t("notices.read")} onClose={close}>
           {notices.map((notice) => (
-            <NoticeBanner key={notice.key} notice={notice} />
+            <NoticeCard key={notice.key} notice={notice} />
           ))}
         </Dialog>
       )}

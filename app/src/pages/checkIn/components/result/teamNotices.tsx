@@ -1,7 +1,7 @@
 import type { Entry } from "@athlete-monitor/domain/api/wellness";
 import { needsSomeoneToTalkTo } from "@athlete-monitor/domain/concerns";
 import { useTranslation } from "react-i18next";
-import { NoticeBanner } from "../../../../components/athletePrompts/noticeBanner";
+import { NoticeCard } from "../../../../components/athletePrompts/noticeCard";
 import { useReplyNotice, useStatusNotices } from "../../../../components/athletePrompts/notices";
 import { Card } from "../../../../components/card/card";
 import { Heading, Text } from "../../../../components/text/text";
@@ -37,14 +37,14 @@ export const TeamNotices = ({ entry }: TeamNoticesProps) => {
     <>
       {needsSomeoneToTalkTo(entry) && <SomeoneToTalkTo />}
       {replies.map((reply) => (
-        <NoticeBanner
+        <NoticeCard
           key={reply.date}
           notice={noticeOf(reply)}
           onRead={unread.includes(reply) ? () => markRead([reply]) : undefined}
         />
       ))}
       {[...current, ...planned].map((notice) => (
-        <NoticeBanner key={notice.key} notice={notice} />
+        <NoticeCard key={notice.key} notice={notice} />
       ))}
     </>
   );
