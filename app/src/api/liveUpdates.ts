@@ -14,6 +14,8 @@ interface LiveOptions {
   accessToken: () => Promise<string>;
   /** Something changed on the server: only these athletes' records, when they are named. */
   onChanged: (athleteIds?: string[]) => void;
+  /** The team's name, zone, week or contact line changed. */
+  onTeamChanged: () => void;
   /** There is no stream, or it has just come back: anything may have been missed. */
   onOutOfTouch: () => void;
   onConnected: () => void;
@@ -22,7 +24,7 @@ interface LiveOptions {
 
 /** Follows `/stream`. While it is down, polls every 5 s and tries it again each time. */
 export const followLiveUpdates = (options: LiveOptions) => {
-  let source: EventSource<"changed" | "heartbeat"> | undefined;
+  let source: EventSource<"changed" | "team" | "heartbeat"> | undefined;
   let attempt = 0;
   let triedAt = 0;
   let heardAt: number | null = null;
@@ -61,6 +63,10 @@ export const followLiveUpdates = (options: LiveOptions) => {
     source.addEventListener("changed", ({ data }) =>
       hear(changedEvent.safeParse(parseJson(data ?? "")).data ?? {}),
     );
+    source.addEventListener("team", () => {
+      hear();
+      options.onTeamChanged();
+    });
     source.addEventListener("heartbeat", () => hear());
     source.addEventListener("error", drop);
   };

@@ -41,8 +41,10 @@ const describeIssue = (t: TFunction, issue: z.core.$ZodIssue, typed: unknown): s
     case "invalid_type":
       return t(["int", "number"].includes(issue.expected) ? "input.wholeNumber" : "input.invalid");
     case "custom":
+      if (issue.params?.problem === "time") return t("input.time");
       if (issue.params?.problem === "address") return t("input.address");
       if (issue.params?.problem === "insecureAddress") return t("input.insecureAddress");
+      if (issue.params?.problem === "endsEarly") return t("input.endsEarly");
       return t("input.invalid");
     default:
       return t("input.invalid");

@@ -18,6 +18,8 @@ const createFormats = (locale: string) => {
 
   return {
     locale,
+    /** "Monday" */
+    longWeekday: dateFormat({ weekday: "long" }),
     /** "Mon" */
     weekday: dateFormat({ weekday: "short" }),
     /** "9 Mar" */

@@ -7,6 +7,7 @@ export const ERROR_STATUS = {
   invalid_link: 400,
   wrong_password: 400,
   name_mismatch: 400,
+  reminder_after_cut_off: 400,
   unauthorized: 401,
   wrong_credentials: 401,
   forbidden: 403,

@@ -20,9 +20,11 @@ const weekAfter = (before: Team, change: TeamChange) => {
     daysOff = before.daysOff,
   } = change;
   if (reminderTime >= cutOffTime) {
-    throw change.reminderTime
-      ? invalidField("reminderTime", `must be before the cut-off, ${cutOffTime}`)
-      : invalidField("cutOffTime", `must be after the reminder, ${reminderTime}`);
+    throw new Refusal(
+      "reminder_after_cut_off",
+      `The reminder, ${reminderTime}, must be before the cut-off, ${cutOffTime}`,
+      change.reminderTime ? "reminderTime" : "cutOffTime",
+    );
   }
   return { reminderTime, cutOffTime, daysOff };
 };

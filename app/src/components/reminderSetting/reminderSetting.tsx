@@ -1,21 +1,45 @@
+import { isStaff } from "@athlete-monitor/domain/roles";
+import { weekOn } from "@athlete-monitor/domain/teamWeek";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { askForPermission, permissionAtom } from "../../state/notifications";
+import { useSignedIn, useTeam } from "../../state/useSignedIn";
+import { useToday } from "../../state/useToday";
 import { Button } from "../button/button";
 import { Card } from "../card/card";
 import { Heading, Text } from "../text/text";
 
+const AthleteNotifications = () => {
+  const { t } = useTranslation();
+  const team = useTeam();
+  const time = weekOn(team, useToday()).reminderTime;
+  return (
+    <>
+      <Text kind="quiet">{t("notifications.athlete", { time })}</Text>
+      {team.reminderTime !== time && (
+        <Text kind="quiet">{t("notifications.newTime", { time: team.reminderTime })}</Text>
+      )}
+    </>
+  );
+};
+
 export const ReminderSetting = () => {
   const { t } = useTranslation();
+  const { role } = useSignedIn().me;
   const permission = useAtomValue(permissionAtom);
   if (!permission) return null;
   return (
     <>
-      <Heading>{t("reminder.setting")}</Heading>
+      <Heading>{t("notifications.title")}</Heading>
       <Card>
-        <Text>{t(`reminder.${permission}`)}</Text>
+        <Text>{t(`notifications.${permission}`)}</Text>
+        {isStaff(role) ? (
+          <Text kind="quiet">{t("notifications.staff")}</Text>
+        ) : (
+          <AthleteNotifications />
+        )}
         {permission === "undecided" && (
-          <Button kind="outlined" label={t("reminder.accept")} onPress={askForPermission} />
+          <Button kind="outlined" label={t("notifications.turnOn")} onPress={askForPermission} />
         )}
       </Card>
     </>

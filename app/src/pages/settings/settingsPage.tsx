@@ -1,11 +1,8 @@
 import { LANGUAGES } from "@athlete-monitor/domain/languages";
 import { isStaff } from "@athlete-monitor/domain/roles";
-import { useNavigation } from "@react-navigation/native";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { CheckList } from "../../components/list/checkList";
-import { Row } from "../../components/list/row";
-import { Section } from "../../components/list/section";
 import { Page } from "../../components/page/page";
 import { ReminderSetting } from "../../components/reminderSetting/reminderSetting";
 import { SignOutButton } from "../../components/signOut/signOutButton";
@@ -14,30 +11,23 @@ import { useSignedIn } from "../../state/useSignedIn";
 import { DeletionSection } from "./components/deletionSection";
 import { ExportSection } from "./components/exportSection";
 import { ProfileSection } from "./components/profileSection";
+import { BreaksSection } from "./team/breaksSection";
+import { ContactRequest } from "./team/contactRequest";
+import { TeamSection } from "./team/teamSection";
+import { WeekSection } from "./team/weekSection";
 
 const SettingsPage = () => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { team, role } = useSignedIn().me;
   const chosen = useAtomValue(preferences.atom);
   return (
     <Page title={t("tabs.settings")} hasBack={!team}>
+      {isStaff(role) && <ContactRequest />}
       <ProfileSection />
-      {team && role && (
-        <Section title={t("settings.team")}>
-          <Row
-            title={team.name}
-            detail={`${team.sport} · ${team.timezone}`}
-            value={t(`roles.${role}`)}
-          />
-          {isStaff(role) ? (
-            <Row title={t("roster.title")} onPress={() => navigation.navigate("Roster")} />
-          ) : (
-            <Row title={t("settings.ratings")} onPress={() => navigation.navigate("RateSession")} />
-          )}
-        </Section>
-      )}
-      {role === "athlete" && <ReminderSetting />}
+      {role && <TeamSection role={role} />}
+      {isStaff(role) && <WeekSection />}
+      {isStaff(role) && <BreaksSection />}
+      {team && <ReminderSetting />}
       {isStaff(role) && <ExportSection />}
       <CheckList
         title={t("settings.theme")}

@@ -5,9 +5,9 @@ import { ErrorBanner } from "../../components/banner/errorBanner";
 import { Button } from "../../components/button/button";
 import { FormField } from "../../components/form/formField";
 import { Page } from "../../components/page/page";
+import { TeamFields } from "../../components/teamFields/teamFields";
 import { TopTabs } from "../../components/topTabs/topTabs";
 import type { ScreenProps } from "../../helpers/routes";
-import { TeamFields } from "./components/teamFields";
 import { useJoinForm, useTeamForm } from "./useTeamForms";
 
 const TABS = ["join", "create"] as const;

@@ -1,14 +1,17 @@
+import type { Team } from "@athlete-monitor/domain/api/teams";
 import { timeZoneNames } from "@athlete-monitor/domain/teamDay";
 import { useMemo } from "react";
-import { useController } from "react-hook-form";
+import { useController, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { FormField } from "../../../components/form/formField";
-import { Select } from "../../../components/select/select";
-import { Text } from "../../../components/text/text";
-import type { useTeamForm } from "../useTeamForms";
+import { FormField } from "../form/formField";
+import { Select } from "../select/select";
+import { Text } from "../text/text";
 
 interface TeamFieldsProps {
-  form: ReturnType<typeof useTeamForm>;
+  form: Pick<
+    UseFormReturn<Pick<Team, "name" | "sport" | "timezone">, unknown>,
+    "control" | "setFocus"
+  >;
 }
 
 export const TeamFields = ({ form: { control, setFocus } }: TeamFieldsProps) => {

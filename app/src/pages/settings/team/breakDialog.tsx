@@ -1,0 +1,64 @@
+import { breakField } from "@athlete-monitor/domain/api/teams";
+import type { CalendarDate } from "@athlete-monitor/domain/calendar";
+import { useState } from "react";
+import { useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { useCheckedForm } from "../../../components/form/useCheckedForm";
+import { useToday } from "../../../state/useToday";
+import { DateField } from "../../sessions/sessionForm/components/dateField";
+import { FormDialog } from "../components/formDialog";
+import { useChangeTeam } from "./useChangeTeam";
+
+interface BreakDialogProps {
+  onClose: () => void;
+}
+
+export const BreakDialog = ({ onClose }: BreakDialogProps) => {
+  const { t } = useTranslation();
+  const today = useToday();
+  const changeTeam = useChangeTeam();
+  const [hasLastDay, setHasLastDay] = useState(false);
+  const form = useCheckedForm({
+    schema: breakField,
+    defaultValues: { from: today, to: today },
+    save: async (addBreak) => {
+      await changeTeam({ addBreak });
+      onClose();
+    },
+  });
+  const first = useController({ control: form.control, name: "from", rules: { deps: "to" } });
+  const last = useController({ control: form.control, name: "to" });
+
+  const changeFirst = (date: CalendarDate) => {
+    // Until a last day is chosen it follows, so that a phone's picker opens in the right month.
+    if (!hasLastDay) form.setValue("to", date);
+    first.field.onChange(date);
+  };
+  const changeLast = (date: CalendarDate) => {
+    setHasLastDay(true);
+    last.field.onChange(date);
+  };
+
+  return (
+    <FormDialog
+      title={t("breaks.add")}
+      message={t("breaks.message")}
+      label={t("settings.save")}
+      form={form}
+      onClose={onClose}
+    >
+      <DateField
+        label={t("breaks.first")}
+        value={first.field.value}
+        error={first.fieldState.error?.message}
+        onChange={changeFirst}
+      />
+      <DateField
+        label={t("breaks.last")}
+        value={last.field.value}
+        error={last.fieldState.error?.message}
+        onChange={changeLast}
+      />
+    </FormDialog>
+  );
+};
