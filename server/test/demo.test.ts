@@ -1,6 +1,7 @@
 import { FLAG_KINDS } from "@athlete-monitor/domain/flags/kinds";
 import type { Dashboard } from "@athlete-monitor/domain/api/monitoring";
 import { RISK_BANDS } from "@athlete-monitor/domain/load";
+import { STATUSES } from "@athlete-monitor/domain/statuses";
 import { expect, onTestFinished, test } from "vitest";
 import { DEMO_PASSWORD } from "../src/demo/demoUser";
 import { generateSquad } from "../src/demo/generate";
@@ -10,30 +11,41 @@ import { startTestServer } from "./support/testServer";
 test.each([
   ["just after midnight", "2026-10-24T23:05:00Z"],
   ["in the evening", "2027-02-03T21:00:00Z"],
-])("the demo squad shows every flag, every band and a rating to do, %s", async (_, at) => {
-  const { app, setClock, inject, close } = await startTestServer();
-  onTestFinished(close);
-  const moveClock = (instant: number) => setClock(new Date(instant).toISOString());
-  const signIns = await generateSquad(app, moveClock, "Europe/London", Date.parse(at));
-  setClock(at);
-  const [coach, , athlete] = await Promise.all(
-    signIns.map(async ({ email }) => {
-      const { body } = await inject("POST", "/auth/login", {
-        body: { email, password: DEMO_PASSWORD },
-      });
-      return new Person(inject, body);
-    }),
-  );
+])(
+  "the demo squad shows every flag, band and status, a reply and a rating to do, %s",
+  async (_, at) => {
+    const { app, setClock, inject, close } = await startTestServer();
+    onTestFinished(close);
+    const moveClock = (instant: number) => setClock(new Date(instant).toISOString());
+    const signIns = await generateSquad(app, moveClock, "Europe/London", Date.parse(at));
+    setClock(at);
+    const [coach, , athlete] = await Promise.all(
+      signIns.map(async ({ email }) => {
+        const { body } = await inject("POST", "/auth/login", {
+          body: { email, password: DEMO_PASSWORD },
+        });
+        return new Person(inject, body);
+      }),
+    );
 
-  const { cards }: Dashboard = await coach!.ok("GET", "/dashboard");
-  const unseen = cards.flatMap(({ flags }) => flags).filter(({ status }) => status === "open");
-  expect(new Set(cards.flatMap(({ flags }) => flags.map(({ kind }) => kind)))).toEqual(
-    new Set(FLAG_KINDS),
-  );
-  expect(unseen.length).toBeGreaterThanOrEqual(4);
-  expect(new Set(cards.map(({ riskBand }) => riskBand))).toEqual(new Set(RISK_BANDS));
-  expect(cards.find(({ athleteId }) => athleteId === athlete!.id)).toMatchObject({
-    wellnessTotal: null,
-    unrated: 1,
-  });
-});
+    const { cards }: Dashboard = await coach!.ok("GET", "/dashboard");
+    const unseen = cards.flatMap(({ flags }) => flags).filter(({ status }) => status === "open");
+    expect(new Set(cards.flatMap(({ flags }) => flags.map(({ kind }) => kind)))).toEqual(
+      new Set(FLAG_KINDS),
+    );
+    expect(unseen.length).toBeGreaterThanOrEqual(4);
+    expect(new Set(cards.map(({ riskBand }) => riskBand))).toEqual(new Set(RISK_BANDS));
+    expect(cards.find(({ athleteId }) => athleteId === athlete!.id)).toMatchObject({
+      wellnessTotal: null,
+      unrated: 1,
+      freeDay: null,
+      lastCheckIn: { reply: { authorName: "Coach" } },
+    });
+    expect(new Set(cards.map(({ status }) => status))).toEqual(new Set(STATUSES));
+    expect((await coach!.ok("GET", "/me")).team).toMatchObject({
+      daysOff: [expect.any(Number)],
+      breaks: [expect.anything()],
+      contact: expect.any(String),
+    });
+  },
+);
