@@ -26,13 +26,17 @@ void restoreSignIn();
 
 const AthleteDuties = () => {
   useReminders();
-  usePushRegistration();
   const hasCheckedIn = useRecords().entries.length > 0;
   // Not at first launch, because some browsers ask the user.
   useEffect(() => {
     if (hasCheckedIn) inBackground(protectFromEviction());
   }, [hasCheckedIn]);
   return null;
+};
+
+const MemberDuties = ({ isAthlete }: { isAthlete: boolean }) => {
+  usePushRegistration();
+  return isAthlete && <AthleteDuties />;
 };
 
 interface DutiesProps {
@@ -42,7 +46,8 @@ interface DutiesProps {
 /** What runs behind the screens for a signed-in user. */
 const Duties = ({ signedIn }: DutiesProps) => {
   useKeepInSync(signedIn);
-  return signedIn.me.role === "athlete" && <AthleteDuties />;
+  const { role } = signedIn.me;
+  return role && <MemberDuties isAthlete={role === "athlete"} />;
 };
 
 const App = () => {

@@ -4,7 +4,12 @@ import { pushMessage, type PushKind, type PushMessage } from "@athlete-monitor/d
 
 declare const self: ServiceWorkerGlobalScope;
 
-const SCREENS: Record<PushKind, string> = { reminder: "/app/check-in", rating: "/app/rate" };
+const SCREENS: Record<PushKind, string> = {
+  reminder: "/app/check-in",
+  rating: "/app/rate",
+  reply: "/app/check-in",
+  attention: "/app/dashboard",
+};
 
 /** What an empty push means. A server sends one while it lacks this browser's keys. */
 const plainReminder = () => {

@@ -1,7 +1,8 @@
 import type { Language } from "./languages";
 
 /** `attention` is for staff, and the others are for an athlete. */
-export type PushKind = "reminder" | "rating" | "reply" | "attention";
+export const PUSH_KINDS = ["reminder", "rating", "reply", "attention"] as const;
+export type PushKind = (typeof PUSH_KINDS)[number];
 
 export interface PushMessage {
   kind: PushKind;

@@ -26,13 +26,20 @@ export const periodOn = <Period extends StatusPeriod>(
 
 /**
  * An athlete's periods once staff set one. One that covers today ends whatever was in force, and
- * leaves what is planned. A past or a planned one changes only its own days.
+ * leaves what is planned. A past or a planned one changes only its own days. "Available" on
+ * the very days of a planned one calls it off, so that an injury beneath it goes on.
  */
 export const withPeriod = (
   periods: readonly StatusPeriod[],
   added: StatusPeriod,
   today: CalendarDate,
 ): StatusPeriod[] => {
+  const calledOff = periods.find(
+    ({ from, until }) =>
+      added.status === "available" && from > today && from === added.from && until === added.until,
+  );
+  if (calledOff) return periods.filter((period) => period !== calledOff);
+
   const kept = periods.flatMap((period) => {
     if (covers(added, today)) {
       if (period.from > today || (period.until ?? today) < added.from) return period;

@@ -1,5 +1,5 @@
 import type { PushAddress } from "@athlete-monitor/domain/api/devices";
-import type { PushKind } from "@athlete-monitor/domain/pushMessages";
+import { PUSH_KINDS, type PushKind } from "@athlete-monitor/domain/pushMessages";
 import notifee, { EventType } from "@notifee/react-native";
 import type PushNotificationIOS from "@react-native-community/push-notification-ios";
 import { Platform } from "react-native";
@@ -33,13 +33,14 @@ export const pushAddress: (
 /** Makes the address dead, so that nothing arrives after a sign-out that the server never heard of. */
 export const endPush = async (): Promise<void> => loadApple()?.abandonPermissions();
 
-const RATING: PushKind = "rating";
-const opened = createMailbox<void>();
+const opened = createMailbox<PushKind>();
 
 // At load, because the tap that launches the app is reported before any screen exists.
 notifee.onForegroundEvent(({ type, detail }) => {
-  if (type === EventType.PRESS && detail.notification?.id === RATING) opened.post();
+  // The server sends the kind as the collapse id, which iOS makes the notification's id.
+  const kind = PUSH_KINDS.find((known) => known === detail.notification?.id);
+  if (type === EventType.PRESS && kind) opened.post(kind);
 });
 
-export const onRatingPromptOpened = (listener: () => void): (() => void) =>
+export const onPushOpened = (listener: (kind: PushKind) => void): (() => void) =>
   opened.subscribe(listener);

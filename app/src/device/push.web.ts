@@ -1,3 +1,4 @@
+import { PUSH_KINDS } from "@athlete-monitor/domain/pushMessages";
 import type * as Native from "./push";
 
 const bytesOf = (base64url: string) =>
@@ -37,9 +38,12 @@ export const endPush: typeof Native.endPush = async () => {
   await (await registration?.pushManager.getSubscription())?.unsubscribe();
 };
 
-/** The service worker tells an open page. With none open it starts the app, on Rate Session. */
-export const onRatingPromptOpened: typeof Native.onRatingPromptOpened = (listener) => {
-  const channel = new BroadcastChannel("rating-opened");
-  channel.onmessage = () => listener();
-  return () => channel.close();
+/** The service worker tells an open page. With none open it starts the app, on the kind's screen. */
+export const onPushOpened: typeof Native.onPushOpened = (listener) => {
+  const channels = PUSH_KINDS.map((kind) => {
+    const channel = new BroadcastChannel(`${kind}-opened`);
+    channel.onmessage = () => listener(kind);
+    return channel;
+  });
+  return () => channels.forEach((channel) => channel.close());
 };

@@ -4,3 +4,6 @@ export const shareText = async (message: string): Promise<"shared" | "copied" | 
   const { success } = await Share.open({ message, failOnCancel: false });
   return success ? "shared" : "dismissed";
 };
+
+/** A phone's share sheet has Copy, beside the chats that the text is bound for. */
+export const copyText = shareText;

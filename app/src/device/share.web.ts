@@ -1,5 +1,10 @@
 import type * as Native from "./share";
 
+export const copyText: typeof Native.copyText = async (message) => {
+  await navigator.clipboard.writeText(message);
+  return "copied";
+};
+
 export const shareText: typeof Native.shareText = async (message) => {
   if (typeof navigator.share === "function") {
     try {
@@ -11,6 +16,5 @@ export const shareText: typeof Native.shareText = async (message) => {
       // Some browsers offer sharing and then refuse it. The clipboard still serves there.
     }
   }
-  await navigator.clipboard.writeText(message);
-  return "copied";
+  return copyText(message);
 };

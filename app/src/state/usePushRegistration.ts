@@ -6,7 +6,7 @@ import { useEffect } from "react";
 import type { Client } from "../api/client";
 import { onWake } from "../device/connectivity";
 import { deviceTimeZone } from "../device/locale";
-import { endPush, onRatingPromptOpened, pushAddress } from "../device/push";
+import { endPush, onPushOpened, pushAddress } from "../device/push";
 import { schedulesLocally } from "../device/reminders";
 import { Refusal } from "../helpers/failures";
 import { permissionAtom } from "./notifications";
@@ -15,15 +15,14 @@ import { signedInAtom } from "./signedIn";
 import { inBackground, store } from "./store";
 import { useSignedIn } from "./useSignedIn";
 
-/** With no reminder coming from anywhere, the banner must stand in. Waking tries again. */
-const doWithoutPush = () => {
-  if (!schedulesLocally) store.set(permissionAtom, "denied");
-};
-
 /** Returns what tells the server of this device, when anything has changed since it last did. */
-const createRegistration = (client: Client, language: Language) => {
+const createRegistration = (client: Client, language: Language, isAthlete: boolean) => {
   let registered = "";
   const readServerKey = async () => (await client.call("pushKey")).publicKey;
+  // With nothing coming from anywhere, the banner must stand in. Waking tries again.
+  const doWithoutPush = () => {
+    if (!(isAthlete && schedulesLocally)) store.set(permissionAtom, "denied");
+  };
 
   return async () => {
     const address = await pushAddress(readServerKey);
@@ -41,20 +40,21 @@ const createRegistration = (client: Client, language: Language) => {
   };
 };
 
-/** Keeps the server's record of an athlete's device in step with its address, zone and language. */
+/** Keeps the server's record of a member's device in step with its address, zone and language. */
 export const usePushRegistration = (): void => {
   const navigation = useNavigation();
   const { client, me } = useSignedIn();
   const userId = me.user.id;
+  const isAthlete = me.role === "athlete";
   const { language } = useAtomValue(preferences.atom);
   const isAllowed = useAtomValue(permissionAtom) === "granted";
 
   useEffect(() => {
     if (!isAllowed) return;
-    const register = createRegistration(client, language);
+    const register = createRegistration(client, language, isAthlete);
     inBackground(register());
     return onWake(() => inBackground(register()));
-  }, [client, isAllowed, language]);
+  }, [client, isAllowed, isAthlete, language]);
 
   useEffect(
     () => () => {
@@ -63,5 +63,13 @@ export const usePushRegistration = (): void => {
     [userId],
   );
 
-  useEffect(() => onRatingPromptOpened(() => navigation.navigate("RateSession")), [navigation]);
+  useEffect(
+    () =>
+      onPushOpened((kind) => {
+        // A notification can outlast the role that it was sent to.
+        if (isAthlete && kind === "rating") return navigation.navigate("RateSession");
+        navigation.navigate("Tabs", { screen: isAthlete ? "CheckIn" : "Dashboard" }, { pop: true });
+      }),
+    [isAthlete, navigation],
+  );
 };

@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { FLAG_KINDS, type FlagKind } from "../flags/kinds";
-import { TEXT_LIMITS, instantField, openEnum, optionalText } from "./fields";
+import { TEXT_LIMITS, instantField, openEnum, optionalText, requiredText } from "./fields";
 
 /** What explains a flag. Each kind fills the fields that it needs. */
 const particularsSchema = z.object({
@@ -70,6 +70,7 @@ export const markBody = z.object({
   /** The `at` of the reply that the form showed, or null. If there is another now, the answer is 409. */
   basedOn: instantField.nullish(),
 });
+export const replyForm = z.object({ reply: requiredText(TEXT_LIMITS.reply) });
 export type MarkBody = z.infer<typeof markBody>;
 /** The caller's own, newest first. */
 export const recentRepliesAnswer = z.object({ replies: z.array(z.string()) });

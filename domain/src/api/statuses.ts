@@ -13,6 +13,15 @@ export const statusBody = z.object({
   basedOn: z.string().max(60).optional(),
 });
 
+/** A whole period, as a form holds it. */
+export const statusForm = statusBody
+  .omit({ basedOn: true })
+  .extend({ from: dateField, until: dateField.nullable() })
+  .refine(({ from, until }) => from <= (until ?? from), {
+    path: ["until"],
+    params: { problem: "endsEarly" },
+  });
+
 export const statusPeriodSchema = z.object({
   status: openEnum(STATUSES),
   from: z.string(),

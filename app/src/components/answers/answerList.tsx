@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { useFormats } from "../../locales/useFormats";
 import { wordFor } from "../../locales/wordFor";
 import { Fact } from "../card/fact";
+import { toneOfKind } from "../risk/toneOfKind";
 import { Text } from "../text/text";
 import { useAnswerListStyles } from "./answerListStyles";
 import { scoreWord } from "./scoreWord";
@@ -13,26 +14,32 @@ import { usePainText } from "./usePainText";
 interface AnswerListProps {
   /** Whatever is left out, or says nothing, gets no row. */
   answers: Partial<Answers>;
+  /** For staff: the answers that stand out. */
+  poor?: readonly string[];
 }
 
-export const AnswerList = ({ answers }: AnswerListProps) => {
+export const AnswerList = ({ answers, poor = [] }: AnswerListProps) => {
   const { t } = useTranslation();
   const formats = useFormats();
   const styles = useAnswerListStyles();
   const pain = usePainText()(answers);
   const { sleepHours, ill, canTrain, wantsToTalk, comment } = answers;
+  const shown = (answer: string, value: string) =>
+    poor.includes(answer)
+      ? { value: `${value} ${t("dashboard.poor")}`, tone: toneOfKind("low_answer") }
+      : { value };
   return (
     <View style={styles.list}>
       {WELLNESS_ITEMS.map((item) => {
         const score = answers[item];
         if (score === undefined) return null;
         const value = `${scoreWord(t, item, score)} · ${score}`;
-        return <Fact key={item} label={t(`items.${item}.name`)} value={value} />;
+        return <Fact key={item} label={t(`items.${item}.name`)} {...shown(item, value)} />;
       })}
       {sleepHours !== undefined && (
         <Fact
           label={t("checkIn.sleepHours")}
-          value={t("result.hours", { hours: formats.number(sleepHours) })}
+          {...shown("sleepHours", t("result.hours", { hours: formats.number(sleepHours) }))}
         />
       )}
       {pain && <Fact label={t("pain.label")} value={pain} />}

@@ -23,6 +23,9 @@ export const useButtonStyles = themedStyles((theme) => ({
   filled: { minHeight: 50, paddingHorizontal: 16, backgroundColor: theme.accent },
   outlined: { minHeight: 50, paddingHorizontal: 16, borderWidth: 2, borderColor: theme.accent },
   plain: { paddingHorizontal: 8 },
+  small: centred,
+  smallLabel: { color: theme.highlight, fontWeight: "700" },
+  dense: { minWidth: SIZES.pointerTarget, minHeight: SIZES.pointerTarget },
   bare: circle(SIZES.touchTarget),
   ring: { ...circle(SIZES.touchTarget), borderWidth: 2, borderColor: theme.accent },
   floating: {

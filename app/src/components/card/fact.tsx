@@ -1,19 +1,23 @@
 import { View } from "react-native";
+import { useRiskStyles, type Tone } from "../risk/riskStyles";
 import { Text } from "../text/text";
 import { useCardStyles } from "./cardStyles";
 
 interface FactProps {
   label: string;
   value: string;
+  /** Only for a value whose words say the risk. */
+  tone?: Tone;
 }
 
 /** A quiet label and its bold teal value, on one row where they fit. */
-export const Fact = ({ label, value }: FactProps) => {
+export const Fact = ({ label, value, tone }: FactProps) => {
   const styles = useCardStyles();
+  const riskStyles = useRiskStyles();
   return (
     <View accessible style={styles.factRow}>
       <Text kind="quiet">{label}</Text>
-      <Text kind="value" style={styles.factValue}>
+      <Text kind="value" style={[styles.factValue, tone && riskStyles[tone]]}>
         {value}
       </Text>
     </View>

@@ -1,11 +1,14 @@
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { linesOf } from "@athlete-monitor/domain/flags/cards";
 import { FLAG_KINDS, isAbsence, ruleOf } from "@athlete-monitor/domain/flags/kinds";
+import { weekOn } from "@athlete-monitor/domain/teamWeek";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useFormats } from "../../locales/useFormats";
 import { wordFor } from "../../locales/wordFor";
 import { preferences } from "../../state/preferences";
+import { useTeam } from "../../state/useSignedIn";
 import { useHasLargeText } from "../../themes/useTheme";
 import { RiskWord } from "../risk/riskWord";
 import { toneOfKind } from "../risk/toneOfKind";
@@ -32,14 +35,17 @@ interface FlagLinesProps {
   today: CalendarDate;
   /** For a table's row: small, and side by side where they fit. */
   isDense?: boolean;
+  /** More lines, to be laid out with these. */
+  children?: ReactNode;
 }
 
 /** Flags in words, each thing once. */
-export const FlagLines = ({ flags, today, isDense }: FlagLinesProps) => {
+export const FlagLines = ({ flags, today, isDense, children }: FlagLinesProps) => {
   const { t } = useTranslation();
   const styles = useFlagLinesStyles();
   const formats = useFormats();
   const isStacked = useHasLargeText();
+  const team = useTeam();
   const wording = { t, formats, language: preferences.get().language };
   const lines = linesOf(flags).map((line) => line.sort(byKind));
   const kind = isDense ? "caption" : "quiet";
@@ -48,7 +54,10 @@ export const FlagLines = ({ flags, today, isDense }: FlagLinesProps) => {
     const [first] = line;
     if (!first) return null;
     const state = stateOf(first, line, today);
-    const name = wordFor(FLAG_KINDS, first.kind, (known) => t(`flags.kinds.${known}`));
+    const { cutOffTime } = weekOn(team, first.date);
+    const name = wordFor(FLAG_KINDS, first.kind, (known) =>
+      t(`flags.kinds.${known}`, { cutOffTime }),
+    );
     const reason = explainLine(wording, line, lines.slice(0, index).flat());
     const isPlain = ruleOf(first.kind)?.isQuiet && state !== "new";
     const title = (
@@ -91,6 +100,11 @@ export const FlagLines = ({ flags, today, isDense }: FlagLinesProps) => {
     );
   };
 
-  if (lines.length === 0) return null;
-  return <View style={isDense ? styles.denseLines : styles.lines}>{lines.map(drawLine)}</View>;
+  if (lines.length === 0 && !children) return null;
+  return (
+    <View style={isDense ? styles.denseLines : styles.lines}>
+      {lines.map(drawLine)}
+      {children}
+    </View>
+  );
 };

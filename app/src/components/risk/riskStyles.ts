@@ -8,5 +8,6 @@ export const useRiskStyles = themedStyles((theme) => ({
   amber: { color: theme.riskAmber },
   red: { color: theme.riskRed },
   ratio: { flexShrink: 1 },
+  figure: { color: theme.highlight, fontWeight: "700" },
   word: { fontWeight: "700" },
 }));

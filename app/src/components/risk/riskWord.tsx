@@ -3,7 +3,7 @@ import { useRiskStyles, type Tone } from "./riskStyles";
 
 interface RiskWordProps {
   tone: Tone;
-  kind?: "caption" | "quiet" | "strong" | "title";
+  kind?: "caption" | "quiet" | "strong" | "title" | "large";
   children: string;
 }
 

@@ -1,3 +1,5 @@
+import { isStaff } from "@athlete-monitor/domain/roles";
+import { NavigationRouteContext } from "@react-navigation/native";
 import { useAtom } from "jotai";
 import { useContext } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,13 +9,15 @@ import { problemAtom } from "../../state/store";
 import { SignedInContext } from "../../state/useSignedIn";
 import { Banner } from "../banner/banner";
 import { useBannerStyles } from "../banner/bannerStyles";
+import { AttentionBanner } from "./attentionBanner";
 import { SyncBanner } from "./syncBanner";
 
-/** What every screen has to say about the queue, the connection and the phone's storage. */
+/** What every screen has to say about the queue, the connection, storage and urgent check-ins. */
 export const StatusBanners = () => {
   const { t } = useTranslation();
   const styles = useBannerStyles();
   const signedIn = useContext(SignedInContext);
+  const route = useContext(NavigationRouteContext);
   const [problem, setProblem] = useAtom(problemAtom);
   return (
     <>
@@ -25,6 +29,9 @@ export const StatusBanners = () => {
             actions={[{ label: t("common.ok"), onPress: () => setProblem(null) }]}
           />
         </View>
+      )}
+      {signedIn && isStaff(signedIn.me.role) && route && route.name !== "Dashboard" && (
+        <AttentionBanner route={route} />
       )}
       {signedIn && <SyncBanner signedIn={signedIn} />}
     </>

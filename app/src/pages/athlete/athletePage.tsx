@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "../../components/button/button";
+import { CardDialog, type CardTask } from "../../components/cardActions/cardDialog";
 import { OnOneDay } from "../../components/dayChart/chosenDay";
 import { NotLoaded } from "../../components/notLoaded/notLoaded";
 import { Page } from "../../components/page/page";
@@ -28,6 +29,7 @@ const AthletePage = ({ navigation, route }: ScreenProps<"Athlete">) => {
   const styles = useAthleteStyles();
   const isWide = useIsWide();
   const [view, setView] = useState<ViewName>("today");
+  const [task, setTask] = useState<CardTask>();
   const { athlete, awaited } = useAthlete(athleteId);
   const shows = (name: ViewName) => isWide || view === name;
   const isOnlyNotes = !isWide && view === "notes";
@@ -60,7 +62,12 @@ const AthletePage = ({ navigation, route }: ScreenProps<"Athlete">) => {
         <View style={[styles.view, isWide && styles.wordsColumn]}>
           {athlete && shows("today") && (
             <>
-              <TodayCard card={athlete.card} entries={athlete.entries} today={athlete.today} />
+              <TodayCard
+                card={athlete.card}
+                entries={athlete.entries}
+                today={athlete.today}
+                onStart={setTask}
+              />
               {lastDay && <WorkloadCard day={lastDay} unrated={athlete.unrated} />}
               <LatestInsight athleteId={athleteId} />
             </>
@@ -84,6 +91,7 @@ const AthletePage = ({ navigation, route }: ScreenProps<"Athlete">) => {
           </OnOneDay>
         </View>
       </View>
+      {task && <CardDialog {...task} onClose={() => setTask(undefined)} />}
     </Page>
   );
 };

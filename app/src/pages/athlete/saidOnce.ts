@@ -1,6 +1,6 @@
 import { NO_PARTICULARS, type Flag, type FlagChip } from "@athlete-monitor/domain/api/flags";
 import type { Entry } from "@athlete-monitor/domain/api/wellness";
-import { datesEnding, type CalendarDate } from "@athlete-monitor/domain/calendar";
+import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { NO_CONCERNS, type Answers } from "@athlete-monitor/domain/concerns";
 import { isAbsence, ruleOf, type FlagKind } from "@athlete-monitor/domain/flags/kinds";
 
@@ -25,11 +25,14 @@ const tellsAllOf = (chip: Flag, flag: Flag) =>
   chip.lowAnswers.length === flag.lowAnswers.length;
 
 /** "No check-in, 3 days" leaves nothing to say of those days, where pain or a ratio can vary. */
-const countsAbsence = (chip: FlagChip, flag: Flag) =>
-  isAbsence(chip.kind) &&
-  isAbsence(flag.kind) &&
-  !flag.checkedInLate &&
-  datesEnding(chip.date, chip.days).includes(flag.date);
+const countsAbsence = (chip: FlagChip, flag: Flag, flags: Flag[]) => {
+  // By its flags and not by the calendar, since a run passes over free days.
+  const run = flags.filter(
+    ({ kind, date, checkedInLate }) =>
+      isAbsence(kind) && !checkedInLate && date >= flag.date && date <= chip.date,
+  );
+  return isAbsence(chip.kind) && run.includes(flag) && run.length <= chip.days;
+};
 
 /** A comment that was stored before comments raised flags is listed as though it had one. */
 const commentLine = ({ date, comment, syncedLate }: Entry): Flag => ({
@@ -49,7 +52,7 @@ const commentLine = ({ date, comment, syncedLate }: Entry): Flag => ({
 
 const rankOfKind = ({ kind }: Flag) => ruleOf(kind)?.rank ?? Number.MAX_SAFE_INTEGER;
 
-/** Those of `dates` that have a flag which the card does not tell, each with its flags. */
+/** Those of `dates` that have a reply, or a flag which the card does not tell. */
 export const flagsByDay = (
   dates: readonly CalendarDate[],
   { flags, entries, onCard }: { flags: Flag[]; entries: Entry[]; onCard: FlagChip[] },
@@ -61,7 +64,11 @@ export const flagsByDay = (
       raised.push(commentLine(entry));
     }
     const untold = raised
-      .filter((flag) => !onCard.some((chip) => tellsAllOf(chip, flag) || countsAbsence(chip, flag)))
+      .filter(
+        (flag) =>
+          !onCard.some((chip) => tellsAllOf(chip, flag) || countsAbsence(chip, flag, flags)),
+      )
       .sort((a, b) => rankOfKind(a) - rankOfKind(b));
-    return untold.length > 0 ? { date, flags: untold } : [];
+    const reply = entry?.reply ?? null;
+    return untold.length > 0 || reply ? { date, flags: untold, reply } : [];
   });

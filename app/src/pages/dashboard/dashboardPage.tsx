@@ -1,12 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { CardDialog, type CardTask } from "../../components/cardActions/cardDialog";
 import { NoAthletes } from "../../components/noAthletes/noAthletes";
 import { NotLoaded } from "../../components/notLoaded/notLoaded";
 import { Page } from "../../components/page/page";
 import { useTeam } from "../../state/useSignedIn";
 import { useToday } from "../../state/useToday";
+import { useIsWide } from "../../themes/useTheme";
 import { Squad } from "./components/squad";
-import { useIsTable } from "./components/table/useTableLayout";
 import { useDashboard } from "./useDashboard";
 
 const DashboardPage = () => {
@@ -15,33 +17,30 @@ const DashboardPage = () => {
 
   const today = useToday();
   const { query, shown, isCurrent } = useDashboard(today);
-  const isTable = useIsTable();
+  const isTable = useIsWide();
+  const [task, setTask] = useState<CardTask>();
   const header = { title: useTeam().name, date: today, isWide: true, isFullWidth: isTable };
   const invite = { label: t("invite.title"), onPress: () => navigation.navigate("Invite") };
+  const hasSquad = shown !== null && shown.dashboard.rosterSize > 0;
 
-  if (!shown) {
-    return (
-      <Page {...header}>
-        <NotLoaded query={query} />
-      </Page>
-    );
-  }
-  if (shown.dashboard.rosterSize === 0) {
-    return (
-      <Page {...header}>
-        <NoAthletes />
-      </Page>
-    );
-  }
   return (
-    <Page {...header} isList action={{ icon: "person-add-outline", ...invite }}>
-      <Squad
-        latest={shown.dashboard}
-        isTable={isTable}
-        today={today}
-        staleSince={isCurrent ? null : shown.updatedAt}
-      />
-    </Page>
+    <>
+      {hasSquad ? (
+        <Page {...header} isList action={{ icon: "person-add-outline", ...invite }}>
+          <Squad
+            latest={shown.dashboard}
+            isTable={isTable}
+            today={today}
+            staleSince={isCurrent ? null : shown.updatedAt}
+            onStart={setTask}
+          />
+        </Page>
+      ) : (
+        <Page {...header}>{shown ? <NoAthletes /> : <NotLoaded query={query} />}</Page>
+      )}
+      {/* Outside the squad, which midnight takes away for a moment. */}
+      {task && <CardDialog {...task} onClose={() => setTask(undefined)} />}
+    </>
   );
 };
 

@@ -13,6 +13,9 @@ export const useDashboardStyles = themedStyles((theme) => ({
     rowGap: 8,
   },
   count: { flexGrow: 100, flexShrink: 1, flexBasis: 240 },
+  withButtons: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 16 },
+  beforeButtons: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  buttons: { flexDirection: "row", flexWrap: "wrap", flexShrink: 1, marginHorizontal: -8 },
   missingCount: { color: theme.text, fontWeight: "700" },
   stepper: { flexDirection: "row", alignItems: "center", minHeight: 50 },
   day: { minWidth: 132, textAlign: "center" },
@@ -21,6 +24,5 @@ export const useDashboardStyles = themedStyles((theme) => ({
   band: { flexGrow: 1, flexBasis: 0 },
   missing: { flexDirection: "row", alignSelf: "flex-end", minWidth: 124, minHeight: 50 },
   beside: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 3 },
-  figure: { color: theme.highlight, fontWeight: "700" },
   answer: { color: theme.text, fontWeight: "400" },
 }));

@@ -1,30 +1,20 @@
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
-import { useIsFocused } from "@react-navigation/native";
-import { useQuery } from "@tanstack/react-query";
 import { useAtomValue } from "jotai";
 import { useEffect } from "react";
 import { isForbidden } from "../../helpers/failures";
 import { isReachableAtom } from "../../state/connection";
-import { queryClient } from "../../state/queryClient";
+import { useLiveDashboard } from "../../state/useLiveDashboard";
 import { useSignedIn } from "../../state/useSignedIn";
-import { fetchDashboard, type LiveDashboard } from "./fetchDashboard";
 
 /** Writing a large squad to the disk takes several frames, so it waits for a lull. */
 const KEEP_AFTER_MS = 1_000;
 
 /** Today's dashboard from the server, or else the last one that this device was given. */
 export const useDashboard = (today: CalendarDate) => {
-  const { client, folder, lastDashboard } = useSignedIn();
+  const { lastDashboard } = useSignedIn();
   const kept = useAtomValue(lastDashboard.atom);
   const isReachable = useAtomValue(isReachableAtom);
-  const query = useQuery({
-    queryKey: [folder, "liveDashboard", today],
-    queryFn: ({ queryKey }): Promise<LiveDashboard> =>
-      fetchDashboard(client, today, queryClient.getQueryData(queryKey)),
-    // It would compare cards by their place in the list.
-    structuralSharing: false,
-    subscribed: useIsFocused(),
-  });
+  const query = useLiveDashboard(today);
   const { dataUpdatedAt, error, errorUpdatedAt } = query;
   // A refusal wipes the kept copy, and no later failure may bring the fetched one back.
   const data = error && !kept ? undefined : query.data?.dashboard;

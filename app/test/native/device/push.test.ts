@@ -1,7 +1,7 @@
 import notifee, { EventType } from "@notifee/react-native";
 import apple from "@react-native-community/push-notification-ios";
 import { Platform } from "react-native";
-import { endPush, onRatingPromptOpened, pushAddress } from "../../../src/device/push";
+import { endPush, onPushOpened, pushAddress } from "../../../src/device/push";
 
 jest.mock("@react-native-community/push-notification-ios", () => ({
   __esModule: true,
@@ -47,7 +47,9 @@ test("a tap on a rating prompt waits for a screen to hear it, and other taps are
   const tap = (id) => onEvent({ type: EventType.PRESS, detail: { notification: { id } } });
   const listener = jest.fn();
   tap("rating");
-  onRatingPromptOpened(listener);
+  onPushOpened(listener);
   tap("check-in-reminder-1");
-  expect(listener).toHaveBeenCalledTimes(1);
+  tap("attention");
+  tap("reply");
+  expect(listener.mock.calls).toEqual([["rating"], ["attention"], ["reply"]]);
 });

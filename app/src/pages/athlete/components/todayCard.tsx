@@ -2,13 +2,18 @@ import type { AthleteCard } from "@athlete-monitor/domain/api/monitoring";
 import type { Entry } from "@athlete-monitor/domain/api/wellness";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { isAbsence } from "@athlete-monitor/domain/flags/kinds";
-import { TOTAL_RANGE } from "@athlete-monitor/domain/wellness";
+import { lowsOf } from "@athlete-monitor/domain/flags/lows";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AnswerList } from "../../../components/answers/answerList";
 import { Card } from "../../../components/card/card";
+import { CardFooter } from "../../../components/cardActions/cardButtons";
+import type { CardTask } from "../../../components/cardActions/cardDialog";
+import { StaffLines } from "../../../components/cardActions/staffLines";
+import { freeDayWord } from "../../../components/cardActions/statusWords";
 import { FlagLines } from "../../../components/flagLines/flagLines";
 import { MarkCard } from "../../../components/markCard/markCard";
+import { Total } from "../../../components/risk/total";
 import { Heading, Text } from "../../../components/text/text";
 import { useAthleteStyles } from "../athletePageStyles";
 import { answersBesideFlags } from "../saidOnce";
@@ -18,33 +23,42 @@ interface TodayCardProps {
   card: AthleteCard | null;
   entries: Entry[];
   today: CalendarDate;
+  onStart: (task: CardTask) => void;
 }
 
 /** The dashboard's card as it stands now, however old its flags are, with the answers in words. */
-export const TodayCard = ({ card, entries, today }: TodayCardProps) => {
+export const TodayCard = ({ card, entries, today, onStart }: TodayCardProps) => {
   const { t } = useTranslation();
   const styles = useAthleteStyles();
   // The card's own entry, so that a mark covers the very answers that are shown.
   const entry = card ? card.entry : entries.find(({ date }) => date === today);
   const flags = card?.flags ?? [];
   const isFlaggedMissing = flags.some(({ kind, date }) => isAbsence(kind) && date === today);
+  const lows = lowsOf({ entry: entry ?? null, flags });
   return (
     <Card role="region" aria-label={t("athlete.checkIn")}>
       <View style={styles.headingRow}>
         <Heading style={styles.heading}>{t("athlete.checkIn")}</Heading>
         {entry && (
           <Text kind="quiet">
-            <Text kind="large">{entry.total}</Text>
-            {` / ${TOTAL_RANGE.max}`}
+            <Total total={entry.total} lows={lows} kind="large" />
           </Text>
         )}
       </View>
-      {!entry && !isFlaggedMissing && (
+      {!entry && card?.freeDay && (
+        <Text kind="quiet">{t("athlete.freeDay", { reason: freeDayWord(t, card.freeDay) })}</Text>
+      )}
+      {!entry && !isFlaggedMissing && !card?.freeDay && (
         <Text kind="quiet">{t(card ? "athlete.noCheckIn" : "athlete.hasLeft")}</Text>
       )}
       <FlagLines flags={flags} today={today} />
-      {card && <MarkCard card={card} />}
-      {entry && <AnswerList answers={answersBesideFlags(entry, flags)} />}
+      {card && <StaffLines card={card} date={today} />}
+      {card && (
+        <CardFooter card={card} onStart={onStart}>
+          <MarkCard card={card} />
+        </CardFooter>
+      )}
+      {entry && <AnswerList answers={answersBesideFlags(entry, flags)} poor={lows.answers} />}
     </Card>
   );
 };

@@ -1,52 +1,30 @@
+import type { AthleteCard } from "@athlete-monitor/domain/api/monitoring";
 import type { Entry } from "@athlete-monitor/domain/api/wellness";
-import { FLAG_RULES } from "@athlete-monitor/domain/flags/kinds";
 import type { Lows } from "@athlete-monitor/domain/flags/lows";
-import { TOTAL_RANGE } from "@athlete-monitor/domain/wellness";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { freeDayWord } from "../../../components/cardActions/statusWords";
 import { RiskWord } from "../../../components/risk/riskWord";
 import { toneOfKind } from "../../../components/risk/toneOfKind";
+import { Total } from "../../../components/risk/total";
 import { Text } from "../../../components/text/text";
 import { useFormats } from "../../../locales/useFormats";
 import { useDashboardStyles } from "../dashboardPageStyles";
 import type { Answer } from "../order/sort";
 
-interface TotalProps {
-  total: number | null;
+interface DayTotalProps {
+  card: AthleteCard;
   lows: Lows;
-  /** A table's column needs no "/ 25" on every row. */
   isDense?: boolean;
 }
 
-/** "19 / 25", "11 / 25 low" or "missing", for inside a text. */
-export const Total = ({ total, lows, isDense }: TotalProps) => {
+/** The total, "missing", or why no check-in is expected. For inside a text. */
+export const DayTotal = ({ card: { wellnessTotal, freeDay }, lows, isDense }: DayTotalProps) => {
   const { t } = useTranslation();
-  const styles = useDashboardStyles();
-  if (total === null) return t("dashboard.missing");
-  const kind = isDense ? "quiet" : "title";
-  const outOf = !isDense && ` / ${TOTAL_RANGE.max}`;
-  if (lows.total === null) {
-    return (
-      <>
-        <Text kind={kind} style={styles.figure}>
-          {total}
-        </Text>
-        {outOf}
-      </>
-    );
+  if (wellnessTotal === null) {
+    return freeDay ? freeDayWord(t, freeDay).toLowerCase() : t("dashboard.missing");
   }
-  const tone = toneOfKind(lows.total);
-  return (
-    <>
-      <RiskWord kind={kind} tone={tone}>
-        {String(total)}
-      </RiskWord>
-      {outOf}{" "}
-      <RiskWord kind={isDense ? "caption" : "quiet"} tone={tone}>
-        {t(FLAG_RULES[lows.total].readsUsual ? "dashboard.down" : "dashboard.low")}
-      </RiskWord>
-    </>
-  );
+  return <Total total={wellnessTotal} lows={lows} kind={isDense ? "quiet" : "title"} />;
 };
 
 interface AnswerFigureProps {

@@ -1,4 +1,5 @@
 import type { AthleteCard } from "@athlete-monitor/domain/api/monitoring";
+import { isMissing } from "@athlete-monitor/domain/flags/cards";
 import { RISK_BANDS, type RiskBand } from "@athlete-monitor/domain/load";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
@@ -16,7 +17,7 @@ interface Filter {
 export const NO_FILTER: Filter = { band: "all", onlyMissing: false };
 
 export const passes = ({ band, onlyMissing }: Filter, card: AthleteCard): boolean =>
-  (band === "all" || card.riskBand === band) && (!onlyMissing || card.wellnessTotal === null);
+  (band === "all" || card.riskBand === band) && (!onlyMissing || isMissing(card));
 
 interface FiltersProps {
   filter: Filter;

@@ -1,6 +1,7 @@
 import type { AthleteCard } from "@athlete-monitor/domain/api/monitoring";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import type { ReactElement } from "react";
+import type { CardTask } from "../../../components/cardActions/cardDialog";
 
 /** What every card or row of a list is given alike. */
 export interface SharedProps {
@@ -10,6 +11,7 @@ export interface SharedProps {
   today: CalendarDate;
   onOpen: (athleteId: string) => void;
   onMark: (athleteId: string) => void;
+  onStart: (task: CardTask) => void;
 }
 
 export interface AthleteProps extends SharedProps {

@@ -8,6 +8,7 @@ import { View } from "react-native";
 import { SetbackList } from "../../../components/athletePrompts/setbackList";
 import { Banner } from "../../../components/banner/banner";
 import { Button } from "../../../components/button/button";
+import type { CardTask } from "../../../components/cardActions/cardDialog";
 import { EmptyState } from "../../../components/emptyState/emptyState";
 import { PlacesContext } from "../../../components/markCard/places";
 import { NotLoaded } from "../../../components/notLoaded/notLoaded";
@@ -30,9 +31,10 @@ interface SquadProps {
   /** When the server last answered, if `latest` may be out of date. */
   staleSince: number | null;
   isTable: boolean;
+  onStart: (task: CardTask) => void;
 }
 
-export const Squad = ({ latest, today, staleSince, isTable }: SquadProps) => {
+export const Squad = ({ latest, today, staleSince, isTable, onStart }: SquadProps) => {
   const { t } = useTranslation();
   const styles = useDashboardStyles();
   const navigation = useNavigation();
@@ -77,6 +79,7 @@ export const Squad = ({ latest, today, staleSince, isTable }: SquadProps) => {
               dashboard={dashboard}
               today={today}
               staleSince={earlierDay ? null : staleSince}
+              isTable={isTable}
             />
           )}
         </View>
@@ -93,7 +96,8 @@ export const Squad = ({ latest, today, staleSince, isTable }: SquadProps) => {
     <NotLoaded key={earlierDay} query={earlier} />
   );
   const days = { date: earlierDay ?? latest.date, today: earlierDay ?? today };
-  const list = { cards, pinned, top, empty, ...days, onOpen: open, onMark: pin, onScroll: hold };
+  const handlers = { onOpen: open, onMark: pin, onStart, onScroll: hold };
+  const list = { cards, pinned, top, empty, ...days, ...handlers };
 
   return (
     <View style={styles.squad} onTouchStart={hold} onTouchMove={hold} onPointerMove={hold}>

@@ -1,31 +1,65 @@
 import type { Dashboard } from "@athlete-monitor/domain/api/monitoring";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
+import { isMissing } from "@athlete-monitor/domain/flags/cards";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { availabilityText, freeDayWord } from "../../../components/cardActions/statusWords";
 import { Text } from "../../../components/text/text";
+import { hasFinePointer } from "../../../device/pointer";
 import { useFormats } from "../../../locales/useFormats";
+import { useDashboardStyles } from "../dashboardPageStyles";
+import { CopyButton } from "./copyButton";
 import { MissingLine } from "./missingLine";
 
 interface SummaryProps {
   dashboard: Dashboard;
   today: CalendarDate;
   staleSince: number | null;
+  isTable: boolean;
 }
 
-export const Summary = ({ dashboard, today, staleSince }: SummaryProps) => {
-  const { date, checkedIn, rosterSize, cards } = dashboard;
+export const Summary = ({ dashboard, today, staleSince, isTable }: SummaryProps) => {
+  const { date, checkedIn, expected, rosterSize, cards } = dashboard;
   const { t } = useTranslation();
+  const styles = useDashboardStyles();
   const formats = useFormats();
+  const isDense = isTable && hasFinePointer();
   const day = formats.dayAndMonth(date);
+  const when = date === today ? t("dashboard.checkedIn") : t("dashboard.checkedInOn", { day });
+  const freeForAll = cards.find(({ freeDay }) => freeDay && freeDay !== "away")?.freeDay;
+  const away = rosterSize - expected;
   return (
     <>
-      <Text kind="quiet">
-        <Text kind="large">{t("dashboard.count", { checkedIn, rosterSize })}</Text>
-        {` ${date === today ? t("dashboard.checkedIn") : t("dashboard.checkedInOn", { day })}`}
-      </Text>
+      <View style={styles.withButtons}>
+        {freeForAll ? (
+          <Text kind="quiet" style={styles.beforeButtons}>
+            <Text kind="large">{freeDayWord(t, freeForAll)}</Text>
+            {` · ${checkedIn} ${when}`}
+          </Text>
+        ) : (
+          <Text kind="quiet" style={styles.beforeButtons}>
+            <Text kind="large">{t("dashboard.count", { checkedIn, expected })}</Text>
+            {` ${when}`}
+            {away > 0 && ` · ${t("dashboard.away", { count: away })}`}
+          </Text>
+        )}
+        <View style={styles.buttons}>
+          <CopyButton
+            label={t("availability.copy")}
+            text={() => availabilityText({ t, formats }, date, cards)}
+            isDense={isDense}
+          />
+        </View>
+      </View>
       {staleSince !== null && (
         <Text kind="quiet">{t("dashboard.updated", { time: formats.moment(staleSince) })}</Text>
       )}
-      <MissingLine cards={cards} />
+      <MissingLine
+        key={date}
+        missing={cards.filter(isMissing)}
+        canRemind={date === today}
+        isDense={isDense}
+      />
     </>
   );
 };

@@ -1,8 +1,19 @@
 import type { AthleteCard } from "@athlete-monitor/domain/api/monitoring";
 
 /** All that can change a card's height. */
-const shapeOf = ({ athleteId, version, flags, mark, riskBand, unrated }: AthleteCard) =>
-  [athleteId, version, mark?.at, riskBand, unrated, flags.map(({ id }) => id)].join();
+const shapeOf = (card: AthleteCard) =>
+  [
+    card.athleteId,
+    card.displayName,
+    card.version,
+    card.mark?.at,
+    card.riskBand,
+    card.unrated,
+    card.freeDay,
+    card.statusVersion,
+    card.lastCheckIn?.reply?.at,
+    card.flags.map(({ id }) => id),
+  ].join();
 
 /**
  * By athlete, a text that changes when anything above their button does. `top` stands for what is

@@ -4,6 +4,8 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Touchable } from "../../../../components/button/touchable";
+import { CardFooter } from "../../../../components/cardActions/cardButtons";
+import { StaffLines } from "../../../../components/cardActions/staffLines";
 import { FlagLines } from "../../../../components/flagLines/flagLines";
 import { MarkCard } from "../../../../components/markCard/markCard";
 import { Ratio } from "../../../../components/risk/ratio";
@@ -13,7 +15,7 @@ import { useHasLargeText } from "../../../../themes/useTheme";
 import { ANSWERS } from "../../order/sort";
 import { usePinnedHeight } from "../../order/usePinnedHeight";
 import { CommentSign } from "../commentSign";
-import { AnswerFigure, Total } from "../figures";
+import { AnswerFigure, DayTotal } from "../figures";
 import type { AthleteProps } from "../listProps";
 import { useCardListStyles } from "./cardListStyles";
 
@@ -23,7 +25,7 @@ interface AthleteTileProps extends AthleteProps {
 }
 
 export const AthleteTile = memo((props: AthleteTileProps) => {
-  const { card, date, today, width, isPinned, onOpen, onMark } = props;
+  const { card, date, today, width, isPinned, onOpen, onMark, onStart } = props;
   const { athleteId, displayName, entry, flags } = card;
   const { t } = useTranslation();
   const styles = useCardListStyles();
@@ -51,7 +53,7 @@ export const AthleteTile = memo((props: AthleteTileProps) => {
           <CommentSign card={card} />
           <Text kind="quiet" style={styles.shrinking}>
             {!isToday && `${formats.dayAndMonth(date)}: `}
-            <Total total={card.wellnessTotal} lows={lows} />
+            <DayTotal card={card} lows={lows} />
           </Text>
         </View>
         {entry && (
@@ -77,14 +79,17 @@ export const AthleteTile = memo((props: AthleteTileProps) => {
       <View style={[styles.flags, (flags.length > 0 || card.mark) && styles.padded]}>
         <View style={styles.lines}>
           <FlagLines flags={flags} today={today} />
+          <StaffLines card={card} date={date} />
         </View>
-        <MarkCard
-          card={card}
-          onAct={() => {
-            pinHeight();
-            onMark(athleteId);
-          }}
-        />
+        <CardFooter card={card} onStart={onStart}>
+          <MarkCard
+            card={card}
+            onAct={() => {
+              pinHeight();
+              onMark(athleteId);
+            }}
+          />
+        </CardFooter>
       </View>
     </View>
   );

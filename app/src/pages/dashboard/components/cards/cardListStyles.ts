@@ -4,7 +4,7 @@ import { themedStyles } from "../../../../themes/useTheme";
 export const useCardListStyles = themedStyles((theme) => ({
   columns: { gap: SIZES.gap },
   card: { flexGrow: 1, flexShrink: 1, borderRadius: SIZES.radius, backgroundColor: theme.card },
-  opener: { paddingHorizontal: 14, paddingTop: 10, paddingBottom: 8, gap: 4 },
+  opener: { paddingHorizontal: 14, paddingTop: 10, paddingBottom: 4, gap: 4 },
   heading: { flexDirection: "row", alignItems: "center", gap: 8 },
   wrapped: { flexWrap: "wrap", rowGap: 0 },
   name: { flex: 1 },
@@ -23,5 +23,5 @@ export const useCardListStyles = themedStyles((theme) => ({
   load: { color: theme.highlight, fontWeight: "700" },
   flags: { flexGrow: 1, paddingHorizontal: 6 },
   padded: { gap: 6, paddingBottom: 6 },
-  lines: { flexGrow: 1 },
+  lines: { flexGrow: 1, gap: 4 },
 }));

@@ -3,6 +3,8 @@ import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
 import { Touchable } from "../../../../components/button/touchable";
+import { CardButtons } from "../../../../components/cardActions/cardButtons";
+import { StaffLines } from "../../../../components/cardActions/staffLines";
 import { FlagLines } from "../../../../components/flagLines/flagLines";
 import { MarkCard } from "../../../../components/markCard/markCard";
 import { Ratio } from "../../../../components/risk/ratio";
@@ -11,7 +13,7 @@ import { useFormats } from "../../../../locales/useFormats";
 import { ANSWERS, type Column } from "../../order/sort";
 import { usePinnedHeight } from "../../order/usePinnedHeight";
 import { CommentSign } from "../commentSign";
-import { AnswerFigure, Total } from "../figures";
+import { AnswerFigure, DayTotal } from "../figures";
 import type { AthleteProps } from "../listProps";
 import { columnName } from "./columnName";
 import { useTableStyles } from "./tableStyles";
@@ -24,7 +26,7 @@ interface AthleteRowProps extends AthleteProps {
 
 /** The cells of one row. The row itself knows its index, and so is redrawn whenever it moves. */
 export const AthleteRow = memo((props: AthleteRowProps) => {
-  const { card, today, layout, canMark, isPinned, onOpen, onMark } = props;
+  const { card, date, today, layout, canMark, isPinned, onOpen, onMark, onStart } = props;
   const { athleteId, displayName, entry } = card;
   const { t } = useTranslation();
   const styles = useTableStyles();
@@ -66,7 +68,7 @@ export const AthleteRow = memo((props: AthleteRowProps) => {
         {drawFigure(
           "total",
           <Text kind="quiet">
-            <Total total={card.wellnessTotal} lows={lows} isDense />
+            <DayTotal card={card} lows={lows} isDense />
           </Text>,
         )}
         {ANSWERS.map((answer) =>
@@ -86,7 +88,14 @@ export const AthleteRow = memo((props: AthleteRowProps) => {
       </View>
       <View style={[styles.cells, layout.isOneLine && styles.rest]}>
         <View role="cell" style={[layout.cell("flags"), styles.flags]}>
-          <FlagLines flags={card.flags} today={today} isDense />
+          <FlagLines flags={card.flags} today={today} isDense>
+            <StaffLines card={card} date={date} isDense />
+          </FlagLines>
+        </View>
+        <View role="cell" style={layout.cell("actions")}>
+          {canMark && (
+            <CardButtons card={card} onStart={onStart} asIcons isDense={layout.isDense} />
+          )}
         </View>
         <View role="cell" style={layout.cell("mark")}>
           {canMark && (

@@ -9,6 +9,7 @@ import { useTableStyles } from "./tableStyles";
 import type { TableLayout } from "./useTableLayout";
 
 const FIGURE_COLUMNS = ["name", "total", ...ANSWERS, "yesterdayLoad", "acwr"] as const;
+const BUTTON_COLUMNS = ["actions", "mark"] as const;
 
 interface HeaderRowProps {
   layout: TableLayout;
@@ -54,11 +55,13 @@ export const HeaderRow = ({ layout, sort, onSort }: HeaderRowProps) => {
       <View style={styles.cells}>{FIGURE_COLUMNS.map(drawHeader)}</View>
       <View style={[styles.cells, layout.isOneLine && styles.rest]}>
         {drawHeader("flags")}
-        <View role="columnheader" style={layout.cell("mark")}>
-          <Text kind="caption" style={styles.columnName}>
-            {columnName(t, "mark")}
-          </Text>
-        </View>
+        {BUTTON_COLUMNS.map((column) => (
+          <View key={column} role="columnheader" style={layout.cell(column)}>
+            <Text kind="caption" style={styles.columnName}>
+              {columnName(t, column)}
+            </Text>
+          </View>
+        ))}
       </View>
     </View>
   );

@@ -5,24 +5,23 @@ import { SIZES } from "../../../../themes/theme";
 import { useFontScale } from "../../../../themes/useTheme";
 import type { Column } from "../../order/sort";
 
-const TABLE_FROM = 900;
 /** Below this, a row's flags go under its figures. */
 const ONE_LINE_FROM = 1260;
 
-export const useIsTable = (): boolean => useWindowDimensions().width / useFontScale() >= TABLE_FROM;
+export type AnyColumn = Column | "actions" | "mark";
 
 export interface TableLayout {
   /** A mouse needs less room than a thumb. */
   isDense: boolean;
   isOneLine: boolean;
   target: ViewStyle;
-  cell: (column: Column | "mark") => ViewStyle;
+  cell: (column: AnyColumn) => ViewStyle;
 }
 
 const ANSWER_WIDTH = 54;
 /** Room for who marked a row beside a full-sized Undo. */
 const ROOMY_MARK_WIDTH = 200;
-const WIDTHS: Partial<Record<Column | "mark", number>> = {
+const WIDTHS: Partial<Record<AnyColumn, number>> = {
   name: 136,
   total: 70,
   soreness: 68,
@@ -38,19 +37,21 @@ export const useTableLayout = (): TableLayout => {
   const scale = useFontScale();
   const isOneLine = useWindowDimensions().width / scale >= ONE_LINE_FROM;
   const isDense = hasFinePointer();
+  const target = isDense ? SIZES.pointerTarget : SIZES.touchTarget;
   return useMemo(
     () => ({
       isDense,
       isOneLine,
-      target: { minHeight: isDense ? SIZES.pointerTarget : SIZES.touchTarget },
+      target: { minHeight: target },
       cell: (column) => {
         if (column === "flags") return { flex: 1 };
+        if (column === "actions") return { width: 2 * target };
         if (column === "mark" && !isDense) return { width: ROOMY_MARK_WIDTH * scale };
         const width = (WIDTHS[column] ?? ANSWER_WIDTH) * scale;
         if (column === "mark" || isOneLine) return { width };
         return { flexBasis: width, flexGrow: width };
       },
     }),
-    [scale, isOneLine, isDense],
+    [scale, isOneLine, isDense, target],
   );
 };

@@ -2,9 +2,9 @@ import type { AthleteCard, Dashboard } from "@athlete-monitor/domain/api/monitor
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { dashboardOf } from "@athlete-monitor/domain/flags/cards";
 import { replaceEqualDeep } from "@tanstack/react-query";
-import type { Client } from "../../api/client";
-import { isForbidden } from "../../helpers/failures";
-import { changeLog } from "../../state/changeLog";
+import type { Client } from "../api/client";
+import { isForbidden } from "../helpers/failures";
+import { changeLog } from "./changeLog";
 
 /** A browser makes six calls at a time, and the stream is one of them. */
 const MOST_SINGLE_CARDS = 5;

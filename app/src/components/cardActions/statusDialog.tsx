@@ -1,0 +1,108 @@
+import { TEXT_LIMITS } from "@athlete-monitor/domain/api/fields";
+import { STATUSES, periodOn } from "@athlete-monitor/domain/statuses";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { DateField } from "../../pages/sessions/sessionForm/components/dateField";
+import { useToday } from "../../state/useToday";
+import { ErrorBanner } from "../banner/errorBanner";
+import { SmallButton } from "../button/smallButton";
+import { Chip } from "../chip/chip";
+import { useChipStyles } from "../chip/chipStyles";
+import { FormField } from "../form/formField";
+import { CheckRow } from "../list/checkRow";
+import { useCardActionsStyles } from "./cardActionsStyles";
+import { CardForm } from "./cardForm";
+import { StatusLine, notablePeriods } from "./staffLines";
+import type { CardDialogProps } from "./useCardAsRead";
+import { useStatusForm } from "./useStatusForm";
+
+export const StatusDialog = (props: CardDialogProps) => {
+  const { t } = useTranslation();
+  const styles = useCardActionsStyles();
+  const chipStyles = useChipStyles();
+  const today = useToday();
+  const { card, outdated, form, values, hasTyped, choose, callOff } = useStatusForm(props);
+  const { errors, isSubmitted } = form.formState;
+  const setDay = (name: "from" | "until", date: string | null) => {
+    form.setValue(name, date);
+    if (isSubmitted) void form.trigger();
+  };
+  const inForce = periodOn(card.statuses, today) ?? {
+    status: card.status,
+    from: today,
+    until: null,
+    note: null,
+  };
+
+  return (
+    <CardForm
+      title={t("availability.title", { name: card.displayName })}
+      label={t("availability.save")}
+      form={form}
+      conflict={outdated && t("availability.changed")}
+      hasTyped={hasTyped}
+      onClose={props.onClose}
+    >
+      <View style={styles.context}>
+        <StatusLine period={inForce} date={today} />
+        {notablePeriods(card)
+          .filter(({ from }) => from > today)
+          .map((period) => (
+            <View key={period.from} style={styles.planned}>
+              <View style={styles.grown}>
+                <StatusLine period={period} date={today} />
+              </View>
+              <SmallButton
+                label={t("availability.callOff")}
+                isBusy={callOff.isPending}
+                onPress={() => callOff.mutate(period)}
+              />
+            </View>
+          ))}
+      </View>
+      <ErrorBanner error={callOff.error} />
+      <View style={chipStyles.row}>
+        {STATUSES.map((status) => (
+          <Chip
+            key={status}
+            label={t(`availability.statuses.${status}`)}
+            isSelected={status === values.status}
+            style={styles.choice}
+            onPress={() => choose(status)}
+          />
+        ))}
+      </View>
+      {values.status === "away" && (
+        <DateField
+          label={t("availability.firstDay")}
+          value={values.from}
+          error={errors.from?.message}
+          onChange={(date) => setDay("from", date)}
+        />
+      )}
+      {values.status !== "available" && (
+        <CheckRow
+          title={t("availability.hasLastDay")}
+          isChecked={values.until !== null}
+          onChange={(hasLastDay) => setDay("until", hasLastDay ? values.from : null)}
+        />
+      )}
+      {values.until !== null && (
+        <DateField
+          label={t("availability.lastDay")}
+          value={values.until}
+          error={errors.until?.message}
+          onChange={(date) => setDay("until", date)}
+        />
+      )}
+      <FormField
+        multiline
+        control={form.control}
+        name="note"
+        label={t("availability.note")}
+        hint={t("availability.audience")}
+        limit={TEXT_LIMITS.statusNote}
+      />
+    </CardForm>
+  );
+};

@@ -1,0 +1,52 @@
+import type { AthleteCard } from "@athlete-monitor/domain/api/monitoring";
+import { useState } from "react";
+import type { Client } from "../../api/client";
+import { Refusal } from "../../helpers/failures";
+import { changeLog } from "../../state/changeLog";
+import { queryClient } from "../../state/queryClient";
+import { inBackground } from "../../state/store";
+import { useSignedIn } from "../../state/useSignedIn";
+
+export interface CardDialogProps {
+  card: AthleteCard;
+  onClose: () => void;
+}
+
+/**
+ * The card that a dialog shows and builds on. It follows no live change, which could be written
+ * over unread. When the server says that it is outdated, the present one takes its place.
+ */
+export const useCardAsRead = ({ card: opened, onClose }: CardDialogProps) => {
+  const { client } = useSignedIn();
+  const [card, setCard] = useState(opened);
+  const [outdated, setOutdated] = useState<AthleteCard>();
+
+  const finish = () => {
+    changeLog.note([card.athleteId]);
+    inBackground(queryClient.invalidateQueries());
+    onClose();
+  };
+
+  /** `isDone` recognises a save that arrived, and whose answer did not. */
+  const save = async (
+    write: (client: Client) => Promise<unknown>,
+    isDone: (present: AthleteCard) => boolean = () => false,
+  ) => {
+    setOutdated(undefined);
+    try {
+      await write(client);
+    } catch (error) {
+      if (!(error instanceof Refusal && error.code === "card_changed")) throw error;
+      const { card: present } = await client.call("card", { params: { id: card.athleteId } });
+      if (!present) throw error;
+      if (!isDone(present)) {
+        setOutdated(card);
+        return setCard(present);
+      }
+    }
+    finish();
+  };
+
+  /** `outdated` is the card on which the last save was refused. */
+  return { card, outdated, save };
+};
