@@ -3,7 +3,6 @@ import { WELLNESS_ITEMS, type WellnessScores } from "./wellness";
 
 /** Best first. */
 export const CAN_TRAIN = ["yes", "limited", "no"] as const;
-export type CanTrain = (typeof CAN_TRAIN)[number];
 
 /** What an athlete can say besides their scores. */
 export interface Concerns extends Pain {
