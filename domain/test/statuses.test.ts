@@ -15,6 +15,7 @@ test.each([
   [["out 2 - 2", "away 1 3 5"], "aaaoooooo"],
   [["away 7 8 2", "modified 3 - 3"], "..mmmmaam"],
   [["away 7 8 2", "available 7 8 3"], "........."],
+  [["out 2 - 2", "away 7 8 2", "available 7 8 3"], ".oooooooo"],
   [["away 3 8 3", "away 3 4 3"], "..aa....."],
 ])("%j gives %s", (steps, letters) => {
   const periods = steps.reduce<StatusPeriod[]>((before, step) => {

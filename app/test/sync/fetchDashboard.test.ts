@@ -5,7 +5,7 @@ import { useMarch } from "../../../server/test/support/march";
 import { pathOf } from "@athlete-monitor/domain/api/request";
 import type { Client } from "../../src/api/client";
 import { Refusal, Unreachable } from "../../src/helpers/failures";
-import { fetchDashboard } from "../../src/pages/dashboard/fetchDashboard";
+import { fetchDashboard } from "../../src/state/fetchDashboard";
 import { changeLog } from "../../src/state/changeLog";
 
 const { server, team, goTo } = useMarch();
