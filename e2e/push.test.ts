@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 import { createJobs } from "../server/src/jobs/jobs";
 import { startWebPushService } from "../server/test/push/standIns";
-import { planSession } from "../server/test/support/records";
+import { answers, cardOf, planSession } from "../server/test/support/records";
 import { useClub } from "./support/useClub";
 import { MONDAY } from "./support/world";
 
@@ -20,7 +20,11 @@ const FALSE_PUSH_MANAGER = `{
   };
 }`;
 
-const start = async ({ hasPushService = true, at = `${MONDAY}T07:00:00Z` } = {}) => {
+const start = async ({
+  hasPushService = true,
+  asStaff = false,
+  at = `${MONDAY}T07:00:00Z`,
+} = {}) => {
   const service = await startWebPushService();
   const club = await openClub({ at, env: { PUSH_HOSTS: service.host } });
   const phone = await club.openPhone({ permissions: ["notifications"] });
@@ -34,15 +38,14 @@ const start = async ({ hasPushService = true, at = `${MONDAY}T07:00:00Z` } = {})
   await phone.context.addInitScript(FALSE_PUSH_MANAGER);
   await phone.page.waitForFunction(() => navigator.serviceWorker.controller);
   await phone.page.reload();
-  await phone.signIn(club.athlete);
+  await phone.signIn(asStaff ? club.coach : club.athlete);
   const { context, app } = club.server;
   const devices = () => context.db.selectFrom("devices").select(["timezone", "language"]).execute();
   return { club, phone, subscriptions, devices, jobs: createJobs(context, app.log) };
 };
 
-test("the server's pushes are shown, and a tap opens the check-in or the rating", async () => {
-  const { club, phone, subscriptions, devices, jobs } = await start();
-  await expect.poll(devices).toEqual([{ timezone: "Europe/London", language: "en" }]);
+/** Gives what sends the next push, waits for it to be shown, and taps it. */
+const watchPushes = async ({ phone, subscriptions, jobs }: Awaited<ReturnType<typeof start>>) => {
   const devTools = await phone.context.newCDPSession(phone.page);
   const registered = new Promise((resolve) =>
     devTools.on("ServiceWorker.workerRegistrationUpdated", ({ registrations: [first] }) => {
@@ -58,7 +61,7 @@ test("the server's pushes are shown, and a tap opens the check-in or the rating"
       show(title, options).then(() => (self.lastShown = title));
   }`);
 
-  const receiveAndTap = async (title: string) => {
+  return async (title: string) => {
     await jobs.run("push");
     const { message } = subscriptions[0].inbox.shift();
     const data = message ? JSON.stringify(message) : "";
@@ -72,6 +75,13 @@ test("the server's pushes are shown, and a tap opens the check-in or the rating"
       dispatchEvent(Object.assign(tap, { waitUntil: () => {} }));
     })`);
   };
+};
+
+test("the server's pushes are shown, and a tap opens the check-in or the rating", async () => {
+  const started = await start();
+  const { club, phone, devices } = started;
+  await expect.poll(devices).toEqual([{ timezone: "Europe/London", language: "en" }]);
+  const receiveAndTap = await watchPushes(started);
 
   await phone.tab("History").click();
   await club.travelTo(`${MONDAY}T08:00:00Z`);
@@ -86,6 +96,37 @@ test("the server's pushes are shown, and a tap opens the check-in or the rating"
   const keyless = { p256dh: null, auth: null, remindAt: club.server.now() };
   await club.server.context.db.updateTable("devices").set(keyless).execute();
   await receiveAndTap("Time to check in");
+  await phone.page.waitForURL("**/app/check-in");
+});
+
+test("staff are told of what cannot wait, and a tap opens the dashboard", async () => {
+  const started = await start({ asStaff: true });
+  const { club, phone, devices } = started;
+  await expect.poll(devices).toHaveLength(1);
+  const receiveAndTap = await watchPushes(started);
+  await phone.tab("Sessions").click();
+  await club.athlete.ok("PUT", `/wellness/${MONDAY}`, answers(20, { wantsToTalk: true }));
+  await receiveAndTap("A check-in needs you");
+  await phone.page.waitForURL("**/app/dashboard");
+});
+
+test("Remind reaches a missing athlete once an hour, and a reply opens their check-in", async () => {
+  const started = await start();
+  const { club, phone, devices } = started;
+  await expect.poll(devices).toHaveLength(1);
+  const receiveAndTap = await watchPushes(started);
+  const coach = await club.openPhone({ as: club.coach });
+  await coach.button("Remind").click();
+  await coach.sees("1 athlete reminded.");
+  await receiveAndTap("Time to check in");
+  await coach.button("Remind").click();
+  await coach.sees(/hour/);
+
+  await club.athlete.ok("PUT", `/wellness/${MONDAY}`, answers(20));
+  await phone.tab("History").click();
+  const { athleteId, version } = await cardOf(club.coach, club.athlete);
+  await club.coach.ok("POST", `/athletes/${athleteId}/seen`, { version, reply: "Thanks" });
+  await receiveAndTap("Your staff have replied");
   await phone.page.waitForURL("**/app/check-in");
 });
 
