@@ -56,7 +56,7 @@ describe.runIf(POSTGRES_URL)("several servers on one PostgreSQL", () => {
     );
     const { days, flags } = await metricsOf(second.as(athlete), athlete, today, today);
     expect(days[0].entry).toMatchObject({ comment: "Edit 39", total: 23 });
-    expect(flags.map(({ kind }) => kind)).toEqual(["low_wellness"]);
+    expect(flags.map(({ kind }) => kind)).toEqual(["low_wellness", "low_answer", "comment_left"]);
   });
 
   test("the limits on guesses and on insights hold across them", async () => {
