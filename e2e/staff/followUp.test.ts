@@ -172,7 +172,7 @@ test("what cannot wait shows a banner on other screens until it is marked", asyn
   await phone.button("Open").click();
   await openAthlete(phone, "Athlete 03");
   const today = phone.page.getByRole("region", { name: "Today's check-in" });
-  expect(await today.textContent()).toMatch(/\/ 25 low.*· 1 poor/);
+  expect(await today.textContent()).toMatch(/\/ 25 low.*· 1 \(poor\)/);
   await phone.losesSightOf("A check-in needs you");
 
   await phone.button("Back").click();

@@ -26,7 +26,7 @@ export const AnswerList = ({ answers, poor = [] }: AnswerListProps) => {
   const { sleepHours, ill, canTrain, wantsToTalk, comment } = answers;
   const shown = (answer: string, value: string) =>
     poor.includes(answer)
-      ? { value: `${value} ${t("dashboard.poor")}`, tone: toneOfKind("low_answer") }
+      ? { value: `${value} (${t("dashboard.poor")})`, tone: toneOfKind("low_answer") }
       : { value };
   return (
     <View style={styles.list}>

@@ -85,6 +85,7 @@ const AthletePage = ({ navigation, route }: ScreenProps<"Athlete">) => {
                 entries={athlete.entries}
                 today={athlete.today}
                 days={athlete.days.length}
+                freeDayOn={athlete.freeOn}
               />
             )}
             {athlete && shows("load") && <LoadView days={athlete.days} />}

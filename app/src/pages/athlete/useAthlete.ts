@@ -1,7 +1,9 @@
-import { addDays } from "@athlete-monitor/domain/calendar";
+import { addDays, type CalendarDate } from "@athlete-monitor/domain/calendar";
+import { freeDayOn } from "@athlete-monitor/domain/teamWeek";
 import { BASELINE_DAYS } from "@athlete-monitor/domain/wellness";
 import { isForbidden } from "../../helpers/failures";
 import { useServerData } from "../../state/useServerData";
+import { useTeam } from "../../state/useSignedIn";
 import { useToday } from "../../state/useToday";
 import { flagsByDay } from "./saidOnce";
 
@@ -10,6 +12,7 @@ const SHOWN_DAYS = 28;
 /** What the page shows of an athlete once all of it is here, and until then the query to wait for. */
 export const useAthlete = (athleteId: string) => {
   const today = useToday();
+  const team = useTeam();
   const params = { id: athleteId };
   // The usual reads one day further back than the charts show.
   const query = { from: addDays(today, -BASELINE_DAYS), to: today };
@@ -21,11 +24,12 @@ export const useAthlete = (athleteId: string) => {
     return { awaited: refused ?? (metrics.data ? current : metrics) };
   }
 
-  const { displayName, unrated, flags } = metrics.data;
+  const { displayName, unrated, flags, statuses } = metrics.data;
   const { card } = current.data;
   const entries = metrics.data.days.flatMap(({ entry }) => entry ?? []);
   const days = metrics.data.days.slice(-SHOWN_DAYS);
   const earlier = days.flatMap(({ date }) => (date < today ? date : [])).reverse();
   const flagDays = flagsByDay(earlier, { flags, entries, onCard: card?.flags ?? [] });
-  return { athlete: { displayName, unrated, today, card, entries, days, flagDays } };
+  const freeOn = (date: CalendarDate) => freeDayOn(team, date, statuses);
+  return { athlete: { displayName, unrated, today, card, entries, days, flagDays, freeOn } };
 };

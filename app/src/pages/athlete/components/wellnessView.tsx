@@ -1,6 +1,7 @@
 import type { Entry } from "@athlete-monitor/domain/api/wellness";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { SLEEP_HOURS } from "@athlete-monitor/domain/sleepHours";
+import type { FreeDay } from "@athlete-monitor/domain/teamWeek";
 import { SCORE_RANGE, WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -14,6 +15,7 @@ interface WellnessViewProps {
   entries: Entry[];
   today: CalendarDate;
   days: number;
+  freeDayOn: (date: CalendarDate) => FreeDay | null;
 }
 
 export const WellnessView = (period: WellnessViewProps) => {

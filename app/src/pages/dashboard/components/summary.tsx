@@ -8,6 +8,7 @@ import { Text } from "../../../components/text/text";
 import { hasFinePointer } from "../../../device/pointer";
 import { useFormats } from "../../../locales/useFormats";
 import { useDashboardStyles } from "../dashboardPageStyles";
+import { Chasing } from "./chasing";
 import { CopyButton } from "./copyButton";
 import { MissingLine } from "./missingLine";
 
@@ -28,38 +29,34 @@ export const Summary = ({ dashboard, today, staleSince, isTable }: SummaryProps)
   const when = date === today ? t("dashboard.checkedIn") : t("dashboard.checkedInOn", { day });
   const freeForAll = cards.find(({ freeDay }) => freeDay && freeDay !== "away")?.freeDay;
   const away = rosterSize - expected;
+  const missing = cards.filter(isMissing);
   return (
-    <>
-      <View style={styles.withButtons}>
+    <View style={styles.withButtons}>
+      <View style={styles.beforeButtons}>
         {freeForAll ? (
-          <Text kind="quiet" style={styles.beforeButtons}>
+          <Text kind="quiet">
             <Text kind="large">{freeDayWord(t, freeForAll)}</Text>
             {` · ${checkedIn} ${when}`}
           </Text>
         ) : (
-          <Text kind="quiet" style={styles.beforeButtons}>
+          <Text kind="quiet">
             <Text kind="large">{t("dashboard.count", { checkedIn, expected })}</Text>
             {` ${when}`}
             {away > 0 && ` · ${t("dashboard.away", { count: away })}`}
           </Text>
         )}
-        <View style={styles.buttons}>
-          <CopyButton
-            label={t("availability.copy")}
-            text={() => availabilityText({ t, formats }, date, cards)}
-            isDense={isDense}
-          />
-        </View>
+        {staleSince !== null && (
+          <Text kind="quiet">{t("dashboard.updated", { time: formats.moment(staleSince) })}</Text>
+        )}
+        <MissingLine missing={missing} />
       </View>
-      {staleSince !== null && (
-        <Text kind="quiet">{t("dashboard.updated", { time: formats.moment(staleSince) })}</Text>
-      )}
-      <MissingLine
-        key={date}
-        missing={cards.filter(isMissing)}
-        canRemind={date === today}
-        isDense={isDense}
-      />
-    </>
+      <Chasing key={date} missing={missing} canRemind={date === today} isDense={isDense}>
+        <CopyButton
+          label={t("availability.copy")}
+          text={() => availabilityText({ t, formats }, date, cards)}
+          isDense={isDense}
+        />
+      </Chasing>
+    </View>
   );
 };

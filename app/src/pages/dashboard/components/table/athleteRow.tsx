@@ -52,7 +52,7 @@ export const AthleteRow = memo((props: AthleteRowProps) => {
       style={[
         styles.row,
         layout.isOneLine && styles.oneLine,
-        !layout.isDense && styles.roomy,
+        layout.isDense ? styles.dense : styles.roomy,
         pinnedStyle,
       ]}
     >

@@ -2,7 +2,7 @@ import { SIZES } from "../../../../themes/theme";
 import { themedStyles } from "../../../../themes/useTheme";
 
 export const useTableStyles = themedStyles((theme) => ({
-  frame: { flex: 1, gap: 6, paddingHorizontal: SIZES.pageMargin, paddingTop: 4 },
+  frame: { flex: 1, gap: 4, paddingHorizontal: SIZES.pageMargin, paddingTop: 2 },
   rows: { flexGrow: 0, gap: 0, paddingHorizontal: 0, paddingVertical: 0 },
   table: { flexGrow: 0, borderRadius: SIZES.radius, backgroundColor: theme.card },
   row: {
@@ -12,6 +12,8 @@ export const useTableStyles = themedStyles((theme) => ({
     borderColor: theme.raised,
   },
   header: { borderTopWidth: 0, backgroundColor: theme.raised },
+  // The divider takes no height of its own, which over a squad is one more row.
+  dense: { marginTop: -1 },
   roomy: { paddingVertical: 4 },
   oneLine: { flexDirection: "row" },
   cells: { flexDirection: "row", alignItems: "center" },

@@ -30,7 +30,7 @@ const WIDTHS: Partial<Record<AnyColumn, number>> = {
   sleepHours: 62,
   yesterdayLoad: 66,
   acwr: 134,
-  mark: 128,
+  mark: 118,
 };
 
 export const useTableLayout = (): TableLayout => {
@@ -45,7 +45,7 @@ export const useTableLayout = (): TableLayout => {
       target: { minHeight: target },
       cell: (column) => {
         if (column === "flags") return { flex: 1 };
-        if (column === "actions") return { width: 2 * target };
+        if (column === "actions") return { width: 2 * target + SIZES.gap };
         if (column === "mark" && !isDense) return { width: ROOMY_MARK_WIDTH * scale };
         const width = (WIDTHS[column] ?? ANSWER_WIDTH) * scale;
         if (column === "mark" || isOneLine) return { width };
