@@ -59,6 +59,16 @@ test("a rating that syncs after staff's 'did not take part' is put before staff"
   expect([sessionLoad.overruled, (await listed()).disputed]).toEqual([null, 0]);
 });
 
+test("staff who took the athlete's rating and then change it still keep hers beside", async () => {
+  const rate = async (rpe: number, basedOn: string) =>
+    (await coach.ok("PUT", loadPath, { rpe, minutes: 90, basedOn })).sessionLoad;
+  // Her clock is ahead, and must not outrank a save that saw her rating.
+  const hers = { rpe: 9, minutes: 90, updatedAt: `${TODAY}T18:04:00Z` };
+  const same = await rate(9, (await athlete.ok("PUT", loadPath, hers)).sessionLoad.updatedAt);
+  expect(same).toMatchObject({ isByStaff: true, overruled: null });
+  expect(await rate(4, same.updatedAt)).toMatchObject({ rpe: 4, overruled: { rpe: 9 } });
+});
+
 test("a postponed session asks again whoever did not take part; a corrected date does not", async () => {
   await athlete.ok("PUT", loadPath, { skipped: true });
   const statusOn = async (date: string) =>
@@ -72,7 +82,13 @@ test("a postponed session asks again whoever did not take part; a corrected date
 
 test("a removed athlete leaves the sessions that are still to come", async () => {
   await planSession(coach, "2026-03-10", [athlete, teammate]);
+  const tonight = await planSession(coach, TODAY, [athlete, teammate]);
+  await coach.ok("PATCH", `/sessions/${tonight.id}`, { startTime: "19:00" });
   await coach.ok("DELETE", `/members/${athlete.id}`);
   const { sessions } = await coach.ok("GET", "/sessions");
-  expect(sessions).toMatchObject([{ athletes: 1, unrated: 1 }, { athletes: 1 }]);
+  expect(sessions).toMatchObject([
+    { athletes: 1, unrated: 1 },
+    { athletes: 1, unrated: 1 },
+    { athletes: 1 },
+  ]);
 });

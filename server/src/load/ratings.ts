@@ -2,7 +2,7 @@ import type { SessionLoad, ratingBody } from "@athlete-monitor/domain/api/sessio
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { chronicWindowStart, sessionLoad } from "@athlete-monitor/domain/load";
 import { isStaff } from "@athlete-monitor/domain/roles";
-import { supersedes } from "@athlete-monitor/domain/stamps";
+import { nextStamp, supersedes } from "@athlete-monitor/domain/stamps";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import { sql } from "kysely";
 import type * as z from "zod";
@@ -21,10 +21,19 @@ type Given = Pick<Load, "rpe" | "minutes">;
 const isByStaff = ({ status, enteredBy, athleteId }: Load) =>
   status !== "pending" && enteredBy !== athleteId;
 
-/** The athlete's own rating as it is kept beside staff's, or null when the two agree. */
-const overruledBy = (staffs: Given, own: Given | null) =>
-  own && (own.rpe !== staffs.rpe || (own.rpe !== null && own.minutes !== staffs.minutes))
-    ? JSON.stringify({ rpe: own.rpe, minutes: own.minutes })
+/** The athlete's own rating. It is kept under staff's even when they agree, as staff's may change. */
+const ownRating = (load: Load): Given | null => {
+  if (isByStaff(load))
+    return load.overruled === null ? null : (JSON.parse(load.overruled) as Given);
+  return load.status === "pending" ? null : load;
+};
+
+const asKept = (own: Given | null) => own && JSON.stringify({ rpe: own.rpe, minutes: own.minutes });
+
+/** `own`, unless it agrees with what stands. */
+const overruledBy = (standing: Given, own: Given | null) =>
+  own && (own.rpe !== standing.rpe || (own.rpe !== null && own.minutes !== standing.minutes))
+    ? own
     : null;
 
 export const describeLoad = (row: Tables["sessionLoads"]): SessionLoad => ({
@@ -37,7 +46,7 @@ export const describeLoad = (row: Tables["sessionLoads"]): SessionLoad => ({
   updatedAt: row.updatedAt === null ? null : new Date(row.updatedAt).toISOString(),
   isByStaff: isByStaff(row),
   isDisputed: row.isDisputed === 1,
-  overruled: row.overruled === null ? null : (JSON.parse(row.overruled) as Given),
+  overruled: overruledBy(row, ownRating(row)),
 });
 
 const selectPending = prepared(
@@ -93,26 +102,30 @@ export const saveRating = async (
   }
   const { rpe = null, minutes = stored.minutes } = rating;
   const isOwn = athleteId === userId;
-  if (!supersedes(savedAt, stored.updatedAt)) {
+  // A save that saw the stored version comes after it, whatever the clocks say.
+  const stamp = rating.basedOn ? Date.parse(nextStamp(savedAt, rating.basedOn)) : savedAt;
+  if (!supersedes(stamp, stored.updatedAt)) {
     if (!isOwn || !current.isByStaff) return { applied: false, sessionLoad: current };
-    const overruled = overruledBy(stored, { rpe, minutes });
+    const own = { rpe, minutes };
     return {
       applied: false,
-      sessionLoad: await store({ overruled, isDisputed: overruled ? 1 : 0 }),
+      sessionLoad: await store({
+        overruled: asKept(own),
+        isDisputed: overruledBy(stored, own) ? 1 : 0,
+      }),
     };
   }
   if (stored.date > dateIn(team.timezone, now)) {
     throw new Refusal("session_in_future", "A session cannot be rated before its day");
   }
-  const own = stored.status === "pending" || current.isByStaff ? current.overruled : stored;
   const saved = await store({
     rpe,
     minutes,
     load: sessionLoad(rpe ?? 0, minutes),
     status: rpe === null ? "skipped" : "rated",
     enteredBy: userId,
-    updatedAt: savedAt,
-    overruled: isOwn ? null : overruledBy({ rpe, minutes }, own),
+    updatedAt: stamp,
+    overruled: isOwn ? null : asKept(ownRating(stored)),
     isDisputed: 0,
   });
   await recomputeLoad(trx, team, athleteId, [stored.date], now);

@@ -1,5 +1,4 @@
 import type { Team } from "@athlete-monitor/domain/api/teams";
-import { dateIn } from "@athlete-monitor/domain/teamDay";
 import { byDisplayName } from "@athlete-monitor/domain/names";
 import { ROLES } from "@athlete-monitor/domain/roles";
 import { lockAthlete } from "../access/locks";
@@ -7,6 +6,7 @@ import type { Routes } from "../access/serveCalls";
 import type { Context } from "../context/context";
 import { Refusal } from "../http/refusal";
 import { DONE } from "../http/route";
+import { leaveComingSessions } from "./comingSessions";
 
 type Change = { role: "staff" | "athlete" } | { status: "removed" };
 
@@ -27,11 +27,7 @@ export const memberRoutes = ({ db, transact, now, live }: Context) => {
         .where((eb) => eb.and({ teamId, userId }))
         .execute();
       // They are no longer an athlete here, so nothing still to come waits for their rating.
-      await trx
-        .deleteFrom("sessionLoads")
-        .where((eb) => eb.and({ teamId, athleteId: userId, status: "pending" }))
-        .where("date", ">", dateIn(timezone, now()))
-        .execute();
+      await leaveComingSessions(trx, { teamId, athleteId: userId }, timezone, now());
       // Or someone who has lost their rights could let another account of theirs back in.
       await trx
         .deleteFrom("invites")
