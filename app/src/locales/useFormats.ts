@@ -1,10 +1,16 @@
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
+import { dateIn } from "@athlete-monitor/domain/teamDay";
+import { useContext } from "react";
 import { useTranslation } from "react-i18next";
 import { deviceTimeZone } from "../device/locale";
+import { clock } from "../state/connection";
+import { SignedInContext } from "../state/useSignedIn";
 
 const LOCALES: Record<string, string> = { en: "en-GB", pt: "pt-BR" };
 
-const createFormats = (locale: string) => {
+const yearOf = (date: CalendarDate) => date.slice(0, 4);
+
+const createFormats = (locale: string, thisYear: string) => {
   // Each formatter is slow to build, so only on first use.
   const dateFormat = (options: Intl.DateTimeFormatOptions) => {
     let format: Intl.DateTimeFormat | undefined;
@@ -14,6 +20,10 @@ const createFormats = (locale: string) => {
         Date.parse(date),
       );
   };
+  const namingOtherYears = (options: Intl.DateTimeFormatOptions) => {
+    const [plain, withYear] = [dateFormat(options), dateFormat({ ...options, year: "numeric" })];
+    return (date: CalendarDate) => (yearOf(date) === thisYear ? plain : withYear)(date);
+  };
   const numberFormats = new Map<number, Intl.NumberFormat>();
 
   return {
@@ -21,19 +31,24 @@ const createFormats = (locale: string) => {
     /** "Mon" */
     weekday: dateFormat({ weekday: "short" }),
     /** "9 Mar" */
-    dayAndMonth: dateFormat({ day: "numeric", month: "short" }),
+    dayAndMonth: namingOtherYears({ day: "numeric", month: "short" }),
+    /** "9 Mar" in any year, for an axis of recent days that has no room for more. */
+    tick: dateFormat({ day: "numeric", month: "short" }),
     /** "Mon 9 Mar" */
-    day: dateFormat({ weekday: "short", day: "numeric", month: "short" }),
+    day: namingOtherYears({ weekday: "short", day: "numeric", month: "short" }),
     /** "Mon 9 Mar, 07:30", on the phone's clock. */
-    moment: (instant: number | string) =>
-      new Date(instant).toLocaleString(locale, {
+    moment: (instant: number | string) => {
+      const [at, timeZone] = [new Date(instant), deviceTimeZone()];
+      return at.toLocaleString(locale, {
         weekday: "short",
         day: "numeric",
         month: "short",
+        year: yearOf(dateIn(timeZone, at.getTime())) === thisYear ? undefined : "numeric",
         hour: "2-digit",
         minute: "2-digit",
-        timeZone: deviceTimeZone(),
-      }),
+        timeZone,
+      });
+    },
     /** "07:30", on the phone's clock. */
     time: (instant: number | string) =>
       new Date(instant).toLocaleTimeString(locale, {
@@ -57,10 +72,16 @@ const createFormats = (locale: string) => {
 
 export type Formats = ReturnType<typeof createFormats>;
 
-const formatsByLanguage: Record<string, Formats> = {};
+const formatsMade: Record<string, Formats> = {};
 
-/** Dates and numbers in the app's language. */
+/** Dates and numbers in the app's language. A date in another year than the team's today has its year. */
 export const useFormats = (): Formats => {
   const { language } = useTranslation().i18n;
-  return (formatsByLanguage[language] ??= createFormats(LOCALES[language] ?? language));
+  const teamZone = useContext(SignedInContext)?.me.team?.timezone ?? "UTC";
+  // Read, not followed: a subscription for each date on a dashboard would slow it for one night a year.
+  const year = yearOf(dateIn(teamZone, clock.now()));
+  return (formatsMade[`${language} ${year}`] ??= createFormats(
+    LOCALES[language] ?? language,
+    year,
+  ));
 };

@@ -79,7 +79,7 @@ export const DayBand = (props: DayBandProps) => {
               fontWeight={index === last ? "bold" : "normal"}
               textAnchor={index === last ? "end" : "middle"}
             >
-              {shortened(formats.dayAndMonth(date))}
+              {shortened(formats.tick(date))}
             </SvgText>
           ),
       )}
