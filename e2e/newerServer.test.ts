@@ -48,7 +48,7 @@ test("the dashboard draws a flag and a band that it does not know", async () => 
   expect(await phone.text("Update the app").count()).toBe(0);
 });
 
-test("staff open and rate a session of an unknown type, but cannot overwrite its type", async () => {
+test("staff open, rate and correct a session of an unknown type, which is not sent back", async () => {
   const club = await openClub();
   await planSession(club.coach, MONDAY, club.athletes);
   const phone = await openPhone(club);
@@ -68,8 +68,12 @@ test("staff open and rate a session of an unknown type, but cannot overwrite its
   expect((await club.athlete.ok("GET", "/session-loads")).loads).toMatchObject([{ rpe: 7 }]);
 
   await phone.button("Correct session").click();
-  await phone.sees("Update the app");
-  expect(await phone.button("Save session").count()).toBe(0);
+  await phone.button("Type: Pool recovery").waitFor();
+  await phone.field("Planned minutes").fill("45");
+  await phone.button("Save session").click();
+  await expect
+    .poll(() => club.coach.ok("GET", "/sessions"))
+    .toMatchObject({ sessions: [{ type: "training", plannedMinutes: 45 }] });
 });
 
 test("an athlete rates a session of an unknown type, which the phone keeps through a restart", async () => {

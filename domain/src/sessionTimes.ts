@@ -1,11 +1,12 @@
-import { HOUR_MS, MINUTE_MS, type CalendarDate } from "./calendar";
+import { HOUR_MS, MINUTE_MS, daysBetween, type CalendarDate } from "./calendar";
 import { endOfDay, hourIn, timeIn } from "./teamDay";
 
 const UNTIMED_PROMPT_HOUR = 20;
 /** How long a prompt for a session that ends late is still worth showing. */
 const LEAST_PROMPT_MS = 2 * HOUR_MS;
+const FAR_DAYS = 60;
 
-interface Planned {
+export interface Planned {
   date: CalendarDate;
   startTime: string | null;
   plannedMinutes: number;
@@ -35,3 +36,7 @@ export const ratingPromptWindow = (teamZone: string, session: Planned, savedAt: 
     expiresAt: Math.max(endOfDay(teamZone, date), askedFrom + LEAST_PROMPT_MS),
   };
 };
+
+/** A date this far from today is likelier a slip in the year or month, which would distort the ratio. */
+export const isFarDate = (today: CalendarDate, date: CalendarDate): boolean =>
+  Math.abs(daysBetween(today, date)) > FAR_DAYS;

@@ -151,3 +151,136 @@ test("the list says when it is offline, then loads, and reaches older sessions",
     })
     .toBe(true);
 });
+
+test("two trainings of a day are told apart by their start, and each is asked for at its end", async () => {
+  const club = await openClub();
+  const coach = await openSessions(club);
+  for (const [typed, read] of [
+    ["7h30", "07:30"],
+    ["17.30", "17:30"],
+  ]) {
+    await coach.button("New session").click();
+    await coach.field(/^Start time/).fill("25");
+    await checkbox(coach, "Everyone").click();
+    await coach.button("Save session").click();
+    await coach.sees("Enter a time such as 17:30");
+    await coach.field(/^Start time/).fill(typed);
+    await coach.field(/^Start time/).blur();
+    expect(await coach.field(/^Start time/).inputValue()).toBe(read);
+    await coach.button("Save session").click();
+    await coach.sees("Not rated");
+    await coach.button("Back").click();
+    await coach.button(new RegExp(`^Training at ${read}`)).waitFor();
+  }
+  expect(await coach.text("unrated").count()).toBe(0);
+
+  const athlete = await club.openPhone({ as: club.athlete });
+  await openSetting(athlete, "My session ratings");
+  await athlete.sees("Not over yet");
+  await athlete.sees("Nothing to rate");
+  await athlete.button("Back").click();
+  await athlete.tab("History").click();
+  await athlete.goOffline();
+  await club.travelTo(`${MONDAY}T08:29:58Z`);
+  await athlete.sees("1 session to rate");
+  await athlete.button("Rate").click();
+  await athlete.page.getByRole("heading", { name: /^Training at 07:30, Mon/ }).waitFor();
+  await athlete.button(/^Training at 17:30, Mon/).waitFor();
+  await coach.button(/^Training at 07:30.*1 unrated/).waitFor();
+});
+
+test("a start time is taken off a session again", async () => {
+  const club = await openClub();
+  const { id } = await planSession(club.coach, MONDAY, club.athletes);
+  await club.coach.ok("PATCH", `/sessions/${id}`, { startTime: "17:30" });
+  const phone = await openSessions(club);
+  await phone.button(/^Training at 17:30/).click();
+  await phone.button("Correct session").click();
+  await phone.field(/^Start time/).fill(" ");
+  await phone.button("Save session").click();
+  await expect
+    .poll(() => club.coach.ok("GET", `/sessions/${id}`))
+    .toMatchObject({ startTime: null });
+});
+
+test("tapping another session asks before a chosen effort is lost", async () => {
+  const club = await openClub();
+  await planSession(club.coach, "2026-03-08", club.athletes);
+  await planSession(club.coach, MONDAY, club.athletes);
+  const phone = await club.openPhone({ as: club.athlete });
+  await phone.button("Rate").click();
+  await radio(phone, /^7/).click();
+  await phone.button(/^Training, Sun/).click();
+  await dialogButton(phone, "Cancel").click();
+  expect(await radio(phone, /^7/).isChecked()).toBe(true);
+
+  await phone.button(/^Training, Sun/).click();
+  await dialogButton(phone, "Discard and leave").click();
+  await phone.button(/^Training, Mon/).click();
+  await phone.page.getByRole("heading", { name: /^Training, Mon/ }).waitFor();
+  expect(await radio(phone, /^7/).isChecked()).toBe(false);
+});
+
+test("Log session ticks an athlete who has joined since the roster was last fetched", async () => {
+  const club = await openClub();
+  const phone = await openSessions(club);
+  await phone.button("New session").click();
+  await phone.sees("0 of 1 chosen");
+  await phone.button("Back").click();
+  await phone.tab("Dashboard").click();
+  const newcomer = await club.server.join(club.coach, "Athlete 02");
+  await openAthlete(phone, "Athlete 02");
+  await phone.button("Log session").click();
+  expect(await checkbox(phone, "Athlete 02").isChecked()).toBe(true);
+  await phone.button("Save session").click();
+  await phone.sees("Not rated");
+  expect((await newcomer.ok("GET", "/session-loads")).loads).toHaveLength(1);
+});
+
+test("a removed athlete's page says so and offers nothing new, and coming sessions lose them", async () => {
+  const club = await openClub({ athletes: 2 });
+  await planSession(club.coach, "2026-03-10", club.athletes);
+  const phone = await club.openPhone({ as: club.coach });
+  await openAthlete(phone);
+  await phone.button("Generate insight").waitFor();
+  await club.coach.ok("DELETE", `/members/${club.athlete.id}`);
+  await phone.sees("No longer an athlete of this team");
+  expect(await phone.button(/^(Log session|Generate insight)$/).count()).toBe(0);
+  await phone.tab("Load").click();
+  await phone.sees("No longer an athlete of this team");
+
+  await phone.button("Back").click();
+  await phone.tab("Sessions").click();
+  await phone.button(/90 min, 1 athlete/).click();
+  await phone.sees("Athlete 02");
+  expect(await phone.text("Athlete 01").count()).toBe(0);
+});
+
+test("a date in the wrong year is asked about, and shows its year wherever it is named", async () => {
+  const club = await openClub();
+  const phone = await openSessions(club);
+  const date = phone.page.getByLabel("Date", { exact: true });
+  await phone.button("New session").click();
+  await checkbox(phone, "Everyone").click();
+  await date.fill("2027-03-09");
+  await phone.button("Save session").click();
+  await phone.sees(/9 Mar 2027 is 365 days from now/);
+  await dialogButton(phone, "Cancel").click();
+  await date.fill("2025-03-09");
+  await phone.button("Save session").click();
+  await phone.sees(/9 Mar 2025 was 365 days ago/);
+  expect(phone.network.count("POST /sessions")).toBe(0);
+  await dialogButton(phone, "Save with this date").click();
+  await phone.sees(/^Date\s*Sun,? 9 Mar 2025/);
+
+  // A date that stays as it is has been asked about already.
+  await phone.button("Correct session").click();
+  await phone.field("Planned minutes").fill("75");
+  await phone.button("Save session").click();
+  await phone.sees(/^Planned minutes\s*75/);
+  await phone.button("Delete session").click();
+  await phone.sees(/removes Training, Sun,? 9 Mar 2025/);
+  await dialogButton(phone, "Cancel").click();
+  await phone.button("Back").click();
+  await phone.page.getByRole("heading", { name: /^Sun,? 9 Mar 2025$/ }).waitFor();
+});

@@ -41,6 +41,7 @@ const describeIssue = (t: TFunction, issue: z.core.$ZodIssue, typed: unknown): s
     case "invalid_type":
       return t(["int", "number"].includes(issue.expected) ? "input.wholeNumber" : "input.invalid");
     case "custom":
+      if (issue.params?.problem === "time") return t("input.time");
       if (issue.params?.problem === "address") return t("input.address");
       if (issue.params?.problem === "insecureAddress") return t("input.insecureAddress");
       return t("input.invalid");

@@ -16,6 +16,7 @@ import { createStored, type Storage } from "../storage/stored";
 import { deliverWrite } from "./deliver";
 import { downloadRecords } from "./download";
 import { EMPTY_OUTBOX, withWrite, withoutSetback } from "./outbox";
+import { withOverruledRead } from "./overruled";
 import { NO_RECORDS, withPending } from "./records";
 import { createSender } from "./sender";
 import { sightOf } from "./sight";
@@ -99,6 +100,8 @@ export const createAthleteSync = (options: SyncOptions) => {
       ),
 
     dismissSetback: (id: string) => outbox.update((current) => withoutSetback(current, id)),
+    dismissOverruled: (load: OwnLoad) =>
+      records.update((current) => withOverruledRead(current, load)),
     discardQueue: () => outbox.update(() => EMPTY_OUTBOX),
     discardRecords: () =>
       records.update(({ revision }) => ({ ...NO_RECORDS, revision: revision + 1 })),

@@ -1,9 +1,15 @@
+import type { SessionLoad } from "@athlete-monitor/domain/api/sessions";
 import type { Entry } from "@athlete-monitor/domain/api/wellness";
 import type { Client } from "../api/client";
-import { hasValues } from "../helpers/hasValues";
-import type { PendingCheckIn, PendingWrite, Setback } from "../storage/formats/outbox";
+import type {
+  PendingCheckIn,
+  PendingRating,
+  PendingWrite,
+  Setback,
+} from "../storage/formats/outbox";
 import type { Records } from "../storage/formats/records";
 import { answersNotIn } from "./answersNotIn";
+import { holdsRating } from "./holdsRating";
 import { withAnsweredEntry, withLoad } from "./records";
 
 interface Delivery {
@@ -17,6 +23,13 @@ const checkInSetback = ({ id, date, payload }: PendingCheckIn, entry: Entry): Se
   if (notKept) return { kind: "superseded", id, date, answers: notKept };
   const alsoKept = answersNotIn(payload, entry);
   return alsoKept ? { kind: "merged", id, date, answers: alsoKept } : null;
+};
+
+const ratingSetback = ({ id, date, payload }: PendingRating, load: SessionLoad): Setback | null => {
+  // Under staff's entry it is not lost: the load holds both, and the athlete is told from there.
+  if (holdsRating(load, payload) || load.isByStaff) return null;
+  if (load.status === "pending") return { kind: "postponed", id, date };
+  return { kind: "superseded", id, date, rating: payload };
 };
 
 export const deliverWrite = async (client: Client, write: PendingWrite): Promise<Delivery> => {
@@ -34,14 +47,12 @@ export const deliverWrite = async (client: Client, write: PendingWrite): Promise
     };
   }
 
-  const rating = write.payload;
   const { sessionLoad } = await client.call("saveRating", {
     params: { id: write.loadId },
-    body: { ...rating, ...queued },
+    body: { ...write.payload, ...queued },
   });
-  const isKept = hasValues(sessionLoad, "skipped" in rating ? { status: "skipped" } : rating);
   return {
-    setback: isKept ? null : { kind: "superseded", id, date, rating },
+    setback: ratingSetback(write, sessionLoad),
     remember: (records) => withLoad(records, sessionLoad.id, sessionLoad),
   };
 };

@@ -10,7 +10,13 @@ import type { Outbox, PendingCheckIn, PendingWrite } from "../storage/formats/ou
 import type { Records } from "../storage/formats/records";
 import { stampsIn } from "./sight";
 
-export const NO_RECORDS: Records = { revision: 0, entries: [], loads: [], isDownloaded: false };
+export const NO_RECORDS: Records = {
+  revision: 0,
+  entries: [],
+  loads: [],
+  overruledRead: [],
+  isDownloaded: false,
+};
 
 const entryOn = ({ entries }: Records, date: string) =>
   entries.find((entry) => entry.date === date);
@@ -63,12 +69,13 @@ const withQueuedRating = (records: Records, write: PendingWrite): Records => {
   const { loadId, updatedAt, payload: rating } = write;
   const stored = records.loads.find((load) => load.id === loadId)?.updatedAt;
   if (stored && !supersedes(Date.parse(updatedAt), Date.parse(stored))) return records;
+  const own = { updatedAt, isByStaff: false, isDisputed: false, overruled: null };
   return withLoad(
     records,
     loadId,
     "skipped" in rating
-      ? { status: "skipped", rpe: null, load: 0, updatedAt }
-      : { status: "rated", ...rating, load: sessionLoad(rating.rpe, rating.minutes), updatedAt },
+      ? { ...own, status: "skipped", rpe: null, load: 0 }
+      : { ...own, status: "rated", ...rating, load: sessionLoad(rating.rpe, rating.minutes) },
   );
 };
 

@@ -170,20 +170,30 @@ test("an invite opens the share sheet with the code and the address signed in to
   );
 });
 
-test("a new session takes its date from the phone's picker", async () => {
+test("a new session takes its date from the phone's picker, and its start from the keypad", async () => {
   const members = [{ userId: ATHLETE_ID, displayName: "Athlete 01", role: "athlete" }];
-  const { call } = await show(SessionFormPage, (_, request) => request?.body ?? { members });
+  const { call } = await show(SessionFormPage, (name, request) =>
+    name === "createSession"
+      ? { ...request.body, loads: [{ athleteId: ATHLETE_ID }] }
+      : { members },
+  );
   await press("button", /^Date/);
   const picker = screen.UNSAFE_getByType(DateTimePickerModal);
   await fireEventAsync(picker, "confirm", new Date("2026-03-08T12:00:00Z"));
   await press("checkbox", /Everyone/);
   await press("button", "Increase: Planned minutes");
+  const start = screen.getByLabelText(/^Start time/);
+  await fireEventAsync.changeText(start, "7,30");
+  await fireEventAsync(start, "blur");
+  expect(start).toHaveDisplayValue("07:30");
   await press("button", "Save session");
   expect(call.mock.calls.find(([name]) => name === "createSession")?.[1].body).toMatchObject({
     date: "2026-03-08",
+    startTime: "07:30",
     plannedMinutes: 65,
     athleteIds: [ATHLETE_ID],
   });
+  expect(call).not.toHaveBeenCalledWith("changeSession", expect.anything());
 });
 
 test("a rating that cannot be stored says so and keeps the form", async () => {
@@ -195,6 +205,9 @@ test("a rating that cannot be stored says so and keeps the form", async () => {
     minutes: 90,
     load: 0,
     updatedAt: null,
+    isByStaff: false,
+    isDisputed: false,
+    overruled: null,
   };
   await show(() => (
     <RatingForm load={{ ...load, status: "pending" }} skipLabel="Skip" onSave={onSave} />

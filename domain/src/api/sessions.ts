@@ -93,6 +93,7 @@ const sessionSummarySchema = z.object({
   unrated: z.number(),
   disputed: z.number(),
 });
+export type SessionSummary = z.infer<typeof sessionSummarySchema>;
 
 export const sessionsQuery = z.object({
   offset: z.coerce.number<number>().int().min(0).max(1_000_000).default(0),

@@ -7,6 +7,7 @@ import { useSignedIn } from "../../state/useSignedIn";
 import type { RatingPayload, Setback } from "../../storage/formats/outbox";
 import { AnswerList } from "../answers/answerList";
 import { Banner } from "../banner/banner";
+import { OverruledNotices } from "../rating/overruledNotices";
 import { Text } from "../text/text";
 
 interface RatingProps {
@@ -47,7 +48,7 @@ const SetbackBanner = ({ setback }: SetbackBannerProps) => {
   }
 
   const { kind, date } = setback;
-  const answers = kind === "dropped" ? undefined : setback.answers;
+  const answers = "answers" in setback ? setback.answers : undefined;
   const rating = kind === "superseded" ? setback.rating : undefined;
   const listed = answers ? <AnswerList answers={answers} /> : rating && <Rating rating={rating} />;
   const detail = t(`setbacks.${kind}Detail`);
@@ -64,7 +65,11 @@ const SetbackBanner = ({ setback }: SetbackBannerProps) => {
 };
 
 /** Every save that did not become the server's copy, with the reason, until it is dismissed. */
-export const SetbackList = () =>
-  useAtomValue(useSignedIn().sync.outboxAtom).setbacks.map((setback) => (
-    <SetbackBanner key={setback.id} setback={setback} />
-  ));
+export const SetbackList = () => (
+  <>
+    {useAtomValue(useSignedIn().sync.outboxAtom).setbacks.map((setback) => (
+      <SetbackBanner key={setback.id} setback={setback} />
+    ))}
+    <OverruledNotices />
+  </>
+);

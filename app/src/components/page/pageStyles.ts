@@ -17,6 +17,7 @@ export const usePageStyles = themedStyles((theme) => ({
     paddingVertical: SIZES.gap,
   },
   footer: { gap: 6, paddingHorizontal: SIZES.pageMargin, paddingTop: 6, paddingBottom: SIZES.gap },
+  notices: { gap: 6 },
   header: { backgroundColor: theme.card },
   headerRow: {
     flexDirection: "row",

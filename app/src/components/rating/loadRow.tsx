@@ -1,9 +1,9 @@
-import { isOneOf } from "@athlete-monitor/domain/api/fields";
-import { LOAD_STATUSES, type SessionLoad } from "@athlete-monitor/domain/api/sessions";
+import type { SessionLoad } from "@athlete-monitor/domain/api/sessions";
 import { useTranslation } from "react-i18next";
 import { useFormats } from "../../locales/useFormats";
-import { spellOut } from "../../locales/wordFor";
+import { useSignedIn } from "../../state/useSignedIn";
 import { Row } from "../list/row";
+import { givenWords, standingWords } from "./ratingWords";
 
 interface LoadRowProps {
   title: string;
@@ -11,17 +11,23 @@ interface LoadRowProps {
   onPress?: () => void;
 }
 
-/** One athlete's rating of one session. */
-export const LoadRow = ({ load: { status, rpe, minutes, load }, ...row }: LoadRowProps) => {
+/** One athlete's rating of one session, with their own beside it where staff's differs. */
+export const LoadRow = ({ load, ...row }: LoadRowProps) => {
   const { t } = useTranslation();
   const formats = useFormats();
-  if (!isOneOf(LOAD_STATUSES, status)) return <Row {...row} detail={spellOut(status)} />;
-  if (status !== "rated") return <Row {...row} detail={t(`rating.${status}`)} />;
+  const isOwn = useSignedIn().me.user.id === load.athleteId;
+  const overruled =
+    load.overruled &&
+    t(isOwn ? "rating.youGave" : "rating.athleteGave", { rating: givenWords(t, load.overruled) });
   return (
     <Row
       {...row}
-      detail={t("rating.given", { rpe, minutes })}
-      value={t("rating.loadValue", { load: formats.number(load) })}
+      detail={[standingWords(t, load), overruled].filter(Boolean).join("\n")}
+      value={
+        load.status === "rated"
+          ? t("rating.loadValue", { load: formats.number(load.load) })
+          : undefined
+      }
     />
   );
 };

@@ -1,15 +1,13 @@
 import { wholeNumber } from "@athlete-monitor/domain/api/fields";
 import { MINUTES_RANGE } from "@athlete-monitor/domain/load";
+import { parseMinutes } from "@athlete-monitor/domain/typed";
 import * as z from "zod";
 import { Stepper } from "../stepper/stepper";
 
 const RANGE = { ...MINUTES_RANGE, step: 5 };
 
 /** Reads what was typed in the field. */
-export const typedMinutes = z
-  .string()
-  .transform((text) => Number(text.replace(",", ".")))
-  .pipe(wholeNumber(MINUTES_RANGE));
+export const typedMinutes = z.string().transform(parseMinutes).pipe(wholeNumber(MINUTES_RANGE));
 
 interface MinutesFieldProps {
   label: string;

@@ -1,42 +1,70 @@
 import type { SessionLoad } from "@athlete-monitor/domain/api/sessions";
 import { sessionLoad } from "@athlete-monitor/domain/load";
 import { useMutation } from "@tanstack/react-query";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import * as z from "zod";
 import { describeIssues } from "../../helpers/describeError";
 import { useFormats } from "../../locales/useFormats";
 import type { RatingPayload } from "../../storage/formats/outbox";
+import { Banner } from "../banner/banner";
 import { ErrorBanner } from "../banner/errorBanner";
 import { Button } from "../button/button";
 import { Fact } from "../card/fact";
 import { DiscardGuard } from "../confirm/discardGuard";
+import { useBroughtIntoSight } from "../page/reveal";
 import { Text } from "../text/text";
 import { FieldError } from "../textField/fieldError";
 import { EffortPicker } from "./effortPicker";
 import { MinutesField, typedMinutes } from "./minutesField";
+import { useRatingStyles } from "./ratingStyles";
+import { standingWords } from "./ratingWords";
 
 const ratedSchema = z.object({ rpe: z.number(), minutes: typedMinutes });
 
 interface RatingFormProps {
-  /** Where the form starts. Until it is rated, its minutes are the session's plan. */
+  /** As it now stands. The form starts from it: until it is rated, its minutes are the plan's. */
   load: SessionLoad;
   skipLabel: string;
-  /** If it rejects, the form stays and says why. */
-  onSave: (rating: RatingPayload) => Promise<unknown>;
+  /**
+   * `basedOn` is the version that the user has been shown. Resolves with a newer one if that stopped
+   * the save. If it rejects, the form stays and says why.
+   */
+  onSave: (rating: RatingPayload, basedOn: string | null) => Promise<SessionLoad | void>;
+  /** Tells whether the form holds something unsaved. */
+  onUnsaved?: (hasChanges: boolean) => void;
 }
 
-export const RatingForm = ({ load, skipLabel, onSave }: RatingFormProps) => {
+/** Never saves over a rating that its user has not seen: it stops, shows it, and keeps what was chosen. */
+export const RatingForm = ({ load, skipLabel, onSave, onUnsaved }: RatingFormProps) => {
   const { t } = useTranslation();
   const formats = useFormats();
+  const styles = useRatingStyles();
   const [start] = useState({
     effort: load.status === "skipped" ? ("skipped" as const) : load.rpe,
     minutes: String(load.minutes),
+    updatedAt: load.updatedAt,
   });
   const [effort, setEffort] = useState(start.effort);
   const [minutes, setMinutes] = useState(start.minutes);
   const [hasTried, setHasTried] = useState(false);
-  const save = useMutation({ mutationFn: onSave });
+  const [newer, setNewer] = useState<SessionLoad>();
+  const basedOn = (newer ?? start).updatedAt;
+  const outcome = useBroughtIntoSight(newer?.updatedAt ?? undefined);
+  const save = useMutation({
+    mutationFn: async (rating: RatingPayload) => {
+      const isOvertaken = (load.updatedAt ?? "") > (basedOn ?? "");
+      const stoppedBy = isOvertaken ? load : await onSave(rating, basedOn);
+      if (stoppedBy) setNewer(stoppedBy);
+    },
+  });
+
+  const hasChanges = effort !== start.effort || minutes !== start.minutes;
+  useEffect(() => {
+    onUnsaved?.(hasChanges);
+    return () => onUnsaved?.(false);
+  }, [hasChanges, onUnsaved]);
 
   const typed = { rpe: effort, minutes };
   const { data: rated, error } = ratedSchema.safeParse(typed);
@@ -50,7 +78,7 @@ export const RatingForm = ({ load, skipLabel, onSave }: RatingFormProps) => {
 
   return (
     <>
-      <DiscardGuard hasChanges={effort !== start.effort || minutes !== start.minutes} />
+      <DiscardGuard hasChanges={hasChanges} />
       <Text kind="quiet">{t("rating.effort")}</Text>
       <EffortPicker value={effort} skipLabel={skipLabel} onChange={setEffort} />
       {effort !== "skipped" && (
@@ -68,8 +96,17 @@ export const RatingForm = ({ load, skipLabel, onSave }: RatingFormProps) => {
           />
         </>
       )}
-      <ErrorBanner error={save.error} />
-      <Button label={t("rating.save")} isBusy={save.isPending} onPress={submit} />
+      <View ref={outcome} collapsable={false} style={styles.outcome}>
+        {newer && (
+          <Banner
+            icon="alert-circle-outline"
+            title={t("refusals.rating_changed")}
+            detail={`${t("rating.isNow", { rating: standingWords(t, newer) })} ${t("rating.saveAgain")}`}
+          />
+        )}
+        <ErrorBanner error={save.error} />
+        <Button label={t("rating.save")} isBusy={save.isPending} onPress={submit} />
+      </View>
     </>
   );
 };

@@ -19,5 +19,6 @@ export const useRatingStyles = themedStyles((theme) => ({
   chosen: { backgroundColor: theme.accent },
   number: { minWidth: 18, textAlign: "center" },
   word: { ...font(14, theme.text), flex: 1 },
+  outcome: { gap: SIZES.gap },
   onChosen: { color: theme.onAccent },
 }));

@@ -1,12 +1,12 @@
 import type { Session } from "@athlete-monitor/domain/api/sessions";
 import { useTranslation } from "react-i18next";
 import { useFormats } from "../../locales/useFormats";
-import { sessionTypeWord } from "../../locales/wordFor";
+import { sessionTitle } from "./sessionTitle";
 
-/** "Training, Mon 9 Mar" */
+/** "Training at 17:30, Mon 9 Mar" */
 export const useSessionName = () => {
   const { t } = useTranslation();
   const formats = useFormats();
-  return ({ type, date }: Pick<Session, "type" | "date">) =>
-    `${sessionTypeWord(t, type)}, ${formats.day(date)}`;
+  return (session: Pick<Session, "type" | "date" | "startTime">) =>
+    `${sessionTitle(t, session)}, ${formats.day(session.date)}`;
 };

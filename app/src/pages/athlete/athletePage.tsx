@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { Banner } from "../../components/banner/banner";
 import { Button } from "../../components/button/button";
 import { OnOneDay } from "../../components/dayChart/chosenDay";
 import { NotLoaded } from "../../components/notLoaded/notLoaded";
@@ -32,6 +33,7 @@ const AthletePage = ({ navigation, route }: ScreenProps<"Athlete">) => {
   const shows = (name: ViewName) => isWide || view === name;
   const isOnlyNotes = !isWide && view === "notes";
   const lastDay = athlete?.days.at(-1);
+  const hasLeft = athlete?.card === null;
   const logSession = (
     <View style={isWide && styles.wideFooter}>
       <Button
@@ -40,13 +42,20 @@ const AthletePage = ({ navigation, route }: ScreenProps<"Athlete">) => {
       />
     </View>
   );
+  const leftNotice = (
+    <Banner
+      icon="information-circle-outline"
+      title={t("athlete.hasLeft")}
+      detail={t("athlete.hasLeftDetail")}
+    />
+  );
 
   return (
     <Page
       title={athlete?.displayName ?? t("athlete.title")}
       hasBack
       isWide={isWide}
-      footer={athlete && !isOnlyNotes && logSession}
+      footer={hasLeft ? leftNotice : athlete && !isOnlyNotes && logSession}
     >
       {!isWide && (
         <TopTabs
@@ -62,7 +71,7 @@ const AthletePage = ({ navigation, route }: ScreenProps<"Athlete">) => {
             <>
               <TodayCard card={athlete.card} entries={athlete.entries} today={athlete.today} />
               {lastDay && <WorkloadCard day={lastDay} unrated={athlete.unrated} />}
-              <LatestInsight athleteId={athleteId} />
+              <LatestInsight athleteId={athleteId} canAsk={!hasLeft} />
             </>
           )}
           {/* Hidden, never removed or moved, so that a half-written note survives any view and width. */}

@@ -1,11 +1,14 @@
 import type { OwnLoad } from "@athlete-monitor/domain/api/sessions";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { SetbackList } from "../../components/athletePrompts/setbackList";
 import { Banner } from "../../components/banner/banner";
 import { Card } from "../../components/card/card";
+import { DiscardDialog } from "../../components/confirm/discardDialog";
 import { EmptyState } from "../../components/emptyState/emptyState";
 import { Section } from "../../components/list/section";
 import { NotDownloaded } from "../../components/notLoaded/notDownloaded";
+import { DockedNotices } from "../../components/page/dockedNotices";
 import { Page } from "../../components/page/page";
 import { LoadRow } from "../../components/rating/loadRow";
 import { RatingForm } from "../../components/rating/ratingForm";
@@ -13,17 +16,22 @@ import { useSessionName } from "../../components/rating/useSessionName";
 import { Heading } from "../../components/text/text";
 import { useRecords, useWaitingRatings } from "../../state/useRecords";
 import { useSignedIn, useTeam } from "../../state/useSignedIn";
+import { useToday } from "../../state/useToday";
 import type { RatingPayload } from "../../storage/formats/outbox";
+import { holdsRating } from "../../sync/holdsRating";
 
 const RateSessionPage = () => {
   const { t } = useTranslation();
   const { sync } = useSignedIn();
   const team = useTeam();
+  const today = useToday();
   const nameOf = useSessionName();
   const { loads, isDownloaded } = useRecords();
   const waiting = useWaitingRatings();
   const [openId, setOpenId] = useState<string>();
-  const [saved, setSaved] = useState<OwnLoad>();
+  const [lastSave, setLastSave] = useState<{ loadId: string; rating: RatingPayload }>();
+  const [hasUnsaved, setHasUnsaved] = useState(false);
+  const [wantedId, setWantedId] = useState<string>();
 
   // The choice is kept, so that a session which arrives meanwhile does not replace the form.
   const open = loads.find(({ id }) => id === openId);
@@ -31,26 +39,43 @@ const RateSessionPage = () => {
 
   const save = async (load: OwnLoad, rating: RatingPayload) => {
     await sync.saveRating(team, load, rating);
-    setSaved(load);
+    setLastSave({ loadId: load.id, rating });
     setOpenId(waiting.find(({ id }) => id !== load.id)?.id);
   };
+  // "Saved" lasts only while that rating is the one that counts.
+  const saved = loads.find(
+    (load) => load.id === lastSave?.loadId && holdsRating(load, lastSave.rating),
+  );
+  const outcomes = (
+    <DockedNotices>
+      {saved && <Banner icon="checkmark" title={t("rating.saved", { session: nameOf(saved) })} />}
+      <SetbackList />
+    </DockedNotices>
+  );
+
+  const show = (id: string) => {
+    setLastSave(undefined);
+    setOpenId(id);
+  };
+  const choose = hasUnsaved ? setWantedId : show;
   const rowsOf = (listed: OwnLoad[]) =>
     listed
       .filter(({ id }) => id !== openId)
-      .map((load) => {
-        const choose = () => {
-          setSaved(undefined);
-          setOpenId(load.id);
-        };
-        return <LoadRow key={load.id} title={nameOf(load)} load={load} onPress={choose} />;
-      });
+      .map((load) => (
+        <LoadRow key={load.id} title={nameOf(load)} load={load} onPress={() => choose(load.id)} />
+      ));
   const waitingRows = rowsOf(waiting);
+  // Nobody is asked about these yet, but a session may end early.
+  const laterRows = rowsOf(
+    loads.filter(
+      (load) => load.status === "pending" && load.date <= today && !waiting.includes(load),
+    ),
+  );
   const recentRows = rowsOf(loads.filter(({ status }) => status !== "pending"));
 
   return (
     // The key starts each session's form afresh, at the top of the page.
-    <Page key={openId} title={t("rating.title")} hasBack>
-      {saved && <Banner icon="checkmark" title={t("rating.saved", { session: nameOf(saved) })} />}
+    <Page key={openId} title={t("rating.title")} hasBack footer={outcomes}>
       {open && (
         <Card>
           <Heading kind="title">{nameOf(open)}</Heading>
@@ -58,6 +83,7 @@ const RateSessionPage = () => {
             load={open}
             skipLabel={t("rating.ownSkip")}
             onSave={(rating) => save(open, rating)}
+            onUnsaved={setHasUnsaved}
           />
         </Card>
       )}
@@ -68,10 +94,18 @@ const RateSessionPage = () => {
         <EmptyState title={t("rating.empty")} detail={t("rating.emptyDetail")} />
       )}
       {waitingRows.length > 0 && <Section title={t("rating.waiting")}>{waitingRows}</Section>}
+      {laterRows.length > 0 && (
+        <Section title={t("rating.notOver")} footnote={t("rating.tapIfOver")}>
+          {laterRows}
+        </Section>
+      )}
       {recentRows.length > 0 && (
         <Section title={t("rating.recent")} footnote={t("rating.tapToCorrect")}>
           {recentRows}
         </Section>
+      )}
+      {wantedId && (
+        <DiscardDialog onDiscard={() => show(wantedId)} onClose={() => setWantedId(undefined)} />
       )}
     </Page>
   );

@@ -7,13 +7,12 @@ import { Button } from "../../components/button/button";
 import { IconButton } from "../../components/button/iconButton";
 import { EmptyState } from "../../components/emptyState/emptyState";
 import { PageList } from "../../components/list/pageList";
-import { Row } from "../../components/list/row";
 import { NotLoaded } from "../../components/notLoaded/notLoaded";
 import { Page } from "../../components/page/page";
 import { Heading } from "../../components/text/text";
 import { useFormats } from "../../locales/useFormats";
-import { sessionTypeWord } from "../../locales/wordFor";
 import { useToday } from "../../state/useToday";
+import { SessionRow } from "./components/sessionRow";
 import { useSessionsStyles } from "./sessionsPageStyles";
 import { useSessions } from "./useSessions";
 
@@ -28,8 +27,7 @@ const SessionsPage = () => {
 
   const headingOf = (date: CalendarDate) => {
     if (date === today) return t("sessions.today");
-    const year = date.slice(0, 4);
-    const day = today.startsWith(year) ? formats.day(date) : `${formats.day(date)} ${year}`;
+    const day = formats.day(date);
     return date > today ? `${day}, ${t("sessions.planned")}` : day;
   };
   const older = (
@@ -58,19 +56,14 @@ const SessionsPage = () => {
           )
         }
         ListFooterComponent={query.hasNextPage ? older : null}
-        renderItem={({ item: { id, date, type, plannedMinutes, athletes, unrated }, index }) => (
+        renderItem={({ item, index }) => (
           <View>
-            {date !== sessions?.[index - 1]?.date && (
-              <Heading style={styles.day}>{headingOf(date)}</Heading>
+            {item.date !== sessions?.[index - 1]?.date && (
+              <Heading style={styles.day}>{headingOf(item.date)}</Heading>
             )}
-            <Row
-              isAlone
-              title={sessionTypeWord(t, type)}
-              detail={t("sessions.summary", { minutes: plannedMinutes, count: athletes })}
-              value={
-                unrated > 0 && date <= today ? t("workload.unrated", { count: unrated }) : undefined
-              }
-              onPress={() => navigation.navigate("Session", { sessionId: id })}
+            <SessionRow
+              session={item}
+              onPress={() => navigation.navigate("Session", { sessionId: item.id })}
             />
           </View>
         )}

@@ -30,6 +30,7 @@ const pendingWriteSchema = z.discriminatedUnion("table", [
 ]);
 export type PendingWrite = z.infer<typeof pendingWriteSchema>;
 export type PendingCheckIn = Extract<PendingWrite, { table: "wellness" }>;
+export type PendingRating = Extract<PendingWrite, { table: "rating" }>;
 
 const notice = { id: z.string(), date: z.string() };
 const someAnswers = z.object(answerFields).partial();
@@ -45,6 +46,8 @@ const setbackSchema = z.discriminatedUnion("kind", [
   }),
   // The answers of a write that the user may no longer make are not kept.
   z.object({ ...notice, kind: z.literal("dropped") }),
+  // A rating of a session that has since moved to a later day.
+  z.object({ ...notice, kind: z.literal("postponed") }),
   // With what was not kept, which version 1 did not record.
   z.object({
     ...notice,

@@ -46,6 +46,8 @@ const recordsSchema = z.object({
   /** Oldest first. */
   entries: z.array(entrySchema),
   loads: z.array(loadSchema),
+  /** The versions of overruled ratings whose notice has been dismissed. */
+  overruledRead: z.array(z.string()),
   /** False until the first download, when an empty history means "not known yet". */
   isDownloaded: z.boolean(),
 });
@@ -59,6 +61,7 @@ export const recordsFormat: Format<Records> = {
       // Version 1 went by clocks to say what staff had seen, so that waits for the next download.
       entries: z.array(answersFromVersion1.transform((entry) => ({ ...entry, seen: false }))),
       loads: z.array(loadFromVersion1),
+      overruledRead: z.array(z.string()).default([]),
     }),
   },
   schema: recordsSchema,

@@ -10,9 +10,11 @@ import { Heading, Text } from "../../../components/text/text";
 
 interface LatestInsightProps {
   athleteId: string;
+  /** False for someone who has left the team. */
+  canAsk: boolean;
 }
 
-export const LatestInsight = ({ athleteId }: LatestInsightProps) => {
+export const LatestInsight = ({ athleteId, canAsk }: LatestInsightProps) => {
   const { t } = useTranslation();
   const query = useInsights(athleteId);
   const ask = useAskForInsight();
@@ -24,7 +26,7 @@ export const LatestInsight = ({ athleteId }: LatestInsightProps) => {
       {query.data && !latest && <Text kind="quiet">{t("insights.none")}</Text>}
       {latest && <InsightBody insight={latest} openAthleteId={athleteId} />}
       <ErrorBanner error={ask.error} />
-      {latest?.status !== "pending" && (
+      {canAsk && latest?.status !== "pending" && (
         <Button
           kind="outlined"
           label={t(latest?.status === "failed" ? "common.retry" : "insights.generate")}

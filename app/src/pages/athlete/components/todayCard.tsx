@@ -26,6 +26,7 @@ export const TodayCard = ({ card, entries, today }: TodayCardProps) => {
   const styles = useAthleteStyles();
   // The card's own entry, so that a mark covers the very answers that are shown.
   const entry = card ? card.entry : entries.find(({ date }) => date === today);
+  if (!card && !entry) return null;
   const flags = card?.flags ?? [];
   const isFlaggedMissing = flags.some(({ kind, date }) => isAbsence(kind) && date === today);
   return (
@@ -39,9 +40,7 @@ export const TodayCard = ({ card, entries, today }: TodayCardProps) => {
           </Text>
         )}
       </View>
-      {!entry && !isFlaggedMissing && (
-        <Text kind="quiet">{t(card ? "athlete.noCheckIn" : "athlete.hasLeft")}</Text>
-      )}
+      {!entry && !isFlaggedMissing && <Text kind="quiet">{t("athlete.noCheckIn")}</Text>}
       <FlagLines flags={flags} today={today} />
       {card && <MarkCard card={card} />}
       {entry && <AnswerList answers={answersBesideFlags(entry, flags)} />}

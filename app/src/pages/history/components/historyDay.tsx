@@ -1,4 +1,3 @@
-import type { OwnLoad } from "@athlete-monitor/domain/api/sessions";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { useAtomValue } from "jotai";
 import { useState } from "react";
@@ -10,9 +9,10 @@ import { Touchable } from "../../../components/button/touchable";
 import { Card } from "../../../components/card/card";
 import { Fact } from "../../../components/card/fact";
 import { Icon } from "../../../components/icon/icon";
+import { standingWords } from "../../../components/rating/ratingWords";
+import { sessionTitle } from "../../../components/rating/sessionTitle";
 import { Text } from "../../../components/text/text";
 import { useFormats } from "../../../locales/useFormats";
-import { sessionTypeWord, spellOut } from "../../../locales/wordFor";
 import { useRecords } from "../../../state/useRecords";
 import { useSignedIn } from "../../../state/useSignedIn";
 import { useIsBeingEdited } from "../../checkIn/useDraft";
@@ -43,10 +43,6 @@ export const HistoryDay = ({ date }: HistoryDayProps) => {
     entry?.seen && !isBeingEdited && t("result.seen"),
     pending.some((write) => write.date === date) && t("history.waiting"),
   ].filter(Boolean);
-  const ratingOf = ({ status, rpe, minutes }: OwnLoad) => {
-    if (status === "rated") return t("setbacks.rating", { rpe, minutes });
-    return status === "skipped" ? t("setbacks.skipped") : spellOut(status);
-  };
 
   return (
     <Card style={styles.day}>
@@ -68,7 +64,7 @@ export const HistoryDay = ({ date }: HistoryDayProps) => {
         <View style={styles.details}>
           {entry && <AnswerList answers={entry} />}
           {loads.map((load) => (
-            <Fact key={load.id} label={sessionTypeWord(t, load.type)} value={ratingOf(load)} />
+            <Fact key={load.id} label={sessionTitle(t, load)} value={standingWords(t, load)} />
           ))}
         </View>
       )}

@@ -1,3 +1,4 @@
+import type { Session } from "@athlete-monitor/domain/api/sessions";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/button/button";
@@ -6,6 +7,7 @@ import { Fact } from "../../../components/card/fact";
 import { ConfirmDialog } from "../../../components/confirm/confirmDialog";
 import { Section } from "../../../components/list/section";
 import { NotLoaded } from "../../../components/notLoaded/notLoaded";
+import { DockedNotices } from "../../../components/page/dockedNotices";
 import { Page } from "../../../components/page/page";
 import { LoadRow } from "../../../components/rating/loadRow";
 import { useSessionName } from "../../../components/rating/useSessionName";
@@ -15,6 +17,7 @@ import { useFormats } from "../../../locales/useFormats";
 import { sessionTypeWord } from "../../../locales/wordFor";
 import { useToday } from "../../../state/useToday";
 import { useLoggedSession } from "../useSessions";
+import { Disputes } from "./components/disputes";
 import { RatingDialog } from "./components/ratingDialog";
 
 const SessionPage = ({ navigation, route }: ScreenProps<"Session">) => {
@@ -24,7 +27,7 @@ const SessionPage = ({ navigation, route }: ScreenProps<"Session">) => {
   const formats = useFormats();
   const today = useToday();
   const query = useLoggedSession(sessionId);
-  const [ratingId, setRatingId] = useState<string>();
+  const [tapped, setTapped] = useState<Session["loads"][number]>();
   const [isDeleting, setIsDeleting] = useState(false);
 
   const session = query.data;
@@ -38,7 +41,8 @@ const SessionPage = ({ navigation, route }: ScreenProps<"Session">) => {
 
   const { loads } = session;
   const canRate = session.date <= today;
-  const rating = loads.find(({ id }) => id === ratingId);
+  // If the athlete is taken out meanwhile the dialog stays, since closing would read as saved.
+  const rating = loads.find(({ id }) => id === tapped?.id) ?? tapped;
   const ratings = loads.filter(({ status }) => status === "rated").length;
   const correct = () => navigation.navigate("SessionForm", { sessionId });
 
@@ -47,9 +51,15 @@ const SessionPage = ({ navigation, route }: ScreenProps<"Session">) => {
       title={sessionTypeWord(t, session.type)}
       hasBack
       action={{ icon: "create-outline", label: t("sessions.edit"), onPress: correct }}
+      footer={
+        <DockedNotices>
+          <Disputes session={session} />
+        </DockedNotices>
+      }
     >
       <Card>
         <Fact label={t("sessions.date")} value={formats.day(session.date)} />
+        {session.startTime && <Fact label={t("sessions.start")} value={session.startTime} />}
         <Fact label={t("sessions.plannedMinutes")} value={String(session.plannedMinutes)} />
       </Card>
       <Section
@@ -61,7 +71,7 @@ const SessionPage = ({ navigation, route }: ScreenProps<"Session">) => {
             key={load.id}
             title={load.displayName}
             load={load}
-            onPress={canRate ? () => setRatingId(load.id) : undefined}
+            onPress={canRate ? () => setTapped(load) : undefined}
           />
         ))}
       </Section>
@@ -71,7 +81,9 @@ const SessionPage = ({ navigation, route }: ScreenProps<"Session">) => {
         label={t("sessions.delete")}
         onPress={() => setIsDeleting(true)}
       />
-      {rating && <RatingDialog load={rating} onClose={() => setRatingId(undefined)} />}
+      {rating && (
+        <RatingDialog sessionId={sessionId} load={rating} onClose={() => setTapped(undefined)} />
+      )}
       {isDeleting && (
         <ConfirmDialog
           title={t("sessions.deleteTitle")}

@@ -1,10 +1,7 @@
-import { isOneOf } from "@athlete-monitor/domain/api/fields";
-import { SESSION_TYPES } from "@athlete-monitor/domain/api/sessions";
 import { byDisplayName } from "@athlete-monitor/domain/names";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { NoAthletes } from "../../../components/noAthletes/noAthletes";
-import { NeedsUpdate } from "../../../components/notLoaded/needsUpdate";
 import { NotLoaded } from "../../../components/notLoaded/notLoaded";
 import { Page } from "../../../components/page/page";
 import type { ScreenProps } from "../../../helpers/routes";
@@ -32,16 +29,6 @@ const SessionFormPage = ({ navigation, route }: ScreenProps<"SessionForm">) => {
     );
   }
 
-  // A correction sends the type too, and this release could only replace one that it does not know.
-  const type = existing.data?.type ?? "training";
-  if (!isOneOf(SESSION_TYPES, type)) {
-    return (
-      <Page title={title} hasBack>
-        <NeedsUpdate />
-      </Page>
-    );
-  }
-
   // Former members stay in the sessions that they took part in.
   const present = existing.data?.loads ?? [];
   const presentIds = present.map((load) => load.athleteId);
@@ -61,9 +48,8 @@ const SessionFormPage = ({ navigation, route }: ScreenProps<"SessionForm">) => {
     <SessionForm
       title={title}
       session={existing.data}
-      initialType={type}
       candidates={candidates}
-      athleteIds={athleteId ? [athleteId] : presentIds}
+      athleteId={athleteId}
       onSaved={showSaved}
     />
   );

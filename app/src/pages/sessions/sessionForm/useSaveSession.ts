@@ -1,20 +1,20 @@
-import type { sessionBody } from "@athlete-monitor/domain/api/sessions";
-import { useRef, useState } from "react";
+import { sessionBody, sessionChangeBody, type Session } from "@athlete-monitor/domain/api/sessions";
+import { useState } from "react";
 import { v4 as uuid } from "uuid";
-import type * as z from "zod";
 import { useServerAction } from "../../../state/useServerData";
+import { changeBetween, planOf, type Plan } from "./plan";
 
-/** Corrects `existingId`, or makes one new session however often it is called. */
-export const useSaveSession = (existingId: string | undefined) => {
-  const [id] = useState(() => existingId ?? uuid());
-  const tries = useRef(0);
-  return useServerAction(async (client, plan: z.infer<typeof sessionBody>) => {
-    tries.current += 1;
-    if (!existingId) {
-      const made = await client.call("createSession", { body: { ...plan, id } });
-      // An earlier try whose reply was lost has made it already, as the form stood then.
-      if (tries.current === 1) return made;
-    }
-    return client.call("correctSession", { params: { id }, body: plan });
+/** Sends only what the plan changes in `shown`. Without one, makes one session however often it is called. */
+export const useSaveSession = (shown: Session | undefined) => {
+  const [newId] = useState(() => uuid());
+  return useServerAction(async (client, plan: Plan) => {
+    // An id that an earlier try has used gives that session back, as the form stood then.
+    const session =
+      shown ??
+      (await client.call("createSession", { body: { ...sessionBody.parse(plan), id: newId } }));
+    const change = changeBetween(planOf(session), plan);
+    if (!change) return session;
+    const body = sessionChangeBody.parse(change);
+    return client.call("changeSession", { params: { id: session.id }, body });
   });
 };

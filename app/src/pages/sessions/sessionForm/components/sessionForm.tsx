@@ -1,9 +1,4 @@
-import {
-  SESSION_TYPES,
-  sessionBody,
-  type Session,
-  type SessionType,
-} from "@athlete-monitor/domain/api/sessions";
+import { SESSION_TYPES, type Session } from "@athlete-monitor/domain/api/sessions";
 import { useEffect } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -12,77 +7,62 @@ import { ErrorBanner } from "../../../../components/banner/errorBanner";
 import { Button } from "../../../../components/button/button";
 import { Card } from "../../../../components/card/card";
 import { DiscardGuard } from "../../../../components/confirm/discardGuard";
-import { useCheckedForm } from "../../../../components/form/useCheckedForm";
+import { TimeField } from "../../../../components/form/timeField";
 import { Page } from "../../../../components/page/page";
-import { MinutesField, typedMinutes } from "../../../../components/rating/minutesField";
+import { MinutesField } from "../../../../components/rating/minutesField";
 import { Select } from "../../../../components/select/select";
 import { FieldError } from "../../../../components/textField/fieldError";
-import { useToday } from "../../../../state/useToday";
-import { useSaveSession } from "../useSaveSession";
+import { sessionTypeWord } from "../../../../locales/wordFor";
+import { usePlanForm } from "../usePlanForm";
 import { AthletePicker, type Candidate } from "./athletePicker";
 import { DateField } from "./dateField";
+import { FarDateDialog } from "./farDateDialog";
 
-const schema = sessionBody.extend({ plannedMinutes: typedMinutes });
-const USUAL_MINUTES = 60;
 const NAMES_SHOWN = 3;
+const NAMED_FAULTS = ["date", "startTime", "plannedMinutes"] as const;
 
 interface SessionFormProps {
   title: string;
   /** The session to correct. */
   session: Session | undefined;
-  initialType: SessionType;
   candidates: Candidate[];
-  athleteIds: string[];
+  /** Who is ticked in a new session. */
+  athleteId: string | undefined;
   onSaved: (sessionId: string) => void;
 }
 
 export const SessionForm = ({
   title,
   session,
-  initialType,
   candidates,
-  athleteIds,
+  athleteId,
   onSaved,
 }: SessionFormProps) => {
   const { t } = useTranslation();
-  const today = useToday();
-  const saving = useSaveSession(session?.id);
-  // Someone who leaves the team while the form is open would have the whole save refused.
-  const stillListed = (ids: string[]) =>
-    ids.filter((id) => candidates.some(({ athleteId }) => athleteId === id));
-  const { control, formState, submit, failure, isBusy } = useCheckedForm({
-    schema,
-    defaultValues: {
-      date: session?.date ?? today,
-      type: initialType,
-      plannedMinutes: String(session?.plannedMinutes ?? USUAL_MINUTES),
-      athleteIds: stillListed(athleteIds),
-    },
-    save: (plan) => saving.mutateAsync({ ...plan, athleteIds: stillListed(plan.athleteIds) }),
-  });
+  const candidateIds = candidates.map((candidate) => candidate.athleteId);
+  const plan = usePlanForm({ session, athleteId, candidateIds });
+  const { control, formState, submit, failure, isBusy } = plan.form;
   const date = useController({ control, name: "date" }).field;
   const type = useController({ control, name: "type" }).field;
   const minutes = useController({ control, name: "plannedMinutes" }).field;
   const athletes = useController({ control, name: "athleteIds" }).field;
-  const { errors, isDirty } = formState;
+  const { errors } = formState;
+  const types = [...new Set([...SESSION_TYPES, session?.type ?? type.value])];
 
   // After a render, so that the guard below has been lifted.
-  const savedId = saving.data?.id;
+  const { savedId } = plan;
   useEffect(() => {
     if (savedId) onSaved(savedId);
   }, [savedId, onSaved]);
 
   const dropped = (session?.loads ?? [])
-    .filter(({ status, athleteId }) => status === "rated" && !athletes.value.includes(athleteId))
+    .filter((load) => load.status === "rated" && !plan.chosen.includes(load.athleteId))
     .map(({ displayName }) => displayName);
   const unnamed = dropped.length - NAMES_SHOWN;
   const names = dropped.slice(0, NAMES_SHOWN).join(", ") + (unnamed > 0 ? ` +${unnamed}` : "");
   const athletesError = errors.athleteIds?.message;
   // Save is pinned, so the field at fault may be far out of sight.
-  const faults = [
-    errors.date && t("sessions.date"),
-    errors.plannedMinutes && t("sessions.plannedMinutes"),
-  ].filter(Boolean);
+  const faults = NAMED_FAULTS.filter((name) => errors[name]).map((name) => t(`sessions.${name}`));
 
   const footer = (
     <>
@@ -100,16 +80,22 @@ export const SessionForm = ({
 
   return (
     <Page title={title} hasBack footer={footer}>
-      <DiscardGuard hasChanges={isDirty && !savedId} />
+      <DiscardGuard hasChanges={plan.hasChanges} />
       <DateField
         label={t("sessions.date")}
         value={date.value}
         error={errors.date?.message}
         onChange={date.onChange}
       />
+      <TimeField
+        control={control}
+        name="startTime"
+        label={t("sessions.startTime")}
+        hint={t("sessions.startTimeHint")}
+      />
       <Select
         label={t("sessions.type")}
-        options={SESSION_TYPES.map((value) => ({ value, label: t(`sessionTypes.${value}`) }))}
+        options={types.map((value) => ({ value, label: sessionTypeWord(t, value) }))}
         value={type.value}
         onChange={type.onChange}
       />
@@ -121,11 +107,14 @@ export const SessionForm = ({
           onChange={minutes.onChange}
         />
       </Card>
-      <AthletePicker
-        candidates={candidates}
-        chosen={stillListed(athletes.value)}
-        onChange={athletes.onChange}
-      />
+      <AthletePicker candidates={candidates} chosen={plan.chosen} onChange={athletes.onChange} />
+      {plan.farDate && (
+        <FarDateDialog
+          date={plan.farDate}
+          onConfirm={plan.confirmFarDate}
+          onClose={plan.rejectFarDate}
+        />
+      )}
     </Page>
   );
 };

@@ -1,0 +1,22 @@
+import type { OwnLoad } from "@athlete-monitor/domain/api/sessions";
+import type { Records } from "../storage/formats/records";
+
+type Overruled = OwnLoad & { overruled: NonNullable<OwnLoad["overruled"]> };
+
+/** A change by either side is news again. */
+const versionOf = ({ id, updatedAt, overruled }: OwnLoad) =>
+  [id, updatedAt, overruled?.rpe, overruled?.minutes].join(" ");
+
+/** The loads in which staff's entry stands over the athlete's own, and the athlete has yet to say OK. */
+export const unreadOverruled = ({ loads, overruledRead }: Records): Overruled[] =>
+  loads.filter(
+    (load): load is Overruled =>
+      load.overruled !== null && !overruledRead.includes(versionOf(load)),
+  );
+
+/** Also forgets the versions that are gone. */
+export const withOverruledRead = (records: Records, load: OwnLoad): Records => {
+  const read = [...records.overruledRead, versionOf(load)];
+  const current = records.loads.map(versionOf);
+  return { ...records, overruledRead: current.filter((version) => read.includes(version)) };
+};

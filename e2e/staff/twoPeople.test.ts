@@ -1,0 +1,247 @@
+import { expect, test } from "vitest";
+import { planSession } from "../../server/test/support/records";
+import type { Phone } from "../support/phone";
+import { useClub } from "../support/useClub";
+import { MONDAY } from "../support/world";
+import { checkbox, dialogButton, openSetting, radio } from "./screens";
+
+const openClub = useClub();
+
+/** A club whose first athlete is in today's training. */
+const withTraining = async () => {
+  const club = await openClub({ athletes: 2 });
+  const session = await planSession(club.coach, MONDAY, [club.athlete]);
+  const sessionPath = `/sessions/${session.id}`;
+  return {
+    club,
+    sessionPath,
+    loadPath: `/session-loads/${session.loads[0].id}`,
+    stored: () => club.coach.ok("GET", sessionPath),
+    later: (minute: string) => club.travelTo(`${MONDAY}T07:${minute}:00Z`),
+    openSession: async () => {
+      const phone = await club.openPhone({ as: club.coach });
+      await phone.tab("Sessions").click();
+      await phone.button(/^Training/).click();
+      return phone;
+    },
+  };
+};
+
+/** From now on the phone hears of no change, and its own calls still pass. */
+const deafen = async ({ network }: Phone) => {
+  await expect.poll(() => network.heartbeats).toBeGreaterThan(0);
+  network.silenceStreams();
+};
+
+const rateOffline = async (phone: Phone, effort: string | RegExp) => {
+  await phone.button("Rate").click();
+  await radio(phone, effort).waitFor();
+  await phone.goOffline();
+  await radio(phone, effort).click();
+  await phone.button("Save rating").click();
+  await phone.sees(/Saved: Training/);
+};
+
+const LIVE_OR_NOT = [
+  ["hears of it", false],
+  ["does not hear of it", true],
+] as const;
+
+test.each(LIVE_OR_NOT)(
+  "new minutes keep a colleague's date, athlete and rating, on a phone that %s",
+  async (_, isDeaf) => {
+    const { club, sessionPath, stored, openSession } = await withTraining();
+    const phone = await openSession();
+    await phone.button("Correct session").click();
+    await phone.field("Planned minutes").fill("45");
+    if (isDeaf) await deafen(phone);
+
+    const teammate = club.athletes[1]!;
+    const change = { date: "2026-03-08", plannedMinutes: 70, addAthleteIds: [teammate.id] };
+    const { loads } = await club.coach.ok("PATCH", sessionPath, change);
+    await teammate.ok("PUT", `/session-loads/${loads[1].id}`, { rpe: 6, minutes: 80 });
+    if (!isDeaf) {
+      await phone.sees("2 of 2 chosen");
+      expect(await phone.page.getByLabel("Date", { exact: true }).inputValue()).toBe("2026-03-08");
+    }
+    await phone.button("Save session").click();
+    await phone.sees("Load 480");
+    expect(await stored()).toMatchObject({
+      date: "2026-03-08",
+      plannedMinutes: 45,
+      loads: [{ status: "pending" }, { load: 480 }],
+    });
+  },
+);
+
+test("an athlete whom a colleague added can be taken out again in the open form", async () => {
+  const { club, sessionPath, stored, openSession } = await withTraining();
+  const phone = await openSession();
+  await phone.button("Correct session").click();
+  await phone.sees("1 of 2 chosen");
+  await club.coach.ok("PATCH", sessionPath, { addAthleteIds: [club.athletes[1]!.id] });
+  await phone.sees("2 of 2 chosen");
+  await checkbox(phone, "Athlete 02").click();
+  await phone.button("Save session").click();
+  await expect.poll(stored).toMatchObject({ loads: [{ athleteId: club.athlete.id }] });
+});
+
+test.each(LIVE_OR_NOT)(
+  "staff's 4 stops at the athlete's new 9 on a phone that %s, and then she is told",
+  async (_, isDeaf) => {
+    const { club, loadPath, stored, openSession } = await withTraining();
+    const coach = await openSession();
+    await coach.button(/^Athlete 01.*Not rated/).click();
+    await radio(coach, /^4/).click();
+    if (isDeaf) await deafen(coach);
+    await club.athlete.ok("PUT", loadPath, { rpe: 9, minutes: 90 });
+    if (!isDeaf) await coach.sees("Load 810");
+
+    await dialogButton(coach, "Save rating").click();
+    await coach.sees("Not saved: this rating has just changed");
+    await coach.sees("It is now: Effort 9, 90 min.");
+    expect(await radio(coach, /^4/).isChecked()).toBe(true);
+    expect((await stored()).loads).toMatchObject([{ rpe: 9 }]);
+
+    await dialogButton(coach, "Save rating").click();
+    await coach.sees("The athlete gave: Effort 9, 90 min");
+    expect((await stored()).loads).toMatchObject([{ rpe: 4 }]);
+
+    const athlete = await club.openPhone({ as: club.athlete });
+    await athlete.sees(/Staff replaced your rating\s*Training, Mon/);
+    await athlete.sees("Theirs: Effort 4, 90 min Yours, which they can see: Effort 9, 90 min");
+    await athlete.button("OK").click();
+    await athlete.losesSightOf("Staff replaced");
+    await athlete.restart();
+    await openSetting(athlete, "My session ratings");
+    await athlete.sees("You gave: Effort 9, 90 min");
+    expect(await athlete.text("Staff replaced").count()).toBe(0);
+  },
+);
+
+test("an athlete's open form stops at an entry that staff have made since", async () => {
+  const { club, loadPath, stored } = await withTraining();
+  const phone = await club.openPhone({ as: club.athlete });
+  await phone.button("Rate").click();
+  await radio(phone, /^7/).click();
+  await club.coach.ok("PUT", loadPath, { skipped: true });
+  await phone.page.getByText("1 session to rate").first().waitFor({ state: "detached" });
+
+  await phone.button("Save rating").click();
+  await phone.sees("It is now: Did not take part (entered by staff).");
+  expect(phone.network.count("PUT /session-loads")).toBe(0);
+  await phone.button("Save rating").click();
+  await expect.poll(stored).toMatchObject({ loads: [{ rpe: 7, isByStaff: false }] });
+});
+
+test.each([
+  ["Use athlete's", { rpe: 7, overruled: null }],
+  ["Keep staff's", { status: "skipped", overruled: { rpe: 7 } }],
+])(
+  "a rating that syncs after staff's 'did not take part' reaches them, and '%s' settles it",
+  async (choice, settled) => {
+    const { club, loadPath, stored, later } = await withTraining();
+    const athlete = await club.openPhone({ as: club.athlete });
+    await rateOffline(athlete, /^7/);
+    await later("10");
+    await club.coach.ok("PUT", loadPath, { skipped: true });
+    await athlete.goOnline();
+    await athlete.sees(/Staff's entry stands\s*Training, Mon/);
+    await athlete.sees("Theirs: Did not take part Yours, which they can see: Effort 7, 90 min");
+    await athlete.losesSightOf("Saved offline");
+    expect(await athlete.text(/Saved:|another device/).count()).toBe(0);
+
+    const coach = await club.openPhone({ as: club.coach });
+    await coach.tab("Sessions").click();
+    await coach.button(/1 to settle/).click();
+    await coach.sees("Athlete 01 sent: Effort 7, 90 min");
+    await coach.button(choice).click();
+    await coach.losesSightOf("Athlete 01 sent");
+    expect((await stored()).loads).toMatchObject([{ ...settled, isDisputed: false }]);
+    await athlete.losesSightOf("Staff's entry stands");
+  },
+);
+
+test("settling what a colleague has just settled changes nothing, and says so", async () => {
+  const { club, loadPath, stored, later, openSession } = await withTraining();
+  await club.coach.ok("PUT", loadPath, { skipped: true });
+  await club.athlete.ok("PUT", loadPath, { rpe: 7, minutes: 90, updatedAt: `${MONDAY}T06:00:00Z` });
+  const phone = await openSession();
+  await phone.sees("Athlete 01 sent");
+  await deafen(phone);
+  await later("01");
+  await club.coach.ok("PUT", loadPath, { rpe: 5, minutes: 30 });
+  await phone.button("Keep staff's").click();
+  await phone.sees("It is now: Effort 5, 30 min (entered by staff).");
+  expect((await stored()).loads).toMatchObject([{ rpe: 5 }]);
+});
+
+test("a postponed session asks again whoever did not take part", async () => {
+  const { club, loadPath, openSession } = await withTraining();
+  await club.athlete.ok("PUT", loadPath, { skipped: true });
+  const coach = await openSession();
+  await coach.button("Correct session").click();
+  await coach.page.getByLabel("Date", { exact: true }).fill("2026-03-10");
+  await coach.button("Save session").click();
+  await coach.sees("Not rated");
+
+  await club.travelTo("2026-03-10T07:00:00Z");
+  const athlete = await club.openPhone({ as: club.athlete });
+  await athlete.button("Rate").click();
+  await athlete.sees(/Training, Tue,? 10 Mar/);
+  expect(await radio(athlete, "I did not take part").isChecked()).toBe(false);
+});
+
+type Training = Awaited<ReturnType<typeof withTraining>>;
+
+test.each<[string, (training: Training) => Promise<unknown>, string | RegExp]>([
+  [
+    "refused",
+    ({ club, sessionPath }) => club.coach.ok("PATCH", sessionPath, { date: "2026-03-10" }),
+    "This session has not taken place yet",
+  ],
+  [
+    "dropped",
+    ({ club, sessionPath }) => club.coach.ok("DELETE", sessionPath),
+    /Your save for .* was not kept/,
+  ],
+  [
+    "beaten",
+    ({ club, loadPath }) => club.athlete.ok("PUT", loadPath, { rpe: 2, minutes: 90 }),
+    "They were saved later, on another device",
+  ],
+  [
+    "outdated by a postponement",
+    async ({ club, loadPath, sessionPath }) => {
+      await club.coach.ok("PUT", loadPath, { skipped: true });
+      await club.coach.ok("PATCH", sessionPath, { date: "2026-03-10" });
+    },
+    /The session of .* was postponed/,
+  ],
+])("Rate session takes back 'Saved' for a rating that is %s", async (_, meanwhile, reason) => {
+  const training = await withTraining();
+  const phone = await training.club.openPhone({ as: training.club.athlete });
+  await rateOffline(phone, /^7/);
+  await training.later("10");
+  await meanwhile(training);
+  await phone.goOnline();
+  await phone.sees(reason);
+  expect(await phone.text("Saved:").count()).toBe(0);
+});
+
+test("staff's dialog stays open with the reason when the rating is refused or dropped", async () => {
+  const { club, sessionPath, openSession } = await withTraining();
+  const phone = await openSession();
+  await phone.button(/^Athlete 01/).click();
+  await radio(phone, /^4/).click();
+  await club.coach.ok("PATCH", sessionPath, { date: "2026-03-10" });
+  await dialogButton(phone, "Save rating").click();
+  await phone.sees("This session has not taken place yet");
+
+  const swap = { addAthleteIds: [club.athletes[1]!.id], removeAthleteIds: [club.athlete.id] };
+  await club.coach.ok("PATCH", sessionPath, swap);
+  await phone.sees("Athlete 02");
+  await dialogButton(phone, "Save rating").click();
+  await phone.sees("You no longer have access to this");
+  expect(await radio(phone, /^4/).isChecked()).toBe(true);
+});
