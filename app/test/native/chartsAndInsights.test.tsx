@@ -22,6 +22,8 @@ const showChart = (days: number, shown = entries) =>
 
 beforeEach(() => jest.useFakeTimers());
 
+beforeEach(() => jest.useFakeTimers({ now: Date.parse("2026-03-09T07:00:00Z") }));
+
 test("a screen reader steps through a chart's days, and stops at the last", async () => {
   await showChart(28);
   const chart = screen.getByLabelText("Total. Usual 20");
