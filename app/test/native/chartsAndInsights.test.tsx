@@ -20,8 +20,6 @@ const showChart = (days: number, shown = entries) =>
     </GestureRoot>,
   );
 
-beforeEach(() => jest.useFakeTimers());
-
 beforeEach(() => jest.useFakeTimers({ now: Date.parse("2026-03-09T07:00:00Z") }));
 
 test("a screen reader steps through a chart's days, and stops at the last", async () => {
