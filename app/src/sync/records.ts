@@ -17,6 +17,7 @@ export const NO_RECORDS: Records = {
   statuses: [],
   since: null,
   readReplies: [],
+  overruledRead: [],
   isDownloaded: false,
 };
 
@@ -72,12 +73,13 @@ const withQueuedRating = (records: Records, write: PendingWrite): Records => {
   const { loadId, updatedAt, payload: rating } = write;
   const stored = records.loads.find((load) => load.id === loadId)?.updatedAt;
   if (stored && !supersedes(Date.parse(updatedAt), Date.parse(stored))) return records;
+  const own = { updatedAt, isByStaff: false, isDisputed: false, overruled: null };
   return withLoad(
     records,
     loadId,
     "skipped" in rating
-      ? { status: "skipped", rpe: null, load: 0, updatedAt }
-      : { status: "rated", ...rating, load: sessionLoad(rating.rpe, rating.minutes), updatedAt },
+      ? { ...own, status: "skipped", rpe: null, load: 0 }
+      : { ...own, status: "rated", ...rating, load: sessionLoad(rating.rpe, rating.minutes) },
   );
 };
 
