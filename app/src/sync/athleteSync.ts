@@ -16,6 +16,7 @@ import { createStored, type Storage } from "../storage/stored";
 import { deliverWrite } from "./deliver";
 import { downloadRecords } from "./download";
 import { EMPTY_OUTBOX, withWrite, withoutSetback } from "./outbox";
+import { withOverruledRead } from "./overruled";
 import { NO_RECORDS, withPending } from "./records";
 import { withRepliesRead, type DatedReply } from "./replies";
 import { createSender } from "./sender";
@@ -103,6 +104,8 @@ export const createAthleteSync = (options: SyncOptions) => {
       records.update((current) => withRepliesRead(current, replies, today)),
 
     dismissSetback: (id: string) => outbox.update((current) => withoutSetback(current, id)),
+    dismissOverruled: (load: OwnLoad) =>
+      records.update((current) => withOverruledRead(current, load)),
     discardQueue: () => outbox.update(() => EMPTY_OUTBOX),
     discardRecords: () =>
       records.update(({ revision }) => ({ ...NO_RECORDS, revision: revision + 1 })),

@@ -1,7 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { Banner } from "../../components/banner/banner";
 import { Button } from "../../components/button/button";
+import { CardDialog, type CardTask } from "../../components/cardActions/cardDialog";
 import { OnOneDay } from "../../components/dayChart/chosenDay";
 import { NotLoaded } from "../../components/notLoaded/notLoaded";
 import { Page } from "../../components/page/page";
@@ -28,10 +30,12 @@ const AthletePage = ({ navigation, route }: ScreenProps<"Athlete">) => {
   const styles = useAthleteStyles();
   const isWide = useIsWide();
   const [view, setView] = useState<ViewName>("today");
+  const [task, setTask] = useState<CardTask>();
   const { athlete, awaited } = useAthlete(athleteId);
   const shows = (name: ViewName) => isWide || view === name;
   const isOnlyNotes = !isWide && view === "notes";
   const lastDay = athlete?.days.at(-1);
+  const hasLeft = athlete?.card === null;
   const logSession = (
     <View style={isWide && styles.wideFooter}>
       <Button
@@ -40,13 +44,20 @@ const AthletePage = ({ navigation, route }: ScreenProps<"Athlete">) => {
       />
     </View>
   );
+  const leftNotice = (
+    <Banner
+      icon="information-circle-outline"
+      title={t("athlete.hasLeft")}
+      detail={t("athlete.hasLeftDetail")}
+    />
+  );
 
   return (
     <Page
       title={athlete?.displayName ?? t("athlete.title")}
       hasBack
       isWide={isWide}
-      footer={athlete && !isOnlyNotes && logSession}
+      footer={hasLeft ? leftNotice : athlete && !isOnlyNotes && logSession}
     >
       {!isWide && (
         <TopTabs
@@ -60,9 +71,14 @@ const AthletePage = ({ navigation, route }: ScreenProps<"Athlete">) => {
         <View style={[styles.view, isWide && styles.wordsColumn]}>
           {athlete && shows("today") && (
             <>
-              <TodayCard card={athlete.card} entries={athlete.entries} today={athlete.today} />
+              <TodayCard
+                card={athlete.card}
+                entries={athlete.entries}
+                today={athlete.today}
+                onStart={setTask}
+              />
               {lastDay && <WorkloadCard day={lastDay} unrated={athlete.unrated} />}
-              <LatestInsight athleteId={athleteId} />
+              <LatestInsight athleteId={athleteId} canAsk={!hasLeft} />
             </>
           )}
           {/* Hidden, never removed or moved, so that a half-written note survives any view and width. */}
@@ -78,12 +94,14 @@ const AthletePage = ({ navigation, route }: ScreenProps<"Athlete">) => {
                 entries={athlete.entries}
                 today={athlete.today}
                 days={athlete.days.length}
+                freeDayOn={athlete.freeOn}
               />
             )}
             {athlete && shows("load") && <LoadView days={athlete.days} />}
           </OnOneDay>
         </View>
       </View>
+      {task && <CardDialog {...task} onClose={() => setTask(undefined)} />}
     </Page>
   );
 };
