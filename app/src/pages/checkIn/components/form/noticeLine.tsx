@@ -14,11 +14,10 @@ import { Icon } from "../../../../components/icon/icon";
 import { Text } from "../../../../components/text/text";
 import { useFreeDay } from "../../../../state/useFreeDay";
 import { useToday } from "../../../../state/useToday";
+import { SIZES } from "../../../../themes/theme";
 import { useFontScale, useHasLargeText } from "../../../../themes/useTheme";
 import { useReplies } from "../../useReplies";
 import { useFormStyles } from "./formStyles";
-
-const HEIGHT = 48;
 
 const useFreeDayNotices = (): Notice[] => {
   const { t } = useTranslation();
@@ -35,7 +34,7 @@ const useFreeDayNotices = (): Notice[] => {
 export const NoticeLine = () => {
   const { t } = useTranslation();
   const styles = useFormStyles();
-  const height = HEIGHT * Math.max(1, useFontScale());
+  const height = SIZES.touchTarget * Math.max(1, useFontScale());
   const hasLargeText = useHasLargeText();
   const [isOpen, setIsOpen] = useState(false);
   const { replies, unread, markRead } = useReplies();
