@@ -42,12 +42,12 @@ test("times are read as typed, start tomorrow, and reach an athlete's phone at o
   await coach.field("Reminder").fill("6h30");
   await save(coach);
   await coach.sees("06:30 · 07:15");
-  await coach.sees("From tomorrow. Today: 08:00 · 12:00");
+  await coach.sees("Starts tomorrow (today: 08:00 · 12:00)");
   await athlete.sees("From tomorrow the reminder is at 06:30.");
 
   await club.travelTo("2026-03-10T05:00:00Z");
   await Promise.all([coach.wake(), athlete.wake()]);
-  await coach.losesSightOf("From tomorrow");
+  await coach.losesSightOf("Starts tomorrow");
   await athlete.sees("A reminder at 06:30");
 });
 
@@ -104,7 +104,7 @@ test("a break is checked, added beside a colleague's, and removed", async () => 
   await changeElsewhere(club, { addBreak: theirs });
   await save(coach);
   await coach.sees("1 day");
-  await coach.button(/30 Mar – Wed 1 Apr.*3 days/).click();
+  await coach.button(/30 Mar – 1 Apr.*3 days/).click();
   await dialogButton(coach, "Remove break").click();
   await coach.losesSightOf("30 Mar");
   expect((await teamOf(club)).breaks).toEqual([theirs]);

@@ -20,7 +20,7 @@ export const BreaksSection = () => {
   const [removing, setRemoving] = useState<Break>();
   const isFull = breaks.length >= MOST_BREAKS;
   const datesOf = ({ from, to }: Break) =>
-    from === to ? formats.day(from) : `${formats.day(from)} – ${formats.day(to)}`;
+    from === to ? formats.day(from) : [from, to].map(formats.dayAndMonth).join(" – ");
 
   return (
     <>

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "../../../components/banner/banner";
+import { Text } from "../../../components/text/text";
 import { useTeam } from "../../../state/useSignedIn";
 import { ContactDialog } from "./contactDialog";
 
@@ -15,9 +16,10 @@ export const ContactRequest = () => {
         <Banner
           icon="create-outline"
           title={t("contactLine.ask")}
-          detail={t("contactLine.askDetail")}
           actions={[{ label: t("contactLine.write"), onPress: () => setIsWriting(true) }]}
-        />
+        >
+          <Text kind="quiet">{t("contactLine.askDetail")}</Text>
+        </Banner>
       )}
       {isWriting && <ContactDialog onClose={() => setIsWriting(false)} />}
     </>
