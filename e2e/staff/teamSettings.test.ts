@@ -122,6 +122,9 @@ test("Settings asks for the contact line until it is written, and a lost answer 
   await coach.field("Whom to contact").fill("x".repeat(281));
   await dialogButton(coach, "Save").click();
   await coach.sees("Use at most 280 characters");
+  await dialogButton(coach, "Cancel").click();
+  await coach.sees("Leave without saving?");
+  await coach.button("Cancel").last().click();
   await coach.field("Whom to contact").fill(" <b>Sam</b>, 07700 900123 ");
   await save(coach);
   await coach.losesSightOf("Who can your athletes talk to?");

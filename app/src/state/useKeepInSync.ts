@@ -53,7 +53,7 @@ export const useKeepInSync = ({ me, serverUrl, client, sync, downloadRecords }: 
           serverUrl,
           accessToken: client.accessToken,
           onChanged,
-          onTeamChanged: () => inBackground(refreshMe()),
+          onTeamChanged: onOutOfTouch,
           onOutOfTouch,
           onConnected: () => {
             sendQueue();

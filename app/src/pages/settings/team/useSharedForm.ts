@@ -1,5 +1,5 @@
 import { useEffect, useRef } from "react";
-import type { DefaultValues, FieldValues, Path } from "react-hook-form";
+import { useWatch, type DefaultValues, type FieldValues, type Path } from "react-hook-form";
 import type * as z from "zod";
 import { useCheckedForm } from "../../../components/form/useCheckedForm";
 
@@ -48,5 +48,9 @@ export const useSharedForm = <Typed extends FieldValues, Clean extends FieldValu
     }
   }, [stored, getValues, setValue]);
 
-  return form;
+  const typed = useWatch({ control: form.control });
+  return {
+    ...form,
+    hasChanges: Object.entries(typed).some(([field, value]) => value !== stored[field]),
+  };
 };
