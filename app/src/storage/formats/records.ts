@@ -66,6 +66,8 @@ const recordsSchema = z.object({
   since: z.string().nullable(),
   /** Only this device knows these: the check-in's date, the reply's `at`, and the day of reading. */
   readReplies: z.array(z.object({ date: z.string(), at: z.string(), readOn: z.string() })),
+  /** The versions of overruled ratings whose notice has been dismissed. */
+  overruledRead: z.array(z.string()),
   /** False until the first download, when an empty history means "not known yet". */
   isDownloaded: z.boolean(),
 });
@@ -83,7 +85,13 @@ export const recordsFormat: Format<Records> = {
         ),
         loads: z.array(loadFromVersion1),
       })
-      .transform((records) => ({ ...records, statuses: [], since: null, readReplies: [] })),
+      .transform((records) => ({
+        ...records,
+        statuses: [],
+        since: null,
+        readReplies: [],
+        overruledRead: [],
+      })),
   },
   schema: recordsSchema,
   isRefetchable: true,

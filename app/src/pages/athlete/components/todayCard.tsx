@@ -32,6 +32,7 @@ export const TodayCard = ({ card, entries, today, onStart }: TodayCardProps) => 
   const styles = useAthleteStyles();
   // The card's own entry, so that a mark covers the very answers that are shown.
   const entry = card ? card.entry : entries.find(({ date }) => date === today);
+  if (!card && !entry) return null;
   const flags = card?.flags ?? [];
   const isFlaggedMissing = flags.some(({ kind, date }) => isAbsence(kind) && date === today);
   const lows = lowsOf({ entry: entry ?? null, flags });
@@ -49,7 +50,7 @@ export const TodayCard = ({ card, entries, today, onStart }: TodayCardProps) => 
         <Text kind="quiet">{t("athlete.freeDay", { reason: freeDayWord(t, card.freeDay) })}</Text>
       )}
       {!entry && !isFlaggedMissing && !card?.freeDay && (
-        <Text kind="quiet">{t(card ? "athlete.noCheckIn" : "athlete.hasLeft")}</Text>
+        <Text kind="quiet">{t("athlete.noCheckIn")}</Text>
       )}
       <FlagLines flags={flags} today={today} />
       {card && <StaffLines card={card} date={today} />}
