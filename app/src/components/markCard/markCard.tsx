@@ -1,5 +1,4 @@
 import type { AthleteCard } from "@athlete-monitor/domain/api/monitoring";
-import { useContext } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 import { describeError } from "../../helpers/describeError";
@@ -9,7 +8,7 @@ import { Icon } from "../icon/icon";
 import { Text } from "../text/text";
 import { FieldError } from "../textField/fieldError";
 import { useMarkCardStyles } from "./markCardStyles";
-import { PlacesContext } from "./places";
+import { Settling } from "./settling";
 import { useMark } from "./useMark";
 import { useSettledPress } from "./useSettledPress";
 
@@ -25,14 +24,11 @@ type MarkButtonProps = MarkCardProps & Pick<ReturnType<typeof useMark>, "toggle"
 
 /** One button for both actions, so that the keyboard's focus stays on it. */
 const MarkButton = ({ card, isDense, onAct, toggle, isPending }: MarkButtonProps) => {
-  const { athleteId, version, mark, flags } = card;
+  const { mark } = card;
   const { t } = useTranslation();
   const styles = useMarkCardStyles();
   const theme = useTheme();
-  const place = useContext(PlacesContext).get(athleteId);
-  const news = flags.map(({ id, isNew }) => isNew && id);
-  const subject = [athleteId, version, mark?.at, news, place].join(" ");
-  const { isSettled, ...press } = useSettledPress(subject, () => {
+  const { settledRef, ...press } = useSettledPress(() => {
     if (isPending) return;
     onAct?.();
     toggle();
@@ -40,8 +36,11 @@ const MarkButton = ({ card, isDense, onAct, toggle, isPending }: MarkButtonProps
 
   const author = mark?.byName ? t("flags.seenBy", { name: mark.byName }) : t("flags.states.seen");
   return (
-    // The button itself is never disabled, which would take the keyboard's focus away.
-    <View aria-disabled={!isSettled} style={[styles.row, mark && !isDense && styles.marked]}>
+    <Settling
+      card={card}
+      settledRef={settledRef}
+      style={[styles.row, mark && !isDense && styles.marked]}
+    >
       {mark && !isDense && <Icon name="checkmark" size={18} color={theme.quiet} />}
       {mark && (
         <Text
@@ -66,7 +65,7 @@ const MarkButton = ({ card, isDense, onAct, toggle, isPending }: MarkButtonProps
           {t(mark ? "flags.undo" : "flags.acknowledge")}
         </Text>
       </Touchable>
-    </View>
+    </Settling>
   );
 };
 

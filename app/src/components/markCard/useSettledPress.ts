@@ -1,31 +1,20 @@
-import { useEffect, useRef, useState } from "react";
-
-/** Longer than a double tap, and than a thumb that is on its way needs to stop. */
-const SETTLING_MS = 700;
+import { useRef } from "react";
 
 /**
- * Lets a press through only when it is meant for what is there now. `subject` stands for what the
- * button acts on and where it is, and must have been the same for a moment before the press began.
+ * Lets a press through only if `Settling` found the same thing settled when the finger came down
+ * and when it lifted.
  */
-export const useSettledPress = (subject: string, act: () => void) => {
-  const [settled, setSettled] = useState<string | null>(null);
+export const useSettledPress = (act: () => void) => {
+  const settledRef = useRef<string | null>(null);
   // Undefined while no finger is down: a screen reader presses without one.
-  const subjectAtTouch = useRef<string | null>(undefined);
-  if (settled !== null && settled !== subject) setSettled(null);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(subject), SETTLING_MS);
-    return () => clearTimeout(timer);
-  }, [subject]);
-
-  const isSettled = settled === subject;
+  const atTouch = useRef<string | null>(undefined);
   return {
-    isSettled,
-    onPressIn: () => void (subjectAtTouch.current = settled),
+    settledRef,
+    onPressIn: () => void (atTouch.current = settledRef.current),
     onPress: () => {
-      const isMeant = subjectAtTouch.current === undefined || subjectAtTouch.current === subject;
-      subjectAtTouch.current = undefined;
-      if (isSettled && isMeant) act();
+      const isMeant = atTouch.current === undefined || atTouch.current === settledRef.current;
+      atTouch.current = undefined;
+      if (settledRef.current !== null && isMeant) act();
     },
   };
 };

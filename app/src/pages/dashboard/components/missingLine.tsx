@@ -1,5 +1,6 @@
 import type { AthleteCard } from "@athlete-monitor/domain/api/monitoring";
 import { byDisplayName } from "@athlete-monitor/domain/names";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Text } from "../../../components/text/text";
 import { useDashboardStyles } from "../dashboardPageStyles";
@@ -8,16 +9,20 @@ import { useDashboardStyles } from "../dashboardPageStyles";
 const MOST_NAMES = 60;
 
 interface MissingLineProps {
-  cards: AthleteCard[];
+  missing: AthleteCard[];
 }
 
-/** Who has no check-in, by their entries: it is right before the cut-off too. */
-export const MissingLine = ({ cards }: MissingLineProps) => {
+const isSameAthletes = ({ missing: a }: MissingLineProps, { missing: b }: MissingLineProps) =>
+  a.length === b.length && a.every((card, index) => card === b[index]);
+
+export const MissingLine = memo(({ missing }: MissingLineProps) => {
   const { t } = useTranslation();
   const styles = useDashboardStyles();
-  const missing = cards.filter(({ entry }) => !entry).sort(byDisplayName);
   if (missing.length === 0) return null;
-  const names = missing.slice(0, MOST_NAMES).map(({ displayName }) => displayName);
+  const names = [...missing]
+    .sort(byDisplayName)
+    .slice(0, MOST_NAMES)
+    .map(({ displayName }) => displayName);
   return (
     <Text kind="quiet" numberOfLines={2}>
       <Text kind="quiet" style={styles.missingCount}>
@@ -26,4 +31,4 @@ export const MissingLine = ({ cards }: MissingLineProps) => {
       {` ${names.join(", ")}${missing.length > MOST_NAMES ? "…" : ""}`}
     </Text>
   );
-};
+}, isSameAthletes);

@@ -25,7 +25,7 @@ export const Summary = ({ dashboard, today, staleSince }: SummaryProps) => {
       {staleSince !== null && (
         <Text kind="quiet">{t("dashboard.updated", { time: formats.moment(staleSince) })}</Text>
       )}
-      <MissingLine cards={cards} />
+      <MissingLine missing={cards.filter(({ entry }) => !entry)} />
     </>
   );
 };
