@@ -239,7 +239,13 @@ test("a squad of 200 is drawn a few screens at a time, in columns on a tablet", 
   const club = await openClub({ athletes: 200 });
   const phone = await club.openPhone({ as: club.coach });
   await phone.sees("0 of 200 checked in today");
-  expect((await cardNames(phone)).length).toBeLessThan(100);
+  // Each of these moves a taller card to the top.
+  for (const [index, athlete] of club.athletes.slice(100, 115).entries()) {
+    await athlete.ok("PUT", `/wellness/${MONDAY}`, answers(20, { ill: index % 2 === 0 }));
+    await phone.sees(`${index + 1} of 200 checked in today`);
+    await card(phone, athlete.displayName).waitFor();
+  }
+  expect((await cardNames(phone)).length).toBeLessThan(60);
 
   await phone.page.setViewportSize({ width: 820, height: 1180 });
   const topOf = async (name: string) => (await card(phone, name).boundingBox())?.y;

@@ -15,6 +15,7 @@ export interface SharedProps {
 export interface AthleteProps extends SharedProps {
   card: AthleteCard;
   isPinned: boolean;
+  onMeasure: (athleteId: string, height: number) => void;
 }
 
 export interface ListProps extends SharedProps {

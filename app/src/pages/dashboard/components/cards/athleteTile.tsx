@@ -23,13 +23,13 @@ interface AthleteTileProps extends AthleteProps {
 }
 
 export const AthleteTile = memo((props: AthleteTileProps) => {
-  const { card, date, today, width, isPinned, onOpen, onMark } = props;
+  const { card, date, today, width, onOpen } = props;
   const { athleteId, displayName, entry, flags } = card;
   const { t } = useTranslation();
   const styles = useCardListStyles();
   const formats = useFormats();
   const hasLargeText = useHasLargeText();
-  const { onLayout, pinHeight, pinnedStyle } = usePinnedHeight(isPinned);
+  const { onLayout, pin, pinnedStyle } = usePinnedHeight(props);
   const lows = lowsOf(card);
   const isToday = date === today;
   const loadLabel = isToday
@@ -78,13 +78,7 @@ export const AthleteTile = memo((props: AthleteTileProps) => {
         <View style={styles.lines}>
           <FlagLines flags={flags} today={today} />
         </View>
-        <MarkCard
-          card={card}
-          onAct={() => {
-            pinHeight();
-            onMark(athleteId);
-          }}
-        />
+        <MarkCard card={card} onAct={pin} />
       </View>
     </View>
   );

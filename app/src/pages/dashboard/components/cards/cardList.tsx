@@ -2,11 +2,13 @@ import { useWindowDimensions } from "react-native";
 import { PageList } from "../../../../components/list/pageList";
 import { SIZES } from "../../../../themes/theme";
 import { useFontScale } from "../../../../themes/useTheme";
+import { useRowLayout } from "../../order/useRowLayout";
 import type { ListProps } from "../listProps";
 import { AthleteTile } from "./athleteTile";
 import { useCardListStyles } from "./cardListStyles";
 
 const NARROWEST_CARD = 340;
+const PLAIN_CARD_HEIGHT = 108;
 
 const useColumns = () => {
   const room = Math.min(useWindowDimensions().width, SIZES.wideColumn) - 2 * SIZES.pageMargin;
@@ -17,6 +19,8 @@ const useColumns = () => {
 export const CardList = ({ cards, pinned, top, empty, onScroll, ...shared }: ListProps) => {
   const styles = useCardListStyles();
   const columns = useColumns();
+  const rows = { estimate: PLAIN_CARD_HEIGHT, gap: SIZES.gap, columns: columns.count };
+  const { onMeasure, getItemLayout } = useRowLayout(cards, rows);
   return (
     <PageList
       // A list cannot change its number of columns.
@@ -25,7 +29,8 @@ export const CardList = ({ cards, pinned, top, empty, onScroll, ...shared }: Lis
       columnWrapperStyle={columns.count > 1 ? styles.columns : undefined}
       data={cards}
       keyExtractor={(card) => card.athleteId}
-      windowSize={7}
+      getItemLayout={getItemLayout}
+      windowSize={5}
       onScroll={onScroll}
       ListHeaderComponent={top}
       ListEmptyComponent={empty}
@@ -34,6 +39,7 @@ export const CardList = ({ cards, pinned, top, empty, onScroll, ...shared }: Lis
           card={item}
           width={columns.cardWidth}
           isPinned={pinned.includes(item.athleteId)}
+          onMeasure={onMeasure}
           {...shared}
         />
       )}

@@ -24,12 +24,12 @@ interface AthleteRowProps extends AthleteProps {
 
 /** The cells of one row. The row itself knows its index, and so is redrawn whenever it moves. */
 export const AthleteRow = memo((props: AthleteRowProps) => {
-  const { card, today, layout, canMark, isPinned, onOpen, onMark } = props;
+  const { card, today, layout, canMark, onOpen } = props;
   const { athleteId, displayName, entry } = card;
   const { t } = useTranslation();
   const styles = useTableStyles();
   const formats = useFormats();
-  const { onLayout, pinHeight, pinnedStyle } = usePinnedHeight(isPinned);
+  const { onLayout, pin, pinnedStyle } = usePinnedHeight(props);
   const lows = lowsOf(card);
 
   // A phone's screen reader knows no tables, so there each figure says its column.
@@ -89,16 +89,7 @@ export const AthleteRow = memo((props: AthleteRowProps) => {
           <FlagLines flags={card.flags} today={today} isDense />
         </View>
         <View role="cell" style={layout.cell("mark")}>
-          {canMark && (
-            <MarkCard
-              card={card}
-              isDense={layout.isDense}
-              onAct={() => {
-                pinHeight();
-                onMark(athleteId);
-              }}
-            />
-          )}
+          {canMark && <MarkCard card={card} isDense={layout.isDense} onAct={pin} />}
         </View>
       </View>
     </View>

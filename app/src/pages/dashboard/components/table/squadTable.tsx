@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { PageList } from "../../../../components/list/pageList";
 import type { Sort } from "../../order/sort";
+import { useRowLayout } from "../../order/useRowLayout";
 import type { ListProps } from "../listProps";
 import { AthleteRow } from "./athleteRow";
 import { HeaderRow } from "./headerRow";
@@ -22,6 +23,7 @@ export const SquadTable = (props: SquadTableProps) => {
   const { t } = useTranslation();
   const styles = useTableStyles();
   const layout = useTableLayout();
+  const { onMeasure, getItemLayout } = useRowLayout(cards, { estimate: layout.target.minHeight });
   return (
     <View style={styles.frame}>
       {top}
@@ -38,6 +40,7 @@ export const SquadTable = (props: SquadTableProps) => {
           data={cards}
           keyExtractor={(card) => card.athleteId}
           initialNumToRender={SCREENFUL}
+          getItemLayout={getItemLayout}
           windowSize={3}
           onScroll={onScroll}
           stickyHeaderIndices={STICKY_HEADER}
@@ -48,6 +51,7 @@ export const SquadTable = (props: SquadTableProps) => {
                 card={item}
                 layout={layout}
                 isPinned={pinned.includes(item.athleteId)}
+                onMeasure={onMeasure}
                 {...shared}
               />
             </View>

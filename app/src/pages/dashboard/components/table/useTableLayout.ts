@@ -15,7 +15,7 @@ export interface TableLayout {
   /** A mouse needs less room than a thumb. */
   isDense: boolean;
   isOneLine: boolean;
-  target: ViewStyle;
+  target: { minHeight: number };
   cell: (column: Column | "mark") => ViewStyle;
 }
 
