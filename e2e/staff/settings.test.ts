@@ -34,7 +34,7 @@ test("acceptance check 11: deletion request", async () => {
   expect(await card(coach).textContent()).toMatch(/Load yesterday 0$/);
   await openAthlete(coach);
   await coach.sees("No check-in yet today.");
-  await coach.sees("No flags.");
+  await coach.page.getByRole("region", { name: "Earlier flags" }).getByText("None.").waitFor();
   await athlete.tab("History").click();
   await athlete.sees("No check-ins yet");
 });
