@@ -25,13 +25,13 @@ interface AthleteTileProps extends AthleteProps {
 }
 
 export const AthleteTile = memo((props: AthleteTileProps) => {
-  const { card, date, today, width, isPinned, onOpen, onMark, onStart } = props;
+  const { card, date, today, width, onOpen, onStart } = props;
   const { athleteId, displayName, entry, flags } = card;
   const { t } = useTranslation();
   const styles = useCardListStyles();
   const formats = useFormats();
   const hasLargeText = useHasLargeText();
-  const { onLayout, pinHeight, pinnedStyle } = usePinnedHeight(isPinned);
+  const { onLayout, pin, pinnedStyle } = usePinnedHeight(props);
   const lows = lowsOf(card);
   const isToday = date === today;
   const loadLabel = isToday
@@ -82,13 +82,7 @@ export const AthleteTile = memo((props: AthleteTileProps) => {
           <StaffLines card={card} date={date} />
         </View>
         <CardFooter card={card} onStart={onStart}>
-          <MarkCard
-            card={card}
-            onAct={() => {
-              pinHeight();
-              onMark(athleteId);
-            }}
-          />
+          <MarkCard card={card} onAct={pin} />
         </CardFooter>
       </View>
     </View>
