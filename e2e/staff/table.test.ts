@@ -58,7 +58,7 @@ test("a bad Monday's answers fit a laptop, and axe finds nothing on the table or
   const club = await openClub({ athletes: 0 });
   const coach = await giveBadMonday(club);
   const phone = await club.openPhone({ as: coach, ...LAPTOP });
-  await phone.sees("22 of 25 checked in today");
+  await phone.sees("21 of 24 checked in today · 1 away");
   const table = (await phone.page.getByRole("table").boundingBox())!;
   const last = (await phone.page.getByRole("row").nth(25).boundingBox())!;
   expect(last.y + last.height).toBeLessThanOrEqual(table.y + table.height);

@@ -18,6 +18,7 @@ export const useTextFieldStyles = themedStyles((theme) => ({
   },
   // No line height, which iOS draws off centre in an input.
   input: { fontSize: 16 * textScale, color: theme.text },
+  date: { paddingVertical: 0, justifyContent: "center" },
   multiline: { minHeight: 88, textAlignVertical: "top" },
   invalid: { borderWidth: 2, borderColor: theme.text },
   besideAccessory: { paddingRight: SIZES.touchTarget + 6 },

@@ -5,7 +5,7 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useCheckedForm } from "../../../components/form/useCheckedForm";
 import { useToday } from "../../../state/useToday";
-import { DateField } from "../../sessions/sessionForm/components/dateField";
+import { DateField } from "../../../components/form/dateField";
 import { FormDialog } from "../components/formDialog";
 import { useChangeTeam } from "./useChangeTeam";
 

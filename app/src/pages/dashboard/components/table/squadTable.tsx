@@ -6,7 +6,7 @@ import { useRowLayout } from "../../order/useRowLayout";
 import type { ListProps } from "../listProps";
 import { AthleteRow } from "./athleteRow";
 import { HeaderRow } from "./headerRow";
-import { useTableStyles } from "./tableStyles";
+import { DENSE_GAP, useTableStyles } from "./tableStyles";
 import { useTableLayout } from "./useTableLayout";
 
 const STICKY_HEADER = [0];
@@ -23,7 +23,10 @@ export const SquadTable = (props: SquadTableProps) => {
   const { t } = useTranslation();
   const styles = useTableStyles();
   const layout = useTableLayout();
-  const { onMeasure, getItemLayout } = useRowLayout(cards, { estimate: layout.target.minHeight });
+  const { onMeasure, getItemLayout } = useRowLayout(cards, {
+    estimate: layout.target.minHeight,
+    gap: layout.isDense ? DENSE_GAP : 0,
+  });
   return (
     <View style={styles.frame}>
       {top}

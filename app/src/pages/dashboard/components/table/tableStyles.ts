@@ -1,6 +1,9 @@
 import { SIZES } from "../../../../themes/theme";
 import { themedStyles } from "../../../../themes/useTheme";
 
+/** Under a mouse the divider takes no height of its own, which over a squad is one more row. */
+export const DENSE_GAP = -1;
+
 export const useTableStyles = themedStyles((theme) => ({
   frame: { flex: 1, gap: 4, paddingHorizontal: SIZES.pageMargin, paddingTop: 2 },
   rows: { flexGrow: 0, gap: 0, paddingHorizontal: 0, paddingVertical: 0 },
@@ -12,8 +15,7 @@ export const useTableStyles = themedStyles((theme) => ({
     borderColor: theme.raised,
   },
   header: { borderTopWidth: 0, backgroundColor: theme.raised },
-  // The divider takes no height of its own, which over a squad is one more row.
-  dense: { marginTop: -1 },
+  dense: { marginTop: DENSE_GAP },
   roomy: { paddingVertical: 4 },
   oneLine: { flexDirection: "row" },
   cells: { flexDirection: "row", alignItems: "center" },

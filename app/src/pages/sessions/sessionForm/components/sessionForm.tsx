@@ -15,7 +15,7 @@ import { FieldError } from "../../../../components/textField/fieldError";
 import { sessionTypeWord } from "../../../../locales/wordFor";
 import { usePlanForm } from "../usePlanForm";
 import { AthletePicker, type Candidate } from "./athletePicker";
-import { DateField } from "./dateField";
+import { DateField } from "../../../../components/form/dateField";
 import { FarDateDialog } from "./farDateDialog";
 
 const NAMES_SHOWN = 3;

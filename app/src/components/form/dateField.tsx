@@ -1,12 +1,11 @@
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { View } from "react-native";
-import { Text } from "../../../../components/text/text";
-import { FieldError } from "../../../../components/textField/fieldError";
-import { useTextFieldStyles } from "../../../../components/textField/textFieldStyles";
-import { DatePicker } from "../../../../device/datePicker";
-import { useFormats } from "../../../../locales/useFormats";
-import { useTheme } from "../../../../themes/useTheme";
-import { useSessionFormStyles } from "../sessionFormPageStyles";
+import { Text } from "../text/text";
+import { FieldError } from "../textField/fieldError";
+import { useTextFieldStyles } from "../textField/textFieldStyles";
+import { DatePicker } from "../../device/datePicker";
+import { useFormats } from "../../locales/useFormats";
+import { useTheme } from "../../themes/useTheme";
 
 interface DateFieldProps {
   label: string;
@@ -17,7 +16,6 @@ interface DateFieldProps {
 
 export const DateField = ({ error, ...picker }: DateFieldProps) => {
   const fieldStyles = useTextFieldStyles();
-  const styles = useSessionFormStyles();
   const formats = useFormats();
   const theme = useTheme();
   return (
@@ -30,7 +28,7 @@ export const DateField = ({ error, ...picker }: DateFieldProps) => {
         displayText={formats.day(picker.value)}
         locale={formats.locale}
         isDark={theme.name === "dark"}
-        style={[fieldStyles.box, styles.date]}
+        style={[fieldStyles.box, fieldStyles.date]}
         textStyle={fieldStyles.input}
       />
       <FieldError message={error} />

@@ -1,5 +1,0 @@
-import { themedStyles } from "../../../themes/useTheme";
-
-export const useSessionFormStyles = themedStyles(() => ({
-  date: { paddingVertical: 0, justifyContent: "center" },
-}));
