@@ -14,7 +14,7 @@ export interface TableLayout {
   /** A mouse needs less room than a thumb. */
   isDense: boolean;
   isOneLine: boolean;
-  target: ViewStyle;
+  target: { minHeight: number };
   cell: (column: AnyColumn) => ViewStyle;
 }
 
