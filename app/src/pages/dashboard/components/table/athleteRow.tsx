@@ -26,12 +26,12 @@ interface AthleteRowProps extends AthleteProps {
 
 /** The cells of one row. The row itself knows its index, and so is redrawn whenever it moves. */
 export const AthleteRow = memo((props: AthleteRowProps) => {
-  const { card, date, today, layout, canMark, isPinned, onOpen, onMark, onStart } = props;
+  const { card, date, today, layout, canMark, onOpen, onStart } = props;
   const { athleteId, displayName, entry } = card;
   const { t } = useTranslation();
   const styles = useTableStyles();
   const formats = useFormats();
-  const { onLayout, pinHeight, pinnedStyle } = usePinnedHeight(isPinned);
+  const { onLayout, pin, pinnedStyle } = usePinnedHeight(props);
   const lows = lowsOf(card);
 
   // A phone's screen reader knows no tables, so there each figure says its column.
@@ -98,16 +98,7 @@ export const AthleteRow = memo((props: AthleteRowProps) => {
           )}
         </View>
         <View role="cell" style={layout.cell("mark")}>
-          {canMark && (
-            <MarkCard
-              card={card}
-              isDense={layout.isDense}
-              onAct={() => {
-                pinHeight();
-                onMark(athleteId);
-              }}
-            />
-          )}
+          {canMark && <MarkCard card={card} isDense={layout.isDense} onAct={pin} />}
         </View>
       </View>
     </View>
