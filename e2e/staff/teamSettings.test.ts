@@ -125,12 +125,12 @@ test("Settings asks for the contact line until it is written, and a lost answer 
   await dialogButton(coach, "Cancel").click();
   await coach.sees("Leave without saving?");
   await coach.button("Cancel").last().click();
-  await coach.field("Whom to contact").fill(" <b>Sam</b>, 07700 900123 ");
+  await coach.field("Whom to contact").fill(" <b>Physio</b>, room 2 ");
   await save(coach);
   await coach.losesSightOf("Who can your athletes talk to?");
 
-  await coach.button(/Someone to talk to.*<b>Sam<\/b>/).click();
-  await coach.field("Whom to contact").fill("Alex");
+  await coach.button(/Someone to talk to.*<b>Physio<\/b>/).click();
+  await coach.field("Whom to contact").fill("The doctor");
   await coach.page.route("**/teams/*", async (route) => {
     await route.fetch();
     await route.abort();
@@ -138,9 +138,9 @@ test("Settings asks for the contact line until it is written, and a lost answer 
   await dialogButton(coach, "Save").click();
   await coach.page.getByRole("dialog").getByText("Can't reach the server").waitFor();
   await coach.page.unroute("**/teams/*");
-  await coach.field("Whom to contact").fill("<b>Sam</b>, 07700 900123");
+  await coach.field("Whom to contact").fill("<b>Physio</b>, room 2");
   await save(coach);
-  expect((await teamOf(club)).contact).toBe("<b>Sam</b>, 07700 900123");
+  expect((await teamOf(club)).contact).toBe("<b>Physio</b>, room 2");
 
   await coach.button(/Someone to talk to/).click();
   await coach.field("Whom to contact").fill(" ");

@@ -60,14 +60,17 @@ describe("the team's week", () => {
       { from: "2026-04-03", to: "2026-04-06" },
       { from: "2026-07-01", to: "2026-07-31" },
     ];
-    await change({ contact: " Ask for the welfare officer ", breaks: [summer], daysOff: [7] });
-    await change({ addBreak: easter });
+    await change({ contact: " Ask for the welfare officer ", breaks: [summer], daysOff: [7, 1] });
+    await Promise.all([
+      change({ addBreak: easter, addDaysOff: [3] }),
+      change({ removeDaysOff: [1] }),
+    ]);
     const changed = await change({ addBreak: easter, removeBreak: summer, name: "U19" });
     expect(changed).toMatchObject({
       name: "U19",
       sport: "Football",
       contact: "Ask for the welfare officer",
-      daysOff: [7],
+      daysOff: [3, 7],
       breaks: [easter],
     });
     expect((await team.athlete.ok("GET", "/me")).team).toEqual(changed);

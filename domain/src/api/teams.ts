@@ -34,15 +34,16 @@ export const breakField = z
     params: { problem: "endsEarly" },
   });
 
+const weekdaysField = z.array(wholeNumber({ min: 1, max: 7 })).max(7);
+
 /** Only what is to change. `addBreak` and `removeBreak` leave a colleague's breaks alone. */
 export const teamChangeBody = teamBody
   .extend({
     reminderTime: timeField,
     cutOffTime: timeField,
-    daysOff: z
-      .array(wholeNumber({ min: 1, max: 7 }))
-      .max(7)
-      .transform((days) => [...new Set(days)].sort()),
+    daysOff: weekdaysField,
+    addDaysOff: weekdaysField,
+    removeDaysOff: weekdaysField,
     breaks: z.array(breakField).max(MOST_BREAKS),
     addBreak: breakField,
     removeBreak: breakField,

@@ -18,6 +18,8 @@ const weekAfter = (before: Team, change: TeamChange) => {
     reminderTime = before.reminderTime,
     cutOffTime = before.cutOffTime,
     daysOff = before.daysOff,
+    addDaysOff = [],
+    removeDaysOff = [],
   } = change;
   if (reminderTime >= cutOffTime) {
     throw new Refusal(
@@ -26,7 +28,8 @@ const weekAfter = (before: Team, change: TeamChange) => {
       change.reminderTime ? "reminderTime" : "cutOffTime",
     );
   }
-  return { reminderTime, cutOffTime, daysOff };
+  const kept = daysOff.filter((day) => !removeDaysOff.includes(day));
+  return { reminderTime, cutOffTime, daysOff: [...new Set([...kept, ...addDaysOff])].sort() };
 };
 
 const breaksAfter = (

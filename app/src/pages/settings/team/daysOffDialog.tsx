@@ -4,7 +4,7 @@ import { View } from "react-native";
 import * as z from "zod";
 import { CheckRow } from "../../../components/list/checkRow";
 import { useFormats } from "../../../locales/useFormats";
-import { useSignedIn, useTeam } from "../../../state/useSignedIn";
+import { useTeam } from "../../../state/useSignedIn";
 import { FormDialog } from "../components/formDialog";
 import { useChangeTeam } from "./useChangeTeam";
 import { useSharedForm } from "./useSharedForm";
@@ -21,18 +21,16 @@ interface DaysOffDialogProps {
 export const DaysOffDialog = ({ onClose }: DaysOffDialogProps) => {
   const { t } = useTranslation();
   const formats = useFormats();
-  const { client } = useSignedIn();
   const team = useTeam();
   const changeTeam = useChangeTeam();
   const form = useSharedForm({
     schema,
     stored: Object.fromEntries(WEEKDAYS.map((day) => [fieldOf(day), team.daysOff.includes(day)])),
-    save: async (changed) => {
-      const { daysOff } = (await client.call("me")).team ?? team;
-      await changeTeam({
-        daysOff: WEEKDAYS.filter((day) => changed[fieldOf(day)] ?? daysOff.includes(day)),
-      });
-    },
+    save: (changed) =>
+      changeTeam({
+        addDaysOff: WEEKDAYS.filter((day) => changed[fieldOf(day)] === true),
+        removeDaysOff: WEEKDAYS.filter((day) => changed[fieldOf(day)] === false),
+      }),
     onDone: onClose,
   });
   return (
