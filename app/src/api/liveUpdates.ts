@@ -1,7 +1,8 @@
 import { changedEvent } from "@athlete-monitor/domain/api/monitoring";
 import { pathOf } from "@athlete-monitor/domain/api/request";
-import { AppState } from "react-native";
 import EventSource from "react-native-sse";
+import { isInBackground, onBackground } from "../device/foreground";
+import { createStreamPlace } from "../device/streamPlace";
 import { parseJson } from "../helpers/parseJson";
 
 const POLL_MS = 5_000;
@@ -20,8 +21,12 @@ interface LiveOptions {
   onError: (error: unknown) => void;
 }
 
-/** Follows `/stream`. While it is down, polls every 5 s and tries it again each time. */
+/**
+ * Follows `/stream` while the app is in front. While it is down, or other windows hold all the
+ * streams that a browser can spare, polls every 5 s and tries it again each time.
+ */
 export const followLiveUpdates = (options: LiveOptions) => {
+  const place = createStreamPlace();
   let source: EventSource<"changed" | "heartbeat"> | undefined;
   let attempt = 0;
   let triedAt = 0;
@@ -32,6 +37,11 @@ export const followLiveUpdates = (options: LiveOptions) => {
     heardAt = null;
     source?.close();
     source = undefined;
+  };
+
+  const rest = () => {
+    drop();
+    place.leave();
   };
 
   const hear = (change?: { athleteIds?: string[] }) => {
@@ -45,8 +55,9 @@ export const followLiveUpdates = (options: LiveOptions) => {
     drop();
     triedAt = Date.now();
     const thisAttempt = attempt;
-    const token = await options.accessToken();
-    if (thisAttempt !== attempt) return;
+    if (isInBackground()) return;
+    const [token, hasPlace] = await Promise.all([options.accessToken(), place.take()]);
+    if (!hasPlace || thisAttempt !== attempt) return;
     source = new EventSource(
       options.serverUrl + pathOf("stream", { query: { naming: "athletes" } }),
       {
@@ -71,18 +82,20 @@ export const followLiveUpdates = (options: LiveOptions) => {
   };
 
   const ticker = setInterval(() => {
-    if (AppState.currentState === "background") return;
+    if (isInBackground()) return;
     const [since, limit] = heardAt === null ? [triedAt, POLL_MS] : [heardAt, SILENCE_MS];
     // The absolute value keeps this working when the phone's clock is set back.
     if (Math.abs(Date.now() - since) > limit - TICK_MS / 2) reconnect();
   }, TICK_MS);
+  const stopResting = onBackground(rest);
   reconnect();
 
   return {
     reconnect,
     stop: () => {
       clearInterval(ticker);
-      drop();
+      stopResting();
+      rest();
     },
   };
 };
