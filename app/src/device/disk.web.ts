@@ -1,4 +1,4 @@
-import { asyncStorage } from "./asyncStorage";
+import { asyncStorage, storageFailure } from "./asyncStorage.web";
 import type * as Native from "./disk";
 
 const otherTabs = new BroadcastChannel("athlete-monitor-disk");
@@ -23,8 +23,9 @@ export const disk: typeof Native.disk = {
     new Promise((resolve, reject) => {
       unfinishedWork += 1;
       navigator.locks
-        .request(name, () => work().then(resolve))
-        .catch(reject)
+        .request(name, () => work().then(resolve, reject))
+        // Where site data is blocked, so are locks.
+        .catch((cause: unknown) => reject(storageFailure(cause)))
         .finally(() => (unfinishedWork -= 1));
     }),
   watch: (key, onChange) => {

@@ -82,7 +82,8 @@ export const keepUpToDate = async () => {
   // Another tab may find the release first.
   workers?.addEventListener("controllerchange", () => void noteRelease().catch(logFailedLook));
 
-  await workers?.register("/app/serviceWorker.js");
+  // Refused where site data is blocked, which the app explains by itself.
+  await workers?.register("/app/serviceWorker.js").catch(logFailedLook);
   await lookForUpdate();
   // Someone who has begun a form by now is left to finish it and read the result.
   if (isOutdated && !isMidForm()) isWantedNow = true;

@@ -1,7 +1,15 @@
 import { ERROR_STATUS, type ErrorCode } from "@athlete-monitor/domain/api/errors";
 import type { TFunction } from "i18next";
 import type * as z from "zod";
-import { DiskFailure, NewerFormat, NotUnderstood, Refusal, Unreachable } from "./failures";
+import {
+  DiskFailure,
+  NewerFormat,
+  NotUnderstood,
+  Refusal,
+  StorageBlocked,
+  Unreachable,
+  isTransient,
+} from "./failures";
 
 const isKnownCode = (code: string): code is ErrorCode => Object.hasOwn(ERROR_STATUS, code);
 
@@ -15,12 +23,23 @@ export const describeError = (t: TFunction, error: unknown): string => {
   if (error instanceof Refusal) return describeRefusal(t, error);
   if (error instanceof Unreachable) return t("errors.unreachable");
   if (error instanceof NotUnderstood) return t("errors.notUnderstood");
+  if (error instanceof StorageBlocked) return t("errors.storageBlocked");
   if (error instanceof DiskFailure) return t("errors.disk");
   if (error instanceof NewerFormat) return t("errors.newerFormat");
   return t("errors.unexpected", {
     message: error instanceof Error ? error.message : String(error),
   });
 };
+
+/** What a refusal that passes by itself says about the server. */
+export const describeTrouble = (t: TFunction, { status }: Pick<Refusal, "status">): string =>
+  t(status >= 500 ? "sync.serverFault" : "sync.serverBusy");
+
+/** For a fetch, which the app tries again by itself, so that nobody is asked to. */
+export const describeFetchError = (t: TFunction, error: unknown): string =>
+  error instanceof Refusal && isTransient(error)
+    ? `${describeTrouble(t, error)}. ${t("sync.keepsTrying")}`
+    : describeError(t, error);
 
 const describeIssue = (t: TFunction, issue: z.core.$ZodIssue, typed: unknown): string => {
   if (typed === undefined || (typeof typed === "string" && typed.trim() === "")) {
