@@ -2,6 +2,7 @@ import { expect, test } from "vitest";
 import { createJobs } from "../server/src/jobs/jobs";
 import { startWebPushService } from "../server/test/push/standIns";
 import { planSession } from "../server/test/support/records";
+import type { Fate } from "./support/network";
 import { useClub } from "./support/useClub";
 import { MONDAY } from "./support/world";
 
@@ -20,7 +21,11 @@ const FALSE_PUSH_MANAGER = `{
   };
 }`;
 
-const start = async ({ hasPushService = true, at = `${MONDAY}T07:00:00Z` } = {}) => {
+const start = async ({
+  hasPushService = true,
+  at = `${MONDAY}T07:00:00Z`,
+  fate = (() => "pass") as (call: string) => Fate,
+} = {}) => {
   const service = await startWebPushService();
   const club = await openClub({ at, env: { PUSH_HOSTS: service.host } });
   const phone = await club.openPhone({ permissions: ["notifications"] });
@@ -34,6 +39,7 @@ const start = async ({ hasPushService = true, at = `${MONDAY}T07:00:00Z` } = {})
   await phone.context.addInitScript(FALSE_PUSH_MANAGER);
   await phone.page.waitForFunction(() => navigator.serviceWorker.controller);
   await phone.page.reload();
+  phone.network.fate = fate;
   await phone.signIn(club.athlete);
   const { context, app } = club.server;
   const devices = () => context.db.selectFrom("devices").select(["timezone", "language"]).execute();
@@ -102,4 +108,16 @@ test("a browser with permission but no push service shows the banner instead", a
   const { phone, devices } = await start({ hasPushService: false, at: `${MONDAY}T09:00:00Z` });
   await phone.sees("Today's check-in is waiting");
   expect(await devices()).toEqual([]);
+});
+
+test("a registration that fails is made again, and no screen is called stale over it", async () => {
+  const { phone, devices } = await start({
+    fate: (call) => (call.includes("/devices") ? "serverError" : "pass"),
+  });
+  await expect
+    .poll(() => phone.network.calls.filter((call) => call.includes("/devices")).length)
+    .toBeGreaterThan(1);
+  expect(await phone.text("The server has a problem").count()).toBe(0);
+  phone.network.become("pass");
+  await expect.poll(devices).toHaveLength(1);
 });

@@ -2,6 +2,7 @@ import { once } from "node:events";
 import { createServer, request, type IncomingMessage, type ServerResponse } from "node:http";
 import type { AddressInfo, Socket } from "node:net";
 import { setTimeout as sleep } from "node:timers/promises";
+import { SERVER_TIME_HEADER } from "@athlete-monitor/domain/api/fields";
 
 /** What happens to one request on its way. */
 export type Fate =
@@ -10,6 +11,11 @@ export type Fate =
   | "hang"
   | "loseReply"
   | "portal"
+  /** The server's own 500, as when its database is down. */
+  | "serverError"
+  /** The answer begins, and then nothing more comes. */
+  | "stallReply"
+  | { redirect: string }
   | { status: number }
   | { json: object; headers: Record<string, string> }
   | { delayMs: number };
@@ -31,11 +37,19 @@ export const startNetwork = async (serverUrl: string) => {
       reply.on("error", () => outgoing.destroy()).pipe(outgoing);
       if (!url?.startsWith("/stream")) return;
       streams.add(reply);
+      outgoing.on("close", () => streams.delete(reply));
       reply.on("data", (chunk) => String(chunk).includes("heartbeat") && network.heartbeats++);
     });
     upstream.on("error", () => outgoing.destroy());
     outgoing.on("close", () => upstream.destroy());
     incoming.pipe(upstream);
+  };
+
+  const failAsServer = async (outgoing: ServerResponse) => {
+    const time = (await fetch(`${serverUrl}/health`)).headers.get(SERVER_TIME_HEADER)!;
+    outgoing
+      .writeHead(500, { "content-type": "application/json", [SERVER_TIME_HEADER]: time })
+      .end(JSON.stringify({ error: { code: "server_error", message: "Something went wrong" } }));
   };
 
   const proxy = createServer(async (incoming, outgoing) => {
@@ -49,7 +63,13 @@ export const startNetwork = async (serverUrl: string) => {
         .writeHead(200, { "content-type": "text/html" })
         .end("<h1>Hotel Wi-Fi</h1>");
     }
+    if (fate === "stallReply") {
+      return void outgoing.writeHead(200, { "content-type": "text/csv" }).write("Athlete,");
+    }
+    if (fate === "serverError") return failAsServer(outgoing).catch(() => outgoing.destroy());
     if (typeof fate === "object") {
+      if ("redirect" in fate)
+        return void outgoing.writeHead(302, { location: fate.redirect }).end();
       if ("status" in fate) return void outgoing.writeHead(fate.status).end("From a proxy");
       if ("json" in fate) {
         return void outgoing.writeHead(200, fate.headers).end(JSON.stringify(fate.json));
@@ -69,6 +89,7 @@ export const startNetwork = async (serverUrl: string) => {
     fate: (() => "pass") as (call: string) => Fate,
     /** A stream has one as it opens, and then one every 15 s. */
     heartbeats: 0,
+    openStreams: () => streams.size,
     bytesReceived: () => sockets.reduce((sum, socket) => sum + socket.bytesWritten, 0),
     count: (start: string) => network.calls.filter((call) => call.startsWith(start)).length,
     /** Sets the fate of every request, and breaks the connections that are open. */

@@ -3,7 +3,7 @@ import FileSystem from "react-native-fs";
 import Share from "react-native-share";
 import { v4 as uuid } from "uuid";
 import { MINUTE_MS } from "@athlete-monitor/domain/calendar";
-import { requireCsv } from "./downloadAnswer";
+import { requireCsv, watchTransfer } from "./downloadAnswer";
 
 interface Download {
   url: string;
@@ -12,6 +12,7 @@ interface Download {
 }
 
 const DOWNLOADS = `${FileSystem.CachesDirectoryPath}/downloads`;
+const PROGRESS_MS = 1_000;
 
 const remove = async (folder: string) => {
   if (await FileSystem.exists(folder)) await FileSystem.unlink(folder);
@@ -34,17 +35,19 @@ const removeAfterReturn = (folder: string) => {
 };
 
 const download = async ({ url, accessToken }: Download, path: string) => {
-  let contentType: string | null = null;
-  const { statusCode } = await FileSystem.downloadFile({
-    fromUrl: url,
-    toFile: path,
-    headers: { Authorization: `Bearer ${accessToken}` },
-    begin: ({ headers }) => {
-      const header = Object.entries(headers).find(([name]) => /^content-type$/i.test(name));
-      contentType = header?.[1] ?? null;
-    },
-  }).promise;
-  requireCsv(statusCode, contentType);
+  let headers: [string, string][] = [];
+  const { statusCode } = await watchTransfer((onProgress) => {
+    const { jobId, promise } = FileSystem.downloadFile({
+      fromUrl: url,
+      toFile: path,
+      headers: { Authorization: `Bearer ${accessToken}` },
+      begin: (answer) => (headers = Object.entries(answer.headers)),
+      progress: onProgress,
+      progressInterval: PROGRESS_MS,
+    });
+    return { promise, stop: () => FileSystem.stopDownload(jobId) };
+  });
+  requireCsv(statusCode, (wanted) => headers.find(([name]) => name.toLowerCase() === wanted)?.[1]);
 };
 
 /** Fetches a CSV file and hands it to the user. No copy stays with the app. */

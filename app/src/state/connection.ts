@@ -1,6 +1,8 @@
 import type { CallName } from "@athlete-monitor/domain/api/request";
 import { atom } from "jotai";
+import { asksForLogin } from "../api/loginPage";
 import { createTransport } from "../api/transport";
+import { servedFrom } from "../device/host";
 import { takeUpdate } from "../device/updates";
 import { createServerClock } from "../sync/serverClock";
 import { storage, store } from "./store";
@@ -24,11 +26,38 @@ const noteAnswer = (name: CallName, isUnderstood: boolean) => {
   if (!isUnderstood) takeUpdate();
 };
 
+const isLoginWantedAtom = atom(false);
+
+/**
+ * Where to go while a sign-in proxy or a Wi-Fi portal answers in the server's place. The root is
+ * outside the service worker's scope, so it comes from the network. A phone app has no such page.
+ */
+export const loginPageAtom = atom((get) =>
+  get(isLoginWantedAtom) && servedFrom ? `${servedFrom}/` : null,
+);
+
+let latestServerUrl = "";
+
+const fetchNotingLogin = async (url: string, request: RequestInit) => {
+  let isLoginWanted = false;
+  try {
+    // The API never redirects. Followed to another host, a redirect would look like no signal.
+    const response = await fetch(url, { ...request, redirect: "manual" });
+    isLoginWanted = asksForLogin(response);
+    return response;
+  } finally {
+    store.set(isLoginWantedAtom, isLoginWanted);
+  }
+};
+
 export const transportTo = (serverUrl: string) =>
   createTransport({
     serverUrl,
     phoneNow,
-    fetch: (url, request) => fetch(url, request),
+    fetch: (url, request) => {
+      latestServerUrl = serverUrl;
+      return fetchNotingLogin(url, request);
+    },
     onContact: (serverTime, sentAt) => {
       clock.observe(serverTime, sentAt);
       store.set(isReachableAtom, true);
@@ -36,3 +65,6 @@ export const transportTo = (serverUrl: string) =>
     onNoContact: () => store.set(isReachableAtom, false),
     onAnswer: noteAnswer,
   });
+
+/** Asks whether the server that was called last is there, with nobody signed in. */
+export const pingServer = (): Promise<unknown> => transportTo(latestServerUrl).call("health");

@@ -1,9 +1,11 @@
-import { QueryClient } from "@tanstack/react-query";
+import { QueryClient, type Query } from "@tanstack/react-query";
+import { forgetFailure, noteFailure } from "./recovery";
 
 // The live updates say when to fetch again, and only a real call can tell whether there is a network.
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
+      // A query's own retries would hide the failure while they last, and hold up every refetch.
       retry: false,
       networkMode: "always",
       refetchOnWindowFocus: false,
@@ -11,4 +13,17 @@ export const queryClient = new QueryClient({
     },
     mutations: { networkMode: "always" },
   },
+});
+
+/** The very fetch that failed, which for a list may have been that of its next page. */
+const repeat = (query: Query) =>
+  query.fetch(undefined, { meta: query.state.fetchMeta ?? undefined });
+
+queryClient.getQueryCache().subscribe((event) => {
+  const query = event.query as Query;
+  const outcome = event.type === "updated" ? event.action.type : undefined;
+  if (outcome === "success" || event.type === "removed" || !query.isActive()) forgetFailure(query);
+  else if (outcome === "error") {
+    noteFailure(query, { error: query.state.error, retry: () => repeat(query), isOnScreen: true });
+  }
 });

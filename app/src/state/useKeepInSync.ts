@@ -1,12 +1,15 @@
 import { useEffect } from "react";
 import { followLiveUpdates } from "../api/liveUpdates";
 import { onWake } from "../device/connectivity";
+import { isInBackground } from "../device/foreground";
 import { coalesce } from "../helpers/coalesce";
 import { isForbidden } from "../helpers/failures";
 import { changeLog } from "./changeLog";
+import { isReachableAtom } from "./connection";
 import { queryClient } from "./queryClient";
+import { RETRY_MS, keepTrying, retryFailures } from "./recovery";
 import { refreshMe, type SignedIn } from "./signedIn";
-import { inBackground, report } from "./store";
+import { inBackground, report, store } from "./store";
 
 // Never cancels a fetch: under a burst of check-ins, none would otherwise finish.
 const refetchScreens = coalesce(async () => {
@@ -17,35 +20,43 @@ const refetchScreens = coalesce(async () => {
   if (wasFetching) await refetch();
 });
 
-const refetchAll = (
-  { downloadRecords }: Pick<SignedIn, "downloadRecords">,
-  athleteIds?: string[],
-) => {
-  changeLog.note(athleteIds);
-  return Promise.all([
-    refetchScreens(),
-    downloadRecords?.().catch(async (error: unknown) => {
-      // The user has been removed or given another role, which `/me` tells.
-      if (isForbidden(error)) await refreshMe();
-      else throw error;
-    }),
-  ]);
+const download = async ({ downloadRecords }: Pick<SignedIn, "downloadRecords">) => {
+  try {
+    await downloadRecords?.();
+  } catch (error) {
+    // The user has been removed or given another role, which `/me` tells.
+    if (isForbidden(error)) await refreshMe();
+    else throw error;
+  }
 };
 
 /** What every Retry button does: sends what waits and fetches what is shown. */
-export const syncNow = (signedIn: SignedIn): Promise<unknown> =>
-  Promise.all([signedIn.sync.startRound(), refreshMe(), refetchAll(signedIn)]).catch(report);
+export const syncNow = (signedIn: SignedIn): Promise<unknown> => {
+  changeLog.note();
+  return Promise.all([
+    signedIn.sync.startRound(),
+    retryFailures(),
+    refreshMe(),
+    refetchScreens(),
+    download(signedIn),
+  ]).catch(report);
+};
 
 /** Keeps the phone and the server in step for as long as a user is signed in. */
 export const useKeepInSync = ({ me, serverUrl, client, sync, downloadRecords }: SignedIn): void => {
   const hasTeam = me.team !== null;
 
   useEffect(() => {
+    const account = keepTrying(refreshMe, { isOnScreen: true });
+    const records = keepTrying(() => download({ downloadRecords }), { isOnScreen: true });
     const sendQueue = () => void sync.startRound();
-    const onChanged = (athleteIds?: string[]) =>
-      inBackground(refetchAll({ downloadRecords }, athleteIds));
+    const onChanged = (athleteIds?: string[]) => {
+      changeLog.note(athleteIds);
+      inBackground(refetchScreens());
+      records.run();
+    };
     const onOutOfTouch = () => {
-      inBackground(refreshMe());
+      account.run();
       onChanged();
     };
     const live = hasTeam
@@ -56,7 +67,7 @@ export const useKeepInSync = ({ me, serverUrl, client, sync, downloadRecords }: 
           onOutOfTouch,
           onConnected: () => {
             sendQueue();
-            inBackground(refreshMe());
+            account.run();
           },
           onError: report,
         })
@@ -69,9 +80,18 @@ export const useKeepInSync = ({ me, serverUrl, client, sync, downloadRecords }: 
       inBackground(queryClient.cancelQueries());
       (live?.reconnect ?? onOutOfTouch)();
     });
+    const retrying = setInterval(() => {
+      if (isInBackground()) return;
+      void retryFailures();
+      // After an action that got no answer, nothing else would find that the server is back.
+      if (!store.get(isReachableAtom)) account.run();
+    }, RETRY_MS);
     return () => {
+      clearInterval(retrying);
       stopWaking();
       live?.stop();
+      account.stop();
+      records.stop();
     };
   }, [hasTeam, serverUrl, client, sync, downloadRecords]);
 };

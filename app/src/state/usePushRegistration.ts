@@ -11,6 +11,7 @@ import { schedulesLocally } from "../device/reminders";
 import { Refusal } from "../helpers/failures";
 import { permissionAtom } from "./notifications";
 import { preferences } from "./preferences";
+import { keepTrying } from "./recovery";
 import { signedInAtom } from "./signedIn";
 import { inBackground, store } from "./store";
 import { useSignedIn } from "./useSignedIn";
@@ -51,9 +52,13 @@ export const usePushRegistration = (): void => {
 
   useEffect(() => {
     if (!isAllowed) return;
-    const register = createRegistration(client, language);
-    inBackground(register());
-    return onWake(() => inBackground(register()));
+    const { run, stop } = keepTrying(createRegistration(client, language), { isOnScreen: false });
+    run();
+    const stopWaking = onWake(run);
+    return () => {
+      stopWaking();
+      stop();
+    };
   }, [client, isAllowed, language]);
 
   useEffect(

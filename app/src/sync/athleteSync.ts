@@ -39,9 +39,11 @@ export const createAthleteSync = (options: SyncOptions) => {
   const outbox = createStored(storage, outboxKey(owner), outboxFormat, EMPTY_OUTBOX);
   const records = createStored(storage, `${cacheFolder}records`, recordsFormat, NO_RECORDS);
 
+  const sendFailureAtom = atom<unknown>(null);
   const sender = createSender({
     outbox,
     retryDelay,
+    onTried: (failure) => storage.store.set(sendFailureAtom, failure),
     onError: storage.onError,
     exclusive: (work) => storage.disk.exclusive(`send/${outboxKey(owner)}`, work),
     deliver: async (write) => {
@@ -68,6 +70,7 @@ export const createAthleteSync = (options: SyncOptions) => {
 
   return {
     outboxAtom: outbox.atom,
+    sendFailureAtom,
     recordsAtom: atom((get) => withPending(get(records.atom), get(outbox.atom), teamId)),
     load: () => Promise.all([outbox.load(), records.load()]),
     startRound: sender.startRound,

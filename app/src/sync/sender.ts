@@ -1,7 +1,7 @@
 import { Refusal, SignedOut, isTransient } from "../helpers/failures";
 import type { Outbox, PendingWrite, Setback } from "../storage/formats/outbox";
 import type { Stored } from "../storage/stored";
-import { RETRIES_PER_ROUND } from "./backoff";
+import { PARKED_MS, RETRIES_PER_ROUND } from "./backoff";
 import { withAnswer, withFailedAttempt } from "./outbox";
 
 interface SenderOptions {
@@ -11,6 +11,8 @@ interface SenderOptions {
   /** Keeps other tabs from sending at the same time. */
   exclusive: (work: () => Promise<void>) => Promise<void>;
   retryDelay: (failures: number) => number;
+  /** After each try: why it must be made again, or null if it need not be. */
+  onTried: (failure: unknown) => void;
   onError: (error: unknown) => void;
 }
 
@@ -25,25 +27,46 @@ export const createSender = ({
   deliver,
   exclusive,
   retryDelay,
+  onTried,
   onError,
 }: SenderOptions) => {
   /** Failures in this round. A write that has used up its retries is parked until the next. */
   const failures = new Map<string, number>();
+  const nextRounds = new Map<string, ReturnType<typeof setTimeout>>();
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
   let waitingPass: Promise<void> | undefined;
 
   const isParked = ({ id }: PendingWrite) => (failures.get(id) ?? 0) > RETRIES_PER_ROUND;
 
+  // Each on its own timer: were all rounds to start anew, a later write might never get its turn.
+  const park = ({ id }: PendingWrite) => {
+    const nextRound = () => {
+      nextRounds.delete(id);
+      failures.delete(id);
+      void send();
+    };
+    nextRounds.set(id, setTimeout(nextRound, PARKED_MS));
+  };
+
+  const cancelNextRounds = () => {
+    for (const timer of nextRounds.values()) clearTimeout(timer);
+    nextRounds.clear();
+  };
+
   const attempt = async (write: PendingWrite) => {
     let setback: Setback | null;
     try {
       setback = await deliver(write);
     } catch (error) {
-      if (isTransient(error)) return false;
+      if (isTransient(error)) {
+        onTried(error);
+        return false;
+      }
       if (!(error instanceof Refusal)) throw error;
       setback = setbackFor(write, error);
     }
+    onTried(null);
     await outbox.update((current) => withAnswer(current, write.id, setback));
     return true;
   };
@@ -58,6 +81,7 @@ export const createSender = ({
       if (await attempt(write)) continue;
       const count = (failures.get(write.id) ?? 0) + 1;
       failures.set(write.id, count);
+      if (isParked(write) && !isStopped) park(write);
       await outbox.update((current) => withFailedAttempt(current, write.id));
       if (isParked(write) || isStopped) continue;
       retryTimer = setTimeout(() => void send(), retryDelay(count));
@@ -66,9 +90,13 @@ export const createSender = ({
   };
 
   /** Tries now, without waiting for a backoff. Never rejects: whatever failed is still queued. */
-  const send = () =>
+  const send = (): Promise<void> =>
     (waitingPass ??= exclusive(pass).catch((error: unknown) => {
-      if (!(error instanceof SignedOut)) onError(error);
+      if (error instanceof SignedOut) return;
+      onError(error);
+      // The disk failed, say, and may work again.
+      clearTimeout(retryTimer);
+      if (!isStopped) retryTimer = setTimeout(() => void send(), PARKED_MS);
     }));
 
   return {
@@ -76,10 +104,12 @@ export const createSender = ({
     /** Gives every write, parked ones too, a first try and its retries again. */
     startRound: () => {
       failures.clear();
+      cancelNextRounds();
       return send();
     },
     stop: () => {
       isStopped = true;
+      cancelNextRounds();
       clearTimeout(retryTimer);
     },
   };

@@ -25,6 +25,7 @@ jest.mock("react-native-share", () => ({ open: jest.fn(async () => ({ success: t
 jest.mock("react-native-fs", () => ({
   CachesDirectoryPath: "/cache",
   downloadFile: jest.fn(),
+  stopDownload: jest.fn(),
   exists: jest.fn(async () => true),
   mkdir: jest.fn(async () => {}),
   unlink: jest.fn(async () => {}),

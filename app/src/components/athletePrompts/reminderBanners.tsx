@@ -48,9 +48,10 @@ interface DueBannerProps {
 export const DueBanner = ({ onOpen }: DueBannerProps) => {
   const { t } = useTranslation();
   const today = useToday();
-  const hasCheckedIn = useRecords().entries.some(({ date }) => date === today);
+  const { entries, isDownloaded } = useRecords();
+  const hasCheckedIn = entries.some(({ date }) => date === today);
   const isDue = useAtomValue(isDueAtom);
-  if (!isDue || hasCheckedIn) return null;
+  if (!isDue || !isDownloaded || hasCheckedIn) return null;
   return (
     <Banner
       icon="alarm-outline"

@@ -5,6 +5,7 @@ import { Refusal } from "../../helpers/failures";
 import { changeLog } from "../../state/changeLog";
 import { queryClient } from "../../state/queryClient";
 import { useSignedIn } from "../../state/useSignedIn";
+import { useUntilOver } from "../../state/useUntilOver";
 
 const isOutdated = (error: unknown) => error instanceof Refusal && error.code === "card_changed";
 
@@ -33,6 +34,6 @@ export const useMark = (card: AthleteCard) => {
   return {
     toggle: () => mutate(card),
     isPending,
-    error: isMoot ? null : error,
+    error: useUntilOver(isMoot ? null : error),
   };
 };

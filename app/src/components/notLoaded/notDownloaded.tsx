@@ -1,8 +1,10 @@
 import { useAtomValue } from "jotai";
-import { isReachableAtom, needsUpdateAtom } from "../../state/connection";
+import { useTranslation } from "react-i18next";
+import { describeFetchError } from "../../helpers/describeError";
+import { Unreachable } from "../../helpers/failures";
+import { staleReasonAtom } from "../../state/recovery";
 import { EmptyState } from "../emptyState/emptyState";
 import { Loading } from "../emptyState/loading";
-import { NeedsUpdate } from "./needsUpdate";
 
 interface NotDownloadedProps {
   offline: { title: string; detail: string };
@@ -10,8 +12,9 @@ interface NotDownloadedProps {
 
 /** Stands in for an athlete's records until the phone has its first copy. */
 export const NotDownloaded = ({ offline }: NotDownloadedProps) => {
-  const isReachable = useAtomValue(isReachableAtom);
-  const needsUpdate = useAtomValue(needsUpdateAtom);
-  if (!isReachable) return <EmptyState {...offline} />;
-  return needsUpdate ? <NeedsUpdate /> : <Loading />;
+  const { t } = useTranslation();
+  const error = useAtomValue(staleReasonAtom);
+  if (!error) return <Loading />;
+  if (error instanceof Unreachable) return <EmptyState {...offline} />;
+  return <EmptyState title={t("lists.failed")} detail={describeFetchError(t, error)} />;
 };

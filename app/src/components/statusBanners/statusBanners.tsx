@@ -1,10 +1,11 @@
 import { useAtom } from "jotai";
-import { useContext } from "react";
+import { useContext, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { describeError } from "../../helpers/describeError";
 import { problemAtom } from "../../state/store";
 import { SignedInContext } from "../../state/useSignedIn";
+import { useUntilOver } from "../../state/useUntilOver";
 import { Banner } from "../banner/banner";
 import { useBannerStyles } from "../banner/bannerStyles";
 import { SyncBanner } from "./syncBanner";
@@ -15,6 +16,11 @@ export const StatusBanners = () => {
   const styles = useBannerStyles();
   const signedIn = useContext(SignedInContext);
   const [problem, setProblem] = useAtom(problemAtom);
+  const error = problem === "setAside" ? undefined : problem?.error;
+  const isOver = useUntilOver(error) !== error;
+  useEffect(() => {
+    if (isOver) setProblem(null);
+  }, [isOver, setProblem]);
   return (
     <>
       {problem && (

@@ -1,34 +1,17 @@
 import { exportQuery } from "@athlete-monitor/domain/api/privacy";
-import { pathOf } from "@athlete-monitor/domain/api/request";
-import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
+import { Banner } from "../../../components/banner/banner";
 import { ErrorBanner } from "../../../components/banner/errorBanner";
 import { Row } from "../../../components/list/row";
 import { Section } from "../../../components/list/section";
-import { saveDownload } from "../../../device/files";
-import { preferences } from "../../../state/preferences";
-import { refreshMe } from "../../../state/signedIn";
-import { useSignedIn } from "../../../state/useSignedIn";
-import { useToday } from "../../../state/useToday";
+import { describeFetchError } from "../../../helpers/describeError";
+import { useExport } from "../useExport";
 
 const KINDS = exportQuery.shape.kind.unwrap().options;
 
 export const ExportSection = () => {
   const { t } = useTranslation();
-  const { client, serverUrl } = useSignedIn();
-  const today = useToday();
-  const download = useMutation({
-    mutationFn: async (kind: (typeof KINDS)[number]) => {
-      // A download cannot renew its token, and any call does.
-      await refreshMe();
-      const { language } = preferences.get();
-      await saveDownload({
-        url: serverUrl + pathOf("exportCsv", { query: { kind, language } }),
-        accessToken: await client.accessToken(),
-        fileName: `athlete-monitor-${kind}-${today}.csv`,
-      });
-    },
-  });
+  const { start, cancel, busyKind, delay, error } = useExport();
   return (
     <>
       <Section title={t("settings.export")} footnote={t("settings.exportNote")}>
@@ -37,12 +20,20 @@ export const ExportSection = () => {
             key={kind}
             title={t(`settings.exports.${kind}`)}
             icon="download-outline"
-            isBusy={download.isPending && download.variables === kind}
-            onPress={() => download.mutate(kind)}
+            isBusy={busyKind === kind}
+            onPress={() => start(kind)}
           />
         ))}
       </Section>
-      <ErrorBanner error={download.error} />
+      {delay && (
+        <Banner
+          icon="time-outline"
+          title={t("settings.exportDelayed")}
+          detail={describeFetchError(t, delay)}
+          actions={[{ label: t("common.cancel"), onPress: cancel }]}
+        />
+      )}
+      <ErrorBanner error={error} />
     </>
   );
 };

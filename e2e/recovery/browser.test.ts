@@ -1,0 +1,248 @@
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { chromium, type Page } from "playwright-core";
+import { expect, onTestFinished, test } from "vitest";
+import { planSession } from "../../server/test/support/records";
+import { card, markButton, openAthlete, undoButton } from "../staff/screens";
+import { answer, answersOf, checkIn, sliderScores, total } from "../support/checkIn";
+import { readDisk } from "../support/disk";
+import type { Fate } from "../support/network";
+import type { Phone } from "../support/phone";
+import { openWindablePhone, windUntilGone } from "../support/timers";
+import { useClub } from "../support/useClub";
+import { liveAWeek } from "../support/week";
+import { MONDAY, launchOptions, openClub as openClubIn } from "../support/world";
+
+const openClub = useClub();
+
+const NOTE_CONNECTIONS = `{
+  const { transaction } = IDBDatabase.prototype;
+  window.connections = new Set();
+  IDBDatabase.prototype.transaction = function (...args) {
+    connections.add(this);
+    if (this.isLost) throw new DOMException("Connection to Indexed Database server lost", "UnknownError");
+    return transaction.apply(this, args);
+  };
+}`;
+
+test.each([
+  ["closes", "connection.close()"],
+  ["loses", "connection.isLost = true"],
+])("the browser %s the database connection: nothing is lost", async (_, breakIt) => {
+  const club = await openClub();
+  const phone = await club.openPhone({ as: club.athlete });
+  await phone.context.addInitScript(NOTE_CONNECTIONS);
+  await phone.page.reload();
+  const breakConnections = () =>
+    phone.page.evaluate(`connections.forEach((connection) => { ${breakIt} })`);
+  const draft = async () =>
+    Object.entries(await readDisk(phone)).find(([key]) => key.endsWith("draft"))?.[1];
+
+  await answer(phone, [4, 3]);
+  await breakConnections();
+  await answer(phone, [4, 3, 3, 4, 5]);
+  await expect.poll(draft).toMatch(/"sleepHours":"?8/);
+  await phone.page.reload();
+  expect(await sliderScores(phone)).toEqual([4, 3, 3, 4, 5]);
+
+  await breakConnections();
+  await phone.button("Submit").tap();
+  await phone.sees("Sent to staff");
+  expect(await phone.text("storage failed").count()).toBe(0);
+});
+
+test("a full disk's message goes once there is room", async () => {
+  const club = await openClub();
+  const phone = await openWindablePhone(club, { as: club.athlete });
+  await phone.page.evaluate(`window.put = IDBObjectStore.prototype.put;
+    IDBObjectStore.prototype.put = () => { throw new DOMException("Full", "QuotaExceededError"); }; 0`);
+  await answer(phone, [4, 3, 3, 4, 5]);
+  await phone.button("Submit").tap();
+  await phone.sees("Free some space");
+  await phone.context.clock.runFor(21_000);
+  expect(await phone.text("Free some space").isVisible()).toBe(true);
+
+  await phone.page.evaluate("IDBObjectStore.prototype.put = window.put; 0");
+  await windUntilGone(phone, "Free some space");
+  expect(await sliderScores(phone)).toEqual([4, 3, 3, 4, 5]);
+});
+
+test("a browser that blocks site data is told to allow it, not to free space", async () => {
+  const profile = mkdtempSync(join(tmpdir(), "blocked-profile-"));
+  const blocked = { profile: { default_content_setting_values: { cookies: 2 } } };
+  mkdirSync(join(profile, "Default"));
+  writeFileSync(join(profile, "Default", "Preferences"), JSON.stringify(blocked));
+  const club = await openClubIn({
+    newContext: (options) =>
+      chromium.launchPersistentContext(profile, { ...launchOptions(), ...options }),
+  });
+  onTestFinished(async () => {
+    await club.close();
+    rmSync(profile, { recursive: true });
+  });
+  const phone = await club.openPhone();
+  const advice = phone.page.getByText("Allow cookies and site data");
+  await advice.waitFor();
+
+  await phone.button("OK").click();
+  await phone.field("E-mail").fill(club.athlete.email);
+  await phone.field("Password").fill(club.athlete.password);
+  await phone.button("Sign in").click();
+  await advice.waitFor();
+  expect(await phone.text("Free some space").count()).toBe(0);
+  expect(phone.faults).toEqual([]);
+});
+
+// A browser without a screen shows every tab.
+const setHidden = (page: Page, hidden: boolean) =>
+  page.evaluate(`
+    Object.defineProperty(document, "hidden", { value: ${hidden}, configurable: true });
+    Object.defineProperty(document, "visibilityState", {
+      value: "${hidden ? "hidden" : "visible"}",
+      configurable: true,
+    });
+    document.dispatchEvent(new Event("visibilitychange"));`);
+
+test("a hidden tab holds no stream, and catches up when it is shown", async () => {
+  const club = await openClub();
+  const phone = await club.openPhone({ as: club.coach });
+  await expect.poll(phone.network.openStreams).toBe(1);
+  await setHidden(phone.page, true);
+  await expect.poll(phone.network.openStreams).toBe(0);
+  await club.athlete.ok("PUT", `/wellness/${MONDAY}`, answersOf([4, 3, 3, 4, 5]));
+
+  await setHidden(phone.page, false);
+  await phone.sees("19 / 25");
+  await expect.poll(phone.network.openStreams).toBe(1);
+});
+
+test("seven windows in sight on HTTP/1.1 all stay current", async () => {
+  const club = await openClub();
+  const phone = await club.openPhone({ as: club.coach });
+  const pages = [phone.page];
+  while (pages.length < 7) pages.push(await phone.openTab());
+  for (const page of pages) await page.getByText("0 of 1").waitFor();
+  await club.athlete.ok("PUT", `/wellness/${MONDAY}`, answersOf([4, 3, 3, 4, 5]));
+  for (const page of pages) await page.getByText("19 / 25").waitFor();
+  await expect.poll(phone.network.openStreams).toBe(3);
+
+  // Those that polled take over the streams that the others leave.
+  const { heartbeats } = phone.network;
+  for (const page of pages.slice(0, 4)) await page.close();
+  await expect.poll(() => phone.network.heartbeats).toBeGreaterThan(heartbeats);
+  await expect.poll(phone.network.openStreams).toBe(3);
+});
+
+// As Chrome does: each text node, also one that comes later, gives way to a copy inside two <font>s.
+const TRANSLATE = `{
+  const translate = () => {
+    const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    const nodes = [];
+    while (walker.nextNode()) nodes.push(walker.currentNode);
+    for (const node of nodes) {
+      if (!node.data.trim() || node.parentElement.closest("font, svg, textarea, style, noscript")) continue;
+      const font = document.createElement("font");
+      font.appendChild(document.createElement("font")).textContent = node.data;
+      node.replaceWith(font);
+    }
+  };
+  new MutationObserver(translate).observe(document.body, { childList: true, subtree: true });
+  translate();
+}`;
+
+/** Words that share their element with anything else, which a translation would freeze. */
+const wordsAtRisk = ({ page }: Phone) =>
+  page.evaluate(() =>
+    [...document.querySelectorAll(":not(font) > font")]
+      .filter((font) => font.parentElement!.childNodes.length > 1)
+      .map((font) => font.parentElement!.textContent),
+  );
+
+test("a translated check-in keeps its running total, in every state of a week", async () => {
+  const club = await openClub();
+  await liveAWeek(club, { theme: "dark" }, async (state, phone) => {
+    if (state === "empty history") await phone.page.evaluate(TRANSLATE);
+    if (state === "gap") expect(await total(phone)).toBe("8 / 25");
+    if (state === "ill") expect(await total(phone)).toBe("19 / 25");
+    expect(await wordsAtRisk(phone), state).toEqual([]);
+  });
+});
+
+test("translated staff screens follow the squad without a crash", async () => {
+  const club = await openClub({ athletes: 2 });
+  await planSession(club.coach, MONDAY, club.athletes);
+  const phone = await club.openPhone({ as: club.coach });
+  const isSafeWith = async (text: string | RegExp) => {
+    await phone.sees(text);
+    expect(await wordsAtRisk(phone)).toEqual([]);
+  };
+  await phone.page.evaluate(TRANSLATE);
+  await isSafeWith("0 of 2");
+  const low = answersOf([1, 2, 2, 2, 2], { painArea: "Head", comment: "A fall" });
+  await club.athlete.ok("PUT", `/wellness/${MONDAY}`, low);
+  await isSafeWith("1 of 2");
+  await markButton(phone).click();
+  await undoButton(phone).waitFor();
+  await club.athlete.ok("PUT", `/wellness/${MONDAY}`, answersOf([4, 3, 3, 4, 5]));
+  await card(phone).getByText("19 / 25").waitFor();
+
+  await openAthlete(phone);
+  await phone.button("Generate insight").click();
+  await isSafeWith("Written by fixed rules");
+  await phone.tab("Load").click();
+  await isSafeWith(/unrated/);
+  await phone.button("Back").click();
+  await phone.page.setViewportSize({ width: 1440, height: 900 });
+  await isSafeWith("1 of 2");
+  await phone.tab("Insights").click();
+  await phone.button("Team summary").click();
+  await isSafeWith("Written by fixed rules");
+  await phone.tab("Sessions").click();
+  await phone.button(/Training/).click();
+  await isSafeWith("Athlete 02");
+});
+
+const LOGIN = "GET /login";
+
+test.each<[string, Fate]>([
+  ["a redirect", { redirect: "/login" }],
+  ["its page", "portal"],
+])("a proxy that wants a login answers with %s: its page can be reached", async (_, fate) => {
+  const club = await openClub();
+  const phone = await club.openPhone({ as: club.athlete });
+  await phone.page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+  await expect
+    .poll(async () => JSON.stringify(await readDisk(phone)))
+    .toMatch(/isDownloaded.":true/);
+  phone.network.become(fate);
+  phone.network.fate = (call) => (call === LOGIN ? "portal" : fate);
+  await phone.restart();
+  await phone.sees("The network wants a login");
+  await checkIn(phone, [4, 3, 3, 4, 5]);
+  await phone.sees("Saved offline");
+
+  const [login] = await Promise.all([
+    phone.context.waitForEvent("page"),
+    phone.button("Log in").click(),
+  ]);
+  await login.getByText("Hotel Wi-Fi").waitFor();
+  phone.network.become("pass");
+  await phone.sees("Sent to staff");
+  await phone.button("Log in").waitFor({ state: "hidden" });
+});
+
+test("Sign-in offers the proxy's login too", async () => {
+  const club = await openClub();
+  const phone = await club.openPhone();
+  await phone.field("E-mail").fill(club.coach.email);
+  await phone.field("Password").fill(club.coach.password);
+  phone.network.become({ status: 401 });
+  await phone.button("Sign in").click();
+  const [login] = await Promise.all([
+    phone.context.waitForEvent("page"),
+    phone.button("Log in").click(),
+  ]);
+  await login.getByText("From a proxy").waitFor();
+  expect(await phone.field("E-mail").inputValue()).toBe(club.coach.email);
+});

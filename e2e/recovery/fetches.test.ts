@@ -1,0 +1,263 @@
+import { expect, test } from "vitest";
+import { planSession } from "../../server/test/support/records";
+import { card, markButton, openAthlete } from "../staff/screens";
+import { answersOf, checkIn } from "../support/checkIn";
+import type { Fate } from "../support/network";
+import type { Phone } from "../support/phone";
+import { openWindablePhone, windUntil, windUntilGone, windUntilShown } from "../support/timers";
+import { useClub } from "../support/useClub";
+import { MONDAY } from "../support/world";
+
+const openClub = useClub();
+
+const UNREACHABLE = "Can't reach the server";
+const FAULT = "The server has a problem";
+const IN_PAIN = answersOf([4, 3, 3, 4, 5], { painArea: "Head" });
+
+/** The stream stays up, so that no reconnection brings the screen up to date. */
+const failCalls = ({ network }: Phone, fate: Fate, calls = /^(?!GET \/stream)/) => {
+  network.fate = (call) => (calls.test(call) ? fate : "pass");
+};
+const heal = ({ network }: Phone) => network.become("pass");
+const isLive = ({ network }: Phone) => expect.poll(() => network.heartbeats).toBeGreaterThan(0);
+
+test.each<[Fate, string]>([
+  ["hang", UNREACHABLE],
+  [{ status: 502 }, UNREACHABLE],
+  ["serverError", FAULT],
+])("a card whose fetch meets %j: the dashboard says why, and catches up", async (fate, why) => {
+  const club = await openClub();
+  const phone = await openWindablePhone(club, { as: club.coach });
+  await phone.sees("0 of 1");
+  await isLive(phone);
+  failCalls(phone, fate);
+  await club.athlete.ok("PUT", `/wellness/${MONDAY}`, IN_PAIN);
+  await windUntilShown(phone, why);
+  await phone.sees("This screen may be out of date");
+
+  heal(phone);
+  await windUntilShown(phone, "19 / 25");
+  await windUntilGone(phone, why);
+  expect(await card(phone).textContent()).toContain("Head");
+});
+
+test("with a try hanging as the server returns, the next has left within 15 s", async () => {
+  const club = await openClub();
+  const phone = await openWindablePhone(club, { as: club.coach });
+  await phone.sees("0 of 1");
+  await isLive(phone);
+  // Timed in the page, on a clock that moves only when wound, so that no machine's speed counts.
+  await phone.context.clock.pauseAt(Date.now() + 20_000);
+  await phone.page.evaluate(`{
+    const send = fetch;
+    window.tries = [];
+    window.fetch = (url, request) => {
+      if (/card$|dashboard/.test(url)) tries.push(performance.now());
+      return send(url, request);
+    };
+  }`);
+  failCalls(phone, "hang");
+  await club.athlete.ok("PUT", `/wellness/${MONDAY}`, IN_PAIN);
+  await windUntil(phone, () => phone.page.evaluate<boolean>("tries.length > 1"));
+  expect(await phone.page.evaluate("tries[1] - tries[0]")).toBeLessThan(15_000);
+});
+
+test("every staff screen that opens on a failing server says so, and fills by itself", async () => {
+  const club = await openClub();
+  await planSession(club.coach, MONDAY, [club.athlete]);
+  const phone = await openWindablePhone(club, { as: club.coach });
+  await phone.sees("0 of 1");
+  await isLive(phone);
+  const back = () => phone.button("Back").click();
+  const opensAndFills = async (open: () => Promise<unknown>, text?: string | RegExp) => {
+    failCalls(phone, "serverError");
+    await open();
+    await phone.sees("This screen may be out of date");
+    heal(phone);
+    await windUntilGone(phone, FAULT);
+    if (text) await phone.sees(text);
+  };
+
+  await opensAndFills(() => card(phone).getByRole("button").first().click(), "Generate insight");
+  await opensAndFills(() => phone.tab("Notes").click(), /No notes/);
+  await back();
+  await opensAndFills(() => phone.tab("Sessions").click(), /Training/);
+  await opensAndFills(() => phone.button(/Training/).click(), "Athlete 01");
+  await back();
+  await opensAndFills(() => phone.button("Log session").click(), "Athlete 01");
+  await back();
+  await opensAndFills(() => phone.tab("Insights").click(), "No insights yet");
+  await opensAndFills(() => phone.tab("Settings").click());
+  await opensAndFills(() => phone.button(/^Roster/).click(), "Athlete 01");
+});
+
+test("a screen that is left takes its failure with it", async () => {
+  const club = await openClub();
+  const phone = await openWindablePhone(club, { as: club.coach });
+  failCalls(phone, "serverError", /^GET \/insights/);
+  await phone.tab("Insights").click();
+  await phone.sees("This screen may be out of date");
+  await phone.tab("Dashboard").click();
+  await phone.losesSightOf(FAULT);
+  expect(await card(phone).isVisible()).toBe(true);
+});
+
+test("a user with no team, and so no stream, still learns who they are now", async () => {
+  const club = await openClub();
+  const newcomer = await club.server.signUp("Newcomer");
+  const phone = await openWindablePhone(club, { as: newcomer });
+  failCalls(phone, "serverError");
+  const { code } = await club.coach.ok("POST", "/invites", { role: "athlete" });
+  await newcomer.ok("POST", "/join", { code });
+  await phone.wake();
+  await phone.sees(FAULT);
+  heal(phone);
+  await windUntilShown(phone, "How did you sleep");
+  expect(await phone.text(FAULT).count()).toBe(0);
+});
+
+test("a write that the server fails for a whole round blames the server, and gets another", async () => {
+  const club = await openClub();
+  const phone = await openWindablePhone(club, { as: club.athlete });
+  await isLive(phone);
+  failCalls(phone, "serverError", /^PUT/);
+  await checkIn(phone, [4, 3, 3, 4, 5]);
+  await phone.sees(FAULT);
+  await phone.sees("Your save is kept on this device");
+  expect(await phone.text(/signal|offline/).count()).toBe(0);
+  await windUntil(phone, () => phone.network.count("PUT") >= 6);
+
+  // A stream that reconnects starts a round too, so none may.
+  failCalls(phone, { status: 502 }, /^GET \/stream/);
+  await windUntilShown(phone, "Sent to staff");
+  expect(await club.entries()).toMatchObject([{ total: 19 }]);
+  await windUntilGone(phone, FAULT);
+});
+
+test.each<[Fate, string]>([
+  ["serverError", "This could not be loaded"],
+  ["hang", "Your history has not loaded yet"],
+])("a new device whose first download meets %j says what it lacks", async (fate, inHistory) => {
+  const club = await openClub({ at: `${MONDAY}T09:00:00Z` });
+  await club.athlete.ok("PUT", `/wellness/${MONDAY}`, answersOf([4, 3, 3, 4, 5]));
+  const phone = await openWindablePhone(club);
+  failCalls(phone, fate, /metrics/);
+  await phone.signIn(club.athlete);
+  await windUntilShown(phone, "Today may be answered already");
+  await phone.tab("History").click();
+  await windUntilShown(phone, inHistory);
+  await phone.page.goto(`${phone.network.url}/app/rate`);
+  await windUntilShown(phone, /This could not be loaded|Not loaded yet/);
+  await phone.page.goto(`${phone.network.url}/app/check-in`);
+  await windUntilShown(phone, "Your check-ins have not loaded");
+
+  heal(phone);
+  await windUntilShown(phone, "Sent to staff");
+  await windUntilGone(phone, "have not loaded");
+});
+
+test("checking in works before the first download has come", async () => {
+  const club = await openClub();
+  const phone = await club.openPhone();
+  failCalls(phone, "serverError", /metrics/);
+  await phone.signIn(club.athlete);
+  await phone.sees("Your check-ins have not loaded");
+  await checkIn(phone, [4, 3, 3, 4, 5]);
+  await expect.poll(club.entries).toMatchObject([{ total: 19 }]);
+});
+
+test("an action's error stays while its cause does, and then goes", async () => {
+  const club = await openClub();
+  await club.athlete.ok("PUT", `/wellness/${MONDAY}`, IN_PAIN);
+  const phone = await openWindablePhone(club, { as: club.coach });
+  await isLive(phone);
+  const failsAndClears = async (fate: Fate, act: () => Promise<void>, text: string) => {
+    failCalls(phone, fate);
+    await act();
+    await phone.sees(text);
+    await phone.context.clock.runFor(21_000);
+    expect(await phone.text(text).isVisible()).toBe(true);
+    heal(phone);
+    await windUntilGone(phone, text);
+    await windUntilGone(phone, new RegExp(`${UNREACHABLE}|${FAULT}`));
+  };
+
+  await markButton(phone).waitFor();
+  await failsAndClears({ status: 502 }, () => markButton(phone).click(), "Check your connection");
+  await openAthlete(phone);
+  await phone.button("Generate insight").waitFor();
+  const ask = () => phone.button("Generate insight").click();
+  await failsAndClears("serverError", ask, "The server had a problem");
+});
+
+test("Sign-in's error goes once the server is back", async () => {
+  const club = await openClub();
+  const phone = await openWindablePhone(club);
+  phone.network.become({ status: 502 });
+  await phone.field("E-mail").fill(club.coach.email);
+  await phone.field("Password").fill(club.coach.password);
+  await phone.button("Sign in").click();
+  await phone.sees(UNREACHABLE);
+  heal(phone);
+  await windUntilGone(phone, UNREACHABLE);
+  expect(await phone.field("E-mail").inputValue()).toBe(club.coach.email);
+});
+
+test("the limit of insights is shown until the team's midnight", async () => {
+  const LIMIT = "used its 20 insights";
+  const club = await openClub();
+  for (let asked = 0; asked < 20; asked += 1) {
+    await club.coach.ok("POST", "/insights", { athleteId: club.athlete.id });
+  }
+  const phone = await openWindablePhone(club, { as: club.coach });
+  await phone.tab("Insights").click();
+  await phone.button("Team summary").click();
+  await phone.sees(LIMIT);
+  await phone.context.clock.runFor(21_000);
+  expect(await phone.text(LIMIT).isVisible()).toBe(true);
+
+  await club.travelTo("2026-03-10T00:01:00Z");
+  await phone.wake();
+  await windUntilGone(phone, LIMIT);
+});
+
+test.each<[Fate, string]>([
+  ["hang", "Sem conexão com o servidor"],
+  ["stallReply", "Sem conexão com o servidor"],
+  ["loseReply", "Sem conexão com o servidor"],
+  ["serverError", "O servidor está com um problema"],
+])("an export that meets %j says so in Portuguese, and comes by itself", async (fate, why) => {
+  const club = await openClub();
+  const phone = await openWindablePhone(club, { as: club.coach, locale: "pt-BR" });
+  const files: string[] = [];
+  phone.page.on("download", (file) => files.push(file.suggestedFilename()));
+  await phone.tab("Ajustes").click();
+  failCalls(phone, fate, /export/);
+  await phone.button("Notas das sessões").click();
+  await windUntilShown(phone, "Aguardando a exportação");
+  await phone.sees(why);
+  expect(await phone.page.getByRole("progressbar").count()).toBe(0);
+
+  heal(phone);
+  await windUntil(phone, () => files.length > 0);
+  await phone.losesSightOf("Aguardando a exportação");
+  expect(files).toEqual([`athlete-monitor-sessions-${MONDAY}.csv`]);
+});
+
+test("an export that is cancelled is not tried again", async () => {
+  const club = await openClub();
+  const phone = await openWindablePhone(club, { as: club.coach });
+  await phone.tab("Settings").click();
+  failCalls(phone, "serverError", /export/);
+  await phone.button("Session ratings").click();
+  await phone.button("Cancel").click();
+  await phone.losesSightOf("Waiting for the export");
+  heal(phone);
+  await phone.context.clock.runFor(5_000);
+  // A try that was still due would have come before this file.
+  const [file] = await Promise.all([
+    phone.page.waitForEvent("download"),
+    phone.button("Check-ins, load and flags").click(),
+  ]);
+  expect(file.suggestedFilename()).toContain("days");
+});
