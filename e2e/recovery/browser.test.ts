@@ -136,6 +136,7 @@ test("seven windows in sight on HTTP/1.1 all stay current", async () => {
 
 // As Chrome does: each text node, also one that comes later, gives way to a copy inside two <font>s.
 const TRANSLATE = `{
+  window.stranded = [];
   const translate = () => {
     const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
     const nodes = [];
@@ -144,6 +145,8 @@ const TRANSLATE = `{
       if (!node.data.trim() || node.parentElement.closest("font, svg, textarea, style, noscript")) continue;
       const font = document.createElement("font");
       font.appendChild(document.createElement("font")).textContent = node.data;
+      const isReacts = Object.keys(node).some((key) => key.startsWith("__reactFiber"));
+      if (isReacts && !/^\\p{Co}$/u.test(node.data)) stranded.push(node.parentElement.textContent);
       node.replaceWith(font);
     }
   };
@@ -151,13 +154,8 @@ const TRANSLATE = `{
   translate();
 }`;
 
-/** Words that share their element with anything else, which a translation would freeze. */
-const wordsAtRisk = ({ page }: Phone) =>
-  page.evaluate(() =>
-    [...document.querySelectorAll(":not(font) > font")]
-      .filter((font) => font.parentElement!.childNodes.length > 1)
-      .map((font) => font.parentElement!.textContent),
-  );
+/** The words that React holds by their own text node, icons aside. A translation strands those. */
+const wordsAtRisk = ({ page }: Phone) => page.evaluate<string[]>("stranded");
 
 test("a translated check-in keeps its running total, in every state of a week", async () => {
   const club = await openClub();

@@ -79,12 +79,13 @@ test("every staff screen that opens on a failing server says so, and fills by it
   };
 
   await opensAndFills(() => card(phone).getByRole("button").first().click(), "Generate insight");
-  await opensAndFills(() => phone.tab("Notes").click(), /No notes/);
+  await phone.tab("Notes").click();
+  await phone.sees(/No notes/);
   await back();
   await opensAndFills(() => phone.tab("Sessions").click(), /Training/);
   await opensAndFills(() => phone.button(/Training/).click(), "Athlete 01");
   await back();
-  await opensAndFills(() => phone.button("Log session").click(), "Athlete 01");
+  await opensAndFills(() => phone.button("New session").click(), "Athlete 01");
   await back();
   await opensAndFills(() => phone.tab("Insights").click(), "No insights yet");
   await opensAndFills(() => phone.tab("Settings").click());

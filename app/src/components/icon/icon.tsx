@@ -12,5 +12,8 @@ interface IconProps {
 /** Decoration only: the control around it carries the label. */
 export const Icon = ({ name, size = 22, color }: IconProps) => {
   const theme = useTheme();
-  return <Ionicons aria-hidden name={name} size={size} color={color ?? theme.highlight} />;
+  // A new element for a new glyph, since a translated page does not show a change to the old one.
+  return (
+    <Ionicons key={name} aria-hidden name={name} size={size} color={color ?? theme.highlight} />
+  );
 };

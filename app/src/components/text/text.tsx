@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from "react";
+import { Children, Fragment, isValidElement, type PropsWithChildren, type ReactNode } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 import { textScale } from "../../device/host";
 import { useTextStyles } from "./textStyles";
@@ -11,24 +11,27 @@ interface TextProps extends NativeTextProps {
  * A browser that translates the page replaces its text nodes. React copes where the words are all
  * that an element holds. Words beside other children would stop changing, and crash on removal.
  */
-const withWordsApart = (children: ReactNode) =>
-  Array.isArray(children)
-    ? Children.map(children as ReactNode[], (child) =>
-        typeof child === "object" ? child : <NativeText>{child}</NativeText>,
-      )
-    : children;
+const wordsApart = (children: ReactNode): ReactNode =>
+  Children.map(children, (child) => {
+    if (typeof child !== "object") return <NativeText>{child}</NativeText>;
+    const isFragment = isValidElement<PropsWithChildren>(child) && child.type === Fragment;
+    return isFragment ? wordsApart(child.props.children) : child;
+  });
 
-export const Text = ({ kind = "body", style, children, ...props }: TextProps) => {
+/** Text in the style of the text around it. A component that goes inside a text returns this. */
+export const Words = ({ children, ...props }: NativeTextProps) => (
+  <NativeText {...props}>
+    {typeof children === "object" ? wordsApart(children) : children}
+  </NativeText>
+);
+
+export const Text = ({ kind = "body", style, ...props }: TextProps) => {
   const styles = useTextStyles();
   const { fontSize, lineHeight } = styles[kind];
   // A browser has no such limit of its own. On a phone this is always 1.
   const limit = Math.min(1, (props.maxFontSizeMultiplier ?? textScale) / textScale);
   const limited = limit < 1 && { fontSize: fontSize * limit, lineHeight: lineHeight * limit };
-  return (
-    <NativeText style={[styles[kind], limited, style]} {...props}>
-      {withWordsApart(children)}
-    </NativeText>
-  );
+  return <Words style={[styles[kind], limited, style]} {...props} />;
 };
 
 /** The teal line over a section. */

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { RiskWord } from "../../../components/risk/riskWord";
 import { toneOfKind } from "../../../components/risk/toneOfKind";
-import { Text } from "../../../components/text/text";
+import { Text, Words } from "../../../components/text/text";
 import { useFormats } from "../../../locales/useFormats";
 import { useDashboardStyles } from "../dashboardPageStyles";
 import type { Answer } from "../order/sort";
@@ -22,22 +22,22 @@ interface TotalProps {
 export const Total = ({ total, lows, isDense }: TotalProps) => {
   const { t } = useTranslation();
   const styles = useDashboardStyles();
-  if (total === null) return t("dashboard.missing");
+  if (total === null) return <Words>{t("dashboard.missing")}</Words>;
   const kind = isDense ? "quiet" : "title";
   const outOf = !isDense && ` / ${TOTAL_RANGE.max}`;
   if (lows.total === null) {
     return (
-      <>
+      <Words>
         <Text kind={kind} style={styles.figure}>
           {total}
         </Text>
         {outOf}
-      </>
+      </Words>
     );
   }
   const tone = toneOfKind(lows.total);
   return (
-    <>
+    <Words>
       <RiskWord kind={kind} tone={tone}>
         {String(total)}
       </RiskWord>
@@ -45,7 +45,7 @@ export const Total = ({ total, lows, isDense }: TotalProps) => {
       <RiskWord kind={isDense ? "caption" : "quiet"} tone={tone}>
         {t(FLAG_RULES[lows.total].readsUsual ? "dashboard.down" : "dashboard.low")}
       </RiskWord>
-    </>
+    </Words>
   );
 };
 
