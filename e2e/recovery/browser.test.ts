@@ -3,7 +3,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { chromium, type Page } from "playwright-core";
 import { expect, onTestFinished, test } from "vitest";
-import { planSession } from "../../server/test/support/records";
+import { logLoad } from "../../server/test/support/records";
 import { card, markButton, openAthlete, undoButton } from "../staff/screens";
 import { answer, answersOf, checkIn, sliderScores, total } from "../support/checkIn";
 import { readDisk } from "../support/disk";
@@ -169,7 +169,7 @@ test("a translated check-in keeps its running total, in every state of a week", 
 
 test("translated staff screens follow the squad without a crash", async () => {
   const club = await openClub({ athletes: 2 });
-  await planSession(club.coach, MONDAY, club.athletes);
+  await logLoad(club.coach, club.athlete, MONDAY, 630);
   const phone = await club.openPhone({ as: club.coach });
   const isSafeWith = async (text: string | RegExp) => {
     await phone.sees(text);
@@ -188,8 +188,8 @@ test("translated staff screens follow the squad without a crash", async () => {
   await openAthlete(phone);
   await phone.button("Generate insight").click();
   await isSafeWith("Written by fixed rules");
-  await phone.tab("Load").click();
-  await isSafeWith(/unrated/);
+  for (const view of ["Wellness", "Load", "Notes"]) await phone.tab(view).click();
+  await isSafeWith(/No notes/);
   await phone.button("Back").click();
   await phone.page.setViewportSize({ width: 1440, height: 900 });
   await isSafeWith("1 of 2");
@@ -198,7 +198,7 @@ test("translated staff screens follow the squad without a crash", async () => {
   await isSafeWith("Written by fixed rules");
   await phone.tab("Sessions").click();
   await phone.button(/Training/).click();
-  await isSafeWith("Athlete 02");
+  await isSafeWith("630");
 });
 
 const LOGIN = "GET /login";
