@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { deviceTimeZone } from "../../device/locale";
 import { askForPermission, permissionAtom } from "../../state/notifications";
 import { changePreferences, preferences } from "../../state/preferences";
+import { useRecords } from "../../state/useRecords";
 import { useReminded } from "../../state/useReminded";
 import { useTeam } from "../../state/useSignedIn";
 import { clockAtom } from "../../state/useToday";
@@ -48,7 +49,8 @@ export const useIsDue = (): boolean => {
     [reminded],
   );
   const isRefused = useAtomValue(isRefusedAtom);
-  return useAtomValue(isDueAtom) && isRefused;
+  const { isDownloaded } = useRecords();
+  return useAtomValue(isDueAtom) && isRefused && isDownloaded;
 };
 
 interface DueBannerProps {

@@ -2,7 +2,7 @@ import { FLAG_RULES } from "@athlete-monitor/domain/flags/kinds";
 import type { Lows } from "@athlete-monitor/domain/flags/lows";
 import { TOTAL_RANGE } from "@athlete-monitor/domain/wellness";
 import { useTranslation } from "react-i18next";
-import { Text } from "../text/text";
+import { Text, Words } from "../text/text";
 import { useRiskStyles } from "./riskStyles";
 import { RiskWord } from "./riskWord";
 import { toneOfKind } from "./toneOfKind";
@@ -22,17 +22,17 @@ export const Total = ({ total, lows, kind }: TotalProps) => {
   const outOf = !isDense && ` / ${TOTAL_RANGE.max}`;
   if (lows.total === null) {
     return (
-      <>
+      <Words>
         <Text kind={kind} style={styles.figure}>
           {total}
         </Text>
         {outOf}
-      </>
+      </Words>
     );
   }
   const tone = toneOfKind(lows.total);
   return (
-    <>
+    <Words>
       <RiskWord kind={kind} tone={tone}>
         {String(total)}
       </RiskWord>
@@ -40,6 +40,6 @@ export const Total = ({ total, lows, kind }: TotalProps) => {
       <RiskWord kind={isDense ? "caption" : "quiet"} tone={tone}>
         {t(FLAG_RULES[lows.total].readsUsual ? "dashboard.down" : "dashboard.low")}
       </RiskWord>
-    </>
+    </Words>
   );
 };

@@ -7,7 +7,7 @@ import { freeDayWord } from "../../../components/cardActions/statusWords";
 import { RiskWord } from "../../../components/risk/riskWord";
 import { toneOfKind } from "../../../components/risk/toneOfKind";
 import { Total } from "../../../components/risk/total";
-import { Text } from "../../../components/text/text";
+import { Text, Words } from "../../../components/text/text";
 import { useFormats } from "../../../locales/useFormats";
 import { useDashboardStyles } from "../dashboardPageStyles";
 import type { Answer } from "../order/sort";
@@ -22,7 +22,9 @@ interface DayTotalProps {
 export const DayTotal = ({ card: { wellnessTotal, freeDay }, lows, isDense }: DayTotalProps) => {
   const { t } = useTranslation();
   if (wellnessTotal === null) {
-    return freeDay ? freeDayWord(t, freeDay).toLowerCase() : t("dashboard.missing");
+    return (
+      <Words>{freeDay ? freeDayWord(t, freeDay).toLowerCase() : t("dashboard.missing")}</Words>
+    );
   }
   return <Total total={wellnessTotal} lows={lows} kind={isDense ? "quiet" : "title"} />;
 };
