@@ -1,6 +1,7 @@
 import type { Me } from "@athlete-monitor/domain/api/accounts";
 import { NO_PARTICULARS, type FlagChip } from "@athlete-monitor/domain/api/flags";
 import { NO_CONCERNS } from "@athlete-monitor/domain/concerns";
+import { USUAL_WEEK } from "@athlete-monitor/domain/teamWeek";
 import { NavigationContainer } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
 import { QueryClientProvider } from "@tanstack/react-query";
@@ -22,7 +23,16 @@ import { openWorkspace } from "../../src/state/workspace";
 const ATHLETE_ID = "00000000-0000-4000-8000-000000000001";
 const me: Me = {
   user: { id: "coach", email: "coach@example.test", displayName: "Coach" },
-  team: { id: "team", name: "U18 Squad", sport: "Football", timezone: "Europe/London" },
+  team: {
+    id: "team",
+    name: "U18 Squad",
+    sport: "Football",
+    timezone: "Europe/London",
+    ...USUAL_WEEK,
+    weeks: [],
+    breaks: [],
+    contact: null,
+  },
   role: "owner",
   canResetPassword: false,
 };
@@ -50,7 +60,12 @@ const card = {
   displayName: "Athlete 01",
   wellnessTotal: 11,
   hasComment: false,
-  entry: { date: "2026-03-09", ...scores, ...NO_CONCERNS, total: 11 },
+  entry: { date: "2026-03-09", ...scores, ...NO_CONCERNS, total: 11, reply: null },
+  lastCheckIn: { date: "2026-03-09", reply: null },
+  freeDay: null,
+  status: "available",
+  statuses: [],
+  statusVersion: "",
   yesterdayLoad: 630,
   acwr: 1.503,
   riskBand: "high",
@@ -60,14 +75,17 @@ const card = {
   version: "shown",
   mark: null,
 };
-const dashboard = { date: "2026-03-09", checkedIn: 1, rosterSize: 1, cards: [card] };
+const dashboard = { date: "2026-03-09", checkedIn: 1, expected: 1, rosterSize: 1, cards: [card] };
 
 const Stack = createStackNavigator();
 
 /** Draws a screen as a phone would. The browser tests cover the calls against the real server. */
 const show = async (Screen, answerTo = jest.fn()) => {
   const workspace = await openWorkspace("https://monitor.example.test", me, jest.fn());
-  const call = jest.fn(async (name, request) => answerTo(name, request));
+  // Every other screen reads the dashboard too, for its banner.
+  const call = jest.fn(async (name, request) =>
+    name === "dashboard" && Screen !== DashboardPage ? dashboard : answerTo(name, request),
+  );
   const signedIn = { ...workspace, me, client: { ...workspace.client, call } };
   await renderAsync(
     <QueryClientProvider client={queryClient}>
@@ -152,7 +170,7 @@ test.each([
   ],
   [other("travel_strain"), "Travel strain"],
 ])("a flag with %j reads: %s", async (change, words) => {
-  await renderAsync(<FlagLines flags={[{ ...lowWellness, ...change }]} today="2026-03-09" />);
+  await show(() => <FlagLines flags={[{ ...lowWellness, ...change }]} today="2026-03-09" />);
   expect(screen.getByText(words)).toBeOnTheScreen();
 });
 
