@@ -154,7 +154,7 @@ test("a mark of a version that has changed is refused, and the new one is shown"
   await phone.losesSightOf("Not marked");
 });
 
-test("a mark whose reply is lost reads as done, and one that never arrived says so", async () => {
+test("a mark whose replies are all lost reads as done, and one that never arrived says so", async () => {
   const { phone } = await openMorning();
   phone.network.fate = (call) => (call.endsWith("/seen") ? "cut" : "pass");
   await markButton(phone).tap();

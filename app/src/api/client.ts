@@ -2,12 +2,13 @@ import type { Vault } from "../device/vault";
 import { Refusal, SignedOut, Unreachable, isTransient } from "../helpers/failures";
 import type { Disk } from "../storage/disk";
 import type { Owner } from "../storage/keys";
+import { createRepeater, type Repeater } from "./repeats";
 import { readTokens, writeTokens, type Tokens } from "./tokens";
 import type { Caller, Transport } from "./transport";
+import { createUnsettledWrites } from "./unsettledWrites";
 
 /** The server, as one signed-in user. */
-export interface Client {
-  call: Caller;
+export interface Client extends Repeater {
   /** For the stream and downloads, which carry their own header. Any `call` renews it if needed. */
   accessToken: () => Promise<string>;
 }
@@ -58,20 +59,25 @@ export const createClient = (options: ClientOptions): Client => {
       renewal = undefined;
     }));
 
-  const call: Caller = async (name, ...args) => {
-    let tokens = await current();
-    // Twice, because tokens taken over from another tab can have expired as well.
-    for (let renewals = 0; renewals <= 2; renewals += 1) {
-      if (renewals > 0) tokens = await renew(tokens);
-      try {
-        return await transport.withToken(tokens.accessToken)(name, ...args);
-      } catch (error) {
-        if (!(error instanceof Refusal && error.status === 401)) throw error;
+  const send =
+    (repeatKey?: string): Caller =>
+    async (name, ...args) => {
+      let tokens = await current();
+      // Twice, because tokens taken over from another tab can have expired as well.
+      for (let renewals = 0; renewals <= 2; renewals += 1) {
+        if (renewals > 0) tokens = await renew(tokens);
+        try {
+          return await transport.withToken(tokens.accessToken, repeatKey)(name, ...args);
+        } catch (error) {
+          if (!(error instanceof Refusal && error.status === 401)) throw error;
+        }
       }
-    }
-    // The refresh was accepted, so the sign-in stands: the phone slept between the steps.
-    throw new Unreachable();
-  };
+      // The refresh was accepted, so the sign-in stands: the phone slept between the steps.
+      throw new Unreachable();
+    };
 
-  return { call, accessToken: async () => (await current()).accessToken };
+  return {
+    ...createRepeater(createUnsettledWrites(), send),
+    accessToken: async () => (await current()).accessToken,
+  };
 };

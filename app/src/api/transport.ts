@@ -1,6 +1,6 @@
 import { CALLS } from "@athlete-monitor/domain/api/calls";
 import { errorAnswer } from "@athlete-monitor/domain/api/errors";
-import { SERVER_TIME_HEADER } from "@athlete-monitor/domain/api/fields";
+import { REPEAT_KEY_HEADER, SERVER_TIME_HEADER } from "@athlete-monitor/domain/api/fields";
 import {
   pathOf,
   type AnswerOf,
@@ -20,10 +20,11 @@ export type Caller = <Name extends JsonCallName>(
   ...args: RequestArgs<Name>
 ) => Promise<AnswerOf<Name>>;
 
+/** One try at each call. A screen writes through a `Repeater`, which gives the keys. */
 export interface Transport {
   /** As nobody. */
   call: Caller;
-  withToken: (accessToken: string) => Caller;
+  withToken: (accessToken: string | undefined, repeatKey?: string) => Caller;
 }
 
 export interface TransportOptions {
@@ -45,7 +46,7 @@ export const createTransport = (options: TransportOptions): Transport => {
     return new Unreachable(cause);
   };
 
-  const exchange = async (method: string, path: string, body?: object, accessToken?: string) => {
+  const exchange = async (method: string, path: string, body?: object, headers?: object) => {
     const timeout = new AbortController();
     const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
     try {
@@ -53,7 +54,7 @@ export const createTransport = (options: TransportOptions): Transport => {
         method,
         signal: timeout.signal,
         headers: {
-          ...(accessToken && { authorization: `Bearer ${accessToken}` }),
+          ...headers,
           ...(body !== undefined && { "content-type": "application/json" }),
         },
         body: body === undefined ? undefined : JSON.stringify(body),
@@ -67,17 +68,15 @@ export const createTransport = (options: TransportOptions): Transport => {
   };
 
   const callerFor =
-    (accessToken?: string): Caller =>
+    (accessToken?: string, repeatKey?: string): Caller =>
     async (name, ...args) => {
       const call = CALLS[name];
       const { body } = (args[0] ?? {}) as { body?: object };
       const sentAt = phoneNow();
-      const { response, json } = await exchange(
-        call.method,
-        pathOf(name, ...args),
-        body,
-        accessToken,
-      );
+      const { response, json } = await exchange(call.method, pathOf(name, ...args), body, {
+        ...(accessToken && { authorization: `Bearer ${accessToken}` }),
+        ...(repeatKey && { [REPEAT_KEY_HEADER]: repeatKey }),
+      });
       const serverTime = Number(response.headers.get(SERVER_TIME_HEADER));
       // A proxy can answer in JSON of the same shape, but not with the server's own header.
       if (!serverTime) throw unreachable();

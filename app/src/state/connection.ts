@@ -1,7 +1,9 @@
 import type { CallName } from "@athlete-monitor/domain/api/request";
 import { atom } from "jotai";
 import { asksForLogin } from "../api/loginPage";
+import { createRepeater } from "../api/repeats";
 import { createTransport } from "../api/transport";
+import { createUnsettledWrites } from "../api/unsettledWrites";
 import { servedFrom } from "../device/host";
 import { takeUpdate } from "../device/updates";
 import { createServerClock } from "../sync/serverClock";
@@ -68,3 +70,12 @@ export const transportTo = (serverUrl: string) =>
 
 /** Asks whether the server that was called last is there, with nobody signed in. */
 export const pingServer = (): Promise<unknown> => transportTo(latestServerUrl).call("health");
+
+// A key means nothing to a server that has not seen it, so one list serves them all.
+const unsettledAtEntrance = createUnsettledWrites();
+
+/** For the ways of signing in, whose writes belong to no user yet. */
+export const entranceTo = (serverUrl: string, accessToken?: string) =>
+  createRepeater(unsettledAtEntrance, (repeatKey) =>
+    transportTo(serverUrl).withToken(accessToken, repeatKey),
+  );

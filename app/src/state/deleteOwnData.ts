@@ -1,9 +1,6 @@
-import { atom } from "jotai";
-import { signOut, type SignedIn } from "./signedIn";
-import { inBackground, store } from "./store";
-
-/** Closing an account ends its sign-in, so the receipt for the request is shown on Sign-in. */
-export const hasClosedAccountAtom = atom(false);
+import { requestClosure } from "./closure";
+import { leaveClosedAccount, type SignedIn } from "./signedIn";
+import { inBackground } from "./store";
 
 interface DeletionOptions {
   closeAccount: boolean;
@@ -16,12 +13,14 @@ export const deleteOwnData = async (
   signedIn: SignedIn,
   { closeAccount, onReceived }: DeletionOptions,
 ): Promise<void> => {
+  if (closeAccount) {
+    await requestClosure(signedIn);
+    return leaveClosedAccount(signedIn);
+  }
   const { client, sync, draft, downloadRecords } = signedIn;
   await client.call("requestDeletion", { body: { scope: "my_data", closeAccount } });
-  if (closeAccount) store.set(hasClosedAccountAtom, true);
-  else onReceived();
+  onReceived();
   draft.set(null);
   await Promise.all([sync.discardQueue(), sync.discardRecords()]);
-  if (closeAccount) await signOut(signedIn);
-  else if (downloadRecords) inBackground(downloadRecords());
+  if (downloadRecords) inBackground(downloadRecords());
 };

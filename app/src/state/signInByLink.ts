@@ -1,4 +1,4 @@
-import { transportTo } from "./connection";
+import { entranceTo } from "./connection";
 import { refreshMe, signIn, signOut, type SignedIn } from "./signedIn";
 
 /** Spends a link's token. Anyone else who is signed in is signed out, once the link proves good. */
@@ -10,9 +10,11 @@ export const signInByLink = async (
   const isSameServer = current?.serverUrl === serverUrl;
   // The route is public and so never says 401: another call has to renew a stale token.
   if (isSameServer) await refreshMe();
-  const { call } = isSameServer ? current.client : transportTo(serverUrl);
-  const answer = await call("redeemLink", { body: { token } });
-  const isSameUser = isSameServer && current.me.user.id === answer.user.id;
-  if (current && !isSameUser) await signOut(current);
-  await signIn(serverUrl, answer);
+  const accessToken = isSameServer ? await current.client.accessToken() : undefined;
+  await entranceTo(serverUrl, accessToken).asOneAction(async (call) => {
+    const answer = await call("redeemLink", { body: { token } });
+    const isSameUser = isSameServer && current.me.user.id === answer.user.id;
+    if (current && !isSameUser) await signOut(current);
+    await signIn(serverUrl, answer);
+  });
 };

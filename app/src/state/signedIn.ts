@@ -9,6 +9,7 @@ import { removeWhere } from "../storage/disk";
 import { accountFormat } from "../storage/formats/account";
 import { isOthersCache } from "../storage/keys";
 import { createStored } from "../storage/stored";
+import { hasClosedAccountAtom, wasClosed } from "./closure";
 import { clock, transportTo, unreadableCallsAtom } from "./connection";
 import { changePreferences, preferences } from "./preferences";
 import { queryClient } from "./queryClient";
@@ -38,11 +39,19 @@ const forget = async (signedIn: SignedIn) => {
   await followAccount();
 };
 
-const expire = (folder: string) => {
+/** Gives the receipt, and leaves nothing of the user on this phone. */
+export const leaveClosedAccount = async (signedIn: SignedIn): Promise<void> => {
+  store.set(hasClosedAccountAtom, true);
+  await signedIn.sync.discardQueue();
+  await forget(signedIn);
+};
+
+const expire = async (folder: string) => {
   const signedIn = store.get(signedInAtom);
   if (signedIn?.folder !== folder || !account.get()) return;
+  if (await wasClosed(signedIn)) return leaveClosedAccount(signedIn);
   store.set(hasExpiredAtom, true);
-  inBackground(forget(signedIn));
+  await forget(signedIn);
 };
 
 /** Makes the open workspace match the stored account, which another tab can change too. */
@@ -59,7 +68,9 @@ const followAccount = coalesce(async () => {
   queryClient.clear();
   store.set(unreadableCallsAtom, []);
   const workspace =
-    stored && folder && (await openWorkspace(stored.serverUrl, stored.me, () => expire(folder)));
+    stored &&
+    folder &&
+    (await openWorkspace(stored.serverUrl, stored.me, () => inBackground(expire(folder))));
   store.set(signedInAtom, workspace ? { ...workspace, me: stored.me } : null);
   await removeWhere(storage.disk, (key) => isOthersCache(key, folder));
   if (stored?.me.role !== "athlete") await clearReminders();

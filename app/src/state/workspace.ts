@@ -1,6 +1,7 @@
 import type { Me } from "@athlete-monitor/domain/api/accounts";
 import { createClient } from "../api/client";
 import { vault } from "../device/vault";
+import { closureKeyFormat } from "../storage/formats/closureKey";
 import { draftFormat } from "../storage/formats/draft";
 import { lastDashboardFormat } from "../storage/formats/lastDashboard";
 import { cacheFolder } from "../storage/keys";
@@ -31,7 +32,8 @@ export const openWorkspace = async (serverUrl: string, me: Me, onSignedOut: () =
   });
   const draft = createStored(storage, `${folder}draft`, draftFormat, null);
   const lastDashboard = createStored(storage, `${folder}dashboard`, lastDashboardFormat, null);
-  await Promise.all([sync.load(), draft.load(), lastDashboard.load()]);
+  const closureKey = createStored(storage, `${folder}closureKey`, closureKeyFormat, null);
+  await Promise.all([sync.load(), draft.load(), lastDashboard.load(), closureKey.load()]);
 
   return {
     folder,
@@ -40,8 +42,10 @@ export const openWorkspace = async (serverUrl: string, me: Me, onSignedOut: () =
     sync,
     draft,
     lastDashboard,
+    closureKey,
     downloadRecords: me.team && me.role === "athlete" ? sync.downloader(me.team) : null,
-    close: () => Promise.all([sync.close(), draft.close(), lastDashboard.close()]),
+    close: () =>
+      Promise.all([sync.close(), draft.close(), lastDashboard.close(), closureKey.close()]),
   };
 };
 

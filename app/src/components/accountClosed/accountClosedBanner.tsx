@@ -1,7 +1,7 @@
 import { useAtom } from "jotai";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { hasClosedAccountAtom } from "../../state/deleteOwnData";
+import { hasClosedAccountAtom } from "../../state/closure";
 import { Banner } from "../banner/banner";
 
 export const AccountClosedBanner = () => {

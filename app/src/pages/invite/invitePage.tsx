@@ -29,10 +29,9 @@ const InvitePage = () => {
   const [audience, setAudience] = useState<Audience>("athlete");
   const share = useMutation({ mutationFn: shareText });
   const create = useServerAction(async (client, chosen: Audience) => {
-    const [invite, { publicUrl }] = await Promise.all([
-      client.call("createInvite", { body: GRANTS[chosen] }),
-      client.call("config"),
-    ]);
+    // First, so that nothing can fail once the code is made.
+    const { publicUrl } = await client.call("config");
+    const invite = await client.call("createInvite", { body: GRANTS[chosen] });
     return { invite, chosen, address: publicUrl ?? serverUrl };
   });
   const header = { title: t("invite.title"), hasBack: true };

@@ -4,7 +4,7 @@ import type * as z from "zod";
 import { serverAddressField } from "../../api/serverAddress";
 import { useCheckedForm } from "../../components/form/useCheckedForm";
 import { servedFrom } from "../../device/host";
-import { transportTo } from "../../state/connection";
+import { entranceTo } from "../../state/connection";
 import { preferences } from "../../state/preferences";
 import { signIn } from "../../state/signedIn";
 
@@ -39,15 +39,21 @@ export const useSignInForm = () => {
       password: "",
     },
     save: async ({ serverUrl, email, password = "", displayName = "" }) => {
-      const { call } = transportTo(serverUrl);
+      const entrance = entranceTo(serverUrl);
       setIsLinkSent(false);
       if (mode === "signIn") {
-        return signIn(serverUrl, await call("logIn", { body: { email, password } }));
+        const body = { email, password };
+        return entrance.asOneAction(async (call) =>
+          signIn(serverUrl, await call("logIn", { body })),
+        );
       }
       if (mode === "signUp") {
-        return signIn(serverUrl, await call("signUp", { body: { email, password, displayName } }));
+        const body = { email, password, displayName };
+        return entrance.asOneAction(async (call) =>
+          signIn(serverUrl, await call("signUp", { body })),
+        );
       }
-      await call("sendLink", { body: { email, language: preferences.get().language } });
+      await entrance.call("sendLink", { body: { email, language: preferences.get().language } });
       setIsLinkSent(true);
     },
   });

@@ -8,7 +8,7 @@ import { useSignedIn } from "../../state/useSignedIn";
 
 const enterTeam = async (call: Promise<unknown>) => {
   await call.catch((error: unknown) => {
-    // An earlier try went through and its reply was lost.
+    // They have joined one meanwhile, as on another device, and it is where they want to go.
     if (!(error instanceof Refusal && error.code === "already_in_team")) throw error;
   });
   await refreshMe();
@@ -19,7 +19,7 @@ export const useJoinForm = () => {
   return useCheckedForm({
     schema: joinBody,
     defaultValues: { code: "" },
-    save: (body) => enterTeam(client.call("joinTeam", { body })),
+    save: (body) => client.asOneAction((call) => enterTeam(call("joinTeam", { body }))),
   });
 };
 
@@ -28,6 +28,6 @@ export const useTeamForm = () => {
   return useCheckedForm({
     schema: teamBody,
     defaultValues: { name: "", sport: "", timezone: findTimeZone(deviceTimeZone()) ?? "" },
-    save: (body) => enterTeam(client.call("createTeam", { body })),
+    save: (body) => client.asOneAction((call) => enterTeam(call("createTeam", { body }))),
   });
 };

@@ -17,10 +17,11 @@ export const DeleteTeamDialog = ({ onClose }: DeleteTeamDialogProps) => {
   const form = useCheckedForm({
     schema: deleteTeamBody,
     defaultValues: { confirmName: "" },
-    save: async (body) => {
-      await client.call("deleteTeam", { params: { id: team.id }, body });
-      await refreshMe();
-    },
+    save: (body) =>
+      client.asOneAction(async (call) => {
+        await call("deleteTeam", { params: { id: team.id }, body });
+        await refreshMe();
+      }),
   });
   return (
     <FormDialog

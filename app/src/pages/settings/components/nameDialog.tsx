@@ -16,11 +16,12 @@ export const NameDialog = ({ onClose }: NameDialogProps) => {
   const form = useCheckedForm({
     schema: profileBody,
     defaultValues: { displayName: me.user.displayName },
-    save: async (body) => {
-      await client.call("changeName", { body });
-      await refreshMe();
-      onClose();
-    },
+    save: (body) =>
+      client.asOneAction(async (call) => {
+        await call("changeName", { body });
+        await refreshMe();
+        onClose();
+      }),
   });
   return (
     <FormDialog

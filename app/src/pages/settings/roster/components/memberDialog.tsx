@@ -6,6 +6,7 @@ import { Button } from "../../../../components/button/button";
 import { ConfirmDialog } from "../../../../components/confirm/confirmDialog";
 import { Dialog } from "../../../../components/dialog/dialog";
 import { refreshMe } from "../../../../state/signedIn";
+import { inBackground } from "../../../../state/store";
 
 interface MemberDialogProps {
   member: Member;
@@ -35,7 +36,7 @@ export const MemberDialog = ({ member, onClose }: MemberDialogProps) => {
     if (isRemoval) await client.call("removeMember", { params });
     else await client.call("changeRole", { params, body: { role } });
     // Staff can make either change to themselves.
-    await refreshMe();
+    inBackground(refreshMe());
   };
   return (
     <ConfirmDialog
