@@ -6,6 +6,7 @@ import { IconButton } from "../button/iconButton";
 import { Icon, type IconName } from "../icon/icon";
 import { Text } from "../text/text";
 import { useBannerStyles } from "./bannerStyles";
+import { Docked } from "./docking";
 
 interface BannerProps {
   icon: IconName;
@@ -16,6 +17,7 @@ interface BannerProps {
   children?: ReactNode;
 }
 
+/** In a page's content it takes no room where it stands: it is shown in the page's dock. */
 export const Banner = ({ icon, title, detail, actions = [], children }: BannerProps) => {
   const styles = useBannerStyles();
   const hasLargeText = useHasLargeText();
@@ -29,17 +31,19 @@ export const Banner = ({ icon, title, detail, actions = [], children }: BannerPr
   const isInline =
     actions.length === 1 && !children && (!hasLargeText || Boolean(actions[0]?.icon));
   return (
-    <View role="status" aria-live="polite" style={styles.banner}>
-      <View style={styles.row}>
-        {!hasLargeText && <Icon name={icon} />}
-        <View style={styles.words}>
-          <Text style={styles.title}>{title}</Text>
-          {detail && <Text kind="quiet">{detail}</Text>}
+    <Docked>
+      <View role="status" aria-live="polite" style={styles.banner}>
+        <View style={styles.row}>
+          {!hasLargeText && <Icon name={icon} />}
+          <View style={styles.words}>
+            <Text style={styles.title}>{title}</Text>
+            {detail && <Text kind="quiet">{detail}</Text>}
+          </View>
+          {isInline && buttons}
         </View>
-        {isInline && buttons}
+        {children}
+        {!isInline && buttons.length > 0 && <View style={styles.actions}>{buttons}</View>}
       </View>
-      {children}
-      {!isInline && buttons.length > 0 && <View style={styles.actions}>{buttons}</View>}
-    </View>
+    </Docked>
   );
 };

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, Modal, Platform, ScrollView } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
+import { DockContext } from "../banner/docking";
 import { Button } from "../button/button";
 import { Card } from "../card/card";
 import { RevealContext } from "../page/reveal";
@@ -37,7 +38,9 @@ export const Dialog = ({ title, message, onClose, children }: DialogProps) => {
             <Card style={styles.dialog}>
               <Heading kind="title">{title}</Heading>
               {message && <Text>{message}</Text>}
-              <RevealContext value={null}>{children}</RevealContext>
+              <RevealContext value={null}>
+                <DockContext value={null}>{children}</DockContext>
+              </RevealContext>
               <Button kind="plain" label={t("common.cancel")} onPress={onClose} />
             </Card>
           </ScrollView>

@@ -1,11 +1,16 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { useContext, useRef, type ReactNode } from "react";
+import { atom } from "jotai";
+import { useContext, useRef, useState, type ReactNode } from "react";
 import { KeyboardAvoidingView, Platform, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { StatusBanners } from "../statusBanners/statusBanners";
+import { DockContext, type NoticesAtom } from "../banner/docking";
+import { Dock } from "./dock";
 import { Header, type HeaderProps } from "./header";
 import { usePageStyles } from "./pageStyles";
 import { RevealContext, useRevealer } from "./reveal";
+
+/** The most of a page that its content's banners take. */
+const NOTICES_SHARE = 0.45;
 
 interface PageProps extends HeaderProps {
   children: ReactNode;
@@ -23,7 +28,9 @@ export const Page = ({ children, footer, isList, isWide, ...header }: PageProps)
   const insets = useSafeAreaInsets();
   const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
   const scroller = useRef<ScrollView>(null);
-  const { contentRef, hold, scrollProps } = useRevealer(scroller);
+  const { contentRef, hold, scrollProps, keepPlace, minHeight } = useRevealer(scroller);
+  const [notices] = useState<NoticesAtom>(() => atom<ReadonlyMap<string, ReactNode>>(new Map()));
+  const [noticesHeight, setNoticesHeight] = useState<number>();
   const column = [
     isWide ? styles.wideColumn : styles.column,
     header.isFullWidth && styles.fullColumn,
@@ -40,25 +47,31 @@ export const Page = ({ children, footer, isList, isWide, ...header }: PageProps)
       style={styles.page}
     >
       <Header {...header} isWide={isWide} />
-      <View role="main" style={[styles.body, safeArea]}>
-        {isList ? (
-          <View style={[styles.body, column]}>{children}</View>
-        ) : (
-          <ScrollView
-            ref={scroller}
-            // So that a keyboard can scroll a page that holds only text.
-            tabIndex={Platform.OS === "web" ? 0 : undefined}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.scrolled}
-            {...scrollProps}
-          >
-            <View ref={contentRef} style={[styles.content, column]}>
-              <RevealContext value={hold}>{children}</RevealContext>
-            </View>
-          </ScrollView>
-        )}
+      <View
+        role="main"
+        style={[styles.body, safeArea]}
+        onLayout={({ nativeEvent }) => setNoticesHeight(nativeEvent.layout.height * NOTICES_SHARE)}
+      >
+        <DockContext value={notices}>
+          {isList ? (
+            <View style={[styles.body, column]}>{children}</View>
+          ) : (
+            <ScrollView
+              ref={scroller}
+              // So that a keyboard can scroll a page that holds only text.
+              tabIndex={Platform.OS === "web" ? 0 : undefined}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.scrolled, { minHeight }]}
+              {...scrollProps}
+            >
+              <View ref={contentRef} style={[styles.content, column]}>
+                <RevealContext value={hold}>{children}</RevealContext>
+              </View>
+            </ScrollView>
+          )}
+        </DockContext>
         <View style={column}>
-          <StatusBanners />
+          <Dock notices={notices} maxHeight={noticesHeight} onShrink={keepPlace} />
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </View>

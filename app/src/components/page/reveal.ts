@@ -1,4 +1,12 @@
-import { createContext, useCallback, useContext, useEffect, useRef, type RefObject } from "react";
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+  type RefObject,
+} from "react";
 import type { ScrollView, ScrollViewProps, View } from "react-native";
 
 const MARGIN = 10;
@@ -36,9 +44,19 @@ export const useRevealer = (scroller: RefObject<ScrollView | null>) => {
     [scrollToTarget],
   );
 
+  // A page that is scrolled to its end would slide down when it is given more room.
+  const [minHeight, setMinHeight] = useState<number>();
+  const keepPlace = (moreRoom: number) => {
+    const { offset, height } = state.current;
+    setMinHeight(offset > 0 ? offset + height + moreRoom : undefined);
+  };
+
   const scrollProps: ScrollViewProps = {
     scrollEventThrottle: 50,
-    onScroll: ({ nativeEvent }) => (state.current.offset = nativeEvent.contentOffset.y),
+    onScroll: ({ nativeEvent }) => {
+      state.current.offset = nativeEvent.contentOffset.y;
+      if (state.current.offset <= 0) setMinHeight(undefined);
+    },
     onContentSizeChange: scrollToTarget,
     onLayout: ({ nativeEvent }) => {
       state.current.height = nativeEvent.layout.height;
@@ -46,7 +64,7 @@ export const useRevealer = (scroller: RefObject<ScrollView | null>) => {
     },
   };
 
-  return { contentRef, hold, scrollProps };
+  return { contentRef, hold, scrollProps, keepPlace, minHeight };
 };
 
 /** Keeps a field clear of the keyboard for as long as it is being typed in. */
