@@ -52,23 +52,6 @@ test("no tap erases another area or typed words, and none moves the form", async
   ]);
 });
 
-test("a double tap on Pain picks no area, though the picker scrolls under the thumb", async () => {
-  const { phone } = await athletePhone({ viewport: SMALL_PHONE });
-  await phone.button("Pain").scrollIntoViewIfNeeded();
-  // Whether a second tap would count, at the first moment that there is something to hit.
-  const touch = phone.page.waitForFunction(() => {
-    const chip = document.querySelector("[aria-label='Left knee']");
-    if (!chip) return null;
-    chip.scrollIntoView();
-    const { x, y } = chip.getBoundingClientRect();
-    return chip.contains(document.elementFromPoint(x + 20, y + 20)) ? "hits" : "misses";
-  });
-  await tap(phone, "Pain");
-  expect(await (await touch).jsonValue()).toBe("misses");
-  await tap(phone, "Left knee");
-  expect(await phone.button("Left knee").getAttribute("aria-pressed")).toBe("true");
-});
-
 test("illness and a request to talk are a tap each, offline, on the result, in History and in Not sent", async () => {
   const { club, phone } = await athletePhone();
   await phone.goOffline();

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { SafeAreaProvider, initialWindowMetrics } from "react-native-safe-area-context";
 import { applyAppearance } from "./device/appearance";
 import { protectFromEviction } from "./device/disk";
+import { SecondTapGate } from "./device/secondTapGate";
 import { GestureRoot } from "./device/touchTrack";
 import "./locales/i18n";
 import { linking } from "./navigators/linking";
@@ -63,23 +64,25 @@ const App = () => {
 
   return (
     <GestureRoot style={{ flex: 1, backgroundColor: theme.page }}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        {signedIn !== undefined && (
-          <QueryClientProvider client={queryClient}>
-            <SignedInContext value={signedIn}>
-              <NavigationContainer
-                theme={navigationTheme}
-                linking={linking}
-                documentTitle={{ formatter: () => t("common.appName") }}
-              >
-                <RootNavigator />
-                {signedIn && <Duties key={signedIn.folder} signedIn={signedIn} />}
-                <SignInLinkDialog />
-              </NavigationContainer>
-            </SignedInContext>
-          </QueryClientProvider>
-        )}
-      </SafeAreaProvider>
+      <SecondTapGate>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          {signedIn !== undefined && (
+            <QueryClientProvider client={queryClient}>
+              <SignedInContext value={signedIn}>
+                <NavigationContainer
+                  theme={navigationTheme}
+                  linking={linking}
+                  documentTitle={{ formatter: () => t("common.appName") }}
+                >
+                  <RootNavigator />
+                  {signedIn && <Duties key={signedIn.folder} signedIn={signedIn} />}
+                  <SignInLinkDialog />
+                </NavigationContainer>
+              </SignedInContext>
+            </QueryClientProvider>
+          )}
+        </SafeAreaProvider>
+      </SecondTapGate>
     </GestureRoot>
   );
 };

@@ -27,6 +27,20 @@ export const FALSE_CLOCK = `{
   });
 }`;
 
+// A test taps sooner than anyone could read what has appeared, which the app would take for a double
+// tap. So each touch is stamped a second later than it was, unless it is from a `Thumb`.
+const UNHURRIED_TAPS = `{
+  const realStamp = Object.getOwnPropertyDescriptor(Event.prototype, "timeStamp").get;
+  let pauses = 0;
+  addEventListener("pointerdown", () => {
+    if (!window.isHurried) pauses += 1000;
+    window.isHurried = false;
+  }, true);
+  Object.defineProperty(PointerEvent.prototype, "timeStamp", {
+    get() { return realStamp.call(this) + pauses; },
+  });
+}`;
+
 /** A browser profile of its own, with its own network, clock and storage. */
 export const openPhone = async (
   browser: Pick<Browser, "newContext">,
@@ -44,6 +58,7 @@ export const openPhone = async (
   });
   context.setDefaultTimeout(WAIT_LIMIT_MS);
   await context.addInitScript(FALSE_CLOCK);
+  await context.addInitScript(UNHURRIED_TAPS);
 
   /** Uncaught errors and requests to anyone but the club's server. Any of them fails the test. */
   const faults: string[] = [];

@@ -7,6 +7,7 @@ import {
   usePanGesture,
   useTapGesture,
 } from "react-native-gesture-handler";
+import { allowNextTap, isSecondTap } from "../helpers/secondTap";
 
 const SLOW_TAP_MS = 5_000;
 
@@ -28,6 +29,12 @@ export interface TouchTrackProps {
 export const TouchTrack = ({ onTouch, slop, ...view }: TouchTrackProps): ReactNode => {
   const width = useRef(0);
   const touch = ({ x }: { x: number }) => onTouch(x, width.current);
+  // A track takes no press, so the gate cannot stop its taps.
+  const tap = (event: { x: number }) => {
+    if (isSecondTap()) return;
+    allowNextTap();
+    touch(event);
+  };
   const gesture = useCompetingGestures(
     usePanGesture({
       activeOffsetX: [-slop, slop],
@@ -35,7 +42,7 @@ export const TouchTrack = ({ onTouch, slop, ...view }: TouchTrackProps): ReactNo
       onActivate: touch,
       onUpdate: touch,
     }),
-    useTapGesture({ maxDistance: slop * Math.SQRT2, maxDuration: SLOW_TAP_MS, onActivate: touch }),
+    useTapGesture({ maxDistance: slop * Math.SQRT2, maxDuration: SLOW_TAP_MS, onActivate: tap }),
   );
   return (
     <GestureDetector gesture={gesture}>

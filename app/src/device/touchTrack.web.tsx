@@ -1,5 +1,6 @@
 import { useRef, type PointerEvent } from "react";
 import { View } from "react-native";
+import { allowNextTap, isSecondTap } from "../helpers/secondTap";
 import type * as Native from "./touchTrack";
 
 export const GestureRoot: typeof Native.GestureRoot = (props) => <View {...props} />;
@@ -28,7 +29,11 @@ export const TouchTrack: typeof Native.TouchTrack = ({ onTouch, slop, ...view })
         press.current.isDrag ||= Math.abs(event.clientX - press.current.startX) > 2 * slop;
         if (press.current.isDrag) touch(event);
       }}
-      onPointerUp={(event) => press.current && touch(event)}
+      onPointerUp={(event) => {
+        if (!press.current || (isSecondTap() && !press.current.isDrag)) return;
+        allowNextTap();
+        touch(event);
+      }}
       // Spares the page the mouse events that a browser makes up after a touch.
       onTouchEnd={(event) => event.cancelable && event.preventDefault()}
       onLostPointerCapture={() => (press.current = null)}

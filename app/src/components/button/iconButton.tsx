@@ -1,3 +1,4 @@
+import { allowNextTap } from "../../helpers/secondTap";
 import { useTheme } from "../../themes/useTheme";
 import { Icon, type IconName } from "../icon/icon";
 import { useButtonStyles } from "./buttonStyles";
@@ -7,7 +8,7 @@ export interface IconButtonProps {
   icon: IconName;
   label: string;
   onPress: () => void;
-  /** `ring` is a stepper's outlined circle; `floating` is the round "new" button of a list. */
+  /** `ring` is a stepper's circle, on which every tap counts; `floating` is a list's "new". */
   kind?: "bare" | "ring" | "floating";
   disabled?: boolean;
 }
@@ -15,8 +16,12 @@ export interface IconButtonProps {
 export const IconButton = ({ icon, label, onPress, kind = "bare", disabled }: IconButtonProps) => {
   const styles = useButtonStyles();
   const theme = useTheme();
+  const press = () => {
+    if (kind === "ring") allowNextTap();
+    onPress();
+  };
   return (
-    <Touchable aria-label={label} onPress={onPress} disabled={disabled} style={styles[kind]}>
+    <Touchable aria-label={label} onPress={press} disabled={disabled} style={styles[kind]}>
       <Icon name={icon} size={24} color={kind === "floating" ? theme.onAccent : theme.text} />
     </Touchable>
   );

@@ -7,7 +7,6 @@ import { draftOf, fieldsOf, isEditOf, saidIn } from "../../../state/draft";
 import { useSignedIn } from "../../../state/useSignedIn";
 import { answersNotIn } from "../../../sync/answersNotIn";
 import { hasUnsentAnswers, withChangesOf } from "../unsentAnswers";
-import { DoubleTapGuard } from "./doubleTapGuard";
 
 interface GaveWayBannerProps {
   entry: Entry;
@@ -29,22 +28,19 @@ export const GaveWayBanner = ({ entry }: GaveWayBannerProps) => {
     draft.set({ ...form, ...withChangesOf(stale, form), leftOver: undefined });
   };
   return (
-    // It can take the form's place at any moment, with a thumb on its way to a slider.
-    <DoubleTapGuard cue={1}>
-      <Banner
-        icon="time-outline"
-        title={t("checkIn.gaveWay")}
-        detail={t("checkIn.gaveWayDetail")}
-        actions={[
-          {
-            label: t("checkIn.discard"),
-            onPress: () => draft.set(edit && { ...edit, leftOver: undefined }),
-          },
-          { label: t("checkIn.useThese"), onPress: add },
-        ]}
-      >
-        {unsent && <AnswerList answers={unsent} />}
-      </Banner>
-    </DoubleTapGuard>
+    <Banner
+      icon="time-outline"
+      title={t("checkIn.gaveWay")}
+      detail={t("checkIn.gaveWayDetail")}
+      actions={[
+        {
+          label: t("checkIn.discard"),
+          onPress: () => draft.set(edit && { ...edit, leftOver: undefined }),
+        },
+        { label: t("checkIn.useThese"), onPress: add },
+      ]}
+    >
+      {unsent && <AnswerList answers={unsent} />}
+    </Banner>
   );
 };

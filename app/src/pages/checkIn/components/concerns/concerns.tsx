@@ -6,7 +6,6 @@ import { saidIn } from "../../../../state/draft";
 import type { Draft } from "../../../../storage/formats/draft";
 import type { EarlierPain } from "../../earlierPain";
 import { useDraft, useDraftEditor } from "../../useDraft";
-import { DoubleTapGuard } from "../doubleTapGuard";
 import { cueFor, type Refusals } from "../form/useSubmit";
 import { CanTrain, isCanTrainAsked } from "./canTrain";
 import { useConcernStyles } from "./concernStyles";
@@ -57,7 +56,7 @@ export const Concerns = ({ earlierPain, refusals }: ConcernsProps) => {
 
   return (
     <>
-      <DoubleTapGuard cue={painTaps + commentTaps} style={styles.stack}>
+      <View style={styles.stack}>
         {earlierPain && (
           <>
             <EarlierPainQuestion pain={earlierPain} refusals={refusals} />
@@ -96,8 +95,7 @@ export const Concerns = ({ earlierPain, refusals }: ConcernsProps) => {
           <PainPicker openedAt={painTaps} wordsPointedAt={cueFor(refusals, "painWords")} />
         )}
         {showsCanTrain && !earlierPain && <CanTrain refusals={refusals} />}
-      </DoubleTapGuard>
-      {/* Outside the guard: iOS takes the focus from a field that cannot be touched. */}
+      </View>
       {showsComment && (
         <DraftTextField
           field="comment"

@@ -13,7 +13,6 @@ interface WholeHourProps {
   isSelected: boolean;
 }
 
-/** A second tap leaves it chosen, so that a double tap does not take the answer back. */
 export const WholeHour = memo(({ hours, isSelected }: WholeHourProps) => {
   const { t } = useTranslation();
   const styles = useFormStyles();

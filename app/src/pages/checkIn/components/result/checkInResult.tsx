@@ -12,7 +12,6 @@ interface CheckInResultProps {
   entry: Entry;
 }
 
-/** It has no pinned button: a second tap on Submit must land on nothing. */
 export const CheckInResult = ({ entry }: CheckInResultProps) => {
   const { t } = useTranslation();
 

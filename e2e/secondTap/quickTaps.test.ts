@@ -1,0 +1,87 @@
+import { expect, test } from "vitest";
+import { checkbox, dialogButton, openSetting } from "../staff/screens";
+import { checkIn, sliderScores } from "../support/checkIn";
+import type { Phone } from "../support/phone";
+import { centreOf, thumbOn, type Point } from "../support/thumb";
+import { useClub } from "../support/useClub";
+
+const openClub = useClub();
+
+const athletePhone = async () => {
+  const club = await openClub();
+  return { club, phone: await club.openPhone({ as: club.athlete }) };
+};
+
+const tapQuickly = async (phone: Phone, [first, ...rest]: Point[]) => {
+  const thumb = await thumbOn(phone);
+  await thumb.tap(first!);
+  for (const point of rest) await thumb.tapAgain(point, 100);
+};
+
+test("a quick athlete loses no tap, on a stepper or a slider either", async () => {
+  const { club, phone } = await athletePhone();
+  await sliderScores(phone);
+  const tracks = await phone.page.getByTestId(/-track$/).all();
+  const buttons = ["6 hours", "7 hours", "Increase: Hours slept", "Submit"].map(phone.button);
+  const places = [];
+  for (const target of [...tracks, ...buttons]) places.push(await centreOf(target));
+  const [mood, six, seven, more, submit] = places.slice(4);
+  // Two taps on one slider, on either side of the line between 3 and 4.
+  const corrected = [20, 42].map((by) => ({ ...mood, x: mood.x + by }));
+
+  await tapQuickly(phone, [
+    ...places.slice(0, 4),
+    ...corrected,
+    six,
+    seven,
+    more,
+    more,
+    more,
+    submit,
+  ]);
+  await expect
+    .poll(club.entries)
+    .toMatchObject([{ sleep: 3, stress: 3, mood: 4, sleepHours: 8.5 }]);
+});
+
+test("a slider that takes Edit's place ignores the second tap, and takes a later one", async () => {
+  const { phone } = await athletePhone();
+  await checkIn(phone, [1, 1, 1, 1, 1]);
+  await phone.sees("Sent to staff");
+  const thumb = await thumbOn(phone);
+  const edit = await centreOf(phone.button("Edit"));
+  await thumb.tap(edit);
+  const { x, y, height } = (await phone.page.getByTestId("mood-track").boundingBox())!;
+  // Wherever the layout has put Edit, the slider is brought under it.
+  await phone.page.getByTestId("mood-track").evaluate(
+    (track, by) => {
+      track.closest<HTMLElement>("[role=slider]")!.style.cssText += `z-index: 1; translate: ${by}`;
+    },
+    `${edit.x - x - 200}px ${edit.y - y - height / 2}px`,
+  );
+
+  await thumb.tapAgain(edit, 300);
+  expect(await sliderScores(phone)).toEqual([1, 1, 1, 1, 1]);
+  await thumb.tapAgain(edit, 450);
+  await expect.poll(async () => (await sliderScores(phone))[4]).toBeGreaterThan(1);
+});
+
+test("a keyboard is never held up, and a double click still selects a word", async () => {
+  const { phone } = await athletePhone();
+  await openSetting(phone, "Request deletion of my data");
+  const box = checkbox(phone, "Close my account too");
+  const place = await centreOf(box);
+  await tapQuickly(phone, [place, place]);
+  await expect.poll(() => box.isChecked()).toBe(true);
+  await dialogButton(phone, "Cancel").press("Enter");
+  await phone.button(/^Athlete 01/).press("Enter");
+
+  const name = phone.field("Name");
+  const { x, y, height } = (await name.boundingBox())!;
+  await phone.page.mouse.click(x + 30, y + height / 2);
+  await phone.page.evaluate("window.isHurried = true");
+  await phone.page.mouse.down({ clickCount: 2 });
+  await phone.page.mouse.up({ clickCount: 2 });
+  await phone.page.keyboard.type("Player");
+  expect(await name.inputValue()).toBe("Player 01");
+});
