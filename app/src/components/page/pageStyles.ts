@@ -21,7 +21,6 @@ export const usePageStyles = themedStyles((theme) => ({
   notices: { flexGrow: 0, marginVertical: 4 },
   noticeStack: { gap: 6, paddingHorizontal: SIZES.pageMargin },
   footer: { gap: 6, paddingHorizontal: SIZES.pageMargin, paddingTop: 6, paddingBottom: SIZES.gap },
-  notices: { gap: 6 },
   header: { backgroundColor: theme.card },
   headerRow: {
     flexDirection: "row",

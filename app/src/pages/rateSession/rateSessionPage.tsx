@@ -8,7 +8,6 @@ import { DiscardDialog } from "../../components/confirm/discardDialog";
 import { EmptyState } from "../../components/emptyState/emptyState";
 import { Section } from "../../components/list/section";
 import { NotDownloaded } from "../../components/notLoaded/notDownloaded";
-import { DockedNotices } from "../../components/page/dockedNotices";
 import { Page } from "../../components/page/page";
 import { LoadRow } from "../../components/rating/loadRow";
 import { RatingForm } from "../../components/rating/ratingForm";
@@ -46,12 +45,6 @@ const RateSessionPage = () => {
   const saved = loads.find(
     (load) => load.id === lastSave?.loadId && holdsRating(load, lastSave.rating),
   );
-  const outcomes = (
-    <DockedNotices>
-      {saved && <Banner icon="checkmark" title={t("rating.saved", { session: nameOf(saved) })} />}
-      <SetbackList />
-    </DockedNotices>
-  );
 
   const show = (id: string) => {
     setLastSave(undefined);
@@ -75,7 +68,9 @@ const RateSessionPage = () => {
 
   return (
     // The key starts each session's form afresh, at the top of the page.
-    <Page key={openId} title={t("rating.title")} hasBack footer={outcomes}>
+    <Page key={openId} title={t("rating.title")} hasBack>
+      {saved && <Banner icon="checkmark" title={t("rating.saved", { session: nameOf(saved) })} />}
+      <SetbackList />
       {open && (
         <Card>
           <Heading kind="title">{nameOf(open)}</Heading>

@@ -7,7 +7,6 @@ import { Fact } from "../../../components/card/fact";
 import { ConfirmDialog } from "../../../components/confirm/confirmDialog";
 import { Section } from "../../../components/list/section";
 import { NotLoaded } from "../../../components/notLoaded/notLoaded";
-import { DockedNotices } from "../../../components/page/dockedNotices";
 import { Page } from "../../../components/page/page";
 import { LoadRow } from "../../../components/rating/loadRow";
 import { useSessionName } from "../../../components/rating/useSessionName";
@@ -51,12 +50,8 @@ const SessionPage = ({ navigation, route }: ScreenProps<"Session">) => {
       title={sessionTypeWord(t, session.type)}
       hasBack
       action={{ icon: "create-outline", label: t("sessions.edit"), onPress: correct }}
-      footer={
-        <DockedNotices>
-          <Disputes session={session} />
-        </DockedNotices>
-      }
     >
+      <Disputes session={session} />
       <Card>
         <Fact label={t("sessions.date")} value={formats.day(session.date)} />
         {session.startTime && <Fact label={t("sessions.start")} value={session.startTime} />}
