@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, Modal, Platform, ScrollView } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
+import { DockContext } from "../banner/docking";
 import { Button } from "../button/button";
 import { Card } from "../card/card";
 import { RevealContext } from "../page/reveal";
@@ -39,9 +40,7 @@ export const Dialog = ({ title, message, onClose, closeLabel, children }: Dialog
             <Card style={styles.dialog}>
               <Heading kind="title">{title}</Heading>
               {message && <Text>{message}</Text>}
-              <RevealContext value={null}>{children}</RevealContext>
-              <Button kind="plain" label={closeLabel ?? t("common.cancel")} onPress={onClose} />
-            </Card>
+theirs            </Card>
           </ScrollView>
         </SafeAreaView>
       </KeyboardAvoidingView>
