@@ -40,7 +40,11 @@ export const Dialog = ({ title, message, onClose, closeLabel, children }: Dialog
             <Card style={styles.dialog}>
               <Heading kind="title">{title}</Heading>
               {message && <Text>{message}</Text>}
-theirs            </Card>
+              <RevealContext value={null}>
+                <DockContext value={null}>{children}</DockContext>
+              </RevealContext>
+              <Button kind="plain" label={closeLabel ?? t("common.cancel")} onPress={onClose} />
+            </Card>
           </ScrollView>
         </SafeAreaView>
       </KeyboardAvoidingView>
