@@ -245,7 +245,7 @@ test("a request to talk or the lowest mood shows whom to contact, offline too", 
   const phone = await club.openPhone({ as: club.athlete });
   await checkIn(phone, [3, 3, 3, 3, 1]);
   await phone.sees("Speak to a coach or another trusted adult.");
-  const contact = "Jo, our welfare officer: 07700 900123";
+  const contact = "The welfare officer, in room 2";
   await changeTeam(club, { contact });
   await phone.sees(contact);
 

@@ -8,11 +8,11 @@ import { useToday } from "../../state/useToday";
 import { AnswerList } from "../answers/answerList";
 import { Touchable } from "../button/touchable";
 import { FlagLines } from "../flagLines/flagLines";
+import { FormDialog } from "../form/formDialog";
 import { FormField } from "../form/formField";
 import { useCheckedForm } from "../form/useCheckedForm";
 import { Text } from "../text/text";
 import { useCardActionsStyles } from "./cardActionsStyles";
-import { CardForm } from "./cardForm";
 import { ReplyLine } from "./staffLines";
 import { useCardAsRead, type CardDialogProps } from "./useCardAsRead";
 
@@ -41,12 +41,11 @@ export const ReplyDialog = (props: CardDialogProps) => {
   const hasNewAnswers = outdated !== undefined && outdated.version !== version;
 
   return (
-    <CardForm
+    <FormDialog
       title={t("replying.title", { name: card.displayName })}
       label={t(standing ? "replying.replace" : "replying.send")}
-      form={form}
+      form={{ ...form, hasChanges: isOwnWords }}
       conflict={outdated && t(hasNewAnswers ? "replying.cardChanged" : "replying.replyChanged")}
-      hasTyped={isOwnWords}
       onClose={props.onClose}
     >
       {lastCheckIn && lastCheckIn.date !== today && (
@@ -91,6 +90,6 @@ export const ReplyDialog = (props: CardDialogProps) => {
           ))}
         </View>
       )}
-    </CardForm>
+    </FormDialog>
   );
 };

@@ -8,10 +8,10 @@ import { SmallButton } from "../button/smallButton";
 import { Chip } from "../chip/chip";
 import { useChipStyles } from "../chip/chipStyles";
 import { DateField } from "../form/dateField";
+import { FormDialog } from "../form/formDialog";
 import { FormField } from "../form/formField";
 import { CheckRow } from "../list/checkRow";
 import { useCardActionsStyles } from "./cardActionsStyles";
-import { CardForm } from "./cardForm";
 import { StatusLine, notablePeriods } from "./staffLines";
 import type { CardDialogProps } from "./useCardAsRead";
 import { useStatusForm } from "./useStatusForm";
@@ -35,12 +35,11 @@ export const StatusDialog = (props: CardDialogProps) => {
   };
 
   return (
-    <CardForm
+    <FormDialog
       title={t("availability.title", { name: card.displayName })}
       label={t("availability.save")}
-      form={form}
+      form={{ ...form, hasChanges: hasTyped }}
       conflict={outdated && t("availability.changed")}
-      hasTyped={hasTyped}
       onClose={props.onClose}
     >
       <View style={styles.context}>
@@ -103,6 +102,6 @@ export const StatusDialog = (props: CardDialogProps) => {
         hint={t("availability.audience")}
         limit={TEXT_LIMITS.statusNote}
       />
-    </CardForm>
+    </FormDialog>
   );
 };

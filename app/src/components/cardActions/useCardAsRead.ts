@@ -27,11 +27,7 @@ export const useCardAsRead = ({ card: opened, onClose }: CardDialogProps) => {
     onClose();
   };
 
-  /** `isDone` recognises a save that arrived, and whose answer did not. */
-  const save = async (
-    write: (client: Client) => Promise<unknown>,
-    isDone: (present: AthleteCard) => boolean = () => false,
-  ) => {
+  const save = async (write: (client: Client) => Promise<unknown>) => {
     setOutdated(undefined);
     try {
       await write(client);
@@ -39,10 +35,8 @@ export const useCardAsRead = ({ card: opened, onClose }: CardDialogProps) => {
       if (!(error instanceof Refusal && error.code === "card_changed")) throw error;
       const { card: present } = await client.call("card", { params: { id: card.athleteId } });
       if (!present) throw error;
-      if (!isDone(present)) {
-        setOutdated(card);
-        return setCard(present);
-      }
+      setOutdated(card);
+      return setCard(present);
     }
     finish();
   };

@@ -1,4 +1,3 @@
-import type { AthleteCard } from "@athlete-monitor/domain/api/monitoring";
 import { statusForm } from "@athlete-monitor/domain/api/statuses";
 import { STATUSES, periodOn, type Status } from "@athlete-monitor/domain/statuses";
 import { useMutation } from "@tanstack/react-query";
@@ -8,15 +7,6 @@ import { useCheckedForm } from "../form/useCheckedForm";
 import { useCardAsRead, type CardDialogProps } from "./useCardAsRead";
 
 type Period = z.infer<typeof statusForm>;
-
-const isOnCard = (period: Period) => (card: AthleteCard) =>
-  card.statuses.some(
-    ({ status, from, until, note }) =>
-      status === period.status &&
-      from === period.from &&
-      until === period.until &&
-      note === period.note,
-  );
 
 export const useStatusForm = (props: CardDialogProps) => {
   const today = useToday();
@@ -28,14 +18,12 @@ export const useStatusForm = (props: CardDialogProps) => {
     note: (status === opened?.status && opened.note) || "",
   });
 
-  const send = (period: Period, isDone = isOnCard(period)) =>
-    save(
-      (client) =>
-        client.call("setStatus", {
-          params: { id: card.athleteId },
-          body: { ...period, basedOn: card.statusVersion },
-        }),
-      isDone,
+  const send = (period: Period) =>
+    save((client) =>
+      client.call("setStatus", {
+        params: { id: card.athleteId },
+        body: { ...period, basedOn: card.statusVersion },
+      }),
     );
 
   const first = STATUSES.find((known) => known === props.card.status) ?? "available";
@@ -61,9 +49,7 @@ export const useStatusForm = (props: CardDialogProps) => {
 
   const callOff = useMutation({
     mutationFn: ({ from, until }: Pick<Period, "from" | "until">) =>
-      send({ status: "available", from, until, note: null }, ({ statuses }) =>
-        statuses.every((period) => period.from !== from),
-      ),
+      send({ status: "available", from, until, note: null }),
   });
 
   return { card, outdated, form, values, hasTyped, choose, callOff };

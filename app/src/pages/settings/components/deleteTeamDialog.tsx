@@ -1,10 +1,10 @@
 import { deleteTeamBody } from "@athlete-monitor/domain/api/teams";
 import { useTranslation } from "react-i18next";
+import { FormDialog } from "../../../components/form/formDialog";
 import { FormField } from "../../../components/form/formField";
 import { useCheckedForm } from "../../../components/form/useCheckedForm";
 import { refreshMe } from "../../../state/signedIn";
 import { useSignedIn, useTeam } from "../../../state/useSignedIn";
-import { FormDialog } from "./formDialog";
 
 interface DeleteTeamDialogProps {
   onClose: () => void;

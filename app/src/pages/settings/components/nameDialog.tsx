@@ -1,10 +1,10 @@
 import { profileBody } from "@athlete-monitor/domain/api/accounts";
 import { useTranslation } from "react-i18next";
+import { FormDialog } from "../../../components/form/formDialog";
 import { FormField } from "../../../components/form/formField";
 import { useCheckedForm } from "../../../components/form/useCheckedForm";
 import { refreshMe } from "../../../state/signedIn";
 import { useSignedIn } from "../../../state/useSignedIn";
-import { FormDialog } from "./formDialog";
 
 interface NameDialogProps {
   onClose: () => void;

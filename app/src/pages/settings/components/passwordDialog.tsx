@@ -1,11 +1,11 @@
 import { PASSWORD_MIN_LENGTH, passwordBody } from "@athlete-monitor/domain/api/accounts";
 import { useTranslation } from "react-i18next";
+import { FormDialog } from "../../../components/form/formDialog";
 import { FormField } from "../../../components/form/formField";
 import { useCheckedForm } from "../../../components/form/useCheckedForm";
 import { refreshMe } from "../../../state/signedIn";
 import { inBackground } from "../../../state/store";
 import { useSignedIn } from "../../../state/useSignedIn";
-import { FormDialog } from "./formDialog";
 
 interface PasswordDialogProps {
   onChanged: () => void;

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { useCheckedForm } from "../../../components/form/useCheckedForm";
 import { useToday } from "../../../state/useToday";
 import { DateField } from "../../../components/form/dateField";
-import { FormDialog } from "../components/formDialog";
+import { FormDialog } from "../../../components/form/formDialog";
 import { useChangeTeam } from "./useChangeTeam";
 
 interface BreakDialogProps {

@@ -1,9 +1,9 @@
 import { TEXT_LIMITS } from "@athlete-monitor/domain/api/fields";
 import { teamChangeBody } from "@athlete-monitor/domain/api/teams";
 import { useTranslation } from "react-i18next";
+import { FormDialog } from "../../../components/form/formDialog";
 import { FormField } from "../../../components/form/formField";
 import { useTeam } from "../../../state/useSignedIn";
-import { FormDialog } from "../components/formDialog";
 import { useChangeTeam } from "./useChangeTeam";
 import { useSharedForm } from "./useSharedForm";
 

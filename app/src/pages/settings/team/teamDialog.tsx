@@ -1,8 +1,8 @@
 import { teamBody } from "@athlete-monitor/domain/api/teams";
 import { useTranslation } from "react-i18next";
+import { FormDialog } from "../../../components/form/formDialog";
 import { TeamFields } from "../../../components/teamFields/teamFields";
 import { useTeam } from "../../../state/useSignedIn";
-import { FormDialog } from "../components/formDialog";
 import { useChangeTeam } from "./useChangeTeam";
 import { useSharedForm } from "./useSharedForm";
 

@@ -3,18 +3,19 @@ import { refreshMe } from "../../../state/signedIn";
 import { inBackground } from "../../../state/store";
 import { useSignedIn, useTeam } from "../../../state/useSignedIn";
 
-/** Resolves once the screens show the change. Sending one twice does no harm. */
+/** Resolves once the screens show the change. */
 export const useChangeTeam = () => {
   const { client } = useSignedIn();
   const { id } = useTeam();
-  return async (body: TeamChange): Promise<void> => {
-    try {
-      await client.call("changeTeam", { params: { id }, body });
-    } catch (error) {
-      // A colleague's change may be the reason, or only the answer may have been lost.
-      inBackground(refreshMe());
-      throw error;
-    }
-    await refreshMe();
-  };
+  return (body: TeamChange): Promise<void> =>
+    client.asOneAction(async (call) => {
+      try {
+        await call("changeTeam", { params: { id }, body });
+      } catch (error) {
+        // A colleague's change may be the reason.
+        inBackground(refreshMe());
+        throw error;
+      }
+      await refreshMe();
+    });
 };

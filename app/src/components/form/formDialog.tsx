@@ -6,28 +6,29 @@ import { DiscardDialog } from "../confirm/discardDialog";
 import { DiscardGuard } from "../confirm/discardGuard";
 import { Dialog } from "../dialog/dialog";
 
-interface CardFormProps {
+interface FormDialogProps {
   title: string;
+  message?: string;
   label: string;
-  form: { failure: unknown; isBusy: boolean; submit: () => void };
-  /** Why the last save was held back. */
-  conflict: string | undefined;
-  hasTyped: boolean;
+  /** With `hasChanges`, the dialog asks before it closes. */
+  form: { failure: unknown; isBusy: boolean; submit: () => void; hasChanges?: boolean };
+  /** What someone else changed, which held back the last save. */
+  conflict?: string;
   onClose: () => void;
   children: ReactNode;
 }
 
-/** The frame of a card's dialogs, which asks before typed words are lost. */
-export const CardForm = (props: CardFormProps) => {
-  const { title, label, form, conflict, hasTyped, onClose, children } = props;
+export const FormDialog = (props: FormDialogProps) => {
+  const { label, form, conflict, onClose, children, ...dialog } = props;
+  const { hasChanges = false } = form;
   const [isAsking, setIsAsking] = useState(false);
   return (
-    <Dialog title={title} onClose={hasTyped ? () => setIsAsking(true) : onClose}>
+    <Dialog {...dialog} onClose={hasChanges ? () => setIsAsking(true) : onClose}>
       {children}
       {conflict && <Banner icon="alert-circle-outline" title={conflict} />}
       <ErrorBanner error={form.failure} />
       <Button label={label} isBusy={form.isBusy} onPress={form.submit} />
-      <DiscardGuard hasChanges={hasTyped} />
+      <DiscardGuard hasChanges={hasChanges} />
       {isAsking && <DiscardDialog onDiscard={onClose} onClose={() => setIsAsking(false)} />}
     </Dialog>
   );
