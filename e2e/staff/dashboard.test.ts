@@ -86,7 +86,7 @@ test("a card has the answers, says which are poor, and says each thing once", as
       "Pain · Left knee|New",
       "Low wellness · 12, usually 20. Soreness 1, usually 4. Mood 2, usually 4|New",
       "Comment · “Fever”|New",
-      "Mark seen",
+      "Status|Reply|Mark seen",
     ].join("|"),
   );
 });
@@ -243,7 +243,7 @@ test("a squad of 200 is drawn a few screens at a time, in columns on a tablet", 
   for (const [index, athlete] of club.athletes.slice(100, 115).entries()) {
     await athlete.ok("PUT", `/wellness/${MONDAY}`, answers(20, { ill: index % 2 === 0 }));
     await phone.sees(`${index + 1} of 200 checked in today`);
-    await card(phone, athlete.displayName).waitFor();
+    if (index % 2 === 0) await card(phone, athlete.displayName).waitFor();
   }
   expect((await cardNames(phone)).length).toBeLessThan(60);
 
