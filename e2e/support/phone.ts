@@ -37,6 +37,8 @@ const UNHURRIED_TAPS = `{
     window.isHurried = false;
   }, true);
   Object.defineProperty(PointerEvent.prototype, "timeStamp", {
+    // A tab that the app opens runs this twice: blank, and then with its page.
+    configurable: true,
     get() { return realStamp.call(this) + pauses; },
   });
 }`;
