@@ -52,6 +52,12 @@ export const logOfOne = (answers: Answers, savedAt: number): SaveLog => ({
   standing: saysAnything(answers) ? [{ ...concernsOf(answers), savedAt }] : [],
 });
 
+/** The stamps of the saves whose concerns an entry holds, if that is more than its newest save's. */
+export const mergedFrom = ({ arrived, standing }: SaveLog): number[] | undefined =>
+  standing.some(({ savedAt }) => savedAt !== arrived[0])
+    ? standing.map(({ savedAt }) => savedAt)
+    : undefined;
+
 /**
  * A day's entry once a save has arrived, or null when its stamp has been seen before. The newest
  * stamp gives the scores. Concerns stay until a later save blanks them from a form that showed them.
@@ -77,11 +83,11 @@ export const mergeSave = (
 
   // An entry that holds more than its newest save is a version of its own, a few milliseconds
   // later. Otherwise a form that showed only that save would pass for one that showed it all.
-  const holdsMore = standing.some((said) => said.savedAt !== newest);
+  const log = { arrived, shown, wholeAt, standing };
   return {
     answers: { ...(isNewest || !stored ? answers : stored.answers), ...together(standing) },
-    updatedAt: newest + (holdsMore ? arrived.length - 1 : 0),
-    log: { arrived, shown, wholeAt, standing },
+    updatedAt: newest + (mergedFrom(log) ? arrived.length - 1 : 0),
+    log,
     isNewest,
   };
 };

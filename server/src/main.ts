@@ -34,7 +34,10 @@ program
 program
   .command("restore <file>")
   .description("put a backup in place, keeping the database that it replaces")
-  .action(async (file: string) => (await import("./cli/restore")).restore(settings(), file));
+  .option("--deletions-from <file>", "a later backup, whose deletion requests are repeated")
+  .action(async (file: string, options: { deletionsFrom?: string }) =>
+    (await import("./cli/restore")).restore(settings(), file, options.deletionsFrom),
+  );
 program
   .command("reset-password <email>")
   .description("print a new password for a user, and sign them out everywhere")

@@ -41,6 +41,18 @@ test("staff and the athlete hear of a check-in, with no data; nobody else does",
   for (const stream of [staffs, own]) stream!.close();
 });
 
+test("only staff hear of a deletion, and only they can read when it was", async () => {
+  const [staffs, teammates] = await Promise.all([coach, teammate].map(follow));
+  const { createdAt } = await athlete.ok("POST", "/deletion-requests", { scope: "my_data" });
+  await staffs!.waitFor("erased");
+  expect((await coach.ok("GET", "/me")).teamErasedAt).toBe(createdAt);
+  expect((await teammate.ok("GET", "/me")).teamErasedAt).toBeNull();
+  await teammate.ok("POST", "/auth/logout");
+  await teammates!.ended;
+  expect(teammates!.events()).toEqual(["heartbeat"]);
+  staffs!.close();
+});
+
 test("on request, an event names the athlete when only their records changed", async () => {
   const stream = await openStream(server.url, coach.accessToken, "?naming=athletes");
   await stream.waitFor("heartbeat");

@@ -65,7 +65,7 @@ test("picked areas add up, and an entry that is sent back as it was read stays t
   expect(entry.painArea).toBe("Left knee, Head; Twisted");
   const updatedAt = stamp("01T08:01");
   const again = await team.athlete.ok("PUT", "/wellness/2026-03-01", { ...entry, updatedAt });
-  expect(again.entry).toEqual({ ...entry, updatedAt });
+  expect(again.entry).toEqual({ ...entry, updatedAt, mergedFrom: undefined });
 });
 
 const save = fc.record({

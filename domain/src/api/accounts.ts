@@ -38,8 +38,15 @@ export const meAnswer = z.object({
   canResetPassword: z.boolean(),
   /** The last request to delete the user's records in this team. Nothing saved before it is taken. */
   dataDeletedAt: z.string().nullable(),
+  /** For staff: when any member's records were last deleted. No copy from before it may be kept. */
+  teamErasedAt: z.string().nullable(),
 });
 export type Me = z.infer<typeof meAnswer>;
+
+/** Each `writeId` is listed for at least 30 days, unless a deletion or a restore has taken it. */
+export const heldWritesAnswer = meAnswer
+  .pick({ dataDeletedAt: true })
+  .extend({ writeIds: z.array(z.string()) });
 
 /** What a server offers. Anyone may read it. */
 export const configAnswer = z.object({

@@ -73,6 +73,11 @@ export const CALLS = {
     summary: "The caller, their team and their role",
     answer: accounts.meAnswer,
   },
+  heldWrites: {
+    method: "GET", path: "/me/writes", access: "athlete",
+    summary: "The ids of the caller's check-ins and ratings that the server holds",
+    answer: accounts.heldWritesAnswer,
+  },
   changeName: {
     method: "PATCH", path: "/me", access: "signedIn",
     summary: "Change the display name",
@@ -252,7 +257,7 @@ export const CALLS = {
   },
   stream: {
     method: "GET", path: "/stream", access: "member",
-    summary: "Server-sent `changed` events, and a `heartbeat` every 15 seconds",
+    summary: "Server-sent `changed` and `erased` events, and a `heartbeat` every 15 seconds",
     query: monitoring.streamQuery, answer: "text/event-stream",
   },
 } as const satisfies Record<string, Call>;

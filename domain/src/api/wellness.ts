@@ -73,6 +73,11 @@ export const entrySchema = z.object({
   comment: z.string().nullable(),
   total: z.number(),
   updatedAt: z.string(),
+  /**
+   * Only if it holds concerns from more than its newest save: those saves' stamps. In `replaces`
+   * they say what a form showed even after a restore, when `updatedAt` may stand for other saves.
+   */
+  mergedFrom: z.array(z.string()).optional(),
   /** It reached the server after its own day had ended. */
   syncedLate: z.boolean(),
   /** Staff have marked these very answers. */

@@ -13,6 +13,7 @@ export interface TeamCaller {
   team: Team;
   catchUpDueAt: number;
   dataDeletedAt: number | null;
+  teamErasedAt: number | null;
 }
 
 export interface Caller {
@@ -39,6 +40,7 @@ const selectCaller = prepared((db, { accessHash, now }: { accessHash: string; no
     .leftJoin("teams", "teams.id", "memberships.teamId")
     .select(["signInId", "canResetPassword", "users.id", "email", "displayName", "passwordHash"])
     .select(["role", "teamId", "name", "sport", "timezone", "catchUpDueAt", "dataDeletedAt"])
+    .select("erasedAt")
     .where("accessHash", "=", accessHash)
     .where("accessExpiresAt", ">", now),
 );
@@ -60,6 +62,7 @@ export const findCaller = async (db: Db, token: string, now: number): Promise<Ca
           team: { id: teamId, name, sport, timezone },
           catchUpDueAt,
           dataDeletedAt: row.dataDeletedAt,
+          teamErasedAt: row.erasedAt,
         }
       : null,
   };

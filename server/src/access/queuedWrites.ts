@@ -43,6 +43,22 @@ export const beginQueuedWrite = async (
   return { now, savedAt, isResend: remembered.length === 0 };
 };
 
+/** The ids of the athlete's writes that have arrived. One that is missing was lost, or deleted. */
+export const heldWrites = async (db: Db, athlete: AthleteKey) => {
+  const writes = await db
+    .selectFrom("seenWrites")
+    .select("writeId")
+    .where((eb) => eb.and(athlete))
+    .execute();
+  // Second, so that a deletion which took any of the ids is always told with them.
+  const { dataDeletedAt } = await db
+    .selectFrom("memberships")
+    .select("dataDeletedAt")
+    .where((eb) => eb.and({ teamId: athlete.teamId, userId: athlete.athleteId }))
+    .executeTakeFirstOrThrow(() => new Refusal("forbidden"));
+  return { writeIds: writes.map(({ writeId }) => writeId), dataDeletedAt };
+};
+
 export const forgetOldWrites = async (trx: Db, teamId: string, now: number): Promise<void> => {
   await trx
     .deleteFrom("seenWrites")

@@ -1,6 +1,8 @@
 import type { Me } from "@athlete-monitor/domain/api/accounts";
+import { isStaff } from "@athlete-monitor/domain/roles";
 import { limitGuesses } from "../access/attempts";
 import type { Caller } from "../access/caller";
+import { heldWrites } from "../access/queuedWrites";
 import type { Routes } from "../access/serveCalls";
 import { endSignIns } from "../access/signIns";
 import type { Context } from "../context/context";
@@ -8,12 +10,16 @@ import { Refusal, invalidField } from "../http/refusal";
 import { DONE } from "../http/route";
 import { hashPassword, isRightPassword } from "./passwords";
 
+const describeInstant = (instant: number | null | undefined) =>
+  instant ? new Date(instant).toISOString() : null;
+
 const describeCaller = ({ user, member, canResetPassword }: Caller): Me => ({
   user,
   team: member?.team ?? null,
   role: member?.role ?? null,
   canResetPassword,
-  dataDeletedAt: member?.dataDeletedAt ? new Date(member.dataDeletedAt).toISOString() : null,
+  dataDeletedAt: describeInstant(member?.dataDeletedAt),
+  teamErasedAt: member && isStaff(member.role) ? describeInstant(member.teamErasedAt) : null,
 });
 
 export const accountRoutes = (context: Context) => {
@@ -34,6 +40,11 @@ export const accountRoutes = (context: Context) => {
 
   return {
     me: async ({ caller }) => describeCaller(caller),
+
+    heldWrites: async ({ member: { team, userId } }) => {
+      const held = await heldWrites(db, { teamId: team.id, athleteId: userId });
+      return { ...held, dataDeletedAt: describeInstant(held.dataDeletedAt) };
+    },
 
     changeName: async ({ caller, body: { displayName } }) => {
       const { user, member } = caller;

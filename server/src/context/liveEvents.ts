@@ -5,14 +5,17 @@ import type { Peers } from "../db/database";
 export type LiveEvent =
   /** Something to fetch again. The team's staff hear of it, and the one athlete if named. */
   | { kind: "changed"; teamId: string; athleteId?: string }
+  /** A member's records were deleted, so the copies that the team's staff hold must go too. */
+  | { kind: "erased"; teamId: string }
   /** A user's sign-ins or membership changed, so their streams check whether they may go on. */
   | { kind: "access"; userId: string };
 
-type Topic = `${"staff" | "athlete" | "access"} ${string}`;
+type Topic = `${"staff" | "athlete" | "erased" | "access"} ${string}`;
 
 /** A topic, and after a slash the athlete whom the event is about. */
 const messagesOf = (event: LiveEvent): string[] => {
   if (event.kind === "access") return [`access ${event.userId}`];
+  if (event.kind === "erased") return [`erased ${event.teamId}`];
   const { teamId, athleteId } = event;
   return athleteId
     ? [`staff ${teamId}/${athleteId}`, `athlete ${teamId} ${athleteId}`]

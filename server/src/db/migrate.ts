@@ -5,6 +5,7 @@ import { deviceKeys } from "./migrations/003DeviceKeys";
 import { flags } from "./migrations/004Flags";
 import { marks } from "./migrations/005Marks";
 import { repeats } from "./migrations/006Repeats";
+import { deletions } from "./migrations/007Deletions";
 import type { Db } from "./tables";
 
 const UNKNOWN_MIGRATION = /previously executed migration \S+ is missing/;
@@ -18,6 +19,7 @@ export const migrate = async (db: Db, isSqlite: boolean): Promise<void> => {
     "004Flags": flags(isSqlite),
     "005Marks": marks,
     "006Repeats": repeats,
+    "007Deletions": deletions,
   };
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
   const { error } = await migrator.migrateToLatest();

@@ -58,6 +58,8 @@ export interface Tables {
     /** The flags that time alone raises are right up to `caughtUpAt`, and stay so until `catchUpDueAt`. */
     caughtUpAt: Instant;
     catchUpDueAt: Instant;
+    /** When a member's records were last deleted. Staff's devices then drop their older copies. */
+    erasedAt: Instant | null;
   };
   memberships: {
     teamId: string;
@@ -155,6 +157,8 @@ export interface Tables {
     id: string;
     /** Null once the account is gone, which is before the request is done. */
     userId: string | null;
+    /** Outlives the account, so that a restore can find it in a backup. Null from release 0.1.0. */
+    userHash: string | null;
     teamId: string | null;
     scope: "my_data" | "team";
     closeAccount: Bit;

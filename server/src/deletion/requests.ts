@@ -2,9 +2,9 @@ import { randomUUID } from "node:crypto";
 import type { deletionBody } from "@athlete-monitor/domain/api/privacy";
 import { confirmsTeamName } from "@athlete-monitor/domain/api/teams";
 import type * as z from "zod";
-import { endSignIns } from "../access/signIns";
+import { endSignIns, hashToken } from "../access/signIns";
 import { lockTeam, lockUser } from "../access/locks";
-import type { Db } from "../db/tables";
+import type { Db, Tables } from "../db/tables";
 import { Refusal, invalidField } from "../http/refusal";
 import type { LiveEvent } from "../context/liveEvents";
 import { ATHLETE_TABLES } from "./athleteTables";
@@ -20,7 +20,8 @@ const membershipsOf = (trx: Db, userId: string) =>
     .orderBy("teamId")
     .execute();
 
-const eraseRecords = async (trx: Db, athleteId: string, teamIds: string[], now: number) => {
+const eraseRecords = async (trx: Db, athleteId: string, now: number) => {
+  const teamIds = (await membershipsOf(trx, athleteId)).map(({ teamId }) => teamId);
   await trx
     .updateTable("memberships")
     .set((eb) => ({
@@ -32,6 +33,7 @@ const eraseRecords = async (trx: Db, athleteId: string, teamIds: string[], now: 
     .where("userId", "=", athleteId)
     .execute();
   for (const teamId of teamIds) {
+    await trx.updateTable("teams").set({ erasedAt: now }).where("id", "=", teamId).execute();
     for (const table of ATHLETE_TABLES) {
       await trx
         .deleteFrom(table)
@@ -44,6 +46,10 @@ const eraseRecords = async (trx: Db, athleteId: string, teamIds: string[], now: 
     .select("insightId")
     .where("athleteId", "=", athleteId);
   await trx.deleteFrom("insights").where("id", "in", covering).execute();
+  return teamIds.flatMap((teamId): LiveEvent[] => [
+    { kind: "changed", teamId, athleteId },
+    { kind: "erased", teamId },
+  ]);
 };
 
 const removeMembers = (trx: Db, now: number) =>
@@ -53,13 +59,7 @@ const removeMembers = (trx: Db, now: number) =>
     .where("status", "=", "active")
     .returning("userId");
 
-/** Puts a team out of everyone's reach, and returns who was in it. */
-const disbandTeam = async (
-  trx: Db,
-  teamId: string,
-  confirmName: string | undefined,
-  now: number,
-) => {
+const confirmTeamName = async (trx: Db, teamId: string, confirmName: string | undefined) => {
   if (confirmName === undefined) throw invalidField("confirmName", "is required");
   const { name } = await trx
     .selectFrom("teams")
@@ -69,8 +69,13 @@ const disbandTeam = async (
   if (!confirmsTeamName(confirmName, name)) {
     throw new Refusal("name_mismatch", "confirmName: is not the team's name", "confirmName");
   }
+};
+
+/** Puts a team out of everyone's reach. */
+const disbandTeam = async (trx: Db, teamId: string, now: number) => {
   await trx.deleteFrom("invites").where("teamId", "=", teamId).execute();
-  return removeMembers(trx, now).where("teamId", "=", teamId).execute();
+  const members = await removeMembers(trx, now).where("teamId", "=", teamId).execute();
+  return members.map((member): LiveEvent => ({ kind: "access", ...member }));
 };
 
 /** Leaves a row that names nobody and that nobody can sign in to. The address is free again. */
@@ -86,6 +91,28 @@ const closeAccountOf = async (trx: Db, userId: string, now: number) => {
     .execute();
 };
 
+/** Stores a request that is allowed, and returns the events to publish once it is committed. */
+export const enterRequest = async (
+  trx: Db,
+  request: Omit<Tables["deletionRequests"], "status">,
+): Promise<LiveEvent[]> => {
+  const { userId, teamId, scope, closeAccount, createdAt } = request;
+  await trx
+    .insertInto("deletionRequests")
+    .values({ ...request, status: "received" })
+    .execute();
+  const events = teamId ? await disbandTeam(trx, teamId, createdAt) : [];
+  if (!userId) return events;
+  if (scope === "my_data" || closeAccount) {
+    events.push(...(await eraseRecords(trx, userId, createdAt)));
+  }
+  if (closeAccount) {
+    await closeAccountOf(trx, userId, createdAt);
+    events.push({ kind: "access", userId });
+  }
+  return events;
+};
+
 /** Returns the request, and the events to publish once it is committed. */
 export const receiveRequest = async (
   trx: Db,
@@ -95,41 +122,22 @@ export const receiveRequest = async (
 ) => {
   await lockUser(trx, userId);
   const memberships = await membershipsOf(trx, userId);
-  const teamIds = memberships.map(({ teamId }) => teamId);
-  for (const teamId of teamIds) await lockTeam(trx, teamId);
-  const now = clock();
+  for (const { teamId } of memberships) await lockTeam(trx, teamId);
   const owned = memberships.find(({ role, status }) => role === "owner" && status === "active");
-  const events = teamIds.map((teamId): LiveEvent => ({
-    kind: "changed",
-    teamId,
-    athleteId: userId,
-  }));
-
   if (scope === "team") {
     if (!owned) throw new Refusal("forbidden");
-    const members = await disbandTeam(trx, owned.teamId, confirmName, now);
-    events.push(...members.map((member) => ({ kind: "access" as const, ...member })));
+    await confirmTeamName(trx, owned.teamId, confirmName);
   } else if (closeAccount && owned) {
     throw new Refusal("owner_must_delete_team", "Delete the team before closing your account");
   }
-  if (scope === "my_data" || closeAccount) await eraseRecords(trx, userId, teamIds, now);
-  if (closeAccount) {
-    await closeAccountOf(trx, userId, now);
-    events.push({ kind: "access", userId });
-  }
 
-  const received = await trx
-    .insertInto("deletionRequests")
-    .values({
-      id: randomUUID(),
-      userId,
-      teamId: scope === "team" ? owned?.teamId : null,
-      scope,
-      closeAccount: closeAccount ? 1 : 0,
-      status: "received",
-      createdAt: now,
-    })
-    .returning(["id", "scope", "status", "createdAt"])
-    .executeTakeFirstOrThrow();
+  const received = { id: randomUUID(), scope, status: "received" as const, createdAt: clock() };
+  const events = await enterRequest(trx, {
+    ...received,
+    userId,
+    userHash: hashToken(userId),
+    teamId: scope === "team" && owned ? owned.teamId : null,
+    closeAccount: closeAccount ? 1 : 0,
+  });
   return { received, events };
 };

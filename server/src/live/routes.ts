@@ -19,7 +19,7 @@ export const streamRoutes = ({ db, live, now }: Context) =>
       };
       // A client that is not reading has events waiting, and gets no more until it has read them.
       const canSend = () => sse.isConnected && !raw.writableNeedDrain;
-      const send = (event: "changed" | "heartbeat", data = {}) =>
+      const send = (event: "changed" | "erased" | "heartbeat", data = {}) =>
         void sse.send({ event, data }).catch(fail);
       const checkAccess = () => {
         isStillMember(db, signInId, member, now()).then(
@@ -46,6 +46,9 @@ export const streamRoutes = ({ db, live, now }: Context) =>
         ? (`staff ${team.id}` as const)
         : (`athlete ${team.id} ${userId}` as const);
       sse.onClose(live.subscribe(topic, announceChange));
+      if (isStaff(member.role)) {
+        sse.onClose(live.subscribe(`erased ${team.id}`, () => sse.isConnected && send("erased")));
+      }
       sse.onClose(live.subscribe(`access ${userId}`, checkAccess));
       const heartbeat = setInterval(() => {
         if (canSend()) send("heartbeat");

@@ -19,9 +19,14 @@ export const requireNoTeam = async (trx: Db, userId: string): Promise<void> => {
 /** Someone who comes back to a team finds their records there. */
 export const admit = async (trx: Db, teamId: string, userId: string, role: Role, now: number) => {
   const standing = { role, status: "active", roleSince: now } as const;
+  // After a restore that lost the membership, a device may still hold what was deleted in it.
+  const dataDeletedAt = trx
+    .selectFrom("deletionRequests")
+    .select((eb) => eb.fn.max("createdAt").as("last"))
+    .where((eb) => eb.and({ userId, scope: "my_data" }));
   await trx
     .insertInto("memberships")
-    .values({ teamId, userId, joinedAt: now, cardRevision: 0, ...standing })
+    .values({ teamId, userId, joinedAt: now, dataDeletedAt, cardRevision: 0, ...standing })
     .onConflict((conflict) => conflict.columns(["teamId", "userId"]).doUpdateSet(standing))
     .execute();
 };

@@ -1,5 +1,6 @@
 import type { Entry } from "@athlete-monitor/domain/api/wellness";
 import type { Answers } from "@athlete-monitor/domain/concerns";
+import { mergedFrom, type SaveLog } from "@athlete-monitor/domain/mergeSaves";
 import { painText } from "@athlete-monitor/domain/pain";
 import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
 import type { AthleteKey, Db, Tables } from "../db/tables";
@@ -10,12 +11,13 @@ export const entriesOf = (db: Db, { teamId, athleteId }: AthleteKey) =>
 // prettier-ignore
 export const SHOWN_COLUMNS = [
   "date", ...WELLNESS_ITEMS, "sleepHours", "painAreas", "painWords", "ill", "wantsToTalk",
-  "canTrain", "comment", "total", "updatedAt", "syncedLate", "seenAt",
+  "canTrain", "comment", "total", "updatedAt", "syncedLate", "seenAt", "saves",
 ] as const;
 export type ShownEntry = Pick<Tables["wellnessEntries"], (typeof SHOWN_COLUMNS)[number]>;
 
 export const describeEntry = (row: ShownEntry): Entry => {
   const pain = { painAreas: JSON.parse(row.painAreas) as string[], painWords: row.painWords };
+  const parts = row.saves && mergedFrom(JSON.parse(row.saves) as SaveLog);
   return {
     date: row.date,
     sleep: row.sleep,
@@ -33,6 +35,7 @@ export const describeEntry = (row: ShownEntry): Entry => {
     comment: row.comment,
     total: row.total,
     updatedAt: new Date(row.updatedAt).toISOString(),
+    ...(parts && { mergedFrom: parts.map((stamp) => new Date(stamp).toISOString()) }),
     syncedLate: row.syncedLate === 1,
     seen: row.seenAt !== null,
   };

@@ -185,6 +185,7 @@ export const rows: Row[] = [
     }),
   },
   { route: "DELETE /sessions/:id", allowed: STAFF, request: session },
+  { route: "GET /me/writes", allowed: ATHLETES },
   { route: "GET /session-loads", allowed: ATHLETES },
   {
     route: "PUT /session-loads/:id",

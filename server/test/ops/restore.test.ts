@@ -1,0 +1,103 @@
+import { writeFileSync } from "node:fs";
+import Sqlite from "better-sqlite3";
+import { describe, expect, test } from "vitest";
+import { sqliteFile } from "../../src/db/dataDir";
+import { answers } from "../support/records";
+import { POSTGRES_URL } from "../support/testDatabase";
+import { waitUntil } from "../support/waitUntil";
+import { emptyDatabase, foundTeam, runCommand, startProcess, type ServerProcess } from "./command";
+import { scratchPath } from "./scratch";
+
+/** Three athletes check in. After the backup one deletes their data, and one closes their account. */
+const deletedSinceBackup = async () => {
+  const env = await emptyDatabase();
+  const server = await startProcess(env);
+  const { coach, athletes, today } = await foundTeam(server, 3);
+  for (const athlete of athletes) await athlete.ok("PUT", `/wellness/${today}`, answers(15));
+  const file = scratchPath();
+  await runCommand(env, "backup", file);
+  const [deleted, closed, other] = athletes;
+  const deletion = { scope: "my_data" };
+  await closed!.ok("POST", "/deletion-requests", { ...deletion, closeAccount: true });
+  const { createdAt } = await deleted!.ok("POST", "/deletion-requests", deletion);
+  const allDone = (on: ServerProcess) =>
+    waitUntil(async () => {
+      const { requests } = await on.as(deleted!).ok("GET", "/deletion-requests");
+      return requests[0].status === "done";
+    });
+  await allDone(server);
+
+  const expectRepeated = async (restored: ServerProcess) => {
+    await allDone(restored);
+    const { cards } = await restored.as(coach).ok("GET", "/dashboard");
+    expect(Object.fromEntries(cards.map((card) => [card.athleteId, card.wellnessTotal]))).toEqual({
+      [deleted!.id]: null,
+      [other!.id]: 15,
+    });
+    expect((await restored.as(closed!).call("GET", "/me")).status).toBe(401);
+    expect(await restored.as(deleted!).ok("GET", "/me/writes")).toEqual({
+      writeIds: [],
+      dataDeletedAt: createdAt,
+    });
+    const older = { ...answers(15), updatedAt: createdAt };
+    const resent = await restored.as(deleted!).call("PUT", `/wellness/${today}`, older);
+    expect(resent.body.error.code).toBe("data_deleted");
+  };
+  return { env, server, coach, other: other!, file, expectRepeated };
+};
+
+test("a restore into an empty database says that it repeats no deletion, unless given a later backup", async () => {
+  const { env, file, expectRepeated } = await deletedSinceBackup();
+  const later = scratchPath();
+  await runCommand(env, "backup", later);
+  expect(await runCommand(await emptyDatabase(), "restore", file)).toMatchObject({
+    code: 0,
+    stderr: expect.stringMatching(/^No deletion request was repeated: no database was here/),
+  });
+
+  const elsewhere = await emptyDatabase();
+  const restoreWith = (from: string) =>
+    runCommand(elsewhere, "restore", file, "--deletions-from", from);
+  expect(await restoreWith(scratchPath("not a database"))).toMatchObject({ code: 1 });
+  expect(await restoreWith(later)).toMatchObject({ code: 0, stderr: "" });
+  await expectRepeated(await startProcess(elsewhere));
+});
+
+describe.skipIf(POSTGRES_URL)("on SQLite", () => {
+  test("a restore repeats the deletions of the database that it replaces, time after time", async () => {
+    const { env, server, file, expectRepeated } = await deletedSinceBackup();
+    let running = server;
+    for (let time = 0; time < 2; time += 1) {
+      await running.stop("SIGKILL");
+      const { stdout, stderr } = await runCommand(env, "restore", file);
+      expect({ stdout, stderr }).toEqual({
+        stdout: expect.stringContaining("repeated: 2"),
+        stderr: "",
+      });
+      running = await startProcess(env);
+      await expectRepeated(running);
+    }
+  });
+
+  test("a deleted team stays deleted, and an account that left no trace is counted", async () => {
+    const { env, server, coach, other, file } = await deletedSinceBackup();
+    await coach.ok("POST", "/deletion-requests", { scope: "team", confirmName: "U18 Squad" });
+    await server.stop();
+    new Sqlite(sqliteFile(env.DATA_DIR!))
+      .exec(`alter table "deletionRequests" drop column "userHash"`)
+      .close();
+    const { stderr } = await runCommand(env, "restore", file);
+    expect(stderr).toMatch(/closed, which may be back: 1/);
+    expect((await (await startProcess(env)).as(other).ok("GET", "/me")).team).toBeNull();
+  });
+
+  test("a restore over a damaged database says that what was deleted is back", async () => {
+    const { env, server, file } = await deletedSinceBackup();
+    await server.stop();
+    writeFileSync(sqliteFile(env.DATA_DIR!), "not a database");
+    expect(await runCommand(env, "restore", file)).toMatchObject({
+      code: 0,
+      stderr: expect.stringMatching(/cannot be read[^]*deleted since the backup is back/),
+    });
+  });
+});
