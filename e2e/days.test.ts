@@ -15,7 +15,7 @@ test("saved at 23:50 offline, killed, reconnected at 07:00: one entry on the ear
 
   await club.travelTo("2026-03-10T07:00:00Z");
   await phone.launch();
-  await phone.sees("Saved offline");
+  await phone.sees("Saved offline: check-in for Mon 9 Mar");
   expect(await sliderScores(phone)).toEqual(BLANK);
   await phone.goOnline();
   await expect.poll(club.entries).toMatchObject([{ date: MONDAY, total: 11, syncedLate: true }]);
@@ -50,6 +50,12 @@ test("at midnight the screen turns by itself, and offers what was being typed", 
   // A first tap on the blank form neither loses the offer nor moves the sliders.
   await answer(phone, [1]);
   await phone.button("Use for today").tap();
+  await phone.sees("Replace today's answers?");
+  await phone.button("Cancel").tap();
+  await phone.losesSightOf("Replace today's answers?");
+  expect(await sliderScores(phone)).toEqual([1, 0, 0, 0, 0]);
+  await phone.button("Use for today").tap();
+  await phone.button("Replace").tap();
   await phone.button("Submit").tap();
   await expect.poll(club.entries).toMatchObject([{ date: "2026-03-10", total: 19 }]);
 });

@@ -27,7 +27,7 @@ interface LiveOptions {
  */
 export const followLiveUpdates = (options: LiveOptions) => {
   const place = createStreamPlace();
-  let source: EventSource<"changed" | "heartbeat"> | undefined;
+  let source: EventSource<"changed" | "erased" | "heartbeat"> | undefined;
   let attempt = 0;
   let triedAt = 0;
   let heardAt: number | null = null;
@@ -72,6 +72,8 @@ export const followLiveUpdates = (options: LiveOptions) => {
     source.addEventListener("changed", ({ data }) =>
       hear(changedEvent.safeParse(parseJson(data ?? "")).data ?? {}),
     );
+    // Asking who the user is tells which copies must go.
+    source.addEventListener("erased", options.onOutOfTouch);
     source.addEventListener("heartbeat", () => hear());
     source.addEventListener("error", drop);
   };

@@ -17,10 +17,12 @@ export const deleteOwnData = async (
     await requestClosure(signedIn);
     return leaveClosedAccount(signedIn);
   }
-  const { client, sync, draft, downloadRecords } = signedIn;
-  await client.call("requestDeletion", { body: { scope: "my_data", closeAccount } });
+  const { client, sync, downloadRecords } = signedIn;
+  const { createdAt } = await client.call("requestDeletion", {
+    body: { scope: "my_data", closeAccount },
+  });
   onReceived();
-  draft.set(null);
-  await Promise.all([sync.discardQueue(), sync.discardRecords()]);
+  await Promise.all([signedIn.discardUnsent(), sync.discardRecords()]);
+  await sync.forgetDeleted(createdAt);
   if (downloadRecords) inBackground(downloadRecords());
 };

@@ -11,6 +11,7 @@ import { parseSleepHours } from "@athlete-monitor/domain/sleepHours";
 import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
 import type { Sight } from "../storage/formats/answers";
 import type { Draft, Fields } from "../storage/formats/draft";
+import { stampsIn } from "../sync/sight";
 
 export const BLANK_FIELDS: Fields = {
   scores: {},
@@ -56,6 +57,16 @@ export const draftOf = (entry: Entry, sight: Sight): Draft => ({
 export const isEditOf = (entry: Entry, draft: Draft | null): boolean => {
   if (draft?.date !== entry.date || draft.openedOn === "blank") return false;
   return draft.openedOn === "unknown" || isSameAnswers(draft.openedOn.answers, entry);
+};
+
+const showsDeleted = ({ openedOn }: Draft, deletedAt: string) =>
+  typeof openedOn !== "string" && stampsIn(openedOn.sight).some((stamp) => stamp <= deletedAt);
+
+/** An edit holds its entry's answers, so it goes when the entry is deleted on another device. */
+export const draftAfterDeletion = (stored: Draft | null, deletedAt: string): Draft | null => {
+  if (!stored || showsDeleted(stored, deletedAt)) return null;
+  const { leftOver, ...form } = stored;
+  return leftOver && showsDeleted(leftOver, deletedAt) ? form : stored;
 };
 
 /** What the hours field means, or null when it means nothing. */

@@ -1,25 +1,23 @@
 import { waitAtMost } from "../helpers/waitAtMost";
 import { signOut, type SignedIn } from "./signedIn";
-import { store } from "./store";
+import type { Unsent } from "./workspace";
 
 const LAST_TRY_MS = 3_000;
 
-/** What becomes of unsent writes. With "ask", any that a last try leaves stop the sign-out. */
+/** What becomes of unsent answers. With "ask", any that a last try leaves stop the sign-out. */
 export type QueueChoice = "ask" | "keep" | "discard";
 
-/** Resolves with how many writes the user must be asked about, or with 0 once signed out. */
+/** Resolves with what the user must be asked about, or with null once signed out. */
 export const signOutWithQueue = async (
   signedIn: SignedIn,
   choice: QueueChoice,
-): Promise<number> => {
-  const { sync } = signedIn;
+): Promise<Unsent | null> => {
   if (choice === "ask") {
-    await waitAtMost(sync.startRound(), LAST_TRY_MS);
-    const { pending, setbacks } = store.get(sync.outboxAtom);
-    const unsent = pending.length + setbacks.filter(({ kind }) => kind === "refused").length;
-    if (unsent > 0) return unsent;
+    await waitAtMost(signedIn.sync.startRound(), LAST_TRY_MS);
+    const unsent = signedIn.unsent();
+    if (unsent) return unsent;
   }
-  if (choice !== "keep") await sync.discardQueue();
+  if (choice !== "keep") await signedIn.discardUnsent();
   await signOut(signedIn);
-  return 0;
+  return null;
 };

@@ -5,15 +5,15 @@ import { clearReminders } from "../device/reminders";
 import { vault } from "../device/vault";
 import { coalesce } from "../helpers/coalesce";
 import { waitAtMost } from "../helpers/waitAtMost";
-import { removeWhere } from "../storage/disk";
-import { accountFormat } from "../storage/formats/account";
-import { isOthersCache } from "../storage/keys";
+import { accountFormat, type Account } from "../storage/formats/account";
 import { createStored } from "../storage/stored";
 import { hasClosedAccountAtom, wasClosed } from "./closure";
 import { clock, transportTo, unreadableCallsAtom } from "./connection";
+import { dropTeamCopies } from "./dropTeamCopies";
 import { changePreferences, preferences } from "./preferences";
 import { queryClient } from "./queryClient";
 import { inBackground, report, storage, store } from "./store";
+import { tidyDisk } from "./tidyDisk";
 import { folderOf, openWorkspace, type Workspace } from "./workspace";
 
 /** Who is signed in, kept on the disk so that the app opens with no network. */
@@ -27,11 +27,14 @@ export interface SignedIn extends Workspace {
 export const signedInAtom = atom<SignedIn | null | undefined>(undefined);
 /** The server ended the sign-in, which Sign-in explains. */
 export const hasExpiredAtom = atom(false);
+/** That sign-in left a check-in's answers or a save on this device, for its user's return. */
+export const hasKeptUnsentAtom = atom(false);
+export const formerTeamAtom = atom((get) => get(account.atom)?.formerTeam);
 
 const isOwnerOf = (signedIn: SignedIn, other: { serverUrl: string; me: Me } | null) =>
   other?.serverUrl === signedIn.serverUrl && other.me.user.id === signedIn.me.user.id;
 
-/** Forgets this user, and never one who has signed in since. The queue stays. */
+/** Forgets this user, and never one who has signed in since. The queue and the form stay. */
 const forget = async (signedIn: SignedIn) => {
   const owner = { serverUrl: signedIn.serverUrl, userId: signedIn.me.user.id };
   await account.update((current) => (isOwnerOf(signedIn, current) ? null : current));
@@ -42,7 +45,7 @@ const forget = async (signedIn: SignedIn) => {
 /** Gives the receipt, and leaves nothing of the user on this phone. */
 export const leaveClosedAccount = async (signedIn: SignedIn): Promise<void> => {
   store.set(hasClosedAccountAtom, true);
-  await signedIn.sync.discardQueue();
+  await signedIn.discardUnsent();
   await forget(signedIn);
 };
 
@@ -51,6 +54,7 @@ const expire = async (folder: string) => {
   if (signedIn?.folder !== folder || !account.get()) return;
   if (await wasClosed(signedIn)) return leaveClosedAccount(signedIn);
   store.set(hasExpiredAtom, true);
+  store.set(hasKeptUnsentAtom, signedIn.unsent() !== null);
   await forget(signedIn);
 };
 
@@ -72,7 +76,7 @@ const followAccount = coalesce(async () => {
     folder &&
     (await openWorkspace(stored.serverUrl, stored.me, () => inBackground(expire(folder))));
   store.set(signedInAtom, workspace ? { ...workspace, me: stored.me } : null);
-  await removeWhere(storage.disk, (key) => isOthersCache(key, folder));
+  await tidyDisk(stored);
   if (stored?.me.role !== "athlete") await clearReminders();
 });
 
@@ -98,14 +102,25 @@ export const signIn = async (serverUrl: string, answer: SignIn): Promise<void> =
   await followAccount();
 };
 
+const withMe = ({ serverUrl, me: before, formerTeam }: Account, me: Me): Account => {
+  if (me.team) return { serverUrl, me };
+  const left = before.team && { name: before.team.name, wasOwner: before.role === "owner" };
+  return { serverUrl, me, formerTeam: left ?? formerTeam };
+};
+
 /** Asks the server who the user is now. A new team or role changes the screens. */
 export const refreshMe = coalesce(async () => {
   const signedIn = store.get(signedInAtom);
   if (!signedIn) return;
   const me = await signedIn.client.call("me");
   if (JSON.stringify(me) === JSON.stringify(account.get()?.me)) return;
+  // Before the account says so, or a kill could leave the copies with nothing to give them away.
+  await signedIn.sync.forgetDeleted(me.dataDeletedAt);
+  if (me.teamErasedAt && me.teamErasedAt !== signedIn.me.teamErasedAt) {
+    await dropTeamCopies(signedIn);
+  }
   await account.update((current) =>
-    isOwnerOf(signedIn, current) ? { serverUrl: signedIn.serverUrl, me } : current,
+    current && isOwnerOf(signedIn, current) ? withMe(current, me) : current,
   );
   await followAccount();
 });
@@ -113,8 +128,10 @@ export const refreshMe = coalesce(async () => {
 /** How long a sign-out waits for the server before it goes ahead on the phone alone. */
 const LOGOUT_WAIT_MS = 3_000;
 
-/** Ends the sign-in and wipes caches, drafts and reminders. What is queued stays for this user. */
+/** Ends the sign-in and wipes caches, reminders and delivered saves. What is unsent stays for this user. */
 export const signOut = async (signedIn: SignedIn): Promise<void> => {
+  if (!signedIn.unsent()?.hasForm) await signedIn.draft.update(() => null);
+  await signedIn.sync.discardDelivered();
   await waitAtMost(signedIn.client.call("logOut").catch(report), LOGOUT_WAIT_MS);
   await forget(signedIn);
   store.set(hasExpiredAtom, false);

@@ -4,12 +4,22 @@ import { vault } from "../device/vault";
 import { closureKeyFormat } from "../storage/formats/closureKey";
 import { draftFormat } from "../storage/formats/draft";
 import { lastDashboardFormat } from "../storage/formats/lastDashboard";
-import { cacheFolder } from "../storage/keys";
+import { cacheFolder, draftKey } from "../storage/keys";
 import { createStored } from "../storage/stored";
 import { createAthleteSync } from "../sync/athleteSync";
 import { retryDelay } from "../sync/backoff";
+import { countUnsent } from "../sync/outbox";
 import { clock, transportTo } from "./connection";
-import { storage } from "./store";
+import { draftAfterDeletion } from "./draft";
+import { storage, store } from "./store";
+import { isWorthKeeping } from "./unsentAnswers";
+
+/** What only this device holds. */
+export interface Unsent {
+  saves: number;
+  /** A check-in's form has answers that were not submitted. */
+  hasForm: boolean;
+}
 
 export const folderOf = (serverUrl: string, { user, team, role }: Me) =>
   cacheFolder({ serverUrl, userId: user.id }, team?.id ?? null, role);
@@ -21,6 +31,7 @@ export const openWorkspace = async (serverUrl: string, me: Me, onSignedOut: () =
   const transport = transportTo(serverUrl);
   const { exclusive } = storage.disk;
   const client = createClient({ owner, transport, vault, exclusive, onSignedOut });
+  const draft = createStored(storage, draftKey(folder), draftFormat, null);
   const sync = createAthleteSync({
     storage,
     client,
@@ -29,11 +40,18 @@ export const openWorkspace = async (serverUrl: string, me: Me, onSignedOut: () =
     cacheFolder: folder,
     now: clock.now,
     retryDelay,
+    onDeleted: (deletedAt) => draft.update((stored) => draftAfterDeletion(stored, deletedAt)),
   });
-  const draft = createStored(storage, `${folder}draft`, draftFormat, null);
   const lastDashboard = createStored(storage, `${folder}dashboard`, lastDashboardFormat, null);
   const closureKey = createStored(storage, `${folder}closureKey`, closureKeyFormat, null);
   await Promise.all([sync.load(), draft.load(), lastDashboard.load(), closureKey.load()]);
+  await sync.forgetDeleted(me.dataDeletedAt);
+
+  const unsent = (): Unsent | null => {
+    const saves = countUnsent(store.get(sync.outboxAtom));
+    const hasForm = isWorthKeeping(draft.get(), store.get(sync.recordsAtom).entries);
+    return saves > 0 || hasForm ? { saves, hasForm } : null;
+  };
 
   return {
     folder,
@@ -43,6 +61,8 @@ export const openWorkspace = async (serverUrl: string, me: Me, onSignedOut: () =
     draft,
     lastDashboard,
     closureKey,
+    unsent,
+    discardUnsent: () => Promise.all([sync.discardQueue(), draft.update(() => null)]),
     downloadRecords: me.team && me.role === "athlete" ? sync.downloader(me.team) : null,
     close: () =>
       Promise.all([sync.close(), draft.close(), lastDashboard.close(), closureKey.close()]),

@@ -13,7 +13,9 @@ import { outboxFormat, type PendingWrite, type RatingPayload } from "../storage/
 import { recordsFormat, type Records } from "../storage/formats/records";
 import { outboxKey, type Owner } from "../storage/keys";
 import { createStored, type Storage } from "../storage/stored";
+import { isDeletedUpTo, outboxAfterDeletion, recordsAfterDeletion } from "./deleted";
 import { deliverWrite } from "./deliver";
+import { withDelivered, withLostRequeued, withoutExpired } from "./delivered";
 import { downloadRecords } from "./download";
 import { EMPTY_OUTBOX, withWrite, withoutSetback } from "./outbox";
 import { withOverruledRead } from "./overruled";
@@ -31,13 +33,16 @@ interface SyncOptions {
   /** The server's time. */
   now: () => number;
   retryDelay: (failures: number) => number;
+  /** Drops whatever else the device holds from before the user's deletion request. */
+  onDeleted: (deletedAt: string) => Promise<unknown>;
 }
 
 /** One user's queue and the records that it changes. Screens read and save only through this. */
 export const createAthleteSync = (options: SyncOptions) => {
-  const { storage, client, owner, teamId, cacheFolder, now, retryDelay } = options;
+  const { storage, client, owner, teamId, cacheFolder, now, retryDelay, onDeleted } = options;
   const outbox = createStored(storage, outboxKey(owner), outboxFormat, EMPTY_OUTBOX);
   const records = createStored(storage, `${cacheFolder}records`, recordsFormat, NO_RECORDS);
+  let keepsDelivered = true;
 
   const sendFailureAtom = atom<unknown>(null);
   const sender = createSender({
@@ -48,11 +53,36 @@ export const createAthleteSync = (options: SyncOptions) => {
     exclusive: (work) => storage.disk.exclusive(`send/${outboxKey(owner)}`, work),
     deliver: async (write) => {
       const { setback, remember } = await deliverWrite(client, write);
+      if (isDeletedUpTo(outbox.get(), write.updatedAt)) return null;
       // Before the write leaves the queue, so that the screen never has neither.
       await records.update((current) => ({ ...remember(current), revision: current.revision + 1 }));
+      await outbox.update((current) =>
+        keepsDelivered ? withDelivered(current, write, now()) : current,
+      );
       return setback;
     },
   });
+
+  const forgetDeleted = async (deletedAt: string | null) => {
+    if (!deletedAt || isDeletedUpTo(outbox.get(), deletedAt)) return;
+    await onDeleted(deletedAt);
+    await records.update((current) => recordsAfterDeletion(current, deletedAt));
+    // Last, since it remembers the deletion as dealt with.
+    await outbox.update((current) => outboxAfterDeletion(current, deletedAt));
+  };
+
+  // By id, not by stamp: a newer entry can lack this phone's pain, and staff can remove a rating.
+  const requeueLost = async () => {
+    // First, because a write that is delivered later may be missing from the answer.
+    const { delivered } = await outbox.load();
+    const { writeIds, dataDeletedAt } = await client.call("heldWrites");
+    await forgetDeleted(dataDeletedAt);
+    const lostIds = delivered.flatMap(({ write }) =>
+      write.teamId === teamId && !writeIds.includes(write.id) ? write.id : [],
+    );
+    await outbox.update((current) => withLostRequeued(withoutExpired(current, now()), lostIds));
+    if (lostIds.length > 0) void sender.send();
+  };
 
   const enqueue = async (build: (shown: Records) => PendingWrite) => {
     await outbox.update((current) =>
@@ -97,15 +127,25 @@ export const createAthleteSync = (options: SyncOptions) => {
         return { ...write, table: "rating", loadId, date, payload };
       }),
 
-    downloader: (team: Team) =>
-      coalesce(() =>
-        downloadRecords(client, records, owner.userId, () => dateIn(team.timezone, now())),
-      ),
+    downloader: (team: Team) => {
+      const today = () => dateIn(team.timezone, now());
+      const athleteId = owner.userId;
+      return coalesce(() => downloadRecords({ client, records, athleteId, today, requeueLost }));
+    },
+
+    /** Drops all that was saved up to the user's last deletion request, and remembers its time. */
+    forgetDeleted,
 
     dismissSetback: (id: string) => outbox.update((current) => withoutSetback(current, id)),
     dismissOverruled: (load: OwnLoad) =>
       records.update((current) => withOverruledRead(current, load)),
-    discardQueue: () => outbox.update(() => EMPTY_OUTBOX),
+    dismissPutBack: () => outbox.update((current) => ({ ...current, putBack: [] })),
+    /** For a sign-out: a write that is still in flight leaves no copy either. */
+    discardDelivered: () => {
+      keepsDelivered = false;
+      return outbox.update((current) => ({ ...current, delivered: [], putBack: [] }));
+    },
+    discardQueue: () => outbox.update(({ dataDeletedAt }) => ({ ...EMPTY_OUTBOX, dataDeletedAt })),
     discardRecords: () =>
       records.update(({ revision }) => ({ ...NO_RECORDS, revision: revision + 1 })),
 

@@ -27,23 +27,30 @@ const downloadEntries = async (
   return (await since(isInReach ? lastKnown : earliest)).slice(-1);
 };
 
+interface DownloadOptions {
+  client: Client;
+  records: Stored<Records>;
+  athleteId: string;
+  today: () => CalendarDate;
+  /** Queues again what the server has lost. */
+  requeueLost: () => Promise<void>;
+}
+
 /** Replaces the phone's copy with the server's, so that deletions reach the phone too. */
-export const downloadRecords = async (
-  client: Client,
-  records: Stored<Records>,
-  athleteId: string,
-  today: () => CalendarDate,
-): Promise<void> => {
+export const downloadRecords = async (options: DownloadOptions): Promise<void> => {
+  const { client, records, athleteId, today, requeueLost } = options;
   const { revision, entries: known } = await records.load();
   const date = today();
   const [entries, { loads }] = await Promise.all([
     downloadEntries(client, athleteId, date, known.at(-1)?.date),
     client.call("ownLoads"),
   ]);
-  // A write delivered meanwhile, or a corrected clock, leaves this download out of date.
+  // After the fetch and before it is shown, so that the screen never loses what these records lack.
+  await requeueLost();
+  // A write delivered meanwhile, a deletion, or a corrected clock, leaves this download out of date.
   const isCurrent = (current: Records) => current.revision === revision && today() === date;
   const stored = await records.update((current) =>
     isCurrent(current) ? { ...current, entries, loads, isDownloaded: true } : current,
   );
-  if (!isCurrent(stored)) await downloadRecords(client, records, athleteId, today);
+  if (!isCurrent(stored)) await downloadRecords(options);
 };

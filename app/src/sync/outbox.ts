@@ -1,6 +1,12 @@
 import type { Outbox, PendingWrite, Setback } from "../storage/formats/outbox";
 
-export const EMPTY_OUTBOX: Outbox = { pending: [], setbacks: [] };
+export const EMPTY_OUTBOX: Outbox = {
+  pending: [],
+  setbacks: [],
+  delivered: [],
+  putBack: [],
+  dataDeletedAt: null,
+};
 
 /** A check-in stands in only for those that its form showed: another tab's may say more. */
 const takesThePlaceOf = (write: PendingWrite, other: PendingWrite) =>
@@ -27,14 +33,34 @@ export const withFailedAttempt = (outbox: Outbox, id: string): Outbox => ({
   ),
 });
 
+const withSetback = (outbox: Outbox, setback: Setback): Outbox => ({
+  ...outbox,
+  setbacks: [...withoutSetback(outbox, setback.id).setbacks, setback],
+});
+
+/** That a later save stands over an earlier one is no news the second time. A refusal is. */
+const withResendAnswer = (outbox: Outbox, write: PendingWrite, setback: Setback | null): Outbox => {
+  const { id, date } = write;
+  if (!setback || setback.kind === "superseded" || setback.kind === "merged") {
+    return { ...outbox, putBack: [...new Set([...outbox.putBack, date])] };
+  }
+  return setback.kind === "dropped" && write.table === "rating"
+    ? withSetback(outbox, { kind: "lost", id, date, rating: write.payload })
+    : withSetback(outbox, setback);
+};
+
 /** The server has answered. A write that was replaced meanwhile needs no report. */
 export const withAnswer = (outbox: Outbox, id: string, setback: Setback | null): Outbox => {
-  if (!outbox.pending.some((write) => write.id === id)) return outbox;
-  return {
-    pending: outbox.pending.filter((write) => write.id !== id),
-    setbacks: setback ? [...outbox.setbacks, setback] : outbox.setbacks,
-  };
+  const write = outbox.pending.find((waiting) => waiting.id === id);
+  if (!write) return outbox;
+  const rest = { ...outbox, pending: outbox.pending.filter((other) => other !== write) };
+  if (write.isResend) return withResendAnswer(rest, write, setback);
+  return setback ? withSetback(rest, setback) : rest;
 };
+
+/** How many saves the server has not taken: those that wait, and those that it refused. */
+export const countUnsent = ({ pending, setbacks }: Outbox): number =>
+  pending.length + setbacks.filter(({ kind }) => kind === "refused").length;
 
 export const withoutSetback = (outbox: Outbox, id: string): Outbox => ({
   ...outbox,

@@ -6,6 +6,7 @@ import { logOfOne, mergeSave, type MergedEntry } from "@athlete-monitor/domain/m
 import { painText } from "@athlete-monitor/domain/pain";
 import { supersedes } from "@athlete-monitor/domain/stamps";
 import { wellnessTotal } from "@athlete-monitor/domain/wellness";
+import type { Sight } from "../storage/formats/answers";
 import type { Outbox, PendingCheckIn, PendingWrite } from "../storage/formats/outbox";
 import type { Records } from "../storage/formats/records";
 import { stampsIn } from "./sight";
@@ -39,9 +40,18 @@ export const withLoad = (records: Records, id: string, change: Partial<OwnLoad>)
   loads: records.loads.map((load) => (load.id === id ? { ...load, ...change } : load)),
 });
 
+/** An older save that still waits adds to it: the next form counts as having shown that save. */
 const mergedOf = (entry: Entry): MergedEntry => {
   const [answers, updatedAt] = [answersOf(entry), Date.parse(entry.updatedAt)];
-  return { answers, updatedAt, log: logOfOne(answers, updatedAt) };
+  return { answers, updatedAt, log: { ...logOfOne(answers, updatedAt), wholeAt: 0 } };
+};
+
+/** The phone holds a merged entry only as a whole, so a form showed it if it showed all its saves. */
+const versionsIn = (sight: Sight, stored: Entry | undefined) => {
+  const stamps = stampsIn(sight);
+  return stored?.mergedFrom?.every((stamp) => stamps.includes(stamp))
+    ? [...stamps, stored.updatedAt]
+    : stamps;
 };
 
 /** One day's queued saves, merged as the server will merge them. Staff have seen none of that. */
@@ -49,7 +59,7 @@ const withQueuedDay = (records: Records, date: string, saves: PendingCheckIn[]):
   const stored = entryOn(records, date);
   let merged = stored && mergedOf(stored);
   for (const { payload, updatedAt, sight } of saves) {
-    const saw = sight && stampsIn(sight).map(Date.parse);
+    const saw = sight && versionsIn(sight, stored).map(Date.parse);
     merged = mergeSave(merged, { answers: payload, savedAt: Date.parse(updatedAt), saw }) ?? merged;
   }
   if (!merged) return records;

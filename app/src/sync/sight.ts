@@ -20,11 +20,14 @@ export const sightOf = (
   teamId: string | null,
   date: CalendarDate,
 ): Sight => {
-  const basedOn = entries.find((entry) => entry.date === date)?.updatedAt ?? null;
+  const entry = entries.find((other) => other.date === date);
+  // A merged entry is named by its saves, since a restored server may give its stamp to another mix.
+  const basedOn = entry && !entry.mergedFrom ? entry.updatedAt : null;
   const queued = pending.flatMap((write) =>
     write.table === "wellness" && write.teamId === teamId && write.date === date
       ? [...stampsIn(write.sight ?? NO_SIGHT).filter((stamp) => stamp !== basedOn), write.updatedAt]
       : [],
   );
-  return { basedOn, replaces: [...new Set(queued)].sort().slice(-MOST_REPLACED_SAVES) };
+  const shown = new Set([...(entry?.mergedFrom ?? []), ...queued]);
+  return { basedOn, replaces: [...shown].sort().slice(-MOST_REPLACED_SAVES) };
 };

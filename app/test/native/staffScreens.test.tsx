@@ -25,6 +25,8 @@ const me: Me = {
   team: { id: "team", name: "U18 Squad", sport: "Football", timezone: "Europe/London" },
   role: "owner",
   canResetPassword: false,
+  dataDeletedAt: null,
+  teamErasedAt: null,
 };
 const lowWellness: FlagChip = {
   ...NO_PARTICULARS,

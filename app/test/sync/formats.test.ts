@@ -3,6 +3,7 @@ import { readFormat } from "../../src/storage/format";
 import { draftFormat } from "../../src/storage/formats/draft";
 import { outboxFormat } from "../../src/storage/formats/outbox";
 import { recordsFormat } from "../../src/storage/formats/records";
+import { EMPTY_OUTBOX } from "../../src/sync/outbox";
 
 const SCORES = { sleep: 4, fatigue: 3, soreness: 3, stress: 4, mood: 5 };
 const OLD = { ...SCORES, sleepHours: 7.5, painArea: "Wrist", comment: "Fell" };
@@ -31,7 +32,7 @@ test("a version 1 queue keeps every write and notice, and no write claims to hav
   });
   expect(readFormat(outboxFormat, { version: 1, data: outbox(OLD) })).toEqual({
     kind: "whole",
-    value: outbox(NEW),
+    value: { ...EMPTY_OUTBOX, ...outbox(NEW) },
   });
 });
 
@@ -44,7 +45,7 @@ test("one damaged write in a version 1 queue costs only itself", () => {
   };
   expect(readFormat(outboxFormat, { version: 1, data })).toEqual({
     kind: "damaged",
-    salvaged: { pending: [{ ...WRITE, payload: NEW }], setbacks: [] },
+    salvaged: { ...EMPTY_OUTBOX, pending: [{ ...WRITE, payload: NEW }] },
   });
 });
 
@@ -74,6 +75,10 @@ test("version 1 records keep their entries, and call none seen", () => {
   const data = { ...rest, entries: [{ ...entry, ...OLD }], flags, lastSleepHours: 7.5 };
   expect(readFormat(recordsFormat, { version: 1, data })).toEqual({
     kind: "whole",
-    value: { ...rest, entries: [{ ...entry, ...NEW, painArea: "Wrist", seen: false }] },
+    value: {
+      ...rest,
+      overruledRead: [],
+      entries: [{ ...entry, ...NEW, painArea: "Wrist", seen: false }],
+    },
   });
 });

@@ -1,49 +1,14 @@
 import { randomUUID } from "node:crypto";
 import { MOST_REPLACED_SAVES } from "@athlete-monitor/domain/api/wellness";
 import { DAY_MS } from "@athlete-monitor/domain/calendar";
-import { expect, onTestFinished, test } from "vitest";
-import { startTestServer } from "../../../server/test/support/testServer";
+import { expect, test } from "vitest";
 import { NotUnderstood } from "../../src/helpers/failures";
 import { SET_ASIDE_PREFIX, isOthersCache, outboxKey } from "../../src/storage/keys";
 
 import { RETRIES_PER_ROUND, retryDelay } from "../../src/sync/backoff";
 import { NO_SIGHT } from "../../src/sync/sight";
-import { answers, createPhone } from "./simulatedPhone";
-
-const MONDAY = "2026-03-09";
-const TUESDAY = "2026-03-10";
-
-const setUp = async () => {
-  const server = await startTestServer({ at: `${MONDAY}T07:00:00Z` });
-  const { coach, team, athletes } = await server.createTeam("Europe/London", ["Athlete 01"]);
-  const athlete = athletes[0]!;
-  const addPhone = async () => {
-    const phone = await createPhone(server, team, athlete);
-    onTestFinished(phone.close);
-    return phone;
-  };
-  onTestFinished(server.close);
-  const phone = await addPhone();
-  return {
-    server,
-    coach,
-    team,
-    athlete,
-    phone,
-    addPhone,
-    save: (score: number, on = phone) => on.app.save(answers(score)),
-    drained: (on = phone) => expect.poll(() => on.app.outbox().pending).toEqual([]),
-    totals: async () => {
-      const { days } = await coach.ok(
-        "GET",
-        `/athletes/${athlete.id}/metrics?from=2026-03-01&to=2026-05-01`,
-      );
-      return Object.fromEntries(
-        days.filter(({ entry }) => entry).map((day) => [day.date, day.wellnessTotal]),
-      );
-    },
-  };
-};
+import { MONDAY, TUESDAY, setUp } from "./setUp";
+import { answers } from "./simulatedPhone";
 
 test("after a try and five retries a write is parked, not dropped, and later ones go past it", async () => {
   const { server, phone, save, totals } = await setUp();
@@ -183,6 +148,18 @@ test("a save whose form did not show a queued one leaves it in the queue, and bo
   expect(phone.app.outbox().setbacks.map(({ kind, ...rest }) => [kind, rest["answers"]])).toEqual([
     ["merged", { painAreas: ["head"], canTrain: "no", comment: "Dizzy" }],
   ]);
+});
+
+test("a waiting save's pain is shown beside a newer entry, so an edit cannot blank it unseen", async () => {
+  const { server, phone, addPhone, save, drained } = await setUp();
+  const other = await addPhone();
+  phone.fate = (call) => (call.startsWith("PUT") ? "5xx" : "pass");
+  await phone.app.save(HURT);
+  server.setClock(`${MONDAY}T07:05:00Z`);
+  await save(4, other);
+  await drained(other);
+  await phone.app.download();
+  expect(phone.app.records().entries).toMatchObject([{ total: 20, painAreas: ["head"] }]);
 });
 
 test("edits made offline take back what their forms showed, even a save whose reply was lost", async () => {

@@ -7,12 +7,14 @@ import type { Team } from "@athlete-monitor/domain/api/teams";
 import { NO_CONCERNS, type Answers } from "@athlete-monitor/domain/concerns";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import { createStore } from "jotai/vanilla";
+import { startSignIn } from "../../../server/src/access/signIns";
 import type { Person } from "../../../server/test/support/person";
 import type { TestServer } from "../../../server/test/support/testServer";
 import { createClient } from "../../src/api/client";
 import { writeTokens } from "../../src/api/tokens";
 import { createTransport } from "../../src/api/transport";
 import type { Vault } from "../../src/device/vault";
+import { DiskFailure } from "../../src/helpers/failures";
 import type { Disk } from "../../src/storage/disk";
 import { createNamedLocks } from "../../src/storage/namedLocks";
 import { createAthleteSync } from "../../src/sync/athleteSync";
@@ -30,14 +32,22 @@ export const FATES = [
 ] as const;
 export type Fate = (typeof FATES)[number];
 
+const SIGNED_OUT = /signed out|sign-in has ended/;
+
 const never = () => new Promise<never>(() => undefined);
 
 /** The app's real queue, client and clock over files and HTTP, on a network that can be told to fail. */
-export const createPhone = async (server: TestServer, team: Team, person: Person) => {
+export const createPhone = async (
+  server: TestServer,
+  team: Team,
+  person: Person,
+  clockError = 0,
+) => {
   const folder = mkdtempSync(join(tmpdir(), "athlete-phone-"));
   const owner = { serverUrl: server.url, userId: person.id };
   const fileOf = (key: string) => join(folder, Buffer.from(key).toString("base64url"));
   const writing = new Set<Promise<void>>();
+  const atServer = new Set<Promise<unknown>>();
 
   const files = {
     read: (key: string) =>
@@ -69,7 +79,9 @@ export const createPhone = async (server: TestServer, team: Team, person: Person
       return Response.json({ error: { code: "forbidden", message: "Blocked" } }, { status: 403 });
     }
     if (fate === "slow") await sleep(8);
-    const response = await fetch(url, request);
+    const reply = fetch(url, request);
+    atServer.add(reply);
+    const response = await reply.finally(() => atServer.delete(reply));
     if (fate === "newerServer") {
       const { status, headers } = response;
       return Response.json({ reshaped: await response.json() }, { status, headers });
@@ -86,11 +98,16 @@ export const createPhone = async (server: TestServer, team: Team, person: Person
       <Args extends unknown[], Result>(work: (...args: Args) => Promise<Result>) =>
       (...args: Args) =>
         isAlive ? work(...args).finally(() => (isAlive ? undefined : never())) : never();
+    const whileOpen = <Args extends unknown[], Result>(work: (...args: Args) => Promise<Result>) =>
+      whileAlive(async (...args: Args) => {
+        if (phone.isDiskClosed()) throw new DiskFailure("The connection is closed");
+        return work(...args);
+      });
     const disk: Disk = {
-      read: whileAlive(files.read),
-      write: whileAlive(files.write),
-      remove: whileAlive(files.remove),
-      keys: whileAlive(files.keys),
+      read: whileOpen(files.read),
+      write: whileOpen(files.write),
+      remove: whileOpen(files.remove),
+      keys: whileOpen(files.keys),
       exclusive: createNamedLocks(),
       watch: () => () => undefined,
     };
@@ -132,6 +149,7 @@ export const createPhone = async (server: TestServer, team: Team, person: Person
       cacheFolder: "cache/",
       now: clock.now,
       retryDelay: () => phone.retryDelayMs,
+      onDeleted: async () => undefined,
     });
     await Promise.all([clock.offset.load(), sync.load()]);
     return {
@@ -161,9 +179,25 @@ export const createPhone = async (server: TestServer, team: Team, person: Person
     calls: [] as string[],
     /** Whatever the app would have told the user outside the queue's own lists. */
     reports: [] as string[],
-    clockError: 0,
+    clockError,
     retryDelayMs: 1,
     isDiskFull: false,
+    /** Asked before each use of the disk. */
+    isDiskClosed: () => false,
+    /** Resolves once the server has answered all that has reached it. */
+    leavesServerIdle: async () => {
+      while (atServer.size > 0) await Promise.allSettled(atServer);
+    },
+    /** As after a sign-in that the server ended: new tokens, no cache, and the queue as it was. */
+    signInAgain: async () => {
+      await phone.app?.kill();
+      const tokens = await server.context.transact((trx) => startSignIn(trx, person, server.now()));
+      await files.remove((await files.keys()).filter((key) => key.startsWith("cache/")));
+      phone.reports = phone.reports.filter((report) => !SIGNED_OUT.test(report));
+      phone.app = await launch();
+      await writeTokens(phone.app.vault, owner, tokens);
+    },
+    isSignedOut: () => phone.reports.some((report) => SIGNED_OUT.test(report)),
     count: (start: string) => phone.calls.filter((call) => call.startsWith(start)).length,
     setNetwork: (fate: Fate, script: Fate[] = []) =>
       Object.assign(phone, { fate: () => fate, script }),
@@ -173,17 +207,17 @@ export const createPhone = async (server: TestServer, team: Team, person: Person
     },
     close: async () => {
       await phone.app.kill();
+      await phone.leavesServerIdle();
       rmSync(folder, { recursive: true, force: true });
     },
   };
 
-  phone.app = await launch();
-  const credentials = { email: person.email, password: person.password };
-  const signIn = await server.inject("POST", "/auth/login", { body: credentials });
-  await writeTokens(phone.app.vault, owner, signIn.body);
+  await phone.signInAgain();
   await phone.app.askWhoIAm();
   return phone;
 };
+
+export type SimulatedPhone = Awaited<ReturnType<typeof createPhone>>;
 
 export const answers = (score: number, comment: string | null = null) => ({
   sleep: score,

@@ -9,6 +9,7 @@ import { AnswerList } from "../answers/answerList";
 import { Banner } from "../banner/banner";
 import { OverruledNotices } from "../rating/overruledNotices";
 import { Text } from "../text/text";
+import { RestoreNotices } from "./restoreNotices";
 
 interface RatingProps {
   rating: RatingPayload;
@@ -49,7 +50,7 @@ const SetbackBanner = ({ setback }: SetbackBannerProps) => {
 
   const { kind, date } = setback;
   const answers = "answers" in setback ? setback.answers : undefined;
-  const rating = kind === "superseded" ? setback.rating : undefined;
+  const rating = "rating" in setback ? setback.rating : undefined;
   const listed = answers ? <AnswerList answers={answers} /> : rating && <Rating rating={rating} />;
   const detail = t(`setbacks.${kind}Detail`);
   return (
@@ -67,6 +68,7 @@ const SetbackBanner = ({ setback }: SetbackBannerProps) => {
 /** Every save that did not become the server's copy, with the reason, until it is dismissed. */
 export const SetbackList = () => (
   <>
+    <RestoreNotices />
     {useAtomValue(useSignedIn().sync.outboxAtom).setbacks.map((setback) => (
       <SetbackBanner key={setback.id} setback={setback} />
     ))}

@@ -3,15 +3,16 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { signOutWithQueue, type QueueChoice } from "../../state/signOutWithQueue";
 import { useSignedIn } from "../../state/useSignedIn";
+import type { Unsent } from "../../state/workspace";
 import { ErrorBanner } from "../banner/errorBanner";
 import { Button } from "../button/button";
 import { Dialog } from "../dialog/dialog";
 
-/** Tries to send what waits, and asks about whatever is left. */
+/** Tries to send what waits, and asks about whatever is left, a half-filled form too. */
 export const SignOutButton = () => {
   const { t } = useTranslation();
   const signedIn = useSignedIn();
-  const [unsent, setUnsent] = useState(0);
+  const [unsent, setUnsent] = useState<Unsent | null>(null);
 
   const leave = useMutation({
     mutationFn: (choice: QueueChoice) => signOutWithQueue(signedIn, choice),
@@ -21,6 +22,10 @@ export const SignOutButton = () => {
     isBusy: leave.isPending && leave.variables === choice,
     onPress: () => leave.mutate(choice),
   });
+  const messageOf = ({ saves, hasForm }: Unsent) => {
+    if (saves === 0) return t("signOut.formMessage");
+    return hasForm ? `${t("signOut.message")} ${t("signOut.formToo")}` : t("signOut.message");
+  };
 
   return (
     <>
@@ -30,13 +35,15 @@ export const SignOutButton = () => {
         label={t("signOut.action")}
         {...choose("ask")}
       />
-      {unsent === 0 ? (
+      {!unsent ? (
         <ErrorBanner error={leave.error} />
       ) : (
         <Dialog
-          title={t("signOut.title", { count: unsent })}
-          message={t("signOut.message")}
-          onClose={() => setUnsent(0)}
+          title={
+            unsent.saves > 0 ? t("signOut.title", { count: unsent.saves }) : t("signOut.formTitle")
+          }
+          message={messageOf(unsent)}
+          onClose={() => setUnsent(null)}
         >
           <ErrorBanner error={leave.error} />
           <Button label={t("signOut.keep")} {...choose("keep")} />

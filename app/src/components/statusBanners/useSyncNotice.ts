@@ -7,6 +7,7 @@ import { isReachableAtom, loginPageAtom, needsUpdateAtom } from "../../state/con
 import { staleReasonAtom } from "../../state/recovery";
 import type { SignedIn } from "../../state/signedIn";
 import type { IconName } from "../icon/icon";
+import { useSavedOfflineTitle } from "./useSavedOfflineTitle";
 
 /** A save that arrives sooner than this never shows the banner. */
 const QUICK_SAVE_MS = 1_500;
@@ -65,6 +66,7 @@ export const useSyncNotice = ({ sync, me }: SignedIn): Notice | null => {
   const { isDownloaded } = useAtomValue(sync.recordsAtom);
   const obstacle = useObstacle();
   const { count, isWaiting, failure } = useQueue(sync, isReachable);
+  const savedOffline = useSavedOfflineTitle({ sync, me });
   const lacksRecords = useIsOverdue(!isAthlete || isDownloaded, !!obstacle, QUICK_DOWNLOAD_MS);
 
   if (needsUpdate && isReachable) {
@@ -77,7 +79,7 @@ export const useSyncNotice = ({ sync, me }: SignedIn): Notice | null => {
   }
   if (isWaiting) {
     const detail = t("sync.waiting", { count });
-    return { icon: "cloud-offline-outline", title: t("sync.savedOffline"), detail };
+    return { icon: "cloud-offline-outline", title: savedOffline, detail };
   }
   if (lacksRecords) {
     const why = obstacle ? `${obstacle.title}. ` : "";

@@ -10,12 +10,13 @@ import { Page } from "../../components/page/page";
 import { Text } from "../../components/text/text";
 import { TopTabs } from "../../components/topTabs/topTabs";
 import { servedFrom } from "../../device/host";
-import { hasExpiredAtom } from "../../state/signedIn";
+import { hasExpiredAtom, hasKeptUnsentAtom } from "../../state/signedIn";
 import { useSignInForm } from "./useSignInForm";
 
 const SignInPage = () => {
   const { t } = useTranslation();
   const hasExpired = useAtomValue(hasExpiredAtom);
+  const hasKeptUnsent = useAtomValue(hasKeptUnsentAtom);
   const { form, mode, setMode, isLinkSent } = useSignInForm();
   const { control, setFocus, submit } = form;
   const isNew = mode === "signUp";
@@ -50,7 +51,7 @@ const SignInPage = () => {
         <Banner
           icon="lock-closed-outline"
           title={t("signIn.expired")}
-          detail={t("signIn.expiredDetail")}
+          detail={hasKeptUnsent ? t("signIn.expiredDetail") : undefined}
         />
       ) : (
         <Text kind="quiet">{t("signIn.pitch")}</Text>

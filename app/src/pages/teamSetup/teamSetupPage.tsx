@@ -7,6 +7,7 @@ import { FormField } from "../../components/form/formField";
 import { Page } from "../../components/page/page";
 import { TopTabs } from "../../components/topTabs/topTabs";
 import type { ScreenProps } from "../../helpers/routes";
+import { FormerTeamBanner } from "./components/formerTeamBanner";
 import { TeamFields } from "./components/teamFields";
 import { useJoinForm, useTeamForm } from "./useTeamForms";
 
@@ -35,6 +36,7 @@ const TeamSetupPage = ({ navigation }: ScreenProps<"TeamSetup">) => {
         </>
       }
     >
+      <FormerTeamBanner />
       <SetbackList />
       <TopTabs
         tabs={TABS.map((value) => ({ value, label: t(`teamSetup.${value}`) }))}

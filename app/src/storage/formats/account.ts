@@ -22,17 +22,26 @@ const meSchema = z.object({
   role: z.enum(["owner", "staff", "athlete"]).nullable(),
   canResetPassword: z.boolean(),
   dataDeletedAt: z.string().nullable(),
+  teamErasedAt: z.string().nullable(),
 } satisfies FieldsOf<Me>);
 
-const accountSchema = z.object({ serverUrl: z.string(), me: meSchema }).nullable();
+const accountSchema = z.object({
+  serverUrl: z.string(),
+  me: meSchema,
+  /** The team that the user was in until they found themselves with none. */
+  formerTeam: z.object({ name: z.string(), wasOwner: z.boolean() }).optional(),
+});
+export type Account = z.infer<typeof accountSchema>;
 
-export const accountFormat: Format<z.infer<typeof accountSchema>> = {
+const meFromVersion1 = z
+  .looseObject({})
+  .transform((me) => ({ ...me, dataDeletedAt: null, teamErasedAt: null }));
+
+export const accountFormat: Format<Account | null> = {
   version: 2,
   migrations: {
-    1: z
-      .looseObject({ me: z.looseObject({}).transform((me) => ({ ...me, dataDeletedAt: null })) })
-      .nullable(),
+    1: z.looseObject({ me: meFromVersion1 }).nullable(),
   },
-  schema: accountSchema,
+  schema: accountSchema.nullable(),
   isRefetchable: false,
 };

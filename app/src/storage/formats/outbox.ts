@@ -10,6 +10,8 @@ const common = {
   /** When the athlete saved, on the server's clock. */
   updatedAt: z.string(),
   attempts: z.number(),
+  /** The server took it once, and has since lost it. */
+  isResend: z.boolean().optional(),
 };
 
 const ratingSchema = z.union([
@@ -48,6 +50,8 @@ const setbackSchema = z.discriminatedUnion("kind", [
   z.object({ ...notice, kind: z.literal("dropped") }),
   // A rating of a session that has since moved to a later day.
   z.object({ ...notice, kind: z.literal("postponed") }),
+  // A rating that the server lost together with its session.
+  z.object({ ...notice, kind: z.literal("lost"), rating: ratingSchema }),
   // With what was not kept, which version 1 did not record.
   z.object({
     ...notice,
@@ -60,9 +64,18 @@ const setbackSchema = z.discriminatedUnion("kind", [
 ]);
 export type Setback = z.infer<typeof setbackSchema>;
 
+const deliveredSchema = z.object({ write: pendingWriteSchema, at: z.string() });
+export type Delivered = z.infer<typeof deliveredSchema>;
+
 const outboxSchema = z.object({
   pending: z.array(pendingWriteSchema),
   setbacks: z.array(setbackSchema),
+  /** What the server has taken, kept in case it is restored from a backup. */
+  delivered: z.array(deliveredSchema).default([]),
+  /** The days whose saves were put back after a restore, until the athlete has read that. */
+  putBack: z.array(z.string()).default([]),
+  /** The user's last deletion request, which a restored server may have forgotten. */
+  dataDeletedAt: z.string().nullable().default(null),
 });
 export type Outbox = z.infer<typeof outboxSchema>;
 
@@ -92,10 +105,16 @@ export const outboxFormat: Format<Outbox> = {
   salvage: z.object({
     pending: readableItems(pendingWriteSchema),
     setbacks: readableItems(setbackSchema),
+    delivered: readableItems(deliveredSchema),
+    putBack: readableItems(z.string()),
+    dataDeletedAt: z.string().nullable().catch(null),
   }),
   rejoin: (current, setAside) => ({
     pending: eachOnce([...setAside.pending, ...current.pending]),
     setbacks: eachOnce([...setAside.setbacks, ...current.setbacks]),
+    delivered: [...setAside.delivered, ...current.delivered],
+    putBack: [...new Set([...setAside.putBack, ...current.putBack])],
+    dataDeletedAt: current.dataDeletedAt ?? setAside.dataDeletedAt,
   }),
   isRefetchable: false,
 };

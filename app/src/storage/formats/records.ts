@@ -10,6 +10,7 @@ const entrySchema = z.object({
   painArea: z.string().nullable(),
   total: z.number(),
   updatedAt: z.string(),
+  mergedFrom: z.array(z.string()).optional(),
   syncedLate: z.boolean(),
   seen: z.boolean(),
 } satisfies FieldsOf<Entry>);

@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { AnswerList } from "../../../components/answers/answerList";
 import { Banner } from "../../../components/banner/banner";
 import { draftOf, fieldsOf, isEditOf, saidIn } from "../../../state/draft";
+import { hasUnsentAnswers, withChangesOf } from "../../../state/unsentAnswers";
 import { useSignedIn } from "../../../state/useSignedIn";
 import { answersNotIn } from "../../../sync/answersNotIn";
-import { hasUnsentAnswers, withChangesOf } from "../unsentAnswers";
 
 interface GaveWayBannerProps {
   entry: Entry;

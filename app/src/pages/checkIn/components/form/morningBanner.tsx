@@ -1,11 +1,14 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { DueBanner } from "../../../../components/athletePrompts/reminderBanners";
 import { Banner } from "../../../../components/banner/banner";
+import { Button } from "../../../../components/button/button";
+import { Dialog } from "../../../../components/dialog/dialog";
 import { useFormats } from "../../../../locales/useFormats";
+import { hasUnsentAnswers } from "../../../../state/unsentAnswers";
 import { useRecords } from "../../../../state/useRecords";
 import { useToday } from "../../../../state/useToday";
 import type { Draft } from "../../../../storage/formats/draft";
-import { hasUnsentAnswers } from "../../unsentAnswers";
 import { useDraft, useDraftEditor } from "../../useDraft";
 
 const leftOverOf = (draft: Draft) => draft.leftOver;
@@ -17,21 +20,37 @@ export const MorningBanner = () => {
   const today = useToday();
   const { entries } = useRecords();
   const leftOver = useDraft(leftOverOf);
-  const { change } = useDraftEditor();
+  const { latest, change } = useDraftEditor();
+  const [isAsking, setIsAsking] = useState(false);
   const itsEntry = entries.find(({ date }) => date === leftOver?.date);
   if (!leftOver || !hasUnsentAnswers(leftOver, itsEntry)) return <DueBanner />;
-  const carryOver = () =>
+  const day = formats.day(leftOver.date);
+  const carryOver = () => {
+    setIsAsking(false);
     // What it said of an earlier pain, and the entry that it showed, belonged to its own day.
     change({ ...leftOver, date: today, earlierPain: {}, openedOn: "blank", leftOver: undefined });
+  };
+  const offer = () => (hasUnsentAnswers(latest(), undefined) ? setIsAsking(true) : carryOver());
   return (
-    <Banner
-      icon="time-outline"
-      title={t("checkIn.leftOver", { day: formats.day(leftOver.date) })}
-      detail={leftOver.date === today ? undefined : t("checkIn.leftOverDetail")}
-      actions={[
-        { label: t("checkIn.discard"), onPress: () => change({ leftOver: undefined }) },
-        { label: t("checkIn.useToday"), onPress: carryOver },
-      ]}
-    />
+    <>
+      <Banner
+        icon="time-outline"
+        title={t("checkIn.leftOver", { day })}
+        detail={leftOver.date === today ? undefined : t("checkIn.leftOverDetail")}
+        actions={[
+          { label: t("checkIn.discard"), onPress: () => change({ leftOver: undefined }) },
+          { label: t("checkIn.useToday"), onPress: offer },
+        ]}
+      />
+      {isAsking && (
+        <Dialog
+          title={t("checkIn.replaceTitle")}
+          message={t("checkIn.replaceMessage", { day })}
+          onClose={() => setIsAsking(false)}
+        >
+          <Button label={t("checkIn.replace")} onPress={carryOver} />
+        </Dialog>
+      )}
+    </>
   );
 };

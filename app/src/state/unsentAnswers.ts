@@ -1,7 +1,8 @@
+import type { Entry } from "@athlete-monitor/domain/api/wellness";
 import type { Answers } from "@athlete-monitor/domain/concerns";
 import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
-import { BLANK_FIELDS, fieldsOf, readSleepHours, saidIn } from "../../state/draft";
-import type { Draft, Fields } from "../../storage/formats/draft";
+import { BLANK_FIELDS, fieldsOf, readSleepHours, saidIn } from "./draft";
+import type { Draft, Fields } from "../storage/formats/draft";
 
 /** Both texts, unless one already holds the other. */
 export const joinWords = (first: string, second: string): string => {
@@ -58,3 +59,10 @@ export const hasUnsentAnswers = (draft: Draft, entry: Answers | undefined): bool
   const saved = entry ? fieldsOf(entry) : BLANK_FIELDS;
   return !saysTheSame(entry ? withChangesOf(draft, saved) : draft, saved);
 };
+
+/** Whether the stored form, or the one on offer beside it, holds anything unsent. */
+export const isWorthKeeping = (stored: Draft | null, entries: Entry[]): boolean =>
+  [stored, stored?.leftOver].some((form) => {
+    const entry = entries.find(({ date }) => date === form?.date);
+    return form && hasUnsentAnswers(form, entry);
+  });

@@ -1,0 +1,23 @@
+import { dateIn } from "@athlete-monitor/domain/teamDay";
+import { useAtomValue } from "jotai";
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { useFormats } from "../../locales/useFormats";
+import type { SignedIn } from "../../state/signedIn";
+import { clockAtom } from "../../state/useToday";
+
+/** Alone, "Saved offline" reads as today's check-in. When that is not what waits, it names what does. */
+export const useSavedOfflineTitle = ({ sync, me }: Pick<SignedIn, "sync" | "me">): string => {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const { pending } = useAtomValue(sync.outboxAtom);
+  const zone = me.team?.timezone;
+  const today = useAtomValue(useMemo(() => clockAtom((now) => zone && dateIn(zone, now)), [zone]));
+  const last = pending.at(-1);
+  if (!last || pending.some(({ table, date }) => table === "wellness" && date === today)) {
+    return t("sync.savedOffline");
+  }
+  const save = t(`sync.saves.${last.table}`, { day: formats.day(last.date) });
+  const others = pending.length - 1;
+  return t(others > 0 ? "sync.savedOfflineAndMore" : "sync.savedOfflineOne", { save, others });
+};

@@ -1,0 +1,18 @@
+import { useAtomValue } from "jotai";
+import { useTranslation } from "react-i18next";
+import { Banner } from "../../../components/banner/banner";
+import { formerTeamAtom } from "../../../state/signedIn";
+
+/** Says why a member is here again. The server tells a removal from a deleted team to nobody. */
+export const FormerTeamBanner = () => {
+  const { t } = useTranslation();
+  const team = useAtomValue(formerTeamAtom);
+  if (!team) return null;
+  return (
+    <Banner
+      icon="information-circle-outline"
+      title={t(team.wasOwner ? "teamSetup.gone" : "teamSetup.left", { team: team.name })}
+      detail={team.wasOwner ? undefined : t("teamSetup.leftDetail")}
+    />
+  );
+};
