@@ -1,0 +1,51 @@
+import { DAY_MS } from "@athlete-monitor/domain/calendar";
+import fc from "fast-check";
+import { FATES } from "../simulatedPhone";
+
+const onPhone = (kind: string, fields = {}) =>
+  fc.record({ kind: fc.constant(kind), phone: fc.nat(1), ...fields });
+const fate = fc.constantFrom(...FATES);
+const pass = (weight: number, span: string) => ({ weight, arbitrary: fc.constant({ kind: span }) });
+
+const checkIn = {
+  score: fc.integer({ min: 1, max: 5 }),
+  /** What the athlete adds to what the form shows, or to nothing once they have cleared it. */
+  adds: fc.subarray(["area", "words", "ill", "talk", "comment"] as const, { maxLength: 2 }),
+  clears: fc.constantFrom(false, false, true),
+};
+
+const action = fc.oneof(
+  { weight: 24, arbitrary: onPhone("checkIn", checkIn) },
+  // One tab saves while another's form is open. That phone's next check-in comes from that form.
+  { weight: 6, arbitrary: onPhone("twoTabs") },
+  { weight: 10, arbitrary: onPhone("mark") },
+  { weight: 8, arbitrary: onPhone("rate", { rpe: fc.nat(10) }) },
+  { weight: 16, arbitrary: onPhone("network", { fate, script: fc.array(fate, { maxLength: 6 }) }) },
+  { weight: 8, arbitrary: onPhone("restart") },
+  { weight: 8, arbitrary: onPhone("wake") },
+  // Storage closes after some more uses, fails that many, and then works again.
+  {
+    weight: 6,
+    arbitrary: onPhone("closeDisk", { after: fc.nat(12), fails: fc.integer({ min: 1, max: 12 }) }),
+  },
+  {
+    weight: 8,
+    arbitrary: onPhone("restore", { forgetsDeletions: fc.constantFrom(false, false, true) }),
+  },
+  { weight: 4, arbitrary: onPhone("delete", { isOnPhone: fc.boolean() }) },
+  pass(5, "backUp"),
+  pass(2, "logSession"),
+  pass(10, "moment"),
+  pass(6, "tokensExpire"),
+  pass(4, "toLastMinute"),
+  pass(6, "midnight"),
+  pass(1, "month"),
+);
+const clockError = fc.constantFrom(0, 0, -DAY_MS, 4 * 60_000, 3 * 365 * DAY_MS);
+
+/** What one run does. */
+export const plan = fc.record({
+  steps: fc.array(action, { minLength: 5, maxLength: 30, size: "max" }),
+  clockErrors: fc.tuple(clockError, clockError),
+  daysLater: fc.nat(3),
+});
