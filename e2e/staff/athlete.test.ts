@@ -5,6 +5,7 @@ import { LEASE_MS } from "../../server/src/insights/leases";
 import { createInsight } from "../../server/src/insights/store";
 import { hangs, startModelServer, writes } from "../../server/test/support/modelServer";
 import { answers, cardOf, logLoad, markCard } from "../../server/test/support/records";
+import { WAIT_LIMIT_MS } from "../../server/test/support/waitLimit";
 import { accessFaults } from "../support/axe";
 import { SMALL_PHONE, type Phone } from "../support/phone";
 import { useClub } from "../support/useClub";
@@ -70,13 +71,15 @@ test("an insight whose server died shows as failed, with no event and no tap", a
   const club = await openClub();
   const { context, now, setClock } = club.server;
   const { team } = await club.coach.ok("GET", "/me");
+  // Ahead of the clock, so that its lease outlasts a slow launch.
+  const askedAt = now() + 5 * WAIT_LIMIT_MS;
   await context.transact((trx) =>
-    createInsight(trx, { team, language: "en", source: "model" }, now),
+    createInsight(trx, { team, language: "en", source: "model" }, () => askedAt),
   );
   const phone = await club.openPhone({ as: club.coach });
   await phone.tab("Insights").click();
   await phone.sees("Being written");
-  setClock(new Date(now() + LEASE_MS).toISOString());
+  setClock(new Date(askedAt + LEASE_MS).toISOString());
   await phone.sees("Insight unavailable, try again later");
 });
 

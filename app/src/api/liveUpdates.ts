@@ -29,7 +29,7 @@ interface LiveOptions {
  */
 export const followLiveUpdates = (options: LiveOptions) => {
   const place = createStreamPlace();
-  let source: EventSource<"changed" | "team" | "heartbeat"> | undefined;
+  let source: EventSource<"changed" | "team" | "erased" | "heartbeat"> | undefined;
   let attempt = 0;
   let triedAt = 0;
   let heardAt: number | null = null;
@@ -78,6 +78,8 @@ export const followLiveUpdates = (options: LiveOptions) => {
       hear();
       options.onTeamChanged();
     });
+    // Asking who the user is tells which copies must go.
+    source.addEventListener("erased", options.onOutOfTouch);
     source.addEventListener("heartbeat", () => hear());
     source.addEventListener("error", drop);
   };

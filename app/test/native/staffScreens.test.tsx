@@ -35,6 +35,8 @@ const me: Me = {
   },
   role: "owner",
   canResetPassword: false,
+  dataDeletedAt: null,
+  teamErasedAt: null,
 };
 const lowWellness: FlagChip = {
   ...NO_PARTICULARS,

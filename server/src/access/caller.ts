@@ -15,6 +15,7 @@ export interface TeamCaller {
   formerZone: string | null;
   catchUpDueAt: number;
   dataDeletedAt: number | null;
+  teamErasedAt: number | null;
 }
 
 export interface Caller {
@@ -41,6 +42,7 @@ const selectCaller = prepared((db, { accessHash, now }: { accessHash: string; no
     .leftJoin("teams", "teams.id", "memberships.teamId")
     .select(["signInId", "canResetPassword", "users.id", "email", "displayName", "passwordHash"])
     .select(["role", "teamId", ...TEAM_COLUMNS, "formerZone", "catchUpDueAt", "dataDeletedAt"])
+    .select("erasedAt")
     .where("accessHash", "=", accessHash)
     .where("accessExpiresAt", ">", now),
 );
@@ -58,7 +60,15 @@ export const findCaller = async (db: Db, token: string, now: number): Promise<Ca
     canResetPassword: row.canResetPassword === 1 || row.passwordHash === null,
     member:
       team && role && catchUpDueAt !== null
-        ? { userId: id, role, team, formerZone, catchUpDueAt, dataDeletedAt }
+        ? {
+            userId: id,
+            role,
+            team,
+            formerZone,
+            catchUpDueAt,
+            dataDeletedAt,
+            teamErasedAt: row.erasedAt,
+          }
         : null,
   };
 };

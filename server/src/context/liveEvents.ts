@@ -7,15 +7,18 @@ export type LiveEvent =
   | { kind: "changed"; teamId: string; athleteId?: string }
   /** The team itself changed. All its members hear of it. */
   | { kind: "team"; teamId: string }
+  /** A member's records were deleted, so the copies that the team's staff hold must go too. */
+  | { kind: "erased"; teamId: string }
   /** A user's sign-ins or membership changed, so their streams check whether they may go on. */
   | { kind: "access"; userId: string };
 
-type Topic = `${"staff" | "athlete" | "team" | "access"} ${string}`;
+type Topic = `${"staff" | "athlete" | "team" | "erased" | "access"} ${string}`;
 
 /** A topic, and after a slash the athlete whom the event is about. */
 const messagesOf = (event: LiveEvent): string[] => {
   if (event.kind === "access") return [`access ${event.userId}`];
   if (event.kind === "team") return [`team ${event.teamId}`, `staff ${event.teamId}`];
+  if (event.kind === "erased") return [`erased ${event.teamId}`];
   const { teamId, athleteId } = event;
   return athleteId
     ? [`staff ${teamId}/${athleteId}`, `athlete ${teamId} ${athleteId}`]

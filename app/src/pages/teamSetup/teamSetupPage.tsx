@@ -8,6 +8,7 @@ import { Page } from "../../components/page/page";
 import { TeamFields } from "../../components/teamFields/teamFields";
 import { TopTabs } from "../../components/topTabs/topTabs";
 import type { ScreenProps } from "../../helpers/routes";
+import { FormerTeamBanner } from "./components/formerTeamBanner";
 import { useJoinForm, useTeamForm } from "./useTeamForms";
 
 const TABS = ["join", "create"] as const;
@@ -35,6 +36,7 @@ const TeamSetupPage = ({ navigation }: ScreenProps<"TeamSetup">) => {
         </>
       }
     >
+      <FormerTeamBanner />
       <SetbackList />
       <TopTabs
         tabs={TABS.map((value) => ({ value, label: t(`teamSetup.${value}`) }))}

@@ -24,6 +24,7 @@ const entrySchema = z.object({
   painArea: z.string().nullable(),
   total: z.number(),
   updatedAt: z.string(),
+  mergedFrom: z.array(z.string()).optional(),
   syncedLate: z.boolean(),
   seen: z.boolean(),
   reply: replySchema.nullable(),
