@@ -1,9 +1,12 @@
+import type { Locator } from "playwright-core";
 import { expect, test } from "vitest";
+import { planSession } from "../../server/test/support/records";
 import { checkbox, dialogButton, openSetting } from "../staff/screens";
 import { checkIn, sliderScores } from "../support/checkIn";
 import type { Phone } from "../support/phone";
 import { centreOf, thumbOn, type Point } from "../support/thumb";
 import { useClub } from "../support/useClub";
+import { MONDAY } from "../support/world";
 
 const openClub = useClub();
 
@@ -16,6 +19,18 @@ const tapQuickly = async (phone: Phone, [first, ...rest]: Point[]) => {
   const thumb = await thumbOn(phone);
   await thumb.tap(first!);
   for (const point of rest) await thumb.tapAgain(point, 100);
+};
+
+/** Whether a layout puts a control under the thumb is chance, which these tests do not leave it to. */
+const bringUnder = async (thumb: Point, control: Locator) => {
+  const { x, y, width, height } = (await control.boundingBox())!;
+  await control.evaluate(
+    (element, by) => {
+      const moved = element.closest<HTMLElement>("[role=slider], button")!;
+      moved.style.cssText += `z-index: 1; translate: ${by}`;
+    },
+    `${thumb.x - x - width / 2}px ${thumb.y - y - height / 2}px`,
+  );
 };
 
 test("a quick athlete loses no tap, on a stepper or a slider either", async () => {
@@ -51,20 +66,38 @@ test("a slider that takes Edit's place ignores the second tap, and takes a later
   const thumb = await thumbOn(phone);
   const edit = await centreOf(phone.button("Edit"));
   await thumb.tap(edit);
-  const { x, y, height } = (await phone.page.getByTestId("mood-track").boundingBox())!;
-  // Wherever the layout has put Edit, the slider is brought under it.
-  await phone.page.getByTestId("mood-track").evaluate(
-    (track, by) => {
-      track.closest<HTMLElement>("[role=slider]")!.style.cssText += `z-index: 1; translate: ${by}`;
-    },
-    `${edit.x - x - 200}px ${edit.y - y - height / 2}px`,
-  );
+  await bringUnder(edit, phone.page.getByTestId("mood-track"));
 
   await thumb.tapAgain(edit, 300);
   expect(await sliderScores(phone)).toEqual([1, 1, 1, 1, 1]);
   await thumb.tapAgain(edit, 450);
   await expect.poll(async () => (await sliderScores(phone))[4]).toBeGreaterThan(1);
 });
+
+test.for([
+  { path: "sessions/:id", asks: "Delete session", confirms: "Delete session" },
+  { path: "settings", asks: "Request deletion of my data", confirms: "Delete my data" },
+])(
+  "the second tap does not confirm $confirms, and a later one does",
+  async ({ path, asks, confirms }) => {
+    const club = await openClub({ athletes: 3 });
+    const { id } = await planSession(club.coach, MONDAY, club.athletes);
+    const phone = await club.openPhone({ as: club.coach });
+    await phone.page.goto(`${phone.network.url}/app/${path.replace(":id", id)}`);
+    const thumb = await thumbOn(phone);
+    const place = await centreOf(phone.button(asks));
+    await thumb.tap(place);
+    const confirm = dialogButton(phone, confirms);
+    await bringUnder(place, confirm);
+    await confirm.evaluate((button) => button.addEventListener("click", () => window.presses++));
+    await phone.page.evaluate("window.presses = 0");
+
+    await thumb.tapAgain(place, 150);
+    await thumb.tapAgain(place, 450);
+    await confirm.waitFor({ state: "detached" });
+    expect(await phone.page.evaluate("window.presses")).toBe(1);
+  },
+);
 
 test("a keyboard is never held up, and a double click still selects a word", async () => {
   const { phone } = await athletePhone();
