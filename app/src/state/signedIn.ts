@@ -31,6 +31,9 @@ export const hasExpiredAtom = atom(false);
 export const hasKeptUnsentAtom = atom(false);
 export const formerTeamAtom = atom((get) => get(account.atom)?.formerTeam);
 
+export const dismissFormerTeam = () =>
+  account.update((current) => current && { ...current, formerTeam: undefined });
+
 const isOwnerOf = (signedIn: SignedIn, other: { serverUrl: string; me: Me } | null) =>
   other?.serverUrl === signedIn.serverUrl && other.me.user.id === signedIn.me.user.id;
 

@@ -1,7 +1,8 @@
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { Banner } from "../../../components/banner/banner";
-import { formerTeamAtom } from "../../../state/signedIn";
+import { dismissFormerTeam, formerTeamAtom } from "../../../state/signedIn";
+import { inBackground } from "../../../state/store";
 
 /** Says why a member is here again. The server tells a removal from a deleted team to nobody. */
 export const FormerTeamBanner = () => {
@@ -13,6 +14,7 @@ export const FormerTeamBanner = () => {
       icon="information-circle-outline"
       title={t(team.wasOwner ? "teamSetup.gone" : "teamSetup.left", { team: team.name })}
       detail={team.wasOwner ? undefined : t("teamSetup.leftDetail")}
+      actions={[{ label: t("common.ok"), onPress: () => inBackground(dismissFormerTeam()) }]}
     />
   );
 };
