@@ -87,7 +87,11 @@ export const WAYS: Record<WriteName, Way | Way[] | string> = {
     prepare: async (club) => {
       const phone = await club.openPhone();
       await phone.tab("Create account").click();
-      await fill(phone, { "E-mail": "sam@example.test", Password: PASSWORD, "Your name": "Sam" });
+      await fill(phone, {
+        "E-mail": "newcomer@example.test",
+        Password: PASSWORD,
+        "Your name": "Newcomer",
+      });
       return { phone, button: phone.button("Create account"), success: phone.text("Join a team") };
     },
   },
@@ -135,8 +139,12 @@ export const WAYS: Record<WriteName, Way | Way[] | string> = {
     prepare: async (club) => {
       const phone = await club.openPhone({ as: club.athlete });
       await openSetting(phone, /^Athlete 01/);
-      await fill(phone, { Name: "Sam" });
-      return { phone, button: dialogButton(phone, "Save"), success: behindDialog(phone, /^Sam$/) };
+      await fill(phone, { Name: "Newcomer" });
+      return {
+        phone,
+        button: dialogButton(phone, "Save"),
+        success: behindDialog(phone, /^Newcomer$/),
+      };
     },
   },
   changePassword: {
@@ -156,6 +164,15 @@ export const WAYS: Record<WriteName, Way | Way[] | string> = {
       await phone.tab("Create a team").click();
       await fill(phone, { "Team name": "Seniors", Sport: "Rugby" });
       return { phone, button: phone.button("Create team"), success: phone.tab("Dashboard") };
+    },
+  },
+  changeTeam: {
+    needsMe: true,
+    prepare: async (club) => {
+      const phone = await club.openPhone({ as: club.coach });
+      await openSetting(phone, /Reminder and cut-off/);
+      await fill(phone, { Reminder: "07:15" });
+      return { phone, button: dialogButton(phone, "Save"), success: behindDialog(phone, "07:15") };
     },
   },
   createInvite: {
@@ -202,6 +219,21 @@ export const WAYS: Record<WriteName, Way | Way[] | string> = {
       await markCard(club.coach, club.athlete);
       const phone = await club.openPhone({ as: club.coach });
       return { phone, button: undoButton(phone), success: markButton(phone) };
+    },
+  },
+  setStatus: {
+    prepare: async (club) => {
+      const phone = await club.openPhone({ as: club.coach });
+      await phone.button("Status").click();
+      await dialogButton(phone, "Out").click();
+      const success = behindDialog(phone, /^Out$/);
+      return { phone, button: dialogButton(phone, "Save status"), success };
+    },
+  },
+  remind: {
+    prepare: async (club) => {
+      const phone = await club.openPhone({ as: club.coach });
+      return { phone, button: phone.button("Remind"), success: phone.text("no notifications") };
     },
   },
   acknowledgeFlag: "No screen makes it: the app marks whole cards",

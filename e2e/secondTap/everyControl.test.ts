@@ -77,7 +77,7 @@ const setStage = async (who: string, viewport: PhoneOptions["viewport"]) => {
     typed: {
       "E-mail": athlete.email,
       Password: PASSWORD,
-      "Your name": "Sam",
+      "Your name": "Newcomer",
       "Current password": PASSWORD,
       "New password": "another long password",
       "Invite code": code,
