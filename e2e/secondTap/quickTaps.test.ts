@@ -61,7 +61,7 @@ test("a quick athlete loses no tap, on a stepper or a slider either", async () =
 
 test("a slider that takes Edit's place ignores the second tap, and takes a later one", async () => {
   const { phone } = await athletePhone();
-  await checkIn(phone, [1, 1, 1, 1, 1]);
+  await checkIn(phone, [2, 2, 2, 2, 2]);
   await phone.sees("Sent to staff");
   const thumb = await thumbOn(phone);
   const edit = await centreOf(phone.button("Edit"));
@@ -69,9 +69,9 @@ test("a slider that takes Edit's place ignores the second tap, and takes a later
   await bringUnder(edit, phone.page.getByTestId("mood-track"));
 
   await thumb.tapAgain(edit, 300);
-  expect(await sliderScores(phone)).toEqual([1, 1, 1, 1, 1]);
+  expect(await sliderScores(phone)).toEqual([2, 2, 2, 2, 2]);
   await thumb.tapAgain(edit, 450);
-  await expect.poll(async () => (await sliderScores(phone))[4]).toBeGreaterThan(1);
+  await expect.poll(async () => (await sliderScores(phone))[4]).toBeGreaterThan(2);
 });
 
 test.for([

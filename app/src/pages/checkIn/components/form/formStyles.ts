@@ -3,12 +3,12 @@ import { SIZES } from "../../../../themes/theme";
 import { themedStyles } from "../../../../themes/useTheme";
 
 export const useFormStyles = themedStyles((theme) => ({
-  sliderCard: { paddingHorizontal: 2, paddingVertical: 4, gap: 0 },
+  sliderCard: { paddingHorizontal: 2, paddingVertical: 3, gap: 0 },
   // The border is always there, so that pointing to a question moves nothing.
   question: {
     gap: 6,
     paddingHorizontal: 14,
-    paddingVertical: 6,
+    paddingVertical: 4,
     borderWidth: 2,
     borderColor: theme.card,
   },
@@ -25,6 +25,8 @@ export const useFormStyles = themedStyles((theme) => ({
     borderRadius: SIZES.radius,
     backgroundColor: theme.raised,
   },
+  // Closer than cards stand, so that the whole form fits above a banner.
+  noticeLine: { marginVertical: -4 },
   notice: {
     flex: 1,
     flexDirection: "row",

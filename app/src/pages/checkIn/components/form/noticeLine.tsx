@@ -52,7 +52,7 @@ export const NoticeLine = () => {
   };
 
   return (
-    <View role="status" aria-live="polite" style={{ height }}>
+    <View role="status" aria-live="polite" style={[styles.noticeLine, { height }]}>
       {first ? (
         <Touchable onPress={() => setIsOpen(true)} style={[styles.notice, styles.raised]}>
           {!hasLargeText && <Icon name={first.icon} />}

@@ -10,8 +10,6 @@ export const TRACK_INSET = PADDING + THUMB / 2;
 
 export const useScoreSliderStyles = themedStyles((theme) => ({
   slider: {
-    marginVertical: 1,
-    paddingVertical: 1,
     borderRadius: SIZES.radius,
     borderWidth: 2,
     borderColor: "transparent",
