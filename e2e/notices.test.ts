@@ -44,7 +44,7 @@ test.for([SMALL_PHONE, LARGE_PHONE])(
 
     await phone.button("Discard").tap();
     await phone.losesSightOf("Unsent answers");
-    await phone.text("Only you and").evaluate((last) => last.scrollIntoView());
+    await phone.button("Comment").evaluate((last) => last.scrollIntoView());
     await phone.button("Rate").tap({ trial: true });
     const atTheEnd = (await places(phone)).filter((place) => !place.startsWith("Rate"));
     await club.coach.ok("DELETE", `/sessions/${session.id}`);

@@ -11,7 +11,7 @@ const latinDigit = (digit: string) => {
 };
 
 /** Any script's digits, and full-width or Arabic marks, as they are on a Latin keyboard. */
-export const inLatinDigits = (typed: string): string =>
+const inLatinDigits = (typed: string): string =>
   typed
     .normalize("NFKC")
     .replace(/\p{Cf}/gu, "")

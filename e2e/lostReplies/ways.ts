@@ -69,7 +69,7 @@ const chooseForMember = async (club: Club, choice: string) => {
 const reportPain = (club: Club) =>
   club.athlete.ok("PUT", `/wellness/${MONDAY}`, answers(20, { painAreas: ["head"] }));
 
-export const askForDeletion = async (club: Club, { closeAccount }: { closeAccount: boolean }) => {
+const askForDeletion = async (club: Club, { closeAccount }: { closeAccount: boolean }) => {
   const phone = await club.openPhone({ as: club.athlete });
   await openSetting(phone, "Request deletion of my data");
   if (closeAccount) await checkbox(phone, "Close my account too").click();

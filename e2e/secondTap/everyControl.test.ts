@@ -41,6 +41,8 @@ const WALKS = {
     ],
     among: [
       "Mark seen",
+      "Send reply",
+      "Save status",
       "Team summary",
       "Create code",
       "Save note",
@@ -84,6 +86,9 @@ const setStage = async (who: string, viewport: PhoneOptions["viewport"]) => {
       "Team name": club.team.name,
       Sport: "Football",
       "New note": "Rest",
+      "Start time (optional)": "17:30",
+      "Your reply": "See the physio",
+      "Whom to contact": "The welfare officer",
     },
   };
 };

@@ -43,5 +43,3 @@ export const thumbOn = async ({ page, context }: Phone) => {
     },
   };
 };
-
-export type Thumb = Awaited<ReturnType<typeof thumbOn>>;

@@ -6,4 +6,4 @@ export const shareText = async (message: string): Promise<"shared" | "copied" | 
 };
 
 /** A phone's share sheet has Copy, beside the chats that the text is bound for. */
-export const copyText = shareText;
+export const copyText: typeof shareText = (message) => shareText(message);

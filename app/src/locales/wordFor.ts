@@ -3,7 +3,7 @@ import { SESSION_TYPES, type SessionType } from "@athlete-monitor/domain/api/ses
 import type { TFunction } from "i18next";
 
 /** A newer server's value, for which this release has no words: "pool_recovery" is "Pool recovery". */
-export const spellOut = (value: string): string =>
+const spellOut = (value: string): string =>
   value.replace(/[_-]+/g, " ").replace(/^./, (first) => first.toUpperCase());
 
 /** A known value in the user's language, and any other spelled out. */
