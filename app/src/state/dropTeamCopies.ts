@@ -1,12 +1,15 @@
 import { changeLog } from "./changeLog";
+import { liveDashboardKey } from "./fetchDashboard";
 import { queryClient } from "./queryClient";
 import { inBackground } from "./store";
 import type { Workspace } from "./workspace";
 
 /** After a member's deletion: drops all that a staff device would otherwise show when offline. */
-export const dropTeamCopies = async ({ lastDashboard }: Workspace): Promise<void> => {
+export const dropTeamCopies = async ({ folder, lastDashboard }: Workspace): Promise<void> => {
   const since = Date.now();
   changeLog.note();
+  // The cards are in use on every screen, and would be written back to the disk.
+  inBackground(queryClient.resetQueries({ queryKey: liveDashboardKey(folder) }));
   await queryClient.resetQueries({ type: "inactive" });
   await lastDashboard.update(() => null);
   // The screen in front may hold typing, so it is emptied only if it cannot be fetched again.

@@ -15,6 +15,8 @@ export interface LiveDashboard {
   position: number;
 }
 
+export const liveDashboardKey = (folder: string) => [folder, "liveDashboard"];
+
 /** The earlier dashboard with these athletes' cards read again, or null where that will not do. */
 const withCardsOf = async (client: Client, { date, cards }: Dashboard, athleteIds: string[]) => {
   if (athleteIds.length === 0 || athleteIds.length > MOST_SINGLE_CARDS) return null;

@@ -1,7 +1,7 @@
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { useIsFocused } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
-import { fetchDashboard, type LiveDashboard } from "./fetchDashboard";
+import { fetchDashboard, liveDashboardKey, type LiveDashboard } from "./fetchDashboard";
 import { queryClient } from "./queryClient";
 import { useSignedIn } from "./useSignedIn";
 
@@ -9,7 +9,7 @@ import { useSignedIn } from "./useSignedIn";
 export const useLiveDashboard = (today: CalendarDate) => {
   const { client, folder } = useSignedIn();
   return useQuery({
-    queryKey: [folder, "liveDashboard", today],
+    queryKey: [...liveDashboardKey(folder), today],
     queryFn: ({ queryKey }): Promise<LiveDashboard> =>
       fetchDashboard(client, today, queryClient.getQueryData(queryKey)),
     // It would compare cards by their place in the list.

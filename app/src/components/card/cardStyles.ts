@@ -10,5 +10,5 @@ export const useCardStyles = themedStyles((theme) => ({
     alignItems: "baseline",
     columnGap: SIZES.gap,
   },
-  factValue: { flexShrink: 1 },
+  factPart: { flexShrink: 1 },
 }));

@@ -16,8 +16,10 @@ export const Fact = ({ label, value, tone }: FactProps) => {
   const riskStyles = useRiskStyles();
   return (
     <View accessible style={styles.factRow}>
-      <Text kind="quiet">{label}</Text>
-      <Text kind="value" style={[styles.factValue, tone && riskStyles[tone]]}>
+      <Text kind="quiet" style={styles.factPart}>
+        {label}
+      </Text>
+      <Text kind="value" style={[styles.factPart, tone && riskStyles[tone]]}>
         {value}
       </Text>
     </View>
