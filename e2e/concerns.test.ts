@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 import { cardOf } from "../server/test/support/records";
 import { answer, answersOf, checkIn, markCard, places } from "./support/checkIn";
 import { readDisk } from "./support/disk";
-import { SMALL_PHONE, type Phone, type PhoneOptions } from "./support/phone";
+import { type Phone, type PhoneOptions } from "./support/phone";
 import { useClub } from "./support/useClub";
 import { MONDAY } from "./support/world";
 
