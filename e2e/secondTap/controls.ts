@@ -29,8 +29,9 @@ const read = async (aimedId?: string): Promise<Sight> => {
   await new Promise((drawn) => requestAnimationFrame(() => setTimeout(drawn)));
   const CONTROLS = `button, a[href], input, textarea, [role=button], [role=tab], [role=radio],
     [role=checkbox], [role=switch], [role=link], [data-testid$=-track]`;
-  // A dropdown's options have no role, and can be hundreds.
-  const OPTIONS = "[aria-modal] [tabindex='0']:not(:has([tabindex='0'], button, input))";
+  // A dropdown's list has no name. Its options have no role, and can be hundreds.
+  const OPTIONS =
+    "[aria-modal]:not([aria-label]) [tabindex='0']:not(:has([tabindex='0'], button, input))";
   const dialog = [...document.querySelectorAll("[aria-modal=true]")].at(-1);
   const all = (selector: string) =>
     [...(dialog ?? document).querySelectorAll<HTMLInputElement>(selector)].filter(
