@@ -170,6 +170,7 @@ test("reminders follow a new time, a day off, a break and an absence as each arr
     me: { ...signedIn.me, team },
     metrics: { days: [], statuses: [away], since: "2026-03-09" },
     ownLoads: { loads: [] },
+    heldWrites: { writeIds: [], dataDeletedAt: null },
   };
   jest.spyOn(signedIn.client, "call").mockImplementation(async (name) => answers[name]);
 
