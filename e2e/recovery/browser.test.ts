@@ -79,10 +79,10 @@ test("a browser that blocks site data is told to allow it, not to free space", a
   });
   onTestFinished(async () => {
     await club.close();
-    rmSync(profile, { recursive: true });
+    rmSync(profile, { recursive: true, maxRetries: 10 });
   });
   const phone = await club.openPhone();
-  const advice = phone.page.getByText("Allow cookies and site data");
+  const advice = phone.page.getByText("Allow cookies and site data").first();
   await advice.waitFor();
 
   await phone.button("OK").click();
