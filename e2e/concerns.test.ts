@@ -54,6 +54,10 @@ test("no tap erases another area or typed words, and none moves the form", async
 
 test("illness and a request to talk are a tap each, offline, on the result, in History and in Not sent", async () => {
   const { club, phone } = await athletePhone();
+  // Until the first download, the banner has more to say and is taller.
+  await expect
+    .poll(async () => Object.values(await readDisk(phone)).join())
+    .toContain('"isDownloaded":true');
   await phone.goOffline();
   await phone.wake();
   await phone.sees("Can't reach the server");

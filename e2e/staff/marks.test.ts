@@ -142,6 +142,7 @@ test("the order holds while a hand is on the list, and then news rises above mar
 test("a mark of a version that has changed is refused, and the new one is shown", async () => {
   const { club, phone, news } = await openMorning();
   await expect.poll(() => phone.network.heartbeats).toBeGreaterThan(0);
+  await markButton(phone).tap({ trial: true });
   phone.network.silenceStreams();
   await club.athlete.ok("PUT", TODAY, answers(20, { ...KNEE, painWords: "It gave way" }));
   await markButton(phone).tap();

@@ -166,10 +166,11 @@ test("settling what a colleague has just settled changes nothing, and says so", 
   const { club, loadPath, stored, later, openSession } = await withTraining();
   await club.coach.ok("PUT", loadPath, { skipped: true });
   await club.athlete.ok("PUT", loadPath, { rpe: 7, minutes: 90, updatedAt: `${MONDAY}T06:00:00Z` });
+  // First, because a jump of the phone's clock would make it reconnect.
+  await later("01");
   const phone = await openSession();
   await phone.sees("Athlete 01 sent");
   await deafen(phone);
-  await later("01");
   await club.coach.ok("PUT", loadPath, { rpe: 5, minutes: 30 });
   await phone.button("Keep staff's").click();
   await phone.sees("It is now: Effort 5, 30 min (entered by staff).");
