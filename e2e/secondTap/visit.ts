@@ -38,10 +38,13 @@ export const startVisit = async ({ phone, addresses, typed }: Stage) => {
     thumb,
     settle,
     sight: await look(page),
+    /** What has been done so far, for another phone to repeat. */
+    steps: [] as ["goTo" | "closeDialog" | "tap", string][],
     shows: (id: string) => visit.sight.controls.some((control) => control.id === id),
 
     /** As the browser's Back does, or else by a launch, which costs more. False if neither leads there. */
     goTo: async (screen: string) => {
+      visit.steps.push(["goTo", screen]);
       const names = () => visit.sight.controls.map(({ name }) => name).join();
       const before = names();
       const wasThere = new URL(page.url()).pathname === addresses[screen];
@@ -58,12 +61,14 @@ export const startVisit = async ({ phone, addresses, typed }: Stage) => {
     },
 
     closeDialog: async () => {
+      visit.steps.push(["closeDialog", ""]);
       await page.keyboard.press("Escape");
       await settle();
     },
 
     /** Fills in the form, if there is one, and taps. Gives the place. */
     tap: async (id: string) => {
+      visit.steps.push(["tap", id]);
       for (const { name, isEmptyField } of visit.sight.controls) {
         if (isEmptyField && typed[name]) await phone.field(name).last().fill(typed[name]);
       }

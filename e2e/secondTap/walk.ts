@@ -43,9 +43,15 @@ export const doubleTapEverything = async (screens: string[], setStage: () => Pro
   };
 
   /** A change after the second tap can be the first one's, come late. Two phones tell. */
-  const compareWithSingleTap = async (screen: string, trail: string[], id: string) => {
-    const once = await startAgain(screen, [...trail, id]);
-    const twice = await startAgain(screen, trail);
+  const compareWithSingleTap = async (id: string) => {
+    // All the steps, since a control such as Edit needs more than the taps that brought it up.
+    const replay = async (steps: Visit["steps"]) => {
+      const fresh = await startVisit(await setStage());
+      for (const [step, argument] of steps) await fresh[step](argument);
+      return fresh;
+    };
+    const once = await replay(visit.steps);
+    const twice = await replay(visit.steps.slice(0, -1));
     await doubleTap(twice, id);
     await expect
       .poll(async () => {
@@ -67,9 +73,7 @@ export const doubleTapEverything = async (screens: string[], setStage: () => Pro
         visit = await startAgain(screen, trail);
       }
       if (STEPPERS.test(id)) await visit.tap(id);
-      else if (!(await doubleTap(visit, id))) {
-        await compareWithSingleTap(screen, trail, id);
-      }
+      else if (!(await doubleTap(visit, id))) await compareWithSingleTap(id);
       const isSameScreen = visit.sight.path === path && visit.sight.language === language;
       if (isSameScreen) await explore(screen, [...trail, id]);
     }
