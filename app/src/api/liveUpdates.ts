@@ -15,9 +15,7 @@ interface LiveOptions {
   accessToken: () => Promise<string>;
   /** Something changed on the server: only these athletes' records, when they are named. */
   onChanged: (athleteIds?: string[]) => void;
-  /** The team's name, zone, week or contact line changed. */
-  onTeamChanged: () => void;
-  /** There is no stream, or it has just come back: anything may have been missed. */
+  /** Anything may have changed: the stream is down or just back, or the team itself changed. */
   onOutOfTouch: () => void;
   onConnected: () => void;
   onError: (error: unknown) => void;
@@ -76,7 +74,7 @@ export const followLiveUpdates = (options: LiveOptions) => {
     );
     source.addEventListener("team", () => {
       hear();
-      options.onTeamChanged();
+      options.onOutOfTouch();
     });
     // Asking who the user is tells which copies must go.
     source.addEventListener("erased", options.onOutOfTouch);

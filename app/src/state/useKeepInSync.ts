@@ -64,7 +64,6 @@ export const useKeepInSync = ({ me, serverUrl, client, sync, downloadRecords }: 
           serverUrl,
           accessToken: client.accessToken,
           onChanged,
-          onTeamChanged: onOutOfTouch,
           onOutOfTouch,
           onConnected: () => {
             sendQueue();

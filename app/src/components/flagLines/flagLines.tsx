@@ -7,9 +7,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useFormats } from "../../locales/useFormats";
 import { wordFor } from "../../locales/wordFor";
-import { preferences } from "../../state/preferences";
 import { useTeam } from "../../state/useSignedIn";
 import { useHasLargeText } from "../../themes/useTheme";
+import { useLanguage } from "../answers/useLanguage";
 import { RiskWord } from "../risk/riskWord";
 import { toneOfKind } from "../risk/toneOfKind";
 import { Text } from "../text/text";
@@ -46,7 +46,7 @@ export const FlagLines = ({ flags, today, isDense, children }: FlagLinesProps) =
   const formats = useFormats();
   const isStacked = useHasLargeText();
   const team = useTeam();
-  const wording = { t, formats, language: preferences.get().language };
+  const wording = { t, formats, language: useLanguage() };
   const lines = linesOf(flags).map((line) => line.sort(byKind));
   const kind = isDense ? "caption" : "quiet";
 
