@@ -1,10 +1,17 @@
+import type { SecureClientSessionOptions } from "node:http2";
 import { pushMessage } from "@athlete-monitor/domain/pushMessages";
 import apn from "@parse/node-apn";
 import type { Settings } from "../settings/settings";
 import { resultOfStatus, type Channel } from "./channel";
 
-/** The library gives a failure to connect only as the words of a cancelled stream. */
-const NEVER_CONNECTED = /pending stream has been canceled/;
+/** A failure to connect and a refused stream, which the library gives only as words. */
+const NEVER_TAKEN = /pending stream has been canceled|NGHTTP2_REFUSED_STREAM/;
+
+/** The library hands its options on to `http2.connect`, though its types do not say so. */
+const HTTP2 = {
+  // APNs allows a new connection one stream, and announces more after the first good message.
+  peerMaxConcurrentStreams: 1,
+} satisfies SecureClientSessionOptions;
 
 export const openApns = (settings: Settings): Channel => {
   const { APNS_KEY: key = "", APNS_KEY_ID: keyId = "", APNS_TEAM_ID: teamId = "" } = settings;
@@ -15,6 +22,9 @@ export const openApns = (settings: Settings): Channel => {
     port: Number(port || 443),
     // Its own retries would repeat a message whose answer was lost.
     connectionRetryLimit: 0,
+    // Its timer also runs while a message waits for a free stream.
+    requestTimeout: 25_000,
+    ...HTTP2,
   });
 
   return {
@@ -34,7 +44,7 @@ export const openApns = (settings: Settings): Channel => {
       const cause = failure.response?.reason ?? failure.error?.message ?? "no answer";
       const reason = `${hostname}: ${cause}`;
       if (cause === "BadDeviceToken") return { result: "gone", reason };
-      if (cause === "ExpiredProviderToken" || NEVER_CONNECTED.test(cause)) {
+      if (cause === "ExpiredProviderToken" || NEVER_TAKEN.test(cause)) {
         return { result: "later", reason };
       }
       return { result: resultOfStatus(Number(failure.status)), reason };

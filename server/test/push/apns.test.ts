@@ -65,3 +65,26 @@ test("a prompt is sent once APNs can be reached again", async () => {
   await pushAllMorning();
   expect(phone.inbox).toHaveLength(1);
 });
+
+test.each(["refuse the stream", "lose the answer"])(
+  "told to %s, APNs delivers once",
+  async (fault) => {
+    const { phone, pushAllMorning } = await start();
+    phone.refusals.push(fault);
+    await pushAllMorning();
+    expect([phone.refusals, phone.inbox.length]).toEqual([[], 1]);
+  },
+);
+
+test("a squad of 25 is prompted in one go, over a new connection that allows one stream", async () => {
+  const { server, apple } = await start();
+  const names = Array.from({ length: 25 }, (_, index) => `Athlete ${index + 11}`);
+  const { coach, athletes } = await server.createTeam("Europe/London", names);
+  const phones = athletes.map(() => apple.register());
+  for (const [index, athlete] of athletes.entries()) {
+    await registerDevice(athlete, phones[index].address, { schedulesLocally: true });
+  }
+  await planSession(coach, "2026-03-09", athletes);
+  await server.pushAt("2026-03-09T06:10:00Z");
+  expect(phones.map(({ inbox }) => inbox.length)).toEqual(Array(25).fill(1));
+});

@@ -1,7 +1,7 @@
 // Push services on loopback, written from the protocols' documents and not with the senders' libraries.
 import * as crypto from "node:crypto";
 import { once } from "node:events";
-import { createSecureServer } from "node:http2";
+import { constants, createSecureServer } from "node:http2";
 import { createServer } from "node:https";
 import { buffer } from "node:stream/consumers";
 import tls from "node:tls";
@@ -125,12 +125,16 @@ export const startWebPushService = async () => {
   return { ...service, subscribe, signatures };
 };
 
-/** Apple's provider API: HTTP/2, a signed provider token, and a JSON reason with each refusal. */
+/**
+ * Apple's provider API: HTTP/2, a signed provider token, and a JSON reason with each refusal. It
+ * keeps to the one stream at a time that Apple allows a new connection.
+ */
 export const startApns = async () => {
   const { privateKey, publicKey } = crypto.generateKeyPairSync("ec", { namedCurve: "P-256" });
   const account = { keyId: "KEY0123456", teamId: "TEAM012345", topic: "org.example.monitor" };
   const phones = new Map();
-  const server = createSecureServer(certificate, async (request, response) => {
+  const options = { ...certificate, settings: { maxConcurrentStreams: 1 } };
+  const server = createSecureServer(options, async (request, response) => {
     const { headers } = request;
     const body = await buffer(request);
     const refuse = (status, reason) => response.writeHead(status).end(JSON.stringify({ reason }));
@@ -143,12 +147,17 @@ export const startApns = async () => {
     if (headers["apns-push-type"] !== "alert") return refuse(400, "InvalidPushType");
     const phone = phones.get(request.url);
     if (!phone) return refuse(400, "BadDeviceToken");
-    if (phone.refusals.length > 0) return refuse(...phone.refusals.shift());
+    const refusal = phone.refusals.shift();
+    if (refusal === "refuse the stream") {
+      return request.stream.close(constants.NGHTTP2_REFUSED_STREAM);
+    }
+    if (Array.isArray(refusal)) return refuse(...refusal);
     phone.inbox.push({
       payload: JSON.parse(body.toString()),
       id: headers["apns-collapse-id"],
       expiresAt: new Date(Number(headers["apns-expiration"]) * 1000).toISOString(),
     });
+    if (refusal === "lose the answer") return request.stream.close(constants.NGHTTP2_CANCEL);
     response.writeHead(200, { "apns-id": crypto.randomUUID() }).end();
   });
 
