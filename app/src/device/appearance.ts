@@ -1,4 +1,4 @@
-import { Appearance, StatusBar } from "react-native";
+import { Appearance, Platform, StatusBar } from "react-native";
 
 interface Look {
   isDark: boolean;
@@ -10,5 +10,6 @@ interface Look {
 /** Makes what the system draws (status bar, keyboard, dialogs) match the app's own settings. */
 export const applyAppearance = ({ isDark }: Look): void => {
   Appearance.setColorScheme(isDark ? "dark" : "light");
-  StatusBar.setBarStyle(isDark ? "light-content" : "dark-content");
+  // iOS takes the style from the scheme above. This call is a deprecated one there.
+  if (Platform.OS === "android") StatusBar.setBarStyle(isDark ? "light-content" : "dark-content");
 };
