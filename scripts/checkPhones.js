@@ -3,6 +3,7 @@ import assert from "node:assert/strict";
 import { mkdtempSync, readdirSync, rmSync, statSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import "./checkNativeProjects.js";
 import { outputOf, root, run } from "./lib/run.js";
 
 const app = join(root, "app");

@@ -38,6 +38,7 @@
             <category android:name="android.intent.category.DEFAULT" />
             <category android:name="android.intent.category.BROWSABLE" />
             <data android:scheme="athletemonitor" android:host="sign-in" />
+            <data android:scheme="athletemonitor" android:host="join" />
         </intent-filter>
       </activity>
     </application>
