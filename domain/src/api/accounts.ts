@@ -30,6 +30,9 @@ export const signInAnswer = z.object({
 });
 export type SignIn = z.infer<typeof signInAnswer>;
 
+/** `code` is in groups of four, with dashes. */
+export const signInCodeAnswer = z.object({ code: z.string(), expiresAt: z.string() });
+
 export const meAnswer = z.object({
   user: userSchema,
   team: teamSchema.nullable(),

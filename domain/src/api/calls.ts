@@ -69,6 +69,11 @@ export const CALLS = {
     summary: "Sign in with a link's token",
     body: accounts.redeemLinkBody, answer: accounts.signInAnswer,
   },
+  createSignInCode: {
+    method: "POST", path: "/members/:userId/sign-in-code", access: "staff",
+    summary: "Make a code that signs an athlete in once, as the token of a link does",
+    params: teams.memberParams, answer: accounts.signInCodeAnswer,
+  },
   me: {
     method: "GET", path: "/me", access: "signedIn",
     summary: "The caller, their team and their role",

@@ -10,6 +10,7 @@ import { hashToken } from "./signIns";
 /** A caller as an active member of their team. */
 export interface TeamCaller {
   userId: string;
+  signInId: string;
   role: Role;
   team: Team;
   formerZone: string | null;
@@ -62,6 +63,7 @@ export const findCaller = async (db: Db, token: string, now: number): Promise<Ca
       team && role && catchUpDueAt !== null
         ? {
             userId: id,
+            signInId: row.signInId,
             role,
             team,
             formerZone,
@@ -73,12 +75,19 @@ export const findCaller = async (db: Db, token: string, now: number): Promise<Ca
   };
 };
 
-/** Whether a sign-in still stands, with the same role in the same team. */
-export const isStillMember = async (db: Db, signInId: string, member: TeamCaller, now: number) => {
-  const row = await signInsWithTeam(db)
+/** A sign-in's team and role, which are null without a team. Undefined once it has ended. */
+export const findStanding = (db: Db, signInId: string, now: number) =>
+  signInsWithTeam(db)
     .select(["teamId", "role"])
     .where("signIns.id", "=", signInId)
     .where("expiresAt", ">", now)
     .executeTakeFirst();
-  return row?.teamId === member.team.id && row.role === member.role;
-};
+
+export const isSameStanding = (
+  standing: Awaited<ReturnType<typeof findStanding>>,
+  member: TeamCaller | null,
+) => member !== null && standing?.teamId === member.team.id && standing.role === member.role;
+
+/** Whether a sign-in still stands, with the same role in the same team. */
+export const isStillMember = async (db: Db, signInId: string, member: TeamCaller, now: number) =>
+  isSameStanding(await findStanding(db, signInId, now), member);

@@ -1,6 +1,7 @@
 import { DAY_MS } from "@athlete-monitor/domain/calendar";
 import { LATE_SYNC_DAYS, trustedStamp } from "@athlete-monitor/domain/stamps";
-import { lockAthlete } from "./locks";
+import type { TeamCaller } from "./caller";
+import { lockAthlete, lockOwnRecords } from "./locks";
 import { prepared } from "../db/prepared";
 import type { AthleteKey, Db, Tables } from "../db/tables";
 import { Refusal } from "../http/refusal";
@@ -24,16 +25,21 @@ const rememberIfNew = prepared((trx, write: Tables["seenWrites"]) =>
 
 /**
  * The first step of a check-in and of a rating, either of which a phone may send late or twice.
- * It locks the athlete, and remembers the write's id unless the transaction then fails.
+ * It locks the athlete, and remembers the write's id unless the transaction then fails. An athlete
+ * is checked again by that lock, so these two, the busiest writes, can do without `transactAs`.
  */
 export const beginQueuedWrite = async (
   trx: Db,
+  writer: Pick<TeamCaller, "role" | "signInId">,
   athlete: AthleteKey,
   { updatedAt, writeId, teamId }: QueuedWrite,
   clock: () => number,
 ) => {
   if (teamId && teamId !== athlete.teamId) throw new Refusal("forbidden");
-  const { dataDeletedAt } = await lockAthlete(trx, athlete);
+  const { dataDeletedAt } =
+    writer.role === "athlete"
+      ? await lockOwnRecords(trx, athlete, writer.signInId)
+      : await lockAthlete(trx, athlete);
   // Read under the lock, so that it is never earlier than a catch-up that has already run.
   const now = clock();
   const savedAt = trustedStamp(updatedAt, now);

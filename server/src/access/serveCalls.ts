@@ -11,6 +11,7 @@ import type { Context } from "../context/context";
 import type { App } from "../http/route";
 import type { Caller, TeamCaller } from "./caller";
 import { answerOnce } from "./repeats";
+import { transactAs } from "./transactAs";
 
 /** What the guard has made sure of by the time a handler runs. */
 type Identity<Access> = Access extends "public"
@@ -21,7 +22,9 @@ type Identity<Access> = Access extends "public"
 
 export type Handlers = {
   [Name in CallName]: (
-    request: CleanRequestOf<Name> & Identity<(typeof CALLS)[Name]["access"]>,
+    request: CleanRequestOf<Name> &
+      Identity<(typeof CALLS)[Name]["access"]> &
+      Pick<Context, "transact">,
     reply: FastifyReply,
   ) => Promise<Name extends JsonCallName ? AnswerOf<Name> : unknown>;
 };
@@ -51,7 +54,8 @@ export const serveCalls = (app: App, context: Context, handlers: Handlers): void
       },
       handler: (request, reply) => {
         const { params, query, body, caller } = request;
-        const parts = { params, query, body, caller, member: caller?.member };
+        const transact = transactAs(context, caller, access);
+        const parts = { params, query, body, caller, member: caller?.member, transact };
         return answerOnce(context, request, () => handle(parts, reply));
       },
     });

@@ -1,4 +1,4 @@
-import { hash, randomBytes, randomUUID } from "node:crypto";
+import { hash, randomBytes, randomInt, randomUUID } from "node:crypto";
 import type { SignIn } from "@athlete-monitor/domain/api/accounts";
 import { DAY_MS, HOUR_MS } from "@athlete-monitor/domain/calendar";
 import type { Db } from "../db/tables";
@@ -8,6 +8,13 @@ const ACCESS_MS = HOUR_MS;
 const REFRESH_MS = 90 * DAY_MS;
 
 export const newToken = (): string => randomBytes(32).toString("base64url");
+
+/** Without 0 O Q, 1 I L, 2 Z, 5 S, 8 B and U V, which are taken for each other. */
+const CODE_ALPHABET = "34679ACDEFGHJKMNPRTWXY";
+
+/** A secret for people to read out and type. */
+export const newCode = (length: number): string =>
+  Array.from({ length }, () => CODE_ALPHABET.charAt(randomInt(CODE_ALPHABET.length))).join("");
 
 /** Tokens are long and random, so a fast hash is enough to make a stolen table useless. */
 export const hashToken = (token: string): string => hash("sha256", token, "base64url");

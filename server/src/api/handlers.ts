@@ -1,5 +1,5 @@
 import type { Handlers } from "../access/serveCalls";
-import type { Context } from "../context/context";
+import type { Context, RouteContext } from "../context/context";
 import { accountRoutes } from "../auth/accountRoutes";
 import { signInRoutes } from "../auth/signInRoutes";
 import { deletionRoutes } from "../deletion/routes";
@@ -21,7 +21,7 @@ import { weekRoutes } from "../week/routes";
 import { wellnessRoutes } from "../wellness/routes";
 
 /** Its type makes a call that nothing handles a compile error. */
-export const handlersOf = (context: Context, app: App): Handlers => ({
+const handlersIn = (context: RouteContext, app: App): Handlers => ({
   ...serviceRoutes(context),
   ...signInRoutes(context),
   ...magicLinkRoutes(context, app),
@@ -41,3 +41,8 @@ export const handlersOf = (context: Context, app: App): Handlers => ({
   ...pushRoutes(context),
   ...streamRoutes(context),
 });
+
+export const handlersOf = (asServer: Context, app: App): Handlers => {
+  const { db, settings, now, live } = asServer;
+  return handlersIn({ db, settings, now, live, asServer }, app);
+};

@@ -1,9 +1,9 @@
 import { sql } from "kysely";
 import type { Routes } from "../access/serveCalls";
-import type { Context } from "../context/context";
+import type { RouteContext } from "../context/context";
 import { DONE } from "../http/route";
 
-export const serviceRoutes = ({ db, settings }: Context) =>
+export const serviceRoutes = ({ db, settings }: RouteContext) =>
   ({
     health: async () => {
       await sql`select 1`.execute(db);

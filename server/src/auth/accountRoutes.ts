@@ -5,7 +5,7 @@ import type { Caller } from "../access/caller";
 import { heldWrites } from "../access/queuedWrites";
 import type { Routes } from "../access/serveCalls";
 import { endSignIns } from "../access/signIns";
-import type { Context } from "../context/context";
+import type { RouteContext } from "../context/context";
 import { Refusal, invalidField } from "../http/refusal";
 import { DONE } from "../http/route";
 import { hashPassword, isRightPassword } from "./passwords";
@@ -22,13 +22,13 @@ const describeCaller = ({ user, member, canResetPassword }: Caller): Me => ({
   teamErasedAt: member && isStaff(member.role) ? describeInstant(member.teamErasedAt) : null,
 });
 
-export const accountRoutes = (context: Context) => {
-  const { db, transact, live } = context;
+export const accountRoutes = (context: RouteContext) => {
+  const { db, live } = context;
 
   const confirmPassword = async ({ id, email }: Caller["user"], password: string | undefined) => {
     if (password === undefined) throw invalidField("currentPassword", "is required");
     const wrong = new Refusal("wrong_password", "currentPassword: is wrong", "currentPassword");
-    await limitGuesses(context, `password ${email}`, wrong, async () => {
+    await limitGuesses(context.asServer, `password ${email}`, wrong, async () => {
       const user = await db
         .selectFrom("users")
         .select("passwordHash")
@@ -46,7 +46,7 @@ export const accountRoutes = (context: Context) => {
       return { ...held, dataDeletedAt: describeInstant(held.dataDeletedAt) };
     },
 
-    changeName: async ({ caller, body: { displayName } }) => {
+    changeName: async ({ transact, caller, body: { displayName } }) => {
       const { user, member } = caller;
       await transact((trx) =>
         trx.updateTable("users").set({ displayName }).where("id", "=", user.id).execute(),
@@ -55,7 +55,7 @@ export const accountRoutes = (context: Context) => {
       return describeCaller({ ...caller, user: { ...user, displayName } });
     },
 
-    changePassword: async ({ caller: { user, signInId, canResetPassword }, body }) => {
+    changePassword: async ({ transact, caller: { user, signInId, canResetPassword }, body }) => {
       if (!canResetPassword) await confirmPassword(user, body.currentPassword);
       const passwordHash = await hashPassword(body.newPassword);
       await transact(async (trx) => {

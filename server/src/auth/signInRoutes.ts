@@ -3,15 +3,15 @@ import { limitGuesses } from "../access/attempts";
 import { lockUser } from "../access/locks";
 import type { Routes } from "../access/serveCalls";
 import { refreshSignIn, startSignIn } from "../access/signIns";
-import type { Context } from "../context/context";
+import type { RouteContext } from "../context/context";
 import { Refusal } from "../http/refusal";
 import { DONE } from "../http/route";
 import { hashPassword, isRightPassword } from "./passwords";
 
-export const signInRoutes = (context: Context) => {
-  const { db, transact, now, live } = context;
+export const signInRoutes = (context: RouteContext) => {
+  const { db, now, live } = context;
   return {
-    signUp: async ({ body: { email, password, displayName } }) => {
+    signUp: async ({ transact, body: { email, password, displayName } }) => {
       const passwordHash = await hashPassword(password);
       return transact(async (trx) => {
         const user = await trx
@@ -26,9 +26,9 @@ export const signInRoutes = (context: Context) => {
       });
     },
 
-    logIn: ({ body: { email, password } }) => {
+    logIn: ({ transact, body: { email, password } }) => {
       const wrong = new Refusal("wrong_credentials", "Wrong e-mail or password");
-      return limitGuesses(context, `password ${email}`, wrong, async () => {
+      return limitGuesses(context.asServer, `password ${email}`, wrong, async () => {
         const found = await db
           .selectFrom("users")
           .select(["id", "passwordHash"])
@@ -45,9 +45,10 @@ export const signInRoutes = (context: Context) => {
       });
     },
 
-    refresh: ({ body }) => transact((trx) => refreshSignIn(trx, body.refreshToken, now())),
+    refresh: ({ transact, body }) =>
+      transact((trx) => refreshSignIn(trx, body.refreshToken, now())),
 
-    logOut: async ({ caller: { signInId, user } }) => {
+    logOut: async ({ transact, caller: { signInId, user } }) => {
       await transact((trx) => trx.deleteFrom("signIns").where("id", "=", signInId).execute());
       live.publish({ kind: "access", userId: user.id });
       return DONE;

@@ -10,6 +10,12 @@ export interface Context extends Database {
   live: LiveEvents;
 }
 
+/** What routes work with. Their `transact` comes with each request, and checks its caller again. */
+export interface RouteContext extends Omit<Context, "transact"> {
+  /** For writes that must not depend on the caller: a count of guesses, or work in the background. */
+  asServer: Context;
+}
+
 /** Opens and migrates the database. The caller closes it with `context.db.destroy()`. */
 export const openContext = async (
   settings: Settings,

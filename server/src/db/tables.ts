@@ -36,7 +36,17 @@ export interface Tables {
     emailVerifiedAt: Instant | null;
     createdAt: Instant;
   };
-  signIns: { id: string; userId: string; canResetPassword: Bit; expiresAt: Instant };
+  signIns: {
+    id: string;
+    userId: string;
+    /** It began with a link or a sign-in code, and has set no password yet. */
+    canResetPassword: Bit;
+    /** Who made that code. */
+    codeMadeBy: string | null;
+    /** Null if an earlier release began it. */
+    startedAt: Instant | null;
+    expiresAt: Instant;
+  };
   tokens: {
     accessHash: string;
     refreshHash: string;
@@ -46,7 +56,14 @@ export interface Tables {
     accessExpiresAt: Instant;
     refreshExpiresAt: Instant;
   };
-  magicLinks: { tokenHash: string; userId: string; expiresAt: Instant };
+  /** Mailed links, and sign-in codes. Only a code has `madeBy` and `createdAt`. */
+  magicLinks: {
+    tokenHash: string;
+    userId: string;
+    madeBy: string | null;
+    createdAt: Instant | null;
+    expiresAt: Instant;
+  };
   attempts: { key: string; count: number; expiresAt: Instant };
   /** `answer` is sealed with what only its caller knows, and is null while the write is under way. */
   answeredWrites: { keyHash: string; answer: string | null; expiresAt: Instant };

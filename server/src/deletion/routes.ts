@@ -1,7 +1,7 @@
 import type { deletionBody } from "@athlete-monitor/domain/api/privacy";
 import type * as z from "zod";
 import type { Routes } from "../access/serveCalls";
-import type { Context } from "../context/context";
+import type { Context, RouteContext } from "../context/context";
 import { backgroundWork } from "../http/background";
 import { Refusal } from "../http/refusal";
 import { DONE, type App } from "../http/route";
@@ -13,12 +13,16 @@ const describeRequest = <Row extends { createdAt: number }>({ createdAt, ...row 
   createdAt: new Date(createdAt).toISOString(),
 });
 
-export const deletionRoutes = (context: Context, app: App) => {
-  const { db, transact, now, live } = context;
+export const deletionRoutes = (context: RouteContext, app: App) => {
+  const { db, now, live } = context;
   const inBackground = backgroundWork(app, "deletion not finished");
-  const startWork = () => inBackground((closing) => processDeletions(context, closing));
+  const startWork = () => inBackground((closing) => processDeletions(context.asServer, closing));
 
-  const requestDeletion = async (userId: string, body: z.infer<typeof deletionBody>) => {
+  const requestDeletion = async (
+    transact: Context["transact"],
+    userId: string,
+    body: z.infer<typeof deletionBody>,
+  ) => {
     const { received, events } = await transact((trx) => receiveRequest(trx, userId, body, now));
     for (const event of events) live.publish(event);
     startWork();
@@ -28,7 +32,8 @@ export const deletionRoutes = (context: Context, app: App) => {
   app.addHook("onListen", async () => startWork());
 
   return {
-    requestDeletion: ({ caller, body }) => requestDeletion(caller.user.id, body),
+    requestDeletion: ({ transact, caller, body }) =>
+      requestDeletion(transact, caller.user.id, body),
 
     deletionRequests: async ({ caller }) => {
       const rows = await db
@@ -40,9 +45,9 @@ export const deletionRoutes = (context: Context, app: App) => {
       return { requests: rows.map(describeRequest) };
     },
 
-    deleteTeam: async ({ member, params, body }) => {
+    deleteTeam: async ({ transact, member, params, body }) => {
       if (params.id !== member.team.id) throw new Refusal("forbidden");
-      await requestDeletion(member.userId, { scope: "team", ...body });
+      await requestDeletion(transact, member.userId, { scope: "team", ...body });
       return DONE;
     },
   } satisfies Routes;

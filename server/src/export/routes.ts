@@ -5,7 +5,7 @@ import { dateIn } from "@athlete-monitor/domain/teamDay";
 import { stringify, type Options } from "csv-stringify/sync";
 import { isStillMember } from "../access/caller";
 import type { Routes } from "../access/serveCalls";
-import type { Context } from "../context/context";
+import type { RouteContext } from "../context/context";
 import { Refusal } from "../http/refusal";
 import { SHEETS } from "./sheets";
 import { EXPORT_WORDS, type ExportWords } from "./words";
@@ -25,7 +25,7 @@ const forExcel = ({ delimiter, decimalMark }: ExportWords): Options => ({
   },
 });
 
-export const exportRoutes = ({ db, now }: Context) =>
+export const exportRoutes = ({ db, now }: RouteContext) =>
   ({
     exportCsv: async (
       { caller: { signInId }, member: reader, query: { kind, language } },

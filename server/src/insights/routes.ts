@@ -1,5 +1,5 @@
 import type { Routes } from "../access/serveCalls";
-import type { Context } from "../context/context";
+import type { RouteContext } from "../context/context";
 import { backgroundWork } from "../http/background";
 import type { App } from "../http/route";
 import { findReadableAthlete } from "../teams/memberships";
@@ -8,14 +8,15 @@ import { askModel } from "./modelClient";
 import { buildPrompt, type Prompt } from "./prompt";
 import { createInsight, listInsights } from "./store";
 
-export const insightRoutes = (context: Context, app: App) => {
-  const { db, transact, now, live, settings } = context;
+export const insightRoutes = (context: RouteContext, app: App) => {
+  const { db, now, live, settings } = context;
   const inBackground = backgroundWork(app, "insight failed");
 
   const writeByModel = async (id: string, prompt: Prompt, closing: AbortSignal) => {
     const unwanted = new AbortController();
     const renew = async () => {
-      if (!(await renewLease(context, id))) unwanted.abort(new Error("The insight is gone"));
+      if (!(await renewLease(context.asServer, id)))
+        unwanted.abort(new Error("The insight is gone"));
     };
     const renewal = setInterval(() => inBackground(renew), RENEW_EVERY_MS);
     let text: string | undefined;
@@ -23,12 +24,17 @@ export const insightRoutes = (context: Context, app: App) => {
       text = await askModel(settings, prompt, AbortSignal.any([closing, unwanted.signal]));
     } finally {
       clearInterval(renewal);
-      await settleInsight(context, id, text);
+      await settleInsight(context.asServer, id, text);
     }
   };
 
   return {
-    askForInsight: async ({ member: { team }, query: { language }, body: { athleteId } }) => {
+    askForInsight: async ({
+      transact,
+      member: { team },
+      query: { language },
+      body: { athleteId },
+    }) => {
       const source = settings.AI_URL ? "model" : "rules";
       const { id, status, facts } = await transact((trx) =>
         createInsight(trx, { team, athleteId, language, source }, now),

@@ -1,12 +1,12 @@
 import { isStaff } from "@athlete-monitor/domain/roles";
 import { isStillMember } from "../access/caller";
 import type { Routes } from "../access/serveCalls";
-import type { Context } from "../context/context";
+import type { RouteContext } from "../context/context";
 import { loggable } from "../http/errors";
 
 const HEARTBEAT_MS = 15_000;
 
-export const streamRoutes = ({ db, live, now }: Context) =>
+export const streamRoutes = ({ db, live, now }: RouteContext) =>
   ({
     stream: async ({ caller: { signInId }, member, query }, { sse, raw, log }) => {
       // A client that left during the token check has had its close event already.

@@ -2,14 +2,14 @@ import { addDays } from "@athlete-monitor/domain/calendar";
 import { chronicWindowStart } from "@athlete-monitor/domain/load";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import type { Routes } from "../access/serveCalls";
-import type { Context } from "../context/context";
+import type { RouteContext } from "../context/context";
 import { describeLoad, saveRating } from "./ratings";
 import { LATEST_START_FIRST } from "./sessionQueries";
 
 /** Coming sessions are listed so that a phone can prompt for them while it is offline. */
 const DAYS_AHEAD = 7;
 
-export const ratingRoutes = ({ db, transact, now, live }: Context) =>
+export const ratingRoutes = ({ db, asServer, now, live }: RouteContext) =>
   ({
     ownLoads: async ({ member: { team, userId } }) => {
       const today = dateIn(team.timezone, now());
@@ -35,8 +35,10 @@ export const ratingRoutes = ({ db, transact, now, live }: Context) =>
       };
     },
 
-    saveRating: async ({ member, params, body }) => {
-      const answer = await transact((trx) => saveRating(trx, member, params.id, body, now));
+    saveRating: async ({ transact, member, params, body }) => {
+      // `beginQueuedWrite` checks an athlete again.
+      const run = member.role === "athlete" ? asServer.transact : transact;
+      const answer = await run((trx) => saveRating(trx, member, params.id, body, now));
       const { athleteId } = answer.sessionLoad;
       live.publish({ kind: "changed", teamId: member.team.id, athleteId });
       return answer;

@@ -70,7 +70,7 @@ export const countUnrated = async (db: Db, scope: Scope, date: CalendarDate) => 
 /** Rates or skips a session, as its athlete or as staff. The newest stamp wins, but staff never lose sight of the athlete's own. */
 export const saveRating = async (
   trx: Db,
-  { team, userId, role }: Pick<TeamCaller, "team" | "userId" | "role">,
+  { team, userId, role, signInId }: TeamCaller,
   id: string,
   rating: z.infer<typeof ratingBody>,
   clock: () => number,
@@ -84,7 +84,13 @@ export const saveRating = async (
   const { athleteId } = await find();
   if (!isStaff(role) && athleteId !== userId) throw new Refusal("forbidden");
   const athlete = { teamId: team.id, athleteId };
-  const { now, savedAt, isResend } = await beginQueuedWrite(trx, athlete, rating, clock);
+  const { now, savedAt, isResend } = await beginQueuedWrite(
+    trx,
+    { role, signInId },
+    athlete,
+    rating,
+    clock,
+  );
 
   // Again, now that no other write can come between.
   const stored = await find();

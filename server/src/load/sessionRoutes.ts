@@ -1,6 +1,6 @@
 import type { TeamCaller } from "../access/caller";
 import type { Routes } from "../access/serveCalls";
-import type { Context } from "../context/context";
+import type { Context, RouteContext } from "../context/context";
 import type { Db } from "../db/tables";
 import { DONE } from "../http/route";
 import { planRatingPrompts } from "../push/ratingPrompts";
@@ -13,8 +13,9 @@ import {
   type SessionChange,
 } from "./sessionWrites";
 
-export const sessionRoutes = ({ db, transact, now, live }: Context) => {
+export const sessionRoutes = ({ db, now, live }: RouteContext) => {
   const writeAndTell = async <Change extends SessionChange>(
+    transact: Context["transact"],
     { team }: TeamCaller,
     write: (trx: Db) => Promise<Change>,
   ): Promise<Change["after"]> => {
@@ -36,19 +37,21 @@ export const sessionRoutes = ({ db, transact, now, live }: Context) => {
 
     session: ({ member, params }) => readSession(db, member.team.id, params.id),
 
-    createSession: ({ member, body }) =>
-      writeAndTell(member, (trx) => createSession(trx, member, body, now)),
+    createSession: ({ transact, member, body }) =>
+      writeAndTell(transact, member, (trx) => createSession(trx, member, body, now)),
 
-    correctSession: ({ member, params, body }) =>
-      writeAndTell(member, (trx) => correctSession(trx, member, params.id, () => body, now)),
+    correctSession: ({ transact, member, params, body }) =>
+      writeAndTell(transact, member, (trx) =>
+        correctSession(trx, member, params.id, () => body, now),
+      ),
 
-    changeSession: ({ member, params, body }) =>
-      writeAndTell(member, (trx) =>
+    changeSession: ({ transact, member, params, body }) =>
+      writeAndTell(transact, member, (trx) =>
         correctSession(trx, member, params.id, (before) => planAfter(body, before), now),
       ),
 
-    deleteSession: async ({ member, params }) => {
-      await writeAndTell(member, (trx) => deleteSession(trx, member, params.id, now));
+    deleteSession: async ({ transact, member, params }) => {
+      await writeAndTell(transact, member, (trx) => deleteSession(trx, member, params.id, now));
       return DONE;
     },
   } satisfies Routes;

@@ -1,11 +1,11 @@
 import { HOUR_MS, MINUTE_MS } from "@athlete-monitor/domain/calendar";
+import { LINK_MINUTES } from "@athlete-monitor/domain/signInCodes";
 import { countUse } from "../access/allowance";
 import { endSignIns, hashToken, newToken, startSignIn } from "../access/signIns";
 import { lockUser } from "../access/locks";
 import type { Db } from "../db/tables";
 import { Refusal } from "../http/refusal";
 
-export const LINK_MINUTES = 15;
 const LINKS_PER_HOUR = 5;
 
 /** Counts every address alike, so that the limit does not show who has an account. */

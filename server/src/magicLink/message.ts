@@ -1,5 +1,5 @@
 import type { Language } from "@athlete-monitor/domain/languages";
-import { LINK_MINUTES } from "./links";
+import { LINK_MINUTES } from "@athlete-monitor/domain/signInCodes";
 
 // No name or team is in the mail: whoever signed up with the address chose those words.
 const MESSAGES: Record<Language, { subject: string; before: string; after: string }> = {

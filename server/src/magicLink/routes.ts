@@ -1,21 +1,22 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import type { Routes } from "../access/serveCalls";
-import type { Context } from "../context/context";
+import type { RouteContext } from "../context/context";
 import { backgroundWork } from "../http/background";
 import { Refusal } from "../http/refusal";
 import { DONE, type App } from "../http/route";
 import { sendMail, smtpOptions } from "../mail/send";
+import { issueCode } from "./codes";
 import { issueLink, limitLinks, redeemLink } from "./links";
 import { linkMessage } from "./message";
 
 /** Long enough for the answer to have left before any work that depends on the address. */
 const ANSWER_FIRST_MS = 20;
 
-export const magicLinkRoutes = ({ transact, now, live, settings }: Context, app: App) => {
+export const magicLinkRoutes = ({ now, live, settings }: RouteContext, app: App) => {
   const inBackground = backgroundWork(app, "sign-in link not sent");
 
   return {
-    sendLink: async ({ body: { email, language = "en" } }) => {
+    sendLink: async ({ transact, body: { email, language = "en" } }) => {
       const { SMTP_URL, MAIL_FROM, PUBLIC_URL } = settings;
       if (!SMTP_URL) throw new Refusal("magic_links_off", "Sign-in links are off on this server");
       await transact((trx) => limitLinks(trx, email, now()));
@@ -32,7 +33,10 @@ export const magicLinkRoutes = ({ transact, now, live, settings }: Context, app:
       return DONE;
     },
 
-    redeemLink: async ({ body, caller }) => {
+    createSignInCode: ({ transact, member, params }) =>
+      transact((trx) => issueCode(trx, member, params.userId, now)),
+
+    redeemLink: async ({ transact, body, caller }) => {
       const signIn = await transact((trx) => redeemLink(trx, body.token, now(), caller?.user.id));
       live.publish({ kind: "access", userId: signIn.user.id });
       return signIn;

@@ -1,19 +1,19 @@
 import { describeFlag } from "@athlete-monitor/domain/flags/chips";
 import type { TeamCaller } from "../access/caller";
 import type { Routes } from "../access/serveCalls";
-import type { Context } from "../context/context";
+import type { RouteContext } from "../context/context";
 import { acknowledgeFlag, markCard, undoMark } from "../flags/marks";
 import { recentReplies, saveReply } from "../wellness/replies";
 import { readCard } from "./dashboard";
 
-export const markRoutes = ({ db, transact, now, live }: Context) => {
+export const markRoutes = ({ db, now, live }: RouteContext) => {
   const tellAndShow = ({ team }: TeamCaller, athleteId: string) => {
     live.publish({ kind: "changed", teamId: team.id, athleteId });
     return readCard(db, team, athleteId, now());
   };
 
   return {
-    markCard: async ({ member, params: { id }, body }) => {
+    markCard: async ({ transact, member, params: { id }, body }) => {
       await transact(async (trx) => {
         const date = await markCard(trx, member, id, body.version, now);
         if (body.reply) await saveReply(trx, member, { athleteId: id, date }, body, now());
@@ -23,13 +23,13 @@ export const markRoutes = ({ db, transact, now, live }: Context) => {
 
     recentReplies: async ({ member }) => ({ replies: await recentReplies(db, member) }),
 
-    undoMark: async ({ member, params: { id }, body }) => {
+    undoMark: async ({ transact, member, params: { id }, body }) => {
       const athlete = { teamId: member.team.id, athleteId: id };
       await transact((trx) => undoMark(trx, athlete, Date.parse(body.markedAt)));
       return tellAndShow(member, id);
     },
 
-    acknowledgeFlag: async ({ member, params: { id }, body }) => {
+    acknowledgeFlag: async ({ transact, member, params: { id }, body }) => {
       const meant = { id, withEarlier: body?.withEarlier ?? false };
       const flag = await transact((trx) => acknowledgeFlag(trx, member, meant, now));
       live.publish({ kind: "changed", teamId: member.team.id, athleteId: flag.athleteId });

@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { lockAthlete } from "../access/locks";
 import type { Routes } from "../access/serveCalls";
-import type { Context } from "../context/context";
+import type { RouteContext } from "../context/context";
 import { Refusal } from "../http/refusal";
 import { DONE } from "../http/route";
 import { findReadableAthlete } from "../teams/memberships";
 
-export const noteRoutes = ({ db, transact, now, live }: Context) =>
+export const noteRoutes = ({ db, now, live }: RouteContext) =>
   ({
     notes: async ({ member, params }) => {
       const { teamId, athleteId } = await findReadableAthlete(db, member, params.id);
@@ -22,7 +22,7 @@ export const noteRoutes = ({ db, transact, now, live }: Context) =>
       };
     },
 
-    addNote: async ({ caller: { user: author }, member, params, body }) => {
+    addNote: async ({ transact, caller: { user: author }, member, params, body }) => {
       const athlete = { teamId: member.team.id, athleteId: params.id };
       const note = { id: randomUUID(), text: body.text, createdAt: now() };
       await transact(async (trx) => {
@@ -40,7 +40,7 @@ export const noteRoutes = ({ db, transact, now, live }: Context) =>
       };
     },
 
-    deleteNote: async ({ member, params: { id } }) => {
+    deleteNote: async ({ transact, member, params: { id } }) => {
       const teamId = member.team.id;
       await transact((trx) =>
         trx

@@ -1,13 +1,13 @@
 import { firstExpectedDay } from "@athlete-monitor/domain/attendance";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import type { Routes } from "../access/serveCalls";
-import type { Context } from "../context/context";
+import type { RouteContext } from "../context/context";
 import { countUnrated } from "../load/ratings";
 import { findReadableAthlete } from "../teams/memberships";
 import { readCard, readDashboard } from "./dashboard";
 import { readHistory } from "./metrics";
 
-export const monitoringRoutes = ({ db, now }: Context) =>
+export const monitoringRoutes = ({ db, now }: RouteContext) =>
   ({
     dashboard: ({ member, query }) => readDashboard(db, member.team, now(), query.date),
 

@@ -3,15 +3,20 @@ import { byDisplayName } from "@athlete-monitor/domain/names";
 import { ROLES } from "@athlete-monitor/domain/roles";
 import { lockAthlete } from "../access/locks";
 import type { Routes } from "../access/serveCalls";
-import type { Context } from "../context/context";
+import type { Context, RouteContext } from "../context/context";
 import { Refusal } from "../http/refusal";
 import { DONE } from "../http/route";
 import { leaveComingSessions } from "./comingSessions";
 
 type Change = { role: "staff" | "athlete" } | { status: "removed" };
 
-export const memberRoutes = ({ db, transact, now, live }: Context) => {
-  const changeMember = async ({ id: teamId, timezone }: Team, userId: string, change: Change) => {
+export const memberRoutes = ({ db, now, live }: RouteContext) => {
+  const changeMember = async (
+    transact: Context["transact"],
+    { id: teamId, timezone }: Team,
+    userId: string,
+    change: Change,
+  ) => {
     await transact(async (trx) => {
       await lockAthlete(trx, { teamId, athleteId: userId });
       const { role, status } = await trx
@@ -52,9 +57,10 @@ export const memberRoutes = ({ db, transact, now, live }: Context) => {
       return { members };
     },
 
-    changeRole: ({ member, params, body }) => changeMember(member.team, params.userId, body),
+    changeRole: ({ transact, member, params, body }) =>
+      changeMember(transact, member.team, params.userId, body),
 
-    removeMember: ({ member, params }) =>
-      changeMember(member.team, params.userId, { status: "removed" }),
+    removeMember: ({ transact, member, params }) =>
+      changeMember(transact, member.team, params.userId, { status: "removed" }),
   } satisfies Routes;
 };

@@ -2,16 +2,16 @@ import { randomUUID } from "node:crypto";
 import { nextFlagChange } from "@athlete-monitor/domain/flags/deadlines";
 import { limitGuesses } from "../access/attempts";
 import type { Routes } from "../access/serveCalls";
-import type { Context } from "../context/context";
+import type { RouteContext } from "../context/context";
 import { calendarIn, describeTeam } from "../db/teamRows";
 import { Refusal } from "../http/refusal";
 import { createInvite, redeemInvite } from "./invites";
 import { admit, requireNoTeam } from "./memberships";
 
-export const teamRoutes = (context: Context) => {
-  const { transact, now, live } = context;
+export const teamRoutes = (context: RouteContext) => {
+  const { now, live } = context;
   return {
-    createTeam: ({ caller, body }) =>
+    createTeam: ({ transact, caller, body }) =>
       transact(async (trx) => {
         const ownerId = caller.user.id;
         await requireNoTeam(trx, ownerId);
@@ -32,12 +32,13 @@ export const teamRoutes = (context: Context) => {
         return team;
       }),
 
-    createInvite: ({ member, body }) => transact((trx) => createInvite(trx, member, body, now())),
+    createInvite: ({ transact, member, body }) =>
+      transact((trx) => createInvite(trx, member, body, now())),
 
-    joinTeam: async ({ caller, body }) => {
+    joinTeam: async ({ transact, caller, body }) => {
       const userId = caller.user.id;
       const wrong = new Refusal("invalid_code", undefined, "code");
-      const joined = await limitGuesses(context, `code ${userId}`, wrong, () =>
+      const joined = await limitGuesses(context.asServer, `code ${userId}`, wrong, () =>
         transact((trx) => redeemInvite(trx, userId, body.code, now())),
       );
       live.publish({ kind: "changed", teamId: joined.team.id });

@@ -1,27 +1,27 @@
 import type { Routes } from "../access/serveCalls";
-import type { Context } from "../context/context";
+import type { RouteContext } from "../context/context";
 import { Refusal } from "../http/refusal";
 import { readCard } from "../monitoring/dashboard";
 import { changeTeam } from "./changeTeam";
 import { remindMissing } from "./remind";
 import { setStatus } from "./setStatus";
 
-export const weekRoutes = (context: Context) => {
-  const { db, transact, now, live } = context;
+export const weekRoutes = (context: RouteContext) => {
+  const { db, now, live } = context;
   return {
-    changeTeam: async ({ member, params: { id }, body }) => {
+    changeTeam: async ({ transact, member, params: { id }, body }) => {
       if (id !== member.team.id) throw new Refusal("forbidden");
       const team = await transact((trx) => changeTeam(trx, id, body, now));
       live.publish({ kind: "team", teamId: id });
       return team;
     },
 
-    setStatus: async ({ member: { team }, params: { id }, body }) => {
+    setStatus: async ({ transact, member: { team }, params: { id }, body }) => {
       await transact((trx) => setStatus(trx, team, id, body, now));
       live.publish({ kind: "changed", teamId: team.id, athleteId: id });
       return readCard(db, team, id, now());
     },
 
-    remind: ({ member }) => remindMissing(context, member.team),
+    remind: ({ transact, member }) => remindMissing({ ...context, transact }, member.team),
   } satisfies Routes;
 };

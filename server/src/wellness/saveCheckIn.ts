@@ -81,13 +81,13 @@ const chipsFor = (flags: FlagState[]) =>
 /** Merges a check-in into its day's entry and reviews the flags. `applied` if it is the newest. */
 export const saveCheckIn = async (
   trx: Db,
-  { team, formerZone, userId }: TeamCaller,
+  { team, formerZone, userId, ...writer }: TeamCaller,
   date: CalendarDate,
   body: WellnessBody,
   clock: () => number,
 ) => {
   const athlete = { teamId: team.id, athleteId: userId };
-  const { now, savedAt, isResend } = await beginQueuedWrite(trx, athlete, body, clock);
+  const { now, savedAt, isResend } = await beginQueuedWrite(trx, writer, athlete, body, clock);
   const day = { ...athlete, date };
   const [stored] = await selectEntry(trx, day);
   const zones = [team.timezone, formerZone ?? team.timezone];

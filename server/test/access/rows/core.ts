@@ -54,6 +54,11 @@ export const rows: Row[] = [
     request: ({ people }) => ({ body: { refreshToken: people.teamless.refreshToken } }),
   },
   { route: "POST /auth/logout", allowed: SIGNED_IN },
+  {
+    route: "POST /members/:userId/sign-in-code",
+    allowed: STAFF,
+    request: ({ athleteId }) => ({ url: `/members/${athleteId}/sign-in-code` }),
+  },
   { route: "GET /me", allowed: SIGNED_IN },
   { route: "PATCH /me", allowed: SIGNED_IN, request: () => ({ body: { displayName: "Renamed" } }) },
   {
