@@ -1,6 +1,7 @@
 /// <reference lib="webworker" />
 import { LANGUAGES } from "@athlete-monitor/domain/languages";
 import { pushMessage, type PushKind, type PushMessage } from "@athlete-monitor/domain/pushMessages";
+import { noteTap } from "../src/device/pushTap.web";
 
 declare const self: ServiceWorkerGlobalScope;
 
@@ -17,6 +18,11 @@ const plainReminder = () => {
   return pushMessage("reminder", language ?? "en");
 };
 
+/** On iOS a notification does not replace one with the same tag. */
+const closeEarlier = async (tag: PushKind) => {
+  for (const earlier of await self.registration.getNotifications({ tag })) earlier.close();
+};
+
 self.addEventListener("push", (event) => {
   const { kind, title, body } = event.data ? (event.data.json() as PushMessage) : plainReminder();
   const options = {
@@ -28,18 +34,20 @@ self.addEventListener("push", (event) => {
     tag: kind,
     renotify: true,
   };
-  event.waitUntil(self.registration.showNotification(title, options));
+  event.waitUntil(
+    closeEarlier(kind).finally(() => self.registration.showNotification(title, options)),
+  );
 });
 
 self.addEventListener("notificationclick", (event) => {
   const kind = event.notification.data as PushKind;
   event.notification.close();
   const open = async () => {
-    const [page] = await self.clients.matchAll({ type: "window" });
-    if (!page) return self.clients.openWindow(SCREENS[kind]);
     // A message rather than a new address, since a reload would lose what is being typed.
     new BroadcastChannel(`${kind}-opened`).postMessage(null);
-    return page.focus();
+    const [page] = await self.clients.matchAll({ type: "window" });
+    return page ? page.focus() : self.clients.openWindow(SCREENS[kind]);
   };
-  event.waitUntil(open());
+  // In this order, a page that begins to listen too late for the message still finds the note.
+  event.waitUntil(noteTap(kind).finally(open));
 });

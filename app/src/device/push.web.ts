@@ -1,5 +1,7 @@
 import { PUSH_KINDS } from "@athlete-monitor/domain/pushMessages";
+import { onWake } from "./connectivity.web";
 import type * as Native from "./push";
+import { takeTap } from "./pushTap.web";
 
 const bytesOf = (base64url: string) =>
   Uint8Array.from(atob(base64url.replaceAll("-", "+").replaceAll("_", "/")), (letter) =>
@@ -38,12 +40,22 @@ export const endPush: typeof Native.endPush = async () => {
   await (await registration?.pushManager.getSubscription())?.unsubscribe();
 };
 
-/** The service worker tells an open page. With none open it starts the app, on the kind's screen. */
+/** The service worker tells a page that listens, and leaves a note for one that is starting or asleep. */
 export const onPushOpened: typeof Native.onPushOpened = (listener) => {
+  if (!canPush()) return () => undefined;
   const channels = PUSH_KINDS.map((kind) => {
     const channel = new BroadcastChannel(`${kind}-opened`);
-    channel.onmessage = () => listener(kind);
+    channel.onmessage = () => {
+      listener(kind);
+      void takeTap();
+    };
     return channel;
   });
-  return () => channels.forEach((channel) => channel.close());
+  const readNote = () => void takeTap().then((kind) => kind && listener(kind));
+  readNote();
+  const stopWaking = onWake(readNote);
+  return () => {
+    channels.forEach((channel) => channel.close());
+    stopWaking();
+  };
 };

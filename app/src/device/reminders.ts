@@ -1,3 +1,4 @@
+import type { PushKind } from "@athlete-monitor/domain/pushMessages";
 import notifee, {
   AlarmType,
   AndroidImportance,
@@ -23,6 +24,8 @@ interface ReminderText {
 }
 
 const CHANNEL = "check-in-reminder";
+/** The id of a reminder that staff send, which comes by APNs. */
+const PUSHED: PushKind = "reminder";
 const ANDROID_13 = 33;
 
 // Apart from the user's data, because the permission outlives a sign-out.
@@ -87,6 +90,14 @@ export const scheduleReminders = (times: number[], text: ReminderText): Promise<
       );
     }
   });
+
+/** Removes the reminders that are showing, and no other notification. */
+export const dismissShownReminders = async (): Promise<void> => {
+  for (const { notification } of await notifee.getDisplayedNotifications()) {
+    const { id = "" } = notification;
+    if (id === PUSHED || id.startsWith(CHANNEL)) await notifee.cancelDisplayedNotification(id);
+  }
+};
 
 /** Removes the reminders to come, and every notification that is showing. */
 export const clearReminders = (): Promise<void> =>

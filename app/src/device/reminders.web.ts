@@ -1,3 +1,4 @@
+import type { PushKind } from "@athlete-monitor/domain/pushMessages";
 import type * as Native from "./reminders";
 
 const PERMISSIONS = { granted: "granted", denied: "denied", default: "undecided" } as const;
@@ -10,11 +11,17 @@ export const schedulesLocally: typeof Native.schedulesLocally = false;
 
 export const scheduleReminders: typeof Native.scheduleReminders = () => Promise.resolve();
 
-export const clearReminders: typeof Native.clearReminders = async () => {
+/** The service worker tags each notification with its kind. */
+const closeShown = async (tag?: PushKind) => {
   if (!hasNotifications() || !("serviceWorker" in navigator)) return;
   const registration = await navigator.serviceWorker.getRegistration();
-  for (const notification of (await registration?.getNotifications()) ?? []) notification.close();
+  for (const shown of (await registration?.getNotifications({ tag })) ?? []) shown.close();
 };
+
+export const dismissShownReminders: typeof Native.dismissShownReminders = () =>
+  closeShown("reminder");
+
+export const clearReminders: typeof Native.clearReminders = () => closeShown();
 
 export const notificationPermission: typeof Native.notificationPermission = async () =>
   hasNotifications() ? PERMISSIONS[Notification.permission] : "denied";

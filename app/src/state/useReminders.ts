@@ -1,11 +1,16 @@
-import { reminderTimes } from "@athlete-monitor/domain/reminders";
+import { isAwaited, reminderTimes } from "@athlete-monitor/domain/reminders";
 import { useNavigation } from "@react-navigation/native";
 import { useAtomValue } from "jotai";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { onWake } from "../device/connectivity";
 import { deviceTimeZone } from "../device/locale";
-import { onReminderOpened, scheduleReminders, schedulesLocally } from "../device/reminders";
+import {
+  dismissShownReminders,
+  onReminderOpened,
+  scheduleReminders,
+  schedulesLocally,
+} from "../device/reminders";
 import { clock } from "./connection";
 import { permissionAtom } from "./notifications";
 import { inBackground } from "./store";
@@ -42,6 +47,16 @@ export const useReminders = (): void => {
     schedule();
     return onWake(schedule);
   }, [isAllowed, offset, reminded, t]);
+
+  useEffect(() => {
+    if (!isAllowed) return;
+    const dismissIfAnswered = () => {
+      if (!isAwaited(reminded, clock.now())) inBackground(dismissShownReminders());
+    };
+    dismissIfAnswered();
+    // A phone still reminds of a check-in that was made on another device while the app slept.
+    return onWake(dismissIfAnswered);
+  }, [isAllowed, reminded]);
 
   useEffect(
     () => onReminderOpened(() => navigation.navigate("Tabs", { screen: "CheckIn" }, { pop: true })),

@@ -59,7 +59,7 @@ export const DayChart = ({ label, dates, bands, usual = null }: DayChartProps) =
   return (
     <View
       accessible
-      role="slider"
+      // Not role="slider", which on iOS would replace this and cannot be adjusted.
       accessibilityRole="adjustable"
       aria-label={usual === null ? label : `${label}. ${t("chart.usual", { usual })}`}
       aria-valuetext={`${formats.day(date)}: ${spoken.join("; ")}`}

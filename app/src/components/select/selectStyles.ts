@@ -1,3 +1,4 @@
+import { StatusBar } from "react-native";
 import { SIZES } from "../../themes/theme";
 import { themedStyles } from "../../themes/useTheme";
 
@@ -5,6 +6,8 @@ export const useSelectStyles = themedStyles((theme) => ({
   anchor: { position: "absolute", inset: 0 },
   hiddenButton: { flex: 1 },
   list: {
+    // The library adds Android's status bar to a position that, edge to edge, already includes it.
+    top: -(StatusBar.currentHeight ?? 0),
     overflow: "hidden",
     borderRadius: SIZES.radius,
     borderColor: theme.outline,

@@ -57,7 +57,7 @@ export const ScoreSlider = ({ item, showsGap, pointedAt }: ScoreSliderProps) => 
     <View
       ref={slider}
       accessible
-      role="slider"
+      // Not role="slider", which on iOS would replace this and cannot be adjusted.
       accessibilityRole="adjustable"
       aria-label={question}
       aria-valuetext={spoken}
