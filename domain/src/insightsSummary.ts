@@ -10,6 +10,7 @@ import {
   type InsightFacts,
 } from "./insights";
 import { INSIGHT_WORDS, type InsightWords } from "./insightsWords";
+import { TAG_LENGTH } from "./names";
 import type { Language } from "./languages";
 import { loadChangePercent, type LoadDay } from "./load";
 import type { LowAnswer } from "./wellness";
@@ -104,7 +105,8 @@ const linesOn = (words: InsightWords, named: readonly AthleteFacts[]) =>
   });
 
 const fitsWithAnyNames = (text: string) =>
-  text.length + labelsIn(text).length * TEXT_LIMITS.displayName <= TEXT_LIMITS.insight;
+  text.length + labelsIn(text).length * (TEXT_LIMITS.displayName + TAG_LENGTH) <=
+  TEXT_LIMITS.insight;
 
 const teamSummary = (words: InsightWords, athletes: AthleteFacts[], date: CalendarDate) => {
   if (athletes.length === 0) return words.noAthletes;

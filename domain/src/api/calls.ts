@@ -7,6 +7,7 @@ import * as flags from "./flags";
 import * as insights from "./insights";
 import * as monitoring from "./monitoring";
 import * as privacy from "./privacy";
+import * as roster from "./roster";
 import * as sessions from "./sessions";
 import * as statuses from "./statuses";
 import * as teams from "./teams";
@@ -105,6 +106,21 @@ export const CALLS = {
     summary: "Correct the team, or set its week, its breaks or its contact line",
     params: idParams, body: teams.teamChangeBody, answer: teams.teamSchema,
   },
+  handOverTeam: {
+    method: "PUT", path: "/teams/:id/owner", access: "owner",
+    summary: "Make a member of staff the owner. The caller becomes staff",
+    params: idParams, body: roster.handOverBody, answer: doneAnswer,
+  },
+  invites: {
+    method: "GET", path: "/invites", access: "staff",
+    summary: "The invite codes that still work, newest first",
+    answer: teams.invitesAnswer,
+  },
+  cancelInvite: {
+    method: "DELETE", path: "/invites/:code", access: "staff",
+    summary: "Stop an invite code",
+    params: teams.joinBody, answer: doneAnswer,
+  },
   createInvite: {
     method: "POST", path: "/invites", access: "staff",
     summary: "Make an invite code",
@@ -120,14 +136,24 @@ export const CALLS = {
     summary: "The active members, by role and name",
     answer: teams.membersAnswer,
   },
+  formerMembers: {
+    method: "GET", path: "/former-members", access: "staff",
+    summary: "Those who have left or were removed, by name",
+    answer: teams.formerMembersAnswer,
+  },
+  renameAthlete: {
+    method: "PUT", path: "/members/:userId/name", access: "staff",
+    summary: "Change an athlete's name",
+    params: teams.memberParams, body: roster.renameBody, answer: doneAnswer,
+  },
   changeRole: {
     method: "PATCH", path: "/members/:userId", access: "staff",
     summary: "Change a member's role",
     params: teams.memberParams, body: teams.memberBody, answer: doneAnswer,
   },
   removeMember: {
-    method: "DELETE", path: "/members/:userId", access: "staff",
-    summary: "Remove a member, keeping their records",
+    method: "DELETE", path: "/members/:userId", access: "member",
+    summary: "Leave the team, or for staff remove anyone from it. Their records are kept",
     params: teams.memberParams, answer: doneAnswer,
   },
 

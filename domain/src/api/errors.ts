@@ -19,6 +19,8 @@ export const ERROR_STATUS = {
   magic_links_off: 409,
   card_changed: 409,
   rating_changed: 409,
+  name_changed: 409,
+  heir_not_staff: 409,
   too_large: 413,
   edit_window_closed: 422,
   session_in_future: 422,

@@ -91,6 +91,12 @@ export const inviteAnswer = z.object({
 });
 export type Invite = z.infer<typeof inviteAnswer>;
 
+const liveInviteSchema = inviteAnswer
+  .omit({ maxUses: true })
+  .extend({ usesLeft: z.number(), authorName: z.string() });
+export type LiveInvite = z.infer<typeof liveInviteSchema>;
+export const invitesAnswer = z.object({ invites: z.array(liveInviteSchema) });
+
 /** Any letter case, with spaces or dashes. A code of the wrong shape is simply one that is not valid. */
 export const joinBody = z.object({
   code: requiredText(40).transform((code) => code.replace(/[\s\-‐-―]/g, "").toUpperCase()),
@@ -101,8 +107,14 @@ export const memberParams = z.object({ userId: idField });
 export const memberBody = z.object({ role: grantedRole });
 export const memberSchema = z.object({
   userId: z.string(),
+  /** With a tag, for someone who shares their name. */
   displayName: z.string(),
   role: z.enum(ROLES),
+  joinedAt: z.string(),
 });
 export type Member = z.infer<typeof memberSchema>;
 export const membersAnswer = z.object({ members: z.array(memberSchema) });
+
+const formerMemberSchema = memberSchema.extend({ leftAt: z.string() });
+export type FormerMember = z.infer<typeof formerMemberSchema>;
+export const formerMembersAnswer = z.object({ members: z.array(formerMemberSchema) });

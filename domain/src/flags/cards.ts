@@ -1,7 +1,7 @@
 import type { FlagChip } from "../api/flags";
 import type { AthleteCard } from "../api/monitoring";
 import type { CalendarDate } from "../calendar";
-import { byDisplayName } from "../names";
+import { byDisplayName, tellApart } from "../names";
 import { isOfTheHead } from "../pain";
 import { URGENT_RANK, isAbsence, ruleOf } from "./kinds";
 
@@ -67,6 +67,14 @@ const inReadingOrder = <Card extends AthleteCard>(cards: readonly Card[]): Card[
     .sort((a, b) => comparePlaces(a.place, b.place) || byDisplayName(a.card, b.card))
     .map(({ card }) => card);
 
+const withNamesApart = <Card extends AthleteCard>(cards: readonly Card[]): Card[] => {
+  const names = tellApart(cards.map(({ athleteId: id, displayName }) => ({ id, displayName })));
+  return cards.map((card) => {
+    const displayName = names.get(card.athleteId) ?? card.displayName;
+    return displayName === card.displayName ? card : { ...card, displayName };
+  });
+};
+
 /** The server makes a dashboard with this, and so does an app that has fetched one card again. */
 export const dashboardOf = <Card extends AthleteCard>(
   date: CalendarDate,
@@ -76,5 +84,5 @@ export const dashboardOf = <Card extends AthleteCard>(
   checkedIn: cards.filter(({ entry }) => entry).length,
   expected: cards.filter(({ entry, freeDay }) => entry || !freeDay).length,
   rosterSize: cards.length,
-  cards: inReadingOrder(cards),
+  cards: inReadingOrder(withNamesApart(cards)),
 });

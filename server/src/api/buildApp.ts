@@ -24,6 +24,12 @@ import { handlersOf } from "./handlers";
 
 const REQUEST_TIMEOUT_MS = 30_000;
 
+/** An invite's code is the one secret that a path can hold. */
+const SECRETS_IN_PATHS = {
+  paths: ["req.url"],
+  censor: (url: unknown) => String(url).replace(/(\/invites\/).+/i, "$1:code"),
+};
+
 const contentSecurityPolicy = {
   useDefaults: false,
   directives: {
@@ -57,7 +63,7 @@ export const buildApp = (context: Context, webRoot: string): App => {
     ...(cert && { https: { cert, key } }),
     trustProxy: TRUST_PROXY,
     // The logger's own stream hangs the process when the log is on a full disk.
-    logger: { level: settings.LOG_LEVEL, stream: process.stdout },
+    logger: { level: settings.LOG_LEVEL, stream: process.stdout, redact: SECRETS_IN_PATHS },
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     forceCloseConnections: true,

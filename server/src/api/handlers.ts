@@ -15,6 +15,7 @@ import { markRoutes } from "../monitoring/markRoutes";
 import { noteRoutes } from "../monitoring/noteRoutes";
 import { monitoringRoutes } from "../monitoring/routes";
 import { pushRoutes } from "../push/routes";
+import { inviteRoutes } from "../teams/inviteRoutes";
 import { memberRoutes } from "../teams/memberRoutes";
 import { teamRoutes } from "../teams/teamRoutes";
 import { weekRoutes } from "../week/routes";
@@ -27,6 +28,7 @@ const handlersIn = (context: RouteContext, app: App): Handlers => ({
   ...magicLinkRoutes(context, app),
   ...accountRoutes(context),
   ...teamRoutes(context),
+  ...inviteRoutes(context),
   ...memberRoutes(context),
   ...weekRoutes(context),
   ...wellnessRoutes(context),

@@ -2,7 +2,7 @@ import { copyFileSync, existsSync, mkdirSync, mkdtempSync, renameSync, rmSync } 
 import { basename, join } from "node:path";
 import { holdDataDir, privateFile, sqliteFile } from "../db/dataDir";
 import { messageOf, type Settings } from "../settings/settings";
-import { carryDeletions, readDeletions } from "./carryDeletions";
+import { carryDeletions, readDeletions, type Deletions } from "./carryDeletions";
 import { copyToPostgres } from "./copyRows";
 import { checkDatabase, flush } from "./databaseFiles";
 
@@ -18,6 +18,8 @@ const setAside = (dataDir: string) => {
   console.log(`The database that was here is kept in ${folder}. Delete it within 30 days.`);
 };
 
+const NO_DELETIONS: Deletions = { requests: [], owners: new Map() };
+
 const RESTORES_DELETED = `Whatever was deleted since the backup is back, and devices may send more of it.
 Restore again with --deletions-from and a later backup, or have those people ask again.`;
 
@@ -25,12 +27,12 @@ Restore again with --deletions-from and a later backup, or have those people ask
 const findDeletions = async ({ DATABASE_URL, DATA_DIR }: Settings, laterBackup?: string) => {
   if (laterBackup) {
     await checkDatabase(laterBackup, laterBackup);
-    return { requests: readDeletions(laterBackup) };
+    return { deletions: readDeletions(laterBackup) };
   }
   const replaced = sqliteFile(DATA_DIR);
   if (DATABASE_URL || !existsSync(replaced)) return { problem: "no database was here" };
   try {
-    return { requests: readDeletions(replaced) };
+    return { deletions: readDeletions(replaced) };
   } catch (error) {
     // Damage is the usual reason for a restore, so it must not stop one.
     return { problem: `the database that was here cannot be read (${messageOf(error)})` };
@@ -50,8 +52,8 @@ export const restore = async (settings: Settings, file: string, laterBackup?: st
   try {
     copyFileSync(file, draft);
     await checkDatabase(privateFile(draft), file);
-    const { requests = [], problem } = await findDeletions(settings, laterBackup);
-    const { repeated, nameless } = await carryDeletions(draft, requests);
+    const { deletions = NO_DELETIONS, problem } = await findDeletions(settings, laterBackup);
+    const { repeated, nameless, ownerless } = await carryDeletions(draft, deletions);
     if (DATABASE_URL) await copyToPostgres(draft, DATABASE_URL);
     else {
       flush(draft);
@@ -64,6 +66,9 @@ export const restore = async (settings: Settings, file: string, laterBackup?: st
     else console.log(`Deletion requests made since the backup, and repeated: ${repeated}.`);
     if (nameless > 0) {
       console.warn(`Accounts that release 0.1.0 closed, which may be back: ${nameless}.`);
+    }
+    if (ownerless > 0) {
+      console.warn(`Teams left with no owner, as theirs has closed their account: ${ownerless}.`);
     }
   } finally {
     rmSync(scratch, { recursive: true });

@@ -60,8 +60,18 @@ const carryOut = async (
   if (teamId) await eraseTeam(context, teamId, signal);
   if (!closeAccount || !userId) return;
   // A team can be made by a request that was already under way when the account closed.
-  const owned = await db.selectFrom("teams").select("id").where("ownerId", "=", userId).execute();
-  for (const { id } of owned) await eraseTeam(context, id, signal);
+  const owned = db.selectFrom("teams").select("id").where("ownerId", "=", userId);
+  // One with other members is from a restore that found no heir. It lives on, and needs the row,
+  // which names nobody.
+  const hasOthers = await db
+    .selectFrom("memberships")
+    .select("userId")
+    .where("teamId", "in", owned)
+    .where("status", "=", "active")
+    .where("userId", "!=", userId)
+    .executeTakeFirst();
+  if (hasOthers) return;
+  for (const { id } of await owned.execute()) await eraseTeam(context, id, signal);
   await transact((trx) => trx.deleteFrom("users").where("id", "=", userId).execute());
 };
 

@@ -128,7 +128,10 @@ export const receiveRequest = async (
     if (!owned) throw new Refusal("forbidden");
     await confirmTeamName(trx, owned.teamId, confirmName);
   } else if (closeAccount && owned) {
-    throw new Refusal("owner_must_delete_team", "Delete the team before closing your account");
+    throw new Refusal(
+      "owner_must_delete_team",
+      "Hand the team over or delete it before closing your account",
+    );
   }
 
   const received = { id: randomUUID(), scope, status: "received" as const, createdAt: clock() };

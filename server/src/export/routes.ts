@@ -1,12 +1,12 @@
 import { Readable } from "node:stream";
 import { setImmediate as nextTurn } from "node:timers/promises";
-import { byDisplayName } from "@athlete-monitor/domain/names";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import { stringify, type Options } from "csv-stringify/sync";
 import { isStillMember } from "../access/caller";
 import type { Routes } from "../access/serveCalls";
 import type { RouteContext } from "../context/context";
 import { Refusal } from "../http/refusal";
+import { readEveryone } from "../teams/roster";
 import { SHEETS } from "./sheets";
 import { EXPORT_WORDS, type ExportWords } from "./words";
 
@@ -37,18 +37,13 @@ export const exportRoutes = ({ db, now }: RouteContext) =>
       const options = forExcel(words);
       const today = dateIn(timezone, now());
       // Everyone who is or was in the team, since today's staff may once have been athletes.
-      const people = await db
-        .selectFrom("memberships")
-        .innerJoin("users", "users.id", "userId")
-        .select(["teamId", "userId as athleteId", "displayName"])
-        .where("teamId", "=", teamId)
-        .orderBy("userId")
-        .execute();
+      const people = await readEveryone(db, teamId);
 
       // An error here cuts the connection before the last chunk, so no client takes a part for all.
       const chunks = async function* () {
         yield BYTE_ORDER_MARK + stringify([columns.map((key) => words.headers[key])], options);
-        for (const athlete of people.sort(byDisplayName)) {
+        for (const { id: athleteId, displayName } of people) {
+          const athlete = { teamId, athleteId, displayName };
           for await (const rows of pages(db, athlete, words, today)) {
             yield stringify(rows, options);
             // SQLite answers at once, so nothing else here gives other requests a turn.

@@ -14,6 +14,7 @@ import { inBatches } from "../db/batches";
 import { lockTeam } from "../access/locks";
 import type { Db } from "../db/tables";
 import { Refusal } from "../http/refusal";
+import { readNames } from "../teams/roster";
 import { gatherFacts } from "./facts";
 import { LEASE_MS } from "./leases";
 
@@ -74,7 +75,11 @@ export const createInsight = async (
   return { id, status, facts };
 };
 
-const namesByInsight = async (db: Db, insights: { id: string; text: string }[]) => {
+const namesByInsight = async (
+  db: Db,
+  insights: { id: string; text: string }[],
+  nameOf: (userId: string) => string,
+) => {
   const names = new Map(
     insights.map(({ id }) => [id, new Map<string, { athleteId: string; displayName: string }>()]),
   );
@@ -82,12 +87,13 @@ const namesByInsight = async (db: Db, insights: { id: string; text: string }[]) 
   if (labels.size === 0) return names;
   const rows = await db
     .selectFrom("insightAthletes")
-    .innerJoin("users", "users.id", "athleteId")
-    .select(["insightId", "label", "athleteId", "displayName"])
+    .select(["insightId", "label", "athleteId"])
     .where("insightId", "in", [...names.keys()])
     .where("label", "in", [...labels])
     .execute();
-  for (const row of rows) names.get(row.insightId)?.set(row.label, row);
+  for (const { insightId, label, athleteId } of rows) {
+    names.get(insightId)?.set(label, { athleteId, displayName: nameOf(athleteId) });
+  }
   return names;
 };
 
@@ -95,18 +101,19 @@ const namesByInsight = async (db: Db, insights: { id: string; text: string }[]) 
 export const listInsights = async (db: Db, teamId: string, now: number, athleteId?: string) => {
   const rows = await db
     .selectFrom("insights")
-    .leftJoin("users", "users.id", "athleteId")
-    .select(["insights.id", "athleteId", "displayName as athleteName", "insights.createdAt"])
+    .select(["id", "athleteId", "createdAt"])
     .select(["severity", "text", "inputsFrom", "inputsTo", "status", "source", "leasedUntil"])
     .where((eb) => eb.and({ teamId, athleteId }))
-    .orderBy("insights.createdAt", "desc")
+    .orderBy("createdAt", "desc")
     .limit(LISTED)
     .execute();
-  const names = await namesByInsight(db, rows);
+  const nameOf = await readNames(db, teamId);
+  const names = await namesByInsight(db, rows, nameOf);
   return rows.map(({ leasedUntil, ...row }): Insight => {
     const parts = withNames(row.text, names.get(row.id) ?? new Map());
     return {
       ...row,
+      athleteName: row.athleteId && nameOf(row.athleteId),
       createdAt: new Date(row.createdAt).toISOString(),
       text: parts.map(({ text }) => text).join(""),
       parts,

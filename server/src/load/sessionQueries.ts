@@ -3,6 +3,7 @@ import { byDisplayName } from "@athlete-monitor/domain/names";
 import { sql } from "kysely";
 import type { Db } from "../db/tables";
 import { Refusal } from "../http/refusal";
+import { readNames } from "../teams/roster";
 import { describeLoad } from "./ratings";
 
 /** The two databases sort null to opposite ends. */
@@ -18,14 +19,13 @@ export const readSession = async (db: Db, teamId: string, id: string): Promise<S
   const session = await sessionsOf(db, teamId)
     .where("id", "=", id)
     .executeTakeFirstOrThrow(() => new Refusal("forbidden"));
+  const nameOf = await readNames(db, teamId);
   const rows = await db
     .selectFrom("sessionLoads")
-    .innerJoin("users", "users.id", "sessionLoads.athleteId")
-    .selectAll("sessionLoads")
-    .select("displayName")
+    .selectAll()
     .where("sessionId", "=", id)
     .execute();
-  const loads = rows.map((row) => ({ ...describeLoad(row), displayName: row.displayName }));
+  const loads = rows.map((row) => ({ ...describeLoad(row), displayName: nameOf(row.athleteId) }));
   return { ...session, loads: loads.sort(byDisplayName) };
 };
 

@@ -1,9 +1,11 @@
 import { firstExpectedDay } from "@athlete-monitor/domain/attendance";
+import { isStaff } from "@athlete-monitor/domain/roles";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import type { Routes } from "../access/serveCalls";
 import type { RouteContext } from "../context/context";
 import { countUnrated } from "../load/ratings";
 import { findReadableAthlete } from "../teams/memberships";
+import { readNames } from "../teams/roster";
 import { readCard, readDashboard } from "./dashboard";
 import { readHistory } from "./metrics";
 
@@ -17,11 +19,12 @@ export const monitoringRoutes = ({ db, now }: RouteContext) =>
     },
 
     metrics: async ({ member, params, query: { from, to } }) => {
-      const { displayName, roleSince, dataDeletedAt, ...athlete } = await findReadableAthlete(
-        db,
-        member,
-        params.id,
-      );
+      const {
+        displayName: ownName,
+        roleSince,
+        dataDeletedAt,
+        ...athlete
+      } = await findReadableAthlete(db, member, params.id);
       const today = dateIn(member.team.timezone, now());
       const last = to < today ? to : today;
       const [history, unrated] = await Promise.all([
@@ -29,6 +32,9 @@ export const monitoringRoutes = ({ db, now }: RouteContext) =>
         countUnrated(db, athlete, last),
       ]);
       const since = firstExpectedDay(member.team, roleSince, dataDeletedAt);
+      const displayName = isStaff(member.role)
+        ? (await readNames(db, athlete.teamId))(params.id)
+        : ownName;
       return { displayName, since, unrated: unrated.get(athlete.athleteId) ?? 0, ...history };
     },
   }) satisfies Routes;

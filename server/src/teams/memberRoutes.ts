@@ -1,29 +1,34 @@
-import type { Team } from "@athlete-monitor/domain/api/teams";
-import { byDisplayName } from "@athlete-monitor/domain/names";
-import { ROLES } from "@athlete-monitor/domain/roles";
-import { lockAthlete } from "../access/locks";
+import { ROLES, isStaff } from "@athlete-monitor/domain/roles";
+import type { TeamCaller } from "../access/caller";
+import { lockAthlete, lockTeam, lockUser } from "../access/locks";
 import type { Routes } from "../access/serveCalls";
 import type { Context, RouteContext } from "../context/context";
 import { Refusal } from "../http/refusal";
 import { DONE } from "../http/route";
 import { leaveComingSessions } from "./comingSessions";
+import { passTeam } from "./ownership";
+import { readEveryone } from "./roster";
 
 type Change = { role: "staff" | "athlete" } | { status: "removed" };
+
+type Person = Awaited<ReturnType<typeof readEveryone>>[number];
+
+const describeMember = ({ id, displayName, role, joinedAt }: Person) => ({
+  userId: id,
+  displayName,
+  role,
+  joinedAt: new Date(joinedAt).toISOString(),
+});
 
 export const memberRoutes = ({ db, now, live }: RouteContext) => {
   const changeMember = async (
     transact: Context["transact"],
-    { id: teamId, timezone }: Team,
+    { team: { id: teamId, timezone } }: TeamCaller,
     userId: string,
     change: Change,
   ) => {
     await transact(async (trx) => {
-      await lockAthlete(trx, { teamId, athleteId: userId });
-      const { role, status } = await trx
-        .selectFrom("memberships")
-        .select(["role", "status"])
-        .where((eb) => eb.and({ teamId, userId }))
-        .executeTakeFirstOrThrow();
+      const { role, status } = await lockAthlete(trx, { teamId, athleteId: userId });
       if (role === "owner" || status !== "active") throw new Refusal("forbidden");
       if ("role" in change && change.role === role) return;
       await trx
@@ -46,21 +51,62 @@ export const memberRoutes = ({ db, now, live }: RouteContext) => {
 
   return {
     members: async ({ member }) => {
-      const members = await db
-        .selectFrom("memberships")
-        .innerJoin("users", "users.id", "memberships.userId")
-        .select(["userId", "displayName", "role"])
-        .where("teamId", "=", member.team.id)
-        .where("status", "=", "active")
-        .execute();
-      members.sort((a, b) => ROLES.indexOf(a.role) - ROLES.indexOf(b.role) || byDisplayName(a, b));
+      const members = (await readEveryone(db, member.team.id))
+        .filter(({ isFormer }) => !isFormer)
+        .map(describeMember);
+      return { members: members.sort((a, b) => ROLES.indexOf(a.role) - ROLES.indexOf(b.role)) };
+    },
+
+    formerMembers: async ({ member }) => {
+      const former = (await readEveryone(db, member.team.id)).filter(({ isFormer }) => isFormer);
+      const members = former.map((person) => ({
+        ...describeMember(person),
+        leftAt: new Date(person.roleSince).toISOString(),
+      }));
       return { members };
     },
 
     changeRole: ({ transact, member, params, body }) =>
-      changeMember(transact, member.team, params.userId, body),
+      changeMember(transact, member, params.userId, body),
 
-    removeMember: ({ transact, member, params }) =>
-      changeMember(transact, member.team, params.userId, { status: "removed" }),
+    removeMember: async ({ transact, member, params: { userId } }) => {
+      if (!isStaff(member.role) && userId !== member.userId) throw new Refusal("forbidden");
+      return changeMember(transact, member, userId, { status: "removed" });
+    },
+
+    renameAthlete: async ({ transact, member, params: { userId }, body }) => {
+      const { displayName, basedOn } = body;
+      const teamId = member.team.id;
+      await transact(async (trx) => {
+        const { role, status } = await lockAthlete(trx, { teamId, athleteId: userId });
+        if (role !== "athlete" || status !== "active") throw new Refusal("forbidden");
+        const { displayName: stored } = await lockUser(trx, userId);
+        if (basedOn !== undefined && stored !== basedOn && stored !== displayName) {
+          throw new Refusal("name_changed", "Someone has changed this name meanwhile");
+        }
+        await trx.updateTable("users").set({ displayName }).where("id", "=", userId).execute();
+      });
+      // The athlete's own phone reads `/me` again only on this event.
+      live.publish({ kind: "team", teamId });
+      return DONE;
+    },
+
+    handOverTeam: async ({ transact, member, params, body: { userId } }) => {
+      const teamId = member.team.id;
+      if (params.id !== teamId) throw new Refusal("forbidden");
+      await transact(async (trx) => {
+        const { members } = await lockTeam(trx, teamId);
+        const heir = members.find((other) => other.userId === userId);
+        if (!heir) throw new Refusal("forbidden");
+        if (heir.role !== "staff" || heir.status !== "active") {
+          throw new Refusal("heir_not_staff", "Only a member of staff can take the team over");
+        }
+        await passTeam(trx, teamId, userId, now());
+      });
+      live.publish({ kind: "access", userId });
+      live.publish({ kind: "access", userId: member.userId });
+      live.publish({ kind: "changed", teamId });
+      return DONE;
+    },
   } satisfies Routes;
 };

@@ -32,8 +32,11 @@ export const teamRoutes = (context: RouteContext) => {
         return team;
       }),
 
-    createInvite: ({ transact, member, body }) =>
-      transact((trx) => createInvite(trx, member, body, now())),
+    createInvite: async ({ transact, member, body }) => {
+      const invite = await transact((trx) => createInvite(trx, member, body, now()));
+      live.publish({ kind: "changed", teamId: member.team.id });
+      return invite;
+    },
 
     joinTeam: async ({ transact, caller, body }) => {
       const userId = caller.user.id;

@@ -116,7 +116,7 @@ export const rows: Row[] = [
     allowed: STAFF,
     request: (scene) => ({ ...member(scene), body: { role: "staff" } }),
   },
-  { route: "DELETE /members/:userId", allowed: STAFF, request: member },
+  { route: "DELETE /members/:userId", allowed: [...STAFF, "athlete"], request: member },
 
   {
     route: "PUT /wellness/:date",

@@ -1,0 +1,27 @@
+import { byDisplayName, tellApart } from "@athlete-monitor/domain/names";
+import type { Db } from "../db/tables";
+
+/** Everyone who is or was in a team, in the order of the names that staff are shown. */
+export const readEveryone = async (db: Db, teamId: string) => {
+  const rows = await db
+    .selectFrom("memberships")
+    .innerJoin("users", "users.id", "userId")
+    .select(["id", "displayName", "role", "status", "joinedAt", "roleSince"])
+    .where("teamId", "=", teamId)
+    // A closed account, whose row is about to go.
+    .where("displayName", "!=", "")
+    .orderBy("userId")
+    .execute();
+  const people = rows.map(({ status, ...row }) => ({ ...row, isFormer: status !== "active" }));
+  const names = tellApart(people);
+  return people
+    .map((person) => ({ ...person, displayName: names.get(person.id) ?? person.displayName }))
+    .sort(byDisplayName);
+};
+
+/** Gives what finds the name that staff are shown for someone who is or was in the team. */
+export const readNames = async (db: Db, teamId: string) => {
+  const people = await readEveryone(db, teamId);
+  const names = new Map(people.map(({ id, displayName }) => [id, displayName]));
+  return (userId: string): string => names.get(userId) ?? "";
+};
