@@ -8,6 +8,7 @@ import {
   dialogButton,
   markButton,
   openAthlete,
+  openMember,
   openSetting,
   radio,
   undoButton,
@@ -59,9 +60,7 @@ const openNotes = async (club: Club) => {
 
 const chooseForMember = async (club: Club, choice: string) => {
   const phone = await club.openPhone({ as: club.coach });
-  await openSetting(phone, "Roster");
-  await phone.button(/^Athlete 01/).click();
-  await dialogButton(phone, choice).click();
+  await openMember(phone, "Athlete 01", choice);
   await phone.sees(/^Athlete 01 (will|loses)/);
   return { phone, button: dialogButton(phone, choice) };
 };
@@ -197,10 +196,57 @@ export const WAYS: Record<WriteName, Way | Way[] | string> = {
       return { ...ready, success: behindDialog(ready.phone, /^Staff$/) };
     },
   },
-  removeMember: {
+  removeMember: [
+    {
+      prepare: async (club) => {
+        const ready = await chooseForMember(club, "Remove from team");
+        return { ...ready, success: behindDialog(ready.phone, "No athletes yet") };
+      },
+    },
+    {
+      needsMe: true,
+      prepare: async (club) => {
+        const phone = await club.openPhone({ as: club.athlete });
+        await openSetting(phone, "Leave team");
+        return {
+          phone,
+          button: dialogButton(phone, "Leave team"),
+          success: phone.text("Join a team"),
+        };
+      },
+    },
+  ],
+  cancelInvite: {
     prepare: async (club) => {
-      const ready = await chooseForMember(club, "Remove from team");
-      return { ...ready, success: behindDialog(ready.phone, "No athletes yet") };
+      await club.coach.ok("POST", "/invites", { role: "athlete" });
+      const phone = await club.openPhone({ as: club.coach });
+      await phone.button("Invite").click();
+      await phone.button(/^One athlete/).click();
+      await phone.button("Cancel this code").click();
+      const success = behindDialog(phone, "no longer works");
+      return { phone, button: dialogButton(phone, "Cancel this code"), success };
+    },
+  },
+  renameAthlete: {
+    prepare: async (club) => {
+      const phone = await club.openPhone({ as: club.coach });
+      await openMember(phone, "Athlete 01", "Rename");
+      await fill(phone, { Name: "Athlete 99" });
+      return {
+        phone,
+        button: dialogButton(phone, "Save"),
+        success: behindDialog(phone, "Athlete 99"),
+      };
+    },
+  },
+  handOverTeam: {
+    prepare: async (club) => {
+      await club.server.join(club.coach, "Staff 01", "staff");
+      const phone = await club.openPhone({ as: club.coach });
+      await openMember(phone, "Staff 01", "Hand over the team");
+      await phone.sees("becomes the owner");
+      const success = behindDialog(phone, "You have handed");
+      return { phone, button: dialogButton(phone, "Hand over the team"), success };
     },
   },
 

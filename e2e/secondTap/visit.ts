@@ -87,7 +87,7 @@ export const startVisit = async ({ phone, addresses, typed }: Stage) => {
       notices: visit.sight.notices,
       writes: network.calls
         .filter((call) => !call.startsWith("GET"))
-        .map((call) => call.replace(/[0-9a-f-]{36}/, ":id")),
+        .map((call) => call.replace(/[0-9a-f-]{36}|(?<=^DELETE \/invites\/).+/, ":id")),
     }),
   };
   await settle();

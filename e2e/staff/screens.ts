@@ -35,3 +35,10 @@ export const openSetting = async (phone: Phone, row: string | RegExp) => {
   await phone.tab("Settings").click();
   await phone.button(row).click();
 };
+
+/** The roster, a member, then one of the choices for them. */
+export const openMember = async (phone: Phone, name: string, choice: string) => {
+  await openSetting(phone, "Roster");
+  await phone.button(new RegExp(`^${name}`)).click();
+  await dialogButton(phone, choice).click();
+};

@@ -18,7 +18,8 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   RateSession: undefined;
   Invite: undefined;
-  Athlete: { athleteId: string };
+  /** `lastDay` is when a former member left, which is where their charts end. */
+  Athlete: { athleteId: string; lastDay?: string };
   Session: { sessionId: string };
   /** New, unless it has a `sessionId`. `athleteId` preselects one athlete. */
   SessionForm: { sessionId?: string; athleteId?: string } | undefined;

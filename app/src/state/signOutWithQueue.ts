@@ -4,6 +4,11 @@ import type { Unsent } from "./workspace";
 
 const LAST_TRY_MS = 3_000;
 
+export const unsentAfterLastTry = async (signedIn: SignedIn): Promise<Unsent | null> => {
+  await waitAtMost(signedIn.sync.startRound(), LAST_TRY_MS);
+  return signedIn.unsent();
+};
+
 /** What becomes of unsent answers. With "ask", any that a last try leaves stop the sign-out. */
 export type QueueChoice = "ask" | "keep" | "discard";
 
@@ -13,8 +18,7 @@ export const signOutWithQueue = async (
   choice: QueueChoice,
 ): Promise<Unsent | null> => {
   if (choice === "ask") {
-    await waitAtMost(signedIn.sync.startRound(), LAST_TRY_MS);
-    const unsent = signedIn.unsent();
+    const unsent = await unsentAfterLastTry(signedIn);
     if (unsent) return unsent;
   }
   if (choice !== "keep") await signedIn.discardUnsent();

@@ -10,6 +10,7 @@ interface ConfirmDialogProps {
   /** What the action will change or remove. */
   message: string;
   label: string;
+  closeLabel?: string;
   action: (client: Client) => Promise<unknown>;
   onClose: () => void;
   children?: ReactNode;

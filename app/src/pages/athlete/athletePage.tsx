@@ -9,6 +9,7 @@ import { NotLoaded } from "../../components/notLoaded/notLoaded";
 import { Page } from "../../components/page/page";
 import { TopTabs } from "../../components/topTabs/topTabs";
 import type { ScreenProps } from "../../helpers/routes";
+import { useFormats } from "../../locales/useFormats";
 import { useIsWide } from "../../themes/useTheme";
 import { useAthleteStyles } from "./athletePageStyles";
 import { EarlierFlags } from "./components/earlierFlags";
@@ -25,13 +26,14 @@ type ViewName = (typeof VIEWS)[number];
 
 /** A phone shows one view at a time, and a laptop all of them: words at the left, charts at the right. */
 const AthletePage = ({ navigation, route }: ScreenProps<"Athlete">) => {
-  const { athleteId } = route.params;
+  const { athleteId, lastDay: leftOn } = route.params;
   const { t } = useTranslation();
   const styles = useAthleteStyles();
+  const formats = useFormats();
   const isWide = useIsWide();
   const [view, setView] = useState<ViewName>("today");
   const [task, setTask] = useState<CardTask>();
-  const { athlete, awaited } = useAthlete(athleteId);
+  const { athlete, awaited } = useAthlete(athleteId, leftOn);
   const shows = (name: ViewName) => isWide || view === name;
   const isOnlyNotes = !isWide && view === "notes";
   const lastDay = athlete?.days.at(-1);
@@ -44,11 +46,11 @@ const AthletePage = ({ navigation, route }: ScreenProps<"Athlete">) => {
       />
     </View>
   );
-  const leftNotice = (
+  const leftNotice = athlete && (
     <Banner
       icon="information-circle-outline"
       title={t("athlete.hasLeft")}
-      detail={t("athlete.hasLeftDetail")}
+      detail={t("athlete.hasLeftDetail", { day: formats.dayAndMonth(athlete.lastShown) })}
     />
   );
 
@@ -77,7 +79,9 @@ const AthletePage = ({ navigation, route }: ScreenProps<"Athlete">) => {
                 today={athlete.today}
                 onStart={setTask}
               />
-              {lastDay && <WorkloadCard day={lastDay} unrated={athlete.unrated} />}
+              {lastDay?.date === athlete.today && (
+                <WorkloadCard day={lastDay} unrated={athlete.unrated} />
+              )}
               <LatestInsight athleteId={athleteId} canAsk={!hasLeft} />
             </>
           )}
@@ -92,7 +96,7 @@ const AthletePage = ({ navigation, route }: ScreenProps<"Athlete">) => {
             {athlete && shows("wellness") && (
               <WellnessView
                 entries={athlete.entries}
-                today={athlete.today}
+                today={athlete.lastShown}
                 days={athlete.days.length}
                 freeDayOn={athlete.freeOn}
               />

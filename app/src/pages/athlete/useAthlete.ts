@@ -1,3 +1,4 @@
+import { dateField } from "@athlete-monitor/domain/api/fields";
 import { addDays, type CalendarDate } from "@athlete-monitor/domain/calendar";
 import { freeDayOn } from "@athlete-monitor/domain/teamWeek";
 import { BASELINE_DAYS } from "@athlete-monitor/domain/wellness";
@@ -10,14 +11,17 @@ import { flagsByDay } from "./saidOnce";
 const SHOWN_DAYS = 28;
 
 /** What the page shows of an athlete once all of it is here, and until then the query to wait for. */
-export const useAthlete = (athleteId: string) => {
+export const useAthlete = (athleteId: string, leftOn?: string) => {
   const today = useToday();
   const team = useTeam();
   const params = { id: athleteId };
-  // The usual reads one day further back than the charts show.
-  const query = { from: addDays(today, -BASELINE_DAYS), to: today };
-  const metrics = useServerData("metrics", { params, query });
   const current = useServerData("card", { params });
+  // It comes from the address bar, and its athlete may be back in the team.
+  const asked = current.data?.card ? undefined : dateField.safeParse(leftOn).data;
+  const lastShown = asked && asked < today ? asked : today;
+  // The usual reads one day further back than the charts show.
+  const query = { from: addDays(lastShown, -BASELINE_DAYS), to: lastShown };
+  const metrics = useServerData("metrics", { params, query });
 
   const refused = [metrics, current].find(({ error }) => isForbidden(error));
   if (refused || !metrics.data || !current.data) {
@@ -31,5 +35,7 @@ export const useAthlete = (athleteId: string) => {
   const earlier = days.flatMap(({ date }) => (date < today ? date : [])).reverse();
   const flagDays = flagsByDay(earlier, { flags, entries, onCard: card?.flags ?? [] });
   const freeOn = (date: CalendarDate) => freeDayOn(team, date, statuses);
-  return { athlete: { displayName, unrated, today, card, entries, days, flagDays, freeOn } };
+  return {
+    athlete: { displayName, unrated, today, lastShown, card, entries, days, flagDays, freeOn },
+  };
 };

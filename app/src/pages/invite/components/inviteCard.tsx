@@ -1,36 +1,43 @@
-import type { Invite } from "@athlete-monitor/domain/api/teams";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
+import { View, useWindowDimensions } from "react-native";
 import { Card } from "../../../components/card/card";
 import { Fact } from "../../../components/card/fact";
+import { QrCode } from "../../../components/qrCode/qrCode";
 import { Text } from "../../../components/text/text";
 import { useFormats } from "../../../locales/useFormats";
 import { useHasLargeText } from "../../../themes/useTheme";
+import type { ShownInvite } from "../audiences";
 import { useInviteStyles } from "../invitePageStyles";
 
 /** Six wide letters at the largest size need this much of a screen. */
 const WIDTH_FOR_HERO = 390;
 
 interface InviteCardProps {
-  invite: Invite;
-  address: string;
+  invite: ShownInvite;
+  link: string;
 }
 
-export const InviteCard = ({ invite, address }: InviteCardProps) => {
+export const InviteCard = ({ invite, link }: InviteCardProps) => {
   const { t } = useTranslation();
   const styles = useInviteStyles();
   const formats = useFormats();
   const hasLargeText = useHasLargeText();
   const isRoomy = useWindowDimensions().width >= WIDTH_FOR_HERO && !hasLargeText;
   return (
-    <Card role="status" aria-live="polite">
-      <Text kind="quiet" style={styles.centred}>
-        {t("invite.code")}
+    <Card>
+      <QrCode value={link} label={t("invite.qrCode")} />
+      <View accessible role="status" aria-live="polite">
+        <Text kind="quiet" style={styles.centred}>
+          {t("invite.code")}
+        </Text>
+        <Text selectable testID="invite-code" kind={isRoomy ? "hero" : "large"} style={styles.code}>
+          {invite.code}
+        </Text>
+      </View>
+      <Text selectable testID="invite-link" kind="quiet" style={styles.centred}>
+        {link}
       </Text>
-      <Text selectable testID="invite-code" kind={isRoomy ? "hero" : "large"} style={styles.code}>
-        {invite.code}
-      </Text>
-      <Fact label={t("invite.server")} value={address} />
+      <Fact label={t("invite.usesLeft")} value={formats.number(invite.usesLeft)} />
       <Fact label={t("invite.validUntil")} value={formats.moment(invite.expiresAt)} />
     </Card>
   );

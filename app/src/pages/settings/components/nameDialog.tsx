@@ -2,9 +2,9 @@ import { profileBody } from "@athlete-monitor/domain/api/accounts";
 import { useTranslation } from "react-i18next";
 import { FormDialog } from "../../../components/form/formDialog";
 import { FormField } from "../../../components/form/formField";
-import { useCheckedForm } from "../../../components/form/useCheckedForm";
 import { refreshMe } from "../../../state/signedIn";
 import { useSignedIn } from "../../../state/useSignedIn";
+import { useSharedForm } from "../team/useSharedForm";
 
 interface NameDialogProps {
   onClose: () => void;
@@ -13,15 +13,16 @@ interface NameDialogProps {
 export const NameDialog = ({ onClose }: NameDialogProps) => {
   const { t } = useTranslation();
   const { client, me } = useSignedIn();
-  const form = useCheckedForm({
+  // Staff can rename an athlete too.
+  const form = useSharedForm({
     schema: profileBody,
-    defaultValues: { displayName: me.user.displayName },
-    save: (body) =>
+    stored: { displayName: me.user.displayName },
+    save: ({ displayName = me.user.displayName }) =>
       client.asOneAction(async (call) => {
-        await call("changeName", { body });
+        await call("changeName", { body: { displayName } });
         await refreshMe();
-        onClose();
       }),
+    onDone: onClose,
   });
   return (
     <FormDialog

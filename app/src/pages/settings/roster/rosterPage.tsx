@@ -1,22 +1,34 @@
-import type { Member } from "@athlete-monitor/domain/api/teams";
+import type { FormerMember, Member } from "@athlete-monitor/domain/api/teams";
+import { withoutTag } from "@athlete-monitor/domain/names";
+import { dateIn } from "@athlete-monitor/domain/teamDay";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { PageList } from "../../../components/list/pageList";
 import { Row } from "../../../components/list/row";
+import { Section } from "../../../components/list/section";
 import { NoAthletes } from "../../../components/noAthletes/noAthletes";
 import { NotLoaded } from "../../../components/notLoaded/notLoaded";
 import { Page } from "../../../components/page/page";
 import type { ScreenProps } from "../../../helpers/routes";
+import { useFormats } from "../../../locales/useFormats";
 import { useServerData } from "../../../state/useServerData";
-import { useSignedIn } from "../../../state/useSignedIn";
+import { useSignedIn, useTeam } from "../../../state/useSignedIn";
 import { MemberDialog } from "./components/memberDialog";
 
 const RosterPage = ({ navigation }: ScreenProps<"Roster">) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const { user } = useSignedIn().me;
+  const { timezone } = useTeam();
   const query = useServerData("members");
+  const former = useServerData("formerMembers").data?.members ?? [];
   const [chosen, setChosen] = useState<Member>();
   const members = query.data?.members;
+  // What the dialog offers depends on the role, so it closes when that changes or they leave.
+  const inDialog = members?.find(
+    ({ userId, role }) => userId === chosen?.userId && role === chosen.role,
+  );
+  if (chosen && !inDialog) setChosen(undefined);
   const hasNoAthletes = members?.every(({ role }) => role !== "athlete");
   const invite = {
     icon: "person-add-outline",
@@ -24,13 +36,37 @@ const RosterPage = ({ navigation }: ScreenProps<"Roster">) => {
     onPress: () => navigation.navigate("Invite"),
   } as const;
 
+  const detailOf = ({ userId, displayName, role, joinedAt }: Member) =>
+    withoutTag(userId, displayName) === displayName
+      ? t(`roles.${role}`)
+      : t("roster.joined", { role: t(`roles.${role}`), when: formats.moment(joinedAt) });
+
+  const formerRow = ({ userId, displayName, role, leftAt }: FormerMember) => {
+    const lastDay = dateIn(timezone, Date.parse(leftAt));
+    return (
+      <Row
+        key={userId}
+        title={displayName}
+        detail={t("roster.left", { role: t(`roles.${role}`), when: formats.dayAndMonth(lastDay) })}
+        onPress={() => navigation.navigate("Athlete", { athleteId: userId, lastDay })}
+      />
+    );
+  };
+
   return (
     <Page title={t("roster.title")} hasBack isList action={hasNoAthletes ? undefined : invite}>
       <PageList
         data={members}
         keyExtractor={({ userId }) => userId}
         ListEmptyComponent={<NotLoaded query={query} />}
-        ListFooterComponent={hasNoAthletes ? NoAthletes : null}
+        ListFooterComponent={
+          <>
+            {hasNoAthletes && <NoAthletes />}
+            {members && former.length > 0 && (
+              <Section title={t("roster.former")}>{former.map(formerRow)}</Section>
+            )}
+          </>
+        }
         renderItem={({ item }) => (
           <Row
             isAlone
@@ -39,13 +75,13 @@ const RosterPage = ({ navigation }: ScreenProps<"Roster">) => {
                 ? t("roster.you", { name: item.displayName })
                 : item.displayName
             }
-            detail={t(`roles.${item.role}`)}
+            detail={detailOf(item)}
             icon="ellipsis-vertical"
             onPress={item.role === "owner" ? undefined : () => setChosen(item)}
           />
         )}
       />
-      {chosen && <MemberDialog member={chosen} onClose={() => setChosen(undefined)} />}
+      {inDialog && <MemberDialog member={inDialog} onClose={() => setChosen(undefined)} />}
     </Page>
   );
 };

@@ -15,12 +15,12 @@ interface BreakDialogProps {
 
 export const BreakDialog = ({ onClose }: BreakDialogProps) => {
   const { t } = useTranslation();
-  const today = useToday();
+  const [openedOn] = useState(useToday());
   const changeTeam = useChangeTeam();
   const [hasLastDay, setHasLastDay] = useState(false);
   const form = useCheckedForm({
     schema: breakField,
-    defaultValues: { from: today, to: today },
+    defaultValues: { from: openedOn, to: openedOn },
     save: async (addBreak) => {
       await changeTeam({ addBreak });
       onClose();
@@ -44,7 +44,10 @@ export const BreakDialog = ({ onClose }: BreakDialogProps) => {
       title={t("breaks.add")}
       message={t("breaks.message")}
       label={t("settings.save")}
-      form={form}
+      form={{
+        ...form,
+        hasChanges: first.field.value !== openedOn || last.field.value !== openedOn,
+      }}
       onClose={onClose}
     >
       <DateField

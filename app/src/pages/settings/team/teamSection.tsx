@@ -6,6 +6,7 @@ import { Row } from "../../../components/list/row";
 import { Section } from "../../../components/list/section";
 import { useTeam } from "../../../state/useSignedIn";
 import { ContactDialog } from "./contactDialog";
+import { LeaveDialog } from "./leaveDialog";
 import { TeamDialog } from "./teamDialog";
 
 interface TeamSectionProps {
@@ -16,33 +17,36 @@ export const TeamSection = ({ role }: TeamSectionProps) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { name, sport, timezone, contact } = useTeam();
-  const [dialog, setDialog] = useState<"team" | "contact">();
+  const [dialog, setDialog] = useState<"team" | "contact" | "leave">();
   const close = () => setDialog(undefined);
   const team = { title: name, detail: `${sport} · ${timezone}`, value: t(`roles.${role}`) };
 
-  if (!isStaff(role)) {
-    return (
-      <Section title={t("settings.team")}>
-        <Row {...team} />
-        {contact && <Row title={t("contactLine.title")} detail={contact} />}
-        <Row title={t("settings.ratings")} onPress={() => navigation.navigate("RateSession")} />
-      </Section>
-    );
-  }
   return (
     <>
       <Section title={t("settings.team")}>
-        <Row {...team} icon="create-outline" onPress={() => setDialog("team")} />
-        <Row title={t("roster.title")} onPress={() => navigation.navigate("Roster")} />
-        <Row
-          title={t("contactLine.title")}
-          detail={contact ?? t("contactLine.none")}
-          icon="create-outline"
-          onPress={() => setDialog("contact")}
-        />
+        {isStaff(role) ? (
+          <>
+            <Row {...team} icon="create-outline" onPress={() => setDialog("team")} />
+            <Row title={t("roster.title")} onPress={() => navigation.navigate("Roster")} />
+            <Row
+              title={t("contactLine.title")}
+              detail={contact ?? t("contactLine.none")}
+              icon="create-outline"
+              onPress={() => setDialog("contact")}
+            />
+          </>
+        ) : (
+          <>
+            <Row {...team} />
+            {contact && <Row title={t("contactLine.title")} detail={contact} />}
+            <Row title={t("settings.ratings")} onPress={() => navigation.navigate("RateSession")} />
+          </>
+        )}
+        {role !== "owner" && <Row title={t("leaving.action")} onPress={() => setDialog("leave")} />}
       </Section>
       {dialog === "team" && <TeamDialog onClose={close} />}
       {dialog === "contact" && <ContactDialog onClose={close} />}
+      {dialog === "leave" && <LeaveDialog onClose={close} />}
     </>
   );
 };

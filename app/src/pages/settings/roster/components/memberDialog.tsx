@@ -1,50 +1,45 @@
 import type { Member } from "@athlete-monitor/domain/api/teams";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import type { Client } from "../../../../api/client";
 import { Button } from "../../../../components/button/button";
-import { ConfirmDialog } from "../../../../components/confirm/confirmDialog";
 import { Dialog } from "../../../../components/dialog/dialog";
-import { refreshMe } from "../../../../state/signedIn";
-import { inBackground } from "../../../../state/store";
+import { useSignedIn } from "../../../../state/useSignedIn";
+import { RenameDialog } from "./renameDialog";
+import { SignInCodeDialog } from "./signInCodeDialog";
+import { StandingDialog, type StandingChange } from "./standingDialog";
+
+type Choice = "signInCode" | "rename" | StandingChange;
 
 interface MemberDialogProps {
   member: Member;
   onClose: () => void;
 }
 
-/** Offers the two changes, then says what the chosen one does before making it. */
-export const MemberDialog = ({ member, onClose }: MemberDialogProps) => {
+/** Offers what can be done for a member. Each choice says what it does before doing it. */
+export const MemberDialog = (props: MemberDialogProps) => {
+  const { member, onClose } = props;
   const { t } = useTranslation();
-  const [choice, setChoice] = useState<"role" | "remove">();
-  const name = member.displayName;
-  const role = member.role === "athlete" ? "staff" : "athlete";
-  const roleLabel = t(`roster.make.${role}.action`);
+  const isOwner = useSignedIn().me.role === "owner";
+  const [choice, setChoice] = useState<Choice>();
 
-  if (!choice) {
-    return (
-      <Dialog title={name} onClose={onClose}>
-        <Button kind="outlined" label={roleLabel} onPress={() => setChoice("role")} />
-        <Button kind="outlined" label={t("roster.remove")} onPress={() => setChoice("remove")} />
-      </Dialog>
-    );
-  }
+  if (choice === "signInCode") return <SignInCodeDialog {...props} />;
+  if (choice === "rename") return <RenameDialog {...props} />;
+  if (choice) return <StandingDialog change={choice} {...props} />;
 
-  const isRemoval = choice === "remove";
-  const change = async (client: Client) => {
-    const params = { userId: member.userId };
-    if (isRemoval) await client.call("removeMember", { params });
-    else await client.call("changeRole", { params, body: { role } });
-    // Staff can make either change to themselves.
-    inBackground(refreshMe());
-  };
+  const choices: Choice[] =
+    member.role === "athlete"
+      ? ["signInCode", "rename", "makeStaff", "remove"]
+      : [...(isOwner ? (["handOver"] as const) : []), "makeAthlete", "remove"];
   return (
-    <ConfirmDialog
-      title={name}
-      message={t(isRemoval ? "roster.removeMessage" : `roster.make.${role}.message`, { name })}
-      label={isRemoval ? t("roster.remove") : roleLabel}
-      action={change}
-      onClose={onClose}
-    />
+    <Dialog title={member.displayName} onClose={onClose}>
+      {choices.map((offered) => (
+        <Button
+          key={offered}
+          kind="outlined"
+          label={t(`roster.${offered}.action`)}
+          onPress={() => setChoice(offered)}
+        />
+      ))}
+    </Dialog>
   );
 };
