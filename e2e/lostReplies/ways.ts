@@ -227,6 +227,14 @@ export const WAYS: Record<WriteName, Way | Way[] | string> = {
       return { phone, button: dialogButton(phone, "Cancel this code"), success };
     },
   },
+  createSignInCode: {
+    prepare: async (club) => {
+      const phone = await club.openPhone({ as: club.coach });
+      await openMember(phone, "Athlete 01", "Sign-in code");
+      const success = phone.page.getByTestId("sign-in-code");
+      return { phone, button: dialogButton(phone, "Create sign-in code"), success };
+    },
+  },
   renameAthlete: {
     prepare: async (club) => {
       const phone = await club.openPhone({ as: club.coach });

@@ -25,7 +25,7 @@ const WALKS = {
   newcomer: { screens: ["TeamSetup", "Account"], among: ["Join", "Create team"] },
   athlete: {
     screens: ["CheckIn", "History", "RateSession", "Settings"],
-    among: ["Left knee", "Submit", "Edit", "Save rating", "Delete my data"],
+    among: ["Left knee", "Submit", "Edit", "Save rating", "Leave team", "Delete my data"],
   },
   owner: {
     screens: [
@@ -45,6 +45,9 @@ const WALKS = {
       "Save status",
       "Team summary",
       "Create code",
+      "Cancel this code",
+      "Create sign-in code",
+      "Rename",
       "Save note",
       "Delete session",
       "Remove from team",

@@ -85,7 +85,7 @@ test("the roster changes a role and removes a member, who loses access at once",
   await dialogButton(coach, "Remove from team").click();
   await coach.sees("Athlete 01 loses access at once");
   await dialogButton(coach, "Remove from team").click();
-  await coach.losesSightOf("Athlete 01");
+  await coach.button(/^Athlete 01\s*Staff until/).waitFor();
   await member.sees("Join a team");
   await member.goOffline();
   await member.restart();

@@ -93,6 +93,11 @@ test("a break is checked, added beside a colleague's, and removed", async () => 
   const [first, last] = [coach.page.getByLabel("First day"), coach.page.getByLabel("Last day")];
   await first.fill("2026-04-03");
   expect(await last.inputValue()).toBe("2026-04-03");
+  await dialogButton(coach, "Cancel").click();
+  await coach.page
+    .getByRole("dialog", { name: "Leave without saving?" })
+    .getByRole("button", { name: "Cancel" })
+    .click();
   await last.fill("2026-04-01");
   await dialogButton(coach, "Save").click();
   await coach.sees("The last day is before the first day");

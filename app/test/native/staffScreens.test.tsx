@@ -176,17 +176,19 @@ test.each([
   expect(screen.getByText(words)).toBeOnTheScreen();
 });
 
-test("an invite opens the share sheet with the code and the address signed in to", async () => {
+test("an invite opens the share sheet with a link to the address signed in to", async () => {
   await show(InvitePage, (name) =>
     name === "config"
       ? { magicLinks: false, publicUrl: null }
-      : { code: "K7M2QX", role: "staff", maxUses: 1, expiresAt: "2026-03-16T07:00:00Z" },
+      : name === "invites"
+        ? { invites: [] }
+        : { code: "K7M2QX", role: "staff", maxUses: 1, expiresAt: "2026-03-16T07:00:00Z" },
   );
   await press("radio", /One staff member/);
   await press("button", "Create code");
   await press("button", "Share");
   expect(jest.mocked(Share.open).mock.lastCall?.[0].message).toMatch(
-    /U18 Squad.*https:\/\/monitor\.example\.test.*K7M2QX/s,
+    /U18 Squad.*https:\/\/monitor\.example\.test\/app\/join#code=K7M2QX/s,
   );
 });
 

@@ -11,6 +11,7 @@ import { useUntilOver } from "../../state/useUntilOver";
 import { Banner } from "../banner/banner";
 import { useBannerStyles } from "../banner/bannerStyles";
 import { AttentionBanner } from "./attentionBanner";
+import { HandOverBanner } from "./handOverBanner";
 import { SyncBanner } from "./syncBanner";
 
 /** What every screen has to say about the queue, the connection, storage and urgent check-ins. */
@@ -39,6 +40,7 @@ export const StatusBanners = () => {
       {signedIn && isStaff(signedIn.me.role) && route && route.name !== "Dashboard" && (
         <AttentionBanner route={route} />
       )}
+      {signedIn && <HandOverBanner {...signedIn.me} />}
       {signedIn && <SyncBanner signedIn={signedIn} />}
     </>
   );

@@ -3,9 +3,10 @@ import { useTranslation } from "react-i18next";
 import type { Client } from "../../../../api/client";
 import { ConfirmDialog } from "../../../../components/confirm/confirmDialog";
 import { Text } from "../../../../components/text/text";
+import { handOverAtom } from "../../../../state/handOver";
 import { refreshMe } from "../../../../state/signedIn";
-import { inBackground } from "../../../../state/store";
-import { useTeam } from "../../../../state/useSignedIn";
+import { inBackground, store } from "../../../../state/store";
+import { useSignedIn, useTeam } from "../../../../state/useSignedIn";
 
 export type StandingChange = "makeStaff" | "makeAthlete" | "remove" | "handOver";
 
@@ -18,6 +19,7 @@ interface StandingDialogProps {
 /** Confirms a change to someone's place in the team. */
 export const StandingDialog = ({ member, change, onClose }: StandingDialogProps) => {
   const { t } = useTranslation();
+  const { user } = useSignedIn().me;
   const team = useTeam();
   const { userId, displayName: name } = member;
 
@@ -31,6 +33,8 @@ export const StandingDialog = ({ member, change, onClose }: StandingDialogProps)
   };
   const action = async (client: Client) => {
     await send(client);
+    if (change === "handOver")
+      store.set(handOverAtom, { byUserId: user.id, teamId: team.id, heirName: name });
     // Each of these can change the user's own role.
     inBackground(refreshMe());
   };

@@ -1,0 +1,170 @@
+import { expect, test } from "vitest";
+import { answers } from "../../server/test/support/records";
+import { accessFaults } from "../support/axe";
+import { checkIn } from "../support/checkIn";
+import { SMALL_PHONE } from "../support/phone";
+import { useClub } from "../support/useClub";
+import { MONDAY } from "../support/world";
+import { card, checkbox, dialogButton, openMember, openSetting } from "./screens";
+
+const openClub = useClub();
+
+const CLIPBOARD = { permissions: ["clipboard-read", "clipboard-write"] };
+
+test("two taps give the squad's link, which is listed, shared again and cancelled", async () => {
+  const club = await openClub();
+  const phone = await club.openPhone({ as: club.coach, ...CLIPBOARD });
+  await phone.button("Invite").click();
+  await phone.button("Create code").click();
+  const code = (await phone.page.getByTestId("invite-code").textContent())!;
+  const link = `${phone.network.url}/app/join#code=${code}`;
+  await phone.sees(link);
+  await (await club.server.signUp()).ok("POST", "/join", { code });
+  await phone.sees(/^199$/);
+  expect(await accessFaults(phone.page)).toEqual([]);
+
+  await phone.button("All codes").click();
+  await phone.sees("Live codes");
+  expect(await accessFaults(phone.page)).toEqual([]);
+  await phone.button(new RegExp(code)).click();
+  await phone.button("Share").click();
+  await phone.sees("Copied");
+  expect(await phone.page.evaluate(() => navigator.clipboard.readText())).toContain(link);
+
+  await phone.button("Cancel this code").click();
+  await dialogButton(phone, "Cancel this code").click();
+  await phone.sees(`${code} no longer works`);
+  expect((await (await club.server.signUp()).call("POST", "/join", { code })).status).toBe(400);
+  await phone.button("All codes").click();
+  await phone.losesSightOf("Live codes");
+});
+
+test("a code on the screen says when it ends, as when its maker is removed after a warning", async () => {
+  const club = await openClub();
+  const staff = await club.server.join(club.coach, "Staff 01", "staff");
+  const { code } = await staff.ok("POST", "/invites", { role: "athlete", maxUses: 30 });
+  const showing = await club.openPhone({ as: club.coach });
+  await showing.button("Invite").click();
+  await showing.button(/by Staff 01/).click();
+  await showing.sees("Places left");
+
+  const phone = await club.openPhone({ as: club.coach });
+  await openMember(phone, "Staff 01", "Remove from team");
+  await phone.sees("codes that they made stop working");
+  await dialogButton(phone, "Remove from team").click();
+  await showing.sees(`${code} no longer works`);
+});
+
+test("a sign-in code is shown until it expires, and the next one signs the athlete in", async () => {
+  const club = await openClub();
+  const phone = await club.openPhone({ as: club.coach, viewport: SMALL_PHONE, ...CLIPBOARD });
+  await openMember(phone, "Athlete 01", "Sign-in code");
+  await dialogButton(phone, "Create sign-in code").click();
+  await phone.page.getByRole("img", { name: "QR code of the sign-in link" }).waitFor();
+  expect(await accessFaults(phone.page)).toEqual([]);
+  await club.travelTo(`${MONDAY}T07:30:00Z`);
+  await phone.sees("That code has expired");
+
+  await dialogButton(phone, "Create sign-in code").click();
+  const token = await phone.page.getByTestId("sign-in-code").textContent();
+  await dialogButton(phone, "Share").click();
+  await phone.sees("Copied");
+  const shared = await phone.page.evaluate(() => navigator.clipboard.readText());
+  expect(shared).toContain(`/app/#sign-in=${token}`);
+  const { body } = await club.server.inject("POST", "/auth/magic-link/redeem", { body: { token } });
+  expect(body.user.id).toBe(club.athlete.id);
+});
+
+test("a rename stops at a colleague's, keeps what was typed, and reaches the athlete", async () => {
+  const club = await openClub();
+  const athlete = await club.openPhone({ as: club.athlete });
+  await openSetting(athlete, /^Athlete 01/);
+  const phone = await club.openPhone({ as: club.coach });
+  await openMember(phone, "Athlete 01", "Rename");
+  await phone.field("Name").fill("Athlete 99");
+  await club.coach.ok("PUT", `/members/${club.athlete.id}/name`, { displayName: "Athlete 50" });
+  await dialogButton(phone, "Save").click();
+  await phone.sees("changed the name to Athlete 50");
+  expect(await accessFaults(phone.page)).toEqual([]);
+  await dialogButton(phone, "Save").click();
+  await phone.button(/^Athlete 99/).waitFor();
+  await expect.poll(() => athlete.field("Name").inputValue()).toBe("Athlete 99");
+});
+
+test("namesakes keep their tags through a live update, until one is renamed", async () => {
+  const club = await openClub();
+  await club.server.join(club.coach, "Athlete 01");
+  const tagged = `Athlete 01 #${club.athlete.id.slice(0, 4).toUpperCase()}`;
+  const phone = await club.openPhone({ as: club.coach });
+  await card(phone, tagged).waitFor();
+  await club.athlete.ok("PUT", `/wellness/${MONDAY}`, answers(20));
+  await phone.sees("1 of 2 checked in");
+  expect(await card(phone, tagged).count()).toBe(1);
+
+  await openMember(phone, tagged, "Rename");
+  expect(await phone.field("Name").inputValue()).toBe("Athlete 01");
+  await phone.field("Name").fill("Athlete 02");
+  await dialogButton(phone, "Save").click();
+  await phone.button(/^Athlete 02/).waitFor();
+  await phone.losesSightOf("#");
+});
+
+test("a former member's page shows the weeks before they left, however long ago", async () => {
+  const club = await openClub();
+  await club.athlete.ok("PUT", `/wellness/${MONDAY}`, answers(11, { painArea: "Left knee" }));
+  await club.coach.ok("DELETE", `/members/${club.athlete.id}`);
+  await club.travelTo("2026-05-11T07:00:00Z");
+  const phone = await club.openPhone({ as: club.coach });
+  await openSetting(phone, "Roster");
+  await phone.sees("Former members");
+  expect(await accessFaults(phone.page)).toEqual([]);
+  await phone.button(/^Athlete 01\s*Athlete until 9 Mar/).click();
+  await phone.sees("four weeks up to 9 Mar");
+  await phone.sees("Left knee");
+  expect(await phone.button(/Log session|Generate insight|Status/).count()).toBe(0);
+});
+
+test("an athlete is asked before leaving loses a save, which a failed attempt keeps", async () => {
+  const club = await openClub();
+  const phone = await club.openPhone({ as: club.athlete });
+  phone.network.fate = (call) => (/^(PUT \/wellness|DELETE)/.test(call) ? "cut" : "pass");
+  await checkIn(phone, [3, 3, 3, 3, 3]);
+  await openSetting(phone, "Leave team");
+  await dialogButton(phone, "Leave team").click();
+  await phone.sees("1 save has not been sent");
+  expect(await accessFaults(phone.page)).toEqual([]);
+  await dialogButton(phone, "Discard and leave").click();
+  await phone.page.getByRole("dialog").getByText("Check your connection").waitFor();
+
+  phone.network.become("pass");
+  await dialogButton(phone, "Discard and leave").click();
+  await phone.sees("Join a team");
+  await phone.losesSightOf("may have removed you");
+  expect(await club.entries()).toHaveLength(1);
+});
+
+test("an owner hands the team over and leaves, and the heir runs it", async () => {
+  const club = await openClub();
+  const heir = await club.openPhone({
+    as: await club.server.join(club.coach, "Staff 01", "staff"),
+  });
+  const owner = await club.openPhone({ as: club.coach });
+  await openMember(owner, "Staff 01", "Hand over the team");
+  await owner.sees("Staff 01 becomes the owner of U18 Squad");
+  await dialogButton(owner, "Hand over the team").click();
+  await owner.sees("You have handed the team to Staff 01");
+  expect(await accessFaults(owner.page)).toEqual([]);
+  await openSetting(owner, "Leave team");
+  await dialogButton(owner, "Leave team").click();
+  await owner.sees("Join a team");
+  await owner.button("Settings").click();
+  await owner.button("Request deletion of my data").click();
+  await checkbox(owner, "Close my account too").click();
+  await dialogButton(owner, "Delete my data").click();
+  await owner.sees("Deletion request received");
+
+  await card(heir).waitFor();
+  await heir.tab("Settings").click();
+  await heir.button("Delete team").waitFor();
+  expect(await heir.button("Leave team").count()).toBe(0);
+});
