@@ -2,6 +2,7 @@ import { expect, test } from "vitest";
 import { createJobs } from "../server/src/jobs/jobs";
 import { startWebPushService } from "../server/test/push/standIns";
 import { answers, cardOf, planSession } from "../server/test/support/records";
+import { checkIn } from "./support/checkIn";
 import type { Fate } from "./support/network";
 import { useClub } from "./support/useClub";
 import { MONDAY } from "./support/world";
@@ -47,7 +48,7 @@ const start = async ({
   return { club, phone, subscriptions, devices, jobs: createJobs(context, app.log) };
 };
 
-/** Gives what sends the next push, waits for it to be shown, and taps it. */
+/** Gives what sends the next push and waits for it to be shown, and what taps it. */
 const watchPushes = async ({ phone, subscriptions, jobs }: Awaited<ReturnType<typeof start>>) => {
   const devTools = await phone.context.newCDPSession(phone.page);
   const registered = new Promise((resolve) =>
@@ -64,27 +65,35 @@ const watchPushes = async ({ phone, subscriptions, jobs }: Awaited<ReturnType<ty
       show(title, options).then(() => (self.lastShown = title));
   }`);
 
-  return async (title: string) => {
+  const receive = async (title: string) => {
+    await worker.evaluate("self.lastShown = null");
     await jobs.run("push");
     const { message } = subscriptions[0].inbox.shift();
     const data = message ? JSON.stringify(message) : "";
     const target = { origin: phone.network.url, registrationId: await registered };
     await devTools.send("ServiceWorker.deliverPushMessage", { ...target, data });
     await expect.poll(() => worker.evaluate("self.lastShown")).toBe(title);
+  };
+  const receiveAndTap = async (title: string) => {
+    await receive(title);
     // Only a real tap may extend its event or focus a window.
     await worker.evaluate(`registration.getNotifications().then(([notification]) => {
       WindowClient.prototype.focus = async () => {};
+      clients.openWindow = async () => null;
       const tap = new NotificationEvent("notificationclick", { notification });
-      dispatchEvent(Object.assign(tap, { waitUntil: () => {} }));
+      return new Promise((waitUntil) => dispatchEvent(Object.assign(tap, { waitUntil })));
     })`);
   };
+  const shown = () =>
+    worker.evaluate("registration.getNotifications().then((all) => all.map(({ tag }) => tag))");
+  return { worker, receive, receiveAndTap, shown };
 };
 
 test("the server's pushes are shown, and a tap opens the check-in or the rating", async () => {
   const started = await start();
   const { club, phone, devices } = started;
   await expect.poll(devices).toEqual([{ timezone: "Europe/London", language: "en" }]);
-  const receiveAndTap = await watchPushes(started);
+  const { receiveAndTap } = await watchPushes(started);
 
   await phone.tab("History").click();
   await club.travelTo(`${MONDAY}T08:00:00Z`);
@@ -102,11 +111,51 @@ test("the server's pushes are shown, and a tap opens the check-in or the rating"
   await phone.page.waitForURL("**/app/check-in");
 });
 
+test("a tap that launches the app at its start address, as iOS does, still opens the rating", async () => {
+  const started = await start();
+  const { club, phone, devices } = started;
+  await expect.poll(devices).toHaveLength(1);
+  const { worker, receiveAndTap } = await watchPushes(started);
+  const tapWhileClosed = async (minutesAgo: number) => {
+    await phone.page.goto("about:blank");
+    await worker.evaluate(`Date.now = () => ${club.server.now() - minutesAgo * 60_000}; null`);
+    await planSession(club.coach, MONDAY, [club.athlete]);
+    await receiveAndTap("Rate today's session");
+  };
+  const launchesOn = async (screen: string) => {
+    await phone.page.goto(`${phone.network.url}/app/`);
+    await expect
+      .poll(() => worker.evaluate(`caches.match("/app/push-tap").then(Boolean)`))
+      .toBe(false);
+    await phone.page.waitForURL(`**/app/${screen}`);
+  };
+
+  await tapWhileClosed(0);
+  await launchesOn("rate");
+  await launchesOn("check-in");
+  await tapWhileClosed(2);
+  await launchesOn("check-in");
+});
+
+test("a check-in clears the reminder that is showing, and leaves the rating prompt", async () => {
+  const started = await start();
+  const { club, phone, devices } = started;
+  await expect.poll(devices).toHaveLength(1);
+  const { receive, shown } = await watchPushes(started);
+  await club.travelTo(`${MONDAY}T08:00:00Z`);
+  await receive("Time to check in");
+  await planSession(club.coach, MONDAY, [club.athlete]);
+  await receive("Rate today's session");
+  expect(await shown()).toHaveLength(2);
+  await checkIn(phone, [3, 3, 3, 3, 3]);
+  await expect.poll(shown).toEqual(["rating"]);
+});
+
 test("staff are told of what cannot wait, and a tap opens the dashboard", async () => {
   const started = await start({ asStaff: true });
   const { club, phone, devices } = started;
   await expect.poll(devices).toHaveLength(1);
-  const receiveAndTap = await watchPushes(started);
+  const { receiveAndTap } = await watchPushes(started);
   await phone.tab("Sessions").click();
   await club.athlete.ok("PUT", `/wellness/${MONDAY}`, answers(20, { wantsToTalk: true }));
   await receiveAndTap("A check-in needs you");
@@ -117,7 +166,7 @@ test("Remind reaches a missing athlete once an hour, and a reply opens their che
   const started = await start();
   const { club, phone, devices } = started;
   await expect.poll(devices).toHaveLength(1);
-  const receiveAndTap = await watchPushes(started);
+  const { receiveAndTap } = await watchPushes(started);
   const coach = await club.openPhone({ as: club.coach });
   await coach.button("Remind").click();
   await coach.sees("1 athlete reminded.");

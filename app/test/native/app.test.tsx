@@ -1,101 +1,22 @@
-// The whole app on the native preset, on a phone with no signal.
-let mockZone = "Europe/London";
-jest.mock("../../src/device/locale", () => ({
-  deviceTimeZone: () => mockZone,
-  deviceLanguage: () => "en",
-}));
+// The whole app on the native preset, for an athlete who is signed in.
+import { NO_CONCERNS } from "@athlete-monitor/domain/concerns";
+import { SERVER, TOKENS, launch } from "./launch";
 
-const SERVER = "https://monitor.example.test";
-const ATHLETE = {
-  user: { id: "athlete-1", email: "athlete01@example.test", displayName: "Athlete 01" },
-  team: { id: "team-1", name: "U18 Squad", sport: "Football", timezone: "Europe/London" },
-  role: "athlete",
-  canResetPassword: false,
-};
-
-const realNow = Date.now;
-let cleanUp;
-afterEach(async () => {
-  await cleanUp();
-  Date.now = realNow;
+const entryOf = (date: string, body: object) => ({
+  ...NO_CONCERNS,
+  ...body,
+  date,
+  total: 15,
+  syncedLate: true,
+  seen: false,
+  reply: null,
 });
-
-const launch = async (at: string, me: typeof ATHLETE | null = ATHLETE) => {
-  jest.resetModules();
-  // A new launch is a new process, in which jotai has no store yet.
-  delete globalThis.__JOTAI_DEFAULT_STORE__;
-  const offset = Date.parse(at) - realNow();
-  Date.now = () => realNow() + offset;
-  mockZone = "Europe/London";
-  global.fetch = jest.fn(() => Promise.reject(new TypeError("Network request failed")));
-  const testing = require("@testing-library/react-native/pure");
-  expect.extend(require("@testing-library/react-native/matchers"));
-  const notifee = require("@notifee/react-native").default;
-  const { AppState } = require("react-native");
-  const { disk } = require("../../src/device/disk");
-  if (me) {
-    const tokens = { serverUrl: SERVER, userId: me.user.id, accessToken: "a", refreshToken: "r" };
-    await require("../../src/device/vault").vault.write(JSON.stringify(tokens));
-    await disk.write("account", JSON.stringify({ version: 1, data: { serverUrl: SERVER, me } }));
-  }
-
-  const alarms = new Map<string, number>();
-  notifee.isChannelBlocked.mockResolvedValue(false);
-  notifee.getTriggerNotificationIds.mockImplementation(async () => [...alarms.keys()]);
-  notifee.cancelTriggerNotifications.mockImplementation(async (ids) =>
-    ids.map((id) => alarms.delete(id)),
-  );
-  notifee.createTriggerNotification.mockImplementation(async ({ id }, { timestamp }) =>
-    alarms.set(id, timestamp),
-  );
-
-  const App = require("../../src/app").default;
-  const screen = await testing.renderAsync(require("react").createElement(App));
-  cleanUp = async () => {
-    await testing.cleanupAsync();
-    // Each holds timers, which a phone ends by killing the process.
-    const { store } = require("../../src/state/store");
-    await store.get(require("../../src/state/signedIn").signedInAtom)?.close();
-    require("../../src/state/queryClient").queryClient.clear();
-  };
-  const { fireEventAsync: fire, waitFor, act } = testing;
-  const step = (slider, actionName: string) =>
-    fire(slider, "accessibilityAction", { nativeEvent: { actionName } });
-
-  return {
-    screen,
-    fire,
-    step,
-    disk,
-    notifee,
-    act,
-    waitFor,
-    checkIn: async () => {
-      for (const slider of await screen.findAllByRole("slider")) await step(slider, "increment");
-      await fire.press(await screen.findByRole("button", { name: "7 hours" }));
-      await fire.press(screen.getByRole("button", { name: "Submit" }));
-      await screen.findByText("Today's total");
-    },
-    expectReminders: (first: string[]) =>
-      waitFor(() => {
-        const times = [...alarms.values()]
-          .sort()
-          .map((time) => new Date(time).toISOString().slice(0, 16));
-        expect(times.slice(0, first.length)).toEqual(first);
-      }),
-    comeToFront: () =>
-      act(async () => {
-        for (const [event, listener] of [...AppState.addEventListener.mock.calls]) {
-          if (event === "change") listener("active");
-        }
-      }),
-  };
-};
 
 test("a screen reader adjusts a slider and hears its value", async () => {
   const { screen, step } = await launch("2026-03-09T07:00:00Z");
-  const fatigue = await screen.findByRole("slider", { name: "How tired are you?" });
-  expect(fatigue.props.accessibilityRole).toBe("adjustable");
+  const fatigue = await screen.findByRole("adjustable", { name: "How tired are you?" });
+  // iOS takes its traits from `role` where there is one, and has none for "slider".
+  expect(fatigue.props.role).toBeUndefined();
   expect(fatigue).toHaveAccessibilityValue({ text: "Fatigue, not answered" });
   await step(fatigue, "increment");
   await step(fatigue, "increment");
@@ -111,10 +32,29 @@ test("with no signal, a check-in goes to the disk and says so", async () => {
   expect(outbox.data.pending).toMatchObject([{ date: "2026-03-09", payload: { mood: 3 } }]);
 });
 
+test("a queued check-in outlives a killed app, and is sent once at a later launch", async () => {
+  const first = await launch("2026-03-09T23:50:00Z");
+  await first.checkIn();
+  const offline = await launch("2026-03-09T23:55:00Z", { stored: await first.kill() });
+  expect(await offline.screen.findByText("Today's total")).toBeOnTheScreen();
+  expect(await offline.screen.findByText("Saved offline")).toBeOnTheScreen();
+  const [queued] = await offline.queue();
+
+  const save = jest.fn((body) => ({ applied: true, entry: entryOf("2026-03-09", body) }));
+  const routes = { "PUT /wellness/2026-03-09": save };
+  const online = await launch("2026-03-10T07:00:00Z", { stored: await offline.kill(), routes });
+  await online.waitFor(async () => expect(await online.queue()).toEqual([]));
+  expect(save).toHaveBeenCalledTimes(1);
+  const [body, headers] = save.mock.lastCall;
+  expect(body).toMatchObject({ writeId: queued.writeId, mood: 3, sleepHours: 7 });
+  expect(body.updatedAt).toMatch(/^2026-03-09T23:5/);
+  expect(headers.authorization).toBe(`Bearer ${TOKENS.accessToken}`);
+});
+
 test("pain, illness and a request to talk are spoken as selected, and Submit waits for Can you train", async () => {
   const { screen, fire, step, disk } = await launch("2026-03-09T07:00:00Z");
   const press = async (name: string) => fire.press(await screen.findByRole("button", { name }));
-  for (const slider of await screen.findAllByRole("slider")) await step(slider, "increment");
+  for (const slider of await screen.findAllByRole("adjustable")) await step(slider, "increment");
   const answers = ["6 hours", "I feel ill", "I'd like to talk", "Left knee", "Head"];
   await press("Pain");
   for (const name of answers) await press(name);
@@ -144,10 +84,20 @@ test("after a check-in at 07:30 there is no reminder today and one tomorrow", as
   await expectReminders(["2026-03-10T08:00"]);
 });
 
+test("a check-in clears the reminders that are showing, and leaves a reply", async () => {
+  const { checkIn, shown, comeToFront, expectReminders, waitFor } = await launch("2026-03-09T09:00:00Z");
+  ["check-in-reminder-1", "check-in-reminder-2", "reminder", "reply"].forEach((id) => shown.add(id));
+  await comeToFront();
+  await expectReminders(["2026-03-10T08:00"]);
+  expect(shown.size).toBe(4);
+  await checkIn();
+  await waitFor(() => expect([...shown]).toEqual(["reply"]));
+});
+
 test("reminders move when the phone changes zone", async () => {
-  const { comeToFront, expectReminders } = await launch("2026-03-09T05:00:00Z");
+  const { comeToFront, expectReminders, flyTo } = await launch("2026-03-09T05:00:00Z");
   await expectReminders(["2026-03-09T08:00"]);
-  mockZone = "Europe/Athens";
+  flyTo("Europe/Athens");
   await comeToFront();
   await expectReminders(["2026-03-09T06:00", "2026-03-10T06:00"]);
 });
@@ -184,27 +134,15 @@ test("reminders follow a new time, a day off, a break and an absence as each arr
 test("a tap on the reminder opens the check-in", async () => {
   const { screen, fire, act, notifee } = await launch("2026-03-09T08:00:30Z");
   await fire.press(await screen.findByText("History"));
-  expect(screen.queryAllByRole("slider")).toHaveLength(0);
+  expect(screen.queryAllByRole("adjustable")).toHaveLength(0);
   const { EventType } = require("@notifee/react-native");
   const press = { type: EventType.PRESS, detail: { notification: { id: "check-in-reminder-1" } } };
   await act(() => notifee.onBackgroundEvent.mock.calls[0][0](press));
-  expect(await screen.findAllByRole("slider")).toHaveLength(5);
+  expect(await screen.findAllByRole("adjustable")).toHaveLength(5);
 });
 
-test("Sign-in asks for the server, and sends nothing to a plain-HTTP address", async () => {
-  const { screen, fire } = await launch("2026-03-09T07:00:00Z", null);
-  await fire.changeText(
-    await screen.findByLabelText("Server address"),
-    "http://monitor.example.test",
-  );
-  await fire.changeText(screen.getByLabelText("E-mail"), "athlete01@example.test");
-  await fire.changeText(screen.getByLabelText("Password"), "a long test password");
-  await fire.press(screen.getByRole("button", { name: "Sign in" }));
-  expect(await screen.findByText(/must start with https/)).toBeOnTheScreen();
-  expect(fetch).not.toHaveBeenCalled();
 
-  await fire.changeText(screen.getByLabelText("Server address"), "Monitor.Example.test/app/");
-  await fire.press(screen.getByRole("button", { name: "Sign in" }));
-  expect(await screen.findByText(/Can't reach the server/)).toBeOnTheScreen();
-  expect(fetch).toHaveBeenCalledWith(`${SERVER}/auth/login`, expect.anything());
+test("a tap on a push that launched the app opens its screen", async () => {
+  const { screen } = await launch("2026-03-09T18:00:00Z", { tappedPush: "rating" });
+  expect(await screen.findByRole("heading", { name: "Rate session" })).toBeOnTheScreen();
 });
