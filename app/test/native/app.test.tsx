@@ -7,6 +7,7 @@ const entryOf = (date: string, body: object) => ({
   ...body,
   date,
   total: 15,
+  painArea: null,
   syncedLate: true,
   seen: false,
   reply: null,
@@ -25,11 +26,10 @@ test("a screen reader adjusts a slider and hears its value", async () => {
 });
 
 test("with no signal, a check-in goes to the disk and says so", async () => {
-  const { screen, disk, checkIn } = await launch("2026-03-09T07:00:00Z");
+  const { screen, queue, checkIn } = await launch("2026-03-09T07:00:00Z");
   await checkIn();
   expect(await screen.findByText("Saved offline")).toBeOnTheScreen();
-  const outbox = JSON.parse(await disk.read(`outbox/${encodeURIComponent(SERVER)}/athlete-1`));
-  expect(outbox.data.pending).toMatchObject([{ date: "2026-03-09", payload: { mood: 3 } }]);
+  expect(await queue()).toMatchObject([{ date: "2026-03-09", payload: { mood: 3 } }]);
 });
 
 test("a queued check-in outlives a killed app, and is sent once at a later launch", async () => {
@@ -46,13 +46,13 @@ test("a queued check-in outlives a killed app, and is sent once at a later launc
   await online.waitFor(async () => expect(await online.queue()).toEqual([]));
   expect(save).toHaveBeenCalledTimes(1);
   const [body, headers] = save.mock.lastCall;
-  expect(body).toMatchObject({ writeId: queued.writeId, mood: 3, sleepHours: 7 });
+  expect(body).toMatchObject({ writeId: queued.id, mood: 3, sleepHours: 7 });
   expect(body.updatedAt).toMatch(/^2026-03-09T23:5/);
   expect(headers.authorization).toBe(`Bearer ${TOKENS.accessToken}`);
 });
 
 test("pain, illness and a request to talk are spoken as selected, and Submit waits for Can you train", async () => {
-  const { screen, fire, step, disk } = await launch("2026-03-09T07:00:00Z");
+  const { screen, fire, step, queue } = await launch("2026-03-09T07:00:00Z");
   const press = async (name: string) => fire.press(await screen.findByRole("button", { name }));
   for (const slider of await screen.findAllByRole("adjustable")) await step(slider, "increment");
   const answers = ["6 hours", "I feel ill", "I'd like to talk", "Left knee", "Head"];
@@ -66,8 +66,7 @@ test("pain, illness and a request to talk are spoken as selected, and Submit wai
   await press("With limits");
   await press("Submit");
   expect(await screen.findByText("Left knee, Head; Since the match")).toBeOnTheScreen();
-  const outbox = JSON.parse(await disk.read(`outbox/${encodeURIComponent(SERVER)}/athlete-1`));
-  expect(outbox.data.pending).toMatchObject([
+  expect(await queue()).toMatchObject([
     { payload: { sleepHours: 6, ill: true, wantsToTalk: true, canTrain: "limited" } },
   ]);
 });
@@ -85,8 +84,11 @@ test("after a check-in at 07:30 there is no reminder today and one tomorrow", as
 });
 
 test("a check-in clears the reminders that are showing, and leaves a reply", async () => {
-  const { checkIn, shown, comeToFront, expectReminders, waitFor } = await launch("2026-03-09T09:00:00Z");
-  ["check-in-reminder-1", "check-in-reminder-2", "reminder", "reply"].forEach((id) => shown.add(id));
+  const { checkIn, shown, comeToFront, expectReminders, waitFor } =
+    await launch("2026-03-09T09:00:00Z");
+  ["check-in-reminder-1", "check-in-reminder-2", "reminder", "reply"].forEach((id) =>
+    shown.add(id),
+  );
   await comeToFront();
   await expectReminders(["2026-03-10T08:00"]);
   expect(shown.size).toBe(4);
@@ -140,7 +142,6 @@ test("a tap on the reminder opens the check-in", async () => {
   await act(() => notifee.onBackgroundEvent.mock.calls[0][0](press));
   expect(await screen.findAllByRole("adjustable")).toHaveLength(5);
 });
-
 
 test("a tap on a push that launched the app opens its screen", async () => {
   const { screen } = await launch("2026-03-09T18:00:00Z", { tappedPush: "rating" });

@@ -68,19 +68,23 @@ test("tokens that a removed app left in the keychain sign nobody in", async () =
   expect(await screen.findByLabelText("Server address")).toHaveDisplayValue("");
 });
 
-test.each(["cold", "warm"])("a %s sign-in link names its server, and waits for a tap", async (start) => {
-  const redeem = signsIn();
-  const link = `athletemonitor://sign-in?token=a-mailed-secret&${SERVER_PART}`;
-  const { screen, fire } = await openBy(start, link, { "POST /auth/magic-link/redeem": redeem });
-  expect(await screen.findByText(`It signs you in at ${SERVER}.`)).toBeOnTheScreen();
-  expect(redeem).not.toHaveBeenCalled();
-  await fire.press(screen.getByRole("button", { name: "Sign in here" }));
-  expect(await screen.findAllByRole("adjustable")).toHaveLength(5);
-  expect(redeem.mock.calls.map(([body]) => body.token)).toEqual(["a-mailed-secret"]);
-});
+test.each(["cold", "warm"])(
+  "a %s sign-in link names its server, and waits for a tap",
+  async (start) => {
+    const redeem = signsIn();
+    const link = `athletemonitor://sign-in?token=a-mailed-secret&${SERVER_PART}`;
+    const { screen, fire } = await openBy(start, link, { "POST /auth/magic-link/redeem": redeem });
+    expect(await screen.findByText(`It signs you in at ${SERVER}.`)).toBeOnTheScreen();
+    expect(redeem).not.toHaveBeenCalled();
+    await fire.press(screen.getByRole("button", { name: "Sign in here" }));
+    expect(await screen.findAllByRole("adjustable")).toHaveLength(5);
+    expect(redeem.mock.calls.map(([body]) => body.token)).toEqual(["a-mailed-secret"]);
+  },
+);
 
 test("a sign-in link for a plain-HTTP server cannot be used", async () => {
-  const link = "athletemonitor://sign-in?token=a-mailed-secret&server=http%3A%2F%2Fclub.example.test";
+  const link =
+    "athletemonitor://sign-in?token=a-mailed-secret&server=http%3A%2F%2Fclub.example.test";
   const { screen } = await openBy("cold", link, {});
   expect(await screen.findByText(/must start with https/)).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Sign in here" })).toBeNull();

@@ -43,12 +43,14 @@ interface LaunchOptions {
   tappedPush?: string;
 }
 
-const fetchFrom = (routes) => async (url: string, { method, headers, body }) => {
-  const route = routes[`${method} ${url.replace(SERVER, "")}`];
-  if (!route) throw new TypeError("Network request failed");
-  const answer = route(body && JSON.parse(body), headers);
-  return Response.json(answer, { headers: { [SERVER_TIME_HEADER]: String(Date.now()) } });
-};
+const fetchFrom =
+  (routes) =>
+  async (url: string, { method, headers, body }) => {
+    const route = routes[`${method} ${url.replace(SERVER, "")}`];
+    if (!route) throw new TypeError("Network request failed");
+    const answer = route(body && JSON.parse(body), headers);
+    return Response.json(answer, { headers: { [SERVER_TIME_HEADER]: String(Date.now()) } });
+  };
 
 export const launch = async (at: string, options: LaunchOptions = {}) => {
   const { stored = SIGNED_IN, routes = {}, link = null, tappedPush } = options;
@@ -117,7 +119,8 @@ export const launch = async (at: string, options: LaunchOptions = {}) => {
     act,
     waitFor,
     checkIn: async () => {
-      for (const slider of await screen.findAllByRole("adjustable")) await step(slider, "increment");
+      for (const slider of await screen.findAllByRole("adjustable"))
+        await step(slider, "increment");
       await fire.press(await screen.findByRole("button", { name: "7 hours" }));
       await fire.press(screen.getByRole("button", { name: "Submit" }));
       await screen.findByText("Today's total");
