@@ -1,13 +1,38 @@
 import { fileURLToPath } from "node:url";
 import react from "@vitejs/plugin-react";
 import { defineConfig, type Plugin } from "vite";
-import { VitePWA } from "vite-plugin-pwa";
+import { VitePWA, type ManifestOptions } from "vite-plugin-pwa";
 import { iconFont } from "./iconFont.mts";
 import { ALL_ZONES, writeRecentZones } from "./recentZones.mjs";
 
 const extensions = [".web.tsx", ".web.ts", ".web.js", ".tsx", ".ts", ".mjs", ".js", ".json"];
 
 const folder = (name: string) => fileURLToPath(new URL(name, import.meta.url));
+
+const manifest = {
+  id: "/app/",
+  name: "Athlete Monitor",
+  short_name: "Athlete Monitor",
+  description: "Daily wellness check-ins, session load and risk flags",
+  display: "standalone",
+  background_color: "#171923",
+  theme_color: "#1A202C",
+  icons: [
+    { src: "icon-192.png", sizes: "192x192", type: "image/png" },
+    { src: "icon-512.png", sizes: "512x512", type: "image/png" },
+    { src: "icon-512.png", sizes: "512x512", type: "image/png", purpose: "maskable" },
+  ],
+} satisfies Partial<ManifestOptions>;
+
+// The plugin adds a start_url to its own. This one has none, for src/device/install.web.ts.
+const inviteManifest: Plugin = {
+  name: "invite-manifest",
+  apply: "build",
+  generateBundle() {
+    const source = JSON.stringify({ ...manifest, scope: "/app/" });
+    this.emitFile({ type: "asset", fileName: "invite.webmanifest", source });
+  },
+};
 
 const installable = VitePWA({
   strategies: "injectManifest",
@@ -20,20 +45,7 @@ const installable = VitePWA({
     globPatterns: ["index.html", "icon.svg", "assets/*"],
     maximumFileSizeToCacheInBytes: 8_000_000,
   },
-  manifest: {
-    id: "/app/",
-    name: "Athlete Monitor",
-    short_name: "Athlete Monitor",
-    description: "Daily wellness check-ins, session load and risk flags",
-    display: "standalone",
-    background_color: "#171923",
-    theme_color: "#1A202C",
-    icons: [
-      { src: "icon-192.png", sizes: "192x192", type: "image/png" },
-      { src: "icon-512.png", sizes: "512x512", type: "image/png" },
-      { src: "icon-512.png", sizes: "512x512", type: "image/png", purpose: "maskable" },
-    ],
-  },
+  manifest,
 });
 
 // Chromium compiles a classic script once, as the service worker stores it, and keeps the result.
@@ -51,7 +63,7 @@ const classicScript: Plugin = {
 export default defineConfig(({ mode }) => ({
   root: folder("web"),
   base: "/app/",
-  plugins: [react(), iconFont(folder("src")), classicScript, installable],
+  plugins: [react(), iconFont(folder("src")), classicScript, installable, inviteManifest],
   define: { __DEV__: JSON.stringify(mode === "development"), global: "globalThis" },
   resolve: {
     extensions,

@@ -10,7 +10,8 @@ test("a link by e-mail signs in once, and only after a tap", async () => {
   onTestFinished(mail.close);
   const club = await openClub({ env: { SMTP_URL: mail.url, MAIL_FROM: "monitor@example.test" } });
   const phone = await club.openPhone();
-  await phone.button("Forgot your password? Use a link").click();
+  await phone.button("Forgot your password?").click();
+  await phone.button("E-mail me a sign-in link").waitFor();
   await phone.field("E-mail").fill(club.athlete.email);
   await phone.button("E-mail me a sign-in link").click();
   await phone.sees("Check your e-mail");
@@ -29,12 +30,19 @@ test("a link by e-mail signs in once, and only after a tap", async () => {
   await other.sees("This link has expired or was already used");
 });
 
-test("without a mail server the app says that links are off", async () => {
+test("without a mail server the app says to ask the coach, and takes the coach's code", async () => {
   const club = await openClub();
   const phone = await club.openPhone();
-  await phone.button("Forgot your password? Use a link").click();
-  await phone.field("E-mail").fill(club.athlete.email);
-  await phone.button("E-mail me a sign-in link").click();
-  await phone.sees("Sign-in links are off on this server");
-  expect(await phone.field("E-mail").inputValue()).toBe(club.athlete.email);
+  await phone.button("Forgot your password?").click();
+  await phone.sees("Ask your coach for a sign-in code");
+  expect(await phone.field("E-mail").count()).toBe(0);
+
+  const { code } = await club.coach.ok("POST", `/members/${club.athlete.id}/sign-in-code`);
+  await phone.field("Link or code").fill(code.slice(0, -1));
+  await phone.button("Continue").click();
+  await phone.sees("This is not a whole link or code");
+  await phone.field("Link or code").fill(code.toLowerCase());
+  await phone.button("Continue").click();
+  await phone.button("Sign in here").click();
+  await phone.sees("How did you sleep?");
 });

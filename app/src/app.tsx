@@ -9,9 +9,11 @@ import { protectFromEviction } from "./device/disk";
 import { SecondTapGate } from "./device/secondTapGate";
 import { GestureRoot } from "./device/touchTrack";
 import "./locales/i18n";
+import { InviteDialog } from "./navigators/deferredPages";
 import { linking } from "./navigators/linking";
 import { RootNavigator } from "./navigators/rootNavigator";
 import { SignInLinkDialog } from "./pages/signIn/components/signInLinkDialog";
+import { followInviteLinks, invitationViewAtom } from "./state/invitation";
 import { queryClient } from "./state/queryClient";
 import { restoreSignIn, signedInAtom, type SignedIn } from "./state/signedIn";
 import { inBackground } from "./state/store";
@@ -23,6 +25,7 @@ import { SignedInContext } from "./state/useSignedIn";
 import { useTheme } from "./themes/useTheme";
 
 // At load, so that the disk is being read while React starts.
+followInviteLinks();
 void restoreSignIn();
 
 const AthleteDuties = () => {
@@ -53,6 +56,7 @@ const Duties = ({ signedIn }: DutiesProps) => {
 
 const App = () => {
   const signedIn = useAtomValue(signedInAtom);
+  const invitationView = useAtomValue(invitationViewAtom);
   const theme = useTheme();
   const { t, i18n } = useTranslation();
   const { language } = i18n;
@@ -80,6 +84,7 @@ const App = () => {
                   documentTitle={{ formatter: () => t("common.appName") }}
                 >
                   <RootNavigator />
+                  {invitationView === "dialog" && <InviteDialog />}
                   {signedIn && <Duties key={signedIn.folder} signedIn={signedIn} />}
                   <SignInLinkDialog />
                 </NavigationContainer>

@@ -54,3 +54,35 @@ export const comparableText = (typed: string): string =>
     .trim()
     .replace(/\s+/g, " ")
     .toLowerCase();
+
+/** For each character of a code, the Cyrillic and Greek capitals that are drawn like it. */
+const LOOK_ALIKES = Object.entries({
+  3: "\u0417",
+  A: "\u0410\u0391",
+  C: "\u0421\u03F9",
+  E: "\u0415\u0395",
+  F: "\u03DC",
+  H: "\u041D\u0397",
+  J: "\u0408\u037F",
+  K: "\u041A\u039A",
+  M: "\u041C\u039C",
+  N: "\u039D",
+  P: "\u0420\u03A1",
+  T: "\u0422\u03A4",
+  W: "\u051C",
+  X: "\u0425\u03A7",
+  Y: "\u0423\u04AE\u03A5",
+});
+
+const latinLookAlike = (letter: string) =>
+  LOOK_ALIKES.find(([, others]) => others.includes(letter))?.[0] ?? letter;
+
+/** A code as it was made, from any case, width or script, and with any spaces or dashes. */
+export const plainCode = (typed: string): string =>
+  inLatinDigits(typed.toUpperCase().replace(/[^ -~]/g, latinLookAlike))
+    .replace(/[\s\-‐-―−ー]/g, "")
+    .toUpperCase();
+
+/** False for text made only of spaces, controls, lone marks, and the letters that are drawn blank. */
+export const isVisible = (text: string): boolean =>
+  /[^\s\p{Cc}\p{M}\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/u.test(text);

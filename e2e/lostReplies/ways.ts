@@ -1,4 +1,5 @@
 import type { CallName, ReadCallName } from "@athlete-monitor/domain/api/request";
+import { inviteLink } from "@athlete-monitor/domain/links";
 import type { Locator } from "playwright-core";
 import type { startMailServer } from "../../server/test/support/mailServer";
 import { PASSWORD } from "../../server/test/support/person";
@@ -82,19 +83,44 @@ const askForDeletion = async (club: Club, { closeAccount }: { closeAccount: bool
 
 /** For each write of the API: the ways to make it on a screen, or why no lost reply is tried here. */
 export const WAYS: Record<WriteName, Way | Way[] | string> = {
-  signUp: {
-    needsMe: true,
-    prepare: async (club) => {
-      const phone = await club.openPhone();
-      await phone.tab("Create account").click();
-      await fill(phone, {
-        "E-mail": "newcomer@example.test",
-        Password: PASSWORD,
-        "Your name": "Newcomer",
-      });
-      return { phone, button: phone.button("Create account"), success: phone.text("Join a team") };
+  signUp: [
+    {
+      needsMe: true,
+      prepare: async (club) => {
+        const phone = await club.openPhone();
+        await phone.tab("Create account").click();
+        await fill(phone, {
+          "E-mail": "newcomer@example.test",
+          Password: PASSWORD,
+          "Your name": "Newcomer",
+        });
+        return {
+          phone,
+          button: phone.button("Create account"),
+          success: phone.text("Join a team"),
+        };
+      },
     },
-  },
+    {
+      needsMe: true,
+      prepare: async (club) => {
+        const { code } = await club.coach.ok("POST", "/invites", { role: "athlete" });
+        const phone = await club.openPhone();
+        phone.page = await phone.openTab(inviteLink("", code));
+        await fill(phone, {
+          "Your name": "Newcomer",
+          "E-mail": "newcomer@example.test",
+          Password: PASSWORD,
+        });
+        return {
+          phone,
+          button: phone.button("Join"),
+          success: behindDialog(phone, "How did you sleep?"),
+        };
+      },
+    },
+  ],
+  previewInvite: "It changes nothing, and is a POST only to keep the code out of logs",
   logIn: {
     needsMe: true,
     prepare: async (club) => {
@@ -116,7 +142,8 @@ export const WAYS: Record<WriteName, Way | Way[] | string> = {
   sendLink: {
     prepare: async (club) => {
       const phone = await club.openPhone();
-      await phone.button("Forgot your password? Use a link").click();
+      await phone.button("Forgot your password?").click();
+      await phone.button("E-mail me a sign-in link").waitFor();
       await fill(phone, { "E-mail": club.athlete.email });
       const button = phone.button("E-mail me a sign-in link");
       return { phone, button, success: phone.text("Check your e-mail") };

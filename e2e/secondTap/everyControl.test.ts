@@ -1,4 +1,5 @@
 import { addDays } from "@athlete-monitor/domain/calendar";
+import { inviteLink } from "@athlete-monitor/domain/links";
 import { expect, test, vi } from "vitest";
 import { linking } from "../../app/src/navigators/linking";
 import { PASSWORD } from "../../server/test/support/person";
@@ -22,6 +23,7 @@ const PATHS: Record<string, string> = { ...stack, ...Tabs.screens };
 /** `among` is what the walk must come across. Screens that delete what others show come last. */
 const WALKS = {
   visitor: { screens: ["SignIn"], among: ["Sign in", "Create account"] },
+  invited: { screens: ["Join"], among: ["Join", "I already have an account"] },
   newcomer: { screens: ["TeamSetup", "Account"], among: ["Join", "Create team"] },
   athlete: {
     screens: ["CheckIn", "History", "RateSession", "Settings"],
@@ -69,6 +71,7 @@ const setStage = async (who: string, viewport: PhoneOptions["viewport"]) => {
     serviceWorkers: "block",
     permissions: ["clipboard-write"],
   });
+  if (who === "invited") await phone.page.goto(inviteLink(phone.network.url, code));
   const addressOf = (path: string) =>
     `/app/${path.replace(":athleteId", athlete.id).replace(":sessionId", session.id)}`;
   return {
@@ -83,6 +86,7 @@ const setStage = async (who: string, viewport: PhoneOptions["viewport"]) => {
       "Current password": PASSWORD,
       "New password": "another long password",
       "Invite code": code,
+      "Link or code": "no code at all",
       "Team name": club.team.name,
       Sport: "Football",
       "New note": "Rest",

@@ -1,13 +1,19 @@
+import { phoneAppLink, readLink } from "@athlete-monitor/domain/links";
+import { isOnIphoneHomeScreen } from "./iphone.web";
 import type * as Native from "./links";
-import { createMailbox } from "./mailbox";
+import { inviteLinks, openLink, signInLinks } from "./openedLinks";
 
-const links = createMailbox<Native.SignInLink>();
+const clearFragment = () =>
+  history.replaceState(history.state, "", location.pathname + location.search);
 
 const readAddressBar = () => {
-  const token = new URLSearchParams(location.hash.slice(1)).get("sign-in");
-  if (!token) return;
-  history.replaceState(history.state, "", location.pathname + location.search);
-  links.post({ token, serverUrl: null });
+  const link = readLink(location.href);
+  if (!link) return;
+  // An invite stays there, for a reload, for "Open in Safari" and for Add to Home Screen.
+  if (link.kind === "signIn") clearFragment();
+  if (link.kind === "invite" && isOnIphoneHomeScreen) {
+    inviteLinks.post({ code: link.secret, serverUrl: null, isStartAddress: true });
+  } else openLink(link);
 };
 
 // At load, before the navigator rewrites the address.
@@ -16,7 +22,12 @@ readAddressBar();
 // hashchange, and this listener precedes the navigator's.
 window.addEventListener("popstate", readAddressBar);
 
-export const onSignInLink: typeof Native.onSignInLink = links.subscribe;
+export const onSignInLink: typeof Native.onSignInLink = signInLinks.subscribe;
+export const onInviteLink: typeof Native.onInviteLink = inviteLinks.subscribe;
 
-export const phoneAppLink: typeof Native.phoneAppLink = (token) =>
-  `athletemonitor://sign-in?${new URLSearchParams({ token, server: location.origin }).toString()}`;
+export const forgetInviteAddress: typeof Native.forgetInviteAddress = () => {
+  if (readLink(location.href)) clearFragment();
+};
+
+export const linkToPhoneApp: typeof Native.linkToPhoneApp = (link) =>
+  phoneAppLink({ ...link, serverUrl: location.origin });

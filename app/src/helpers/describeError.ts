@@ -55,11 +55,12 @@ const describeIssue = (t: TFunction, issue: z.core.$ZodIssue, typed: unknown): s
       return t(issue.origin === "string" ? "input.tooLong" : "input.tooHigh", {
         limit: issue.maximum,
       });
-    case "invalid_format":
-      return t(issue.format === "email" ? "input.email" : "input.invalid");
     case "invalid_type":
       return t(["int", "number"].includes(issue.expected) ? "input.wholeNumber" : "input.invalid");
     case "custom":
+      if (issue.params?.problem === "email") return t("input.email");
+      if (issue.params?.problem === "invisible") return t("input.invisible");
+      if (issue.params?.problem === "linkOrCode") return t("input.linkOrCode");
       if (issue.params?.problem === "time") return t("input.time");
       if (issue.params?.problem === "address") return t("input.address");
       if (issue.params?.problem === "insecureAddress") return t("input.insecureAddress");

@@ -12,6 +12,7 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   SignIn: undefined;
+  Join: undefined;
   TeamSetup: undefined;
   /** Settings, for a user who has no tabs because they have no team. */
   Account: undefined;

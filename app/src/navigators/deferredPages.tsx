@@ -13,6 +13,8 @@ const deferred = <Props extends object>(load: () => Promise<{ default: Component
 
 // Their code first runs when they are opened, so that it adds nothing to the check-in's launch.
 export const SignInPage = deferred(() => import("../pages/signIn/signInPage"));
+export const JoinPage = deferred(() => import("../pages/join/joinPage"));
+export const InviteDialog = deferred(() => import("../pages/join/inviteDialog"));
 export const TeamSetupPage = deferred(() => import("../pages/teamSetup/teamSetupPage"));
 export const HistoryPage = deferred(() => import("../pages/history/historyPage"));
 export const RateSessionPage = deferred(() => import("../pages/rateSession/rateSessionPage"));

@@ -11,6 +11,7 @@ export const linking: LinkingOptions<StackRoutes> = {
     initialRouteName: "Tabs",
     screens: {
       SignIn: "sign-in",
+      Join: "join",
       TeamSetup: "team",
       Account: "account",
       Tabs: {

@@ -4,11 +4,13 @@ import { useAtomValue } from "jotai";
 import { useContext } from "react";
 import { areZonesKnownAt } from "../device/timeZone";
 import type { StackRoutes } from "../helpers/routes";
+import { invitationViewAtom } from "../state/invitation";
 import { SignedInContext } from "../state/useSignedIn";
 import { clockAtom } from "../state/useToday";
 import {
   AthletePage,
   InvitePage,
+  JoinPage,
   RateSessionPage,
   SessionPage,
   SessionFormPage,
@@ -33,6 +35,7 @@ export const RootNavigator = () => {
   const signedIn = useContext(SignedInContext);
   const role = signedIn?.me.role ?? null;
   const areZonesKnown = useAtomValue(areZonesKnownAtom);
+  const isJoining = useAtomValue(invitationViewAtom) === "page";
   // Signing in needs no zone, and corrects a device's wrong clock.
   if (role && !areZonesKnown) return <ZonesRunOut />;
   return (
@@ -40,8 +43,9 @@ export const RootNavigator = () => {
       screenOptions={screenOptions}
       screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
     >
-      {!signedIn && <Stack.Screen name="SignIn" component={SignInPage} />}
-      {signedIn && (
+      {isJoining && <Stack.Screen name="Join" component={JoinPage} />}
+      {!signedIn && !isJoining && <Stack.Screen name="SignIn" component={SignInPage} />}
+      {signedIn && !isJoining && (
         <Stack.Group navigationKey={signedIn.folder}>
           {role ? (
             <Stack.Screen name="Tabs" component={TabNavigator} />

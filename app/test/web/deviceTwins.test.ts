@@ -59,7 +59,7 @@ test("a sign-in link is heard once and leaves the address bar, in an open tab to
   await page.goto("/app/#sign-in=second");
   await expect.poll(() => page.evaluate("heard")).toEqual(["first", "second"]);
   expect(await page.evaluate("location.hash")).toBe("");
-  expect(await page.evaluate("device.phoneAppLink('abc')")).toBe(
+  expect(await page.evaluate("device.linkToPhoneApp({ kind: 'signIn', secret: 'abc' })")).toBe(
     `athletemonitor://sign-in?token=abc&server=${encodeURIComponent(origin)}`,
   );
 });

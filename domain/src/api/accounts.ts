@@ -1,18 +1,29 @@
 import * as z from "zod";
+import { readEmail } from "../emails";
 import { LANGUAGES } from "../languages";
 import { ROLES } from "../roles";
-import { TEXT_LIMITS, exactText, requiredText } from "./fields";
-import { teamSchema } from "./teams";
+import { TEXT_LIMITS, exactText, nameField } from "./fields";
+import { inviteCodeField, teamSchema } from "./teams";
 
 export const PASSWORD_MIN_LENGTH = 8;
 
-const email = z.string().trim().toLowerCase().max(TEXT_LIMITS.email).check(z.email());
+const email = z
+  .string()
+  .trim()
+  .max(TEXT_LIMITS.email)
+  .transform((typed) => readEmail(typed) ?? "")
+  .refine((address) => address !== "" && address.length <= TEXT_LIMITS.email, {
+    message: "must be an e-mail address such as name@example.org",
+    params: { problem: "email" },
+  });
 const anyPassword = exactText(TEXT_LIMITS.password).min(1, "is required");
 const newPassword = exactText(TEXT_LIMITS.password).min(PASSWORD_MIN_LENGTH);
-const displayName = requiredText(TEXT_LIMITS.displayName);
+const displayName = nameField(TEXT_LIMITS.displayName);
 const token = z.string().min(1).max(200);
 
-export const signUpBody = z.object({ email, password: newPassword, displayName });
+export const newAccountFields = z.object({ email, password: newPassword, displayName });
+/** With a `code`, the account is made only if it joins that team too. */
+export const signUpBody = newAccountFields.extend({ code: inviteCodeField.optional() });
 export const loginBody = z.object({ email, password: anyPassword });
 export const refreshBody = z.object({ refreshToken: token });
 export const magicLinkBody = z.object({ email, language: z.enum(LANGUAGES).optional() });

@@ -110,6 +110,11 @@ export const CALLS = {
     summary: "Make an invite code",
     body: teams.inviteBody, answer: teams.inviteAnswer,
   },
+  previewInvite: {
+    method: "POST", path: "/join/preview", access: "public",
+    summary: "The team and role that a code leads to. It does not use the code",
+    body: teams.joinBody, answer: teams.invitePreviewAnswer,
+  },
   joinTeam: {
     method: "POST", path: "/join", access: "signedIn",
     summary: "Join a team by its code",

@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { findTimeZone } from "../teamDay";
-import { parseTimeOfDay } from "../typed";
+import { isVisible, parseTimeOfDay } from "../typed";
 
 /** Longest texts, in code points. */
 export const TEXT_LIMITS = {
@@ -47,6 +47,13 @@ export const exactText = (maximum: number) => bounded(z.string(), maximum);
 
 export const requiredText = (maximum: number) =>
   bounded(z.string().trim().min(1, "is required"), maximum);
+
+/** What someone or something is known by, so it must show. */
+export const nameField = (maximum: number) =>
+  requiredText(maximum).refine((name) => name === "" || isVisible(name), {
+    message: "must have a character that can be seen",
+    params: { problem: "invisible" },
+  });
 
 /** Absent, blank and all-space text all become null. */
 export const optionalText = (maximum: number) =>

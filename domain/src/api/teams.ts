@@ -1,11 +1,12 @@
 import * as z from "zod";
 import { ROLES } from "../roles";
-import { comparableText } from "../typed";
+import { comparableText, plainCode } from "../typed";
 import {
   TEXT_LIMITS,
   clearableText,
   dateField,
   idField,
+  nameField,
   requiredText,
   timeField,
   timeZoneField,
@@ -19,8 +20,8 @@ export const SQUAD_CODE_MAX_USES = 200;
 const grantedRole = z.enum(["staff", "athlete"]);
 
 export const teamBody = z.object({
-  name: requiredText(TEXT_LIMITS.teamName),
-  sport: requiredText(TEXT_LIMITS.sport),
+  name: nameField(TEXT_LIMITS.teamName),
+  sport: nameField(TEXT_LIMITS.sport),
   timezone: timeZoneField,
 });
 
@@ -91,9 +92,13 @@ export const inviteAnswer = z.object({
 });
 export type Invite = z.infer<typeof inviteAnswer>;
 
-/** Any letter case, with spaces or dashes. A code of the wrong shape is simply one that is not valid. */
-export const joinBody = z.object({
-  code: requiredText(40).transform((code) => code.replace(/[\s\-‐-―]/g, "").toUpperCase()),
+/** A code of the wrong shape is simply one that is not valid. */
+export const inviteCodeField = requiredText(40).transform(plainCode);
+
+export const joinBody = z.object({ code: inviteCodeField });
+export const invitePreviewAnswer = z.object({
+  team: teamSchema.pick({ id: true, name: true }),
+  role: grantedRole,
 });
 export const joinAnswer = z.object({ team: teamSchema, role: z.enum(ROLES) });
 

@@ -6,14 +6,23 @@ import { refreshSignIn, startSignIn } from "../access/signIns";
 import type { RouteContext } from "../context/context";
 import { Refusal } from "../http/refusal";
 import { DONE } from "../http/route";
+import { invalidCode, previewInvite } from "../teams/invitePreview";
+import { redeemInvite } from "../teams/invites";
 import { hashPassword, isRightPassword } from "./passwords";
+import { storedEmail } from "./storedEmail";
 
 export const signInRoutes = (context: RouteContext) => {
   const { db, now, live } = context;
   return {
-    signUp: async ({ transact, body: { email, password, displayName } }) => {
+    previewInvite: ({ body }, { request }) =>
+      previewInvite(context.asServer, request.ip, body.code),
+
+    signUp: async ({ transact, body: { email, password, displayName, code } }, { request }) => {
+      // First, so that a guess at a code is counted, costs no hash and learns of no address.
+      const invite =
+        code === undefined ? undefined : await previewInvite(context.asServer, request.ip, code);
       const passwordHash = await hashPassword(password);
-      return transact(async (trx) => {
+      const signIn = await transact(async (trx) => {
         const user = await trx
           .insertInto("users")
           .values({ id: randomUUID(), email, displayName, passwordHash, createdAt: now() })
@@ -22,11 +31,18 @@ export const signInRoutes = (context: RouteContext) => {
           .executeTakeFirstOrThrow(
             () => new Refusal("email_taken", "email: already has an account", "email"),
           );
+        // The code may have been used up or cancelled since, and then no account is made.
+        if (code !== undefined && !(await redeemInvite(trx, user.id, code, now()))) {
+          throw invalidCode();
+        }
         return startSignIn(trx, user, now());
       });
+      if (invite) live.publish({ kind: "changed", teamId: invite.team.id });
+      return signIn;
     },
 
-    logIn: ({ transact, body: { email, password } }) => {
+    logIn: async ({ transact, body: { email: typed, password } }) => {
+      const email = await storedEmail(db, typed);
       const wrong = new Refusal("wrong_credentials", "Wrong e-mail or password");
       return limitGuesses(context.asServer, `password ${email}`, wrong, async () => {
         const found = await db

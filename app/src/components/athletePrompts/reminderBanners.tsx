@@ -10,6 +10,7 @@ import { useReminded } from "../../state/useReminded";
 import { useTeam } from "../../state/useSignedIn";
 import { clockAtom } from "../../state/useToday";
 import { Banner } from "../banner/banner";
+import { InstallOffer } from "../install/installOffer";
 
 /** Shown after a check-in, when the athlete knows what they would be reminded of. */
 export const ReminderOffer = () => {
@@ -17,7 +18,9 @@ export const ReminderOffer = () => {
   const permission = useAtomValue(permissionAtom);
   const { hasDeclinedReminder } = useAtomValue(preferences.atom);
   const { reminderTime } = useTeam();
-  if (permission !== "undecided" || hasDeclinedReminder) return null;
+  if (!permission) return null;
+  // One offer at a time.
+  if (permission !== "undecided" || hasDeclinedReminder) return <InstallOffer />;
   return (
     <Banner
       icon="notifications-outline"

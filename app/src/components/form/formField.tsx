@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { IconButton } from "../button/iconButton";
 import { TextField, type TextFieldProps } from "../textField/textField";
 
-interface FormFieldProps<Typed extends FieldValues, Clean> extends TextFieldProps {
+export interface FormFieldProps<Typed extends FieldValues, Clean> extends TextFieldProps {
   control: Control<Typed, unknown, Clean>;
   name: Path<Typed>;
   isPassword?: boolean;

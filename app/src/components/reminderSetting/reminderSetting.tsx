@@ -2,11 +2,14 @@ import { isStaff } from "@athlete-monitor/domain/roles";
 import { weekOn } from "@athlete-monitor/domain/teamWeek";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
+import { canNotify, installPromptAtom, needsHomeScreen } from "../../device/install";
 import { askForPermission, permissionAtom } from "../../state/notifications";
+import { inBackground } from "../../state/store";
 import { useSignedIn, useTeam } from "../../state/useSignedIn";
 import { useToday } from "../../state/useToday";
 import { Button } from "../button/button";
 import { Card } from "../card/card";
+import { HomeScreenSteps } from "../install/homeScreenSteps";
 import { Heading, Text } from "../text/text";
 
 const AthleteNotifications = () => {
@@ -27,12 +30,14 @@ export const ReminderSetting = () => {
   const { t } = useTranslation();
   const { role } = useSignedIn().me;
   const permission = useAtomValue(permissionAtom);
+  const installPrompt = useAtomValue(installPromptAtom);
   if (!permission) return null;
+  const whyNone = needsHomeScreen ? "needsHomeScreen" : "unsupported";
   return (
     <>
       <Heading>{t("notifications.title")}</Heading>
       <Card>
-        <Text>{t(`notifications.${permission}`)}</Text>
+        <Text>{t(`notifications.${canNotify ? permission : whyNone}`)}</Text>
         {isStaff(role) ? (
           <Text kind="quiet">{t("notifications.staff")}</Text>
         ) : (
@@ -42,6 +47,15 @@ export const ReminderSetting = () => {
           <Button kind="outlined" label={t("notifications.turnOn")} onPress={askForPermission} />
         )}
       </Card>
+      {needsHomeScreen && <HomeScreenSteps lastStep={t("install.thenSignIn")} />}
+      {installPrompt && (
+        <Button
+          kind="outlined"
+          icon="download-outline"
+          label={t("install.settings")}
+          onPress={() => inBackground(installPrompt.show())}
+        />
+      )}
     </>
   );
 };

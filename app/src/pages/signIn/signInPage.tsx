@@ -1,49 +1,55 @@
-import { PASSWORD_MIN_LENGTH } from "@athlete-monitor/domain/api/accounts";
-import { useAtomValue } from "jotai";
+import { useAtom, useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { AccountClosedBanner } from "../../components/accountClosed/accountClosedBanner";
 import { Banner } from "../../components/banner/banner";
 import { ErrorBanner } from "../../components/banner/errorBanner";
 import { Button } from "../../components/button/button";
-import { FormField } from "../../components/form/formField";
+import { HomeScreenSteps, isInstallAskedAtom } from "../../components/install/homeScreenSteps";
 import { Page } from "../../components/page/page";
 import { Text } from "../../components/text/text";
 import { TopTabs } from "../../components/topTabs/topTabs";
-import { servedFrom } from "../../device/host";
+import { changeInvitation, invitationAtom } from "../../state/invitation";
 import { hasExpiredAtom, hasKeptUnsentAtom } from "../../state/signedIn";
-import { useSignInForm } from "./useSignInForm";
+import { SignInFields } from "./components/signInFields";
+import { useSignInForm, type Mode } from "./useSignInForm";
 
 const SignInPage = () => {
   const { t } = useTranslation();
   const hasExpired = useAtomValue(hasExpiredAtom);
   const hasKeptUnsent = useAtomValue(hasKeptUnsentAtom);
-  const { form, mode, setMode, isLinkSent } = useSignInForm();
-  const { control, setFocus, submit } = form;
+  const isInvited = useAtomValue(invitationAtom)?.signInAs !== undefined;
+  const [isInstallAsked, setIsInstallAsked] = useAtom(isInstallAskedAtom);
+  const { form, mode, setMode, isLinkSent, forgotten } = useSignInForm();
   const isNew = mode === "signUp";
-  const isLink = mode === "sendLink";
-  const thenFocus = (field: Parameters<typeof setFocus>[0]) =>
-    ({
-      returnKeyType: "next",
-      submitBehavior: "submit",
-      onSubmitEditing: () => setFocus(field),
-    }) as const;
-  const thenSubmit = { returnKeyType: "go", onSubmitEditing: submit } as const;
+  const showsSteps = isNew && isInstallAsked;
+  // A new account belongs on the invite's own form, which joins the team too.
+  const chooseTab = (tab: Mode) =>
+    tab === "signUp" && isInvited ? changeInvitation({ signInAs: undefined }) : setMode(tab);
+  const wayTo = (next: Mode, label: string) => (
+    <Button kind="plain" label={label} onPress={() => setMode(next)} />
+  );
 
   return (
     <Page
       title={t("common.appName")}
       footer={
-        <>
-          <ErrorBanner error={form.failure} onRetry={submit} />
-          {isLinkSent && (
-            <Banner
-              icon="mail-outline"
-              title={t("signIn.linkSent")}
-              detail={t("signIn.linkSentDetail")}
-            />
-          )}
-          <Button label={t(`signIn.${mode}`)} onPress={submit} isBusy={form.isBusy} />
-        </>
+        !showsSteps && (
+          <>
+            {form.failure ? (
+              <ErrorBanner error={form.failure} onRetry={form.submit} />
+            ) : (
+              <ErrorBanner error={forgotten.error} onRetry={forgotten.start} />
+            )}
+            {isLinkSent && (
+              <Banner
+                icon="mail-outline"
+                title={t("signIn.linkSent")}
+                detail={t("signIn.linkSentDetail")}
+              />
+            )}
+            <Button label={t(`signIn.${mode}`)} onPress={form.submit} isBusy={form.isBusy} />
+          </>
+        )
       }
     >
       <AccountClosedBanner />
@@ -54,7 +60,7 @@ const SignInPage = () => {
           detail={hasKeptUnsent ? t("signIn.expiredDetail") : undefined}
         />
       ) : (
-        <Text kind="quiet">{t("signIn.pitch")}</Text>
+        <Text kind="quiet">{t(isInvited ? "signIn.thenJoin" : "signIn.pitch")}</Text>
       )}
       <TopTabs
         tabs={(["signIn", "signUp"] as const).map((value) => ({
@@ -62,58 +68,28 @@ const SignInPage = () => {
           label: t(`signIn.${value}`),
         }))}
         value={isNew ? "signUp" : "signIn"}
-        onChange={setMode}
+        onChange={chooseTab}
       />
-      {servedFrom === null && (
-        <FormField
-          control={control}
-          name="serverUrl"
-          label={t("signIn.server")}
-          hint={t("signIn.serverHint")}
-          keyboardType="url"
-          autoCapitalize="none"
-          autoCorrect={false}
-          {...thenFocus("email")}
-        />
+      {mode === "askCoach" && <Text role="status">{t("signIn.askCoachDetail")}</Text>}
+      {showsSteps ? (
+        <>
+          <Text>{t("install.why")}</Text>
+          <HomeScreenSteps lastStep={t("install.thenSignUp")} />
+          <Button kind="plain" label={t("install.skip")} onPress={() => setIsInstallAsked(false)} />
+        </>
+      ) : (
+        <SignInFields form={form} mode={mode} />
       )}
-      <FormField
-        control={control}
-        name="email"
-        label={t("signIn.email")}
-        keyboardType="email-address"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        {...(isLink ? thenSubmit : thenFocus("password"))}
-      />
-      {!isLink && (
-        <FormField
-          control={control}
-          name="password"
-          isPassword
-          label={t("signIn.password")}
-          hint={isNew ? t("signIn.passwordHint", { limit: PASSWORD_MIN_LENGTH }) : undefined}
-          autoComplete={isNew ? "new-password" : "current-password"}
-          {...(isNew ? thenFocus("displayName") : thenSubmit)}
-        />
-      )}
-      {isNew && (
-        <FormField
-          control={control}
-          name="displayName"
-          label={t("signIn.name")}
-          autoComplete="name"
-          autoCapitalize="words"
-          {...thenSubmit}
-        />
-      )}
-      {!isNew && (
+      {mode === "signIn" && (
         <Button
           kind="plain"
-          label={t(isLink ? "signIn.usePassword" : "signIn.useLink")}
-          onPress={() => setMode(isLink ? "signIn" : "sendLink")}
+          label={t("signIn.forgot")}
+          isBusy={forgotten.isBusy}
+          onPress={forgotten.start}
         />
       )}
+      {(mode === "signIn" || mode === "sendLink") && wayTo("paste", t("signIn.usePaste"))}
+      {mode !== "signIn" && !isNew && wayTo("signIn", t("signIn.usePassword"))}
     </Page>
   );
 };

@@ -1,44 +1,59 @@
-import { loginBody, magicLinkBody, signUpBody } from "@athlete-monitor/domain/api/accounts";
+import { loginBody, magicLinkBody, newAccountFields } from "@athlete-monitor/domain/api/accounts";
+import type { Link } from "@athlete-monitor/domain/links";
+import { useMutation } from "@tanstack/react-query";
+import { useAtomValue } from "jotai";
 import { useState } from "react";
 import type * as z from "zod";
 import { serverAddressField } from "../../api/serverAddress";
 import { useCheckedForm } from "../../components/form/useCheckedForm";
 import { servedFrom } from "../../device/host";
+import { openLink } from "../../device/openedLinks";
 import { entranceTo } from "../../state/connection";
+import { invitationAtom } from "../../state/invitation";
 import { preferences } from "../../state/preferences";
 import { signIn } from "../../state/signedIn";
+import { pastedSchema } from "./pastedSchema";
 
 interface Typed {
   serverUrl: string;
-  email: string;
+  email?: string;
   displayName?: string;
   password?: string;
+  pasted?: string;
 }
+
+type Clean = Typed & { link?: Link };
 
 const server = { serverUrl: serverAddressField };
 
 const SCHEMAS = {
   signIn: loginBody.extend(server),
-  signUp: signUpBody.extend(server),
+  signUp: newAccountFields.extend(server),
   sendLink: magicLinkBody.extend(server),
-} satisfies Record<string, z.ZodType<Typed, Typed>>;
+  paste: pastedSchema,
+  /** A forgotten password on a server that sends no mail. */
+  askCoach: pastedSchema,
+} satisfies Record<string, z.ZodType<Clean, Typed>>;
 
-type Mode = keyof typeof SCHEMAS;
+export type Mode = keyof typeof SCHEMAS;
 
-/** One form for all three ways in, so that switching keeps what was typed. */
+/** One form for all the ways in, so that switching keeps what was typed. */
 export const useSignInForm = () => {
   const [mode, setMode] = useState<Mode>("signIn");
   const [isLinkSent, setIsLinkSent] = useState(false);
+  const invitation = useAtomValue(invitationAtom);
 
-  const form = useCheckedForm<Typed, Typed>({
+  const form = useCheckedForm<Typed, Clean>({
     schema: SCHEMAS[mode],
     defaultValues: {
-      serverUrl: servedFrom ?? preferences.get().serverUrl,
+      serverUrl: servedFrom ?? invitation?.serverUrl ?? preferences.get().serverUrl,
       displayName: "",
-      email: "",
+      email: invitation?.signInAs ?? "",
       password: "",
+      pasted: "",
     },
-    save: async ({ serverUrl, email, password = "", displayName = "" }) => {
+    save: async ({ serverUrl, link, email = "", password = "", displayName = "" }) => {
+      if (link) return openLink({ ...link, serverUrl });
       const entrance = entranceTo(serverUrl);
       setIsLinkSent(false);
       if (mode === "signIn") {
@@ -58,11 +73,29 @@ export const useSignInForm = () => {
     },
   });
 
+  /** For a forgotten password. Only the server knows whether it sends mail. */
+  const askForWay = useMutation({
+    mutationFn: async (): Promise<Mode | null> => {
+      if (!(await form.trigger("serverUrl", { shouldFocus: true }))) return null;
+      const serverUrl = serverAddressField.parse(form.getValues("serverUrl"));
+      const { magicLinks } = await entranceTo(serverUrl).call("config");
+      return magicLinks ? "sendLink" : "askCoach";
+    },
+  });
+
   const switchTo = (next: Mode) => {
     form.forgetErrors();
+    // Also drops an answer that is still on its way.
+    askForWay.reset();
     setIsLinkSent(false);
     setMode(next);
   };
 
-  return { form, mode, setMode: switchTo, isLinkSent };
+  const forgotten = {
+    start: () => askForWay.mutate(undefined, { onSuccess: (way) => way && switchTo(way) }),
+    isBusy: askForWay.isPending,
+    error: askForWay.error,
+  };
+
+  return { form, mode, setMode: switchTo, isLinkSent, forgotten };
 };

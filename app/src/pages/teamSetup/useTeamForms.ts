@@ -1,23 +1,24 @@
-import { joinBody, teamBody } from "@athlete-monitor/domain/api/teams";
+import { inviteCodeField, teamBody } from "@athlete-monitor/domain/api/teams";
+import { readLink } from "@athlete-monitor/domain/links";
 import { findTimeZone } from "@athlete-monitor/domain/teamDay";
+import * as z from "zod";
 import { useCheckedForm } from "../../components/form/useCheckedForm";
 import { deviceTimeZone } from "../../device/locale";
-import { Refusal } from "../../helpers/failures";
-import { refreshMe } from "../../state/signedIn";
+import { enterTeam } from "../../state/enterTeam";
 import { useSignedIn } from "../../state/useSignedIn";
 
-const enterTeam = async (call: Promise<unknown>) => {
-  await call.catch((error: unknown) => {
-    // They have joined one meanwhile, as on another device, and it is where they want to go.
-    if (!(error instanceof Refusal && error.code === "already_in_team")) throw error;
-  });
-  await refreshMe();
+/** The whole link or message may be pasted in place of its code. */
+const codeIn = (typed: string) => {
+  const link = readLink(typed);
+  return link?.kind === "invite" ? link.secret : typed;
 };
+
+const joinSchema = z.object({ code: z.string().transform(codeIn).pipe(inviteCodeField) });
 
 export const useJoinForm = () => {
   const { client } = useSignedIn();
   return useCheckedForm({
-    schema: joinBody,
+    schema: joinSchema,
     defaultValues: { code: "" },
     save: (body) => client.asOneAction((call) => enterTeam(call("joinTeam", { body }))),
   });

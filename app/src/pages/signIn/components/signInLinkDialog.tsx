@@ -1,15 +1,19 @@
+import { signInLink } from "@athlete-monitor/domain/links";
 import { useMutation } from "@tanstack/react-query";
 import { useContext, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking } from "react-native";
 import { serverAddressField } from "../../../api/serverAddress";
 import { ErrorBanner } from "../../../components/banner/errorBanner";
 import { Button } from "../../../components/button/button";
 import { Dialog } from "../../../components/dialog/dialog";
+import { CopyLinkButton } from "../../../components/install/copyLinkButton";
+import { PhoneAppButton } from "../../../components/install/phoneAppButton";
+import { Text } from "../../../components/text/text";
 import { servedFrom } from "../../../device/host";
-import { onSignInLink, phoneAppLink, type SignInLink } from "../../../device/links";
+import { needsHomeScreen } from "../../../device/install";
+import { onSignInLink } from "../../../device/links";
+import type { SignInLink } from "../../../device/openedLinks";
 import { signInByLink } from "../../../state/signInByLink";
-import { inBackground } from "../../../state/store";
 import { SignedInContext } from "../../../state/useSignedIn";
 
 /** A link is spent only by a tap here: mail scanners open links, and anyone can send one. */
@@ -27,7 +31,6 @@ export const SignInLinkDialog = () => {
   if (!link) return null;
   const { token } = link;
   const serverUrl = serverAddressField.safeParse(servedFrom ?? link.serverUrl).data;
-  const appLink = phoneAppLink(token);
   const close = () => {
     redeem.reset();
     setLink(null);
@@ -52,13 +55,13 @@ export const SignInLinkDialog = () => {
           onPress={() => redeem.mutate({ token, serverUrl })}
         />
       )}
-      {appLink && (
-        <Button
-          kind="outlined"
-          label={t("link.inApp")}
-          onPress={() => inBackground(Linking.openURL(appLink))}
-        />
+      {needsHomeScreen && serverUrl && (
+        <>
+          <Text kind="quiet">{t("install.carryLink")}</Text>
+          <CopyLinkButton label={t("install.copyLink")} link={signInLink(serverUrl, token)} />
+        </>
       )}
+      <PhoneAppButton kind="outlined" link={{ kind: "signIn", secret: token }} />
     </Dialog>
   );
 };

@@ -1,0 +1,28 @@
+import { useMutation } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import { copyText } from "../../device/share";
+import { ErrorBanner } from "../banner/errorBanner";
+import { Button } from "../button/button";
+
+interface CopyLinkButtonProps {
+  link: string;
+  label: string;
+}
+
+/** No link opens in an iPhone's installed app, so it is carried there by pasting. */
+export const CopyLinkButton = ({ link, label }: CopyLinkButtonProps) => {
+  const { t } = useTranslation();
+  // Safari lets only a tap's own turn write to the clipboard, which a mutation's function may miss.
+  const copy = useMutation({ mutationFn: (copying: Promise<unknown>) => copying });
+  return (
+    <>
+      <ErrorBanner error={copy.error} />
+      <Button
+        kind="outlined"
+        icon={copy.isSuccess ? "checkmark" : "copy-outline"}
+        label={copy.isSuccess ? t("install.copied") : label}
+        onPress={() => copy.mutate(copyText(link))}
+      />
+    </>
+  );
+};
