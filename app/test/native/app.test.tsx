@@ -1,6 +1,6 @@
 // The whole app on the native preset, for an athlete who is signed in.
 import { NO_CONCERNS } from "@athlete-monitor/domain/concerns";
-import { SERVER, TOKENS, launch } from "./launch";
+import { TOKENS, launch } from "./launch";
 
 const entryOf = (date: string, body: object) => ({
   ...NO_CONCERNS,

@@ -90,3 +90,30 @@ test("a sign-in link for a plain-HTTP server cannot be used", async () => {
   expect(screen.queryByRole("button", { name: "Sign in here" })).toBeNull();
   expect(fetch).not.toHaveBeenCalled();
 });
+
+test.each(["cold", "warm"])(
+  "a %s invite asks for no server, and leads to the check-in",
+  async (start) => {
+    const signUp = signsIn();
+    const { screen, fire } = await openBy(
+      start,
+      `athletemonitor://join?code=K7M2QX&${SERVER_PART}`,
+      {
+        "POST /join/preview": () => ({ team, role: "athlete" }),
+        "POST /auth/signup": signUp,
+      },
+    );
+    expect(await screen.findByRole("heading", { name: "U18 Squad" })).toBeOnTheScreen();
+    expect(screen.getByText(`On the server ${SERVER}`)).toBeOnTheScreen();
+    expect(screen.queryByLabelText("Server address")).toBeNull();
+    const { displayName, email } = ATHLETE.user;
+    await fire.changeText(screen.getByLabelText("Your name"), displayName);
+    await fire.changeText(screen.getByLabelText("E-mail"), email);
+    await fire.changeText(screen.getByLabelText("Password"), "a long test password");
+    await fire.press(screen.getByRole("button", { name: "Join" }));
+    expect(await screen.findAllByRole("adjustable")).toHaveLength(5);
+    expect(signUp.mock.calls.map(([body]) => body)).toMatchObject([
+      { displayName, email, code: "K7M2QX" },
+    ]);
+  },
+);
