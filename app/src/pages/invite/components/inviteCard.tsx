@@ -34,7 +34,7 @@ export const InviteCard = ({ invite, link }: InviteCardProps) => {
           {invite.code}
         </Text>
       </View>
-      <Text selectable testID="invite-link" kind="quiet" style={styles.centred}>
+      <Text selectable testID="invite-link" kind="caption" style={styles.centred}>
         {link}
       </Text>
       <Fact label={t("invite.usesLeft")} value={formats.number(invite.usesLeft)} />
