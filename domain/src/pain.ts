@@ -37,7 +37,9 @@ const AREA_NAMED = new Map(
 
 /** The same for the same pain, whether it was picked or typed, and in either language. */
 export const painKey = (areaOrWords: string): string =>
-  AREA_NAMED.get(plain(areaOrWords)) ?? plain(areaOrWords);
+  Object.hasOwn(PAIN_WORDS.en, areaOrWords)
+    ? areaOrWords
+    : (AREA_NAMED.get(plain(areaOrWords)) ?? plain(areaOrWords));
 
 /** Each picked area, and the athlete's words as one more. */
 export const painParts = ({ painAreas, painWords }: Pain): string[] =>
@@ -58,11 +60,12 @@ export const areaName = (area: string, language: Language): string =>
     : area.replaceAll("_", " ");
 
 /** "Left knee, Head; since the match", or null without pain. */
-export const painText = ({ painAreas, painWords }: Pain, language: Language): string | null =>
-  [painAreas.map((area) => areaName(area, language)).join(", "), painWords]
-    .filter(Boolean)
-    .join("; ") || null;
+export const painText = ({ painAreas, painWords }: Pain, language: Language): string | null => {
+  if (painAreas.length === 0) return painWords || null;
+  const areas = painAreas.map((area) => areaName(area, language)).join(", ");
+  return painWords ? `${areas}; ${painWords}` : areas;
+};
 
 /** Also "headache" and "dor de cabeça" in the athlete's own words. */
 export const isOfTheHead = (areaOrWords: string): boolean =>
-  /\bhead|cabe[cç]a/.test(plain(areaOrWords));
+  /\bhead|cabe[cç]a/.test(painKey(areaOrWords));

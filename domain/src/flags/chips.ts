@@ -1,4 +1,4 @@
-import { NO_PARTICULARS, type Flag, type KnownChip } from "../api/flags";
+import type { Flag, KnownChip, Particulars } from "../api/flags";
 import { painKey, painText } from "../pain";
 import { FLAG_KINDS, FLAG_RULES, isAbsence, isFromEntry, type FlagKind } from "./kinds";
 import type { FlagState, Run } from "./state";
@@ -12,47 +12,56 @@ export interface FlagRecord extends FlagState {
   entry: { total: number; syncedLate: boolean } | null;
 }
 
-const flagStatus = ({ resolvedAt, acknowledgedAt }: FlagState): Flag["status"] => {
-  if (resolvedAt !== null) return "resolved";
-  return acknowledgedAt === null ? "open" : "acknowledged";
-};
+// Field by field, since a dashboard has many flags and spreading them takes several times as long.
+const particularsOf = ({ particulars: given }: FlagState): Particulars => ({
+  total: given.total ?? null,
+  usual: given.usual ?? null,
+  lowAnswers: given.lowAnswers ?? [],
+  painAreas: given.painAreas ?? [],
+  painWords: given.painWords ?? null,
+  canTrain: given.canTrain ?? null,
+  comment: given.comment ?? null,
+});
 
-export const describeFlag = (record: FlagRecord): Flag & { kind: FlagKind } => {
-  const { id, date, kind, value, course, entry, acknowledgedAt } = record;
-  const particulars = { ...NO_PARTICULARS, ...record.particulars };
-  const isEdited = course.isTakenBack || (particulars.total && particulars.total !== entry?.total);
+/** A chip tells only some of a flag's particulars, and has no mark while its run has news. */
+const describe = (
+  { id, date, kind, value, course, entry, resolvedAt }: FlagRecord,
+  told: Particulars,
+  acknowledgedAt: number | null,
+): Flag & { kind: FlagKind } => {
+  const { total, usual, lowAnswers, painAreas, painWords, canTrain, comment } = told;
+  const isEdited = course.isTakenBack || (total && total !== entry?.total);
+  const isMarked = acknowledgedAt !== null;
+  // prettier-ignore
   return {
-    id,
-    date,
-    kind,
-    value,
-    status: flagStatus(record),
-    acknowledgedAt: acknowledgedAt === null ? null : new Date(acknowledgedAt).toISOString(),
-    ...particulars,
-    painArea: painText(particulars, "en"),
+    id, date, kind, value,
+    status: resolvedAt !== null ? "resolved" : isMarked ? "acknowledged" : "open",
+    acknowledgedAt: isMarked ? new Date(acknowledgedAt).toISOString() : null,
+    total, usual, lowAnswers, painAreas, painWords, canTrain, comment,
+    painArea: painText(told, "en"),
     editedTo: isEdited && entry ? entry.total : null,
-    syncedLate: (isFromEntry(kind) || isAbsence(kind)) && entry?.syncedLate === true,
+    syncedLate: entry?.syncedLate === true && (isFromEntry(kind) || isAbsence(kind)),
     checkedInLate: isAbsence(kind) && entry !== null,
   };
 };
+
+export const describeFlag = (record: FlagRecord) =>
+  describe(record, particularsOf(record), record.acknowledgedAt);
 
 const isNew = ({ course, acknowledgedAt }: FlagState) =>
   course.isNews === true && acknowledgedAt === null;
 
 /** Tells of a flag only the parts that `runs` are about. */
 const chipOf = (record: FlagRecord, runs: readonly Run[], hasNews: boolean): KnownChip => {
-  const named = runs.map(({ part }) => part);
-  const { painAreas, painWords, lowAnswers } = { ...NO_PARTICULARS, ...record.particulars };
-  const particulars = {
-    ...record.particulars,
-    painAreas: painAreas.filter((area) => named.includes(area)),
-    painWords: painWords !== null && named.includes(painWords) ? painWords : null,
-    lowAnswers: lowAnswers.filter(({ item }) => named.includes(item)),
-  };
-  const acknowledgedAt = hasNews ? null : record.acknowledgedAt;
-  return Object.assign(describeFlag({ ...record, particulars, acknowledgedAt }), {
-    days: Math.max(1, ...runs.map(({ days }) => days)),
-    parts: runs.flatMap(({ part, days }) => (part ? { name: part, days } : [])),
+  const parts = runs.filter(({ part }) => part).map(({ part, days }) => ({ name: part, days }));
+  const isNamed = (part: string | null) => parts.some(({ name }) => name === part);
+  const told = particularsOf(record);
+  told.painAreas = told.painAreas.filter(isNamed);
+  told.lowAnswers = told.lowAnswers.filter(({ item }) => isNamed(item));
+  if (!isNamed(told.painWords)) told.painWords = null;
+  return Object.assign(describe(record, told, hasNews ? null : record.acknowledgedAt), {
+    days: runs.reduce((longest, { days }) => Math.max(longest, days), 1),
+    parts,
     isNew: hasNews,
   });
 };
@@ -71,29 +80,32 @@ const inChipOrder = (chips: KnownChip[]) =>
  * last `LINGER_DAYS`. A run is shown while it goes on, and after that only while it has news.
  */
 export const chipsOf = (records: readonly FlagRecord[]): KnownChip[] => {
+  if (records.length === 0) return [];
   const newestFirst = [...records].sort(
     (a, b) => Number(a.date < b.date) - Number(a.date > b.date),
   );
   const keyOf = ({ kind }: FlagState, { part, since }: Run) =>
     `${kind} ${since} ${part && painKey(part)}`;
-  const withNews = new Set(
-    records.filter(isNew).flatMap((flag) => flag.course.runs.map((run) => keyOf(flag, run))),
-  );
+  const withNews = new Set<string>();
+  for (const flag of records.filter(isNew)) {
+    for (const run of flag.course.runs) withNews.add(keyOf(flag, run));
+  }
 
   const told = new Set<string>();
   const kindsTold = new Set<FlagKind>();
-  const chips = newestFirst.flatMap((record) => {
+  const chips: KnownChip[] = [];
+  for (const record of newestFirst) {
     const isLatest = !kindsTold.has(record.kind) || FLAG_RULES[record.kind].resolvedBy === "mark";
     kindsTold.add(record.kind);
     const stands = isLatest && record.resolvedAt === null;
-    const hasNews = (run: Run) => withNews.has(keyOf(record, run));
     const untold = record.course.runs.filter((run) => !told.has(keyOf(record, run)));
     for (const run of untold) told.add(keyOf(record, run));
-    const runs = stands ? untold : untold.filter(hasNews);
-    if (!stands && runs.length === 0) return [];
-    const chip = chipOf(record, runs, runs.some(hasNews));
-    return stands ? chip : { ...chip, status: "resolved" };
-  });
+    const news = untold.filter((run) => withNews.has(keyOf(record, run)));
+    if (!stands && news.length === 0) continue;
+    const chip = chipOf(record, stands ? untold : news, news.length > 0);
+    if (!stands) chip.status = "resolved";
+    chips.push(chip);
+  }
   return inChipOrder(chips);
 };
 

@@ -3,11 +3,7 @@ import rateLimit from "@fastify/rate-limit";
 import sse from "@fastify/sse";
 import swagger from "@fastify/swagger";
 import fastify, { type FastifyReply } from "fastify";
-import {
-  serializerCompiler,
-  validatorCompiler,
-  type ZodTypeProvider,
-} from "fastify-type-provider-zod";
+import { validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
 import helmet from "helmet";
 import { guardRoutes } from "../access/guard";
 import { serveCalls } from "../access/serveCalls";
@@ -19,6 +15,7 @@ import { openApiOptions } from "../http/openApi";
 import { Refusal } from "../http/refusal";
 import type { App } from "../http/route";
 import { requireHttps } from "../http/requireHttps";
+import { serializerCompiler } from "../http/serializer";
 import { serveWebApp } from "../http/webApp";
 import { handlersOf } from "./handlers";
 

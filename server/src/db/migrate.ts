@@ -7,6 +7,7 @@ import { marks } from "./migrations/005Marks";
 import { repeats } from "./migrations/006Repeats";
 import { deletions } from "./migrations/007Deletions";
 import { week } from "./migrations/008Week";
+import { lingering } from "./migrations/012Lingering";
 import type { Db } from "./tables";
 
 const UNKNOWN_MIGRATION = /previously executed migration \S+ is missing/;
@@ -22,6 +23,7 @@ export const migrate = async (db: Db, isSqlite: boolean): Promise<void> => {
     "006Repeats": repeats,
     "007Deletions": deletions,
     "008Week": week,
+    "012Lingering": lingering,
   };
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
   const { error } = await migrator.migrateToLatest();

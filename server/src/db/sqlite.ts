@@ -22,6 +22,24 @@ class AtomicMigrationDialect extends SqliteDialect {
   }
 }
 
+/** The driver names every cell afresh, so it is quicker to take rows as arrays and name them here. */
+const withQuickRows = (statement: Sqlite.Statement<unknown[]>): SqliteStatement => {
+  if (!statement.reader) return statement;
+  const names = statement.columns().map(({ name }) => name);
+  const blank = Object.fromEntries<unknown>(names.map((name) => [name, null]));
+  const toRow = (cells: unknown) => {
+    const row = { ...blank };
+    names.forEach((name, index) => (row[name] = (cells as unknown[])[index]));
+    return row;
+  };
+  return {
+    reader: true,
+    all: (values) => statement.raw(true).all(values).map(toRow),
+    run: (values) => statement.run(values),
+    iterate: (values) => statement.raw(false).iterate(values),
+  };
+};
+
 /** Opens and migrates a file that exists. An empty one becomes a new database. */
 export const openSqlite = async (file: string, onClose?: () => void): Promise<Database> => {
   const sqlite = new Sqlite(file, { fileMustExist: true });
@@ -31,7 +49,7 @@ export const openSqlite = async (file: string, onClose?: () => void): Promise<Da
 
   const statements = new LRUCache<string, SqliteStatement>({
     max: CACHED_STATEMENTS,
-    memoMethod: (text) => sqlite.prepare(text),
+    memoMethod: (text) => withQuickRows(sqlite.prepare(text)),
   });
   const prepare = (text: string) => statements.memo(text);
   const close = () => {
@@ -45,6 +63,8 @@ export const openSqlite = async (file: string, onClose?: () => void): Promise<Da
     isInTransaction: () => sqlite.inTransaction,
   });
   await migrate(db, true);
+  // A statement keeps the column names that it had when it was prepared.
+  statements.clear();
   // Only now, because it writes to the file, and a database that is refused stays untouched.
   sqlite.pragma("journal_mode = WAL");
   return { db, transact };

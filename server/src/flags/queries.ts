@@ -8,6 +8,11 @@ import { Refusal } from "../http/refusal";
 import { athletesIn, type Scope } from "../teams/memberships";
 import { STATE_COLUMNS, stateOf } from "./rows";
 
+// prettier-ignore
+const RECORD_COLUMNS = [
+  "id", "flags.athleteId", ...STATE_COLUMNS, "entry.total", "entry.syncedLate",
+] as const;
+
 const records = (db: Db, teamId: string) =>
   db
     .selectFrom("flags")
@@ -17,7 +22,7 @@ const records = (db: Db, teamId: string) =>
         .onRef("entry.athleteId", "=", "flags.athleteId")
         .onRef("entry.date", "=", "flags.date"),
     )
-    .select(["id", "flags.athleteId", ...STATE_COLUMNS, "entry.total", "entry.syncedLate"])
+    .select(RECORD_COLUMNS)
     .where("flags.teamId", "=", teamId);
 
 type Row = InferResult<ReturnType<typeof records>>[number];
@@ -33,12 +38,12 @@ const ABSENCES = FLAG_KINDS.filter(isAbsence).map((kind) => sql.lit(kind));
 const OTHER_KINDS = FLAG_KINDS.filter((kind) => !isAbsence(kind)).map((kind) => sql.lit(kind));
 
 const selectRecent = prepared((db, { scope, since }: { scope: Scope; since: number }) => {
-  const flags = records(db, scope.teamId)
-    .where("flags.athleteId", "in", athletesIn(db, scope))
-    .where("kind", "in", OTHER_KINDS);
-  return flags
+  const flags = records(db, scope.teamId).where("kind", "in", OTHER_KINDS);
+  const named = flags.where("flags.athleteId", "in", athletesIn(db, scope));
+  // The index of the unresolved needs no names to find a whole team's.
+  return ("athleteId" in scope ? named : flags)
     .where("resolvedAt", "is", null)
-    .unionAll(flags.where("resolvedAt", ">", since).where("acknowledgedAt", "is", null));
+    .unionAll(named.where("resolvedAt", ">", since).where("acknowledgedAt", "is", null));
 });
 
 /** A silence can last for years, so the database counts its days and gives only the newest. */
@@ -52,18 +57,20 @@ const selectSilences = prepared((db, scope: Scope) => {
       eb.fn.max("date").as("newest"),
       eb.fn.countAll<number>().as("days"),
     ])
-    .where("teamId", "=", scope.teamId)
+    .where((eb) => eb.and(scope))
     .where("kind", "in", ABSENCES)
-    .where("athleteId", "in", athletesIn(db, scope))
     .where("resolvedAt", "is", null)
     .groupBy(["kind", "athleteId"]);
   return (
-    records(db, scope.teamId)
-      .innerJoin(silences.as("silences"), (join) =>
+    db
+      .selectFrom(silences.as("silences"))
+      // SQLite keeps a cross join's order. Left to choose, it reads every flag that the team has had.
+      .crossJoin("flags")
+      .leftJoin("wellnessEntries as entry", (join) =>
         join
-          .onRef("silent", "=", "flags.athleteId")
-          .onRef("newest", "=", "flags.date")
-          .onRef("silenceKind", "=", "kind"),
+          .on("entry.teamId", "=", scope.teamId)
+          .onRef("entry.athleteId", "=", "silent")
+          .onRef("entry.date", "=", "newest"),
       )
       // An entry resolves the days before it, so only the oldest can have had a late check-in.
       .leftJoin("wellnessEntries as late", (join) =>
@@ -72,7 +79,11 @@ const selectSilences = prepared((db, scope: Scope) => {
           .onRef("late.athleteId", "=", "silent")
           .onRef("late.date", "=", "oldest"),
       )
-      .select(["oldest", "days", "late.date as lateOn"])
+      .select([...RECORD_COLUMNS, "oldest", "days", "late.date as lateOn"])
+      .where("flags.teamId", "=", scope.teamId)
+      .whereRef("flags.athleteId", "=", "silent")
+      .whereRef("flags.date", "=", "newest")
+      .whereRef("kind", "=", "silenceKind")
   );
 });
 
@@ -86,7 +97,7 @@ export const flagsOnCards = async (db: Db, scope: Scope, now: number) => {
     ...recent.map(recordOf),
     ...silences.map((row) => {
       const run = { part: "", since: row.oldest, days: row.days - (row.lateOn ? 1 : 0) };
-      return { ...recordOf(row), course: { runs: [run] } };
+      return Object.assign(recordOf(row), { course: { runs: [run] } });
     }),
   ];
 };

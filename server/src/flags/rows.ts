@@ -19,7 +19,7 @@ export const stateOf = (row: Omit<Tables["flags"], "id" | keyof AthleteKey>): Fl
   kind: row.kind,
   value: row.value,
   particulars: JSON.parse(row.particulars) as FlagState["particulars"],
-  course: { runs: [], ...(JSON.parse(row.course) as Partial<Course>) },
+  course: Object.assign({ runs: [] }, JSON.parse(row.course) as Partial<Course>),
   raisedAt: row.raisedAt,
   acknowledgedAt: row.acknowledgedAt,
   acknowledgedBy: row.acknowledgedBy,

@@ -11,11 +11,13 @@ export const entriesOf = (db: Db, { teamId, athleteId }: AthleteKey) =>
 // prettier-ignore
 export const SHOWN_COLUMNS = [
   "date", ...WELLNESS_ITEMS, "sleepHours", "painAreas", "painWords", "ill", "wantsToTalk",
-  "canTrain", "comment", "total", "updatedAt", "syncedLate", "seenAt", "saves",
+  "canTrain", "comment", "total", "updatedAt", "syncedLate", "seenAt",
   "reply", "repliedAt",
 ] as const;
 export type ShownEntry = Pick<Tables["wellnessEntries"], (typeof SHOWN_COLUMNS)[number]> & {
   replierName: string | null;
+  /** Only the athlete's own form needs it. */
+  saves?: string | null;
 };
 
 /** Every column of an athlete's entries, with the name of whoever replied. */
