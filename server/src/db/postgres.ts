@@ -1,9 +1,8 @@
-import { Kysely, PostgresDialect } from "kysely";
 import pg from "pg";
 import type { Database } from "./database";
 import { migrate } from "./migrate";
 import { PostgresPeers } from "./postgresPeers";
-import type { Tables } from "./tables";
+import { queriesOn } from "./postgresQueries";
 
 const CONNECT_TIMEOUT_MS = 10_000;
 /** A server that vanishes inside a transaction keeps its locks from the others this long at most. */
@@ -21,7 +20,7 @@ export const openPostgres = async (connectionString: string): Promise<Database> 
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECT_TIMEOUT_MS,
   };
-  const pool = new pg.Pool(config);
+  const pool = new pg.Pool({ ...config, pipeline: true });
   // Without listeners, a dropped connection would end the process. The pool opens a new one.
   pool.on("error", (error) => console.warn(`Lost an idle database connection: ${error.message}`));
   pool.on("connect", (client) =>
@@ -32,9 +31,8 @@ export const openPostgres = async (connectionString: string): Promise<Database> 
 
   const peers = new PostgresPeers(config);
   const end = async () => void (await Promise.all([peers.close(), pool.end()]));
-  const dialect = new PostgresDialect({ pool: { connect: () => pool.connect(), end } });
-  const db = new Kysely<Tables>({ dialect });
+  const { db, transact } = queriesOn(pool, end);
   await migrate(db, false);
   await peers.start();
-  return { db, transact: (work) => db.transaction().execute(work), peers };
+  return { db, transact, peers };
 };

@@ -1,3 +1,4 @@
+import { hash } from "node:crypto";
 import {
   OperationNodeTransformer,
   ValueNode,
@@ -13,6 +14,9 @@ import type { Db } from "./tables";
 const CACHED_PARAMETERS = 10_000;
 /** Enough for every kind or status that a field can hold. Ids and dates soon use it up. */
 const CHECKED_VALUES = 32;
+
+/** Each connection keeps every named statement, and a long list has a form for each length. */
+const MOST_VALUES_NAMED = 64;
 
 type Value = string | number | null;
 
@@ -44,6 +48,11 @@ interface Form<Row> {
   query: CompiledQuery<Row>;
   checked: Set<Value>[];
 }
+
+const names = new Map<string, string>();
+
+/** What PostgreSQL may keep a prepared query's plan under. Other statements have no name. */
+export const statementName = (text: string): string | undefined => names.get(text);
 
 const misuse = (rule: string) => new Error(`A prepared query ${rule}`);
 
@@ -80,7 +89,9 @@ const buildForm = <Input, Row>(build: (input: Input) => Compilable<Row>, input: 
     byField.set(field, values);
     return new Slot(checked.push(values) - 1);
   });
-  return { query: build(standIns as Input).compile(), checked };
+  const query = build(standIns as Input).compile();
+  if (checked.length <= MOST_VALUES_NAMED) names.set(query.sql, hash("sha1", query.sql));
+  return { query, checked };
 };
 
 /** A stand-in is truthy and never null, so null, 0 and "" are checked however late they come. */

@@ -50,40 +50,61 @@ export const storeFlags = async (trx: Db, rows: Tables["flags"][]): Promise<void
 
 const keyOf = ({ date, kind }: FlagState) => date + kind;
 
-/**
- * Gives a rule the athlete's flags that a change on `from` or later can touch, and stores what it
- * makes of them. Those that it leaves out are withdrawn. Needs the athlete's lock.
- * Resolves with whether they now say anything else, as opposed to being marked or resolved.
- */
-export const reviseFlags = async (
+/** The athlete's flags that a change on `from` or later can touch. Needs the athlete's lock. */
+export const flagsInPlay = async (
   trx: Db,
   { teamId, athleteId }: AthleteKey,
   from: CalendarDate,
-  rule: (flags: FlagState[]) => FlagState[],
-): Promise<boolean> => {
-  const athlete = { teamId, athleteId };
+) => {
   // Nothing is resolved before its date has begun, and no zone is a day ahead of UTC.
   const since = Date.parse(from) - DAY_MS;
-  const before = (await selectInPlay(trx, { ...athlete, since })).map(stateOf);
+  return (await selectInPlay(trx, { teamId, athleteId, since })).map(stateOf);
+};
+
+/** `saysOther` unless flags were only marked or resolved. */
+export const revisionOf = (before: readonly FlagState[], after: readonly FlagState[]) => {
   const left = new Map(before.map((flag) => [keyOf(flag), flag]));
   const changed = [];
   let saysOther = false;
-  for (const flag of rule(before)) {
+  for (const flag of after) {
     const stored = left.get(keyOf(flag));
     left.delete(keyOf(flag));
-    if (flag === stored || JSON.stringify(flag) === JSON.stringify(stored)) continue;
-    changed.push(rowOf(athlete, flag));
+    if (flag === stored || (stored && JSON.stringify(flag) === JSON.stringify(stored))) continue;
+    changed.push(flag);
     saysOther ||=
       flag.value !== stored?.value || !isDeepStrictEqual(flag.particulars, stored.particulars);
   }
-  await storeFlags(trx, changed);
-  for (const { date, kind } of left.values()) {
+  return { changed, withdrawn: [...left.values()], saysOther: saysOther || left.size > 0 };
+};
+
+export const storeRevision = async (
+  trx: Db,
+  { teamId, athleteId }: AthleteKey,
+  { changed, withdrawn }: ReturnType<typeof revisionOf>,
+): Promise<void> => {
+  await storeFlags(
+    trx,
+    changed.map((flag) => rowOf({ teamId, athleteId }, flag)),
+  );
+  for (const { date, kind } of withdrawn) {
     await trx
       .deleteFrom("flags")
-      .where((eb) => eb.and({ ...athlete, date, kind }))
+      .where((eb) => eb.and({ teamId, athleteId, date, kind }))
       .execute();
   }
-  return saysOther || left.size > 0;
+};
+
+/** Stores what a rule makes of the flags in play. Those that it leaves out are withdrawn. */
+export const reviseFlags = async (
+  trx: Db,
+  athlete: AthleteKey,
+  from: CalendarDate,
+  rule: (flags: FlagState[]) => FlagState[],
+) => {
+  const before = await flagsInPlay(trx, athlete, from);
+  const revision = revisionOf(before, rule(before));
+  await storeRevision(trx, athlete, revision);
+  return revision;
 };
 
 const countRevision = prepared((trx, { teamId, athleteId }: AthleteKey) =>
@@ -107,7 +128,6 @@ export const reviseLoadFlags = async (
 ): Promise<void> => {
   // The earlier days of a run hold the ratio that was last marked.
   const from = addDays(change.from, -CHRONIC_DAYS);
-  if (await reviseFlags(trx, athlete, from, (flags) => reviewLoad(flags, change, now))) {
-    await outdateCard(trx, athlete);
-  }
+  const revision = await reviseFlags(trx, athlete, from, (flags) => reviewLoad(flags, change, now));
+  if (revision.saysOther) await outdateCard(trx, athlete);
 };

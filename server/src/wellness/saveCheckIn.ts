@@ -23,7 +23,8 @@ import { BASELINE_DAYS, WELLNESS_ITEMS, wellnessTotal } from "@athlete-monitor/d
 import type { TeamCaller } from "../access/caller";
 import { prepared } from "../db/prepared";
 import type { AthleteKey, Db, Tables } from "../db/tables";
-import { outdateCard, reviseFlags } from "../flags/store";
+import { together } from "../db/together";
+import { flagsInPlay, outdateCard, revisionOf, storeRevision } from "../flags/store";
 import { Refusal, invalidField } from "../http/refusal";
 import { planNotices } from "../push/notices";
 import { beginQueuedWrite } from "../access/queuedWrites";
@@ -89,7 +90,11 @@ export const saveCheckIn = async (
   const athlete = { teamId: team.id, athleteId: userId };
   const { now, savedAt, isResend } = await beginQueuedWrite(trx, athlete, body, clock);
   const day = { ...athlete, date };
-  const [stored] = await selectEntry(trx, day);
+  const [[stored], others, flags] = await together([
+    selectEntry(trx, day),
+    selectOthers(trx, { ...day, from: addDays(date, -BASELINE_DAYS) }),
+    flagsInPlay(trx, athlete, date),
+  ]);
   const zones = [team.timezone, formerZone ?? team.timezone];
   if (!isResend && !zones.some((zone) => isInEditWindow(zone, date, savedAt, now))) {
     throw new Refusal("edit_window_closed", CLOSED, "date");
@@ -118,23 +123,24 @@ export const saveCheckIn = async (
     repliedAt: stored?.repliedAt ?? null,
     repliedBy: stored?.repliedBy ?? null,
   };
-  await storeEntry(trx, row);
 
   const factsOf = (answers: Answers) => ({ ...answers, date, total: wellnessTotal(answers) });
   const arrival = {
     save: { ...factsOf(save.answers), savedAt },
     entry: factsOf(after.answers),
     isWorse: before !== undefined && addsOrWorsens(before.answers, after.answers),
-    others: await selectOthers(trx, { ...day, from: addDays(date, -BASELINE_DAYS) }),
+    others,
   };
-  let isPressing = false;
-  const hasOtherFlags = await reviseFlags(trx, athlete, date, (flags) => {
-    const reviewed = withoutFalseAbsence(reviewEntry(flags, arrival, now), team, row);
-    isPressing = callsForStaff(chipsFor(flags), chipsFor(reviewed));
-    return reviewed;
-  });
-  if (isPressing) await planNotices(trx, team.id, [userId], "attention", now);
-  if (hasOtherFlags || !isSame) await outdateCard(trx, athlete);
+  const reviewed = withoutFalseAbsence(reviewEntry(flags, arrival, now), team, row);
+  const revision = revisionOf(flags, reviewed);
+  const isPressing =
+    revision.changed.length > 0 && callsForStaff(chipsFor(flags), chipsFor(reviewed));
+  await together([
+    storeEntry(trx, row),
+    storeRevision(trx, athlete, revision),
+    isPressing && planNotices(trx, team.id, [userId], "attention", now),
+    (revision.saysOther || !isSame) && outdateCard(trx, athlete),
+  ]);
   return {
     applied: after.isNewest,
     entry: describeEntry({ ...row, replierName: stored?.replierName ?? null }),
