@@ -40,6 +40,8 @@ export const createStored = <Value>(
   const setAsideFolder = `${SET_ASIDE_PREFIX}${key}/`;
   let isClosed = false;
   let unwrittenSets = 0;
+  /** While the disk holds this text, reading gives the same object, and so redraws nothing. */
+  let known: { text: string; value: Value } | undefined;
 
   const show = (value: Value) => {
     store.set(valueAtom, value);
@@ -48,7 +50,9 @@ export const createStored = <Value>(
 
   const write = async (data: Value, rejoinedKeys: string[] = []) => {
     if (isClosed && key.startsWith(CACHE_PREFIX)) return;
-    await disk.write(key, JSON.stringify({ version: format.version, data }));
+    const text = JSON.stringify({ version: format.version, data });
+    await disk.write(key, text);
+    known = { text, value: data };
     if (rejoinedKeys.length > 0) await disk.remove(rejoinedKeys);
   };
 
@@ -56,8 +60,9 @@ export const createStored = <Value>(
   const readKey = async () => {
     const text = await disk.read(key);
     if (text === null) return initial;
+    if (text === known?.text) return known.value;
     const reading = readFormat(format, parseJson(text));
-    if (reading.kind === "whole") return reading.value;
+    if (reading.kind === "whole") return (known = { text, value: reading.value }).value;
     // The next fetch writes over it. Removing it now would blank the screen of a newer tab.
     if (format.isRefetchable) return store.get(valueAtom);
     if (reading.kind === "newer") throw new NewerFormat();

@@ -85,12 +85,8 @@ export const createAthleteSync = (options: SyncOptions) => {
     if (lostIds.length > 0) void sender.send();
   };
 
-  const enqueue = async (build: (shown: Records) => PendingWrite) => {
-    await outbox.update((current) =>
-      withWrite(current, build(withPending(records.get(), current, teamId))),
-    );
-    void sender.send();
-  };
+  const enqueue = (build: (shown: Records) => PendingWrite) =>
+    sender.add((current) => withWrite(current, build(withPending(records.get(), current, teamId))));
 
   const newWrite = (team: Team, savedAt: number, editedStamp: string | null | undefined) => ({
     id: uuid(),

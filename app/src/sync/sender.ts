@@ -36,6 +36,8 @@ export const createSender = ({
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
   let waitingPass: Promise<void> | undefined;
+  /** Set while a new write is on its way to the disk. */
+  let adding: Promise<Outbox> | undefined;
 
   const isParked = ({ id }: PendingWrite) => (failures.get(id) ?? 0) > RETRIES_PER_ROUND;
 
@@ -71,12 +73,15 @@ export const createSender = ({
     return true;
   };
 
+  // Reading the disk again would put the request behind the drawing of the result.
+  const readOutbox = () => adding?.catch(outbox.load) ?? outbox.load();
+
   /** Ends when nothing is left to try now: all is answered, parked, or behind a backoff. */
   const pass = async () => {
     waitingPass = undefined;
     clearTimeout(retryTimer);
     while (!isStopped) {
-      const write = (await outbox.load()).pending.find((waiting) => !isParked(waiting));
+      const write = (await readOutbox()).pending.find((waiting) => !isParked(waiting));
       if (!write || isStopped) return;
       if (await attempt(write)) continue;
       const count = (failures.get(write.id) ?? 0) + 1;
@@ -101,6 +106,15 @@ export const createSender = ({
 
   return {
     send,
+    /** Resolves once the change is on the disk, and sends from that moment. */
+    add: async (change: (current: Outbox) => Outbox) => {
+      const added = outbox.update(change).finally(() => {
+        if (adding === added) adding = undefined;
+      });
+      adding = added;
+      void send();
+      await added;
+    },
     /** Gives every write, parked ones too, a first try and its retries again. */
     startRound: () => {
       failures.clear();
