@@ -1,7 +1,7 @@
 import type { AthleteCard } from "@athlete-monitor/domain/api/monitoring";
 import { isMissing } from "@athlete-monitor/domain/flags/cards";
 import { RISK_BANDS, type RiskBand } from "@athlete-monitor/domain/load";
-import { useMemo } from "react";
+import { memo, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Chip } from "../../../components/chip/chip";
@@ -24,7 +24,7 @@ interface FiltersProps {
   onChange: (filter: Filter) => void;
 }
 
-export const Filters = ({ filter, onChange }: FiltersProps) => {
+export const Filters = memo(({ filter, onChange }: FiltersProps) => {
   const { t } = useTranslation();
   const styles = useDashboardStyles();
   const isStacked = useHasLargeText();
@@ -55,4 +55,4 @@ export const Filters = ({ filter, onChange }: FiltersProps) => {
       </View>
     </View>
   );
-};
+});

@@ -5,6 +5,7 @@ import { Touchable } from "../../../../components/button/touchable";
 import { useChipStyles } from "../../../../components/chip/chipStyles";
 import { switchedOn } from "../../../../components/chip/switchedOn";
 import { Text } from "../../../../components/text/text";
+import { quickTap } from "../../../../device/quickTap";
 import { useDraftEditor } from "../../useDraft";
 import { useFormStyles } from "./formStyles";
 
@@ -23,7 +24,7 @@ export const WholeHour = memo(({ hours, isSelected }: WholeHourProps) => {
     <Touchable
       aria-label={t("checkIn.wholeHours", { hours })}
       {...switchedOn(isSelected)}
-      onPress={choose}
+      {...quickTap(choose)}
       style={styles.hour}
     >
       <View style={[styles.hourFace, isSelected && chipStyles.selected]}>

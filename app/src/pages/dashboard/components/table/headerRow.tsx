@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Touchable } from "../../../../components/button/touchable";
@@ -17,7 +18,7 @@ interface HeaderRowProps {
   onSort: (sort: Sort) => void;
 }
 
-export const HeaderRow = ({ layout, sort, onSort }: HeaderRowProps) => {
+export const HeaderRow = memo(({ layout, sort, onSort }: HeaderRowProps) => {
   const { t } = useTranslation();
   const styles = useTableStyles();
   const direction = sort.isDescending ? "descending" : "ascending";
@@ -65,4 +66,4 @@ export const HeaderRow = ({ layout, sort, onSort }: HeaderRowProps) => {
       </View>
     </View>
   );
-};
+});
