@@ -29,7 +29,13 @@ body {
 }
 
 /* Modals are drawn outside #root. */
-body :focus-visible {
+body :focus-visible,
+body :has(> input[type="date"]:focus-within) {
   outline: 3px solid var(--focus-ring);
   outline-offset: 2px;
+}
+
+/* The box around it shows the ring. */
+body input[type="date"] {
+  outline: none;
 }

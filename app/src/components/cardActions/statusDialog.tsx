@@ -11,6 +11,7 @@ import { DateField } from "../form/dateField";
 import { FormDialog } from "../form/formDialog";
 import { FormField } from "../form/formField";
 import { CheckRow } from "../list/checkRow";
+import { Text } from "../text/text";
 import { useCardActionsStyles } from "./cardActionsStyles";
 import { StatusLine, notablePeriods } from "./staffLines";
 import type { CardDialogProps } from "./useCardAsRead";
@@ -43,6 +44,9 @@ export const StatusDialog = (props: CardDialogProps) => {
       onClose={props.onClose}
     >
       <View style={styles.context}>
+        <Text kind="quiet" style={styles.line}>
+          {t("availability.asItStands")}
+        </Text>
         <StatusLine period={inForce} date={today} />
         {notablePeriods(card)
           .filter(({ from }) => from > today)

@@ -4,7 +4,6 @@ import { ActivityIndicator, View } from "react-native";
 import { describeError } from "../../helpers/describeError";
 import { useTheme } from "../../themes/useTheme";
 import { Touchable } from "../button/touchable";
-import { Icon } from "../icon/icon";
 import { Text } from "../text/text";
 import { FieldError } from "../textField/fieldError";
 import { useMarkCardStyles } from "./markCardStyles";
@@ -41,11 +40,10 @@ const MarkButton = ({ card, isDense, onAct, toggle, isPending }: MarkButtonProps
       settledRef={settledRef}
       style={[styles.row, mark && !isDense && styles.marked]}
     >
-      {mark && !isDense && <Icon name="checkmark" size={18} color={theme.quiet} />}
       {mark && (
         <Text
           kind={isDense ? "caption" : "quiet"}
-          numberOfLines={isDense ? 1 : undefined}
+          numberOfLines={isDense ? 1 : 2}
           style={styles.author}
         >
           {(isDense && mark.byName) || author}

@@ -1,6 +1,7 @@
 import type { AthleteCard } from "@athlete-monitor/domain/api/monitoring";
-import { useContext, useLayoutEffect, useState, type RefObject } from "react";
+import { useContext, useLayoutEffect, type RefObject } from "react";
 import { View, type ViewProps } from "react-native";
+import { useIsSettled } from "../../helpers/useIsSettled";
 import { PlacesContext } from "./places";
 
 /** Longer than a double tap, and than a thumb that is on its way needs to stop. */
@@ -18,19 +19,10 @@ export const Settling = ({ card, settledRef, ...view }: SettlingProps) => {
   const place = useContext(PlacesContext).get(athleteId);
   const news = flags.map(({ id, isNew }) => isNew && id);
   const subject = [athleteId, version, mark?.at, news, place].join(" ");
-  const [isSettled, setIsSettled] = useState(false);
-
+  const isSettled = useIsSettled(subject, SETTLING_MS);
   useLayoutEffect(() => {
-    const timer = setTimeout(() => {
-      settledRef.current = subject;
-      setIsSettled(true);
-    }, SETTLING_MS);
-    return () => {
-      clearTimeout(timer);
-      settledRef.current = null;
-      setIsSettled(false);
-    };
-  }, [subject, settledRef]);
+    settledRef.current = isSettled ? subject : null;
+  }, [isSettled, subject, settledRef]);
 
   // The button itself is never disabled, which would take the keyboard's focus away.
   return <View aria-disabled={!isSettled} {...view} />;

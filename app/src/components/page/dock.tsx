@@ -1,23 +1,13 @@
 import { useAtomValue } from "jotai";
 import { Fragment, useEffect, useRef, useState } from "react";
 import { Platform, ScrollView, View } from "react-native";
+import { useIsSettled } from "../../helpers/useIsSettled";
 import type { NoticesAtom } from "../banner/docking";
 import { StatusBanners } from "../statusBanners/statusBanners";
 import { usePageStyles } from "./pageStyles";
 
 /** As long as a thumb that is on its way needs to stop. */
 const SETTLING_MS = 500;
-
-/** False for a moment after each new `shape`. */
-const useIsSettled = (shape: string) => {
-  const [settled, setSettled] = useState<string>();
-  if (settled !== undefined && settled !== shape) setSettled(undefined);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(shape), SETTLING_MS);
-    return () => clearTimeout(timer);
-  }, [shape]);
-  return settled === shape;
-};
 
 /** Later arrivals go on top, where they are in sight and move none of the others. */
 const useStacked = (ids: string[]) => {
@@ -42,7 +32,7 @@ export const Dock = ({ notices, onShrink, maxHeight }: DockProps) => {
   const banners = useAtomValue(notices);
   const stack = useStacked([...banners.keys()]);
   const [height, setHeight] = useState(0);
-  const isSettled = useIsSettled([height, ...stack].join(" "));
+  const isSettled = useIsSettled([height, ...stack].join(" "), SETTLING_MS);
   const scroller = useRef<ScrollView>(null);
   const [newest] = stack;
   useEffect(() => scroller.current?.scrollTo({ y: 0, animated: false }), [newest]);

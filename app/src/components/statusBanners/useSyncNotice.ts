@@ -13,7 +13,7 @@ import { useSavedOfflineTitle } from "./useSavedOfflineTitle";
 const QUICK_SAVE_MS = 1_500;
 const QUICK_DOWNLOAD_MS = 3_000;
 
-export interface Notice {
+export interface SyncNotice {
   icon: IconName;
   title: string;
   detail?: string;
@@ -31,7 +31,7 @@ const useIsOverdue = (isDone: boolean, hasFailed: boolean, quickMs: number) => {
 };
 
 /** What keeps the screen from being current, if anything does. */
-const useObstacle = (): Notice | null => {
+const useObstacle = (): SyncNotice | null => {
   const { t } = useTranslation();
   const isReachable = useAtomValue(isReachableAtom);
   const loginPage = useAtomValue(loginPageAtom);
@@ -58,7 +58,7 @@ const useQueue = (sync: SignedIn["sync"], isReachable: boolean) => {
 };
 
 /** The one thing that most needs saying about the queue and the connection. */
-export const useSyncNotice = ({ sync, me }: SignedIn): Notice | null => {
+export const useSyncNotice = ({ sync, me }: SignedIn): SyncNotice | null => {
   const { t } = useTranslation();
   const isAthlete = me.role === "athlete";
   const isReachable = useAtomValue(isReachableAtom);
