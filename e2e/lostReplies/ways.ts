@@ -206,13 +206,25 @@ export const WAYS: Record<WriteName, Way | Way[] | string> = {
 
   saveCheckIn:
     "It is queued, with a writeId. network.test.ts and the queue simulation lose its replies",
-  markCard: {
-    prepare: async (club) => {
-      await reportPain(club);
-      const phone = await club.openPhone({ as: club.coach });
-      return { phone, button: markButton(phone), success: undoButton(phone) };
+  markCard: [
+    {
+      prepare: async (club) => {
+        await reportPain(club);
+        const phone = await club.openPhone({ as: club.coach });
+        return { phone, button: markButton(phone), success: undoButton(phone) };
+      },
     },
-  },
+    {
+      prepare: async (club) => {
+        await reportPain(club);
+        const phone = await club.openPhone({ as: club.coach });
+        await phone.button("Reply").click();
+        await fill(phone, { "Your reply": "See the physio" });
+        const success = behindDialog(phone, "Coach replied · See the physio");
+        return { phone, button: dialogButton(phone, "Send reply"), success };
+      },
+    },
+  ],
   undoMark: {
     prepare: async (club) => {
       await reportPain(club);

@@ -43,6 +43,17 @@ const UNHURRIED_TAPS = `{
   });
 }`;
 
+// Each write holds the lock of its key. These are the keys that are shown before they are written.
+const SHOWN_IS_STORED = `navigator.locks?.query().then(
+  ({ held }) => Promise.all(
+    held
+      .filter(({ name }) => /(^preferences|\\/draft|\\/dashboard)$/.test(name))
+      .map(({ name }) => navigator.locks.request(name, () => {})),
+  ),
+  // Where site data is blocked, nothing is being written.
+  () => {},
+)`;
+
 /** A browser profile of its own, with its own network, clock and storage. */
 export const openPhone = async (
   browser: Pick<Browser, "newContext">,
@@ -121,7 +132,11 @@ export const openPhone = async (
     },
     /** The app comes back to the front. */
     wake: () => phone.page.evaluate(() => document.dispatchEvent(new Event("visibilitychange"))),
-    kill: () => phone.page.close(),
+    /** A test is quicker than any thumb, so it lets what the screen already shows reach the disk. */
+    kill: async () => {
+      if (!phone.page.isClosed()) await phone.page.evaluate(SHOWN_IS_STORED);
+      await phone.page.close();
+    },
     launch: async () => void (phone.page = await openTab()),
     restart: async () => {
       await phone.kill();
