@@ -4,6 +4,7 @@ const untranspiled = [
   "@react-native",
   "@react-navigation",
   "@notifee",
+  "@noble",
   "uuid",
   "standard-navigation",
 ];

@@ -21,6 +21,7 @@ test("a link by e-mail signs in once, and only after a tap", async () => {
   expect(phone.page.url()).not.toContain(hash);
   expect(phone.network.count("POST /auth/magic-link/redeem")).toBe(0);
   await phone.button("Sign in here").click();
+  await phone.button("Not now").click();
   expect(await sliderScores(phone)).toHaveLength(5);
 
   const other = await club.openPhone();

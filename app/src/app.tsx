@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useAtomValue } from "jotai";
-import { useEffect, useMemo } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { SafeAreaProvider, initialWindowMetrics } from "react-native-safe-area-context";
 import { applyAppearance } from "./device/appearance";
@@ -9,11 +9,13 @@ import { protectFromEviction } from "./device/disk";
 import { SecondTapGate } from "./device/secondTapGate";
 import { GestureRoot } from "./device/touchTrack";
 import "./locales/i18n";
+import { NewPasswordPrompt } from "./navigators/deferredPages";
 import { linking } from "./navigators/linking";
 import { RootNavigator } from "./navigators/rootNavigator";
 import { SignInLinkDialog } from "./pages/signIn/components/signInLinkDialog";
 import { queryClient } from "./state/queryClient";
 import { restoreSignIn, signedInAtom, type SignedIn } from "./state/signedIn";
+import { isUsingLinkAtom } from "./state/signInByLink";
 import { inBackground } from "./state/store";
 import { useKeepInSync } from "./state/useKeepInSync";
 import { usePushRegistration } from "./state/usePushRegistration";
@@ -51,8 +53,16 @@ const Duties = ({ signedIn }: DutiesProps) => {
   return role && <MemberDuties isAthlete={role === "athlete"} />;
 };
 
+/** Once begun it stays, so that a form is not taken away when the right to reset runs out. */
+const PasswordDuty = ({ signedIn: { me } }: DutiesProps) => {
+  const [isDue, setIsDue] = useState(false);
+  if (me.canResetPassword && !isDue) setIsDue(true);
+  return isDue && <NewPasswordPrompt />;
+};
+
 const App = () => {
   const signedIn = useAtomValue(signedInAtom);
+  const isUsingLink = useAtomValue(isUsingLinkAtom);
   const theme = useTheme();
   const { t, i18n } = useTranslation();
   const { language } = i18n;
@@ -81,6 +91,9 @@ const App = () => {
                 >
                   <RootNavigator />
                   {signedIn && <Duties key={signedIn.folder} signedIn={signedIn} />}
+                  {signedIn && !isUsingLink && (
+                    <PasswordDuty key={signedIn.me.user.id} signedIn={signedIn} />
+                  )}
                   <SignInLinkDialog />
                 </NavigationContainer>
               </SignedInContext>

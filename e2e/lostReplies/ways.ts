@@ -113,6 +113,7 @@ export const WAYS: Record<WriteName, Way | Way[] | string> = {
       return { phone, button: phone.button("Sign out"), success: phone.text("Daily check-ins") };
     },
   },
+  endSignIn: "No tap makes it, and a second one changes nothing. signOut.test.ts loses its reply",
   sendLink: {
     prepare: async (club) => {
       const phone = await club.openPhone();
@@ -130,7 +131,7 @@ export const WAYS: Record<WriteName, Way | Way[] | string> = {
       const { pathname, hash } = new URL((await mail.waitForMail(email)).link);
       const phone = await club.openPhone();
       phone.page = await phone.openTab(pathname + hash);
-      const success = behindDialog(phone, "How did you sleep?");
+      const success = phone.text("removed your old password");
       return { phone, button: phone.button("Sign in here"), success };
     },
   },
@@ -147,15 +148,34 @@ export const WAYS: Record<WriteName, Way | Way[] | string> = {
       };
     },
   },
-  changePassword: {
-    prepare: async (club) => {
-      const phone = await club.openPhone({ as: club.athlete });
-      await openSetting(phone, "Change password");
-      await fill(phone, { "Current password": PASSWORD, "New password": "another long password" });
-      const success = behindDialog(phone, "Password changed");
-      return { phone, button: dialogButton(phone, "Save"), success };
+  changePassword: [
+    {
+      prepare: async (club) => {
+        const { code } = await club.coach.ok("POST", `/members/${club.athlete.id}/sign-in-code`);
+        const phone = await club.openPhone();
+        phone.page = await phone.openTab(`/app/#sign-in=${code}`);
+        await phone.button("Sign in here").click();
+        await fill(phone, { "New password": "another long password" });
+        return {
+          phone,
+          button: dialogButton(phone, "Save"),
+          success: phone.text("Password changed"),
+        };
+      },
     },
-  },
+    {
+      prepare: async (club) => {
+        const phone = await club.openPhone({ as: club.athlete });
+        await openSetting(phone, "Change password");
+        await fill(phone, {
+          "Current password": PASSWORD,
+          "New password": "another long password",
+        });
+        const success = behindDialog(phone, "Password changed");
+        return { phone, button: dialogButton(phone, "Save"), success };
+      },
+    },
+  ],
 
   createTeam: {
     needsMe: true,

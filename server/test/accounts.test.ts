@@ -1,3 +1,4 @@
+import { hash } from "node:crypto";
 import { describe, expect, test } from "vitest";
 import { PASSWORD } from "./support/person";
 import { useServer } from "./support/useServer";
@@ -98,6 +99,20 @@ describe("tokens", () => {
     expect((await refresh(person.refreshToken)).status).toBe(401);
     expect(await statusOfMe(otherPhone.accessToken)).toBe(200);
   });
+
+  test("a refresh token's hash ends its sign-in, however late, and does nothing else", async () => {
+    const person = await server.signUp();
+    const otherPhone = (await login(person.email)).body;
+    const refreshTokenHash = hash("sha256", person.refreshToken);
+    expect(await statusOfMe(refreshTokenHash)).toBe(401);
+    expect((await refresh(refreshTokenHash)).status).toBe(401);
+
+    server.setClock("2026-04-09T09:00:00Z");
+    const end = () => server.inject("POST", "/auth/end-sign-in", { body: { refreshTokenHash } });
+    expect([(await end()).status, (await end()).status]).toEqual([200, 200]);
+    expect((await refresh(person.refreshToken)).status).toBe(401);
+    expect((await refresh(otherPhone.refreshToken)).status).toBe(200);
+  });
 });
 
 describe("the profile", () => {
@@ -111,6 +126,22 @@ describe("the profile", () => {
       canResetPassword: false,
     });
     expect(await person.ok("GET", "/me")).toEqual(changed);
+  });
+
+  test("others' wrong guesses do not stop a change of password, which clears them", async () => {
+    const person = await server.signUp();
+    const otherPhone = (await login(person.email)).body;
+    const newPassword = "another long password";
+    const guess = () =>
+      server.inject("POST", "/me/password", {
+        token: otherPhone.accessToken,
+        body: { currentPassword: "a guess", newPassword },
+      });
+    for (let tries = 0; tries < 10; tries++)
+      await Promise.all([login(person.email, "a guess"), guess()]);
+    expect([(await login(person.email)).status, (await guess()).status]).toEqual([429, 429]);
+    await person.ok("POST", "/me/password", { currentPassword: PASSWORD, newPassword });
+    expect((await login(person.email, newPassword)).status).toBe(200);
   });
 
   test("a new password needs the current one, and ends the other sign-ins", async () => {

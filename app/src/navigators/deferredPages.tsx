@@ -26,4 +26,5 @@ export const SessionFormPage = deferred(
 );
 export const InsightsPage = deferred(() => import("../pages/insights/insightsPage"));
 export const SettingsPage = deferred(() => import("../pages/settings/settingsPage"));
+export const NewPasswordPrompt = deferred(() => import("../pages/settings/newPasswordPrompt"));
 export const RosterPage = deferred(() => import("../pages/settings/roster/rosterPage"));

@@ -68,6 +68,19 @@ export const transportTo = (serverUrl: string) =>
     onAnswer: noteAnswer,
   });
 
+const ignore = () => undefined;
+
+/** For a server that the app may have left, whose clock and silence say nothing of the one in use. */
+export const quietTransportTo = (serverUrl: string) =>
+  createTransport({
+    serverUrl,
+    phoneNow,
+    fetch: (url, request) => fetch(url, { ...request, redirect: "manual" }),
+    onContact: ignore,
+    onNoContact: ignore,
+    onAnswer: ignore,
+  });
+
 /** Asks whether the server that was called last is there, with nobody signed in. */
 export const pingServer = (): Promise<unknown> => transportTo(latestServerUrl).call("health");
 

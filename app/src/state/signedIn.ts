@@ -10,6 +10,7 @@ import { createStored } from "../storage/stored";
 import { hasClosedAccountAtom, wasClosed } from "./closure";
 import { clock, transportTo, unreadableCallsAtom } from "./connection";
 import { dropTeamCopies } from "./dropTeamCopies";
+import { finishSignOutLater, resumeSignOuts } from "./offlineSignOuts";
 import { changePreferences, preferences } from "./preferences";
 import { queryClient } from "./queryClient";
 import { inBackground, report, storage, store } from "./store";
@@ -34,14 +35,15 @@ export const formerTeamAtom = atom((get) => get(account.atom)?.formerTeam);
 export const dismissFormerTeam = () =>
   account.update((current) => current && { ...current, formerTeam: undefined });
 
+const ownerOf = ({ serverUrl, me }: SignedIn) => ({ serverUrl, userId: me.user.id });
+
 const isOwnerOf = (signedIn: SignedIn, other: { serverUrl: string; me: Me } | null) =>
   other?.serverUrl === signedIn.serverUrl && other.me.user.id === signedIn.me.user.id;
 
 /** Forgets this user, and never one who has signed in since. The queue and the form stay. */
 const forget = async (signedIn: SignedIn) => {
-  const owner = { serverUrl: signedIn.serverUrl, userId: signedIn.me.user.id };
   await account.update((current) => (isOwnerOf(signedIn, current) ? null : current));
-  if (await readTokens(vault, owner)) await vault.clear();
+  if (await readTokens(vault, ownerOf(signedIn))) await vault.clear();
   await followAccount();
 };
 
@@ -94,6 +96,7 @@ export const restoreSignIn = async (): Promise<void> => {
     store.set(signedInAtom, (signedIn) => signedIn ?? null);
   }
   store.sub(account.atom, () => inBackground(followAccount()));
+  resumeSignOuts();
 };
 
 export const signIn = async (serverUrl: string, answer: SignIn): Promise<void> => {
@@ -135,7 +138,11 @@ const LOGOUT_WAIT_MS = 3_000;
 export const signOut = async (signedIn: SignedIn): Promise<void> => {
   if (!signedIn.unsent()?.hasForm) await signedIn.draft.update(() => null);
   await signedIn.sync.discardDelivered();
-  await waitAtMost(signedIn.client.call("logOut").catch(report), LOGOUT_WAIT_MS);
+  let isEnded = false;
+  const ending = signedIn.client.call("logOut").then(() => (isEnded = true), report);
+  await waitAtMost(ending, LOGOUT_WAIT_MS);
+  // A full disk must not keep anyone signed in on the phone.
+  if (!isEnded) await finishSignOutLater(ownerOf(signedIn)).catch(report);
   await forget(signedIn);
   store.set(hasExpiredAtom, false);
 };

@@ -1,10 +1,12 @@
 import * as z from "zod";
 import { LANGUAGES } from "../languages";
 import { ROLES } from "../roles";
-import { TEXT_LIMITS, exactText, requiredText } from "./fields";
+import { TEXT_LIMITS, exactText, openEnum, requiredText } from "./fields";
 import { teamSchema } from "./teams";
 
 export const PASSWORD_MIN_LENGTH = 8;
+/** A sign-in ends after this long unused. */
+export const SIGN_IN_DAYS = 90;
 
 const email = z.string().trim().toLowerCase().max(TEXT_LIMITS.email).check(z.email());
 const anyPassword = exactText(TEXT_LIMITS.password).min(1, "is required");
@@ -15,6 +17,8 @@ const token = z.string().min(1).max(200);
 export const signUpBody = z.object({ email, password: newPassword, displayName });
 export const loginBody = z.object({ email, password: anyPassword });
 export const refreshBody = z.object({ refreshToken: token });
+/** The hash can end the sign-in and do nothing else, so a device may keep it after a sign-out. */
+export const endSignInBody = z.object({ refreshTokenHash: z.hash("sha256") });
 export const magicLinkBody = z.object({ email, language: z.enum(LANGUAGES).optional() });
 export const redeemLinkBody = z.object({ token });
 export const profileBody = z.object({ displayName });
@@ -37,7 +41,7 @@ export const meAnswer = z.object({
   user: userSchema,
   team: teamSchema.nullable(),
   role: z.enum(ROLES).nullable(),
-  /** True after a magic link, and for an account with no password. */
+  /** True for a while after a link or a sign-in code, and for an account with no password. */
   canResetPassword: z.boolean(),
   /** The last request to delete the user's records in this team. Nothing saved before it is taken. */
   dataDeletedAt: z.string().nullable(),
@@ -45,6 +49,14 @@ export const meAnswer = z.object({
   teamErasedAt: z.string().nullable(),
 });
 export type Me = z.infer<typeof meAnswer>;
+
+export const passwordResetAnswer = z.object({
+  /** Null when the current password is needed. */
+  reason: openEnum(["link", "code", "no_password"]).nullable(),
+  /** The name of whoever made the code. */
+  madeBy: z.string().nullable(),
+});
+export type PasswordReset = z.infer<typeof passwordResetAnswer>;
 
 /** Each `writeId` is listed for at least 30 days, unless a deletion or a restore has taken it. */
 export const heldWritesAnswer = meAnswer

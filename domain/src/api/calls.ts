@@ -59,6 +59,11 @@ export const CALLS = {
     summary: "End this sign-in",
     answer: doneAnswer,
   },
+  endSignIn: {
+    method: "POST", path: "/auth/end-sign-in", access: "public",
+    summary: "End a sign-in by its refresh token's SHA-256, as after a sign-out with no network",
+    body: accounts.endSignInBody, answer: doneAnswer,
+  },
   sendLink: {
     method: "POST", path: "/auth/magic-link", access: "public",
     summary: "Mail a sign-in link. The answer is the same for an address with no account",
@@ -66,7 +71,7 @@ export const CALLS = {
   },
   redeemLink: {
     method: "POST", path: "/auth/magic-link/redeem", access: "public",
-    summary: "Sign in with a link's token",
+    summary: "Sign in with a link's token or a sign-in code",
     body: accounts.redeemLinkBody, answer: accounts.signInAnswer,
   },
   createSignInCode: {
@@ -88,6 +93,11 @@ export const CALLS = {
     method: "PATCH", path: "/me", access: "signedIn",
     summary: "Change the display name",
     body: accounts.profileBody, answer: accounts.meAnswer,
+  },
+  passwordReset: {
+    method: "GET", path: "/me/password-reset", access: "signedIn",
+    summary: "Why this sign-in may set a password without the current one",
+    answer: accounts.passwordResetAnswer,
   },
   changePassword: {
     method: "POST", path: "/me/password", access: "signedIn",

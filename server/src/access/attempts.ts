@@ -1,6 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from "@athlete-monitor/domain/calendar";
 import { countUse } from "./allowance";
 import type { Context } from "../context/context";
+import type { Db } from "../db/tables";
 import { Refusal } from "../http/refusal";
 import { hashToken } from "./signIns";
 
@@ -39,8 +40,18 @@ export const limitGuesses = async <T>(
           .updateTable("attempts")
           .set((eb) => ({ count: eb("count", "-", 1) }))
           .where("key", "=", hashToken(subject))
+          // The count may have been cleared meanwhile.
+          .where("count", ">", 0)
           .execute(),
       );
     }
   }
+};
+
+/** For someone who has proved who they are, since the wrong guesses may have been anyone's. */
+export const clearPasswordGuesses = async (trx: Db, email: string): Promise<void> => {
+  await trx
+    .deleteFrom("attempts")
+    .where("key", "=", hashToken(`password ${email}`))
+    .execute();
 };

@@ -27,6 +27,12 @@ export interface Caller {
   member: TeamCaller | null;
 }
 
+/** Whether a sign-in may set a password without the current one. */
+export const canResetPassword = (
+  { resetUntil, passwordHash }: { resetUntil: number | null; passwordHash: string | null },
+  now: number,
+): boolean => passwordHash === null || (resetUntil !== null && now < resetUntil);
+
 const signInsWithTeam = (db: Db) =>
   db
     .selectFrom("signIns")
@@ -41,7 +47,7 @@ const selectCaller = prepared((db, { accessHash, now }: { accessHash: string; no
     .innerJoin("tokens", "tokens.signInId", "signIns.id")
     .innerJoin("users", "users.id", "signIns.userId")
     .leftJoin("teams", "teams.id", "memberships.teamId")
-    .select(["signInId", "canResetPassword", "users.id", "email", "displayName", "passwordHash"])
+    .select(["signInId", "resetUntil", "users.id", "email", "displayName", "passwordHash"])
     .select(["role", "teamId", ...TEAM_COLUMNS, "formerZone", "catchUpDueAt", "dataDeletedAt"])
     .select("erasedAt")
     .where("accessHash", "=", accessHash)
@@ -58,7 +64,7 @@ export const findCaller = async (db: Db, token: string, now: number): Promise<Ca
   return {
     signInId: row.signInId,
     user: { id, email, displayName },
-    canResetPassword: row.canResetPassword === 1 || row.passwordHash === null,
+    canResetPassword: canResetPassword(row, now),
     member:
       team && role && catchUpDueAt !== null
         ? {

@@ -1,11 +1,12 @@
 import { hash, randomBytes, randomInt, randomUUID } from "node:crypto";
-import type { SignIn } from "@athlete-monitor/domain/api/accounts";
+import { SIGN_IN_DAYS, type SignIn } from "@athlete-monitor/domain/api/accounts";
 import { DAY_MS, HOUR_MS } from "@athlete-monitor/domain/calendar";
-import type { Db } from "../db/tables";
+import type { Db, Tables } from "../db/tables";
 import { Refusal } from "../http/refusal";
+import { takeTurn } from "./locks";
 
 const ACCESS_MS = HOUR_MS;
-const REFRESH_MS = 90 * DAY_MS;
+const REFRESH_MS = SIGN_IN_DAYS * DAY_MS;
 
 export const newToken = (): string => randomBytes(32).toString("base64url");
 
@@ -35,18 +36,41 @@ const issueTokens = async (trx: Db, signInId: string, generation: number, now: n
   return { accessToken, refreshToken };
 };
 
+type Reset = Pick<Tables["signIns"], "resetUntil" | "codeMadeBy">;
+
 export const startSignIn = async (
   trx: Db,
   { id: userId, email, displayName }: SignIn["user"],
   now: number,
-  { canResetPassword = false } = {},
+  reset?: Reset,
 ): Promise<SignIn> => {
   const id = randomUUID();
   await trx
     .insertInto("signIns")
-    .values({ id, userId, canResetPassword: canResetPassword ? 1 : 0, expiresAt: now + REFRESH_MS })
+    .values({ id, userId, ...reset, expiresAt: now + REFRESH_MS })
     .execute();
   return { ...(await issueTokens(trx, id, 0, now)), user: { id: userId, email, displayName } };
+};
+
+/** Gives a sign-in that stands the right to reset, and one more pair of tokens. */
+export const continueSignIn = async (
+  trx: Db,
+  signInId: string,
+  { id, email, displayName }: SignIn["user"],
+  now: number,
+  reset: Reset,
+): Promise<SignIn> => {
+  await trx
+    .updateTable("signIns")
+    .set({ ...reset, expiresAt: now + REFRESH_MS })
+    .where("id", "=", signInId)
+    .execute();
+  const { newest } = await trx
+    .selectFrom("tokens")
+    .select((eb) => eb.fn.max("generation").as("newest"))
+    .where("signInId", "=", signInId)
+    .executeTakeFirstOrThrow();
+  return { ...(await issueTokens(trx, signInId, newest, now)), user: { id, email, displayName } };
 };
 
 /** A refresh token stays valid until its successor is used, so a lost reply signs nobody out. */
@@ -88,4 +112,18 @@ export const refreshSignIn = async (trx: Db, token: string, now: number): Promis
 /** Ends a user's sign-ins, but for one if it is named. Publish an `access` event after the commit. */
 export const endSignIns = async (trx: Db, userId: string, keptId = ""): Promise<void> => {
   await trx.deleteFrom("signIns").where("userId", "=", userId).where("id", "<>", keptId).execute();
+};
+
+/** Ends the sign-in of the refresh token with this SHA-256, and gives its user if there was one. */
+export const endSignInByHash = async (trx: Db, hexHash: string): Promise<string | undefined> => {
+  const signIn = await trx
+    .selectFrom("tokens")
+    .innerJoin("signIns", "signIns.id", "signInId")
+    .select(["id", "userId"])
+    .where("refreshHash", "=", Buffer.from(hexHash, "hex").toString("base64url"))
+    .executeTakeFirst();
+  if (!signIn) return undefined;
+  await takeTurn(trx, signIn.userId);
+  await trx.deleteFrom("signIns").where("id", "=", signIn.id).execute();
+  return signIn.userId;
 };

@@ -4,11 +4,13 @@ import { limitGuesses } from "../access/attempts";
 import type { Caller } from "../access/caller";
 import { heldWrites } from "../access/queuedWrites";
 import type { Routes } from "../access/serveCalls";
-import { endSignIns } from "../access/signIns";
+import { endSignInByHash } from "../access/signIns";
 import type { RouteContext } from "../context/context";
 import { Refusal, invalidField } from "../http/refusal";
 import { DONE } from "../http/route";
+import { findPasswordReset } from "./passwordReset";
 import { hashPassword, isRightPassword } from "./passwords";
+import { setPassword } from "./setPassword";
 
 const describeInstant = (instant: number | null | undefined) =>
   instant ? new Date(instant).toISOString() : null;
@@ -22,19 +24,22 @@ const describeCaller = ({ user, member, canResetPassword }: Caller): Me => ({
   teamErasedAt: member && isStaff(member.role) ? describeInstant(member.teamErasedAt) : null,
 });
 
-export const accountRoutes = (context: RouteContext) => {
-  const { db, live } = context;
+const passwordRequired = () => invalidField("currentPassword", "is required");
 
-  const confirmPassword = async ({ id, email }: Caller["user"], password: string | undefined) => {
-    if (password === undefined) throw invalidField("currentPassword", "is required");
+export const accountRoutes = (context: RouteContext) => {
+  const { db, now, live } = context;
+
+  const confirmPassword = async ({ user, signInId }: Caller, password: string | undefined) => {
+    if (password === undefined) throw passwordRequired();
     const wrong = new Refusal("wrong_password", "currentPassword: is wrong", "currentPassword");
-    await limitGuesses(context.asServer, `password ${email}`, wrong, async () => {
-      const user = await db
+    // A count of its own, which nobody outside this sign-in can use up.
+    await limitGuesses(context.asServer, `sign-in ${signInId}`, wrong, async () => {
+      const stored = await db
         .selectFrom("users")
         .select("passwordHash")
-        .where("id", "=", id)
+        .where("id", "=", user.id)
         .executeTakeFirst();
-      return (await isRightPassword(user?.passwordHash, password)) || undefined;
+      return (await isRightPassword(stored?.passwordHash, password)) || undefined;
     });
   };
 
@@ -55,21 +60,26 @@ export const accountRoutes = (context: RouteContext) => {
       return describeCaller({ ...caller, user: { ...user, displayName } });
     },
 
-    changePassword: async ({ transact, caller: { user, signInId, canResetPassword }, body }) => {
-      if (!canResetPassword) await confirmPassword(user, body.currentPassword);
+    passwordReset: ({ caller }) => findPasswordReset(db, caller.signInId, now()),
+
+    changePassword: async ({ transact, caller, body }) => {
+      const { user, signInId, canResetPassword } = caller;
+      if (!canResetPassword) await confirmPassword(caller, body.currentPassword);
       const passwordHash = await hashPassword(body.newPassword);
       await transact(async (trx) => {
-        await trx.updateTable("users").set({ passwordHash }).where("id", "=", user.id).execute();
-        // A magic link is good for one reset, and only while its sign-in stands.
-        await trx
-          .updateTable("signIns")
-          .set({ canResetPassword: 0 })
-          .where("id", "=", signInId)
-          .returning("id")
-          .executeTakeFirstOrThrow(() => new Refusal("unauthorized"));
-        await endSignIns(trx, user.id, signInId);
+        // The right may have run out, or been used, since the request began.
+        if (canResetPassword && !(await findPasswordReset(trx, signInId, now())).reason) {
+          throw passwordRequired();
+        }
+        await setPassword(trx, user.id, passwordHash, signInId);
       });
       live.publish({ kind: "access", userId: user.id });
+      return DONE;
+    },
+
+    endSignIn: async ({ transact, body }) => {
+      const userId = await transact((trx) => endSignInByHash(trx, body.refreshTokenHash));
+      if (userId) live.publish({ kind: "access", userId });
       return DONE;
     },
   } satisfies Routes;

@@ -1,6 +1,7 @@
 import { randomBytes } from "node:crypto";
 import { hashPassword } from "../auth/passwords";
-import { endSignIns, hashToken } from "../access/signIns";
+import { setPassword } from "../auth/setPassword";
+import { takeTurn } from "../access/locks";
 import { openDatabase } from "../db/database";
 import type { Settings } from "../settings/settings";
 import { existingSqliteFile } from "./databaseFiles";
@@ -15,18 +16,12 @@ export const resetPassword = async (settings: Settings, typedEmail: string): Pro
   const { db, transact } = await openDatabase(settings);
   await transact(async (trx) => {
     const { id } = await trx
-      .updateTable("users")
-      .set({ passwordHash })
+      .selectFrom("users")
+      .select("id")
       .where("email", "=", email)
-      .returning("id")
       .executeTakeFirstOrThrow(() => new Error(`No account has the address ${email}`));
-    await endSignIns(trx, id);
-    await trx.deleteFrom("magicLinks").where("userId", "=", id).execute();
-    // Someone who forgot a password has often used up their guesses.
-    await trx
-      .deleteFrom("attempts")
-      .where("key", "=", hashToken(`password ${email}`))
-      .execute();
+    await takeTurn(trx, id);
+    await setPassword(trx, id, passwordHash);
   }).finally(() => db.destroy());
   console.log(`The password of ${email} is now ${password}`);
   console.log("They are signed out everywhere, and can change it in Settings.");

@@ -39,12 +39,10 @@ export interface Tables {
   signIns: {
     id: string;
     userId: string;
-    /** It began with a link or a sign-in code, and has set no password yet. */
-    canResetPassword: Bit;
+    /** After a link or a sign-in code: until when it may set a password without the current one. */
+    resetUntil: Instant | null;
     /** Who made that code. */
     codeMadeBy: string | null;
-    /** Null if an earlier release began it. */
-    startedAt: Instant | null;
     expiresAt: Instant;
   };
   tokens: {

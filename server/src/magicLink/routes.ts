@@ -6,8 +6,9 @@ import { Refusal } from "../http/refusal";
 import { DONE, type App } from "../http/route";
 import { sendMail, smtpOptions } from "../mail/send";
 import { issueCode } from "./codes";
-import { issueLink, limitLinks, redeemLink } from "./links";
+import { issueLink, limitLinks } from "./links";
 import { linkMessage } from "./message";
+import { redeemLink } from "./redeem";
 
 /** Long enough for the answer to have left before any work that depends on the address. */
 const ANSWER_FIRST_MS = 20;
@@ -37,7 +38,7 @@ export const magicLinkRoutes = ({ now, live, settings }: RouteContext, app: App)
       transact((trx) => issueCode(trx, member, params.userId, now)),
 
     redeemLink: async ({ transact, body, caller }) => {
-      const signIn = await transact((trx) => redeemLink(trx, body.token, now(), caller?.user.id));
+      const signIn = await transact((trx) => redeemLink(trx, body.token, now(), caller));
       live.publish({ kind: "access", userId: signIn.user.id });
       return signIn;
     },

@@ -40,6 +40,9 @@ export const startMailServer = async (options: SMTPServerOptions = {}) => {
     },
     ...options,
   });
+  smtp.on("error", () => {
+    // A client that refuses the certificate hangs up, and its own error is what a test reads.
+  });
   await once(smtp.listen(0, "127.0.0.1"), "listening");
 
   const mailsTo = (address: string) => mails.filter(({ to }) => to.includes(address));

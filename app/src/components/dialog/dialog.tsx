@@ -16,7 +16,7 @@ interface DialogProps {
   /** In place of Cancel, where there is nothing to cancel. */
   closeLabel?: string;
   /** Fields and buttons. Cancel is added below them. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** Open for as long as it is rendered. */

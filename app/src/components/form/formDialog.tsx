@@ -10,6 +10,7 @@ interface FormDialogProps {
   title: string;
   message?: string;
   label: string;
+  closeLabel?: string;
   /** With `hasChanges`, the dialog asks before it closes. */
   form: { failure: unknown; isBusy: boolean; submit: () => void; hasChanges?: boolean };
   /** What someone else changed, which held back the last save. */
@@ -28,7 +29,8 @@ export const FormDialog = (props: FormDialogProps) => {
       {conflict && <Banner icon="alert-circle-outline" title={conflict} />}
       <ErrorBanner error={form.failure} />
       <Button label={label} isBusy={form.isBusy} onPress={form.submit} />
-      <DiscardGuard hasChanges={hasChanges} />
+      {/* The guard needs a screen, which a dialog over the whole app has not. */}
+      {form.hasChanges !== undefined && <DiscardGuard hasChanges={hasChanges} />}
       {isAsking && <DiscardDialog onDiscard={onClose} onClose={() => setIsAsking(false)} />}
     </Dialog>
   );

@@ -3,7 +3,8 @@ import { sql, type Kysely } from "kysely";
 const STATEMENTS = [
   `alter table "magicLinks" add column "madeBy" text references users (id) on delete cascade`,
   `alter table "magicLinks" add column "createdAt" bigint`,
-  `alter table "signIns" add column "startedAt" bigint`,
+  `alter table "signIns" drop column "canResetPassword"`,
+  `alter table "signIns" add column "resetUntil" bigint`,
   `alter table "signIns" add column "codeMadeBy" text references users (id) on delete set null`,
 ];
 

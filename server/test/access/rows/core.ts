@@ -59,6 +59,12 @@ export const rows: Row[] = [
     allowed: STAFF,
     request: ({ athleteId }) => ({ url: `/members/${athleteId}/sign-in-code` }),
   },
+  {
+    route: "POST /auth/end-sign-in",
+    allowed: EVERYONE,
+    request: () => ({ body: { refreshTokenHash: "0".repeat(64) } }),
+  },
+  { route: "GET /me/password-reset", allowed: SIGNED_IN },
   { route: "GET /me", allowed: SIGNED_IN },
   { route: "PATCH /me", allowed: SIGNED_IN, request: () => ({ body: { displayName: "Renamed" } }) },
   {

@@ -1,25 +1,41 @@
 import { PASSWORD_MIN_LENGTH, passwordBody } from "@athlete-monitor/domain/api/accounts";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Banner } from "../../../components/banner/banner";
 import { FormDialog } from "../../../components/form/formDialog";
 import { FormField } from "../../../components/form/formField";
 import { useCheckedForm } from "../../../components/form/useCheckedForm";
+import { Refusal } from "../../../helpers/failures";
 import { refreshMe } from "../../../state/signedIn";
 import { inBackground } from "../../../state/store";
 import { useSignedIn } from "../../../state/useSignedIn";
 
 interface PasswordDialogProps {
+  /** In place of those for a change from Settings. */
+  words?: { title: string; message: string; closeLabel: string };
   onChanged: () => void;
   onClose: () => void;
 }
 
-export const PasswordDialog = ({ onChanged, onClose }: PasswordDialogProps) => {
+export const PasswordDialog = ({ words, onChanged, onClose }: PasswordDialogProps) => {
   const { t } = useTranslation();
   const { client, me } = useSignedIn();
+  // As it was at the opening: after a lost reply, `/me` changes because this very form was saved.
+  const [isReset] = useState(me.canResetPassword);
+  const [isTooLate, setIsTooLate] = useState(false);
   const form = useCheckedForm({
     schema: passwordBody,
-    defaultValues: { currentPassword: me.canResetPassword ? undefined : "", newPassword: "" },
+    defaultValues: { currentPassword: isReset ? undefined : "", newPassword: "" },
     save: async (body) => {
-      await client.call("changePassword", { body });
+      try {
+        await client.call("changePassword", { body });
+      } catch (error) {
+        const needsCurrent = error instanceof Refusal && error.field === "currentPassword";
+        if (!needsCurrent || body.currentPassword !== undefined) throw error;
+        form.setValue("currentPassword", "");
+        setIsTooLate(true);
+        return;
+      }
       inBackground(refreshMe());
       onChanged();
       onClose();
@@ -29,11 +45,13 @@ export const PasswordDialog = ({ onChanged, onClose }: PasswordDialogProps) => {
     <FormDialog
       title={t("settings.password")}
       message={t("settings.passwordMessage")}
+      {...words}
       label={t("settings.save")}
       form={form}
       onClose={onClose}
     >
-      {!me.canResetPassword && (
+      {isTooLate && <Banner icon="alert-circle-outline" title={t("newPassword.tooLate")} />}
+      {(!isReset || isTooLate) && (
         <FormField
           isPassword
           control={form.control}

@@ -1,0 +1,107 @@
+import { expect, test } from "vitest";
+import { issueLink } from "../server/src/magicLink/links";
+import { dialogButton } from "./staff/screens";
+import { accessFaults } from "./support/axe";
+import { sliderScores } from "./support/checkIn";
+import { SMALL_PHONE, type Phone } from "./support/phone";
+import { centreOf, thumbOn } from "./support/thumb";
+import { useClub } from "./support/useClub";
+import { MONDAY, type Club } from "./support/world";
+
+const openClub = useClub();
+
+const NEW_PASSWORD = "another long password";
+
+const mailedToken = ({ server, athlete }: Club) =>
+  server.context.transact((trx) => issueLink(trx, athlete.email, server.now()));
+const coachsCode = async ({ coach, athlete }: Club) =>
+  (await coach.ok("POST", `/members/${athlete.id}/sign-in-code`)).code;
+
+const spend = async (phone: Phone, token: string) => {
+  await phone.kill();
+  phone.page = await phone.openTab(`/app/#sign-in=${token}`);
+  await phone.button("Sign in here").click();
+};
+
+const expectPasswordSet = async ({ server, athlete: { email } }: Club, phone: Phone) => {
+  await phone.sees("Password changed");
+  expect(await accessFaults(phone.page)).toEqual([]);
+  await dialogButton(phone, "OK").click();
+  const body = { email, password: NEW_PASSWORD };
+  expect((await server.inject("POST", "/auth/login", { body })).status).toBe(200);
+  expect(await sliderScores(phone)).toHaveLength(5);
+};
+
+const setPassword = async (club: Club, phone: Phone) => {
+  await phone.field("New password").fill(NEW_PASSWORD);
+  await dialogButton(phone, "Save").click();
+  await expectPasswordSet(club, phone);
+};
+
+test("a first link says that the password is gone, and asks at each launch until there is one", async () => {
+  const club = await openClub();
+  const phone = await club.openPhone();
+  await spend(phone, await mailedToken(club));
+  await phone.sees("removed your old password");
+  expect(await accessFaults(phone.page)).toEqual([]);
+  await dialogButton(phone, "Not now").click();
+  await phone.losesSightOf("Choose a new password");
+
+  await club.travelTo(`${MONDAY}T11:00:00Z`);
+  await phone.restart();
+  await phone.sees("removed your old password");
+  await setPassword(club, phone);
+});
+
+test("a coach's code says who made it, after a reload and a failed fetch too", async () => {
+  const club = await openClub();
+  const phone = await club.openPhone({ viewport: SMALL_PHONE, colorScheme: "dark" });
+  await spend(phone, await coachsCode(club));
+  await phone.sees("a code made by Coach");
+  expect(await accessFaults(phone.page)).toEqual([]);
+
+  const read = "GET /me/password-reset";
+  phone.network.fate = (call) =>
+    call === read && phone.network.count(read) === 2 ? "serverError" : "pass";
+  await phone.restart();
+  await phone.sees("a code made by Coach");
+  await setPassword(club, phone);
+});
+
+test.for([
+  { name: "link", make: mailedToken, says: "You signed in with a link" },
+  { name: "code", make: coachsCode, says: "a code made by Coach" },
+])("a $name used while signed in replaces a forgotten password", async ({ make, says }) => {
+  const club = await openClub();
+  const phone = await club.openPhone({ as: club.athlete });
+  await spend(phone, await make(club));
+  await phone.sees(says);
+  await setPassword(club, phone);
+});
+
+test("a form that has outlived its 15 minutes says so, and keeps what was typed", async () => {
+  const club = await openClub();
+  const phone = await club.openPhone();
+  await spend(phone, await coachsCode(club));
+  await phone.field("New password").fill(NEW_PASSWORD);
+  await club.travelTo(`${MONDAY}T07:30:00Z`);
+  await phone.wake();
+  await dialogButton(phone, "Save").click();
+  await phone.sees("Your current password is needed now");
+  expect(await accessFaults(phone.page)).toEqual([]);
+  await phone.field("Current password").fill(club.athlete.password);
+  await dialogButton(phone, "Save").click();
+  await expectPasswordSet(club, phone);
+});
+
+test("a double tap on Save sets the password once, and leaves the receipt", async () => {
+  const club = await openClub();
+  const phone = await club.openPhone();
+  await spend(phone, await coachsCode(club));
+  await phone.field("New password").fill(NEW_PASSWORD);
+  const [thumb, save] = [await thumbOn(phone), await centreOf(dialogButton(phone, "Save"))];
+  await thumb.tap(save);
+  await thumb.tapAgain(save, 150);
+  await expectPasswordSet(club, phone);
+  expect(phone.network.count("POST /me/password")).toBe(1);
+});
