@@ -79,6 +79,16 @@ test.for([
   await setPassword(club, phone);
 });
 
+test("a second link is not hidden by the question that the first one left", async () => {
+  const club = await openClub();
+  const phone = await club.openPhone();
+  await spend(phone, await mailedToken(club));
+  await phone.sees("removed your old password");
+  await spend(phone, await coachsCode(club));
+  await phone.sees("a code made by Coach");
+  await setPassword(club, phone);
+});
+
 test("a form that has outlived its 15 minutes says so, and keeps what was typed", async () => {
   const club = await openClub();
   const phone = await club.openPhone();

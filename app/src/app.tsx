@@ -9,13 +9,13 @@ import { protectFromEviction } from "./device/disk";
 import { SecondTapGate } from "./device/secondTapGate";
 import { GestureRoot } from "./device/touchTrack";
 import "./locales/i18n";
-import { NewPasswordPrompt } from "./navigators/deferredPages";
+import { InviteDialog, NewPasswordPrompt } from "./navigators/deferredPages";
 import { linking } from "./navigators/linking";
 import { RootNavigator } from "./navigators/rootNavigator";
-import { SignInLinkDialog } from "./pages/signIn/components/signInLinkDialog";
+import { SignInLinkDialog, openedLinkAtom } from "./pages/signIn/components/signInLinkDialog";
+import { followInviteLinks, invitationViewAtom } from "./state/invitation";
 import { queryClient } from "./state/queryClient";
 import { restoreSignIn, signedInAtom, type SignedIn } from "./state/signedIn";
-import { isUsingLinkAtom } from "./state/signInByLink";
 import { inBackground } from "./state/store";
 import { useKeepInSync } from "./state/useKeepInSync";
 import { usePushRegistration } from "./state/usePushRegistration";
@@ -25,6 +25,7 @@ import { SignedInContext } from "./state/useSignedIn";
 import { useTheme } from "./themes/useTheme";
 
 // At load, so that the disk is being read while React starts.
+followInviteLinks();
 void restoreSignIn();
 
 const AthleteDuties = () => {
@@ -62,7 +63,9 @@ const PasswordDuty = ({ signedIn: { me } }: DutiesProps) => {
 
 const App = () => {
   const signedIn = useAtomValue(signedInAtom);
-  const isUsingLink = useAtomValue(isUsingLinkAtom);
+  const invitationView = useAtomValue(invitationViewAtom);
+  // One dialog at a time, which is all that iOS can show.
+  const hasLinkDialog = useAtomValue(openedLinkAtom) !== null || invitationView === "dialog";
   const theme = useTheme();
   const { t, i18n } = useTranslation();
   const { language } = i18n;
@@ -90,8 +93,9 @@ const App = () => {
                   documentTitle={{ formatter: () => t("common.appName") }}
                 >
                   <RootNavigator />
+                  {invitationView === "dialog" && <InviteDialog />}
                   {signedIn && <Duties key={signedIn.folder} signedIn={signedIn} />}
-                  {signedIn && !isUsingLink && (
+                  {signedIn && !hasLinkDialog && (
                     <PasswordDuty key={signedIn.me.user.id} signedIn={signedIn} />
                   )}
                   <SignInLinkDialog />

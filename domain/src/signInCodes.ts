@@ -1,4 +1,4 @@
-import { comparableText } from "./typed";
+import { plainCode } from "./typed";
 
 /** How long a mailed link or a sign-in code works, and then the right to set a password by it. */
 export const LINK_MINUTES = 15;
@@ -11,6 +11,6 @@ export const groupSignInCode = (code: string): string => code.replace(/.{4}(?!$)
 
 /** The bare code, however it was typed; null for what has not a code's shape. */
 export const readSignInCode = (typed: string): string | null => {
-  const code = comparableText(typed).replace(/[ -]/g, "").toUpperCase();
+  const code = plainCode(typed);
   return code.length === SIGN_IN_CODE_LENGTH && /^[A-Z\d]+$/.test(code) ? code : null;
 };

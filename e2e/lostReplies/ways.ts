@@ -1,4 +1,5 @@
 import type { CallName, ReadCallName } from "@athlete-monitor/domain/api/request";
+import { inviteLink } from "@athlete-monitor/domain/links";
 import type { Locator } from "playwright-core";
 import type { startMailServer } from "../../server/test/support/mailServer";
 import { PASSWORD } from "../../server/test/support/person";
@@ -8,6 +9,7 @@ import {
   dialogButton,
   markButton,
   openAthlete,
+  openMember,
   openSetting,
   radio,
   undoButton,
@@ -59,9 +61,7 @@ const openNotes = async (club: Club) => {
 
 const chooseForMember = async (club: Club, choice: string) => {
   const phone = await club.openPhone({ as: club.coach });
-  await openSetting(phone, "Roster");
-  await phone.button(/^Athlete 01/).click();
-  await dialogButton(phone, choice).click();
+  await openMember(phone, "Athlete 01", choice);
   await phone.sees(/^Athlete 01 (will|loses)/);
   return { phone, button: dialogButton(phone, choice) };
 };
@@ -82,19 +82,44 @@ const askForDeletion = async (club: Club, { closeAccount }: { closeAccount: bool
 
 /** For each write of the API: the ways to make it on a screen, or why no lost reply is tried here. */
 export const WAYS: Record<WriteName, Way | Way[] | string> = {
-  signUp: {
-    needsMe: true,
-    prepare: async (club) => {
-      const phone = await club.openPhone();
-      await phone.tab("Create account").click();
-      await fill(phone, {
-        "E-mail": "newcomer@example.test",
-        Password: PASSWORD,
-        "Your name": "Newcomer",
-      });
-      return { phone, button: phone.button("Create account"), success: phone.text("Join a team") };
+  signUp: [
+    {
+      needsMe: true,
+      prepare: async (club) => {
+        const phone = await club.openPhone();
+        await phone.tab("Create account").click();
+        await fill(phone, {
+          "E-mail": "newcomer@example.test",
+          Password: PASSWORD,
+          "Your name": "Newcomer",
+        });
+        return {
+          phone,
+          button: phone.button("Create account"),
+          success: phone.text("Join a team"),
+        };
+      },
     },
-  },
+    {
+      needsMe: true,
+      prepare: async (club) => {
+        const { code } = await club.coach.ok("POST", "/invites", { role: "athlete" });
+        const phone = await club.openPhone();
+        phone.page = await phone.openTab(inviteLink("", code));
+        await fill(phone, {
+          "Your name": "Newcomer",
+          "E-mail": "newcomer@example.test",
+          Password: PASSWORD,
+        });
+        return {
+          phone,
+          button: phone.button("Join"),
+          success: behindDialog(phone, "How did you sleep?"),
+        };
+      },
+    },
+  ],
+  previewInvite: "It changes nothing, and is a POST only to keep the code out of logs",
   logIn: {
     needsMe: true,
     prepare: async (club) => {
@@ -117,7 +142,8 @@ export const WAYS: Record<WriteName, Way | Way[] | string> = {
   sendLink: {
     prepare: async (club) => {
       const phone = await club.openPhone();
-      await phone.button("Forgot your password? Use a link").click();
+      await phone.button("Forgot your password?").click();
+      await phone.button("E-mail me a sign-in link").waitFor();
       await fill(phone, { "E-mail": club.athlete.email });
       const button = phone.button("E-mail me a sign-in link");
       return { phone, button, success: phone.text("Check your e-mail") };
@@ -217,10 +243,65 @@ export const WAYS: Record<WriteName, Way | Way[] | string> = {
       return { ...ready, success: behindDialog(ready.phone, /^Staff$/) };
     },
   },
-  removeMember: {
+  removeMember: [
+    {
+      prepare: async (club) => {
+        const ready = await chooseForMember(club, "Remove from team");
+        return { ...ready, success: behindDialog(ready.phone, "No athletes yet") };
+      },
+    },
+    {
+      needsMe: true,
+      prepare: async (club) => {
+        const phone = await club.openPhone({ as: club.athlete });
+        await openSetting(phone, "Leave team");
+        return {
+          phone,
+          button: dialogButton(phone, "Leave team"),
+          success: phone.text("Join a team"),
+        };
+      },
+    },
+  ],
+  cancelInvite: {
     prepare: async (club) => {
-      const ready = await chooseForMember(club, "Remove from team");
-      return { ...ready, success: behindDialog(ready.phone, "No athletes yet") };
+      await club.coach.ok("POST", "/invites", { role: "athlete" });
+      const phone = await club.openPhone({ as: club.coach });
+      await phone.button("Invite").click();
+      await phone.button(/^One athlete/).click();
+      await phone.button("Cancel this code").click();
+      const success = behindDialog(phone, "no longer works");
+      return { phone, button: dialogButton(phone, "Cancel this code"), success };
+    },
+  },
+  createSignInCode: {
+    prepare: async (club) => {
+      const phone = await club.openPhone({ as: club.coach });
+      await openMember(phone, "Athlete 01", "Sign-in code");
+      const success = phone.page.getByTestId("sign-in-code");
+      return { phone, button: dialogButton(phone, "Create sign-in code"), success };
+    },
+  },
+  renameAthlete: {
+    prepare: async (club) => {
+      const phone = await club.openPhone({ as: club.coach });
+      await openMember(phone, "Athlete 01", "Rename");
+      await fill(phone, { Name: "Athlete 99" });
+      return {
+        phone,
+        button: dialogButton(phone, "Save"),
+        success: behindDialog(phone, "Athlete 99"),
+      };
+    },
+  },
+  handOverTeam: {
+    prepare: async (club) => {
+      await club.server.join(club.coach, "Staff 01", "staff");
+      const phone = await club.openPhone({ as: club.coach });
+      await openMember(phone, "Staff 01", "Hand over the team");
+      await phone.sees("becomes the owner");
+      const success = behindDialog(phone, "You have handed");
+      return { phone, button: dialogButton(phone, "Hand over the team"), success };
     },
   },
 

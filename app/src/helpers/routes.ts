@@ -12,13 +12,15 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   SignIn: undefined;
+  Join: undefined;
   TeamSetup: undefined;
   /** Settings, for a user who has no tabs because they have no team. */
   Account: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   RateSession: undefined;
   Invite: undefined;
-  Athlete: { athleteId: string };
+  /** `lastDay` is when a former member left, which is where their charts end. */
+  Athlete: { athleteId: string; lastDay?: string };
   Session: { sessionId: string };
   /** New, unless it has a `sessionId`. `athleteId` preselects one athlete. */
   SessionForm: { sessionId?: string; athleteId?: string } | undefined;

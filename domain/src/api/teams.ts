@@ -1,11 +1,12 @@
 import * as z from "zod";
 import { ROLES } from "../roles";
-import { comparableText } from "../typed";
+import { comparableText, plainCode } from "../typed";
 import {
   TEXT_LIMITS,
   clearableText,
   dateField,
   idField,
+  nameField,
   requiredText,
   timeField,
   timeZoneField,
@@ -19,8 +20,8 @@ export const SQUAD_CODE_MAX_USES = 200;
 const grantedRole = z.enum(["staff", "athlete"]);
 
 export const teamBody = z.object({
-  name: requiredText(TEXT_LIMITS.teamName),
-  sport: requiredText(TEXT_LIMITS.sport),
+  name: nameField(TEXT_LIMITS.teamName),
+  sport: nameField(TEXT_LIMITS.sport),
   timezone: timeZoneField,
 });
 
@@ -91,9 +92,19 @@ export const inviteAnswer = z.object({
 });
 export type Invite = z.infer<typeof inviteAnswer>;
 
-/** Any letter case, with spaces or dashes. A code of the wrong shape is simply one that is not valid. */
-export const joinBody = z.object({
-  code: requiredText(40).transform((code) => code.replace(/[\s\-‐-―]/g, "").toUpperCase()),
+const liveInviteSchema = inviteAnswer
+  .omit({ maxUses: true })
+  .extend({ usesLeft: z.number(), authorName: z.string() });
+export type LiveInvite = z.infer<typeof liveInviteSchema>;
+export const invitesAnswer = z.object({ invites: z.array(liveInviteSchema) });
+
+/** A code of the wrong shape is simply one that is not valid. */
+export const inviteCodeField = requiredText(40).transform(plainCode);
+
+export const joinBody = z.object({ code: inviteCodeField });
+export const invitePreviewAnswer = z.object({
+  team: teamSchema.pick({ id: true, name: true }),
+  role: grantedRole,
 });
 export const joinAnswer = z.object({ team: teamSchema, role: z.enum(ROLES) });
 
@@ -101,8 +112,14 @@ export const memberParams = z.object({ userId: idField });
 export const memberBody = z.object({ role: grantedRole });
 export const memberSchema = z.object({
   userId: z.string(),
+  /** With a tag, for someone who shares their name. */
   displayName: z.string(),
   role: z.enum(ROLES),
+  joinedAt: z.string(),
 });
 export type Member = z.infer<typeof memberSchema>;
 export const membersAnswer = z.object({ members: z.array(memberSchema) });
+
+const formerMemberSchema = memberSchema.extend({ leftAt: z.string() });
+export type FormerMember = z.infer<typeof formerMemberSchema>;
+export const formerMembersAnswer = z.object({ members: z.array(formerMemberSchema) });
