@@ -1,6 +1,7 @@
 import { signInLink } from "@athlete-monitor/domain/links";
 import { useMutation } from "@tanstack/react-query";
-import { useContext, useEffect, useState } from "react";
+import { atom, useAtom } from "jotai";
+import { useContext, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { serverAddressField } from "../../../api/serverAddress";
 import { ErrorBanner } from "../../../components/banner/errorBanner";
@@ -16,12 +17,14 @@ import type { SignInLink } from "../../../device/openedLinks";
 import { signInByLink } from "../../../state/signInByLink";
 import { SignedInContext } from "../../../state/useSignedIn";
 
+export const openedLinkAtom = atom<SignInLink | null>(null);
+
 /** A link is spent only by a tap here: mail scanners open links, and anyone can send one. */
 export const SignInLinkDialog = () => {
   const { t } = useTranslation();
   const signedIn = useContext(SignedInContext);
-  const [link, setLink] = useState<SignInLink | null>(null);
-  useEffect(() => onSignInLink(setLink), []);
+  const [link, setLink] = useAtom(openedLinkAtom);
+  useEffect(() => onSignInLink(setLink), [setLink]);
 
   const redeem = useMutation({
     mutationFn: (checked: { token: string; serverUrl: string }) => signInByLink(checked, signedIn),
