@@ -59,6 +59,7 @@ const fields = z.object({
     .regex(/^postgres(ql)?:\/\//, "must be an address such as postgres://user@host/database")
     .optional(),
   PUBLIC_URL: webBase("https://monitor.example.org").optional(),
+  NEW_TEAMS: z.enum(["on", "off"]).default("on"),
   SMTP_URL: url(/^smtps?$/, "smtps://user:password@mail.example.org").optional(),
   MAIL_FROM: z.string().optional(),
   AI_URL: webBase("http://127.0.0.1:8081/v1").optional(),
