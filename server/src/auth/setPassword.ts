@@ -14,7 +14,7 @@ export const setPassword = async (
 ): Promise<void> => {
   const user = await trx
     .updateTable("users")
-    .set({ passwordHash })
+    .set((eb) => ({ passwordHash, passwordChanges: eb("passwordChanges", "+", 1) }))
     .where("id", "=", userId)
     .returning("email")
     .executeTakeFirstOrThrow();

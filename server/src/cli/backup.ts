@@ -1,21 +1,41 @@
-import { existsSync, mkdtempSync, renameSync, rmSync } from "node:fs";
-import { dirname, join } from "node:path";
-import { privateFile } from "../db/dataDir";
+import { existsSync, mkdtempSync, readdirSync, renameSync, rmSync, statSync } from "node:fs";
+import { dirname, join, sep } from "node:path";
+import { flush, privateFile, sqliteFile, tryLock } from "../db/dataDir";
+import type { Db } from "../db/tables";
 import type { Settings } from "../settings/settings";
 import { copyFromPostgres } from "./copyRows";
-import { checkDatabase, existingSqliteFile, flush, usingSqlite } from "./databaseFiles";
+import { checkDatabase, usingSqlite } from "./databaseFiles";
+import { backupName, pruneCopies } from "./datedCopies";
+import { hasTable, usingClub } from "./usingClub";
 
-/** A backup is one SQLite file, whichever database it came from. It gets its name only when whole. */
-export const backup = async ({ DATABASE_URL, DATA_DIR }: Settings, file: string): Promise<void> => {
-  if (existsSync(file)) throw new Error(`${file} exists already. Name a new file`);
-  if (!existsSync(dirname(file))) throw new Error(`There is no folder ${dirname(file)}`);
+const holdScratch = (scratch: string) => tryLock(scratch, "backup.lock", "alone");
+
+/** Removes the copies that killed backups left, which would outlive a deletion. */
+const clearAbandoned = (folder: string) => {
+  for (const entry of readdirSync(folder, { withFileTypes: true })) {
+    if (!entry.isDirectory() || !/\.partial-[A-Za-z\d]{6}$/.test(entry.name)) continue;
+    const scratch = join(folder, entry.name);
+    // A shared folder such as /tmp may hold other people's.
+    const isOurs =
+      statSync(scratch).uid === (process.getuid?.() ?? 0) &&
+      readdirSync(scratch).every((name) => /^backup(\.lock|-wal|-shm|-journal)?$/.test(name));
+    const release = isOurs && holdScratch(scratch);
+    if (!release) continue;
+    release();
+    rmSync(scratch, { recursive: true, force: true });
+  }
+};
+
+/** The file gets its name only when it is whole, checked and on the disk. */
+const writeBackup = async ({ DATABASE_URL, DATA_DIR }: Settings, file: string) => {
   const scratch = mkdtempSync(`${file}.partial-`);
-  const draft = privateFile(join(scratch, "backup"));
+  const release = holdScratch(scratch);
   try {
+    const draft = privateFile(join(scratch, "backup"));
     if (DATABASE_URL) await copyFromPostgres(DATABASE_URL, draft);
     else {
       // One read transaction, which does not block writers, and copies no freed pages.
-      await usingSqlite(existingSqliteFile(DATA_DIR), (sqlite) =>
+      await usingSqlite(sqliteFile(DATA_DIR), (sqlite) =>
         sqlite.prepare("vacuum into ?").run(draft),
       );
     }
@@ -24,7 +44,38 @@ export const backup = async ({ DATABASE_URL, DATA_DIR }: Settings, file: string)
     renameSync(draft, file);
     flush(dirname(file));
   } finally {
-    rmSync(scratch, { recursive: true });
+    release?.();
+    rmSync(scratch, { recursive: true, force: true });
   }
-  console.log(`Backed up to ${file}. It holds health data: delete it within 30 days.`);
+};
+
+/** Tells the servers of a backup, and returns the times of this one and the one before. */
+const recordBackup = async (db: Db, madeAt: number) => {
+  // An earlier release may still be serving this database, so it is not migrated here.
+  if (!(await hasTable(db, "lastBackup"))) return [madeAt];
+  const before = await db.selectFrom("lastBackup").select("madeAt").execute();
+  await db
+    .insertInto("lastBackup")
+    .values({ id: 1, madeAt })
+    .onConflict((conflict) => conflict.column("id").doUpdateSet({ madeAt }))
+    .execute();
+  return [madeAt, ...before.map((row) => Number(row.madeAt))];
+};
+
+/** A backup is one SQLite file, whichever database it came from. `target` is a new file or a folder. */
+export const backup = async (settings: Settings, target: string): Promise<void> => {
+  const madeAt = Date.now();
+  const isFolder = target.endsWith(sep) || (existsSync(target) && statSync(target).isDirectory());
+  const file = isFolder ? join(target, backupName(madeAt)) : target;
+  const folder = dirname(file);
+  if (existsSync(file)) throw new Error(`${file} exists already. Name a new file, or a folder`);
+  if (!existsSync(folder)) throw new Error(`There is no folder ${folder}`);
+  clearAbandoned(folder);
+  await usingClub(settings, async (db) => {
+    await writeBackup(settings, file);
+    const advice = isFolder ? "" : " It holds health data: delete it within 30 days.";
+    console.log(`Backed up to ${file}.${advice}`);
+    const backupTimes = await recordBackup(db, madeAt);
+    if (isFolder) pruneCopies(folder, settings.DATA_DIR, backupTimes);
+  });
 };

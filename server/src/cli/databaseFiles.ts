@@ -1,13 +1,13 @@
-import { closeSync, existsSync, fsyncSync, openSync } from "node:fs";
+import { existsSync } from "node:fs";
 import Sqlite from "better-sqlite3";
-import { sqliteFile } from "../db/dataDir";
+import { refuseIfMoved, restoredFile, sqliteFile } from "../db/dataDir";
 import { messageOf } from "../settings/settings";
 
-/** The club's SQLite file. A command run in the wrong folder must not make an empty one. */
-export const existingSqliteFile = (dataDir: string): string => {
-  const file = sqliteFile(dataDir);
-  if (!existsSync(file)) throw new Error(`DATA_DIR: there is no database in ${dataDir}`);
-  return file;
+/** A command run in the wrong folder must not make an empty database there. */
+export const requireSqliteFile = (dataDir: string): void => {
+  if (existsSync(sqliteFile(dataDir)) || existsSync(restoredFile(dataDir))) return;
+  refuseIfMoved(dataDir);
+  throw new Error(`DATA_DIR: there is no database in ${dataDir}`);
 };
 
 export const usingSqlite = async <T>(
@@ -32,12 +32,3 @@ export const checkDatabase = (file: string, name: string): Promise<void> =>
     const problem = `${name} is damaged, or is not Athlete Monitor's (${messageOf(error)})`;
     throw new Error(problem, { cause: error });
   });
-
-/** Makes a file's content, or a folder's list of names, survive a power cut. */
-export const flush = (path: string): void => {
-  // Windows can flush neither a folder nor a file that is open only for reading.
-  if (process.platform === "win32") return;
-  const descriptor = openSync(path, "r");
-  fsyncSync(descriptor);
-  closeSync(descriptor);
-};

@@ -6,15 +6,14 @@ import { storedEmail } from "../auth/storedEmail";
 import { takeTurn } from "../access/locks";
 import { openDatabase } from "../db/database";
 import type { Settings } from "../settings/settings";
-import { existingSqliteFile } from "./databaseFiles";
+import { usingClub } from "./usingClub";
 
 /** Makes the password itself, so that none is left in a shell's history. */
 export const resetPassword = async (settings: Settings, typedEmail: string): Promise<void> => {
   const password = Array.from({ length: 4 }, () => randomBytes(2).toString("hex")).join("-");
   const passwordHash = await hashPassword(password);
 
-  if (!settings.DATABASE_URL) existingSqliteFile(settings.DATA_DIR);
-  const { db, transact } = await openDatabase(settings);
+  const { db, transact } = await usingClub(settings, () => openDatabase(settings));
   const address = await transact(async (trx) => {
     const email = await storedEmail(trx, readEmail(typedEmail) ?? typedEmail);
     const { id } = await trx

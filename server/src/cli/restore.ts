@@ -1,69 +1,114 @@
-import { copyFileSync, existsSync, mkdirSync, mkdtempSync, renameSync, rmSync } from "node:fs";
-import { basename, join } from "node:path";
-import { holdDataDir, privateFile, sqliteFile } from "../db/dataDir";
-import { messageOf, type Settings } from "../settings/settings";
-import { carryDeletions, readDeletions, type Deletions } from "./carryDeletions";
+import * as fs from "node:fs";
+import { dirname, join, resolve } from "node:path";
+import {
+  RESTORE_SCRATCH,
+  finishRestore,
+  flush,
+  holdDataDir,
+  privateFile,
+  restoredFile,
+  sqliteFile,
+} from "../db/dataDir";
+import { openSqlite } from "../db/sqlite";
+import { repeatRevocations, type Later } from "../deletion/repeat";
+import { blame, messageOf, type Settings } from "../settings/settings";
 import { copyToPostgres } from "./copyRows";
-import { checkDatabase, flush } from "./databaseFiles";
+import { checkDatabase } from "./databaseFiles";
+import { backupsIn, newestBackupIn } from "./datedCopies";
+import { readLater } from "./laterDatabase";
 
-/** Moves the database out of the way with its journals, which may hold its last commits. */
-const setAside = (dataDir: string) => {
-  const files = ["-wal", "-shm", "-journal", ""]
-    .map((ending) => sqliteFile(dataDir) + ending)
-    .filter((file) => existsSync(file));
-  if (files.length === 0) return;
-  const folder = join(dataDir, `replaced-${new Date().toISOString().replaceAll(":", "")}`);
-  mkdirSync(folder, { mode: 0o700 });
-  for (const file of files) renameSync(file, join(folder, basename(file)));
-  console.log(`The database that was here is kept in ${folder}. Delete it within 30 days.`);
-};
+const MAY_BE_BACK = `is back: deleted data, removed people, and old roles, passwords, codes and sign-ins.
+Restore again with --deletions-from and a later backup, or have people repeat those changes.`;
 
-const NO_DELETIONS: Deletions = { requests: [], owners: new Map() };
-
-const RESTORES_DELETED = `Whatever was deleted since the backup is back, and devices may send more of it.
-Restore again with --deletions-from and a later backup, or have those people ask again.`;
-
-/** The deletion requests of the database that is being replaced, or why they are not known. */
-const findDeletions = async ({ DATABASE_URL, DATA_DIR }: Settings, laterBackup?: string) => {
-  if (laterBackup) {
-    await checkDatabase(laterBackup, laterBackup);
-    return { deletions: readDeletions(laterBackup) };
-  }
-  const replaced = sqliteFile(DATA_DIR);
-  if (DATABASE_URL || !existsSync(replaced)) return { problem: "no database was here" };
-  try {
-    return { deletions: readDeletions(replaced) };
-  } catch (error) {
-    // Damage is the usual reason for a restore, so it must not stop one.
-    return { problem: `the database that was here cannot be read (${messageOf(error)})` };
-  }
-};
-
-/** Checks and migrates a copy, so that a backup that is refused changes nothing. */
-export const restore = async (settings: Settings, file: string, laterBackup?: string) => {
-  const { DATABASE_URL, DATA_DIR } = settings;
-  if (!existsSync(file)) throw new Error(`There is no file ${file}`);
-  if (existsSync(`${file}-wal`)) {
+const chooseFile = (source: string) => {
+  if (!fs.existsSync(source)) throw new Error(`There is no file ${source}`);
+  const file = fs.statSync(source).isDirectory() ? newestBackupIn(source)?.path : source;
+  if (!file) throw new Error(`${source} holds no backup that was named by backup. Name a file`);
+  if (fs.existsSync(`${file}-wal`)) {
     throw new Error(`${file} is a database in use, not a backup. Run backup on its folder first`);
   }
+  return file;
+};
+
+/** The backups that the same folder got after this one, newest first. */
+const backupsAfter = (file: string) => {
+  const paths = backupsIn(dirname(resolve(file))).map(({ path }) => path);
+  return paths.includes(resolve(file))
+    ? paths.slice(paths.indexOf(resolve(file)) + 1).reverse()
+    : [];
+};
+
+/** The later databases that can be read, and a warning if the replaced one is not among them. */
+const findLater = async (settings: Settings, file: string, userIds: string[], given?: string) => {
+  const later: Later[] = [];
+  if (given) {
+    await checkDatabase(given, given);
+    later.push(await blame(given, async () => readLater(given, userIds)));
+  }
+  const problems: string[] = [];
+  const tryToRead = (candidate: string) => {
+    try {
+      later.push(readLater(candidate, userIds));
+      return true;
+    } catch (error) {
+      // Damage is the usual reason for a restore, so it must not stop one.
+      problems.push(`${candidate} cannot be read (${messageOf(error)}).`);
+      return false;
+    }
+  };
+  const replaced = sqliteFile(settings.DATA_DIR);
+  if (settings.DATABASE_URL || !fs.existsSync(replaced)) problems.push("No database was here.");
+  else if (tryToRead(replaced)) return { later };
+  if (given) return { later };
+  const lastKnown = backupsAfter(file).find(tryToRead) ?? file;
+  return {
+    later,
+    warning: `${problems.join("\n")}\nWhat was taken away after ${lastKnown} ${MAY_BE_BACK}`,
+  };
+};
+
+/** Migrates the copy, and takes away in it what was taken away since. */
+const bringUpToDate = async (draft: string, settings: Settings, file: string, given?: string) => {
+  const { db, transact } = await openSqlite(draft);
+  try {
+    const userIds = (await db.selectFrom("users").select("id").execute()).map(({ id }) => id);
+    const { later, warning } = await findLater(settings, file, userIds, given);
+    const counts = await transact((trx) => repeatRevocations(trx, later));
+    return { ...counts, isInformed: later.length > 0, warning };
+  } finally {
+    await db.destroy();
+  }
+};
+
+const putInPlace = (draft: string, dataDir: string) => {
+  flush(draft);
+  fs.renameSync(draft, restoredFile(dataDir));
+  flush(dataDir);
+  const folder = finishRestore(dataDir);
+  if (folder) console.log(`The database that was here is kept in ${folder}.`);
+};
+
+/** Works on a copy, so that a backup that is refused changes nothing. `source` is a file or a folder. */
+export const restore = async (settings: Settings, source: string, laterBackup?: string) => {
+  const { DATABASE_URL, DATA_DIR } = settings;
+  const file = chooseFile(source);
   const release = holdDataDir(DATA_DIR, "alone");
-  const scratch = mkdtempSync(join(DATA_DIR, "restoring-"));
+  const scratch = fs.mkdtempSync(join(DATA_DIR, RESTORE_SCRATCH));
   const draft = join(scratch, "backup");
   try {
-    copyFileSync(file, draft);
+    fs.copyFileSync(file, draft);
     await checkDatabase(privateFile(draft), file);
-    const { deletions = NO_DELETIONS, problem } = await findDeletions(settings, laterBackup);
-    const { repeated, nameless, ownerless } = await carryDeletions(draft, deletions);
+    const result = await bringUpToDate(draft, settings, file, laterBackup);
     if (DATABASE_URL) await copyToPostgres(draft, DATABASE_URL);
-    else {
-      flush(draft);
-      setAside(DATA_DIR);
-      renameSync(draft, sqliteFile(DATA_DIR));
-      flush(DATA_DIR);
-    }
+    else putInPlace(draft, DATA_DIR);
+
+    const { requests, standings, passwords, nameless, ownerless, warning } = result;
     console.log(`Restored ${file}.`);
-    if (problem) console.warn(`No deletion request was repeated: ${problem}.\n${RESTORES_DELETED}`);
-    else console.log(`Deletion requests made since the backup, and repeated: ${repeated}.`);
+    if (result.isInformed) {
+      console.log(`Deletion requests made since the backup, and repeated: ${requests}.`);
+      console.log(`Removals and changes of role: ${standings}. Changes of password: ${passwords}.`);
+    }
+    if (warning) console.warn(warning);
     if (nameless > 0) {
       console.warn(`Accounts that release 0.1.0 closed, which may be back: ${nameless}.`);
     }
@@ -71,7 +116,7 @@ export const restore = async (settings: Settings, file: string, laterBackup?: st
       console.warn(`Teams left with no owner, as theirs has closed their account: ${ownerless}.`);
     }
   } finally {
-    rmSync(scratch, { recursive: true });
+    fs.rmSync(scratch, { recursive: true });
     release();
   }
 };

@@ -1,7 +1,24 @@
+import { HOUR_MS } from "@athlete-monitor/domain/calendar";
 import { buildApp } from "../api/buildApp";
 import { openContext } from "../context/context";
+import { abandonedRestores, holdDataDir, tryLock } from "../db/dataDir";
+import { loggable } from "../http/errors";
 import { createJobs } from "../jobs/jobs";
 import { blame, type Settings } from "../settings/settings";
+import { backupWarning, describeDatabase } from "./serverNotices";
+
+const BACKUP_CHECK_MS = 6 * HOUR_MS;
+
+/** Returns what lets go of the folder. Only servers on PostgreSQL hear of each other's writes. */
+const claimDataDir = ({ DATABASE_URL, DATA_DIR }: Settings) => {
+  if (DATABASE_URL) {
+    if (abandonedRestores(DATA_DIR).length > 0) holdDataDir(DATA_DIR, "alone")();
+    return undefined;
+  }
+  const release = tryLock(DATA_DIR, "server.lock", "alone");
+  if (release) return release;
+  throw new Error(`another server is using ${DATA_DIR}. Stop it, or move to PostgreSQL to run two`);
+};
 
 /** Serves until SIGTERM or SIGINT, and then finishes what it has begun. */
 export const serve = async (settings: Settings, webRoot: string): Promise<void> => {
@@ -11,7 +28,9 @@ export const serve = async (settings: Settings, webRoot: string): Promise<void> 
     });
   }
   const { HOST: host, PORT: port } = settings;
+  const release = await blame("DATA_DIR", async () => claimDataDir(settings));
   const context = await openContext(settings);
+  const opened = await describeDatabase(context);
   const app = buildApp(context, webRoot);
   await app.ready();
   const address = await blame("HOST and PORT", () => app.listen({ host, port }));
@@ -21,9 +40,18 @@ export const serve = async (settings: Settings, webRoot: string): Promise<void> 
   // The listeners stay, because npm passes on a signal that the terminal has sent here as well.
   const stopped = new Promise((resolve) => process.on("SIGTERM", resolve).on("SIGINT", resolve));
   const behindProxy = settings.TRUST_PROXY ? ", for its HTTPS proxy only" : "";
-  console.log(`Athlete Monitor is at ${address}/app/${behindProxy}`);
+  console.log(`Athlete Monitor is at ${address}/app/${behindProxy}\n${opened}`);
+  const checkBackups = () =>
+    backupWarning(context).then(
+      (warning) => warning && app.log.warn(warning),
+      (error: unknown) => app.log.error(loggable(error), "backup check failed"),
+    );
+  await checkBackups();
+  const timer = setInterval(() => void checkBackups(), BACKUP_CHECK_MS);
   await stopped;
 
+  clearInterval(timer);
   await Promise.all([app.close(), jobs.stop()]);
   await context.db.destroy();
+  release?.();
 };

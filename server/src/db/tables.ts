@@ -12,7 +12,7 @@ import type { LoadDay } from "@athlete-monitor/domain/load";
 import type { Role } from "@athlete-monitor/domain/roles";
 import type { PushKind } from "@athlete-monitor/domain/pushMessages";
 import type { StatusPeriod } from "@athlete-monitor/domain/statuses";
-import type { Kysely } from "kysely";
+import type { Generated, Kysely } from "kysely";
 
 // Ids and dates are text, instants are epoch milliseconds and booleans are 0 or 1, so that both
 // databases store, compare and return them alike.
@@ -32,6 +32,8 @@ export interface Tables {
     email: string;
     displayName: string;
     passwordHash: string | null;
+    /** By this count a restore tells which of two passwords is the later. */
+    passwordChanges: Generated<number>;
     /** When a magic link first proved that the address is this user's. */
     emailVerifiedAt: Instant | null;
     createdAt: Instant;
@@ -192,6 +194,7 @@ export interface Tables {
     status: "received" | "done";
     createdAt: Instant;
   };
+  lastBackup: { id: 1; madeAt: Instant };
   pushKeys: { name: "vapid"; publicKey: string; privateKey: string };
   /** One for each sign-in, and gone with it. */
   devices: {

@@ -1,14 +1,21 @@
-import type { Db, Tables } from "../db/tables";
+import type { Db } from "../db/tables";
 import { passTeam } from "../teams/ownership";
+import type { LaterAccess, Standing } from "./repeat";
 
-/** Each team's owner in a later database, by the team's id. */
-export type LaterOwners = ReadonlyMap<string, Tables["users"]>;
+const isOwner = ({ role, status }: Standing) => role === "owner" && status === "active";
 
-const deletedTeams = (trx: Db) =>
-  trx.selectFrom("deletionRequests").select("teamId").where("teamId", "is not", null);
+const livingTeams = (trx: Db) =>
+  trx
+    .selectFrom("teams")
+    .select(["id", "ownerId"])
+    .where(
+      "id",
+      "not in",
+      trx.selectFrom("deletionRequests").select("teamId").where("teamId", "is not", null),
+    );
 
 /** An heir who signed up after the backup needs their account. False if its address is taken. */
-const bringAccount = async (trx: Db, heir: Tables["users"]) => {
+const bringAccount = async (trx: Db, heir: LaterAccess["users"][number]) => {
   await trx
     .insertInto("users")
     .values(heir)
@@ -19,43 +26,31 @@ const bringAccount = async (trx: Db, heir: Tables["users"]) => {
   );
 };
 
-/** Returns how many teams it leaves without an owner. */
-const passToHeir = async (
-  trx: Db,
-  team: { id: string; ownerId: string },
-  owners: LaterOwners,
-  now: number,
-): Promise<number> => {
-  const heir = owners.get(team.id);
-  if (!heir || heir.id === team.ownerId || !(await bringAccount(trx, heir))) return 1;
-  // A user has one team, and the heir has since left any other.
-  const left = await trx
-    .updateTable("memberships")
-    .set({ status: "removed", roleSince: now })
-    .where((eb) => eb.and({ userId: heir.id, status: "active" }))
-    .where("teamId", "!=", team.id)
-    .returning(["teamId", "role"])
-    .executeTakeFirst();
-  await passTeam(trx, team.id, heir.id, now);
-  if (left?.role !== "owner") return 0;
-  return passToHeir(trx, { id: left.teamId, ownerId: heir.id }, owners, now);
+/** Passes each team of a restored database to its later owner. `before` is the backup's roster. */
+export const repeatHandOvers = async (trx: Db, before: Standing[], later: LaterAccess) => {
+  const laterOwners = new Map(later.memberships.filter(isOwner).map((row) => [row.teamId, row]));
+  const ownedSince = new Map(before.filter(isOwner).map((row) => [row.teamId, row.roleSince]));
+  for (const { id: teamId, ownerId } of await livingTeams(trx).execute()) {
+    const { userId, roleSince = 0 } = laterOwners.get(teamId) ?? {};
+    if (userId === ownerId || roleSince < (ownedSince.get(teamId) ?? 0)) continue;
+    const heir = later.users.find(({ id }) => id === userId);
+    if (!heir || !(await bringAccount(trx, heir))) continue;
+    // A user has one team, and the heir has since left any other.
+    await trx
+      .updateTable("memberships")
+      .set({ status: "removed", roleSince })
+      .where((eb) => eb.and({ userId: heir.id, status: "active" }))
+      .where("teamId", "!=", teamId)
+      .execute();
+    await passTeam(trx, teamId, heir.id, roleSince);
+  }
 };
 
-/**
- * An owner who closed their account, and did not delete their team, had handed it over. This repeats
- * that in a restored database, and returns the number of teams whose heir it could not find.
- */
-export const repeatHandOvers = async (trx: Db, owners: LaterOwners): Promise<number> => {
-  const orphans = await trx
-    .selectFrom("teams")
-    .innerJoin("deletionRequests as closure", "closure.userId", "ownerId")
-    .select(["teams.id", "ownerId", "closure.createdAt as closedAt"])
-    .where("closeAccount", "=", 1)
-    .where("teams.id", "not in", deletedTeams(trx))
-    .execute();
-  let ownerless = 0;
-  for (const { closedAt, ...team } of orphans) {
-    ownerless += await passToHeir(trx, team, owners, closedAt);
-  }
-  return ownerless;
+/** The teams whose owner has gone, and whose heir was not found. */
+export const countOwnerless = async (trx: Db): Promise<number> => {
+  const owned = trx
+    .selectFrom("memberships")
+    .select("teamId")
+    .where((eb) => eb.and({ role: "owner", status: "active" }));
+  return (await livingTeams(trx).where("id", "not in", owned).execute()).length;
 };

@@ -34,7 +34,11 @@ const spend = async (trx: Db, token: string, now: number) => {
 
 /** Someone else may have signed up with this address, and would keep their ways in. */
 const takeOver = async (trx: Db, userId: string) => {
-  await trx.updateTable("users").set({ passwordHash: null }).where("id", "=", userId).execute();
+  await trx
+    .updateTable("users")
+    .set((eb) => ({ passwordHash: null, passwordChanges: eb("passwordChanges", "+", 1) }))
+    .where("id", "=", userId)
+    .execute();
   await endSignIns(trx, userId);
   await trx
     .deleteFrom("magicLinks")

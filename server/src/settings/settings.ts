@@ -1,6 +1,7 @@
 import assert from "node:assert";
 import { createPrivateKey, X509Certificate } from "node:crypto";
 import { readFileSync } from "node:fs";
+import { parse as parsePostgresUrl } from "pg-connection-string";
 import * as z from "zod";
 
 export const messageOf = (error: unknown): string => {
@@ -93,8 +94,23 @@ const NEEDS_ENCRYPTION = `is not loopback, so traffic must be encrypted. Do one 
   - Set TRUST_PROXY to the address of the HTTPS proxy that is in front of this server.
   - Set TLS_CERT and TLS_KEY to a certificate and its key, such as certbot gets.`;
 
+const NEEDS_TLS = `is not loopback, so the connection must be encrypted. Add ?sslmode=verify-full, or
+  ?sslmode=disable if something else encrypts it or it never leaves this machine`;
+
+/** Reads the address with the driver's own parser. `defaultHost` is for one that names no host. */
+const postgresFault = (address: string, defaultHost = "localhost") => {
+  try {
+    const { host, ssl, sslmode } = parsePostgresUrl(address);
+    const name = host || defaultHost;
+    const isLocal = isLoopback(name) || name.startsWith("/");
+    return isLocal || ssl || sslmode === "disable" ? undefined : `${name} ${NEEDS_TLS}`;
+  } catch (error) {
+    return messageOf(error);
+  }
+};
+
 /** What is wrong with settings that are each right alone. */
-const conflictsIn = function* (settings: Settings) {
+const conflictsIn = function* (settings: Settings, postgresHost?: string) {
   const { HOST, TLS_CERT, TLS_KEY, TRUST_PROXY, PUBLIC_URL, SMTP_URL, AI_URL } = settings;
   for (const group of ALL_OR_NONE) {
     const given = group.find((name) => settings[name]);
@@ -112,6 +128,12 @@ const conflictsIn = function* (settings: Settings) {
       yield `${name}: must begin with https:// unless it is on loopback`;
     }
   }
+  const site = URL.parse(PUBLIC_URL ?? "");
+  if (site && site.href !== `${site.origin}/`) {
+    yield `PUBLIC_URL: must be only ${site.origin}, as the app cannot be served under a path`;
+  }
+  const fault = settings.DATABASE_URL && postgresFault(settings.DATABASE_URL, postgresHost);
+  if (fault) yield `DATABASE_URL: ${fault}`;
   const model = URL.parse(AI_URL ?? "");
   if (model?.username || model?.password) yield "AI_URL: must hold no password. Use AI_KEY";
   if (URL.parse(SMTP_URL ?? "")?.search) yield "SMTP_URL: takes no options after a ?";
@@ -128,7 +150,7 @@ export const readSettings = (environment: Record<string, string | undefined>): S
   ]);
   const { data, error } = fields.safeParse(Object.fromEntries(given));
   const faults = data
-    ? [...conflictsIn(data)]
+    ? [...conflictsIn(data, environment.PGHOST || undefined)]
     : error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`);
   if (!data || faults.length > 0) throw new Error(faults.join("\n"));
   return data;

@@ -25,10 +25,17 @@ test("a wrong setting, a busy port or an unusable folder fails the start by name
   const { url } = await startProcess(env);
   const DATA_DIR = join(scratchPath("a file"), "data");
   expect(await runCommand({ ...env, PORT: "eighty" })).toMatchObject(failure(/^PORT: .*\n$/));
-  expect(await runCommand({ ...env, PORT: new URL(url).port })).toMatchObject(
+  expect(await runCommand({ ...(await emptyDatabase()), PORT: new URL(url).port })).toMatchObject(
     failure(/PORT: .*already in use/),
   );
   expect(await runCommand({ DATA_DIR })).toMatchObject(failure(/^DATA_DIR: .*\n$/));
+});
+
+test("a settings file is read, is overruled by the environment, and must exist", async () => {
+  const file = scratchPath('# A comment\nPORT=eighty\nLOG_LEVEL="a#b"\n');
+  const serveWith = (path: string) => runCommand({ PORT: "0" }, "--settings", path, "serve");
+  expect(await serveWith(file)).toMatchObject(failure(/^LOG_LEVEL: .*\n$/));
+  expect(await serveWith(scratchPath())).toMatchObject(failure(/no such file/));
 });
 
 test("a backup taken under load restores whole", async () => {
@@ -86,6 +93,14 @@ describe.skipIf(POSTGRES_URL)("on SQLite", () => {
     expect(paths.filter((path) => !isPrivate(path))).toEqual([]);
   });
 
+  test("a second server on one folder is refused, until the first has gone", async () => {
+    const env = { DATA_DIR: scratchPath() };
+    const first = await startProcess(env);
+    expect(await runCommand(env)).toMatchObject(failure(/^DATA_DIR: another server is using/));
+    await first.stop("SIGKILL");
+    expect((await (await startProcess(env)).inject("GET", "/health")).status).toBe(200);
+  });
+
   test("a command in a folder with no database makes none", async () => {
     const env = { DATA_DIR: scratchPath() };
     for (const words of [
@@ -107,7 +122,7 @@ describe.skipIf(POSTGRES_URL)("on SQLite", () => {
     const nameIn = async (DATA_DIR) =>
       (await (await startProcess({ DATA_DIR })).as(coach).ok("GET", "/me")).user.displayName;
     expect(await nameIn(env.DATA_DIR)).toBe("coach");
-    expect(await nameIn(/kept in (.+)\. Delete/.exec(stdout)[1])).toBe("Renamed after the backup");
+    expect(await nameIn(/kept in (.+)\.$/m.exec(stdout)[1])).toBe("Renamed after the backup");
   });
 
   test("restore refuses a damaged backup, and replaces a damaged database", async () => {
@@ -122,7 +137,7 @@ describe.skipIf(POSTGRES_URL)("on SQLite", () => {
       );
     }
     expect(fs.readFileSync(sqliteFile(env.DATA_DIR)).equals(database)).toBe(true);
-    expect(fs.readdirSync(env.DATA_DIR)).toEqual(["athlete-monitor.sqlite", "lock"]);
+    expect(fs.readdirSync(env.DATA_DIR)).toEqual(["athlete-monitor.sqlite", "lock", "server.lock"]);
 
     fs.writeFileSync(sqliteFile(env.DATA_DIR), "not a database");
     expect(await runCommand(env, "restore", file)).toMatchObject({ code: 0 });

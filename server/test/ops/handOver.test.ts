@@ -69,9 +69,9 @@ test("a former owner's closure, repeated on a backup in which they own the team,
   }
 
   const damaged = await backUp();
-  new Sqlite(damaged).exec(`alter table teams rename column "ownerId" to lost`).close();
+  new Sqlite(damaged).exec(`alter table memberships rename column role to lost`).close();
   expect(await restore(withHeirAsStaff, damaged)).toMatchObject({
-    stderr: expect.stringMatching(/owners cannot be read[^]*left with no owner.*: 1/),
+    stderr: expect.stringMatching(/rosters in .* cannot be read[^]*left with no owner.*: 1/),
     teamOfAthlete: "U18 Squad",
   });
 

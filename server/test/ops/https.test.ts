@@ -36,6 +36,13 @@ describe("settings", () => {
     ["TLS_KEY", () => ({ ...tls(), TLS_KEY: scratchPath(makeCertificate().key) })],
     ["PUBLIC_URL", () => ({ PUBLIC_URL: "http://monitor.example.test" })],
     ["PUBLIC_URL", () => ({ TRUST_PROXY: "loopback", SMTP_URL: "smtps://mail.example.test" })],
+    ["PUBLIC_URL", () => ({ PUBLIC_URL: "https://club.example.test/monitor" })],
+    ["PUBLIC_URL", () => ({ PUBLIC_URL: "https://club.example.test/?team=1" })],
+    ["DATABASE_URL", () => ({ DATABASE_URL: "postgres://db.example.test/monitor" })],
+    ["DATABASE_URL", () => ({ DATABASE_URL: "postgres://db.example.test/monitor?ssl=0" })],
+    ["DATABASE_URL", () => ({ DATABASE_URL: "postgres://localhost/monitor?host=192.0.2.1" })],
+    ["DATABASE_URL", () => ({ DATABASE_URL: "postgres:///monitor", PGHOST: "192.0.2.1" })],
+    ["DATABASE_URL", () => ({ DATABASE_URL: "postgres://localhost:port/monitor" })],
     ["SMTP_URL", () => ({ SMTP_URL: "smtp://mail.example.test?ignoreTLS=true" })],
     ["AI_URL", () => ({ AI_URL: "http://model.example.test/v1" })],
     ["AI_URL", () => ({ AI_URL: "https://user:secret@model.example.test/v1" })],
@@ -44,6 +51,16 @@ describe("settings", () => {
     ["APNS_KEY", () => ({ APNS_KEY: scratchPath(key) })],
   ])("a wrong %s is named (%#)", (name, env) => {
     expect(() => readSettings(env())).toThrow(new RegExp(`^${name}: `));
+  });
+
+  test.each([
+    "postgres://db.example.test/monitor?sslmode=verify-full",
+    "postgres://db.example.test/monitor?sslmode=disable",
+    "postgres://user:password@[::1]/monitor",
+    "postgres://user@/monitor?host=/var/run/postgresql",
+    "postgres:///monitor",
+  ])("%s is encrypted, local or plainly meant", (DATABASE_URL) => {
+    expect(readSettings({ DATABASE_URL })).toMatchObject({ DATABASE_URL });
   });
 });
 

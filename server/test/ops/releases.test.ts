@@ -70,17 +70,25 @@ describe.runIf(POSTGRES_URL)("move-to-postgres", () => {
     return rows.sort();
   };
 
-  test("copies every row unchanged, and a second time refuses", async () => {
+  test("copies every row unchanged, and the old folder serves again only after a restore", async () => {
     const env = await prepare();
     const { stdout } = await runCommand(env, "move-to-postgres");
-    const rows = everyRowIn(sqliteFile(env.DATA_DIR));
+    const rows = everyRowIn(sqliteFile(/kept in (.+)\.$/m.exec(stdout)[1]));
     expect(stdout).toContain(`Copied ${rows.length} rows`);
-    expect((await runCommand(env, "move-to-postgres")).stderr).toMatch(/holds data already/);
+    const { DATA_DIR } = env;
+    for (const words of [[], ["backup", scratchPath()], ["reset-password", "a@example.test"]]) {
+      expect((await runCommand({ DATA_DIR }, ...words)).stderr).toMatch(/has moved to PostgreSQL/);
+    }
+    expect((await runCommand(env, "move-to-postgres")).stderr).toMatch(/has moved to PostgreSQL/);
 
     const backup = scratchPath();
     await runCommand(env, "backup", backup);
     expect(everyRowIn(backup)).toEqual(rows);
     expect((await runCommand(env, "restore", backup)).stderr).toMatch(/holds data already/);
+    await runCommand({ DATA_DIR }, "restore", backup);
+    expect((await (await startProcess({ DATA_DIR })).stop()).stdout).toMatch(
+      /SQLite.* Teams: [1-9]/,
+    );
   });
 
   test("copies nothing when a late row fails, or while a server uses the folder", async () => {
@@ -89,11 +97,7 @@ describe.runIf(POSTGRES_URL)("move-to-postgres", () => {
     await sql`alter table devices add check (false)`.execute(db);
     expect(await runCommand(env, "move-to-postgres")).toMatchObject({ code: 1 });
     expect(await db.selectFrom("users").selectAll().execute()).toEqual([]);
-
-    const { DATA_DIR } = await emptyDatabase();
-    await startProcess({ DATA_DIR });
-    expect((await runCommand({ ...env, DATA_DIR }, "move-to-postgres")).stderr).toMatch(
-      /Stop it first/,
-    );
+    await startProcess({ DATA_DIR: env.DATA_DIR });
+    expect((await runCommand(env, "move-to-postgres")).stderr).toMatch(/Stop it first/);
   });
 });

@@ -52,7 +52,7 @@ test("a restore into an empty database says that it repeats no deletion, unless 
   await runCommand(env, "backup", later);
   expect(await runCommand(await emptyDatabase(), "restore", file)).toMatchObject({
     code: 0,
-    stderr: expect.stringMatching(/^No deletion request was repeated: no database was here/),
+    stderr: expect.stringMatching(/^No database was here[^]*is back: deleted data/),
   });
 
   const elsewhere = await emptyDatabase();
@@ -97,7 +97,7 @@ describe.skipIf(POSTGRES_URL)("on SQLite", () => {
     writeFileSync(sqliteFile(env.DATA_DIR!), "not a database");
     expect(await runCommand(env, "restore", file)).toMatchObject({
       code: 0,
-      stderr: expect.stringMatching(/cannot be read[^]*deleted since the backup is back/),
+      stderr: expect.stringMatching(/cannot be read[^]*is back: deleted data/),
     });
   });
 });

@@ -1,6 +1,6 @@
 import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
-import { join } from "node:path";
+import { dirname, join } from "node:path";
 import { onTestFinished } from "vitest";
 
 /** A path that lasts for one test, with a file at it if `content` is given. */
@@ -11,3 +11,5 @@ export const scratchPath = (content?: string | Buffer) => {
   if (content !== undefined) writeFileSync(path, content);
   return path;
 };
+
+export const scratchFolder = () => dirname(scratchPath());

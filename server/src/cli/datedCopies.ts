@@ -1,0 +1,38 @@
+import { existsSync, readdirSync, rmSync } from "node:fs";
+import { join } from "node:path";
+import { DAY_MS } from "@athlete-monitor/domain/calendar";
+import { SET_ASIDE, stampOf } from "../db/dataDir";
+
+/** With a backup every night a copy goes on its 28th or 29th day, inside the 30 that people are promised. */
+const KEPT_MS = 27 * DAY_MS;
+const BACKUP = "athlete-monitor-";
+const STAMP = String.raw`(\d{4}-\d\d-\d\dT\d\d)(\d\d)(\d\d\.\d{3}Z)`;
+
+export const backupName = (instant: number): string => `${BACKUP}${stampOf(instant)}.sqlite`;
+
+/** Only names that this program gave, oldest first. */
+const datedIn = (folder: string, pattern: string) =>
+  (existsSync(folder) ? readdirSync(folder).sort() : []).flatMap((name) => {
+    const parts = new RegExp(`^${pattern}$`).exec(name)?.slice(1);
+    return parts ? [{ path: join(folder, name), madeAt: Date.parse(parts.join(":")) }] : [];
+  });
+
+export const backupsIn = (folder: string) => datedIn(folder, `${BACKUP}${STAMP}\\.sqlite`);
+
+/** One that is dated ahead was made under a wrong clock, and counts only when there is no other. */
+export const newestBackupIn = (folder: string) => {
+  const backups = backupsIn(folder);
+  return backups.findLast(({ madeAt }) => madeAt <= Date.now()) ?? backups.at(-1);
+};
+
+/**
+ * Deletes the backups, and the databases set aside, that are far from each of `backupTimes`. Given
+ * the last two, one run under a wrong clock costs no backup, and its own does not stay for ever.
+ */
+export const pruneCopies = (folder: string, dataDir: string, backupTimes: number[]): void => {
+  for (const { path, madeAt } of [...backupsIn(folder), ...datedIn(dataDir, SET_ASIDE + STAMP)]) {
+    if (!backupTimes.every((time) => Math.abs(time - madeAt) > KEPT_MS)) continue;
+    rmSync(path, { recursive: true, force: true });
+    console.log(`Deleted ${path}, which is four weeks old.`);
+  }
+};

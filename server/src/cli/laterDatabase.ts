@@ -1,0 +1,63 @@
+import Sqlite from "better-sqlite3";
+import { hashToken } from "../access/signIns";
+import type { Tables } from "../db/tables";
+import type { Later, LaterAccess } from "../deletion/repeat";
+import { messageOf } from "../settings/settings";
+
+const rowsOf = <Row>(sqlite: Sqlite.Database, table: keyof Tables, columns = "*") =>
+  sqlite.prepare<[], Row>(`select ${columns} from "${table}"`).all();
+
+/** The defaults stand for columns that release 0.1.0 lacks. */
+const readAccess = (sqlite: Sqlite.Database): LaterAccess => ({
+  users: rowsOf<Omit<LaterAccess["users"][number], "passwordChanges">>(sqlite, "users").map(
+    (user) => ({ passwordChanges: 0, ...user }),
+  ),
+  memberships: rowsOf(
+    sqlite,
+    "memberships",
+    `"teamId", "userId", role, status, "joinedAt", "roleSince", "dataDeletedAt"`,
+  ),
+  invites: rowsOf(sqlite, "invites", `code, "usesLeft"`),
+  signIns: rowsOf(sqlite, "signIns", `id, "expiresAt"`),
+  tokens: rowsOf(sqlite, "tokens"),
+});
+
+const read = (file: string): Later => {
+  const sqlite = new Sqlite(file, { fileMustExist: true, readonly: true });
+  try {
+    const requests = rowsOf<Omit<Tables["deletionRequests"], "userHash">>(
+      sqlite,
+      "deletionRequests",
+    ).map((row) => ({ userHash: null, ...row }));
+    try {
+      return { requests, access: readAccess(sqlite) };
+    } catch (error) {
+      // Damage to these tables must not cost the requests, which were read.
+      console.warn(
+        `The accounts and rosters in ${file} cannot be read (${messageOf(error)}).\n` +
+          "Removed people, old roles, passwords, codes and sign-ins are back as in the backup.",
+      );
+      return { requests };
+    }
+  } finally {
+    sqlite.close();
+  }
+};
+
+/**
+ * Reads what a restore needs from a later database of the club that has `userIds`. Changes nothing
+ * in the file, which may be damaged or from an earlier release.
+ */
+export const readLater = (file: string, userIds: string[]): Later => {
+  const later = read(file);
+  if (!later.access) return later;
+  const known = new Set([
+    ...later.access.users.map(({ id }) => hashToken(id)),
+    ...later.requests.map(({ userHash }) => userHash),
+  ]);
+  // A server that finds its database gone starts a new one, which knows of nothing taken away.
+  if (!userIds.some((id) => known.has(hashToken(id)))) {
+    throw new Error("it is empty or another club's");
+  }
+  return later;
+};

@@ -1,0 +1,183 @@
+import { copyFileSync, readFileSync } from "node:fs";
+import Sqlite from "better-sqlite3";
+import { expect, onTestFinished, test } from "vitest";
+import { sqliteFile } from "../../src/db/dataDir";
+import { PASSWORD, Person } from "../support/person";
+import { POSTGRES_URL } from "../support/testDatabase";
+import { startTestServer, type TestServer } from "../support/testServer";
+import { emptyDatabase, runCommand } from "./command";
+import { scratchFolder, scratchPath } from "./scratch";
+
+const NEW_PASSWORD = "another long password";
+
+const serve = async (env?: Record<string, string>, at?: string) => {
+  const server = await startTestServer({ env, at });
+  onTestFinished(server.close);
+  return server;
+};
+
+const backUp = async ({ env }: TestServer) => {
+  const file = scratchPath();
+  expect(await runCommand(env, "backup", file)).toMatchObject({ code: 0 });
+  return file;
+};
+
+/** On SQLite `later` is the database that is replaced. PostgreSQL is restored into an empty one. */
+const restoreOver = async (later: string, file: string, at?: string) => {
+  const env = await emptyDatabase();
+  if (!POSTGRES_URL) copyFileSync(later, sqliteFile(env.DATA_DIR));
+  const option = POSTGRES_URL ? ["--deletions-from", later] : [];
+  const { stdout, ...ending } = await runCommand(env, "restore", file, ...option);
+  expect(ending).toEqual({ code: 0, stderr: "" });
+  const server = await serve(env, at);
+  const post = async (path: string, body: unknown) =>
+    (await server.inject("POST", path, { body })).status;
+  return {
+    ...server,
+    stdout,
+    post,
+    as: (person: Person) => new Person(server.inject, { ...person, user: person }),
+    logIn: ({ email }: { email: string }, password: string) =>
+      post("/auth/login", { email, password }),
+  };
+};
+
+const changePassword = (person: Person) =>
+  person.ok("POST", "/me/password", { currentPassword: PASSWORD, newPassword: NEW_PASSWORD });
+
+test("removals, leavings, demotions and hand-overs hold after a restore", async () => {
+  const server = await serve();
+  const { coach, team, athletes } = await server.createTeam("UTC", ["Removed", "Left", "Stays"]);
+  const [removed, left, stays] = athletes;
+  const demoted = await server.join(coach, "Demoted", "staff");
+  const heir = await server.join(coach, "Heir", "staff");
+  const passedThrough = await server.signUp();
+  const { code } = await coach.ok("POST", "/invites", { role: "athlete", maxUses: 20 });
+  const file = await backUp(server);
+
+  await passedThrough.ok("POST", "/join", { code });
+  for (const { id } of [removed, passedThrough]) await coach.ok("DELETE", `/members/${id}`);
+  await left.ok("DELETE", `/members/${left.id}`);
+  await coach.ok("PATCH", `/members/${demoted.id}`, { role: "athlete" });
+  await coach.ok("PUT", `/teams/${team.id}/owner`, { userId: heir.id });
+  const later = await backUp(server);
+
+  // The other way round too: an older database must not undo what the backup knows.
+  for (const restored of [await restoreOver(later, file), await restoreOver(file, later)]) {
+    const roles = [];
+    for (const person of [removed, left, stays, demoted, coach, heir]) {
+      roles.push((await restored.as(person).ok("GET", "/me")).role);
+    }
+    expect(roles).toEqual([null, null, "athlete", "athlete", "staff", "owner"]);
+    for (const person of [removed, passedThrough]) {
+      expect((await restored.as(person).call("POST", "/join", { code })).status).toBe(400);
+    }
+  }
+});
+
+test("old passwords, ended sign-ins and spent tokens stay out, and other sign-ins go on", async () => {
+  const server = await serve();
+  const { coach, athletes } = await server.createTeam("UTC", ["Changed", "Signed out", "Renewed"]);
+  const [changed, signedOut, renewed] = athletes;
+  const credentials = { email: changed.email, password: PASSWORD };
+  const otherDevice = (await server.inject("POST", "/auth/login", { body: credentials })).body;
+  const signInCode = await coach.ok("POST", `/members/${changed.id}/sign-in-code`);
+  const file = await backUp(server);
+
+  await changePassword(changed);
+  await signedOut.ok("POST", "/auth/logout");
+  let { refreshToken } = renewed;
+  for (let time = 0; time < 2; time++) {
+    ({ refreshToken } = (
+      await server.inject("POST", "/auth/refresh", { body: { refreshToken } })
+    ).body);
+  }
+  const later = await backUp(server);
+
+  const forward = await restoreOver(later, file);
+  expect(forward.stdout).toContain("Changes of password: 1.");
+  for (const { post, logIn } of [forward, await restoreOver(file, later)]) {
+    expect(await logIn(changed, PASSWORD)).toBe(401);
+    expect(await logIn(changed, NEW_PASSWORD)).toBe(200);
+    expect(await post("/auth/magic-link/redeem", { token: signInCode.code })).toBe(400);
+    const statuses = [];
+    for (const holder of [otherDevice, signedOut, renewed, { refreshToken }, changed, coach]) {
+      statuses.push(await post("/auth/refresh", { refreshToken: holder.refreshToken }));
+    }
+    expect(statuses).toEqual([401, 401, 401, 200, 200, 200]);
+  }
+});
+
+test("codes that were cancelled, used or made by someone since removed admit nobody", async () => {
+  const server = await serve();
+  const { coach } = await server.createTeam("UTC");
+  const removed = await server.join(coach, "Removed", "staff");
+  const invites = [];
+  for (const maker of [coach, coach, removed, coach]) {
+    invites.push(await maker.ok("POST", "/invites", { role: "staff" }));
+  }
+  const stranger = await server.signUp();
+  const file = await backUp(server);
+  await coach.ok("DELETE", `/invites/${invites[0].code}`);
+  await (await server.signUp()).ok("POST", "/join", { code: invites[1].code });
+  await coach.ok("DELETE", `/members/${removed.id}`);
+
+  const restored = await restoreOver(await backUp(server), file);
+  const statuses = [];
+  for (const { code } of invites) {
+    statuses.push((await restored.as(stranger).call("POST", "/join", { code })).status);
+  }
+  expect(statuses).toEqual([400, 400, 400, 200]);
+});
+
+test("what was taken away is read from a database of release 0.1.0 too", async () => {
+  const fixture = (ending: string) =>
+    readFileSync(new URL(`releases/0.1.0.${ending}`, import.meta.url));
+  const { at, users } = JSON.parse(String(fixture("json")));
+  const [file, later] = [scratchPath(fixture("sqlite")), scratchPath(fixture("sqlite"))];
+  const sqlite = new Sqlite(later);
+  const athlete = sqlite
+    .prepare<[string], { id: string; email: string }>(
+      `select id, email from users join memberships on id = "userId"
+        where role = 'athlete' and status = 'active' and email in (select value from json_each(?))`,
+    )
+    .get(JSON.stringify(users.map(({ email }) => email)));
+  sqlite
+    .exec(
+      `update memberships set status = 'removed', "roleSince" = "roleSince" + 1
+         where "userId" = '${athlete.id}';
+       update users set "passwordHash" = null where id = '${athlete.id}';
+       delete from "signIns" where "userId" = '${athlete.id}'`,
+    )
+    .close();
+
+  const { stdout, logIn, post } = await restoreOver(later, file, at);
+  expect(stdout).toContain("Removals and changes of role: 1. Changes of password: 1.");
+  for (const { email, password, refreshToken } of users) {
+    const status = email === athlete.email ? 401 : 200;
+    expect(await logIn({ email }, password)).toBe(status);
+    expect(await post("/auth/refresh", { refreshToken })).toBe(status);
+  }
+});
+
+test("where the database is lost, the folder's last backup says what was taken away", async () => {
+  const server = await serve();
+  const { coach, athletes } = await server.createTeam("UTC", ["Removed"]);
+  const folder = scratchFolder();
+  const backUpToFolder = async () =>
+    /^Backed up to (.+)\.$/m.exec((await runCommand(server.env, "backup", folder)).stdout)[1];
+  const first = await backUpToFolder();
+  await coach.ok("DELETE", `/members/${athletes[0].id}`);
+  const last = await backUpToFolder();
+
+  const env = await emptyDatabase();
+  // As a server that has found its database gone leaves it.
+  await (await startTestServer({ env })).close();
+  const { stderr } = await runCommand(env, "restore", first);
+  expect(stderr).toMatch(POSTGRES_URL ? /^No database was here/ : /it is empty or another club's/);
+  expect(stderr).toContain(`What was taken away after ${last} is back`);
+  const { inject } = await serve(env);
+  const me = async ({ accessToken }: Person) =>
+    (await inject("GET", "/me", { token: accessToken })).body.role;
+  expect([await me(coach), await me(athletes[0])]).toEqual(["owner", null]);
+});
