@@ -13,6 +13,8 @@ import { startTestServer } from "../support/testServer";
 import { emptyDatabase, runCommand, startProcess } from "./command";
 import { scratchFolder, scratchPath } from "./scratch";
 
+vi.spyOn(console, "log").mockReturnValue();
+
 const START = Date.parse("2026-03-01T04:15:00Z");
 const day = (number: number) => START + number * DAY_MS;
 
