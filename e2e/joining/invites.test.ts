@@ -103,6 +103,20 @@ test("with no signal the form is there, and the team's name follows with no tap"
   await phone.sees(CHECK_IN);
 });
 
+test("a mistyped code stays in its field to be put right", async () => {
+  const club = await openClub();
+  const phone = await club.openPhone();
+  await phone.button("Paste a link or code").click();
+  await phone.field("Link or code").fill("wrong1");
+  await phone.button("Continue").click();
+  await phone.sees("Code not valid");
+  expect(await phone.field("Link or code").inputValue()).toBe("wrong1");
+  expect(await accessFaults(phone.page)).toEqual([]);
+  await phone.field("Link or code").fill((await inviteCode(club)).toLowerCase());
+  await phone.button("Continue").click();
+  await phone.sees(club.team.name);
+});
+
 test("the invite is handed to the phone app with its server", async () => {
   const club = await openClub();
   const code = await inviteCode(club);

@@ -7,12 +7,11 @@ import type * as z from "zod";
 import { serverAddressField } from "../../api/serverAddress";
 import { useCheckedForm } from "../../components/form/useCheckedForm";
 import { servedFrom } from "../../device/host";
-import { openLink } from "../../device/openedLinks";
 import { entranceTo } from "../../state/connection";
 import { invitationAtom } from "../../state/invitation";
 import { preferences } from "../../state/preferences";
 import { signIn } from "../../state/signedIn";
-import { pastedSchema } from "./pastedSchema";
+import { openPasted, pastedSchema } from "./pasted";
 
 interface Typed {
   serverUrl: string;
@@ -53,7 +52,7 @@ export const useSignInForm = () => {
       pasted: "",
     },
     save: async ({ serverUrl, link, email = "", password = "", displayName = "" }) => {
-      if (link) return openLink({ ...link, serverUrl });
+      if (link) return openPasted(link, serverUrl);
       const entrance = entranceTo(serverUrl);
       setIsLinkSent(false);
       if (mode === "signIn") {

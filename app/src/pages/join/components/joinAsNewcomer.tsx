@@ -30,7 +30,7 @@ export const JoinAsNewcomer = ({ invite: { code, serverUrl }, heading }: WayInPr
       footer={
         <>
           <JoinFailure error={failure} onRetry={submit} />
-          <Button label={t("teamSetup.joinAction")} onPress={submit} isBusy={isBusy} />
+          <Button label={t("join.action")} onPress={submit} isBusy={isBusy} />
         </>
       }
     >

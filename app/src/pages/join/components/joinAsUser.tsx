@@ -27,7 +27,7 @@ export const JoinAsUser = ({ invite: { code }, heading }: WayInProps) => {
       footer={
         <>
           <JoinFailure error={error} onRetry={join} />
-          <Button label={t("teamSetup.joinAction")} onPress={join} isBusy={isPending} />
+          <Button label={t("join.action")} onPress={join} isBusy={isPending} />
         </>
       }
     >
