@@ -138,6 +138,7 @@ export const WAYS: Record<WriteName, Way | Way[] | string> = {
       return { phone, button: phone.button("Sign out"), success: phone.text("Daily check-ins") };
     },
   },
+  endSignIn: "No tap makes it, and a second one changes nothing. signOut.test.ts loses its reply",
   sendLink: {
     prepare: async (club) => {
       const phone = await club.openPhone();
@@ -156,7 +157,7 @@ export const WAYS: Record<WriteName, Way | Way[] | string> = {
       const { pathname, hash } = new URL((await mail.waitForMail(email)).link);
       const phone = await club.openPhone();
       phone.page = await phone.openTab(pathname + hash);
-      const success = behindDialog(phone, "How did you sleep?");
+      const success = phone.text("removed your old password");
       return { phone, button: phone.button("Sign in here"), success };
     },
   },
@@ -173,15 +174,34 @@ export const WAYS: Record<WriteName, Way | Way[] | string> = {
       };
     },
   },
-  changePassword: {
-    prepare: async (club) => {
-      const phone = await club.openPhone({ as: club.athlete });
-      await openSetting(phone, "Change password");
-      await fill(phone, { "Current password": PASSWORD, "New password": "another long password" });
-      const success = behindDialog(phone, "Password changed");
-      return { phone, button: dialogButton(phone, "Save"), success };
+  changePassword: [
+    {
+      prepare: async (club) => {
+        const { code } = await club.coach.ok("POST", `/members/${club.athlete.id}/sign-in-code`);
+        const phone = await club.openPhone();
+        phone.page = await phone.openTab(`/app/#sign-in=${code}`);
+        await phone.button("Sign in here").click();
+        await fill(phone, { "New password": "another long password" });
+        return {
+          phone,
+          button: dialogButton(phone, "Save"),
+          success: phone.text("Password changed"),
+        };
+      },
     },
-  },
+    {
+      prepare: async (club) => {
+        const phone = await club.openPhone({ as: club.athlete });
+        await openSetting(phone, "Change password");
+        await fill(phone, {
+          "Current password": PASSWORD,
+          "New password": "another long password",
+        });
+        const success = behindDialog(phone, "Password changed");
+        return { phone, button: dialogButton(phone, "Save"), success };
+      },
+    },
+  ],
 
   createTeam: {
     needsMe: true,
@@ -287,13 +307,25 @@ export const WAYS: Record<WriteName, Way | Way[] | string> = {
 
   saveCheckIn:
     "It is queued, with a writeId. network.test.ts and the queue simulation lose its replies",
-  markCard: {
-    prepare: async (club) => {
-      await reportPain(club);
-      const phone = await club.openPhone({ as: club.coach });
-      return { phone, button: markButton(phone), success: undoButton(phone) };
+  markCard: [
+    {
+      prepare: async (club) => {
+        await reportPain(club);
+        const phone = await club.openPhone({ as: club.coach });
+        return { phone, button: markButton(phone), success: undoButton(phone) };
+      },
     },
-  },
+    {
+      prepare: async (club) => {
+        await reportPain(club);
+        const phone = await club.openPhone({ as: club.coach });
+        await phone.button("Reply").click();
+        await fill(phone, { "Your reply": "See the physio" });
+        const success = behindDialog(phone, "Coach replied · See the physio");
+        return { phone, button: dialogButton(phone, "Send reply"), success };
+      },
+    },
+  ],
   undoMark: {
     prepare: async (club) => {
       await reportPain(club);

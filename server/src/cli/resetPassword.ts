@@ -1,33 +1,31 @@
 import { randomBytes } from "node:crypto";
+import { readEmail } from "@athlete-monitor/domain/emails";
 import { hashPassword } from "../auth/passwords";
-import { endSignIns, hashToken } from "../access/signIns";
+import { setPassword } from "../auth/setPassword";
+import { storedEmail } from "../auth/storedEmail";
+import { takeTurn } from "../access/locks";
 import { openDatabase } from "../db/database";
 import type { Settings } from "../settings/settings";
 import { existingSqliteFile } from "./databaseFiles";
 
 /** Makes the password itself, so that none is left in a shell's history. */
 export const resetPassword = async (settings: Settings, typedEmail: string): Promise<void> => {
-  const email = typedEmail.trim().toLowerCase();
   const password = Array.from({ length: 4 }, () => randomBytes(2).toString("hex")).join("-");
   const passwordHash = await hashPassword(password);
 
   if (!settings.DATABASE_URL) existingSqliteFile(settings.DATA_DIR);
   const { db, transact } = await openDatabase(settings);
-  await transact(async (trx) => {
+  const address = await transact(async (trx) => {
+    const email = await storedEmail(trx, readEmail(typedEmail) ?? typedEmail);
     const { id } = await trx
-      .updateTable("users")
-      .set({ passwordHash })
+      .selectFrom("users")
+      .select("id")
       .where("email", "=", email)
-      .returning("id")
       .executeTakeFirstOrThrow(() => new Error(`No account has the address ${email}`));
-    await endSignIns(trx, id);
-    await trx.deleteFrom("magicLinks").where("userId", "=", id).execute();
-    // Someone who forgot a password has often used up their guesses.
-    await trx
-      .deleteFrom("attempts")
-      .where("key", "=", hashToken(`password ${email}`))
-      .execute();
+    await takeTurn(trx, id);
+    await setPassword(trx, id, passwordHash);
+    return email;
   }).finally(() => db.destroy());
-  console.log(`The password of ${email} is now ${password}`);
+  console.log(`The password of ${address} is now ${password}`);
   console.log("They are signed out everywhere, and can change it in Settings.");
 };

@@ -8,6 +8,7 @@ import { repeats } from "./migrations/006Repeats";
 import { deletions } from "./migrations/007Deletions";
 import { week } from "./migrations/008Week";
 import { signInCodes } from "./migrations/009SignInCodes";
+import { lingering } from "./migrations/012Lingering";
 import type { Db } from "./tables";
 
 const UNKNOWN_MIGRATION = /previously executed migration \S+ is missing/;
@@ -24,6 +25,7 @@ export const migrate = async (db: Db, isSqlite: boolean): Promise<void> => {
     "007Deletions": deletions,
     "008Week": week,
     "009SignInCodes": signInCodes,
+    "012Lingering": lingering,
   };
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
   const { error } = await migrator.migrateToLatest();
