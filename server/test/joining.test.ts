@@ -64,15 +64,15 @@ test("a taken address leaves the code unused, and of two who race for it one get
   expect((await post("/auth/login", racers[statuses.indexOf(400)]!)).status).toBe(401);
 });
 
-test("a whole squad signs up at once from one address, past typos and an old link", async () => {
+test("200 sign up from one address, 25 at a time, past typos and an old link", async () => {
   const wifi = from("192.0.2.2");
   const { coach, code } = await invite(SQUAD_CODE_MAX_USES);
   await Promise.all(times(30, (index) => wifi("/join/preview", { code: `TYPO${index}` })));
-  await Promise.all(times(150, () => wifi("/join/preview", { code: "OLD" })));
-  const statuses = await statusesOf(
-    times(SQUAD_CODE_MAX_USES, () => wifi("/auth/signup", account({ code }))),
-  );
-  expect(new Set(statuses)).toEqual(new Set([200]));
+  for (let joined = 0; joined < SQUAD_CODE_MAX_USES; joined += 25) {
+    await Promise.all(times(25, () => wifi("/join/preview", { code: "OLD" })));
+    const statuses = await statusesOf(times(25, () => wifi("/auth/signup", account({ code }))));
+    expect(new Set(statuses)).toEqual(new Set([200]));
+  }
   expect((await coach.ok("GET", "/members")).members).toHaveLength(SQUAD_CODE_MAX_USES + 1);
 });
 

@@ -21,23 +21,28 @@ const findLiveInvite = (trx: Db, code: string, now: number) =>
     .where("expiresAt", ">", now)
     .executeTakeFirst();
 
+const wasAsked = (db: Db, asking: string, now: number) =>
+  db
+    .selectFrom("attempts")
+    .select("key")
+    .where("key", "=", hashToken(asking))
+    .where("expiresAt", ">", now)
+    .executeTakeFirst();
+
 /**
  * Looks a code up for someone with no account, whose guesses can only be counted by their network.
  * A squad shares one, so only the first asking of a wrong code counts, and a code that was asked
  * for within the hour is answered even once the limit is reached.
  */
-export const previewInvite = async (
-  { transact, now }: Pick<Context, "transact" | "now">,
-  ip: string,
-  code: string,
-) => {
+export const previewInvite = async ({ db, transact, now }: Context, ip: string, code: string) => {
   const network = `codes from ${normalizeIP(ip)}`;
+  const asking = `${network} ${code}`;
   const at = now();
-  const invite = await transact(async (trx) => {
+
+  const findAsGuess = async (trx: Db) => {
     // Counted first and given back, so that guesses made at the same time take turns.
     const guesses = await countUse(trx, network, at, at + HOUR_MS);
-    const askings = await countUse(trx, `${network} ${code}`, at, at + HOUR_MS);
-    const isNew = askings.count === 1;
+    const isNew = (await countUse(trx, asking, at, at + HOUR_MS)).count === 1;
     if (isNew && guesses.count > WRONG_CODES_PER_NETWORK) {
       const minutes = Math.ceil((guesses.expiresAt - at) / MINUTE_MS);
       throw new Refusal("too_many_attempts", `Too many wrong codes. Try again in ${minutes} min`);
@@ -51,7 +56,11 @@ export const previewInvite = async (
         .execute();
     }
     return found;
-  });
+  };
+
+  // After its first member, a squad does not queue for the network's row.
+  const isKnown = await wasAsked(db, asking, at);
+  const invite = await (isKnown ? findLiveInvite(db, code, at) : transact(findAsGuess));
   if (!invite) throw invalidCode();
   const { role, ...team } = invite;
   return { team, role };
