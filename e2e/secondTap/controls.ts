@@ -52,7 +52,10 @@ const read = async (aimedId?: string): Promise<Sight> => {
   const counts = new Map<string, number>();
   const controls = elements.map((element) => {
     const slider = element.closest("[role=slider]");
-    const name = firstLine((slider ?? element).ariaLabel ?? element.innerText);
+    const label = firstLine((slider ?? element).ariaLabel ?? element.innerText);
+    // A button says so for a moment only, and keeps its own name here meanwhile.
+    if (label !== "Copied") element.dataset.name = label;
+    const name = element.dataset.name ?? label;
     const place = element.closest("[role=navigation]") ? "tabs" : path;
     const id = [place, dialog && (dialog.ariaLabel ?? "list"), name].filter(Boolean).join(" › ");
     const count = (counts.get(id) ?? 0) + 1;
