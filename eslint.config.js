@@ -39,7 +39,7 @@ const SERVER_LAYERS = [
   "demo", "cli", "jobs", "api",
   // The subjects.
   "export", "deletion", "insights", "week", "monitoring", "load", "wellness", "push", "flags",
-  "magicLink", "mail", "teams", "auth", "live",
+  "magicLink", "mail", "auth", "teams", "live",
   "access", "http", "context", "db", "settings",
 ];
 

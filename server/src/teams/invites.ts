@@ -1,18 +1,10 @@
-import { randomInt } from "node:crypto";
 import { INVITE_CODE_LENGTH, INVITE_DAYS, type Invite } from "@athlete-monitor/domain/api/teams";
 import { DAY_MS } from "@athlete-monitor/domain/calendar";
 import type { TeamCaller } from "../access/caller";
+import { newCode } from "../access/signIns";
 import type { Db } from "../db/tables";
 import { TEAM_COLUMNS, describeTeam } from "../db/teamRows";
 import { admit, requireNoTeam } from "./memberships";
-
-/** Without 0 O Q, 1 I L, 2 Z, 5 S, 8 B and U V, which are taken for each other. */
-const CODE_ALPHABET = "34679ACDEFGHJKMNPRTWXY";
-
-const newCode = () =>
-  Array.from({ length: INVITE_CODE_LENGTH }, () =>
-    CODE_ALPHABET.charAt(randomInt(CODE_ALPHABET.length)),
-  ).join("");
 
 export const createInvite = async (
   trx: Db,
@@ -32,7 +24,7 @@ export const createInvite = async (
   for (;;) {
     const made = await trx
       .insertInto("invites")
-      .values({ code: newCode(), ...invite })
+      .values({ code: newCode(INVITE_CODE_LENGTH), ...invite })
       .onConflict((conflict) => conflict.column("code").doNothing())
       .returning("code")
       .executeTakeFirst();
