@@ -19,11 +19,20 @@ const pack = () => {
 };
 
 const source = process.argv[2] ?? pack();
-// The manual's own flags. The strict one makes npm 11 fail on a script that npm 12 would skip.
 const manual = readFileSync(join(root, "docs/self-hosting.md"), "utf8");
 const flags = /npm install (--global .*) \S+\.tgz$/m.exec(manual)[1].split(" ");
 const npm = (...words) => outputOf("npm", [...words, "--prefix", folder], { cwd: folder });
-npm("install", ...flags, "--strict-allow-scripts", "--engine-strict", source);
+npm("install", ...flags, "--engine-strict", source);
+
+// npm 12 runs only the install scripts that the command names, whichever npm this is.
+const scripted = JSON.parse(
+  npm(
+    "query",
+    "--global",
+    ":attr(scripts, [preinstall]), :attr(scripts, [install]), :attr(scripts, [postinstall])",
+  ),
+).map(({ name }) => name);
+assert.ok(flags.includes(`--allow-scripts=${scripted.sort().join()}`), `Allow ${scripted}`);
 
 const installed = npm("ls", "--global", "--all", "--parseable");
 assert.doesNotMatch(installed, /node_modules.@?react/, "The package needs no React Native");
