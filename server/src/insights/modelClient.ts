@@ -1,3 +1,5 @@
+import http, { type IncomingMessage } from "node:http";
+import https from "node:https";
 import { TEXT_LIMITS, exactText } from "@athlete-monitor/domain/api/fields";
 import { labelsIn } from "@athlete-monitor/domain/insights";
 import * as z from "zod";
@@ -61,36 +63,43 @@ const readBody = async (body: AsyncIterable<Uint8Array>) => {
   return Buffer.concat(chunks).toString();
 };
 
-const complete = async (settings: Settings, { system, user }: Prompt, signal: AbortSignal) => {
-  const { AI_URL, AI_MODEL, AI_KEY } = settings;
-  const response = await fetch(`${AI_URL}/chat/completions`, {
-    method: "POST",
-    headers: {
+/** Not `fetch`, which gives up after 300 seconds. This follows no redirect either. */
+const post = ({ AI_URL, AI_KEY }: Settings, body: object, signal: AbortSignal) =>
+  new Promise<IncomingMessage>((resolve, reject) => {
+    const url = new URL(`${AI_URL}/chat/completions`);
+    const headers = {
       "content-type": "application/json",
       ...(AI_KEY && { authorization: `Bearer ${AI_KEY}` }),
-    },
-    body: JSON.stringify({
-      model: AI_MODEL,
-      messages: [
-        { role: "system", content: system },
-        { role: "user", content: user },
-      ],
-      response_format: REPLY_FORMAT,
-      max_tokens: MAX_REPLY_TOKENS,
-      temperature: 0.2,
-      stream: false,
-    }),
-    // The figures go to the address that the operator named, and nowhere else.
-    redirect: "manual",
-    signal,
-  }).catch((error: unknown) => {
-    signal.throwIfAborted();
-    const { data } = z.object({ cause: z.object({ code: z.string() }) }).safeParse(error);
-    throw new Error(`AI_URL could not be reached (${data?.cause.code ?? "no connection made"})`);
+    };
+    (url.protocol === "https:" ? https : http)
+      .request(url, { method: "POST", headers, signal, agent: false }, resolve)
+      .on("error", ({ code = "no connection made" }: NodeJS.ErrnoException) =>
+        reject(new Error(`AI_URL could not be reached (${code})`)),
+      )
+      .end(JSON.stringify(body));
   });
-  if (response.ok && response.body) return readBody(response.body);
-  await response.body?.cancel();
-  throw new Error(`The model's server answered ${response.status}`);
+
+const complete = async (settings: Settings, { system, user }: Prompt, signal: AbortSignal) => {
+  const request = {
+    model: settings.AI_MODEL,
+    messages: [
+      { role: "system", content: system },
+      { role: "user", content: user },
+    ],
+    response_format: REPLY_FORMAT,
+    max_tokens: MAX_REPLY_TOKENS,
+    temperature: 0.2,
+    stream: false,
+  };
+  // Ollama's models think unless told not to, which uses up the reply. Others refuse the field.
+  let response = await post(settings, { ...request, reasoning_effort: "none" }, signal);
+  if (response.statusCode === 400 || response.statusCode === 422) {
+    response.destroy();
+    response = await post(settings, request, signal);
+  }
+  if (response.statusCode === 200) return readBody(response);
+  response.destroy();
+  throw new Error(`The model's server answered ${response.statusCode}`);
 };
 
 /** The text that the server at AI_URL writes. Throws unless it is whole, in time and valid. */
@@ -100,9 +109,13 @@ export const askModel = async (settings: Settings, prompt: Prompt, closing: Abor
     () => late.abort(new Error("The model did not answer within AI_TIMEOUT_MS")),
     settings.AI_TIMEOUT_MS,
   );
-  const body = await complete(settings, prompt, AbortSignal.any([closing, late.signal])).finally(
-    () => clearTimeout(timer),
-  );
+  const signal = AbortSignal.any([closing, late.signal]);
+  const body = await complete(settings, prompt, signal)
+    .catch((error: unknown) => {
+      signal.throwIfAborted();
+      throw error;
+    })
+    .finally(() => clearTimeout(timer));
   const [{ message }] = parse(completionSchema, body, "answer").choices;
   const { text } = parse(replySchema, message.content, "message");
   if (labelsIn(text).some((label) => !prompt.labels.includes(label))) {

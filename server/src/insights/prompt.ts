@@ -1,3 +1,4 @@
+import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { FLAG_KINDS } from "@athlete-monitor/domain/flags/kinds";
 import { FLAG_WORDS } from "@athlete-monitor/domain/flags/words";
 import {
@@ -20,7 +21,8 @@ const instructions = (language: Language) => `You write a short note for a sport
 Say what changed, by how much, and whom to talk to first. Name at most five athletes, each by \
 its exact label, such as A1. Use only the figures given. Do not diagnose, and never call a figure \
 a chance of injury.
-wellness: the latest self-rated total, 5 to 25, higher is better. Its five items run from 1 to 5, \
+wellness: the latest self-rated total, 5 to 25, higher is better, with its date unless it is \
+today's. Its five items run from 1 to 5, \
 and 5 is always best. usual: the athlete's own mean. change: percent by which 7-day load is above \
 the 4-week average; over 30 is a sharp rise. unrated: sessions missing from load. An empty cell \
 is unknown.
@@ -29,12 +31,12 @@ Reply as JSON, {"text": "..."}: under 700 characters of plain ${LANGUAGE_NAMES[l
 
 const row = (cells: (string | number | null | undefined)[]) => cells.join(",");
 
-const athleteTable = (athletes: readonly AthleteFacts[]) => [
+const athleteTable = (athletes: readonly AthleteFacts[], today: CalendarDate) => [
   "athlete,wellness,usual,change,unrated,flags",
   ...athletes.map(({ label, latest, usual, acwr, unrated, flags }) =>
     row([
       label,
-      latest?.total,
+      latest && `${latest.total}${latest.date === today ? "" : ` on ${latest.date}`}`,
       usual,
       acwr === null ? null : loadChangePercent(acwr),
       unrated,
@@ -57,12 +59,12 @@ const teamData = ({ date, athletes }: InsightFacts & { about: "team" }) => {
     `Squad: ${athletes.length}. Checked in today: ${checkedIn} of ${expected} expected, mean ${mean ?? "unknown"}.`,
     `Athletes with each flag: ${flagged.join(", ")}.`,
     "Most pressing first:",
-    ...athleteTable(athletes.slice(0, MOST_LISTED)),
+    ...athleteTable(athletes.slice(0, MOST_LISTED), date),
   ];
 };
 
-const athleteData = ({ athlete, entries, loads }: InsightFacts & { about: "athlete" }) => [
-  ...athleteTable([athlete]),
+const athleteData = ({ date, athlete, entries, loads }: InsightFacts & { about: "athlete" }) => [
+  ...athleteTable([athlete], date),
   "",
   row(["date", ...WELLNESS_ITEMS, "wellness", "hours slept"]),
   ...entries.map((entry) =>

@@ -1,5 +1,6 @@
-import { afterAll, beforeEach, expect, onTestFinished, test } from "vitest";
+import { afterAll, beforeEach, expect, onTestFinished, test, vi } from "vitest";
 import { LEASE_MS, renewLease, settleInsight } from "../../src/insights/leases";
+import { askModel } from "../../src/insights/modelClient";
 import { createInsight } from "../../src/insights/store";
 import {
   MODEL_TEXT,
@@ -180,4 +181,49 @@ test("an insight stays pending while its lease is renewed, and fails for good on
   expect(await renewLease(server.context, id)).toBe(false);
   await settleInsight(server.context, id, "Too late.");
   expect(await insightsOf(coach)).toMatchObject([{ status: "failed", text: "" }]);
+});
+
+test.each([400, 422])(
+  "thinking is turned off, unless the server refuses that with %i",
+  async (status) => {
+    const { coach } = await server.createTeam("UTC", ["Athlete 01"]);
+    const efforts = () => model.requests.map(({ text }) => JSON.parse(text).reasoning_effort);
+    expect((await generate(coach)).status).toBe("ready");
+    expect(efforts()).toEqual(["none"]);
+
+    const message = "Unrecognized request argument supplied: reasoning_effort";
+    model.behave((response) =>
+      (efforts().at(-1) ? sendsJson(status, { error: { message } }) : writes(MODEL_TEXT))(response),
+    );
+    expect((await generate(coach)).status).toBe("ready");
+    expect(efforts()).toEqual(["none", "none", undefined]);
+  },
+);
+
+test("an AI_TIMEOUT_MS of over 300 seconds holds", async () => {
+  const settings = { ...server.context.settings, AI_TIMEOUT_MS: 900_000 };
+  const prompt = { system: "", user: "", labels: ["A1"] };
+  const askAndWait = async (waitMs: number) => {
+    const arrived = new Promise((resolve) => model.behave(resolve));
+    const outcome = askModel(settings, prompt, new AbortController().signal).catch(String);
+    await arrived;
+    await vi.advanceTimersByTimeAsync(waitMs);
+    model.release();
+    return outcome;
+  };
+  vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout"] });
+  onTestFinished(() => void vi.useRealTimers());
+  expect(await askAndWait(899_000)).toBe(MODEL_TEXT);
+  expect(await askAndWait(900_000)).toContain("did not answer within AI_TIMEOUT_MS");
+});
+
+test("the team's prompt dates a total that is not today's", async () => {
+  const { coach, athletes } = await server.createTeam("UTC", ["Athlete 01", "Athlete 02"]);
+  await athletes[0].ok("PUT", "/wellness/2026-03-09", answers(17));
+  server.setClock("2026-03-11T09:00:00Z");
+  await athletes[1].ok("PUT", "/wellness/2026-03-11", answers(21));
+  await generate(coach);
+  const sent = JSON.parse(model.requests[0].text).messages[1].content;
+  expect(sent).toContain("A1,17 on 2026-03-09,");
+  expect(sent).toContain("A2,21,");
 });

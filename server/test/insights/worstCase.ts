@@ -19,7 +19,7 @@ const athlete = (number: number): AthleteFacts => ({
   label: `A${number}`,
   severity: "act",
   isExpected: true,
-  latest: { date, total: 11 },
+  latest: { date: "2020-12-28", total: 11 },
   usual: 22,
   fallenItem: { item: "sleep", score: 1, usual: 5 },
   acwr: 3.999,
