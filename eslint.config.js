@@ -38,7 +38,7 @@ const oneWay = (root, layers) => [
 const SERVER_LAYERS = [
   "demo", "cli", "jobs", "api",
   // The subjects.
-  "export", "deletion", "insights", "week", "monitoring", "load", "wellness", "push", "flags",
+  "clock", "export", "deletion", "insights", "week", "monitoring", "load", "wellness", "push", "flags",
   "magicLink", "mail", "teams", "auth", "live",
   "access", "http", "context", "db", "settings",
 ];

@@ -9,10 +9,13 @@ const TOLERATED_LEAD_MS = 5 * MINUTE_MS;
 export const nextStamp = (now: number, editedStamp: string | null | undefined): string =>
   new Date(editedStamp ? Math.max(now, Date.parse(editedStamp) + 1) : now).toISOString();
 
+/** Later than any clock that is right could have stamped. */
+export const isAhead = (stamp: number, now: number): boolean => stamp > now + TOLERATED_LEAD_MS;
+
 /** The instant the server believes. A stamp from a clock that runs ahead would outrank real edits. */
 export const trustedStamp = (stamp: string | undefined, now: number): number => {
   const claimed = stamp === undefined ? now : Date.parse(stamp);
-  return claimed > now + TOLERATED_LEAD_MS ? now : claimed;
+  return isAhead(claimed, now) ? now : claimed;
 };
 
 /** The newest stamp wins, and a tie keeps what is stored. */

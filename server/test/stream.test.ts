@@ -1,5 +1,6 @@
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import type { Person } from "./support/person";
+import { STREAMS_PER_SIGN_IN } from "../src/live/streamCap";
 import { answers, cardOf, planSession } from "./support/records";
 import { openStream } from "./support/stream";
 import { useServer } from "./support/useServer";
@@ -100,4 +101,19 @@ test("a heartbeat comes every 15 seconds, and finds a sign-in that another proce
   vi.advanceTimersByTime(15_000);
   await stream.ended;
   expect(stream.events()).not.toContain("changed");
+});
+
+test("one more stream than a sign-in may hold ends its oldest, and nobody else's", async () => {
+  const { coach, athletes } = await server.createTeam("UTC", ["Athlete 01"]);
+  const other = await openStream(server.url, athletes[0].accessToken);
+  const streams = [];
+  while (streams.length <= STREAMS_PER_SIGN_IN) {
+    streams.push(await openStream(server.url, coach.accessToken));
+  }
+  await streams.shift()!.ended;
+  await coach.ok("PUT", `/athletes/${athletes[0].id}/status`, { status: "out" });
+  for (const stream of [other, ...streams]) {
+    await stream.waitFor("changed");
+    stream.close();
+  }
 });

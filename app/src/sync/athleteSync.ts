@@ -2,7 +2,7 @@ import type { Team } from "@athlete-monitor/domain/api/teams";
 import type { OwnLoad } from "@athlete-monitor/domain/api/sessions";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import type { Answers } from "@athlete-monitor/domain/concerns";
-import { nextStamp } from "@athlete-monitor/domain/stamps";
+import { isAhead, nextStamp } from "@athlete-monitor/domain/stamps";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import { atom } from "jotai/vanilla";
 import { v4 as uuid } from "uuid";
@@ -64,8 +64,16 @@ export const createAthleteSync = (options: SyncOptions) => {
     },
   });
 
+  const isYetToCome = (instant: string | null) =>
+    instant !== null && isAhead(Date.parse(instant), now());
+
   const forgetDeleted = async (deletedAt: string | null) => {
-    if (!deletedAt || isDeletedUpTo(outbox.get(), deletedAt)) return;
+    // A time yet to come is from when the server's clock was wrong, and would drop every real save.
+    if (!deletedAt || isYetToCome(deletedAt)) return;
+    if (isYetToCome(outbox.get().dataDeletedAt)) {
+      await outbox.update((current) => ({ ...current, dataDeletedAt: null }));
+    }
+    if (isDeletedUpTo(outbox.get(), deletedAt)) return;
     await onDeleted(deletedAt);
     await records.update((current) => recordsAfterDeletion(current, deletedAt));
     // Last, since it remembers the deletion as dealt with.

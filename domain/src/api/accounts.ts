@@ -77,5 +77,7 @@ export const heldWritesAnswer = meAnswer
 /** What a server offers. Anyone may read it. */
 export const configAnswer = z.object({
   magicLinks: z.boolean(),
+  /** When false, nobody can create a team, and signing up needs an invite code. */
+  newTeams: z.boolean().default(true),
   publicUrl: z.string().nullable(),
 });

@@ -31,7 +31,7 @@ export interface Call {
 export const CALLS = {
   health: {
     method: "GET", path: "/health", access: "public",
-    summary: "Whether the server and its database are ready",
+    summary: "Whether the server is up and its database takes writes",
     answer: doneAnswer,
   },
   config: {
@@ -225,7 +225,7 @@ export const CALLS = {
   notes: {
     method: "GET", path: "/athletes/:id/notes", access: "staff",
     summary: "Staff notes on an athlete, newest first",
-    params: idParams, answer: monitoring.notesAnswer,
+    params: idParams, query: monitoring.notesQuery, answer: monitoring.notesAnswer,
   },
   addNote: {
     method: "POST", path: "/athletes/:id/notes", access: "staff",

@@ -12,6 +12,8 @@ export const ERROR_STATUS = {
   wrong_credentials: 401,
   forbidden: 403,
   data_deleted: 403,
+  new_teams_off: 403,
+  invite_required: 403,
   not_found: 404,
   email_taken: 409,
   already_in_team: 409,
@@ -30,6 +32,7 @@ export const ERROR_STATUS = {
   reminded_recently: 429,
   server_error: 500,
   still_running: 503,
+  unavailable: 503,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;

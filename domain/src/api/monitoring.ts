@@ -5,6 +5,7 @@ import { STATUSES } from "../statuses";
 import { FREE_DAYS } from "../teamWeek";
 import { TEXT_LIMITS, dateField, openEnum, requiredText } from "./fields";
 import { flagChipSchema, flagSchema, type KnownChip } from "./flags";
+import { sessionsQuery } from "./sessions";
 import { statusPeriodSchema } from "./statuses";
 import { entrySchema, replySchema } from "./wellness";
 
@@ -102,7 +103,15 @@ export const noteSchema = z.object({
   createdAt: z.string(),
 });
 export type Note = z.infer<typeof noteSchema>;
-export const notesAnswer = z.object({ notes: z.array(noteSchema) });
+const MOST_NOTES_AT_ONCE = 500;
+export const notesQuery = sessionsQuery.extend({
+  limit: z.coerce.number<number>().int().min(1).max(MOST_NOTES_AT_ONCE).default(MOST_NOTES_AT_ONCE),
+});
+/** Newest first. */
+export const notesAnswer = z.object({
+  notes: z.array(noteSchema),
+  nextOffset: z.number().nullable().default(null),
+});
 
 export const remindAnswer = z.object({
   missing: z.number(),

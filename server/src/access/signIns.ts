@@ -4,6 +4,7 @@ import { DAY_MS, HOUR_MS } from "@athlete-monitor/domain/calendar";
 import type { Db, Tables } from "../db/tables";
 import { Refusal } from "../http/refusal";
 import { takeTurn } from "./locks";
+import { settledTime } from "./settledTime";
 
 const ACCESS_MS = HOUR_MS;
 const REFRESH_MS = SIGN_IN_DAYS * DAY_MS;
@@ -89,13 +90,21 @@ export const refreshSignIn = async (trx: Db, token: string, now: number): Promis
     )
     .returning(["id", "userId"])
     .executeTakeFirstOrThrow(refused);
-  const { generation } = await trx
+  const { generation, refreshExpiresAt } = await trx
+    .selectFrom("tokens")
+    .select(["generation", "refreshExpiresAt"])
+    .where("refreshHash", "=", refreshHash)
+    .executeTakeFirstOrThrow(refused);
+  if (refreshExpiresAt <= now) {
+    // A refusal signs the device out, and the clock may yet come back.
+    if (refreshExpiresAt <= (await settledTime(trx, now))) throw refused();
+    throw new Refusal("unavailable", "The server's clock has just leapt. Try again later");
+  }
+  await trx
     .updateTable("tokens")
     .set({ refreshExpiresAt: expiresAt })
     .where("refreshHash", "=", refreshHash)
-    .where("refreshExpiresAt", ">", now)
-    .returning("generation")
-    .executeTakeFirstOrThrow(refused);
+    .execute();
   await trx
     .deleteFrom("tokens")
     .where("signInId", "=", signInId)

@@ -2,7 +2,7 @@ import { BODY_LIMIT_BYTES, SERVER_TIME_HEADER } from "@athlete-monitor/domain/ap
 import rateLimit from "@fastify/rate-limit";
 import sse from "@fastify/sse";
 import swagger from "@fastify/swagger";
-import fastify, { type FastifyReply } from "fastify";
+import fastify, { type FastifyError, type FastifyReply } from "fastify";
 import { validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
 import helmet from "helmet";
 import { guardRoutes } from "../access/guard";
@@ -10,7 +10,7 @@ import { serveCalls } from "../access/serveCalls";
 import type { Context } from "../context/context";
 import { catchUpTeam } from "../flags/catchUp";
 import { drainOnClose } from "../http/drain";
-import { sendError } from "../http/errors";
+import { loggable, sendError } from "../http/errors";
 import { openApiOptions } from "../http/openApi";
 import { Refusal } from "../http/refusal";
 import type { App } from "../http/route";
@@ -69,7 +69,10 @@ export const buildApp = (context: Context, webRoot: string): App => {
 
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
-  app.setErrorHandler(sendError);
+  app.setErrorHandler<FastifyError | Refusal>((error, request, reply) => {
+    const isCutOff = context.peers?.isLinked === false && (error.statusCode ?? 500) === 500;
+    sendError(isCutOff ? new Refusal("unavailable") : error, request, reply);
+  });
   app.setNotFoundHandler((request, reply) =>
     sendError(new Refusal("not_found", "There is no such route or file"), request, reply),
   );
@@ -90,9 +93,14 @@ export const buildApp = (context: Context, webRoot: string): App => {
   app.register(async (scope: App) => {
     guardRoutes(scope, context);
     // So that no read or write depends on a timer having fired.
-    scope.addHook("onRequest", async ({ caller, routeOptions }) => {
+    scope.addHook("onRequest", async ({ caller, routeOptions, method, log }) => {
       const member = routeOptions.config.access === "public" ? null : caller?.member;
-      if (member && member.catchUpDueAt <= now()) await catchUpTeam(context, member.team.id);
+      if (!member || member.catchUpDueAt > now()) return;
+      await catchUpTeam(context, member.team.id).catch((error: unknown) => {
+        if (method !== "GET") throw error;
+        // As on a full disk. Staff still need the check-ins, and the flags follow when they can.
+        log.error(loggable(error), "read without the latest flags");
+      });
     });
     serveCalls(scope, context, handlersOf(context, scope));
     scope.get("/openapi.json", { config: { access: "public" }, schema: { hide: true } }, async () =>

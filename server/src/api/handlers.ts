@@ -23,7 +23,7 @@ import { wellnessRoutes } from "../wellness/routes";
 
 /** Its type makes a call that nothing handles a compile error. */
 const handlersIn = (context: RouteContext, app: App): Handlers => ({
-  ...serviceRoutes(context),
+  ...serviceRoutes(context, app),
   ...signInRoutes(context),
   ...magicLinkRoutes(context, app),
   ...accountRoutes(context),

@@ -12,12 +12,13 @@ import { hashPassword, isRightPassword } from "./passwords";
 import { storedEmail } from "./storedEmail";
 
 export const signInRoutes = (context: RouteContext) => {
-  const { db, now, live } = context;
+  const { db, now, live, settings } = context;
   return {
     previewInvite: ({ body }, { request }) =>
       previewInvite(context.asServer, request.ip, body.code),
 
     signUp: async ({ transact, body: { email, password, displayName, code } }, { request }) => {
+      if (code === undefined && settings.NEW_TEAMS === "off") throw new Refusal("invite_required");
       // First, so that a guess at a code is counted, costs no hash and learns of no address.
       const invite =
         code === undefined ? undefined : await previewInvite(context.asServer, request.ip, code);

@@ -7,6 +7,8 @@ export interface Peers {
   tell: (message: string) => void;
   /** Called with each text that one of them tells, and with null when some may have been lost. */
   onMessage: (listener: (message: string | null) => void) => void;
+  /** False from when the database stops answering until it answers again. */
+  readonly isLinked: boolean;
 }
 
 export interface Database {

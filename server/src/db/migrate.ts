@@ -9,6 +9,7 @@ import { deletions } from "./migrations/007Deletions";
 import { week } from "./migrations/008Week";
 import { signInCodes } from "./migrations/009SignInCodes";
 import { lingering } from "./migrations/012Lingering";
+import { stayUp } from "./migrations/014StayUp";
 import type { Db } from "./tables";
 
 const UNKNOWN_MIGRATION = /previously executed migration \S+ is missing/;
@@ -26,6 +27,7 @@ export const migrate = async (db: Db, isSqlite: boolean): Promise<void> => {
     "008Week": week,
     "009SignInCodes": signInCodes,
     "012Lingering": lingering,
+    "014StayUp": stayUp(isSqlite),
   };
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
   const { error } = await migrator.migrateToLatest();

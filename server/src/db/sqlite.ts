@@ -1,3 +1,4 @@
+import { dirname, resolve } from "node:path";
 import Sqlite from "better-sqlite3";
 import { Kysely, SqliteAdapter, SqliteDialect, type SqliteStatement } from "kysely";
 import { LRUCache } from "lru-cache";
@@ -46,6 +47,8 @@ export const openSqlite = async (file: string, onClose?: () => void): Promise<Da
   sqlite.pragma("synchronous = FULL");
   sqlite.pragma("secure_delete = ON");
   sqlite.pragma("foreign_keys = ON");
+  // A VACUUM's copy holds health data, and the system's temporary folder is shared and often small.
+  sqlite.pragma(`temp_store_directory = '${dirname(resolve(file)).replaceAll("'", "''")}'`);
 
   const statements = new LRUCache<string, SqliteStatement>({
     max: CACHED_STATEMENTS,

@@ -189,8 +189,22 @@ export interface Tables {
     teamId: string | null;
     scope: "my_data" | "team";
     closeAccount: Bit;
+    /** Whether it removed anything, so that the database's files must be rewritten. */
+    hasErased: Bit;
     status: "received" | "done";
     createdAt: Instant;
+  };
+  /** One row, of what the servers' clocks have shown. */
+  clock: {
+    id: 1;
+    /** The latest time, to the minute. */
+    seenAt: Instant;
+    /** The last leap forward. */
+    leaptFrom: Instant;
+    leaptAt: Instant;
+    /** The length of the longest recent leap, which is how far the clock is believed to go back. */
+    leeway: number;
+    leewayEndsAt: Instant;
   };
   pushKeys: { name: "vapid"; publicKey: string; privateKey: string };
   /** One for each sign-in, and gone with it. */

@@ -93,13 +93,19 @@ const markDone = async ({ transact, live }: Context, ids: string[]) => {
   for (const member of inTheirTeams) live.publish({ kind: "changed", ...member });
 };
 
+const markAllDone = async (context: Context, requests: { id: string }[]) => {
+  for (const ids of inBatches(requests.map(({ id }) => id))) await markDone(context, ids);
+};
+
 const finishRequests = async (context: Context, worker: Worker, signal?: AbortSignal) => {
   const waiting = context.db
     .selectFrom("deletionRequests")
     .selectAll()
     .where("status", "=", "received")
     .orderBy("createdAt");
-  if (!(await waiting.limit(1).executeTakeFirst())) return;
+  // One that removed nothing is done when those before it are, and needs no rewrite of its own.
+  const queue = await waiting.execute();
+  if (!queue.some(({ hasErased }) => hasErased)) return markAllDone(context, queue);
   await sleep(Math.max(0, worker.restsUntil - performance.now()), undefined, { signal });
 
   const requests = await waiting.execute();
@@ -110,8 +116,7 @@ const finishRequests = async (context: Context, worker: Worker, signal?: AbortSi
     const rest = Math.min(LONGEST_REST_MS, REST_PER_SCRUB * (performance.now() - startedAt));
     worker.restsUntil = performance.now() + rest;
   });
-  if (!isScrubbed) return;
-  for (const ids of inBatches(requests.map(({ id }) => id))) await markDone(context, ids);
+  if (isScrubbed) await markAllDone(context, requests);
 };
 
 /**

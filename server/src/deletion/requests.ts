@@ -15,13 +15,16 @@ import { ATHLETE_TABLES } from "./athleteTables";
 const membershipsOf = (trx: Db, userId: string) =>
   trx
     .selectFrom("memberships")
-    .select(["teamId", "role", "status"])
+    .select(["teamId", "role", "status", "dataDeletedAt"])
     .where("userId", "=", userId)
     .orderBy("teamId")
     .execute();
 
 const eraseRecords = async (trx: Db, athleteId: string, now: number) => {
-  const teamIds = (await membershipsOf(trx, athleteId)).map(({ teamId }) => teamId);
+  const memberships = await membershipsOf(trx, athleteId);
+  const teamIds = memberships.map(({ teamId }) => teamId);
+  // Even with no row left, the files can hold a note that staff deleted earlier.
+  let hasErased = memberships.some(({ dataDeletedAt }) => dataDeletedAt === null);
   await trx
     .updateTable("memberships")
     .set((eb) => ({
@@ -35,21 +38,26 @@ const eraseRecords = async (trx: Db, athleteId: string, now: number) => {
   for (const teamId of teamIds) {
     await trx.updateTable("teams").set({ erasedAt: now }).where("id", "=", teamId).execute();
     for (const table of ATHLETE_TABLES) {
-      await trx
+      const { numDeletedRows } = await trx
         .deleteFrom(table)
         .where((eb) => eb.and({ teamId, athleteId }))
-        .execute();
+        .executeTakeFirstOrThrow();
+      hasErased ||= numDeletedRows > 0;
     }
   }
   const covering = trx
     .selectFrom("insightAthletes")
     .select("insightId")
     .where("athleteId", "=", athleteId);
-  await trx.deleteFrom("insights").where("id", "in", covering).execute();
-  return teamIds.flatMap((teamId): LiveEvent[] => [
+  const insights = await trx
+    .deleteFrom("insights")
+    .where("id", "in", covering)
+    .executeTakeFirstOrThrow();
+  const events = teamIds.flatMap((teamId): LiveEvent[] => [
     { kind: "changed", teamId, athleteId },
     { kind: "erased", teamId },
   ]);
+  return { events, hasErased: hasErased || insights.numDeletedRows > 0 };
 };
 
 const removeMembers = (trx: Db, now: number) =>
@@ -94,22 +102,24 @@ const closeAccountOf = async (trx: Db, userId: string, now: number) => {
 /** Stores a request that is allowed, and returns the events to publish once it is committed. */
 export const enterRequest = async (
   trx: Db,
-  request: Omit<Tables["deletionRequests"], "status">,
+  request: Omit<Tables["deletionRequests"], "status" | "hasErased">,
 ): Promise<LiveEvent[]> => {
   const { userId, teamId, scope, closeAccount, createdAt } = request;
-  await trx
-    .insertInto("deletionRequests")
-    .values({ ...request, status: "received" })
-    .execute();
   const events = teamId ? await disbandTeam(trx, teamId, createdAt) : [];
-  if (!userId) return events;
-  if (scope === "my_data" || closeAccount) {
-    events.push(...(await eraseRecords(trx, userId, createdAt)));
+  let hasErased = Boolean(teamId ?? closeAccount);
+  if (userId && (scope === "my_data" || closeAccount)) {
+    const erased = await eraseRecords(trx, userId, createdAt);
+    events.push(...erased.events);
+    hasErased ||= erased.hasErased;
   }
-  if (closeAccount) {
+  if (userId && closeAccount) {
     await closeAccountOf(trx, userId, createdAt);
     events.push({ kind: "access", userId });
   }
+  await trx
+    .insertInto("deletionRequests")
+    .values({ ...request, status: "received", hasErased: hasErased ? 1 : 0 })
+    .execute();
   return events;
 };
 

@@ -1,6 +1,7 @@
 import { sql } from "kysely";
 import type { Context } from "../context/context";
 import type { Db } from "../db/tables";
+import { scrubPostgres } from "./scrubPostgres";
 
 /** False when a reader, such as a backup, still needs the log. */
 const checkpoint = async (db: Db, mode: "passive" | "truncate") => {
@@ -15,12 +16,6 @@ const scrubSqlite = async (db: Db) => {
   if (!(await checkpoint(db, "passive"))) return false;
   await sql`vacuum`.execute(db);
   return checkpoint(db, "truncate");
-};
-
-// This frees dead rows for reuse. Overwriting them takes VACUUM FULL, which locks every team out.
-const scrubPostgres = async (db: Db) => {
-  await sql`vacuum (skip_locked)`.execute(db);
-  return true;
 };
 
 /** Clears deleted rows out of the database's files. False when it must be tried again later. */

@@ -1,4 +1,4 @@
-import { addDays, type CalendarDate } from "@athlete-monitor/domain/calendar";
+import { DAY_MS, addDays, type CalendarDate } from "@athlete-monitor/domain/calendar";
 import {
   deadlinesBetween,
   missedCheckIns,
@@ -10,21 +10,26 @@ import { lockTeam } from "../access/locks";
 import type { Db, Tables } from "../db/tables";
 import { groupByAthlete } from "../db/groupByAthlete";
 import { forgetOldWrites } from "../access/queuedWrites";
+import { settledTime } from "../access/settledTime";
 import { describeTeam } from "../db/teamRows";
 import { everyoneIn } from "../teams/memberships";
 import { readStatuses } from "../teams/statuses";
 import { rowOf } from "./rows";
 import { reviseLoadFlags, storeFlags } from "./store";
 
+/** Members times days in one transaction, which on SQLite holds up every other request. */
+const SLICE_FLAGS = 1000;
+
 const flagMissedDeadlines = async (
   trx: Db,
   row: Tables["teams"],
   members: Tables["memberships"][],
+  until: number,
   now: number,
 ) => {
   const team = describeTeam(row);
   const teamId = team.id;
-  const deadlines = deadlinesBetween(team, row.caughtUpAt, now);
+  const deadlines = deadlinesBetween(team, row.caughtUpAt, until);
   if (!deadlines[0]) return;
   const statusesOf = await readStatuses(trx, { teamId }, deadlines[0].date);
   const entriesByAthlete = groupByAthlete(
@@ -85,29 +90,55 @@ export const flagNewDays = async (
   }
 };
 
+/** Gives whether the team is still behind, or undefined if it was not. */
+const catchUpSlice = async (trx: Db, teamId: string, clock: () => number) => {
+  const { team, members } = await lockTeam(trx, teamId);
+  const now = clock();
+  if (!team || team.catchUpDueAt > now) return undefined;
+  const days = Math.ceil(SLICE_FLAGS / Math.max(1, members.length));
+  const until = Math.min(now, team.caughtUpAt + days * DAY_MS);
+
+  await flagMissedDeadlines(trx, team, members, until, now);
+  const firstNewDay = addDays(dateIn(team.timezone, team.caughtUpAt), 1);
+  const lastNewDay = dateIn(team.timezone, until);
+  if (firstNewDay <= lastNewDay) {
+    await flagNewDays(trx, teamId, firstNewDay, lastNewDay, now);
+    await forgetOldWrites(trx, teamId, await settledTime(trx, until));
+  }
+  const catchUpDueAt = nextFlagChange(describeTeam(team), until);
+  await trx
+    .updateTable("teams")
+    .set({ caughtUpAt: until, catchUpDueAt })
+    .where("id", "=", teamId)
+    .execute();
+  return { isBehind: catchUpDueAt <= now };
+};
+
+/** By team. Its callers share a slice, or all of theirs would be one long commit again. */
+const slicesInHand = new WeakMap<Context, Map<string, ReturnType<typeof catchUpSlice>>>();
+
+const nextSlice = (context: Context, teamId: string) => {
+  const inHand = slicesInHand.get(context) ?? new Map<string, ReturnType<typeof catchUpSlice>>();
+  const slice =
+    inHand.get(teamId) ??
+    context
+      .transact((trx) => catchUpSlice(trx, teamId, context.now))
+      .then((done) => {
+        if (done && !done.isBehind) context.live.publish({ kind: "changed", teamId });
+        return done;
+      })
+      .finally(() => inHand.delete(teamId));
+  slicesInHand.set(context, inHand.set(teamId, slice));
+  return slice;
+};
+
 /**
  * Raises and resolves the flags of every cut-off and midnight that a team has passed since it was last
  * caught up. Call it when `teams.catchUpDueAt` has come; any number of callers may do so at once.
  */
-export const catchUpTeam = async ({ transact, now: clock, live }: Context, teamId: string) => {
-  const wasDue = await transact(async (trx) => {
-    const { team, members } = await lockTeam(trx, teamId);
-    const now = clock();
-    if (!team || team.catchUpDueAt > now) return false;
-
-    await flagMissedDeadlines(trx, team, members, now);
-    const firstNewDay = addDays(dateIn(team.timezone, team.caughtUpAt), 1);
-    const today = dateIn(team.timezone, now);
-    if (firstNewDay <= today) {
-      await flagNewDays(trx, teamId, firstNewDay, today, now);
-      await forgetOldWrites(trx, teamId, now);
-    }
-    await trx
-      .updateTable("teams")
-      .set({ caughtUpAt: now, catchUpDueAt: nextFlagChange(describeTeam(team), now) })
-      .where("id", "=", teamId)
-      .execute();
-    return true;
-  });
-  if (wasDue) live.publish({ kind: "changed", teamId });
+export const catchUpTeam = async (context: Context, teamId: string, signal?: AbortSignal) => {
+  let isBehind = true;
+  while (isBehind && !signal?.aborted) {
+    isBehind = (await nextSlice(context, teamId))?.isBehind ?? false;
+  }
 };

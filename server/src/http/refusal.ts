@@ -6,6 +6,9 @@ const USUAL_MESSAGES: Partial<Record<ErrorCode, string>> = {
   forbidden: "You do not have access to this",
   data_deleted: "This was saved before the request to delete your data",
   already_in_team: "You are already in a team",
+  new_teams_off: "This server takes no new teams",
+  invite_required: "Signing up on this server needs an invite code",
+  unavailable: "The database is not answering. Try again later",
   invalid_code: "Code not valid",
 };
 

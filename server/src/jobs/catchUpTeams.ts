@@ -16,7 +16,7 @@ export const catchUpTeams = async (context: Context, signal: AbortSignal): Promi
   const work = async () => {
     for (const { id } of queue) {
       if (signal.aborted) return;
-      await catchUpTeam(context, id).catch((error: unknown) => failures.push(error));
+      await catchUpTeam(context, id, signal).catch((error: unknown) => failures.push(error));
     }
   };
   await Promise.all(Array.from({ length: TEAMS_AT_ONCE }, work));

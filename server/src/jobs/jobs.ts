@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { HOUR_MS } from "@athlete-monitor/domain/calendar";
 import type { FastifyBaseLogger } from "fastify";
+import { clockWatcher } from "../clock/watch";
 import type { Context } from "../context/context";
 import { processDeletions } from "../deletion/process";
 import { loggable } from "../http/errors";
@@ -12,6 +13,8 @@ import { catchUpTeams } from "./catchUpTeams";
 import { removeExpired } from "./removeExpired";
 
 const TICK_MS = 5000;
+/** Until a wrong clock is healed, writes are judged against its stamps. */
+const CLOCK_TICK_MS = 1000;
 
 /**
  * The work that time brings. What is due is in the database, and each job takes its share in a
@@ -31,6 +34,7 @@ export const createJobs = (context: Context, log: FastifyBaseLogger) => {
     }
   };
   const jobs = {
+    clock: { pauseMs: CLOCK_TICK_MS, run: clockWatcher(context, log) },
     flags: { pauseMs: TICK_MS, run: () => catchUpTeams(context, signal) },
     push: { pauseMs: TICK_MS, run: push },
     deletions: { pauseMs: TICK_MS, run: () => processDeletions(context, signal) },

@@ -1,3 +1,4 @@
+import { settledTime } from "../access/settledTime";
 import type { Context } from "../context/context";
 
 const TABLES = [
@@ -11,11 +12,12 @@ const TABLES = [
 ] as const;
 
 /** Only frees the space: every reader checks for expiry itself. */
-export const removeExpired = async ({ transact, now }: Context): Promise<void> => {
+export const removeExpired = async ({ db, transact, now }: Context): Promise<void> => {
+  const passed = await settledTime(db, now());
   for (const table of TABLES) {
-    await transact((trx) => trx.deleteFrom(table).where("expiresAt", "<=", now()).execute());
+    await transact((trx) => trx.deleteFrom(table).where("expiresAt", "<=", passed).execute());
   }
   await transact((trx) =>
-    trx.deleteFrom("tokens").where("refreshExpiresAt", "<=", now()).execute(),
+    trx.deleteFrom("tokens").where("refreshExpiresAt", "<=", passed).execute(),
   );
 };

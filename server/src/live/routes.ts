@@ -3,11 +3,13 @@ import { isStillMember } from "../access/caller";
 import type { Routes } from "../access/serveCalls";
 import type { RouteContext } from "../context/context";
 import { loggable } from "../http/errors";
+import { streamCap } from "./streamCap";
 
 const HEARTBEAT_MS = 15_000;
 
-export const streamRoutes = ({ db, live, now }: RouteContext) =>
-  ({
+export const streamRoutes = ({ db, live, now }: RouteContext) => {
+  const admit = streamCap();
+  return {
     stream: async ({ caller: { signInId }, member, query }, { sse, raw, log }) => {
       // A client that left during the token check has had its close event already.
       if (raw.destroyed) return;
@@ -42,6 +44,7 @@ export const streamRoutes = ({ db, live, now }: RouteContext) =>
       raw.on("drain", tellChanges);
 
       sse.keepAlive();
+      sse.onClose(admit(signInId, () => sse.close()));
       const topic = isStaff(member.role)
         ? (`staff ${team.id}` as const)
         : (`athlete ${team.id} ${userId}` as const);
@@ -60,4 +63,5 @@ export const streamRoutes = ({ db, live, now }: RouteContext) =>
       send("heartbeat");
       checkAccess();
     },
-  }) satisfies Routes;
+  } satisfies Routes;
+};

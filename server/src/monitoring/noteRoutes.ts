@@ -8,7 +8,7 @@ import { findReadableAthlete } from "../teams/memberships";
 
 export const noteRoutes = ({ db, now, live }: RouteContext) =>
   ({
-    notes: async ({ member, params }) => {
+    notes: async ({ member, params, query: { offset, limit } }) => {
       const { teamId, athleteId } = await findReadableAthlete(db, member, params.id);
       const rows = await db
         .selectFrom("notes")
@@ -16,9 +16,15 @@ export const noteRoutes = ({ db, now, live }: RouteContext) =>
         .select(["notes.id", "text", "displayName as authorName", "notes.createdAt"])
         .where((eb) => eb.and({ teamId, athleteId }))
         .orderBy("notes.createdAt", "desc")
+        .orderBy("notes.id", "desc")
+        .limit(limit + 1)
+        .offset(offset)
         .execute();
       return {
-        notes: rows.map((row) => ({ ...row, createdAt: new Date(row.createdAt).toISOString() })),
+        notes: rows
+          .slice(0, limit)
+          .map((row) => ({ ...row, createdAt: new Date(row.createdAt).toISOString() })),
+        nextOffset: rows.length > limit ? offset + limit : null,
       };
     },
 

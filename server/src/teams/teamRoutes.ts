@@ -9,10 +9,11 @@ import { createInvite, redeemInvite } from "./invites";
 import { admit, requireNoTeam } from "./memberships";
 
 export const teamRoutes = (context: RouteContext) => {
-  const { now, live } = context;
+  const { now, live, settings } = context;
   return {
     createTeam: ({ transact, caller, body }) =>
       transact(async (trx) => {
+        if (settings.NEW_TEAMS === "off") throw new Refusal("new_teams_off");
         const ownerId = caller.user.id;
         await requireNoTeam(trx, ownerId);
         const row = {

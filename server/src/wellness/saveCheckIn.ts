@@ -1,3 +1,4 @@
+import type { Team } from "@athlete-monitor/domain/api/teams";
 import { answersIn, type WellnessBody } from "@athlete-monitor/domain/api/wellness";
 import { addDays, type CalendarDate } from "@athlete-monitor/domain/calendar";
 import {
@@ -15,6 +16,7 @@ import {
   logOfOne,
   mergeSave,
   type MergedEntry,
+  type Save,
   type SaveLog,
 } from "@athlete-monitor/domain/mergeSaves";
 import { isInEditWindow } from "@athlete-monitor/domain/stamps";
@@ -79,34 +81,28 @@ const chipsFor = (flags: FlagState[]) =>
       .map((flag) => ({ ...flag, id: "", entry: null })),
   );
 
-/** Merges a check-in into its day's entry and reviews the flags. `applied` if it is the newest. */
-export const saveCheckIn = async (
+/** Merges a save into its day's entry and reviews the flags. Needs the athlete's lock. */
+export const applyCheckIn = async (
   trx: Db,
-  { team, formerZone, userId, ...writer }: TeamCaller,
-  date: CalendarDate,
-  body: WellnessBody,
-  clock: () => number,
+  team: Team,
+  day: Day,
+  save: Save | null,
+  now: number,
 ) => {
-  const athlete = { teamId: team.id, athleteId: userId };
-  const { now, savedAt, isResend } = await beginQueuedWrite(trx, writer, athlete, body, clock);
-  const day = { ...athlete, date };
+  const { date, ...athlete } = day;
   const [[stored], others, flags] = await together([
     selectEntry(trx, day),
     selectOthers(trx, { ...day, from: addDays(date, -BASELINE_DAYS) }),
     flagsInPlay(trx, athlete, date),
   ]);
-  const zones = [team.timezone, formerZone ?? team.timezone];
-  if (!isResend && !zones.some((zone) => isInEditWindow(zone, date, savedAt, now))) {
-    throw new Refusal("edit_window_closed", CLOSED, "date");
-  }
   const before = stored && mergedOf(stored);
-  const save = { answers: answersIn(body), savedAt, saw: stampsShown(body) };
-  const after = isResend ? null : mergeSave(before, save);
-  if (!after) {
+  const after = save && mergeSave(before, save);
+  if (!save || !after) {
     if (!stored) throw invalidField("writeId", "was used for a record that is not there");
     return { applied: false, entry: describeEntry(stored) };
   }
 
+  const { savedAt } = save;
   const isSame = before !== undefined && isSameAnswers(before.answers, after.answers);
   const isLate = dateIn(team.timezone, now) > date;
   const row: Tables["wellnessEntries"] = {
@@ -138,11 +134,29 @@ export const saveCheckIn = async (
   await together([
     storeEntry(trx, row),
     storeRevision(trx, athlete, revision),
-    isPressing && planNotices(trx, team.id, [userId], "attention", now),
+    isPressing && planNotices(trx, team.id, [athlete.athleteId], "attention", now),
     (revision.saysOther || !isSame) && outdateCard(trx, athlete),
   ]);
   return {
     applied: after.isNewest,
     entry: describeEntry({ ...row, replierName: stored?.replierName ?? null }),
   };
+};
+
+/** `applied` if it is the newest save of its day. A resend saves nothing, and gets the entry. */
+export const saveCheckIn = async (
+  trx: Db,
+  { team, formerZone, userId, ...writer }: TeamCaller,
+  date: CalendarDate,
+  body: WellnessBody,
+  clock: () => number,
+) => {
+  const athlete = { teamId: team.id, athleteId: userId };
+  const { now, savedAt, isResend } = await beginQueuedWrite(trx, writer, athlete, body, clock);
+  const zones = [team.timezone, formerZone ?? team.timezone];
+  if (!isResend && !zones.some((zone) => isInEditWindow(zone, date, savedAt, now))) {
+    throw new Refusal("edit_window_closed", CLOSED, "date");
+  }
+  const save = isResend ? null : { answers: answersIn(body), savedAt, saw: stampsShown(body) };
+  return applyCheckIn(trx, team, { ...athlete, date }, save, now);
 };

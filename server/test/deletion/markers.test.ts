@@ -8,7 +8,7 @@ import { startModelServer } from "../support/modelServer";
 import { answers, cardOf, logLoad } from "../support/records";
 import { POSTGRES_URL } from "../support/testDatabase";
 import { useServer } from "../support/useServer";
-import { allDone, bytesOnDisk, tablesHolding } from "./support";
+import { allDone, bytesOnDisk, filesHold, tablesHolding } from "./support";
 
 const TODAY = "2026-03-09";
 const model = await startModelServer();
@@ -72,6 +72,10 @@ test("no marker reaches the model, and none of the athlete's outlives their acco
     "wellnessEntries",
   ]);
 
+  // The planner's samples are one more place for text.
+  if (POSTGRES_URL) await sql`analyze`.execute(server.context.db);
+  expect(await filesHold(server, "marker-own-comment")).toBe(true);
+
   await athlete.ok("POST", "/deletion-requests", { scope: "my_data", closeAccount: true });
   await allDone(server);
   for (const gone of ["marker-own", athlete.id]) {
@@ -79,7 +83,8 @@ test("no marker reaches the model, and none of the athlete's outlives their acco
     expect(await exported()).not.toContain(gone);
     expect(bytesOnDisk(server).includes(gone)).toBe(false);
   }
-  expect(bytesOnDisk(server).includes("marker-team")).toBe(!POSTGRES_URL);
+  expect(await filesHold(server, "marker-own")).toBe(false);
+  expect(await filesHold(server, "marker-team")).toBe(true);
 });
 
 test.skipIf(POSTGRES_URL)("a stale copy in a page's free space is cleared too", async () => {

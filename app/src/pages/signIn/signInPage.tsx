@@ -20,8 +20,8 @@ const SignInPage = () => {
   const isInvited = useAtomValue(invitationAtom)?.signInAs !== undefined;
   const [isInstallAsked, setIsInstallAsked] = useAtom(isInstallAskedAtom);
   const { form, mode, setMode, isLinkSent, forgotten } = useSignInForm();
-  const isNew = mode === "signUp";
-  const showsSteps = isNew && isInstallAsked;
+  const isNew = mode === "signUp" || mode === "needsInvite";
+  const showsSteps = mode === "signUp" && isInstallAsked;
   // A new account belongs on the invite's own form, which joins the team too.
   const chooseTab = (tab: Mode) =>
     tab === "signUp" && isInvited ? changeInvitation({ signInAs: undefined }) : setMode(tab);
@@ -71,6 +71,7 @@ const SignInPage = () => {
         onChange={chooseTab}
       />
       {mode === "askCoach" && <Text role="status">{t("signIn.askCoachDetail")}</Text>}
+      {mode === "needsInvite" && <Text role="status">{t("signIn.needsInviteDetail")}</Text>}
       {showsSteps ? (
         <>
           <Text>{t("install.why")}</Text>

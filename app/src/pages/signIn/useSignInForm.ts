@@ -13,6 +13,7 @@ import { invitationAtom } from "../../state/invitation";
 import { preferences } from "../../state/preferences";
 import { signIn } from "../../state/signedIn";
 import { pastedSchema } from "./pastedSchema";
+import { useIsClosed } from "./useIsClosed";
 
 interface Typed {
   serverUrl: string;
@@ -33,20 +34,28 @@ const SCHEMAS = {
   paste: pastedSchema,
   /** A forgotten password on a server that sends no mail. */
   askCoach: pastedSchema,
+  /** A new account on a server that is closed to strangers. */
+  needsInvite: pastedSchema,
 } satisfies Record<string, z.ZodType<Clean, Typed>>;
 
 export type Mode = keyof typeof SCHEMAS;
 
 /** One form for all the ways in, so that switching keeps what was typed. */
 export const useSignInForm = () => {
-  const [mode, setMode] = useState<Mode>("signIn");
+  const [chosen, setMode] = useState<Mode>("signIn");
   const [isLinkSent, setIsLinkSent] = useState(false);
   const invitation = useAtomValue(invitationAtom);
+  // Not the address as it is typed, which would call every host on the way to the right one.
+  const [knownServer] = useState(
+    servedFrom ?? invitation?.serverUrl ?? preferences.get().serverUrl,
+  );
+  const isClosed = useIsClosed(knownServer);
+  const mode = chosen === "signUp" && isClosed ? "needsInvite" : chosen;
 
   const form = useCheckedForm<Typed, Clean>({
     schema: SCHEMAS[mode],
     defaultValues: {
-      serverUrl: servedFrom ?? invitation?.serverUrl ?? preferences.get().serverUrl,
+      serverUrl: knownServer,
       displayName: "",
       email: invitation?.signInAs ?? "",
       password: "",

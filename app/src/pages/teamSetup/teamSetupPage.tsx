@@ -6,8 +6,10 @@ import { Button } from "../../components/button/button";
 import { FormField } from "../../components/form/formField";
 import { Page } from "../../components/page/page";
 import { TeamFields } from "../../components/teamFields/teamFields";
+import { Text } from "../../components/text/text";
 import { TopTabs } from "../../components/topTabs/topTabs";
 import type { ScreenProps } from "../../helpers/routes";
+import { useServerData } from "../../state/useServerData";
 import { FormerTeamBanner } from "./components/formerTeamBanner";
 import { useJoinForm, useTeamForm } from "./useTeamForms";
 
@@ -16,7 +18,9 @@ const TABS = ["join", "create"] as const;
 /** Join comes first: a team has one person who creates it and many who join. */
 const TeamSetupPage = ({ navigation }: ScreenProps<"TeamSetup">) => {
   const { t } = useTranslation();
-  const [tab, setTab] = useState<(typeof TABS)[number]>("join");
+  const [chosen, setTab] = useState<(typeof TABS)[number]>("join");
+  const isClosed = useServerData("config").data?.newTeams === false;
+  const tab = isClosed ? "join" : chosen;
   const joinForm = useJoinForm();
   const teamForm = useTeamForm();
   const { submit, failure, isBusy } = tab === "join" ? joinForm : teamForm;
@@ -38,11 +42,15 @@ const TeamSetupPage = ({ navigation }: ScreenProps<"TeamSetup">) => {
     >
       <FormerTeamBanner />
       <SetbackList />
-      <TopTabs
-        tabs={TABS.map((value) => ({ value, label: t(`teamSetup.${value}`) }))}
-        value={tab}
-        onChange={setTab}
-      />
+      {isClosed ? (
+        <Text>{t("teamSetup.closed")}</Text>
+      ) : (
+        <TopTabs
+          tabs={TABS.map((value) => ({ value, label: t(`teamSetup.${value}`) }))}
+          value={tab}
+          onChange={setTab}
+        />
+      )}
       {tab === "create" ? (
         <TeamFields form={teamForm} />
       ) : (

@@ -14,8 +14,9 @@ import { useCheckedForm } from "../../../components/form/useCheckedForm";
 import { NotLoaded } from "../../../components/notLoaded/notLoaded";
 import { Text } from "../../../components/text/text";
 import { useFormats } from "../../../locales/useFormats";
-import { useServerAction, useServerData } from "../../../state/useServerData";
+import { useServerAction } from "../../../state/useServerData";
 import { useAthleteStyles } from "../athletePageStyles";
+import { useNotes } from "../useNotes";
 
 interface NotesViewProps {
   athleteId: string;
@@ -28,7 +29,7 @@ export const NotesView = ({ athleteId, isMainAction }: NotesViewProps) => {
   const styles = useAthleteStyles();
   const formats = useFormats();
   const params = { id: athleteId };
-  const query = useServerData("notes", { params });
+  const query = useNotes(athleteId);
   const [deleting, setDeleting] = useState<Note>();
   const add = useServerAction((client, body: { text: string }) =>
     client.call("addNote", { params, body }),
@@ -42,7 +43,7 @@ export const NotesView = ({ athleteId, isMainAction }: NotesViewProps) => {
       if (form.getValues("text").trim() === body.text) form.reset();
     },
   });
-  const notes = query.data?.notes;
+  const notes = query.data;
 
   return (
     <>
@@ -79,6 +80,14 @@ export const NotesView = ({ athleteId, isMainAction }: NotesViewProps) => {
           <Text selectable>{note.text}</Text>
         </Card>
       ))}
+      {query.hasNextPage && (
+        <Button
+          kind="outlined"
+          label={t("notes.older")}
+          isBusy={query.isFetchingNextPage}
+          onPress={() => void query.fetchNextPage()}
+        />
+      )}
       {deleting && (
         <ConfirmDialog
           title={t("notes.deleteTitle")}

@@ -12,7 +12,7 @@ export const SignInFields = ({ form: { control, setFocus, submit }, mode }: Sign
   const { t } = useTranslation();
   const isNew = mode === "signUp";
   const isLink = mode === "sendLink";
-  const isPaste = mode === "paste" || mode === "askCoach";
+  const isPaste = mode === "paste" || mode === "askCoach" || mode === "needsInvite";
   const thenFocus = (field: Parameters<typeof setFocus>[0]) =>
     returnKey.next(() => setFocus(field));
   const thenSubmit = returnKey.go(submit);
