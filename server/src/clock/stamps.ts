@@ -48,6 +48,7 @@ const OF_THE_SERVER: Leads = {
   attempts: { expiresAt: DAY_MS + HOUR_MS },
   answeredWrites: { expiresAt: HOUR_MS },
   deletionRequests: { createdAt: 0 },
+  lastBackup: { madeAt: 0 },
 };
 
 /** `trueTimeOf` for every row. Equal stamps stay equal, which a mark's undoing relies on. */

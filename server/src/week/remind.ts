@@ -11,7 +11,10 @@ import { planNotices } from "../push/notices";
 import { canSendTo } from "../push/sender";
 
 /** Notifies today's missing athletes. The team's hour is used only if somebody can be reached. */
-export const remindMissing = ({ transact, now: clock, settings }: Context, team: Team) =>
+export const remindMissing = (
+  { transact, now: clock, settings }: Pick<Context, "transact" | "now" | "settings">,
+  team: Team,
+) =>
   transact(async (trx) => {
     await lockTeam(trx, team.id);
     const now = clock();
