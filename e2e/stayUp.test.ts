@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
 import { createJobs } from "../server/src/jobs/jobs";
+import { openAthlete } from "./staff/screens";
 import { checkIn } from "./support/checkIn";
 import { readDisk } from "./support/disk";
 import { useClub } from "./support/useClub";
@@ -33,7 +34,7 @@ test("older notes come a page at a time", async () => {
     await club.coach.ok("POST", `/athletes/${club.athlete.id}/notes`, { text: `Note ${number}` });
   }
   const phone = await club.openPhone({ as: club.coach });
-  await phone.page.getByText("Athlete 01", { exact: true }).first().click();
+  await openAthlete(phone);
   await phone.tab("Notes").click();
   await phone.sees("Note 34");
   expect(await phone.button("Delete note").count()).toBe(20);
