@@ -38,8 +38,8 @@ const oneWay = (root, layers) => [
 const SERVER_LAYERS = [
   "demo", "cli", "jobs", "api",
   // The subjects.
-  "export", "deletion", "insights", "week", "monitoring", "load", "wellness", "push", "flags",
-  "magicLink", "mail", "auth", "teams", "live",
+  "clock", "export", "deletion", "insights", "week", "monitoring", "load", "wellness", "push",
+  "flags", "magicLink", "mail", "auth", "teams", "live",
   "access", "http", "context", "db", "settings",
 ];
 

@@ -10,6 +10,7 @@ import { week } from "./migrations/008Week";
 import { signInCodes } from "./migrations/009SignInCodes";
 import { lingering } from "./migrations/012Lingering";
 import { backups } from "./migrations/013Backups";
+import { stayUp } from "./migrations/014StayUp";
 import type { Db } from "./tables";
 
 const UNKNOWN_MIGRATION = /previously executed migration \S+ is missing/;
@@ -28,6 +29,7 @@ export const migrate = async (db: Db, isSqlite: boolean): Promise<void> => {
     "009SignInCodes": signInCodes,
     "012Lingering": lingering,
     "013Backups": backups,
+    "014StayUp": stayUp(isSqlite),
   };
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
   const { error } = await migrator.migrateToLatest();
