@@ -1,6 +1,6 @@
 import { sql } from "kysely";
 import { processDeletions } from "../../src/deletion/process";
-import { repeatRequests } from "../../src/deletion/repeat";
+import { repeatRevocations } from "../../src/deletion/repeat";
 import type { TestServer } from "./testServer";
 
 /**
@@ -28,7 +28,7 @@ export const takeSnapshot = async ({ context }: TestServer) => {
       for (const { name, rows } of tables) {
         if (rows.length > 0) await trx.insertInto(name).values(rows).execute();
       }
-      if (!forgetsDeletions) await repeatRequests(trx, requests);
+      if (!forgetsDeletions) await repeatRevocations(trx, [{ requests }]);
     });
     await processDeletions(context);
   };
