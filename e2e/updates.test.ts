@@ -52,6 +52,19 @@ test("an answer that cannot be understood brings the new release at once", async
   await reachesNextRelease(phone.page);
 });
 
+test("calls to the API never wake the service worker, which would hold a new release back", async () => {
+  const { phone } = await install("coach");
+  await phone.restart();
+  await phone.sees("Athlete 01");
+  const sourceOfMe = () =>
+    phone.page.evaluate(
+      () =>
+        performance.getEntriesByName(`${location.origin}/me`).at(-1)?.toJSON()
+          .workerFinalSourceType,
+    );
+  await expect.poll(sourceOfMe).toBe("network");
+});
+
 test("with no new release, such an answer reloads nothing", async () => {
   const { phone } = await install("coach");
   await phone.sees("Athlete 01");

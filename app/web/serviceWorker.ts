@@ -10,6 +10,19 @@ declare const self: ServiceWorkerGlobalScope;
 precacheAndRoute(self.__WB_MANIFEST);
 registerRoute(new NavigationRoute(createHandlerBoundToURL("index.html")));
 
+interface InstallEvent extends ExtendableEvent {
+  addRoutes?: (routes: { condition: object; source: "fetch-event" | "network" }[]) => Promise<void>;
+}
+
+// Where the browser can, they do not even wake this worker. In Chromium a call that wakes it while
+// the next release is taking over holds that release back, for up to five minutes.
+self.addEventListener("install", (event: InstallEvent) => {
+  void event.addRoutes?.([
+    { condition: { urlPattern: "/app/*" }, source: "fetch-event" },
+    { condition: { urlPattern: "/*" }, source: "network" },
+  ]);
+});
+
 // A new release takes over as soon as all its files are stored. A page of the old release does
 // not miss its own, because it has one script and one font and loads both at its start.
 void self.skipWaiting();
