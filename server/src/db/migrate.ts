@@ -8,9 +8,9 @@ import { repeats } from "./migrations/006Repeats";
 import { deletions } from "./migrations/007Deletions";
 import { week } from "./migrations/008Week";
 import { signInCodes } from "./migrations/009SignInCodes";
-import { lingering } from "./migrations/012Lingering";
-import { backups } from "./migrations/013Backups";
-import { stayUp } from "./migrations/014StayUp";
+import { lingering } from "./migrations/010Lingering";
+import { backups } from "./migrations/011Backups";
+import { stayUp } from "./migrations/012StayUp";
 import type { Db } from "./tables";
 
 const UNKNOWN_MIGRATION = /previously executed migration \S+ is missing/;
@@ -27,9 +27,9 @@ export const migrate = async (db: Db, isSqlite: boolean): Promise<void> => {
     "007Deletions": deletions,
     "008Week": week,
     "009SignInCodes": signInCodes,
-    "012Lingering": lingering,
-    "013Backups": backups,
-    "014StayUp": stayUp(isSqlite),
+    "010Lingering": lingering,
+    "011Backups": backups,
+    "012StayUp": stayUp(isSqlite),
   };
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
   const { error } = await migrator.migrateToLatest();
