@@ -67,6 +67,8 @@ await phone.page.getByRole("radio", { name: /^7/ }).tap();
 await phone.button("Save rating").tap();
 await phone.sees("Nothing to rate");
 await phone.restart();
+await phone.button("Gone: Left knee").tap();
+await phone.button(/^Gone: .Desde/).tap();
 await phone.button("Comment").tap();
 await phone.field("Comment").fill("Dormi mal 😴");
 await checkIn(phone, [4, 3, 3, 4, 5]);

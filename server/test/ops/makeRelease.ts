@@ -8,14 +8,14 @@ import Sqlite from "better-sqlite3";
 import { version } from "../../../package.json";
 import { sqliteFile } from "../../src/db/dataDir";
 import { processDeletions } from "../../src/deletion/process";
-import { answers, logLoad, planSession } from "../support/records";
+import { answers, cardOf, logLoad, planSession } from "../support/records";
 import { startTestServer } from "../support/testServer";
 
 const [FIRST_DAY, LAST_DAY] = ["2026-02-14", "2026-03-09"];
 const at = `${LAST_DAY}T13:00:00Z`;
 const env = { DATABASE_URL: "", PUSH_HOSTS: "127.0.0.1" };
 const server = await startTestServer({ at: `${FIRST_DAY}T13:00:00Z`, env });
-const { coach, athletes } = await server.createTeam("Europe/Lisbon", ["Athlete 01"]);
+const { coach, team, athletes } = await server.createTeam("Europe/Lisbon", ["Athlete 01"]);
 const [athlete] = athletes;
 
 for (let date = FIRST_DAY; date < LAST_DAY; date = addDays(date, 3)) {
@@ -24,7 +24,13 @@ for (let date = FIRST_DAY; date < LAST_DAY; date = addDays(date, 3)) {
   await logLoad(coach, athlete, date, 300);
 }
 server.setClock(at);
-const sore = { painArea: "Joelho esquerdo", comment: "Não dormi 😴", writeId: randomUUID() };
+const sore = {
+  painAreas: ["knee_left"],
+  painWords: "Desde o jogo",
+  canTrain: "limited",
+  comment: "Não dormi 😴",
+  writeId: randomUUID(),
+};
 await athlete.ok("PUT", `/wellness/${LAST_DAY}`, answers(11, sore));
 await logLoad(coach, athlete, LAST_DAY, 900);
 const planned = await planSession(coach, addDays(LAST_DAY, 1), [athlete]);
@@ -33,6 +39,11 @@ await coach.ok(
   "POST",
   `/flags/${(await coach.ok("GET", "/dashboard")).cards[0].flags[0].id}/acknowledge`,
 );
+const { version: shown } = await cardOf(coach, athlete);
+await coach.ok("POST", `/athletes/${athlete.id}/seen`, { version: shown, reply: "Rest today" });
+await coach.ok("PUT", `/athletes/${athlete.id}/status`, { status: "modified", note: "No sprints" });
+await coach.ok("PATCH", `/teams/${team.id}`, { daysOff: [7], contact: "The welfare officer" });
+await coach.ok("POST", `/members/${athlete.id}/sign-in-code`);
 await coach.ok("POST", "/insights", { team: true });
 await coach.ok("POST", "/invites", { role: "staff" });
 await athlete.ok("PUT", "/devices", {
@@ -51,7 +62,14 @@ await leaver.ok("POST", "/deletion-requests", { scope: "my_data" });
 await processDeletions(server.context, new AbortController().signal);
 
 const metrics = `/athletes/${athlete.id}/metrics?from=${FIRST_DAY}&to=${LAST_DAY}`;
-const staffPaths = ["/dashboard", "/members", "/sessions", `/sessions/${planned.id}`, "/insights"];
+const staffPaths = [
+  "/dashboard",
+  "/members",
+  "/invites",
+  "/sessions",
+  `/sessions/${planned.id}`,
+  "/insights",
+];
 const users = [];
 for (const [person, paths] of [
   [coach, ["/me", ...staffPaths, `/athletes/${athlete.id}/notes`]],
