@@ -21,3 +21,17 @@ export const readEmail = (typed: string): string | null => {
   const asciiDomain = punycode.toASCII(domain);
   return DOMAIN.test(asciiDomain) ? `${mailbox}@${asciiDomain}` : null;
 };
+
+const respell = (label: string) => {
+  try {
+    return punycode.toASCII(punycode.toUnicode(label).replaceAll("ß", "ss").replaceAll("ς", "σ"));
+  } catch (error) {
+    // It only looks like punycode.
+    if (error instanceof RangeError) return label;
+    throw error;
+  }
+};
+
+/** An input of type "email" in Chromium turns a domain's ß into ss, and ς into σ. */
+export const asChromiumSpells = (email: string): string =>
+  email.replace(/(?<=[@.])xn--[a-z\d-]+(?=[^@]*$)/g, respell);

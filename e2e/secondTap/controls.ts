@@ -26,6 +26,9 @@ export interface Sight {
 
 /** Runs in the page, after its next frame. */
 const read = async (aimedId?: string): Promise<Sight> => {
+  // Each read and write of the disk holds a lock. So does a stream, for as long as it lasts.
+  const { held = [] } = await navigator.locks.query();
+  const isStoring = held.some(({ name }) => !name?.startsWith("stream"));
   await new Promise((drawn) => requestAnimationFrame(() => setTimeout(drawn)));
   const CONTROLS = `button, a[href], input, textarea, [role=button], [role=tab], [role=radio],
     [role=checkbox], [role=switch], [role=link], [data-testid$=-track]`;
@@ -87,7 +90,8 @@ const read = async (aimedId?: string): Promise<Sight> => {
     path,
     language: document.documentElement.lang,
     hasDialog: dialog !== undefined,
-    isBusy: all("[aria-busy=true], [role=progressbar]").length > 0 || controls.length === 0,
+    isBusy:
+      isStoring || all("[aria-busy=true], [role=progressbar]").length > 0 || controls.length === 0,
     controls,
     notices: all("[role=status]").map(({ innerText }) => firstLine(innerText)),
     aim: aimed && aimAt(aimed),

@@ -73,8 +73,13 @@ export const startVisit = async ({ phone, addresses, typed }: Stage) => {
         if (isEmptyField && typed[name]) await phone.field(name).last().fill(typed[name]);
       }
       let aim: Sight["aim"];
-      const takeAim = async () => (aim = (await look(page, id)).aim);
-      await expect.poll(takeAim, { ...OFTEN, message: id }).toBeDefined();
+      // Twice in one place, or it may be on the move.
+      const takeAim = async () => {
+        const before = JSON.stringify(aim);
+        aim = (await look(page, id)).aim;
+        return aim !== undefined && JSON.stringify(aim) === before;
+      };
+      await expect.poll(takeAim, { ...OFTEN, message: id }).toBe(true);
       await thumb.tap(aim!);
       await settle();
       return aim!;

@@ -77,7 +77,10 @@ export const openPhone = async (
   const faults: string[] = [];
   context.on("weberror", (error) => faults.push(String(error.error().stack)));
   context.on("request", (request) => {
-    if (new URL(request.url()).origin !== network.url) faults.push(`Contacted ${request.url()}`);
+    const { origin, protocol } = new URL(request.url());
+    // A link to the phone app never leaves the device.
+    const isOwn = origin === network.url || protocol === "athletemonitor:";
+    if (!isOwn) faults.push(`Contacted ${request.url()}`);
   });
 
   const setClock = async (iso: string) => {
