@@ -70,7 +70,10 @@ export const queriesOn = (
       return result;
     } catch (error) {
       // A connection that cannot roll back is closed, which ends its transaction too.
-      await send(client, "rollback").then(() => client.release(), client.release);
+      await send(client, "rollback").then(
+        () => client.release(),
+        (failure: Error) => client.release(failure),
+      );
       throw error;
     }
   };
