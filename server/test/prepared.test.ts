@@ -45,7 +45,13 @@ test("null is stored by an insert and by an update", async () => {
   );
   const names = { id: "a", email: "a@example.test", displayName: "A" };
   for (const passwordHash of [null, "hash", null]) {
-    const user = { ...names, passwordHash, emailVerifiedAt: null, createdAt: 1 };
+    const user = {
+      ...names,
+      passwordHash,
+      passwordChanges: 0,
+      emailVerifiedAt: null,
+      createdAt: 1,
+    };
     expect(await server.context.transact((trx) => store(trx, user))).toEqual([user]);
   }
 });
