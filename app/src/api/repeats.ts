@@ -1,7 +1,7 @@
 import { CALLS } from "@athlete-monitor/domain/api/calls";
 import { pathOf, type CallName } from "@athlete-monitor/domain/api/request";
 import { v4 as uuid } from "uuid";
-import { Refusal, Unreachable, isTransient } from "../helpers/failures";
+import { Unreachable, isTransient, isRefusedAs } from "../helpers/failures";
 import type { Caller } from "./transport";
 import { isSameWish, type UnsettledWrites, type Write } from "./unsettledWrites";
 
@@ -23,7 +23,7 @@ export interface Repeater {
 }
 
 const isUnanswered = (error: unknown) =>
-  error instanceof Unreachable || (error instanceof Refusal && error.code === "still_running");
+  error instanceof Unreachable || isRefusedAs(error, "still_running");
 
 const untilAnswered = async <Result>(attempt: () => Promise<Result>): Promise<Result> => {
   const startedAt = Date.now();

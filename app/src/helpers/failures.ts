@@ -49,6 +49,9 @@ export class DiskFailure extends Error {
 /** The browser lets this site store nothing, which no free space would change. */
 export class StorageBlocked extends DiskFailure {}
 
+export const isRefusedAs = (error: unknown, ...codes: string[]): boolean =>
+  error instanceof Refusal && codes.includes(error.code);
+
 /** Whether the same call could succeed later, so that no write or sign-in is given up over it. */
 export const isTransient = (error: unknown): boolean =>
   error instanceof Unreachable ||

@@ -48,10 +48,13 @@ export const limitGuesses = async <T>(
   }
 };
 
+/** The subject under which wrong passwords for an address are counted. */
+export const passwordOf = (email: string): string => `password ${email}`;
+
 /** For someone who has proved who they are, since the wrong guesses may have been anyone's. */
 export const clearPasswordGuesses = async (trx: Db, email: string): Promise<void> => {
   await trx
     .deleteFrom("attempts")
-    .where("key", "=", hashToken(`password ${email}`))
+    .where("key", "=", hashToken(passwordOf(email)))
     .execute();
 };

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { limitGuesses } from "../access/attempts";
+import { limitGuesses, passwordOf } from "../access/attempts";
 import { lockUser } from "../access/locks";
 import type { Routes } from "../access/serveCalls";
 import { refreshSignIn, startSignIn } from "../access/signIns";
@@ -45,7 +45,7 @@ export const signInRoutes = (context: RouteContext) => {
     logIn: async ({ transact, body: { email: typed, password } }) => {
       const email = await storedEmail(db, typed);
       const wrong = new Refusal("wrong_credentials", "Wrong e-mail or password");
-      return limitGuesses(context.asServer, `password ${email}`, wrong, async () => {
+      return limitGuesses(context.asServer, passwordOf(email), wrong, async () => {
         const found = await db
           .selectFrom("users")
           .select(["id", "passwordHash"])

@@ -1,7 +1,7 @@
 import type { AthleteCard } from "@athlete-monitor/domain/api/monitoring";
 import { useState } from "react";
 import type { Client } from "../../api/client";
-import { Refusal } from "../../helpers/failures";
+import { isRefusedAs } from "../../helpers/failures";
 import { changeLog } from "../../state/changeLog";
 import { queryClient } from "../../state/queryClient";
 import { inBackground } from "../../state/store";
@@ -32,7 +32,7 @@ export const useCardAsRead = ({ card: opened, onClose }: CardDialogProps) => {
     try {
       await write(client);
     } catch (error) {
-      if (!(error instanceof Refusal && error.code === "card_changed")) throw error;
+      if (!isRefusedAs(error, "card_changed")) throw error;
       const { card: present } = await client.call("card", { params: { id: card.athleteId } });
       if (!present) throw error;
       setOutdated(card);

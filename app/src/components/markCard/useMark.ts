@@ -1,13 +1,13 @@
 import type { AthleteCard } from "@athlete-monitor/domain/api/monitoring";
 import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { Refusal } from "../../helpers/failures";
+import { isRefusedAs } from "../../helpers/failures";
 import { changeLog } from "../../state/changeLog";
 import { queryClient } from "../../state/queryClient";
 import { useSignedIn } from "../../state/useSignedIn";
 import { useUntilOver } from "../../state/useUntilOver";
 
-const isOutdated = (error: unknown) => error instanceof Refusal && error.code === "card_changed";
+const isOutdated = (error: unknown) => isRefusedAs(error, "card_changed");
 
 /** Marks the version of the card that is shown, or undoes the mark that it shows. */
 export const useMark = (card: AthleteCard) => {

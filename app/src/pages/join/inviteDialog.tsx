@@ -26,9 +26,7 @@ const InviteDialog = () => {
         message={t("input.insecureAddress")}
         closeLabel={t("common.ok")}
         onClose={closeInvitation}
-      >
-        {null}
-      </Dialog>
+      />
     );
   }
   if (!signedIn) return null;

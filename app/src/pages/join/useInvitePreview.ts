@@ -1,7 +1,7 @@
 import { MINUTE_MS } from "@athlete-monitor/domain/calendar";
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
-import { Refusal, isTransient } from "../../helpers/failures";
+import { isRefusedAs, isTransient } from "../../helpers/failures";
 import { transportTo } from "../../state/connection";
 import { RETRY_MS } from "../../state/recovery";
 
@@ -9,9 +9,6 @@ export interface Invite {
   code: string;
   serverUrl: string;
 }
-
-export const isRefusedAs = (error: unknown, ...codes: string[]): boolean =>
-  error instanceof Refusal && codes.includes(error.code);
 
 /** Where an invite leads. Asked as nobody, so that no token goes to a server that a link names. */
 export const useInvitePreview = ({ code, serverUrl }: Invite) => {

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Banner } from "../../../components/banner/banner";
 import { ErrorBanner } from "../../../components/banner/errorBanner";
-import { isRefusedAs } from "../useInvitePreview";
+import { isRefusedAs } from "../../../helpers/failures";
 
 interface JoinFailureProps {
   error: unknown;

@@ -36,8 +36,6 @@ export const MemberDialog = ({ invite }: MemberDialogProps) => {
       message={otherTeam ?? t(isDead ? "join.deadForMember" : "join.unchecked")}
       closeLabel={t("common.ok")}
       onClose={closeInvitation}
-    >
-      {null}
-    </Dialog>
+    />
   );
 };

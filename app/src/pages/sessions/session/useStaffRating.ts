@@ -1,5 +1,5 @@
 import type { SessionLoad } from "@athlete-monitor/domain/api/sessions";
-import { Refusal } from "../../../helpers/failures";
+import { isRefusedAs } from "../../../helpers/failures";
 import { useServerAction } from "../../../state/useServerData";
 import type { RatingPayload } from "../../../storage/formats/outbox";
 
@@ -13,7 +13,7 @@ export const useStaffRating = (sessionId: string) =>
         await client.call("saveRating", { params: { id: loadId }, body });
         return undefined;
       } catch (error) {
-        if (!(error instanceof Refusal && error.code === "rating_changed")) throw error;
+        if (!isRefusedAs(error, "rating_changed")) throw error;
         const { loads } = await client.call("session", { params: { id: sessionId } });
         const newer = loads.find(({ id }) => id === loadId);
         if (!newer) throw error;

@@ -5,7 +5,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FormDialog } from "../../../../components/form/formDialog";
 import { FormField } from "../../../../components/form/formField";
-import { Refusal } from "../../../../helpers/failures";
+import { isRefusedAs } from "../../../../helpers/failures";
 import { useServerAction } from "../../../../state/useServerData";
 import { useSharedForm } from "../../team/useSharedForm";
 
@@ -28,7 +28,7 @@ export const RenameDialog = ({ member, onClose }: RenameDialogProps) => {
     try {
       await call("renameAthlete", { params: { userId }, body });
     } catch (error) {
-      if (error instanceof Refusal && error.code === "name_changed") {
+      if (isRefusedAs(error, "name_changed")) {
         const current = (await call("members")).members.find((other) => other.userId === userId);
         setNewerName(current && nameOf(current));
       }
@@ -42,7 +42,7 @@ export const RenameDialog = ({ member, onClose }: RenameDialogProps) => {
     onDone: onClose,
   });
 
-  const isHeldBack = form.failure instanceof Refusal && form.failure.code === "name_changed";
+  const isHeldBack = isRefusedAs(form.failure, "name_changed");
   return (
     <FormDialog
       title={t("roster.rename.title")}
