@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/button/button";
 import { EmailField } from "../../../components/form/emailField";
 import { FormField } from "../../../components/form/formField";
+import { NameField } from "../../../components/form/nameField";
 import { returnKey } from "../../../components/form/returnKey";
 import { useCheckedForm } from "../../../components/form/useCheckedForm";
 import { PhoneAppButton } from "../../../components/install/phoneAppButton";
@@ -35,12 +36,9 @@ export const JoinAsNewcomer = ({ invite: { code, serverUrl }, heading }: WayInPr
       }
     >
       {heading}
-      <FormField
+      <NameField
         control={control}
         name="displayName"
-        label={t("signIn.name")}
-        autoComplete="name"
-        autoCapitalize="words"
         {...returnKey.next(() => setFocus("email"))}
       />
       <EmailField control={control} name="email" {...returnKey.next(() => setFocus("password"))} />

@@ -1,7 +1,7 @@
 import { profileBody } from "@athlete-monitor/domain/api/accounts";
 import { useTranslation } from "react-i18next";
 import { FormDialog } from "../../../components/form/formDialog";
-import { FormField } from "../../../components/form/formField";
+import { NameField } from "../../../components/form/nameField";
 import { refreshMe } from "../../../state/signedIn";
 import { useSignedIn } from "../../../state/useSignedIn";
 import { useSharedForm } from "../team/useSharedForm";
@@ -31,12 +31,10 @@ export const NameDialog = ({ onClose }: NameDialogProps) => {
       form={form}
       onClose={onClose}
     >
-      <FormField
+      <NameField
         control={form.control}
         name="displayName"
         label={t("settings.name")}
-        autoComplete="name"
-        autoCapitalize="words"
         onSubmitEditing={form.submit}
       />
     </FormDialog>

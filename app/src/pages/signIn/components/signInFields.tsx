@@ -2,6 +2,7 @@ import { PASSWORD_MIN_LENGTH } from "@athlete-monitor/domain/api/accounts";
 import { useTranslation } from "react-i18next";
 import { EmailField } from "../../../components/form/emailField";
 import { FormField } from "../../../components/form/formField";
+import { NameField } from "../../../components/form/nameField";
 import { returnKey } from "../../../components/form/returnKey";
 import { servedFrom } from "../../../device/host";
 import type { useSignInForm } from "../useSignInForm";
@@ -67,16 +68,7 @@ export const SignInFields = ({ form: { control, setFocus, submit }, mode }: Sign
           {...(isNew ? thenFocus("displayName") : thenSubmit)}
         />
       )}
-      {isNew && (
-        <FormField
-          control={control}
-          name="displayName"
-          label={t("signIn.name")}
-          autoComplete="name"
-          autoCapitalize="words"
-          {...thenSubmit}
-        />
-      )}
+      {isNew && <NameField control={control} name="displayName" {...thenSubmit} />}
     </>
   );
 };

@@ -8,11 +8,13 @@ import { Banner } from "../../../../components/banner/banner";
 import { ErrorBanner } from "../../../../components/banner/errorBanner";
 import { Button } from "../../../../components/button/button";
 import { Dialog } from "../../../../components/dialog/dialog";
+import { NotLoaded } from "../../../../components/notLoaded/notLoaded";
 import { QrCode } from "../../../../components/qrCode/qrCode";
 import { Text } from "../../../../components/text/text";
 import { shareText } from "../../../../device/share";
 import { useFormats } from "../../../../locales/useFormats";
 import { clock } from "../../../../state/connection";
+import { usePublicAddress } from "../../../../state/usePublicAddress";
 import { useSignedIn } from "../../../../state/useSignedIn";
 import { useRosterStyles } from "../rosterPageStyles";
 
@@ -28,17 +30,13 @@ export const SignInCodeDialog = ({ member, onClose }: SignInCodeDialogProps) => 
   const { t } = useTranslation();
   const styles = useRosterStyles();
   const formats = useFormats();
-  const { client, serverUrl } = useSignedIn();
+  const { client } = useSignedIn();
+  const { address, query } = usePublicAddress();
   const { userId, displayName: name } = member;
   const [hasExpired, setHasExpired] = useState(false);
   const share = useMutation({ mutationFn: shareText });
   const create = useMutation({
-    mutationFn: async () => {
-      // First, so that nothing can fail once the code is made.
-      const { publicUrl } = await client.call("config");
-      const made = await client.call("createSignInCode", { params: { userId } });
-      return { ...made, link: signInLink(publicUrl ?? serverUrl, made.code) };
-    },
+    mutationFn: () => client.call("createSignInCode", { params: { userId } }),
     onSuccess: () => {
       share.reset();
       setHasExpired(false);
@@ -72,20 +70,27 @@ export const SignInCodeDialog = ({ member, onClose }: SignInCodeDialogProps) => 
     );
   }
 
-  const { code, link } = made;
+  const { code } = made;
+  const link = address && signInLink(address, code);
   const until = formats.time(made.expiresAt);
   return (
     <Dialog title={name} closeLabel={t("roster.signInCode.done")} onClose={onClose}>
-      <QrCode value={link} label={t("roster.signInCode.qrCode")} />
+      {link ? (
+        <QrCode value={link} label={t("roster.signInCode.qrCode")} />
+      ) : (
+        <NotLoaded query={query} />
+      )}
       <Text selectable role="status" testID="sign-in-code" kind="title" style={styles.code}>
         {code}
       </Text>
       <Text kind="quiet">{t("roster.signInCode.how", { until })}</Text>
-      <Button
-        icon="share-outline"
-        label={t("invite.share")}
-        onPress={() => share.mutate(t("roster.signInCode.shared", { link, code, until }))}
-      />
+      {link && (
+        <Button
+          icon="share-outline"
+          label={t("invite.share")}
+          onPress={() => share.mutate(t("roster.signInCode.shared", { link, code, until }))}
+        />
+      )}
       <ErrorBanner error={share.error} />
       {share.data === "copied" && <Banner icon="copy-outline" title={t("invite.copied")} />}
     </Dialog>
