@@ -1,5 +1,7 @@
+import { sql } from "kysely";
 import { expect, test } from "vitest";
 import { createJobs } from "../server/src/jobs/jobs";
+import { answers } from "../server/test/support/records";
 import { openAthlete } from "./staff/screens";
 import { checkIn } from "./support/checkIn";
 import { readDisk } from "./support/disk";
@@ -25,6 +27,33 @@ test("a closed server offers neither an account without an invite nor a new team
   const phone = await club.openPhone({ as: teamless });
   await phone.sees("This server takes no new teams");
   expect(await phone.tab("Create a team").count()).toBe(0);
+});
+
+test("a full disk that outlasts the access tokens signs nobody out and loses no save", async () => {
+  const club = await openClub({ athletes: 2, env: { LOG_LEVEL: "silent" } });
+  const { db } = club.server.context;
+  await club.athletes[1]!.ok("PUT", `/wellness/${MONDAY}`, answers(20));
+  const coach = await club.openPhone({ as: club.coach });
+  const athlete = await club.openPhone({ as: club.athlete });
+  await coach.sees("1 of 2");
+
+  // SQLite's limit on pages would still let a refresh fit into a page that has room.
+  await sql`pragma query_only = on`.execute(db);
+  await club.travelTo(`${MONDAY}T09:00:00Z`);
+  await coach.restart();
+  await coach.sees("The server has a problem");
+  await coach.sees("This screen may be out of date");
+  await coach.sees("1 of 2");
+  await coach.sees(/Last updated Mon,? 9 Mar, 07:0\d/);
+  await checkIn(athlete, [4, 3, 3, 4, 5]);
+  await athlete.sees("The server has a problem");
+  await athlete.sees("Your save is kept on this device");
+
+  await sql`pragma query_only = off`.execute(db);
+  await athlete.restart();
+  await coach.sees("2 of 2");
+  await coach.losesSightOf("The server has a problem");
+  expect(await club.entries()).toMatchObject([{ total: 19 }]);
 });
 
 test("older notes come a page at a time", async () => {
