@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { DAY_MS } from "@athlete-monitor/domain/calendar";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@athlete-monitor/domain/calendar";
 import { sql } from "kysely";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { createJobs } from "../src/jobs/jobs";
@@ -29,11 +29,26 @@ const start = async () => {
     onTestFinished(jobs.stop);
     return jobs;
   };
-  const jobs = startJobs();
+  let jobs = startJobs();
   /** Moves the clock, and runs the jobs with the one that watches it last. */
   const goTo = async (instant: string) => {
     server.setClock(instant);
     for (const job of ["flags", "push", "expiry", "clock"] as const) await jobs.run(job);
+  };
+  const later = (ms: number) => new Date(server.now() + ms).toISOString();
+  const stepBy = (ms: number) => goTo(later(ms));
+  /** A new process finds the clock so much further on. */
+  const stopFor = (ms: number) => {
+    jobs = startJobs();
+    return stepBy(ms);
+  };
+  /** Leaves the record as a look at each of those minutes would. */
+  const runFor = async (ms: number) => {
+    await server.context.db
+      .updateTable("clock")
+      .set({ seenAt: server.now() + ms })
+      .execute();
+    await stepBy(ms);
   };
   const logIn = async ({ email, password }: Person) =>
     new Person(
@@ -50,7 +65,7 @@ const start = async () => {
     return rows;
   };
   await goTo(TRUE_TIME);
-  return { ...club, log, startJobs, goTo, logIn, everyRow };
+  return { ...club, log, startJobs, goTo, stepBy, stopFor, runFor, logIn, everyRow };
 };
 
 test("a year ahead for six seconds leaves no flag, and real ones follow", async () => {
@@ -135,7 +150,9 @@ test("what people did meanwhile moves back to when they did it", async () => {
     typeof value === "number"
       ? value > server.now() + 91 * DAY_MS
       : /2027-\d\d-\d\d/.test(String(value));
-  expect((await everyRow()).filter((row) => Object.values(row).some(isAhead))).toEqual([]);
+  // `roleOrder` only ranks changes, and must never go back.
+  const rows = (await everyRow()).map((row) => ({ ...row, roleOrder: 0 }));
+  expect(rows.filter((row) => Object.values(row).some(isAhead))).toEqual([]);
 
   await goTo("2026-03-09T12:01:00Z");
   expect(await statusesOf(newcomer, "missing_checkin")).toEqual(["2026-03-09 open"]);
@@ -179,6 +196,100 @@ test.each([
   expect(await everyRow()).toEqual(before);
   expect(log.warn).not.toHaveBeenCalled();
   expect(log.error).toHaveBeenCalledTimes(errors);
+});
+
+type Scene = Awaited<ReturnType<typeof start>>;
+type Leap = "stopFor" | "stepBy";
+
+const checkInToday = async ({ server, logIn, athlete }: Scene) => {
+  const today = new Date(server.now()).toISOString().slice(0, 10);
+  await (await logIn(athlete)).ok("PUT", `/wellness/${today}`, answers(20));
+};
+
+test.each<[string, Leap, number, number]>([
+  ["two days, two weeks after a stop", "stopFor", 14 * DAY_MS, 2 * DAY_MS],
+  ["two days, a day after a stop", "stopFor", DAY_MS, 2 * DAY_MS],
+  ["three days, two weeks after a stop", "stopFor", 14 * DAY_MS, 3 * DAY_MS],
+  ["two days, a day after a suspension", "stepBy", DAY_MS, 2 * DAY_MS],
+])("a clock that falls behind by %s of three days, changes nothing", async (_, leap, run, fall) => {
+  const scene = await start();
+  const { log, stepBy, runFor, everyRow } = scene;
+  await scene[leap](3 * DAY_MS);
+  await runFor(run);
+  await checkInToday(scene);
+  const before = await everyRow();
+  await stepBy(-fall);
+  expect(await everyRow()).toEqual(before);
+  expect(log.warn).not.toHaveBeenCalled();
+  expect(log.error).toHaveBeenCalledExactlyOnceWith(
+    expect.anything(),
+    expect.stringContaining("the clock is behind"),
+  );
+});
+
+test("a clock that is behind does not pass for one that was ahead as it runs on", async () => {
+  const { log, stepBy, stopFor, runFor } = await start();
+  await stopFor(3 * DAY_MS);
+  await runFor(DAY_MS);
+  await stepBy(-3 * DAY_MS - HOUR_MS);
+  for (let look = 0; look < 8; look++) await stepBy(9 * MINUTE_MS);
+  expect(log.warn).not.toHaveBeenCalled();
+  expect(log.error).toHaveBeenCalledOnce();
+});
+
+test.each<[string, (scene: Scene) => Promise<void>]>([
+  [
+    "a year ahead at a start, for a week with a stop in it",
+    async ({ stopFor, runFor, stepBy }) => {
+      await stopFor(365 * DAY_MS + HOUR_MS);
+      await runFor(7 * DAY_MS);
+      await stopFor(8 * HOUR_MS);
+      await runFor(2 * HOUR_MS);
+      await stepBy(-365 * DAY_MS);
+    },
+  ],
+  [
+    "a day ahead after a holiday, for some minutes",
+    async ({ stopFor, runFor, stepBy }) => {
+      await stopFor(4 * DAY_MS);
+      await runFor(20 * MINUTE_MS);
+      await stepBy(-DAY_MS);
+    },
+  ],
+  [
+    "a day ahead while running, for two weeks",
+    async ({ runFor, stepBy }) => {
+      await stepBy(DAY_MS);
+      await runFor(14 * DAY_MS);
+      await stepBy(-DAY_MS);
+    },
+  ],
+  [
+    "a day ahead for some hours, soon after a longer stop",
+    async ({ stopFor, runFor, stepBy }) => {
+      await stopFor(3 * DAY_MS);
+      await runFor(2 * HOUR_MS);
+      await stepBy(DAY_MS);
+      await runFor(5 * HOUR_MS);
+      await stepBy(-DAY_MS);
+    },
+  ],
+  [
+    "a year ahead, and then set far behind by mistake",
+    async ({ runFor, stepBy }) => {
+      await stepBy(365 * DAY_MS);
+      await runFor(DAY_MS);
+      await stepBy(-730 * DAY_MS);
+      await stepBy(365 * DAY_MS);
+    },
+  ],
+])("a clock that was %s, is healed", async (_, goWrongAndComeBack) => {
+  const scene = await start();
+  await goWrongAndComeBack(scene);
+  expect(scene.log.warn).toHaveBeenCalledExactlyOnceWith(
+    expect.anything(),
+    expect.stringContaining("the clock was ahead"),
+  );
 });
 
 test("a leap that holds for an hour is believed, and what has expired goes", async () => {

@@ -1,46 +1,12 @@
-import { DAY_MS, MINUTE_MS } from "@athlete-monitor/domain/calendar";
+import { MINUTE_MS } from "@athlete-monitor/domain/calendar";
 import type { FastifyBaseLogger } from "fastify";
-import { settledBy } from "../access/settledTime";
 import type { Context } from "../context/context";
-import type { Db, Tables } from "../db/tables";
+import type { Db } from "../db/tables";
+import { advanced, startingAt, wasAhead, type ClockRecord } from "./leaps";
 import { rewindTeam } from "./rewindTeam";
 import { TOLERANCE_MS, rewindServerStamps, type StepBack } from "./stamps";
 
-// A clock that goes back was either ahead, or is now behind, and only the first may be healed. It
-// was ahead if it goes back over time that it leapt, and which the server so never lived through.
-
 const RECORD_EVERY_MS = MINUTE_MS;
-/** How long after a leap the clock can still take it back. */
-const LEEWAY_LASTS_MS = 30 * DAY_MS;
-
-type ClockRecord = Tables["clock"];
-
-const startingAt = (now: number): ClockRecord => ({
-  id: 1,
-  seenAt: now,
-  leaptFrom: now,
-  leaptAt: 0,
-  leeway: 0,
-  leewayEndsAt: 0,
-});
-
-const leewayOf = ({ leeway, leewayEndsAt }: ClockRecord, at: number) =>
-  at < leewayEndsAt ? leeway : 0;
-
-const advanced = (record: ClockRecord, seenAt: number): ClockRecord => {
-  const leap = seenAt - record.seenAt;
-  if (leap <= TOLERANCE_MS) return { ...record, seenAt: Math.max(seenAt, record.seenAt) };
-  return {
-    ...record,
-    seenAt,
-    leaptFrom: settledBy(record, seenAt),
-    leaptAt: seenAt,
-    ...(leap > leewayOf(record, seenAt) && {
-      leeway: leap,
-      leewayEndsAt: seenAt + LEEWAY_LASTS_MS,
-    }),
-  };
-};
 
 const upsert = (trx: Db, record: ClockRecord, unlessAfter = Number.MAX_SAFE_INTEGER) =>
   trx
@@ -68,10 +34,13 @@ const heal = async ({ db, transact, live }: Context, step: StepBack) => {
 
 const describe = (instant: number) => new Date(instant).toISOString();
 
-/** Returns what looks at the clock once. A stop counts as a leap, since nothing tells them apart. */
+/** Returns what looks at the clock once. */
 export const clockWatcher = (context: Context, log: FastifyBaseLogger) => {
   const { db, transact } = context;
-  let wasBehind = false;
+  /** When the record was last brought up to date, on the `performance` clock. */
+  let watchedAt = -Infinity;
+  /** The last reading, while the clock is behind. */
+  let behindAt: number | undefined;
 
   return async (): Promise<void> => {
     const stored = await db.selectFrom("clock").selectAll().executeTakeFirst();
@@ -84,21 +53,28 @@ export const clockWatcher = (context: Context, log: FastifyBaseLogger) => {
     const now = context.now();
     const before = stored ?? startingAt(now);
     // The clock may have been ahead and come back since the last look, or in a server that died.
-    const record = advanced(before, Math.max(now, context.takeLatestReading(), caughtUpAt));
+    const latest = Math.max(now, context.takeLatestReading(), caughtUpAt);
+    const record = advanced(before, latest, performance.now() - watchedAt <= TOLERANCE_MS);
     if (!stored || record.seenAt - stored.seenAt >= RECORD_EVERY_MS) {
       await transact((trx) => upsert(trx, record, before.seenAt));
     }
+    watchedAt = performance.now();
 
     const by = record.seenAt - now;
-    const wasAhead = by > TOLERANCE_MS && by <= leewayOf(record, record.seenAt) + TOLERANCE_MS;
-    const isBehind = by > TOLERANCE_MS && !wasAhead;
     const times = { from: describe(record.seenAt), to: describe(now) };
-    if (wasAhead) {
+    // As a clock that is behind runs on, the gap shrinks, and would at some time fit any leap.
+    const isStillBehind = behindAt !== undefined && Math.abs(now - behindAt) <= TOLERANCE_MS;
+    if (by <= TOLERANCE_MS) {
+      behindAt = undefined;
+    } else if (!isStillBehind && wasAhead(record, now)) {
       await heal(context, { now, by });
       log.warn(times, "the clock was ahead: its flags are withdrawn and its stamps rewound");
-    } else if (isBehind && !wasBehind) {
-      log.error(times, "the clock is behind what this server has lived through. Set it right");
+      behindAt = undefined;
+    } else {
+      if (behindAt === undefined) {
+        log.error(times, "the clock is behind what this server has lived through. Set it right");
+      }
+      behindAt = now;
     }
-    wasBehind = isBehind;
   };
 };
