@@ -1,5 +1,5 @@
 import { existsSync, readdirSync, rmSync } from "node:fs";
-import { join } from "node:path";
+import { dirname, join, resolve } from "node:path";
 import { DAY_MS } from "@athlete-monitor/domain/calendar";
 import { SET_ASIDE, stampOf } from "../db/dataDir";
 
@@ -19,10 +19,26 @@ const datedIn = (folder: string, pattern: string) =>
 
 export const backupsIn = (folder: string) => datedIn(folder, `${BACKUP}${STAMP}\\.sqlite`);
 
-/** One that is dated ahead was made under a wrong clock, and counts only when there is no other. */
+/** Such a backup was made under a wrong clock, so its name does not tell its place among the others. */
+const isDatedAhead = ({ madeAt }: { madeAt: number }) => madeAt > Date.now();
+
+/** One that is dated ahead counts only when there is no other. */
 export const newestBackupIn = (folder: string) => {
   const backups = backupsIn(folder);
-  return backups.findLast(({ madeAt }) => madeAt <= Date.now()) ?? backups.at(-1);
+  return backups.findLast((backup) => !isDatedAhead(backup)) ?? backups.at(-1);
+};
+
+/** The backups that the same folder may have got after this one. `dated` has the newest first. */
+export const backupsAfter = (file: string) => {
+  const backups = backupsIn(dirname(resolve(file))).reverse();
+  const own = backups.find(({ path }) => path === resolve(file));
+  const others = own
+    ? backups.filter((other) => other !== own && (isDatedAhead(own) || other.madeAt > own.madeAt))
+    : [];
+  return {
+    dated: others.filter((other) => !isDatedAhead(other)).map(({ path }) => path),
+    misdated: others.filter(isDatedAhead).map(({ path }) => path),
+  };
 };
 
 /**

@@ -1,23 +1,31 @@
 import Sqlite from "better-sqlite3";
 import { hashToken } from "../access/signIns";
 import type { Tables } from "../db/tables";
-import type { Later, LaterAccess } from "../deletion/repeat";
+import type { Later, LaterAccess, Standing } from "../deletion/repeat";
 import { messageOf } from "../settings/settings";
 
 const rowsOf = <Row>(sqlite: Sqlite.Database, table: keyof Tables, columns = "*") =>
   sqlite.prepare<[], Row>(`select ${columns} from "${table}"`).all();
 
-/** The defaults stand for columns that release 0.1.0 lacks. */
+const readStandings = (sqlite: Sqlite.Database) => {
+  const columns = sqlite.prepare("select * from memberships").columns();
+  // As the migration that added it fills it.
+  const order = columns.some(({ name }) => name === "roleOrder") ? "roleOrder" : "roleSince";
+  return rowsOf<Standing>(
+    sqlite,
+    "memberships",
+    `"teamId", "userId", role, status, "joinedAt", "roleSince", "dataDeletedAt",
+      "${order}" as "roleOrder"`,
+  );
+};
+
+/** The defaults stand for columns that earlier releases lack. */
 const readAccess = (sqlite: Sqlite.Database): LaterAccess => ({
   users: rowsOf<Omit<LaterAccess["users"][number], "passwordChanges">>(sqlite, "users").map(
     (user) => ({ passwordChanges: 0, ...user }),
   ),
-  memberships: rowsOf(
-    sqlite,
-    "memberships",
-    `"teamId", "userId", role, status, "joinedAt", "roleSince", "dataDeletedAt"`,
-  ),
-  invites: rowsOf(sqlite, "invites", `code, "usesLeft"`),
+  memberships: readStandings(sqlite),
+  invites: rowsOf(sqlite, "invites", `code, "usesLeft", "createdAt", "expiresAt"`),
   signIns: rowsOf(sqlite, "signIns", `id, "expiresAt"`),
   tokens: rowsOf(sqlite, "tokens"),
 });

@@ -1,5 +1,5 @@
 import * as fs from "node:fs";
-import { dirname, join, resolve } from "node:path";
+import { join } from "node:path";
 import {
   RESTORE_SCRATCH,
   finishRestore,
@@ -14,7 +14,7 @@ import { repeatRevocations, type Later } from "../deletion/repeat";
 import { blame, messageOf, type Settings } from "../settings/settings";
 import { copyToPostgres } from "./copyRows";
 import { checkDatabase } from "./databaseFiles";
-import { backupsIn, newestBackupIn } from "./datedCopies";
+import { backupsAfter, newestBackupIn } from "./datedCopies";
 import { readLater } from "./laterDatabase";
 
 const MAY_BE_BACK = `is back: deleted data, removed people, and old roles, passwords, codes and sign-ins.
@@ -28,14 +28,6 @@ const chooseFile = (source: string) => {
     throw new Error(`${file} is a database in use, not a backup. Run backup on its folder first`);
   }
   return file;
-};
-
-/** The backups that the same folder got after this one, newest first. */
-const backupsAfter = (file: string) => {
-  const paths = backupsIn(dirname(resolve(file))).map(({ path }) => path);
-  return paths.includes(resolve(file))
-    ? paths.slice(paths.indexOf(resolve(file)) + 1).reverse()
-    : [];
 };
 
 /** The later databases that can be read, and a warning if the replaced one is not among them. */
@@ -60,7 +52,9 @@ const findLater = async (settings: Settings, file: string, userIds: string[], gi
   if (settings.DATABASE_URL || !fs.existsSync(replaced)) problems.push("No database was here.");
   else if (tryToRead(replaced)) return { later };
   if (given) return { later };
-  const lastKnown = backupsAfter(file).find(tryToRead) ?? file;
+  const { dated, misdated } = backupsAfter(file);
+  const lastKnown = dated.find(tryToRead) ?? file;
+  misdated.forEach(tryToRead);
   return {
     later,
     warning: `${problems.join("\n")}\nWhat was taken away after ${lastKnown} ${MAY_BE_BACK}`,

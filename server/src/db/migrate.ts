@@ -11,6 +11,7 @@ import { signInCodes } from "./migrations/009SignInCodes";
 import { lingering } from "./migrations/010Lingering";
 import { backups } from "./migrations/011Backups";
 import { stayUp } from "./migrations/012StayUp";
+import { roleOrder } from "./migrations/013RoleOrder";
 import type { Db } from "./tables";
 
 const UNKNOWN_MIGRATION = /previously executed migration \S+ is missing/;
@@ -30,6 +31,7 @@ export const migrate = async (db: Db, isSqlite: boolean): Promise<void> => {
     "010Lingering": lingering,
     "011Backups": backups,
     "012StayUp": stayUp(isSqlite),
+    "013RoleOrder": roleOrder,
   };
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
   const { error } = await migrator.migrateToLatest();

@@ -93,6 +93,8 @@ export interface Tables {
     joinedAt: Instant;
     /** When the role or the status last changed. */
     roleSince: Instant;
+    /** Rises with each such change whatever the clock says, so a restore can tell the later of two. */
+    roleOrder: number;
     /** The last deletion request. Older writes are refused, and no check-in is due that day. */
     dataDeletedAt: Instant | null;
     /** Counts the changes to what the athlete's card says, so that a mark can tell it is outdated. */

@@ -1,5 +1,6 @@
 import type { Db } from "../db/tables";
 import { passTeam } from "../teams/ownership";
+import { roleStamps } from "../teams/roleStamps";
 import type { LaterAccess, Standing } from "./repeat";
 
 const isOwner = ({ role, status }: Standing) => role === "owner" && status === "active";
@@ -26,23 +27,36 @@ const bringAccount = async (trx: Db, heir: LaterAccess["users"][number]) => {
   );
 };
 
+/** False if the heir's account cannot be had. */
+const passToHeir = async (trx: Db, { teamId, userId, roleSince }: Standing, later: LaterAccess) => {
+  const heir = later.users.find(({ id }) => id === userId);
+  if (!heir || !(await bringAccount(trx, heir))) return false;
+  // A user has one team, and the heir has since left any other.
+  await trx
+    .updateTable("memberships")
+    .set({ status: "removed", ...roleStamps(roleSince) })
+    .where((eb) => eb.and({ userId, status: "active" }))
+    .where("teamId", "!=", teamId)
+    .execute();
+  await passTeam(trx, teamId, userId, roleSince);
+  return true;
+};
+
 /** Passes each team of a restored database to its later owner. `before` is the backup's roster. */
 export const repeatHandOvers = async (trx: Db, before: Standing[], later: LaterAccess) => {
   const laterOwners = new Map(later.memberships.filter(isOwner).map((row) => [row.teamId, row]));
-  const ownedSince = new Map(before.filter(isOwner).map((row) => [row.teamId, row.roleSince]));
+  const ownerOrders = new Map(before.filter(isOwner).map((row) => [row.teamId, row.roleOrder]));
   for (const { id: teamId, ownerId } of await livingTeams(trx).execute()) {
-    const { userId, roleSince = 0 } = laterOwners.get(teamId) ?? {};
-    if (userId === ownerId || roleSince < (ownedSince.get(teamId) ?? 0)) continue;
-    const heir = later.users.find(({ id }) => id === userId);
-    if (!heir || !(await bringAccount(trx, heir))) continue;
-    // A user has one team, and the heir has since left any other.
+    const owner = laterOwners.get(teamId);
+    if (!owner || owner.roleOrder < (ownerOrders.get(teamId) ?? 0)) continue;
+    const { userId, roleOrder } = owner;
+    if (userId !== ownerId && !(await passToHeir(trx, owner, later))) continue;
+    // The team may have been through other hands, which another database must not give it back to.
     await trx
       .updateTable("memberships")
-      .set({ status: "removed", roleSince })
-      .where((eb) => eb.and({ userId: heir.id, status: "active" }))
-      .where("teamId", "!=", teamId)
+      .set({ roleOrder })
+      .where((eb) => eb.and({ teamId, userId }))
       .execute();
-    await passTeam(trx, teamId, heir.id, roleSince);
   }
 };
 

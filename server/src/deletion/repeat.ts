@@ -12,14 +12,14 @@ import { enterRequest } from "./requests";
 
 export type Standing = Pick<
   Tables["memberships"],
-  "teamId" | "userId" | "role" | "status" | "joinedAt" | "roleSince" | "dataDeletedAt"
+  "teamId" | "userId" | "role" | "status" | "joinedAt" | "roleSince" | "roleOrder" | "dataDeletedAt"
 >;
 
 /** Who could get in, and as what, in a later database. */
 export interface LaterAccess {
   users: Selectable<Tables["users"]>[];
   memberships: Standing[];
-  invites: Pick<Tables["invites"], "code" | "usesLeft">[];
+  invites: Pick<Tables["invites"], "code" | "usesLeft" | "createdAt" | "expiresAt">[];
   signIns: Pick<Tables["signIns"], "id" | "expiresAt">[];
   tokens: Tables["tokens"][];
 }
@@ -54,7 +54,8 @@ const repeatRequests = async (trx: Db, requests: Tables["deletionRequests"][]) =
 
 /**
  * Takes away in a restored database what later ones had taken away. Each step leaves alone what is
- * newer in the backup, since the "later" database may itself come from an older backup.
+ * newer in the backup, since the "later" database may itself come from an older backup. No
+ * instant decides which is newer, as either database may have been written under a wrong clock.
  */
 export const repeatRevocations = async (trx: Db, laterDatabases: Later[]) => {
   // Each lasts minutes and works once, so none is worth the risk that it was used.

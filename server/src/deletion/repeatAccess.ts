@@ -1,4 +1,4 @@
-import type { Db } from "../db/tables";
+import type { Db, Tables } from "../db/tables";
 import { leaveComingSessions } from "../teams/comingSessions";
 import type { LaterAccess, Standing } from "./repeat";
 
@@ -9,9 +9,9 @@ export const repeatStandings = async (trx: Db, before: Standing[], later: LaterA
   const earlier = new Map(before.map((standing) => [keyOf(standing), standing]));
   let count = 0;
   for (const standing of later.memberships) {
-    const { teamId, userId, role, status, roleSince } = standing;
+    const { teamId, userId, role, status, roleSince, roleOrder } = standing;
     const was = earlier.get(keyOf(standing));
-    if (was && roleSince <= was.roleSince) continue;
+    if (was && roleOrder <= was.roleOrder) continue;
     // Joining is lost like anything else. The row of a removal stays, as it bars older codes.
     if (status === "active" && was?.status !== "active") continue;
     // An owner comes by a hand-over, and goes by one or with the team.
@@ -29,7 +29,7 @@ export const repeatStandings = async (trx: Db, before: Standing[], later: LaterA
       .onConflict((conflict) =>
         conflict
           .columns(["teamId", "userId"])
-          .doUpdateSet({ role, roleSince, ...(status === "removed" && { status }) }),
+          .doUpdateSet({ role, roleSince, roleOrder, ...(status === "removed" && { status }) }),
       )
       .execute();
     if (status === "removed" || role !== "athlete") {
@@ -63,29 +63,57 @@ export const repeatPasswords = async (trx: Db, later: LaterAccess): Promise<numb
   return count;
 };
 
+const newestGenerations = (tokens: Tables["tokens"][]) => {
+  const newest = new Map<string, number>();
+  for (const { signInId, generation } of tokens) {
+    newest.set(signInId, Math.max(generation, newest.get(signInId) ?? 0));
+  }
+  return (signInId: string) => newest.get(signInId) ?? -1;
+};
+
 /** A sign-in that has ended stays so. One that goes on gets its later tokens in place of spent ones. */
 export const repeatSignOuts = async (trx: Db, later: LaterAccess): Promise<void> => {
   const laterEnds = new Map(later.signIns.map(({ id, expiresAt }) => [id, expiresAt]));
+  const laterGeneration = newestGenerations(later.tokens);
+  const ownGeneration = newestGenerations(await trx.selectFrom("tokens").selectAll().execute());
   const renewed = new Set<string>();
   for (const { id, expiresAt: end } of await trx.selectFrom("signIns").selectAll().execute()) {
-    const expiresAt = laterEnds.get(id);
-    if (expiresAt === undefined) await trx.deleteFrom("signIns").where("id", "=", id).execute();
-    else if (expiresAt > end) {
+    const laterEnd = laterEnds.get(id);
+    const refreshes = laterGeneration(id) - ownGeneration(id);
+    if (laterEnd === undefined) await trx.deleteFrom("signIns").where("id", "=", id).execute();
+    else if (refreshes >= 0) {
+      const expiresAt = Math.max(end, laterEnd);
       await trx.updateTable("signIns").set({ expiresAt }).where("id", "=", id).execute();
-      await trx.deleteFrom("tokens").where("signInId", "=", id).execute();
+      // Within one generation no pair is spent, and the device may hold any of them.
+      if (refreshes > 0) await trx.deleteFrom("tokens").where("signInId", "=", id).execute();
       renewed.add(id);
     }
   }
   for (const pair of later.tokens.filter(({ signInId }) => renewed.has(signInId))) {
-    await trx.insertInto("tokens").values(pair).execute();
+    await trx
+      .insertInto("tokens")
+      .values(pair)
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
   }
 };
 
-/** A code keeps only the uses that it had left later. One that went with its maker has none. */
+/**
+ * A code keeps only the uses that it had left later. One that went with its maker has none. It also
+ * takes its healed times, since a removal bars only the codes that are older.
+ */
 export const repeatCancelledCodes = async (trx: Db, later: LaterAccess): Promise<void> => {
-  const laterUses = new Map(later.invites.map(({ code, usesLeft }) => [code, usesLeft]));
+  const laterInvites = new Map(later.invites.map((invite) => [invite.code, invite]));
   for (const invite of await trx.selectFrom("invites").selectAll().execute()) {
-    const usesLeft = Math.min(invite.usesLeft, laterUses.get(invite.code) ?? 0);
-    await trx.updateTable("invites").set({ usesLeft }).where("code", "=", invite.code).execute();
+    const other = laterInvites.get(invite.code) ?? { ...invite, usesLeft: 0 };
+    await trx
+      .updateTable("invites")
+      .set({
+        usesLeft: Math.min(invite.usesLeft, other.usesLeft),
+        createdAt: Math.min(invite.createdAt, other.createdAt),
+        expiresAt: Math.min(invite.expiresAt, other.expiresAt),
+      })
+      .where("code", "=", invite.code)
+      .execute();
   }
 };

@@ -7,6 +7,7 @@ import { lockTeam, lockUser } from "../access/locks";
 import type { Db, Tables } from "../db/tables";
 import { Refusal, invalidField } from "../http/refusal";
 import type { LiveEvent } from "../context/liveEvents";
+import { roleStamps } from "../teams/roleStamps";
 import { ATHLETE_TABLES } from "./athleteTables";
 
 // A request's own transaction does all that anyone could see, so no later write can meet a
@@ -63,7 +64,7 @@ const eraseRecords = async (trx: Db, athleteId: string, now: number) => {
 const removeMembers = (trx: Db, now: number) =>
   trx
     .updateTable("memberships")
-    .set({ status: "removed", roleSince: now })
+    .set({ status: "removed", ...roleStamps(now) })
     .where("status", "=", "active")
     .returning("userId");
 

@@ -7,6 +7,7 @@ import { Refusal } from "../http/refusal";
 import { DONE } from "../http/route";
 import { leaveComingSessions } from "./comingSessions";
 import { passTeam } from "./ownership";
+import { roleStamps } from "./roleStamps";
 import { readEveryone } from "./roster";
 
 type Change = { role: "staff" | "athlete" } | { status: "removed" };
@@ -33,7 +34,7 @@ export const memberRoutes = ({ db, now, live }: RouteContext) => {
       if ("role" in change && change.role === role) return;
       await trx
         .updateTable("memberships")
-        .set({ ...change, roleSince: now() })
+        .set({ ...change, ...roleStamps(now()) })
         .where((eb) => eb.and({ teamId, userId }))
         .execute();
       // They are no longer an athlete here, so nothing still to come waits for their rating.

@@ -3,6 +3,7 @@ import type { TeamCaller } from "../access/caller";
 import { lockUser } from "../access/locks";
 import type { AthleteKey, Db } from "../db/tables";
 import { Refusal } from "../http/refusal";
+import { roleStamps } from "./roleStamps";
 
 /** Holds the user's lock to the end of the transaction, so that two teams cannot both take them. */
 export const requireNoTeam = async (trx: Db, userId: string): Promise<void> => {
@@ -17,8 +18,16 @@ export const requireNoTeam = async (trx: Db, userId: string): Promise<void> => {
 };
 
 /** Someone who comes back to a team finds their records there. */
-export const admit = async (trx: Db, teamId: string, userId: string, role: Role, now: number) => {
-  const standing = { role, status: "active", roleSince: now } as const;
+export const admit = async (
+  trx: Db,
+  teamId: string,
+  userId: string,
+  role: Role,
+  now: number,
+  leastOrder = now,
+) => {
+  const standing = { role, status: "active" } as const;
+  const stamps = { joinedAt: now, roleSince: now, roleOrder: leastOrder };
   // After a restore that lost the membership, a device may still hold what was deleted in it.
   const dataDeletedAt = trx
     .selectFrom("deletionRequests")
@@ -26,8 +35,12 @@ export const admit = async (trx: Db, teamId: string, userId: string, role: Role,
     .where((eb) => eb.and({ userId, scope: "my_data" }));
   await trx
     .insertInto("memberships")
-    .values({ teamId, userId, joinedAt: now, dataDeletedAt, cardRevision: 0, ...standing })
-    .onConflict((conflict) => conflict.columns(["teamId", "userId"]).doUpdateSet(standing))
+    .values({ teamId, userId, dataDeletedAt, cardRevision: 0, ...standing, ...stamps })
+    .onConflict((conflict) =>
+      conflict
+        .columns(["teamId", "userId"])
+        .doUpdateSet({ ...standing, ...roleStamps(now, leastOrder) }),
+    )
     .execute();
 };
 
