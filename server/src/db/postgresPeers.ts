@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { EventEmitter } from "node:events";
+import { setTimeout as pause } from "node:timers/promises";
 import pg from "pg";
 import type { Peers } from "./database";
 
@@ -9,6 +10,8 @@ const RECONNECT_MS = 1000;
 const PING_MS = 1000;
 /** It is silent after this many of those with no answer, so a request waits 4 seconds at most. */
 const SILENT_PINGS = 3;
+/** After one statement has told something, the next gathers messages for this long. */
+const GATHER_MS = 10;
 /** Tells the others that some of this server's messages may never have reached them. */
 const GAP = "";
 
@@ -94,6 +97,7 @@ export class PostgresPeers implements Peers {
           payloads,
         ]);
         waits = 0;
+        if (payloads.length > 0) await pause(GATHER_MS);
       } while (this.#unsent.size > 0);
     } catch (error) {
       if (this.isLinked) console.warn(`Lost the link to PostgreSQL: ${String(error)}`);
