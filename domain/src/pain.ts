@@ -36,10 +36,11 @@ const AREA_NAMED = new Map(
 );
 
 /** The same for the same pain, whether it was picked or typed, and in either language. */
-export const painKey = (areaOrWords: string): string =>
-  Object.hasOwn(PAIN_WORDS.en, areaOrWords)
-    ? areaOrWords
-    : (AREA_NAMED.get(plain(areaOrWords)) ?? plain(areaOrWords));
+export const painKey = (areaOrWords: string): string => {
+  if (Object.hasOwn(PAIN_WORDS.en, areaOrWords)) return areaOrWords;
+  const words = plain(areaOrWords);
+  return AREA_NAMED.get(words) ?? words;
+};
 
 /** Each picked area, and the athlete's words as one more. */
 export const painParts = ({ painAreas, painWords }: Pain): string[] =>

@@ -75,32 +75,35 @@ const inChipOrder = (chips: KnownChip[]) =>
     return Number(isAOver) - Number(isBOver) || (isAOver ? byDate || byKind : byKind || byDate);
   });
 
+/** Each day of one run has the same key. */
+const keyed = (kind: FlagKind, { part, since, days }: Run) => {
+  return { part, since, days, key: `${kind} ${since} ${part && painKey(part)}` };
+};
+
 /**
  * A card's chips, from the athlete's flags that are unresolved, or that resolved unmarked in the
  * last `LINGER_DAYS`. A run is shown while it goes on, and after that only while it has news.
  */
 export const chipsOf = (records: readonly FlagRecord[]): KnownChip[] => {
   if (records.length === 0) return [];
-  const newestFirst = [...records].sort(
-    (a, b) => Number(a.date < b.date) - Number(a.date > b.date),
-  );
-  const keyOf = ({ kind }: FlagState, { part, since }: Run) =>
-    `${kind} ${since} ${part && painKey(part)}`;
+  const newestFirst = records
+    .map((record) => ({ record, runs: record.course.runs.map((run) => keyed(record.kind, run)) }))
+    .sort(({ record: a }, { record: b }) => Number(a.date < b.date) - Number(a.date > b.date));
   const withNews = new Set<string>();
-  for (const flag of records.filter(isNew)) {
-    for (const run of flag.course.runs) withNews.add(keyOf(flag, run));
+  for (const { record, runs } of newestFirst) {
+    if (isNew(record)) for (const { key } of runs) withNews.add(key);
   }
 
   const told = new Set<string>();
   const kindsTold = new Set<FlagKind>();
   const chips: KnownChip[] = [];
-  for (const record of newestFirst) {
+  for (const { record, runs } of newestFirst) {
     const isLatest = !kindsTold.has(record.kind) || FLAG_RULES[record.kind].resolvedBy === "mark";
     kindsTold.add(record.kind);
     const stands = isLatest && record.resolvedAt === null;
-    const untold = record.course.runs.filter((run) => !told.has(keyOf(record, run)));
-    for (const run of untold) told.add(keyOf(record, run));
-    const news = untold.filter((run) => withNews.has(keyOf(record, run)));
+    const untold = runs.filter(({ key }) => !told.has(key));
+    for (const { key } of untold) told.add(key);
+    const news = untold.filter(({ key }) => withNews.has(key));
     if (!stands && news.length === 0) continue;
     const chip = chipOf(record, stands ? untold : news, news.length > 0);
     if (!stands) chip.status = "resolved";
