@@ -1,10 +1,11 @@
-import { SqliteAdapter, sql } from "kysely";
+import { sql, type SelectQueryBuilder } from "kysely";
 import { Refusal } from "../http/refusal";
+import { isSqlite } from "../db/dialect";
 import { prepared } from "../db/prepared";
-import type { AthleteKey, Db } from "../db/tables";
+import type { AthleteKey, Db, Tables } from "../db/tables";
 
-// SQLite has no FOR UPDATE, so a lock is an update that changes nothing. A transaction locks either
-// one athlete, or the team and then any of its athletes; that order cannot deadlock.
+// A transaction locks either one athlete, or the team and then any of its athletes; that order
+// cannot deadlock. SQLite runs one write at a time, and has no words for a lock.
 
 /**
  * Makes one user's writes take turns, and one team's, so that a role or a sign-in that is read next
@@ -12,44 +13,45 @@ import type { AthleteKey, Db } from "../db/tables";
  * while holding a row, and it cannot deadlock.
  */
 export const takeTurn = async (trx: Db, userId: string, teamId?: string): Promise<void> => {
-  // SQLite runs one write at a time.
-  if (trx.getExecutor().adapter instanceof SqliteAdapter) return;
+  if (isSqlite(trx)) return;
   await sql`select pg_advisory_xact_lock(1, hashtext(${userId}))`.execute(trx);
   if (teamId) await sql`select pg_advisory_xact_lock(2, hashtext(${teamId}))`.execute(trx);
 };
 
-const touchMemberships = (trx: Db, teamId: string) =>
-  trx
-    .updateTable("memberships")
-    .set((eb) => ({ roleSince: eb.ref("roleSince") }))
-    .where("teamId", "=", teamId);
+const locked = <From extends keyof Tables, Row>(
+  trx: Db,
+  rows: SelectQueryBuilder<Tables, From, Row>,
+) => (isSqlite(trx) ? rows : rows.forNoKeyUpdate());
 
-const touchAthlete = prepared((trx, { teamId, athleteId }: AthleteKey) =>
-  touchMemberships(trx, teamId)
+const lockMemberships = (trx: Db, teamId: string) =>
+  locked(trx, trx.selectFrom("memberships").where("teamId", "=", teamId));
+
+const lockOther = prepared((trx, { teamId, athleteId }: AthleteKey) =>
+  lockMemberships(trx, teamId)
     .where("userId", "=", athleteId)
-    .returning(["role", "status", "dataDeletedAt", "cardRevision"]),
+    .select(["role", "status", "dataDeletedAt", "cardRevision"]),
 );
 
 /** Makes the writes to one athlete's records take turns. */
 export const lockAthlete = async (trx: Db, athlete: AthleteKey) => {
-  const [membership] = await touchAthlete(trx, athlete);
+  const [membership] = await lockOther(trx, athlete);
   if (!membership) throw new Refusal("forbidden");
   return membership;
 };
 
-const touchSelf = prepared(
+const lockSelf = prepared(
   (trx, { teamId, athleteId, signInId }: AthleteKey & { signInId: string }) =>
-    touchMemberships(trx, teamId)
+    lockMemberships(trx, teamId)
       .where("userId", "=", athleteId)
-      .returning(["role", "status", "dataDeletedAt"])
-      .returning((eb) =>
+      .select(["role", "status", "dataDeletedAt"])
+      .select((eb) =>
         eb.selectFrom("signIns").select("id").where("id", "=", signInId).as("signIn"),
       ),
 );
 
 /** `lockAthlete` for an athlete's own write, with the checks of `transactAs` in the same statement. */
 export const lockOwnRecords = async (trx: Db, athlete: AthleteKey, signInId: string) => {
-  const [membership] = await touchSelf(trx, { ...athlete, signInId });
+  const [membership] = await lockSelf(trx, { signInId, ...athlete });
   if (membership?.role !== "athlete" || membership.status !== "active")
     throw new Refusal("forbidden");
   if (!membership.signIn) throw new Refusal("unauthorized");
@@ -58,20 +60,14 @@ export const lockOwnRecords = async (trx: Db, athlete: AthleteKey, signInId: str
 
 /** Locks a team and everyone who is or was in it, and returns them. */
 export const lockTeam = async (trx: Db, teamId: string) => {
-  const team = await trx
-    .updateTable("teams")
-    .set((eb) => ({ caughtUpAt: eb.ref("caughtUpAt") }))
-    .where("id", "=", teamId)
-    .returningAll()
+  const team = await locked(trx, trx.selectFrom("teams").where("id", "=", teamId))
+    .selectAll()
     .executeTakeFirst();
-  return { team, members: await touchMemberships(trx, teamId).returningAll().execute() };
+  return { team, members: await lockMemberships(trx, teamId).selectAll().execute() };
 };
 
 /** Makes the changes to one user's account and choice of team take turns. */
 export const lockUser = (trx: Db, userId: string) =>
-  trx
-    .updateTable("users")
-    .set((eb) => ({ createdAt: eb.ref("createdAt") }))
-    .where("id", "=", userId)
-    .returningAll()
+  locked(trx, trx.selectFrom("users").where("id", "=", userId))
+    .selectAll()
     .executeTakeFirstOrThrow(() => new Refusal("unauthorized"));

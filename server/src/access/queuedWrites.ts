@@ -4,6 +4,7 @@ import type { TeamCaller } from "./caller";
 import { lockAthlete, lockOwnRecords } from "./locks";
 import { prepared } from "../db/prepared";
 import type { AthleteKey, Db, Tables } from "../db/tables";
+import { together } from "../db/together";
 import { Refusal } from "../http/refusal";
 
 /** The window counts whole dates, so a write can still be accepted on its 29th day. */
@@ -36,17 +37,17 @@ export const beginQueuedWrite = async (
   clock: () => number,
 ) => {
   if (teamId && teamId !== athlete.teamId) throw new Refusal("forbidden");
-  const { dataDeletedAt } =
+  const [{ dataDeletedAt }, remembered] = await together([
     writer.role === "athlete"
-      ? await lockOwnRecords(trx, athlete, writer.signInId)
-      : await lockAthlete(trx, athlete);
+      ? lockOwnRecords(trx, athlete, writer.signInId)
+      : lockAthlete(trx, athlete),
+    writeId ? rememberIfNew(trx, { writeId, seenAt: clock(), ...athlete }) : undefined,
+  ]);
   // Read under the lock, so that it is never earlier than a catch-up that has already run.
   const now = clock();
   const savedAt = trustedStamp(updatedAt, now);
   if (dataDeletedAt !== null && savedAt <= dataDeletedAt) throw new Refusal("data_deleted");
-  if (!writeId) return { now, savedAt, isResend: false };
-  const remembered = await rememberIfNew(trx, { ...athlete, writeId, seenAt: now });
-  return { now, savedAt, isResend: remembered.length === 0 };
+  return { now, savedAt, isResend: remembered?.length === 0 };
 };
 
 /** The ids of the athlete's writes that have arrived. One that is missing was lost, or deleted. */

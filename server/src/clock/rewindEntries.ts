@@ -3,7 +3,7 @@ import { answersOf } from "@athlete-monitor/domain/concerns";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import type { Db, Tables } from "../db/tables";
 import { describeEntry } from "../wellness/entries";
-import { applyCheckIn } from "../wellness/saveCheckIn";
+import { applyCheckIn, readDay } from "../wellness/saveCheckIn";
 import { horizonOf, type StepBack } from "./stamps";
 
 /** A log of saves whose stamps lie ahead would outrank every real edit. */
@@ -39,7 +39,7 @@ export const moveEntriesBack = async (trx: Db, team: Team, now: number): Promise
     const date = dateIn(team.timezone, savedAt);
     const answers = answersOf(describeEntry({ ...entry, replierName: null }));
     const day = { teamId: team.id, athleteId: entry.athleteId, date };
-    await applyCheckIn(trx, team, day, { answers, savedAt, saw: [] }, now);
+    await applyCheckIn(trx, team, await readDay(trx, day), { answers, savedAt, saw: [] }, now);
     if (entry.reply !== null) await keepReply(trx, { ...entry, date });
   }
 };

@@ -7,7 +7,7 @@ import {
 } from "kysely";
 import type pg from "pg";
 import type { Database } from "./database";
-import { statementName } from "./prepared";
+import { statementName } from "./statementNames";
 import type { Db, Tables } from "./tables";
 import { together } from "./together";
 

@@ -1,4 +1,3 @@
-import { hash } from "node:crypto";
 import {
   OperationNodeTransformer,
   ValueNode,
@@ -8,6 +7,8 @@ import {
   type DialectAdapter,
 } from "kysely";
 import { LRUCache } from "lru-cache";
+import { rowsOf } from "./oneStatement";
+import { nameStatement } from "./statementNames";
 import type { Db } from "./tables";
 
 /** Bounds what one query keeps of its forms for lists of different lengths. */
@@ -49,11 +50,6 @@ interface Form<Row> {
   checked: Set<Value>[];
 }
 
-const names = new Map<string, string>();
-
-/** What PostgreSQL may keep a prepared query's plan under. Other statements have no name. */
-export const statementName = (text: string): string | undefined => names.get(text);
-
 const misuse = (rule: string) => new Error(`A prepared query ${rule}`);
 
 const isNested = (given: unknown): given is Record<string, unknown> =>
@@ -90,7 +86,7 @@ const buildForm = <Input, Row>(build: (input: Input) => Compilable<Row>, input: 
     return new Slot(checked.push(values) - 1);
   });
   const query = build(standIns as Input).compile();
-  if (checked.length <= MOST_VALUES_NAMED) names.set(query.sql, hash("sha1", query.sql));
+  if (checked.length <= MOST_VALUES_NAMED) nameStatement(query.sql);
   return { query, checked };
 };
 
@@ -152,6 +148,6 @@ export const prepared = <Input, Row>(
         if (needsCheck(value, checked[index])) checked[index]?.add(value);
       });
     }
-    return (await db.executeQuery<Row>(filled)).rows;
+    return rowsOf<Row>(db, filled);
   };
 };

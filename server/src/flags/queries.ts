@@ -102,13 +102,14 @@ export const flagsOnCards = async (db: Db, scope: Scope, now: number) => {
   ];
 };
 
-export const flagsOfDate = async (db: Db, scope: Scope, date: CalendarDate) => {
-  const rows = await records(db, scope.teamId)
+const selectOfDate = prepared((db, { scope, date }: { scope: Scope; date: CalendarDate }) =>
+  records(db, scope.teamId)
     .where("flags.athleteId", "in", athletesIn(db, scope))
-    .where("flags.date", "=", date)
-    .execute();
-  return rows.map(recordOf);
-};
+    .where("flags.date", "=", date),
+);
+
+export const flagsOfDate = async (db: Db, scope: Scope, date: CalendarDate) =>
+  (await selectOfDate(db, { scope, date })).map(recordOf);
 
 /** Newest first. */
 export const flagsBetween = async (

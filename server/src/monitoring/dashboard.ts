@@ -8,6 +8,7 @@ import { dateIn } from "@athlete-monitor/domain/teamDay";
 import { periodOn } from "@athlete-monitor/domain/statuses";
 import { freeDayOn } from "@athlete-monitor/domain/teamWeek";
 import { sql } from "kysely";
+import { inOneStatement } from "../db/oneStatement";
 import { prepared } from "../db/prepared";
 import type { Db } from "../db/tables";
 import { writeVersion } from "../flags/cardVersion";
@@ -26,10 +27,11 @@ interface RosterDay {
 
 const readRoster = prepared((db, { scope, date, eve }: RosterDay) => {
   const { teamId } = scope;
+  // For a join, PostgreSQL would read every user of the server.
+  const nameIn = (column: "userId" | "markedBy" | "repliedBy") =>
+    db.selectFrom("users").select("displayName").where("id", "=", sql.ref<string>(column));
   const roster = db
     .selectFrom("memberships")
-    .innerJoin("users", "users.id", "userId")
-    .leftJoin("users as marker", "marker.id", "markedBy")
     .leftJoin("wellnessEntries as entry", (join) =>
       join
         .on("entry.teamId", "=", teamId)
@@ -43,7 +45,6 @@ const readRoster = prepared((db, { scope, date, eve }: RosterDay) => {
             .where("earlier.date", "<=", date),
         ),
     )
-    .leftJoin("users as replier", "replier.id", "repliedBy")
     .leftJoin("dailyMetrics as day", (join) =>
       join
         .on("day.teamId", "=", teamId)
@@ -56,12 +57,11 @@ const readRoster = prepared((db, { scope, date, eve }: RosterDay) => {
         .onRef("eve.athleteId", "=", "userId")
         .on("eve.date", "=", eve),
     )
-    .select(["userId", "users.displayName", "day.acwr", "day.riskBand", "eve.dailyLoad"])
+    .select(["userId", "day.acwr", "day.riskBand", "eve.dailyLoad", "cardRevision", "markedAt"])
     .select([
-      "cardRevision",
-      "markedAt",
-      "marker.displayName as markerName",
-      "replier.displayName as replierName",
+      nameIn("userId").$asScalar().$notNull().as("displayName"),
+      nameIn("markedBy").as("markerName"),
+      nameIn("repliedBy").as("replierName"),
     ])
     .select(SHOWN_COLUMNS.map((column) => `entry.${column}` as const))
     .where("memberships.teamId", "=", teamId)
@@ -81,7 +81,8 @@ const readCards = async (
   const today = dateIn(team.timezone, now);
   const date = askedDate ?? today;
   const isPast = date < today;
-  const [roster, unrated, records, statusesOf] = await Promise.all([
+  // One moment's, so that a card's version stands for the very flags that it shows.
+  const [roster, unrated, records, statusesOf] = await inOneStatement(db, () => [
     readRoster(db, { scope, date, eve: addDays(date, -1) }),
     countUnrated(db, scope, isPast ? date : today),
     isPast ? flagsOfDate(db, scope, date) : flagsOnCards(db, scope, now),

@@ -22,7 +22,9 @@ import {
 import { isInEditWindow } from "@athlete-monitor/domain/stamps";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import { BASELINE_DAYS, WELLNESS_ITEMS, wellnessTotal } from "@athlete-monitor/domain/wellness";
+import { sql } from "kysely";
 import type { TeamCaller } from "../access/caller";
+import { inOneStatement } from "../db/oneStatement";
 import { prepared } from "../db/prepared";
 import type { AthleteKey, Db, Tables } from "../db/tables";
 import { together } from "../db/together";
@@ -56,11 +58,14 @@ const selectOthers = prepared((trx, day: Day & { from: CalendarDate }) =>
 
 const storeEntry = prepared((trx, entry: Tables["wellnessEntries"]) => {
   const { teamId, athleteId, date, ...values } = entry;
+  const given = Object.keys(values).map(
+    (column) => [column, sql.ref(`excluded.${column}`)] as const,
+  );
   return trx
     .insertInto("wellnessEntries")
     .values(entry)
     .onConflict((conflict) =>
-      conflict.columns(["teamId", "athleteId", "date"]).doUpdateSet(values),
+      conflict.columns(["teamId", "athleteId", "date"]).doUpdateSet(Object.fromEntries(given)),
     );
 });
 
@@ -78,23 +83,28 @@ const chipsFor = (flags: FlagState[]) =>
   chipsOf(
     flags
       .filter(({ course }) => !course.isTakenBack)
-      .map((flag) => ({ ...flag, id: "", entry: null })),
+      .map((flag) => ({ id: "", entry: null, ...flag })),
   );
 
-/** Merges a save into its day's entry and reviews the flags. Needs the athlete's lock. */
+/** All that a save on one day is judged by. Needs the athlete's lock. */
+export const readDay = async (trx: Db, day: Day) => {
+  const [[stored], others, flags] = await inOneStatement(trx, () => [
+    selectEntry(trx, day),
+    selectOthers(trx, { from: addDays(day.date, -BASELINE_DAYS), ...day }),
+    flagsInPlay(trx, day, day.date),
+  ]);
+  return { day, stored, others, flags };
+};
+
+/** Merges a save into its day's entry and reviews the flags. */
 export const applyCheckIn = async (
   trx: Db,
   team: Team,
-  day: Day,
+  { day, stored, others, flags }: Awaited<ReturnType<typeof readDay>>,
   save: Save | null,
   now: number,
 ) => {
   const { date, ...athlete } = day;
-  const [[stored], others, flags] = await together([
-    selectEntry(trx, day),
-    selectOthers(trx, { ...day, from: addDays(date, -BASELINE_DAYS) }),
-    flagsInPlay(trx, athlete, date),
-  ]);
   const before = stored && mergedOf(stored);
   const after = save && mergeSave(before, save);
   if (!save || !after) {
@@ -106,8 +116,6 @@ export const applyCheckIn = async (
   const isSame = before !== undefined && isSameAnswers(before.answers, after.answers);
   const isLate = dateIn(team.timezone, now) > date;
   const row: Tables["wellnessEntries"] = {
-    ...day,
-    ...answerColumns(after.answers),
     total: wellnessTotal(after.answers),
     // Even a save that loses to a later edit shows that the athlete met the deadline.
     firstSavedAt: Math.min(savedAt, stored?.firstSavedAt ?? savedAt),
@@ -118,9 +126,11 @@ export const applyCheckIn = async (
     reply: stored?.reply ?? null,
     repliedAt: stored?.repliedAt ?? null,
     repliedBy: stored?.repliedBy ?? null,
+    ...day,
+    ...answerColumns(after.answers),
   };
 
-  const factsOf = (answers: Answers) => ({ ...answers, date, total: wellnessTotal(answers) });
+  const factsOf = (answers: Answers) => ({ date, total: wellnessTotal(answers), ...answers });
   const arrival = {
     save: { ...factsOf(save.answers), savedAt },
     entry: factsOf(after.answers),
@@ -131,7 +141,7 @@ export const applyCheckIn = async (
   const revision = revisionOf(flags, reviewed);
   const isPressing =
     revision.changed.length > 0 && callsForStaff(chipsFor(flags), chipsFor(reviewed));
-  await together([
+  await inOneStatement(trx, () => [
     storeEntry(trx, row),
     storeRevision(trx, athlete, revision),
     isPressing && planNotices(trx, team.id, [athlete.athleteId], "attention", now),
@@ -139,7 +149,7 @@ export const applyCheckIn = async (
   ]);
   return {
     applied: after.isNewest,
-    entry: describeEntry({ ...row, replierName: stored?.replierName ?? null }),
+    entry: describeEntry({ replierName: stored?.replierName ?? null, ...row }),
   };
 };
 
@@ -152,11 +162,15 @@ export const saveCheckIn = async (
   clock: () => number,
 ) => {
   const athlete = { teamId: team.id, athleteId: userId };
-  const { now, savedAt, isResend } = await beginQueuedWrite(trx, writer, athlete, body, clock);
+  // The read is sent behind the lock, without waiting for it.
+  const [{ now, savedAt, isResend }, known] = await together([
+    beginQueuedWrite(trx, writer, athlete, body, clock),
+    readDay(trx, { date, ...athlete }),
+  ]);
   const zones = [team.timezone, formerZone ?? team.timezone];
   if (!isResend && !zones.some((zone) => isInEditWindow(zone, date, savedAt, now))) {
     throw new Refusal("edit_window_closed", CLOSED, "date");
   }
   const save = isResend ? null : { answers: answersIn(body), savedAt, saw: stampsShown(body) };
-  return applyCheckIn(trx, team, { ...athlete, date }, save, now);
+  return applyCheckIn(trx, team, known, save, now);
 };
