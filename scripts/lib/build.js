@@ -42,8 +42,9 @@ const buildPart = ({ name, script, inputs }) => {
   const folder = join(distDir, name);
   const stamp = `${folder}.stamp`;
   const fingerprint = fingerprintOf([...SHARED_INPUTS, script, ...inputs]);
-  const isBuilt = fs.existsSync(folder) && fs.existsSync(stamp);
-  if (isBuilt && fs.readFileSync(stamp, "utf8") === fingerprint) return;
+  const isBuilt = () =>
+    [folder, stamp].every(fs.existsSync) && fs.readFileSync(stamp, "utf8") === fingerprint;
+  if (isBuilt()) return;
 
   console.error(`Building ${relative(root, folder)}`);
   // Built aside and then moved, so that a failed or interrupted build leaves the last one whole.
@@ -52,6 +53,8 @@ const buildPart = ({ name, script, inputs }) => {
     const env = { ...process.env, NODE_ENV: "production" };
     // Progress goes to stderr, leaving stdout to the program that is about to start.
     run(process.execPath, [script, draft], { env, stdio: ["ignore", 2, 2] });
+    // Another start may have finished first, and be serving from its build.
+    if (isBuilt()) return;
     fs.rmSync(folder, { recursive: true, force: true });
     fs.renameSync(draft, folder);
     fs.writeFileSync(stamp, fingerprint);
