@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { NO_PARTICULARS, type FlagChip } from "../src/api/flags";
+import { allParticulars, type FlagChip } from "../src/api/flags";
 import type { Entry } from "../src/api/wellness";
 import { NO_CONCERNS } from "../src/concerns";
 import { lowsOf } from "../src/flags/lows";
@@ -20,7 +20,7 @@ test.each([
 ])("in an entry with %j and the flags %j, %j and %s stand out", (given, flags, answers, total) => {
   const card = {
     entry: { date, ...NO_CONCERNS, ...usual, ...given } as Entry,
-    flags: flags.map((flag) => ({ date, ...NO_PARTICULARS, ...flag }) as FlagChip),
+    flags: flags.map((flag) => ({ date, ...allParticulars({}), ...flag }) as FlagChip),
   };
   expect(lowsOf(card)).toEqual({ answers, total });
 });

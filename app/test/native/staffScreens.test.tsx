@@ -1,5 +1,5 @@
 import type { Me } from "@athlete-monitor/domain/api/accounts";
-import { NO_PARTICULARS, type FlagChip } from "@athlete-monitor/domain/api/flags";
+import { allParticulars, type FlagChip } from "@athlete-monitor/domain/api/flags";
 import { NO_CONCERNS } from "@athlete-monitor/domain/concerns";
 import { USUAL_WEEK } from "@athlete-monitor/domain/teamWeek";
 import { NavigationContainer } from "@react-navigation/native";
@@ -39,7 +39,7 @@ const me: Me = {
   teamErasedAt: null,
 };
 const lowWellness: FlagChip = {
-  ...NO_PARTICULARS,
+  ...allParticulars({}),
   id: "flag",
   date: "2026-03-09",
   kind: "low_wellness",

@@ -19,15 +19,17 @@ const particularsSchema = z.object({
   comment: z.string().nullable(),
 });
 export type Particulars = z.infer<typeof particularsSchema>;
-export const NO_PARTICULARS: Particulars = {
-  total: null,
-  usual: null,
-  lowAnswers: [],
-  painAreas: [],
-  painWords: null,
-  canTrain: null,
-  comment: null,
-};
+
+/** Fills in those that a flag lacks. Field by field, as spreading takes several times as long. */
+export const allParticulars = (given: Partial<Particulars>): Particulars => ({
+  total: given.total ?? null,
+  usual: given.usual ?? null,
+  lowAnswers: given.lowAnswers ?? [],
+  painAreas: given.painAreas ?? [],
+  painWords: given.painWords ?? null,
+  canTrain: given.canTrain ?? null,
+  comment: given.comment ?? null,
+});
 
 export const flagSchema = z.object({
   id: z.string(),

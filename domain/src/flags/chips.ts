@@ -1,4 +1,4 @@
-import type { Flag, KnownChip, Particulars } from "../api/flags";
+import { allParticulars, type Flag, type KnownChip, type Particulars } from "../api/flags";
 import { painKey, painText } from "../pain";
 import { FLAG_KINDS, FLAG_RULES, isAbsence, isFromEntry, type FlagKind } from "./kinds";
 import type { FlagState, Run } from "./state";
@@ -11,17 +11,6 @@ export interface FlagRecord extends FlagState {
   id: string;
   entry: { total: number; syncedLate: boolean } | null;
 }
-
-// Field by field, since a dashboard has many flags and spreading them takes several times as long.
-const particularsOf = ({ particulars: given }: FlagState): Particulars => ({
-  total: given.total ?? null,
-  usual: given.usual ?? null,
-  lowAnswers: given.lowAnswers ?? [],
-  painAreas: given.painAreas ?? [],
-  painWords: given.painWords ?? null,
-  canTrain: given.canTrain ?? null,
-  comment: given.comment ?? null,
-});
 
 /** A chip tells only some of a flag's particulars, and has no mark while its run has news. */
 const describe = (
@@ -46,7 +35,7 @@ const describe = (
 };
 
 export const describeFlag = (record: FlagRecord) =>
-  describe(record, particularsOf(record), record.acknowledgedAt);
+  describe(record, allParticulars(record.particulars), record.acknowledgedAt);
 
 const isNew = ({ course, acknowledgedAt }: FlagState) =>
   course.isNews === true && acknowledgedAt === null;
@@ -55,7 +44,7 @@ const isNew = ({ course, acknowledgedAt }: FlagState) =>
 const chipOf = (record: FlagRecord, runs: readonly Run[], hasNews: boolean): KnownChip => {
   const parts = runs.filter(({ part }) => part).map(({ part, days }) => ({ name: part, days }));
   const isNamed = (part: string | null) => parts.some(({ name }) => name === part);
-  const told = particularsOf(record);
+  const told = allParticulars(record.particulars);
   told.painAreas = told.painAreas.filter(isNamed);
   told.lowAnswers = told.lowAnswers.filter(({ item }) => isNamed(item));
   if (!isNamed(told.painWords)) told.painWords = null;

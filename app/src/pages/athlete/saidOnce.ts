@@ -1,4 +1,4 @@
-import { NO_PARTICULARS, type Flag, type FlagChip } from "@athlete-monitor/domain/api/flags";
+import { allParticulars, type Flag, type FlagChip } from "@athlete-monitor/domain/api/flags";
 import type { Entry } from "@athlete-monitor/domain/api/wellness";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { NO_CONCERNS, type Answers } from "@athlete-monitor/domain/concerns";
@@ -36,14 +36,13 @@ const countsAbsence = (chip: FlagChip, flag: Flag, flags: Flag[]) => {
 
 /** A comment that was stored before comments raised flags is listed as though it had one. */
 const commentLine = ({ date, comment, syncedLate }: Entry): Flag => ({
-  ...NO_PARTICULARS,
+  ...allParticulars({ comment }),
   id: `comment ${date}`,
   date,
   kind: "comment_left",
   value: 1,
   status: "open",
   acknowledgedAt: null,
-  comment,
   painArea: null,
   editedTo: null,
   syncedLate,
