@@ -1,11 +1,11 @@
-import { sql, type SelectQueryBuilder } from "kysely";
+import { sql } from "kysely";
 import { Refusal } from "../http/refusal";
-import { isSqlite } from "../db/dialect";
+import { isSqlite, locking } from "../db/dialect";
 import { prepared } from "../db/prepared";
-import type { AthleteKey, Db, Tables } from "../db/tables";
+import type { AthleteKey, Db } from "../db/tables";
 
 // A transaction locks either one athlete, or the team and then any of its athletes; that order
-// cannot deadlock. SQLite runs one write at a time, and has no words for a lock.
+// cannot deadlock.
 
 /**
  * Makes one user's writes take turns, and one team's, so that a role or a sign-in that is read next
@@ -13,18 +13,14 @@ import type { AthleteKey, Db, Tables } from "../db/tables";
  * while holding a row, and it cannot deadlock.
  */
 export const takeTurn = async (trx: Db, userId: string, teamId?: string): Promise<void> => {
+  // SQLite runs one write at a time.
   if (isSqlite(trx)) return;
   await sql`select pg_advisory_xact_lock(1, hashtext(${userId}))`.execute(trx);
   if (teamId) await sql`select pg_advisory_xact_lock(2, hashtext(${teamId}))`.execute(trx);
 };
 
-const locked = <From extends keyof Tables, Row>(
-  trx: Db,
-  rows: SelectQueryBuilder<Tables, From, Row>,
-) => (isSqlite(trx) ? rows : rows.forNoKeyUpdate());
-
 const lockMemberships = (trx: Db, teamId: string) =>
-  locked(trx, trx.selectFrom("memberships").where("teamId", "=", teamId));
+  trx.selectFrom("memberships").where("teamId", "=", teamId).$call(locking(trx));
 
 const lockOther = prepared((trx, { teamId, athleteId }: AthleteKey) =>
   lockMemberships(trx, teamId)
@@ -60,7 +56,10 @@ export const lockOwnRecords = async (trx: Db, athlete: AthleteKey, signInId: str
 
 /** Locks a team and everyone who is or was in it, and returns them. */
 export const lockTeam = async (trx: Db, teamId: string) => {
-  const team = await locked(trx, trx.selectFrom("teams").where("id", "=", teamId))
+  const team = await trx
+    .selectFrom("teams")
+    .where("id", "=", teamId)
+    .$call(locking(trx))
     .selectAll()
     .executeTakeFirst();
   return { team, members: await lockMemberships(trx, teamId).selectAll().execute() };
@@ -68,6 +67,9 @@ export const lockTeam = async (trx: Db, teamId: string) => {
 
 /** Makes the changes to one user's account and choice of team take turns. */
 export const lockUser = (trx: Db, userId: string) =>
-  locked(trx, trx.selectFrom("users").where("id", "=", userId))
+  trx
+    .selectFrom("users")
+    .where("id", "=", userId)
+    .$call(locking(trx))
     .selectAll()
     .executeTakeFirstOrThrow(() => new Refusal("unauthorized"));

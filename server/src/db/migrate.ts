@@ -1,4 +1,5 @@
 import { Migrator } from "kysely";
+import { isSqlite } from "./dialect";
 import { initial } from "./migrations/001Initial";
 import { push } from "./migrations/002Push";
 import { deviceKeys } from "./migrations/003DeviceKeys";
@@ -17,12 +18,12 @@ import type { Db } from "./tables";
 const UNKNOWN_MIGRATION = /previously executed migration \S+ is missing/;
 
 /** Brings the schema up to date, whole or not at all. On failure it closes the database. */
-export const migrate = async (db: Db, isSqlite: boolean): Promise<void> => {
+export const migrate = async (db: Db): Promise<void> => {
   const migrations = {
-    "001Initial": initial(isSqlite),
+    "001Initial": initial(isSqlite(db)),
     "002Push": push,
     "003DeviceKeys": deviceKeys,
-    "004Flags": flags(isSqlite),
+    "004Flags": flags(isSqlite(db)),
     "005Marks": marks,
     "006Repeats": repeats,
     "007Deletions": deletions,
@@ -30,7 +31,7 @@ export const migrate = async (db: Db, isSqlite: boolean): Promise<void> => {
     "009SignInCodes": signInCodes,
     "010Lingering": lingering,
     "011Backups": backups,
-    "012StayUp": stayUp(isSqlite),
+    "012StayUp": stayUp(isSqlite(db)),
     "013RoleOrder": roleOrder,
   };
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });

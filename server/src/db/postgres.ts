@@ -36,7 +36,7 @@ export const openPostgres = async (connectionString: string): Promise<Database> 
   const peers = new PostgresPeers(config, sockets.setSilent);
   const end = async () => void (await Promise.all([peers.close(), pool.end()]));
   const { db, transact } = queriesOn(pool, end);
-  await migrate(db, false);
+  await migrate(db);
   await peers.start();
   return { db, transact, peers };
 };

@@ -65,7 +65,7 @@ export const openSqlite = async (file: string, onClose?: () => void): Promise<Da
     run: (text) => prepare(text).run([]),
     isInTransaction: () => sqlite.inTransaction,
   });
-  await migrate(db, true);
+  await migrate(db);
   // A statement keeps the column names that it had when it was prepared.
   statements.clear();
   // Only now, because it writes to the file, and a database that is refused stays untouched.

@@ -1,6 +1,7 @@
 import type { DeviceBody } from "@athlete-monitor/domain/api/devices";
 import { movedReminder, nextReminder } from "@athlete-monitor/domain/reminders";
 import type { Team } from "@athlete-monitor/domain/api/teams";
+import { locking } from "../db/dialect";
 import type { Db, Tables } from "../db/tables";
 import { Refusal, invalidField } from "../http/refusal";
 import { isAllowedEndpoint } from "./pushHosts";
@@ -47,10 +48,10 @@ export const saveDevice = async (
 ): Promise<void> => {
   // Takes turns with a sign-out, and with this sign-in's other tabs.
   await trx
-    .updateTable("signIns")
-    .set((eb) => ({ expiresAt: eb.ref("expiresAt") }))
+    .selectFrom("signIns")
+    .select("id")
     .where("id", "=", signInId)
-    .returning("id")
+    .$call(locking(trx))
     .executeTakeFirstOrThrow(() => new Refusal("unauthorized"));
   const known = await trx
     .deleteFrom("devices")

@@ -4,6 +4,7 @@ import { chipsOf } from "@athlete-monitor/domain/flags/chips";
 import { isStaff } from "@athlete-monitor/domain/roles";
 import type { Context } from "../context/context";
 import { inBatches } from "../db/batches";
+import { lockingIfFree } from "../db/dialect";
 import type { Db, Tables } from "../db/tables";
 import { flagsOnCards } from "../flags/queries";
 import { awaitedDevices } from "./awaited";
@@ -72,7 +73,7 @@ const devicesFor = async (trx: Db, { teamId, athleteId, kind }: Notice, now: num
 };
 
 /** Marks a batch of due notices as taken, which makes them this server's to send. */
-const takeDue = ({ transact, now: clock, settings }: Context) =>
+const takeDue = ({ transact, now: clock }: Context) =>
   transact(async (trx) => {
     const now = clock();
     const due = await trx
@@ -82,7 +83,7 @@ const takeDue = ({ transact, now: clock, settings }: Context) =>
       .where("expiresAt", ">", now)
       .orderBy("dueAt")
       .limit(NOTICES_AT_ONCE)
-      .$if(Boolean(settings.DATABASE_URL), (query) => query.forUpdate().skipLocked())
+      .$call(lockingIfFree(trx))
       .execute();
     const pushes = [];
     for (const notice of due) {

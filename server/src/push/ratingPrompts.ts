@@ -4,6 +4,7 @@ import { endOfDay } from "@athlete-monitor/domain/teamDay";
 import { ratingPromptWindow } from "@athlete-monitor/domain/sessionTimes";
 import type { Context } from "../context/context";
 import { inBatches } from "../db/batches";
+import { lockingIfFree } from "../db/dialect";
 import type { Db } from "../db/tables";
 import { athletesDevices } from "./devices";
 import { PUSH_BATCH, RETRY_MS, worthRepeating, type Sender } from "./sender";
@@ -46,7 +47,7 @@ const setDue = (trx: Db, loadIds: string[], dueAt: number | null) =>
   trx.updateTable("ratingPrompts").set({ dueAt }).where("loadId", "in", loadIds).execute();
 
 /** Marks a batch of due prompts as taken, which makes them this server's to send. */
-const takeDue = ({ transact, now: clock, settings }: Context) =>
+const takeDue = ({ transact, now: clock }: Context) =>
   transact(async (trx) => {
     const now = clock();
     const due = await trx
@@ -55,7 +56,7 @@ const takeDue = ({ transact, now: clock, settings }: Context) =>
       .where("dueAt", "<=", now)
       .orderBy("dueAt")
       .limit(PUSH_BATCH)
-      .$if(Boolean(settings.DATABASE_URL), (query) => query.forUpdate().skipLocked())
+      .$call(lockingIfFree(trx))
       .execute();
     if (due.length === 0) return { devices: [], hasMore: false };
 

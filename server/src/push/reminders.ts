@@ -1,6 +1,7 @@
 import type { Team } from "@athlete-monitor/domain/api/teams";
 import { REMINDER_LIFE_MS, nextReminder } from "@athlete-monitor/domain/reminders";
 import type { Context } from "../context/context";
+import { lockingIfFree } from "../db/dialect";
 import type { Db } from "../db/tables";
 import { calendarIn } from "../db/teamRows";
 import { awaitedDevices } from "./awaited";
@@ -28,7 +29,7 @@ export const planRemindersAgain = async (trx: Db, team: Team, now: number): Prom
 };
 
 /** Moves a batch of due reminders on to their next day, which makes them this server's to send. */
-const takeDue = ({ transact, now: clock, settings }: Context) =>
+const takeDue = ({ transact, now: clock }: Context) =>
   transact(async (trx) => {
     const now = clock();
     const due = await trx
@@ -47,8 +48,7 @@ const takeDue = ({ transact, now: clock, settings }: Context) =>
       .where("remindAt", "<=", now)
       .orderBy("remindAt")
       .limit(PUSH_BATCH)
-      // SQLite has one writer at a time, and no such clause.
-      .$if(Boolean(settings.DATABASE_URL), (query) => query.forUpdate().skipLocked())
+      .$call(lockingIfFree(trx))
       .execute();
 
     // Devices of one zone and one week share their times.
