@@ -5,6 +5,7 @@ import { reviewLoad, type LoadChange } from "@athlete-monitor/domain/flags/revie
 import type { FlagState } from "@athlete-monitor/domain/flags/state";
 import { CHRONIC_DAYS } from "@athlete-monitor/domain/load";
 import { sql } from "kysely";
+import { asInserted } from "../db/asInserted";
 import { inBatches } from "../db/batches";
 import { prepared } from "../db/prepared";
 import type { AthleteKey, Db, Tables } from "../db/tables";
@@ -28,19 +29,19 @@ const selectInPlay = prepared((trx, { since, ...athlete }: AthleteKey & { since:
   );
 });
 
+// prettier-ignore
+const REVISED_COLUMNS: (keyof Tables["flags"])[] = [
+  "value", "particulars", "course", "acknowledgedAt", "acknowledgedBy", "resolvedAt",
+];
+
 const upsert = prepared((trx, rows: Tables["flags"][]) =>
   trx
     .insertInto("flags")
     .values(rows)
     .onConflict((conflict) =>
-      conflict.columns(["teamId", "athleteId", "date", "kind"]).doUpdateSet((eb) => ({
-        value: eb.ref("excluded.value"),
-        particulars: eb.ref("excluded.particulars"),
-        course: eb.ref("excluded.course"),
-        acknowledgedAt: eb.ref("excluded.acknowledgedAt"),
-        acknowledgedBy: eb.ref("excluded.acknowledgedBy"),
-        resolvedAt: eb.ref("excluded.resolvedAt"),
-      })),
+      conflict
+        .columns(["teamId", "athleteId", "date", "kind"])
+        .doUpdateSet(asInserted(REVISED_COLUMNS)),
     ),
 );
 

@@ -22,8 +22,8 @@ import {
 import { isInEditWindow } from "@athlete-monitor/domain/stamps";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import { BASELINE_DAYS, WELLNESS_ITEMS, wellnessTotal } from "@athlete-monitor/domain/wellness";
-import { sql } from "kysely";
 import type { TeamCaller } from "../access/caller";
+import { asInserted } from "../db/asInserted";
 import { inOneStatement } from "../db/oneStatement";
 import { prepared } from "../db/prepared";
 import type { AthleteKey, Db, Tables } from "../db/tables";
@@ -58,14 +58,13 @@ const selectOthers = prepared((trx, day: Day & { from: CalendarDate }) =>
 
 const storeEntry = prepared((trx, entry: Tables["wellnessEntries"]) => {
   const { teamId, athleteId, date, ...values } = entry;
-  const given = Object.keys(values).map(
-    (column) => [column, sql.ref(`excluded.${column}`)] as const,
-  );
   return trx
     .insertInto("wellnessEntries")
     .values(entry)
     .onConflict((conflict) =>
-      conflict.columns(["teamId", "athleteId", "date"]).doUpdateSet(Object.fromEntries(given)),
+      conflict
+        .columns(["teamId", "athleteId", "date"])
+        .doUpdateSet(asInserted(Object.keys(values))),
     );
 });
 
