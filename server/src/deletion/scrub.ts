@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import type { Context } from "../context/context";
+import { isSqlite } from "../db/dialect";
 import type { Db } from "../db/tables";
 import { scrubPostgres } from "./scrubPostgres";
 
@@ -19,5 +19,5 @@ const scrubSqlite = async (db: Db) => {
 };
 
 /** Clears deleted rows out of the database's files. False when it must be tried again later. */
-export const scrubDeletedRows = ({ db, settings }: Context): Promise<boolean> =>
-  settings.DATABASE_URL ? scrubPostgres(db) : scrubSqlite(db);
+export const scrubDeletedRows = (db: Db): Promise<boolean> =>
+  isSqlite(db) ? scrubSqlite(db) : scrubPostgres(db);
