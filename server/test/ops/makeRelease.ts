@@ -1,4 +1,4 @@
-// Usage, once for each release: npx tsx server/test/ops/makeRelease.ts
+// Usage, once for each release: npx tsx server/test/ops/makeRelease.ts [name, or else the version]
 // Adds a small database to releases/, with what the API answered from it, for later releases to open.
 import { createECDH, randomBytes, randomUUID } from "node:crypto";
 import { writeFileSync } from "node:fs";
@@ -86,7 +86,7 @@ for (const [person, paths] of [
   });
 }
 
-const base = fileURLToPath(new URL(`releases/${version}`, import.meta.url));
+const base = fileURLToPath(new URL(`releases/${process.argv[2] ?? version}`, import.meta.url));
 // Fails when the file exists: a published release's database is never made again.
 const database = new Sqlite(sqliteFile(server.env.DATA_DIR));
 database.pragma("page_size = 512");
