@@ -13,15 +13,15 @@ import { InviteDialog, NewPasswordPrompt } from "./navigators/deferredPages";
 import { linking } from "./navigators/linking";
 import { RootNavigator } from "./navigators/rootNavigator";
 import { SignInLinkDialog, openedLinkAtom } from "./pages/signIn/components/signInLinkDialog";
-import { followInviteLinks, invitationViewAtom } from "./state/invitation";
-import { queryClient } from "./state/queryClient";
-import { restoreSignIn, signedInAtom, type SignedIn } from "./state/signedIn";
+import { followInviteLinks, invitationViewAtom } from "./state/team/invitation";
+import { queryClient } from "./state/server/queryClient";
+import { restoreSignIn, signedInAtom, type SignedIn } from "./state/account/signedIn";
 import { inBackground } from "./state/store";
 import { useKeepInSync } from "./state/useKeepInSync";
-import { usePushRegistration } from "./state/usePushRegistration";
-import { useRecords } from "./state/useRecords";
-import { useReminders } from "./state/useReminders";
-import { SignedInContext } from "./state/useSignedIn";
+import { usePushRegistration } from "./state/notifications/usePushRegistration";
+import { useRecords } from "./state/athlete/useRecords";
+import { useReminders } from "./state/notifications/useReminders";
+import { SignedInContext } from "./state/account/useSignedIn";
 import { useTheme } from "./themes/useTheme";
 
 // At load, so that the disk is being read while React starts.

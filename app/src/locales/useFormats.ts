@@ -3,8 +3,8 @@ import { dateIn } from "@athlete-monitor/domain/teamDay";
 import { useContext } from "react";
 import { useTranslation } from "react-i18next";
 import { deviceTimeZone } from "../device/locale";
-import { clock } from "../state/connection";
-import { SignedInContext } from "../state/useSignedIn";
+import { clock } from "../state/server/connection";
+import { SignedInContext } from "../state/account/useSignedIn";
 
 const LOCALES: Record<string, string> = { en: "en-GB", pt: "pt-BR" };
 

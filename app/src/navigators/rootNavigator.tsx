@@ -4,9 +4,9 @@ import { useAtomValue } from "jotai";
 import { useContext } from "react";
 import { areZonesKnownAt } from "../device/timeZone";
 import type { StackRoutes } from "../helpers/routes";
-import { invitationViewAtom } from "../state/invitation";
-import { SignedInContext } from "../state/useSignedIn";
-import { clockAtom } from "../state/useToday";
+import { invitationViewAtom } from "../state/team/invitation";
+import { SignedInContext } from "../state/account/useSignedIn";
+import { clockAtom } from "../state/team/useToday";
 import {
   AthletePage,
   InvitePage,

@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "../components/icon/icon";
 import type { TabRoutes } from "../helpers/routes";
 import CheckInPage from "../pages/checkIn/checkInPage";
-import { useSignedIn } from "../state/useSignedIn";
+import { useSignedIn } from "../state/account/useSignedIn";
 import { useTheme } from "../themes/useTheme";
 import {
   DashboardPage,

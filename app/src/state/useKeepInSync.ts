@@ -4,11 +4,11 @@ import { onWake } from "../device/connectivity";
 import { isInBackground } from "../device/foreground";
 import { coalesce } from "../helpers/coalesce";
 import { isForbidden } from "../helpers/failures";
-import { changeLog } from "./changeLog";
-import { isReachableAtom } from "./connection";
-import { queryClient } from "./queryClient";
-import { RETRY_MS, keepTrying, retryFailures } from "./recovery";
-import { refreshMe, type SignedIn } from "./signedIn";
+import { changeLog } from "./dashboard/changeLog";
+import { isReachableAtom } from "./server/connection";
+import { queryClient } from "./server/queryClient";
+import { RETRY_MS, keepTrying, retryFailures } from "./server/recovery";
+import { refreshMe, type SignedIn } from "./account/signedIn";
 import { inBackground, report, store } from "./store";
 
 // Never cancels a fetch: under a burst of check-ins, none would otherwise finish.

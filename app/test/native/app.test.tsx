@@ -108,7 +108,7 @@ test("reminders follow a new time, a day off, a break and an absence as each arr
   const { act, disk, expectReminders } = await launch("2026-03-09T05:00:00Z");
   await expectReminders(["2026-03-09T08:00", "2026-03-10T08:00"]);
   const { store } = require("../../src/state/store");
-  const { refreshMe, signedInAtom } = require("../../src/state/signedIn");
+  const { refreshMe, signedInAtom } = require("../../src/state/account/signedIn");
   const signedIn = store.get(signedInAtom);
   const week = { reminderTime: "06:45", cutOffTime: "07:30", daysOff: [3] };
   const team = {

@@ -96,8 +96,8 @@ export const launch = async (at: string, options: LaunchOptions = {}) => {
     await testing.cleanupAsync();
     // Each holds timers, which a phone ends by killing the process.
     const { store } = require("../../src/state/store");
-    await store.get(require("../../src/state/signedIn").signedInAtom)?.close();
-    require("../../src/state/queryClient").queryClient.clear();
+    await store.get(require("../../src/state/account/signedIn").signedInAtom)?.close();
+    require("../../src/state/server/queryClient").queryClient.clear();
   };
   const { fireEventAsync: fire, waitFor, act } = testing;
   const step = (slider, actionName: string) =>

@@ -9,16 +9,16 @@ import { act, fireEventAsync, renderAsync, screen } from "@testing-library/react
 import { Dimensions } from "react-native";
 import DateTimePickerModal from "react-native-modal-datetime-picker";
 import Share from "react-native-share";
-import { FlagLines } from "../../src/components/flagLines/flagLines";
+import { FlagLines } from "../../src/components/staffCard/flagLines/flagLines";
 import { RatingForm } from "../../src/components/rating/ratingForm";
 import { DiskFailure, Refusal } from "../../src/helpers/failures";
 import "../../src/locales/i18n";
 import DashboardPage from "../../src/pages/dashboard/dashboardPage";
 import InvitePage from "../../src/pages/invite/invitePage";
 import SessionFormPage from "../../src/pages/sessions/sessionForm/sessionFormPage";
-import { queryClient } from "../../src/state/queryClient";
-import { SignedInContext } from "../../src/state/useSignedIn";
-import { openWorkspace } from "../../src/state/workspace";
+import { queryClient } from "../../src/state/server/queryClient";
+import { SignedInContext } from "../../src/state/account/useSignedIn";
+import { openWorkspace } from "../../src/state/account/workspace";
 
 const ATHLETE_ID = "00000000-0000-4000-8000-000000000001";
 const me: Me = {

@@ -5,8 +5,8 @@ import { useMarch } from "../../../server/test/support/march";
 import { pathOf } from "@athlete-monitor/domain/api/request";
 import type { Client } from "../../src/api/client";
 import { Refusal, Unreachable } from "../../src/helpers/failures";
-import { fetchDashboard } from "../../src/state/fetchDashboard";
-import { changeLog } from "../../src/state/changeLog";
+import { fetchDashboard } from "../../src/state/dashboard/fetchDashboard";
+import { changeLog } from "../../src/state/dashboard/changeLog";
 
 const { server, team, goTo } = useMarch();
 const DATE = "2026-03-01";

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { useFormats } from "../../locales/useFormats";
 import { wordFor } from "../../locales/wordFor";
 import { Fact } from "../card/fact";
-import { toneOfKind } from "../risk/toneOfKind";
+import { toneOfKind } from "../staffCard/risk/toneOfKind";
 import { Text } from "../text/text";
 import { useAnswerListStyles } from "./answerListStyles";
 import { scoreWord } from "./scoreWord";

@@ -5,8 +5,8 @@ import type { TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
 import { useFormats } from "../../locales/useFormats";
 import { wordFor } from "../../locales/wordFor";
-import { useRecords } from "../../state/useRecords";
-import { useToday } from "../../state/useToday";
+import { useRecords } from "../../state/athlete/useRecords";
+import { useToday } from "../../state/team/useToday";
 import type { DatedReply } from "../../sync/replies";
 import type { IconName } from "../icon/icon";
 

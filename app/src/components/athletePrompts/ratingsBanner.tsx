@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { useWaitingRatings } from "../../state/useRecords";
+import { useWaitingRatings } from "../../state/athlete/useRecords";
 import { Banner } from "../banner/banner";
 
 export const RatingsBanner = () => {

@@ -3,12 +3,12 @@ import { atom, useAtomValue } from "jotai";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { deviceTimeZone } from "../../device/locale";
-import { askForPermission, permissionAtom } from "../../state/notifications";
+import { askForPermission, permissionAtom } from "../../state/notifications/permission";
 import { changePreferences, preferences } from "../../state/preferences";
-import { useRecords } from "../../state/useRecords";
-import { useReminded } from "../../state/useReminded";
-import { useTeam } from "../../state/useSignedIn";
-import { clockAtom } from "../../state/useToday";
+import { useRecords } from "../../state/athlete/useRecords";
+import { useReminded } from "../../state/notifications/useReminded";
+import { useTeam } from "../../state/account/useSignedIn";
+import { clockAtom } from "../../state/team/useToday";
 import { Banner } from "../banner/banner";
 import { InstallOffer } from "../install/installOffer";
 

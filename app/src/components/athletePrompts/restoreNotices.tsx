@@ -3,7 +3,7 @@ import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { useFormats } from "../../locales/useFormats";
 import { inBackground } from "../../state/store";
-import { useSignedIn } from "../../state/useSignedIn";
+import { useSignedIn } from "../../state/account/useSignedIn";
 import { holdsDeleted } from "../../sync/deleted";
 import { Banner } from "../banner/banner";
 

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { describeRefusal } from "../../helpers/describeError";
 import { useFormats } from "../../locales/useFormats";
 import { inBackground } from "../../state/store";
-import { useSignedIn } from "../../state/useSignedIn";
+import { useSignedIn } from "../../state/account/useSignedIn";
 import type { RatingPayload, Setback } from "../../storage/formats/outbox";
 import { AnswerList } from "../answers/answerList";
 import { Banner } from "../banner/banner";

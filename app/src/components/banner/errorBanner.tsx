@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { describeError } from "../../helpers/describeError";
 import { Unreachable, isTransient } from "../../helpers/failures";
-import { useUntilOver } from "../../state/useUntilOver";
+import { useUntilOver } from "../../state/server/useUntilOver";
 import { Banner } from "./banner";
 import { useLoginAction } from "./useLoginAction";
 

@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { useRiskStyles, type Tone } from "../risk/riskStyles";
+import { useRiskStyles, type Tone } from "../staffCard/risk/riskStyles";
 import { Text } from "../text/text";
 import { useCardStyles } from "./cardStyles";
 

@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { useServerDataOptions } from "../../state/useServerData";
+import { useServerDataOptions } from "../../state/server/useServerData";
 
 const RECHECK_MS = 5000;
 

@@ -2,7 +2,7 @@ import { atom, useAtom, useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { installPromptAtom } from "../../device/install";
 import { inBackground } from "../../state/store";
-import { useRecords } from "../../state/useRecords";
+import { useRecords } from "../../state/athlete/useRecords";
 import { Banner } from "../banner/banner";
 
 const isAnsweredAtom = atom(false);

@@ -1,7 +1,7 @@
 import type { SessionLoad } from "@athlete-monitor/domain/api/sessions";
 import { useTranslation } from "react-i18next";
 import { useFormats } from "../../locales/useFormats";
-import { useSignedIn } from "../../state/useSignedIn";
+import { useSignedIn } from "../../state/account/useSignedIn";
 import { Row } from "../list/row";
 import { givenWords, standingWords } from "./ratingWords";
 

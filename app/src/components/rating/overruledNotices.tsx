@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { inBackground } from "../../state/store";
-import { useRecords } from "../../state/useRecords";
-import { useSignedIn } from "../../state/useSignedIn";
+import { useRecords } from "../../state/athlete/useRecords";
+import { useSignedIn } from "../../state/account/useSignedIn";
 import { unreadOverruled } from "../../sync/overruled";
 import { Banner } from "../banner/banner";
 import { givenWords } from "./ratingWords";

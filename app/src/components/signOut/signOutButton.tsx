@@ -1,9 +1,9 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { signOutWithQueue, type QueueChoice } from "../../state/signOutWithQueue";
-import { useSignedIn } from "../../state/useSignedIn";
-import type { Unsent } from "../../state/workspace";
+import { signOutWithQueue, type QueueChoice } from "../../state/account/signOutWithQueue";
+import { useSignedIn } from "../../state/account/useSignedIn";
+import type { Unsent } from "../../state/account/workspace";
 import { ErrorBanner } from "../banner/errorBanner";
 import { Button } from "../button/button";
 import { Dialog } from "../dialog/dialog";

@@ -2,8 +2,8 @@ import { cannotWait } from "@athlete-monitor/domain/flags/cards";
 import { useNavigation, type Route } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useLiveDashboard } from "../../state/useLiveDashboard";
-import { useToday } from "../../state/useToday";
+import { useLiveDashboard } from "../../state/dashboard/useLiveDashboard";
+import { useToday } from "../../state/team/useToday";
 import { Banner } from "../banner/banner";
 import { useBannerStyles } from "../banner/bannerStyles";
 

@@ -2,7 +2,7 @@ import type { Me } from "@athlete-monitor/domain/api/accounts";
 import { useAtom } from "jotai";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { handOverAtom } from "../../state/handOver";
+import { handOverAtom } from "../../state/team/handOver";
 import { Banner } from "../banner/banner";
 import { useBannerStyles } from "../banner/bannerStyles";
 

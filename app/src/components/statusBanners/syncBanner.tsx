@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View, useWindowDimensions } from "react-native";
-import type { SignedIn } from "../../state/signedIn";
+import type { SignedIn } from "../../state/account/signedIn";
 import { syncNow } from "../../state/useKeepInSync";
 import { useFontScale } from "../../themes/useTheme";
 import { Banner } from "../banner/banner";

@@ -3,8 +3,8 @@ import { useAtomValue } from "jotai";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormats } from "../../locales/useFormats";
-import type { SignedIn } from "../../state/signedIn";
-import { clockAtom } from "../../state/useToday";
+import type { SignedIn } from "../../state/account/signedIn";
+import { clockAtom } from "../../state/team/useToday";
 
 /** Alone, "Saved offline" reads as today's check-in. When that is not what waits, it names what does. */
 export const useSavedOfflineTitle = ({ sync, me }: Pick<SignedIn, "sync" | "me">): string => {

@@ -3,9 +3,9 @@ import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { describeTrouble } from "../../helpers/describeError";
 import { Refusal, Unreachable } from "../../helpers/failures";
-import { isReachableAtom, loginPageAtom, needsUpdateAtom } from "../../state/connection";
-import { staleReasonAtom } from "../../state/recovery";
-import type { SignedIn } from "../../state/signedIn";
+import { isReachableAtom, loginPageAtom, needsUpdateAtom } from "../../state/server/connection";
+import { staleReasonAtom } from "../../state/server/recovery";
+import type { SignedIn } from "../../state/account/signedIn";
 import type { IconName } from "../icon/icon";
 import { useSavedOfflineTitle } from "./useSavedOfflineTitle";
 

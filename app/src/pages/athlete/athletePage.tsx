@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Banner } from "../../components/banner/banner";
 import { Button } from "../../components/button/button";
-import { CardDialog, type CardTask } from "../../components/cardActions/cardDialog";
+import { CardDialog, type CardTask } from "../../components/staffCard/actions/cardDialog";
 import { OnOneDay } from "../../components/dayChart/chosenDay";
 import { NotLoaded } from "../../components/notLoaded/notLoaded";
 import { Page } from "../../components/page/page";

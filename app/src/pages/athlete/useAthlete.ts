@@ -3,9 +3,9 @@ import { addDays, type CalendarDate } from "@athlete-monitor/domain/calendar";
 import { freeDayOn } from "@athlete-monitor/domain/teamWeek";
 import { BASELINE_DAYS } from "@athlete-monitor/domain/wellness";
 import { isForbidden } from "../../helpers/failures";
-import { useServerData } from "../../state/useServerData";
-import { useTeam } from "../../state/useSignedIn";
-import { useToday } from "../../state/useToday";
+import { useServerData } from "../../state/server/useServerData";
+import { useTeam } from "../../state/account/useSignedIn";
+import { useToday } from "../../state/team/useToday";
 import { flagsByDay } from "./saidOnce";
 
 const SHOWN_DAYS = 28;

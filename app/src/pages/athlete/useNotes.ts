@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useInfiniteQuery } from "@tanstack/react-query";
-import { useSignedIn } from "../../state/useSignedIn";
+import { useSignedIn } from "../../state/account/useSignedIn";
 
 const PAGE_SIZE = 20;
 

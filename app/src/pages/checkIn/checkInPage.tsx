@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { holdUpdates } from "../../device/updates";
-import { useRecords } from "../../state/useRecords";
-import { useToday } from "../../state/useToday";
+import { useRecords } from "../../state/athlete/useRecords";
+import { useToday } from "../../state/team/useToday";
 import { CheckInForm } from "./components/form/checkInForm";
 import { CheckInResult } from "./components/result/checkInResult";
 import { useIsBeingEdited, useIsDraftOf } from "./useDraft";

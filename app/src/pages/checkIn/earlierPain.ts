@@ -2,7 +2,7 @@ import type { Entry } from "@athlete-monitor/domain/api/wellness";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { asPicked, hasPain, painParts, type Pain } from "@athlete-monitor/domain/pain";
 import type { Draft } from "../../storage/formats/draft";
-import { joinWords } from "../../state/unsentAnswers";
+import { joinWords } from "../../state/athlete/unsentAnswers";
 
 export interface EarlierPain extends Pain {
   date: CalendarDate;

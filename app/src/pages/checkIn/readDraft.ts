@@ -2,7 +2,7 @@ import { answersSchema } from "@athlete-monitor/domain/api/wellness";
 import { asksCanTrain, type Answers } from "@athlete-monitor/domain/concerns";
 import type { Pain } from "@athlete-monitor/domain/pain";
 import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
-import { saidIn } from "../../state/draft";
+import { saidIn } from "../../state/athlete/draft";
 import type { Draft } from "../../storage/formats/draft";
 import { isAnswered } from "./earlierPain";
 

@@ -2,9 +2,9 @@ import type { Entry } from "@athlete-monitor/domain/api/wellness";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { atom, useAtomValue } from "jotai";
 import { useMemo } from "react";
-import { draftFor, isEditOf } from "../../state/draft";
-import { useSignedIn } from "../../state/useSignedIn";
-import { useToday } from "../../state/useToday";
+import { draftFor, isEditOf } from "../../state/athlete/draft";
+import { useSignedIn } from "../../state/account/useSignedIn";
+import { useToday } from "../../state/team/useToday";
 import type { Draft } from "../../storage/formats/draft";
 
 export const useIsBeingEdited = (entry: Entry | undefined): boolean => {

@@ -1,7 +1,7 @@
 import type { Entry } from "@athlete-monitor/domain/api/wellness";
-import { draftOf } from "../../state/draft";
-import { useSignedIn } from "../../state/useSignedIn";
-import { hasUnsentAnswers } from "../../state/unsentAnswers";
+import { draftOf } from "../../state/athlete/draft";
+import { useSignedIn } from "../../state/account/useSignedIn";
+import { hasUnsentAnswers } from "../../state/athlete/unsentAnswers";
 
 /** Opens and cancels an edit of today's entry. A form that gave way stays on offer through both. */
 export const useEntryEditor = () => {

@@ -1,7 +1,7 @@
 import { inBackground } from "../../state/store";
-import { useRecords } from "../../state/useRecords";
-import { useSignedIn } from "../../state/useSignedIn";
-import { useToday } from "../../state/useToday";
+import { useRecords } from "../../state/athlete/useRecords";
+import { useSignedIn } from "../../state/account/useSignedIn";
+import { useToday } from "../../state/team/useToday";
 import { currentReplies, isUnread, type DatedReply } from "../../sync/replies";
 
 /** The replies that the check-in shows today, newest first. */

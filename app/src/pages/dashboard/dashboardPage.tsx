@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { CardDialog, type CardTask } from "../../components/cardActions/cardDialog";
+import { CardDialog, type CardTask } from "../../components/staffCard/actions/cardDialog";
 import { NoAthletes } from "../../components/noAthletes/noAthletes";
 import { NotLoaded } from "../../components/notLoaded/notLoaded";
 import { Page } from "../../components/page/page";
-import { useTeam } from "../../state/useSignedIn";
-import { useToday } from "../../state/useToday";
+import { useTeam } from "../../state/account/useSignedIn";
+import { useToday } from "../../state/team/useToday";
 import { useIsWide } from "../../themes/useTheme";
 import { Squad } from "./components/squad";
 import { useDashboard } from "./useDashboard";

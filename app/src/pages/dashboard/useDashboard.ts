@@ -2,9 +2,9 @@ import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { useAtomValue } from "jotai";
 import { useEffect } from "react";
 import { isForbidden } from "../../helpers/failures";
-import { isReachableAtom } from "../../state/connection";
-import { useLiveDashboard } from "../../state/useLiveDashboard";
-import { useSignedIn } from "../../state/useSignedIn";
+import { isReachableAtom } from "../../state/server/connection";
+import { useLiveDashboard } from "../../state/dashboard/useLiveDashboard";
+import { useSignedIn } from "../../state/account/useSignedIn";
 
 /** Writing a large squad to the disk takes several frames, so it waits for a lull. */
 const KEEP_AFTER_MS = 1_000;

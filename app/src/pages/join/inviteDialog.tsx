@@ -3,8 +3,8 @@ import { useContext, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Dialog } from "../../components/dialog/dialog";
 import { SignOutButton } from "../../components/signOut/signOutButton";
-import { closeInvitation, invitationAtom } from "../../state/invitation";
-import { SignedInContext } from "../../state/useSignedIn";
+import { closeInvitation, invitationAtom } from "../../state/team/invitation";
+import { SignedInContext } from "../../state/account/useSignedIn";
 import { MemberDialog } from "./components/memberDialog";
 
 /** Says why an invite cannot be used as things stand, over the screen that was open. */

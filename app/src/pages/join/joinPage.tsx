@@ -1,5 +1,5 @@
 import { useAtomValue } from "jotai";
-import { invitationAtom } from "../../state/invitation";
+import { invitationAtom } from "../../state/team/invitation";
 import { InviteScreen } from "./components/inviteScreen";
 
 const JoinPage = () => {

@@ -13,9 +13,9 @@ import { LoadRow } from "../../components/rating/loadRow";
 import { RatingForm } from "../../components/rating/ratingForm";
 import { useSessionName } from "../../components/rating/useSessionName";
 import { Heading } from "../../components/text/text";
-import { useRecords, useWaitingRatings } from "../../state/useRecords";
-import { useSignedIn, useTeam } from "../../state/useSignedIn";
-import { useToday } from "../../state/useToday";
+import { useRecords, useWaitingRatings } from "../../state/athlete/useRecords";
+import { useSignedIn, useTeam } from "../../state/account/useSignedIn";
+import { useToday } from "../../state/team/useToday";
 import type { RatingPayload } from "../../storage/formats/outbox";
 import { holdsRating } from "../../sync/holdsRating";
 

@@ -11,7 +11,7 @@ import { NotLoaded } from "../../components/notLoaded/notLoaded";
 import { Page } from "../../components/page/page";
 import { Heading } from "../../components/text/text";
 import { useFormats } from "../../locales/useFormats";
-import { useToday } from "../../state/useToday";
+import { useToday } from "../../state/team/useToday";
 import { SessionRow } from "./components/sessionRow";
 import { useSessionsStyles } from "./sessionsPageStyles";
 import { useSessions } from "./useSessions";

@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
-import { useSignedIn } from "../../state/useSignedIn";
+import { useSignedIn } from "../../state/account/useSignedIn";
 
 /** The team's sessions, newest first, a page at a time. */
 export const useSessions = () => {

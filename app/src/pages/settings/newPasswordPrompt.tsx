@@ -3,8 +3,8 @@ import { LINK_MINUTES } from "@athlete-monitor/domain/signInCodes";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Dialog } from "../../components/dialog/dialog";
-import { keepTrying } from "../../state/recovery";
-import { useSignedIn } from "../../state/useSignedIn";
+import { keepTrying } from "../../state/server/recovery";
+import { useSignedIn } from "../../state/account/useSignedIn";
 import { PasswordDialog } from "./components/passwordDialog";
 
 /** After a link or a sign-in code: says what it did to the account, and asks for a new password. */

@@ -7,10 +7,10 @@ import type * as z from "zod";
 import { saveDownload } from "../../device/files";
 import { isTransient } from "../../helpers/failures";
 import { preferences } from "../../state/preferences";
-import { RETRY_MS } from "../../state/recovery";
-import { refreshMe } from "../../state/signedIn";
-import { useSignedIn } from "../../state/useSignedIn";
-import { useToday } from "../../state/useToday";
+import { RETRY_MS } from "../../state/server/recovery";
+import { refreshMe } from "../../state/account/signedIn";
+import { useSignedIn } from "../../state/account/useSignedIn";
+import { useToday } from "../../state/team/useToday";
 
 type Request = Pick<z.output<typeof exportQuery>, "kind">;
 

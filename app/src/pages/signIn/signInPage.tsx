@@ -1,6 +1,6 @@
 import { useAtom, useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
-import { AccountClosedBanner } from "../../components/accountClosed/accountClosedBanner";
+import { AccountClosedBanner } from "./components/accountClosedBanner";
 import { Banner } from "../../components/banner/banner";
 import { ErrorBanner } from "../../components/banner/errorBanner";
 import { Button } from "../../components/button/button";
@@ -8,8 +8,8 @@ import { HomeScreenSteps, isInstallAskedAtom } from "../../components/install/ho
 import { Page } from "../../components/page/page";
 import { Text } from "../../components/text/text";
 import { TopTabs } from "../../components/topTabs/topTabs";
-import { changeInvitation, invitationAtom } from "../../state/invitation";
-import { hasExpiredAtom, hasKeptUnsentAtom } from "../../state/signedIn";
+import { changeInvitation, invitationAtom } from "../../state/team/invitation";
+import { hasExpiredAtom, hasKeptUnsentAtom } from "../../state/account/signedIn";
 import { SignInFields } from "./components/signInFields";
 import { useSignInForm, type Mode } from "./useSignInForm";
 

@@ -7,10 +7,10 @@ import type * as z from "zod";
 import { serverAddressField } from "../../api/serverAddress";
 import { useCheckedForm } from "../../components/form/useCheckedForm";
 import { servedFrom } from "../../device/host";
-import { entranceTo } from "../../state/connection";
-import { invitationAtom } from "../../state/invitation";
+import { entranceTo } from "../../state/server/connection";
+import { invitationAtom } from "../../state/team/invitation";
 import { preferences } from "../../state/preferences";
-import { signIn } from "../../state/signedIn";
+import { signIn } from "../../state/account/signedIn";
 import { openPasted, pastedSchema } from "./pasted";
 import { useIsClosed } from "./useIsClosed";
 

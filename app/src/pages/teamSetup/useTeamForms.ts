@@ -4,8 +4,8 @@ import { findTimeZone } from "@athlete-monitor/domain/teamDay";
 import * as z from "zod";
 import { useCheckedForm } from "../../components/form/useCheckedForm";
 import { deviceTimeZone } from "../../device/locale";
-import { enterTeam } from "../../state/enterTeam";
-import { useSignedIn } from "../../state/useSignedIn";
+import { enterTeam } from "../../state/team/enterTeam";
+import { useSignedIn } from "../../state/account/useSignedIn";
 
 /** The whole link or message may be pasted in place of its code. */
 const codeIn = (typed: string) => {

@@ -3,9 +3,9 @@ import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { AnswerList } from "../../../components/answers/answerList";
 import { Banner } from "../../../components/banner/banner";
-import { draftOf, fieldsOf, isEditOf, saidIn } from "../../../state/draft";
-import { hasUnsentAnswers, withChangesOf } from "../../../state/unsentAnswers";
-import { useSignedIn } from "../../../state/useSignedIn";
+import { draftOf, fieldsOf, isEditOf, saidIn } from "../../../state/athlete/draft";
+import { hasUnsentAnswers, withChangesOf } from "../../../state/athlete/unsentAnswers";
+import { useSignedIn } from "../../../state/account/useSignedIn";
 import { answersNotIn } from "../../../sync/answersNotIn";
 
 interface GaveWayBannerProps {

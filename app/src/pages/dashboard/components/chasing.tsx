@@ -9,7 +9,7 @@ import { SmallButton } from "../../../components/button/smallButton";
 import { Text } from "../../../components/text/text";
 import { FieldError } from "../../../components/textField/fieldError";
 import { describeError } from "../../../helpers/describeError";
-import { useSignedIn } from "../../../state/useSignedIn";
+import { useSignedIn } from "../../../state/account/useSignedIn";
 import { useDashboardStyles } from "../dashboardPageStyles";
 import { CopyButton } from "./copyButton";
 

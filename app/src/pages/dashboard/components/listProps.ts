@@ -1,7 +1,7 @@
 import type { AthleteCard } from "@athlete-monitor/domain/api/monitoring";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import type { ReactElement } from "react";
-import type { CardTask } from "../../../components/cardActions/cardDialog";
+import type { CardTask } from "../../../components/staffCard/actions/cardDialog";
 
 /** What every card or row of a list is given alike. */
 export interface SharedProps {

@@ -3,7 +3,7 @@ import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { isMissing } from "@athlete-monitor/domain/flags/cards";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { availabilityText, freeDayWord } from "../../../components/cardActions/statusWords";
+import { availabilityText, freeDayWord } from "../../../components/staffCard/actions/statusWords";
 import { Text } from "../../../components/text/text";
 import { hasFinePointer } from "../../../device/pointer";
 import { useFormats } from "../../../locales/useFormats";

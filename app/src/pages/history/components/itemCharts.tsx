@@ -7,8 +7,8 @@ import type { Band } from "../../../components/dayChart/dayBand";
 import { DayChart } from "../../../components/dayChart/dayChart";
 import { valuesByDay } from "../../../components/dayChart/figureChart";
 import { Heading, Text } from "../../../components/text/text";
-import { useFreeDay } from "../../../state/useFreeDay";
-import { useRecords } from "../../../state/useRecords";
+import { useFreeDay } from "../../../state/athlete/useFreeDay";
+import { useRecords } from "../../../state/athlete/useRecords";
 import { useTheme } from "../../../themes/useTheme";
 
 const ITEM_HEIGHT = 44;

@@ -12,8 +12,8 @@ import { Page } from "../../../components/page/page";
 import { Heading, Text } from "../../../components/text/text";
 import { shareText } from "../../../device/share";
 import { useFormats } from "../../../locales/useFormats";
-import type { usePublicAddress } from "../../../state/usePublicAddress";
-import { useTeam } from "../../../state/useSignedIn";
+import type { usePublicAddress } from "../../../state/server/usePublicAddress";
+import { useTeam } from "../../../state/account/useSignedIn";
 import { audienceOf, type ShownInvite } from "../audiences";
 import { InviteCard } from "./inviteCard";
 

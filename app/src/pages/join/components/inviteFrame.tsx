@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Page } from "../../../components/page/page";
-import { closeInvitation } from "../../../state/invitation";
+import { closeInvitation } from "../../../state/team/invitation";
 import type { Invite } from "../useInvitePreview";
 
 /** What each way in is given. */

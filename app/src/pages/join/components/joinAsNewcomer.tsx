@@ -7,9 +7,9 @@ import { NameField } from "../../../components/form/nameField";
 import { returnKey } from "../../../components/form/returnKey";
 import { useCheckedForm } from "../../../components/form/useCheckedForm";
 import { PhoneAppButton } from "../../../components/install/phoneAppButton";
-import { entranceTo } from "../../../state/connection";
-import { changeInvitation } from "../../../state/invitation";
-import { signIn } from "../../../state/signedIn";
+import { entranceTo } from "../../../state/server/connection";
+import { changeInvitation } from "../../../state/team/invitation";
+import { signIn } from "../../../state/account/signedIn";
 import { InviteFrame, type WayInProps } from "./inviteFrame";
 import { JoinFailure } from "./joinFailure";
 

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/button/button";
 import { SignOutButton } from "../../../components/signOut/signOutButton";
 import { Text } from "../../../components/text/text";
-import { enterTeam } from "../../../state/enterTeam";
-import { changeInvitation } from "../../../state/invitation";
-import { useSignedIn } from "../../../state/useSignedIn";
+import { enterTeam } from "../../../state/team/enterTeam";
+import { changeInvitation } from "../../../state/team/invitation";
+import { useSignedIn } from "../../../state/account/useSignedIn";
 import { InviteFrame, type WayInProps } from "./inviteFrame";
 import { JoinFailure } from "./joinFailure";
 

@@ -2,9 +2,9 @@ import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Dialog } from "../../../components/dialog/dialog";
-import { closeInvitation } from "../../../state/invitation";
-import { refreshMe } from "../../../state/signedIn";
-import { useSignedIn } from "../../../state/useSignedIn";
+import { closeInvitation } from "../../../state/team/invitation";
+import { refreshMe } from "../../../state/account/signedIn";
+import { useSignedIn } from "../../../state/account/useSignedIn";
 import { useInvitePreview, type Invite } from "../useInvitePreview";
 
 interface MemberDialogProps {

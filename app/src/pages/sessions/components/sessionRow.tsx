@@ -2,7 +2,7 @@ import type { SessionSummary } from "@athlete-monitor/domain/api/sessions";
 import { useTranslation } from "react-i18next";
 import { Row } from "../../../components/list/row";
 import { sessionTitle } from "../../../components/rating/sessionTitle";
-import { useIsRatingDue } from "../../../state/useIsRatingDue";
+import { useIsRatingDue } from "../../../state/athlete/useIsRatingDue";
 
 interface SessionRowProps {
   session: SessionSummary;

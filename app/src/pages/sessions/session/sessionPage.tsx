@@ -14,7 +14,7 @@ import { isForbidden } from "../../../helpers/failures";
 import type { ScreenProps } from "../../../helpers/routes";
 import { useFormats } from "../../../locales/useFormats";
 import { sessionTypeWord } from "../../../locales/wordFor";
-import { useToday } from "../../../state/useToday";
+import { useToday } from "../../../state/team/useToday";
 import { useLoggedSession } from "../useSessions";
 import { Disputes } from "./components/disputes";
 import { RatingDialog } from "./components/ratingDialog";

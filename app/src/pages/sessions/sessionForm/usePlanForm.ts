@@ -6,7 +6,7 @@ import * as z from "zod";
 import { optionalTime } from "../../../components/form/timeField";
 import { useCheckedForm } from "../../../components/form/useCheckedForm";
 import { typedMinutes } from "../../../components/rating/minutesField";
-import { useToday } from "../../../state/useToday";
+import { useToday } from "../../../state/team/useToday";
 import { asTyped, changeBetween, planOf, type Plan, type TypedPlan } from "./plan";
 import { useFollowedPlan } from "./useFollowedPlan";
 import { useSaveSession } from "./useSaveSession";

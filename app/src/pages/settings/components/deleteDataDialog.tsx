@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { ConfirmDialog } from "../../../components/confirm/confirmDialog";
 import { CheckRow } from "../../../components/list/checkRow";
 import { Text } from "../../../components/text/text";
-import { deleteOwnData } from "../../../state/deleteOwnData";
-import { useSignedIn } from "../../../state/useSignedIn";
+import { deleteOwnData } from "../../../state/account/deleteOwnData";
+import { useSignedIn } from "../../../state/account/useSignedIn";
 
 interface DeleteDataDialogProps {
   onReceived: () => void;

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { FormDialog } from "../../../components/form/formDialog";
 import { FormField } from "../../../components/form/formField";
 import { useCheckedForm } from "../../../components/form/useCheckedForm";
-import { refreshMe } from "../../../state/signedIn";
-import { useSignedIn, useTeam } from "../../../state/useSignedIn";
+import { refreshMe } from "../../../state/account/signedIn";
+import { useSignedIn, useTeam } from "../../../state/account/useSignedIn";
 
 interface DeleteTeamDialogProps {
   onClose: () => void;

@@ -6,8 +6,8 @@ import { Row } from "../../../components/list/row";
 import { Section } from "../../../components/list/section";
 import { useFormats } from "../../../locales/useFormats";
 import { wordFor } from "../../../locales/wordFor";
-import { useServerData } from "../../../state/useServerData";
-import { useSignedIn } from "../../../state/useSignedIn";
+import { useServerData } from "../../../state/server/useServerData";
+import { useSignedIn } from "../../../state/account/useSignedIn";
 import { DeleteDataDialog } from "./deleteDataDialog";
 import { DeleteTeamDialog } from "./deleteTeamDialog";
 

@@ -2,8 +2,8 @@ import { profileBody } from "@athlete-monitor/domain/api/accounts";
 import { useTranslation } from "react-i18next";
 import { FormDialog } from "../../../components/form/formDialog";
 import { NameField } from "../../../components/form/nameField";
-import { refreshMe } from "../../../state/signedIn";
-import { useSignedIn } from "../../../state/useSignedIn";
+import { refreshMe } from "../../../state/account/signedIn";
+import { useSignedIn } from "../../../state/account/useSignedIn";
 import { useSharedForm } from "../team/useSharedForm";
 
 interface NameDialogProps {

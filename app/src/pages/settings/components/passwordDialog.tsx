@@ -6,9 +6,9 @@ import { FormDialog } from "../../../components/form/formDialog";
 import { FormField } from "../../../components/form/formField";
 import { useCheckedForm } from "../../../components/form/useCheckedForm";
 import { Refusal } from "../../../helpers/failures";
-import { refreshMe } from "../../../state/signedIn";
+import { refreshMe } from "../../../state/account/signedIn";
 import { inBackground } from "../../../state/store";
-import { useSignedIn } from "../../../state/useSignedIn";
+import { useSignedIn } from "../../../state/account/useSignedIn";
 
 interface PasswordDialogProps {
   /** In place of those for a change from Settings. */

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Banner } from "../../../components/banner/banner";
 import { Row } from "../../../components/list/row";
 import { Section } from "../../../components/list/section";
-import { useSignedIn } from "../../../state/useSignedIn";
+import { useSignedIn } from "../../../state/account/useSignedIn";
 import { NameDialog } from "./nameDialog";
 import { PasswordDialog } from "./passwordDialog";
 

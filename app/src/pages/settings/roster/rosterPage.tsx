@@ -11,8 +11,8 @@ import { NotLoaded } from "../../../components/notLoaded/notLoaded";
 import { Page } from "../../../components/page/page";
 import type { ScreenProps } from "../../../helpers/routes";
 import { useFormats } from "../../../locales/useFormats";
-import { useServerData } from "../../../state/useServerData";
-import { useSignedIn, useTeam } from "../../../state/useSignedIn";
+import { useServerData } from "../../../state/server/useServerData";
+import { useSignedIn, useTeam } from "../../../state/account/useSignedIn";
 import { MemberDialog } from "./components/memberDialog";
 
 const RosterPage = ({ navigation }: ScreenProps<"Roster">) => {

@@ -4,7 +4,7 @@ import { useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useCheckedForm } from "../../../components/form/useCheckedForm";
-import { useToday } from "../../../state/useToday";
+import { useToday } from "../../../state/team/useToday";
 import { DateField } from "../../../components/form/dateField";
 import { FormDialog } from "../../../components/form/formDialog";
 import { useChangeTeam } from "./useChangeTeam";

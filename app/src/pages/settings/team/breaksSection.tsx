@@ -7,7 +7,7 @@ import { ConfirmDialog } from "../../../components/confirm/confirmDialog";
 import { Row } from "../../../components/list/row";
 import { Section } from "../../../components/list/section";
 import { useFormats } from "../../../locales/useFormats";
-import { useTeam } from "../../../state/useSignedIn";
+import { useTeam } from "../../../state/account/useSignedIn";
 import { BreakDialog } from "./breakDialog";
 import { useChangeTeam } from "./useChangeTeam";
 

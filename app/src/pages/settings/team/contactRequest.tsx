@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "../../../components/banner/banner";
 import { Text } from "../../../components/text/text";
-import { useTeam } from "../../../state/useSignedIn";
+import { useTeam } from "../../../state/account/useSignedIn";
 import { ContactDialog } from "./contactDialog";
 
 /** Asks staff for the contact line until it is written. */

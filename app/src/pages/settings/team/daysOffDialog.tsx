@@ -5,7 +5,7 @@ import * as z from "zod";
 import { FormDialog } from "../../../components/form/formDialog";
 import { CheckRow } from "../../../components/list/checkRow";
 import { useFormats } from "../../../locales/useFormats";
-import { useTeam } from "../../../state/useSignedIn";
+import { useTeam } from "../../../state/account/useSignedIn";
 import { useChangeTeam } from "./useChangeTeam";
 import { useSharedForm } from "./useSharedForm";
 import { WEEKDAYS, aDateOn } from "./weekdays";

@@ -7,9 +7,9 @@ import { ErrorBanner } from "../../../components/banner/errorBanner";
 import { Button } from "../../../components/button/button";
 import { Dialog } from "../../../components/dialog/dialog";
 import { Text } from "../../../components/text/text";
-import { leaveTeam } from "../../../state/leaveTeam";
-import { useSignedIn, useTeam } from "../../../state/useSignedIn";
-import type { Unsent } from "../../../state/workspace";
+import { leaveTeam } from "../../../state/team/leaveTeam";
+import { useSignedIn, useTeam } from "../../../state/account/useSignedIn";
+import type { Unsent } from "../../../state/account/workspace";
 
 interface LeaveDialogProps {
   onClose: () => void;

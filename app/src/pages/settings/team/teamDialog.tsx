@@ -2,7 +2,7 @@ import { teamBody } from "@athlete-monitor/domain/api/teams";
 import { useTranslation } from "react-i18next";
 import { FormDialog } from "../../../components/form/formDialog";
 import { TeamFields } from "../../../components/teamFields/teamFields";
-import { useTeam } from "../../../state/useSignedIn";
+import { useTeam } from "../../../state/account/useSignedIn";
 import { useChangeTeam } from "./useChangeTeam";
 import { useSharedForm } from "./useSharedForm";
 

@@ -4,7 +4,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Row } from "../../../components/list/row";
 import { Section } from "../../../components/list/section";
-import { useTeam } from "../../../state/useSignedIn";
+import { useTeam } from "../../../state/account/useSignedIn";
 import { ContactDialog } from "./contactDialog";
 import { LeaveDialog } from "./leaveDialog";
 import { TeamDialog } from "./teamDialog";

@@ -2,7 +2,7 @@ import { teamChangeBody } from "@athlete-monitor/domain/api/teams";
 import { useTranslation } from "react-i18next";
 import { FormDialog } from "../../../components/form/formDialog";
 import { TimeField } from "../../../components/form/timeField";
-import { useTeam } from "../../../state/useSignedIn";
+import { useTeam } from "../../../state/account/useSignedIn";
 import { useChangeTeam } from "./useChangeTeam";
 import { useSharedForm } from "./useSharedForm";
 

@@ -1,7 +1,7 @@
 import type { TeamChange } from "@athlete-monitor/domain/api/teams";
-import { refreshMe } from "../../../state/signedIn";
+import { refreshMe } from "../../../state/account/signedIn";
 import { inBackground } from "../../../state/store";
-import { useSignedIn, useTeam } from "../../../state/useSignedIn";
+import { useSignedIn, useTeam } from "../../../state/account/useSignedIn";
 
 /** Resolves once the screens show the change. */
 export const useChangeTeam = () => {

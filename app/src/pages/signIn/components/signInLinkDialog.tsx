@@ -14,8 +14,8 @@ import { servedFrom } from "../../../device/host";
 import { needsHomeScreen } from "../../../device/install";
 import { onSignInLink } from "../../../device/links";
 import type { SignInLink } from "../../../device/openedLinks";
-import { signInByLink } from "../../../state/signInByLink";
-import { SignedInContext } from "../../../state/useSignedIn";
+import { signInByLink } from "../../../state/account/signInByLink";
+import { SignedInContext } from "../../../state/account/useSignedIn";
 
 export const openedLinkAtom = atom<SignInLink | null>(null);
 

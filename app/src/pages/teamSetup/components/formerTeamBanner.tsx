@@ -1,7 +1,7 @@
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { Banner } from "../../../components/banner/banner";
-import { dismissFormerTeam, formerTeamAtom } from "../../../state/signedIn";
+import { dismissFormerTeam, formerTeamAtom } from "../../../state/account/signedIn";
 import { inBackground } from "../../../state/store";
 
 /** Says why a member is here again. The server tells a removal from a deleted team to nobody. */

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Chip } from "../../../../components/chip/chip";
 import { useChipStyles } from "../../../../components/chip/chipStyles";
 import { Text } from "../../../../components/text/text";
-import { saidIn } from "../../../../state/draft";
+import { saidIn } from "../../../../state/athlete/draft";
 import type { Draft } from "../../../../storage/formats/draft";
 import { useDraft, useDraftEditor } from "../../useDraft";
 import { Question } from "../form/question";

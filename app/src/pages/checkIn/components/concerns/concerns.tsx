@@ -2,7 +2,7 @@ import { hasPain, painParts } from "@athlete-monitor/domain/pain";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { saidIn } from "../../../../state/draft";
+import { saidIn } from "../../../../state/athlete/draft";
 import type { Draft } from "../../../../storage/formats/draft";
 import type { EarlierPain } from "../../earlierPain";
 import { useDraft, useDraftEditor } from "../../useDraft";

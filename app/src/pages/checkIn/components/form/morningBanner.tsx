@@ -4,9 +4,9 @@ import { Banner } from "../../../../components/banner/banner";
 import { Button } from "../../../../components/button/button";
 import { Dialog } from "../../../../components/dialog/dialog";
 import { useFormats } from "../../../../locales/useFormats";
-import { hasUnsentAnswers } from "../../../../state/unsentAnswers";
-import { useRecords } from "../../../../state/useRecords";
-import { useToday } from "../../../../state/useToday";
+import { hasUnsentAnswers } from "../../../../state/athlete/unsentAnswers";
+import { useRecords } from "../../../../state/athlete/useRecords";
+import { useToday } from "../../../../state/team/useToday";
 import type { Draft } from "../../../../storage/formats/draft";
 import { useDraft, useDraftEditor } from "../../useDraft";
 

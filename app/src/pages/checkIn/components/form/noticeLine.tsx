@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { NoticeCard } from "../../../../components/athletePrompts/noticeCard";
+import { NoticeCard } from "../noticeCard";
 import {
   useReplyNotice,
   useStatusNotices,
@@ -12,8 +12,8 @@ import { Touchable } from "../../../../components/button/touchable";
 import { Dialog } from "../../../../components/dialog/dialog";
 import { Icon } from "../../../../components/icon/icon";
 import { Text } from "../../../../components/text/text";
-import { useFreeDay } from "../../../../state/useFreeDay";
-import { useToday } from "../../../../state/useToday";
+import { useFreeDay } from "../../../../state/athlete/useFreeDay";
+import { useToday } from "../../../../state/team/useToday";
 import { SIZES } from "../../../../themes/theme";
 import { useFontScale, useHasLargeText } from "../../../../themes/useTheme";
 import { useReplies } from "../../useReplies";

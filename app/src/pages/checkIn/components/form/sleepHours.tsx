@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Platform, View, useWindowDimensions } from "react-native";
 import { Stepper } from "../../../../components/stepper/stepper";
 import { FieldError } from "../../../../components/textField/fieldError";
-import { readSleepHours } from "../../../../state/draft";
+import { readSleepHours } from "../../../../state/athlete/draft";
 import type { Draft } from "../../../../storage/formats/draft";
 import { useDraft, useDraftEditor } from "../../useDraft";
 import { useFormStyles } from "./formStyles";

@@ -1,7 +1,7 @@
 import type { Pain } from "@athlete-monitor/domain/pain";
 import { useRef, useState } from "react";
 import { Keyboard } from "react-native";
-import { useSignedIn, useTeam } from "../../../../state/useSignedIn";
+import { useSignedIn, useTeam } from "../../../../state/account/useSignedIn";
 import { NO_SIGHT } from "../../../../sync/sight";
 import { readDraft, type QuestionName } from "../../readDraft";
 import { useDraftEditor } from "../../useDraft";

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Text } from "../../../../components/text/text";
 import { deviceTimeZone } from "../../../../device/locale";
 import { useFormats } from "../../../../locales/useFormats";
-import { useTeam } from "../../../../state/useSignedIn";
+import { useTeam } from "../../../../state/account/useSignedIn";
 import { useResultStyles } from "./resultStyles";
 
 interface EditWindowProps {

@@ -15,8 +15,8 @@ import { Card } from "../../../../components/card/card";
 import { Icon, type IconName } from "../../../../components/icon/icon";
 import { Heading, Text } from "../../../../components/text/text";
 import { useFormats } from "../../../../locales/useFormats";
-import { useRecords } from "../../../../state/useRecords";
-import { useSignedIn } from "../../../../state/useSignedIn";
+import { useRecords } from "../../../../state/athlete/useRecords";
+import { useSignedIn } from "../../../../state/account/useSignedIn";
 import { Total } from "../total";
 import { useResultStyles } from "./resultStyles";
 

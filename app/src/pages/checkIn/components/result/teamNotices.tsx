@@ -1,11 +1,11 @@
 import type { Entry } from "@athlete-monitor/domain/api/wellness";
 import { needsSomeoneToTalkTo } from "@athlete-monitor/domain/concerns";
 import { useTranslation } from "react-i18next";
-import { NoticeCard } from "../../../../components/athletePrompts/noticeCard";
+import { NoticeCard } from "../noticeCard";
 import { useReplyNotice, useStatusNotices } from "../../../../components/athletePrompts/notices";
 import { Card } from "../../../../components/card/card";
 import { Heading, Text } from "../../../../components/text/text";
-import { useTeam } from "../../../../state/useSignedIn";
+import { useTeam } from "../../../../state/account/useSignedIn";
 import { useReplies } from "../../useReplies";
 import { useResultStyles } from "./resultStyles";
 

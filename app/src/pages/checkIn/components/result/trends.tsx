@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { scoreWord } from "../../../../components/answers/scoreWord";
 import { Text } from "../../../../components/text/text";
 import { useFormats } from "../../../../locales/useFormats";
-import { useRecords } from "../../../../state/useRecords";
+import { useRecords } from "../../../../state/athlete/useRecords";
 import { useResultStyles } from "./resultStyles";
 
 interface TrendsProps {

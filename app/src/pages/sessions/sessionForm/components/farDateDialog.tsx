@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../../../../components/button/button";
 import { Dialog } from "../../../../components/dialog/dialog";
 import { useFormats } from "../../../../locales/useFormats";
-import { useToday } from "../../../../state/useToday";
+import { useToday } from "../../../../state/team/useToday";
 
 interface FarDateDialogProps {
   date: CalendarDate;

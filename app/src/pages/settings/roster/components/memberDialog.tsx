@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../../components/button/button";
 import { Dialog } from "../../../../components/dialog/dialog";
-import { useSignedIn } from "../../../../state/useSignedIn";
+import { useSignedIn } from "../../../../state/account/useSignedIn";
 import { RenameDialog } from "./renameDialog";
 import { SignInCodeDialog } from "./signInCodeDialog";
 import { StandingDialog, type StandingChange } from "./standingDialog";

@@ -13,9 +13,9 @@ import { QrCode } from "../../../../components/qrCode/qrCode";
 import { Text } from "../../../../components/text/text";
 import { shareText } from "../../../../device/share";
 import { useFormats } from "../../../../locales/useFormats";
-import { clock } from "../../../../state/connection";
-import { usePublicAddress } from "../../../../state/usePublicAddress";
-import { useSignedIn } from "../../../../state/useSignedIn";
+import { clock } from "../../../../state/server/connection";
+import { usePublicAddress } from "../../../../state/server/usePublicAddress";
+import { useSignedIn } from "../../../../state/account/useSignedIn";
 import { useRosterStyles } from "../rosterPageStyles";
 
 const EXPIRY_CHECK_MS = 1_000;

@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 import type { Client } from "../../../../api/client";
 import { ConfirmDialog } from "../../../../components/confirm/confirmDialog";
 import { Text } from "../../../../components/text/text";
-import { handOverAtom } from "../../../../state/handOver";
-import { refreshMe } from "../../../../state/signedIn";
+import { handOverAtom } from "../../../../state/team/handOver";
+import { refreshMe } from "../../../../state/account/signedIn";
 import { inBackground, store } from "../../../../state/store";
-import { useSignedIn, useTeam } from "../../../../state/useSignedIn";
+import { useSignedIn, useTeam } from "../../../../state/account/useSignedIn";
 
 export type StandingChange = "makeStaff" | "makeAthlete" | "remove" | "handOver";
 

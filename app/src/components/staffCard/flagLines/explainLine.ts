@@ -1,0 +1,91 @@
+import type { Flag, FlagChip } from "@athlete-monitor/domain/api/flags";
+import { CAN_TRAIN } from "@athlete-monitor/domain/concerns";
+import { ruleOf } from "@athlete-monitor/domain/flags/kinds";
+import type { Language } from "@athlete-monitor/domain/languages";
+import { areaName, asPicked, hasPain, painKey } from "@athlete-monitor/domain/pain";
+import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
+import type { TFunction } from "i18next";
+import type { Formats } from "../../../locales/useFormats";
+import { wordFor } from "../../../locales/wordFor";
+import { describeLoadChange } from "../risk/describeLoadChange";
+
+/** A card's chip, or one day's flag, which knows nothing of its run. */
+export type LineFlag = Flag & Partial<Pick<FlagChip, "days" | "parts" | "isNew">>;
+
+interface Wording {
+  t: TFunction;
+  formats: Formats;
+  language: Language;
+}
+
+type Words = string | false | null;
+
+const joined = (separator: string, words: Words[]) => words.filter(Boolean).join(separator);
+
+const dayCount = (t: TFunction, days = 1) => days > 1 && t("flags.days", { days });
+
+const besideUsual = (t: TFunction, figure: string, usual: number | null) =>
+  usual === null ? figure : t("flags.usually", { figure, usual });
+
+/** Each area of pain and each low answer, with the days of its own run. */
+const partsOf = ({ t, formats, language }: Wording, flag: LineFlag): string[] => {
+  const withDays = (part: string, words: string) => {
+    const run = flag.parts?.find(({ name }) => painKey(name) === painKey(part));
+    return joined(", ", [words, dayCount(t, run?.days)]);
+  };
+  const { painAreas, painWords } = asPicked(flag);
+  return [
+    ...painAreas.map((area) => withDays(area, areaName(area, language))),
+    ...(painWords === null ? [] : [withDays(painWords, `“${painWords}”`)]),
+    ...flag.lowAnswers.map(({ item, score, usual }) => {
+      const figure =
+        item === "sleepHours"
+          ? t("flags.slept", { hours: formats.number(score) })
+          : `${wordFor(WELLNESS_ITEMS, item, (known) => t(`flags.answers.${known}`))} ${score}`;
+      return withDays(item, besideUsual(t, figure, usual));
+    }),
+  ];
+};
+
+const causeOf = (wording: Wording, flag: LineFlag): string => {
+  const { t } = wording;
+  const { kind, value, total, usual, comment, days } = flag;
+  const parts = partsOf(wording, flag);
+  if (parts.length > 0) return parts.join(". ");
+  if (flag.checkedInLate) return t("flags.checkedInLate");
+  return joined(", ", [
+    ruleOf(kind)?.raisedBy === "ratio" && describeLoadChange(t, value),
+    total !== null && besideUsual(t, String(total), usual),
+    comment !== null && `“${comment}”`,
+    dayCount(t, days),
+  ]);
+};
+
+const editOf = (t: TFunction, flag: LineFlag): Words => {
+  if (flag.editedTo === null) return null;
+  if (flag.total !== null) return t("flags.edited", { total: flag.editedTo });
+  return t(hasPain(flag) ? "flags.painTakenBack" : "flags.takenBack");
+};
+
+/**
+ * Why a line stands, such as "11, usually 20. Soreness 1, usually 4". It leaves out what the lines
+ * `above` have said of the same day.
+ */
+export const explainLine = (wording: Wording, line: LineFlag[], above: LineFlag[]): string => {
+  const { t } = wording;
+  const sameDay = above.filter(({ date }) => date === line[0]?.date);
+  const withTotal = line.find(({ total }) => total !== null);
+  const causes = line
+    .filter((flag) => flag.total === null || flag === withTotal)
+    .map((flag) => joined(", ", [causeOf(wording, flag), editOf(t, flag)]));
+
+  const canTrain = line.find((flag) => flag.canTrain !== null)?.canTrain;
+  const ability =
+    canTrain !== undefined &&
+    canTrain !== null &&
+    !sameDay.some((flag) => flag.canTrain === canTrain) &&
+    wordFor(CAN_TRAIN, canTrain, (known) => t(`flags.canTrain.${known}`));
+  const isLate = (flags: LineFlag[]) => flags.some(({ syncedLate }) => syncedLate);
+  const late = isLate(line) && !isLate(sameDay) && t("flags.syncedLate");
+  return joined(", ", [joined(". ", [...causes, ability]), late]);
+};

@@ -1,0 +1,32 @@
+import { atom } from "jotai";
+import { v4 as uuid } from "uuid";
+import { Refusal } from "../../helpers/failures";
+import { transportTo } from "../server/connection";
+import type { Workspace } from "./workspace";
+
+// Closing an account ends its sign-in. If the reply is lost, only the request's key can tell that
+// from any other ending, so the key is on the disk before the request leaves.
+
+const REQUEST = { body: { scope: "my_data", closeAccount: true } } as const;
+
+/** The receipt for the request, which is shown on Sign-in. */
+export const hasClosedAccountAtom = atom(false);
+
+export const requestClosure = async ({ client, closureKey }: Workspace): Promise<void> => {
+  const key = closureKey.get() ?? uuid();
+  await closureKey.update(() => key);
+  await client.asOneAction((call) => call("requestDeletion", REQUEST), key);
+};
+
+/** With no token the request cannot act: it gets its earlier answer, or a refusal. */
+export const wasClosed = async ({ serverUrl, closureKey }: Workspace): Promise<boolean> => {
+  const key = closureKey.get();
+  if (!key) return false;
+  try {
+    await transportTo(serverUrl).withToken(undefined, key)("requestDeletion", REQUEST);
+    return true;
+  } catch (error) {
+    if (error instanceof Refusal && error.status === 401) return false;
+    throw error;
+  }
+};

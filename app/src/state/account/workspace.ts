@@ -1,0 +1,72 @@
+import type { Me } from "@athlete-monitor/domain/api/accounts";
+import { createClient } from "../../api/client";
+import { vault } from "../../device/vault";
+import { closureKeyFormat } from "../../storage/formats/closureKey";
+import { draftFormat } from "../../storage/formats/draft";
+import { lastDashboardFormat } from "../../storage/formats/lastDashboard";
+import { cacheFolder, draftKey } from "../../storage/keys";
+import { createStored } from "../../storage/stored";
+import { createAthleteSync } from "../../sync/athleteSync";
+import { retryDelay } from "../../sync/backoff";
+import { countUnsent } from "../../sync/outbox";
+import { clock, transportTo } from "../server/connection";
+import { draftAfterDeletion } from "../athlete/draft";
+import { storage, store } from "../store";
+import { isWorthKeeping } from "../athlete/unsentAnswers";
+
+/** What only this device holds. */
+export interface Unsent {
+  saves: number;
+  /** A check-in's form has answers that were not submitted. */
+  hasForm: boolean;
+}
+
+export const folderOf = (serverUrl: string, { user, team, role }: Me) =>
+  cacheFolder({ serverUrl, userId: user.id }, team?.id ?? null, role);
+
+/** All that belongs to one server, user, team and role. When any of them changes, so does this. */
+export const openWorkspace = async (serverUrl: string, me: Me, onSignedOut: () => void) => {
+  const owner = { serverUrl, userId: me.user.id };
+  const folder = folderOf(serverUrl, me);
+  const transport = transportTo(serverUrl);
+  const { exclusive } = storage.disk;
+  const client = createClient({ owner, transport, vault, exclusive, onSignedOut });
+  const draft = createStored(storage, draftKey(folder), draftFormat, null);
+  const sync = createAthleteSync({
+    storage,
+    client,
+    owner,
+    teamId: me.team?.id ?? null,
+    cacheFolder: folder,
+    now: clock.now,
+    retryDelay,
+    onDeleted: (deletedAt) => draft.update((stored) => draftAfterDeletion(stored, deletedAt)),
+  });
+  const lastDashboard = createStored(storage, `${folder}dashboard`, lastDashboardFormat, null);
+  const closureKey = createStored(storage, `${folder}closureKey`, closureKeyFormat, null);
+  await Promise.all([sync.load(), draft.load(), lastDashboard.load(), closureKey.load()]);
+  await sync.forgetDeleted(me.dataDeletedAt);
+
+  const unsent = (): Unsent | null => {
+    const saves = countUnsent(store.get(sync.outboxAtom));
+    const hasForm = isWorthKeeping(draft.get(), store.get(sync.recordsAtom).entries);
+    return saves > 0 || hasForm ? { saves, hasForm } : null;
+  };
+
+  return {
+    folder,
+    serverUrl,
+    client,
+    sync,
+    draft,
+    lastDashboard,
+    closureKey,
+    unsent,
+    discardUnsent: () => Promise.all([sync.discardQueue(), draft.update(() => null)]),
+    downloadRecords: me.team && me.role === "athlete" ? sync.downloader(me.team) : null,
+    close: () =>
+      Promise.all([sync.close(), draft.close(), lastDashboard.close(), closureKey.close()]),
+  };
+};
+
+export type Workspace = Awaited<ReturnType<typeof openWorkspace>>;

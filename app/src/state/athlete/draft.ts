@@ -1,0 +1,90 @@
+import type { Entry } from "@athlete-monitor/domain/api/wellness";
+import type { CalendarDate } from "@athlete-monitor/domain/calendar";
+import {
+  answersOf,
+  asksCanTrain,
+  isSameAnswers,
+  type Answers,
+} from "@athlete-monitor/domain/concerns";
+import { asPicked } from "@athlete-monitor/domain/pain";
+import { parseSleepHours } from "@athlete-monitor/domain/sleepHours";
+import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
+import type { Sight } from "../../storage/formats/answers";
+import type { Draft, Fields } from "../../storage/formats/draft";
+import { stampsIn } from "../../sync/sight";
+
+export const BLANK_FIELDS: Fields = {
+  scores: {},
+  sleepHours: null,
+  painAreas: [],
+  painWords: "",
+  ill: false,
+  wantsToTalk: false,
+  canTrain: null,
+  comment: "",
+};
+
+/** The form for a date: the stored one, or else a blank one that offers the stored one. */
+export const draftFor = (date: CalendarDate, stored: Draft | null): Draft => {
+  if (stored?.date === date) return stored;
+  const leftOver = stored ? { ...stored, leftOver: undefined } : undefined;
+  return { ...BLANK_FIELDS, date, earlierPain: {}, openedOn: "blank", leftOver };
+};
+
+export const fieldsOf = (answers: Answers): Fields => {
+  const { painAreas, painWords } = asPicked(answers);
+  return {
+    scores: Object.fromEntries(WELLNESS_ITEMS.map((item) => [item, answers[item]])),
+    sleepHours: answers.sleepHours,
+    painAreas,
+    painWords: painWords ?? "",
+    ill: answers.ill,
+    wantsToTalk: answers.wantsToTalk,
+    canTrain: answers.canTrain,
+    comment: answers.comment ?? "",
+  };
+};
+
+/** The form that edits an entry. */
+export const draftOf = (entry: Entry, sight: Sight): Draft => ({
+  ...fieldsOf(entry),
+  date: entry.date,
+  earlierPain: {},
+  openedOn: { answers: answersOf(entry), sight },
+});
+
+/** False for a stale form: one that was begun before the entry came to say what it says now. */
+export const isEditOf = (entry: Entry, draft: Draft | null): boolean => {
+  if (draft?.date !== entry.date || draft.openedOn === "blank") return false;
+  return draft.openedOn === "unknown" || isSameAnswers(draft.openedOn.answers, entry);
+};
+
+const showsDeleted = ({ openedOn }: Draft, deletedAt: string) =>
+  typeof openedOn !== "string" && stampsIn(openedOn.sight).some((stamp) => stamp <= deletedAt);
+
+/** An edit holds its entry's answers, so it goes when the entry is deleted on another device. */
+export const draftAfterDeletion = (stored: Draft | null, deletedAt: string): Draft | null => {
+  if (!stored || showsDeleted(stored, deletedAt)) return null;
+  const { leftOver, ...form } = stored;
+  return leftOver && showsDeleted(leftOver, deletedAt) ? form : stored;
+};
+
+/** What the hours field means, or null when it means nothing. */
+export const readSleepHours = (typed: Fields["sleepHours"]): number | null =>
+  typeof typed === "string" ? parseSleepHours(typed) : typed;
+
+/** What a form says so far, unchecked. */
+export const saidIn = (fields: Fields) => {
+  const { scores, painAreas, ill, wantsToTalk } = fields;
+  const pain = { painAreas, painWords: fields.painWords.trim() || null };
+  return {
+    ...scores,
+    sleepHours: readSleepHours(fields.sleepHours) ?? undefined,
+    ...pain,
+    ill,
+    wantsToTalk,
+    // The form holds on to the answer, in case the pain or illness is put back.
+    canTrain: asksCanTrain({ ...pain, ill }) ? fields.canTrain : null,
+    comment: fields.comment.trim() || null,
+  };
+};
