@@ -1,0 +1,145 @@
+import { inviteLink } from "@athlete-monitor/domain/links";
+import type { Locator } from "playwright-core";
+import { expect, test } from "vitest";
+import { checkbox, dialogButton, openAthlete, openSetting } from "../staff/screens";
+import { fillJoinForm, inviteCode, NEWCOMER } from "../support/joining";
+import type { Fate } from "../support/network";
+import type { Phone } from "../support/phone";
+import { useClub } from "../support/useClub";
+
+// The server's tests repeat every write over HTTP. These are the cases in which the screen has a part.
+
+const openClub = useClub();
+
+const UNREACHABLE = "Check your connection";
+
+/** Loses the reply to the first try of the write, which the app must then repeat by itself. */
+const loseFirstReply = ({ network }: Phone, write: string) => {
+  network.fate = (call) =>
+    call.startsWith(write) && network.count(write) === 1 ? "loseReply" : "pass";
+};
+
+/** The signal goes once the server has the write, and is back as the user taps again. */
+const tapAgainAfterOutage = async (phone: Phone, button: Locator, write: string, reply: Fate) => {
+  let stage: "before" | "outage" | "tapAgain" | "after" = "before";
+  phone.network.fate = (call) => {
+    if (stage === "before" && call.startsWith(write)) {
+      stage = "outage";
+      phone.network.silenceStreams();
+      return reply;
+    }
+    if (stage === "tapAgain" && call.startsWith(write)) stage = "after";
+    // A tap may read the configuration before it writes.
+    const passes = stage === "before" || stage === "after" || call === "GET /config";
+    return passes ? "pass" : "cut";
+  };
+  await button.click();
+  await phone.sees(UNREACHABLE);
+  await button.and(phone.page.locator(":not([aria-busy=true])")).waitFor();
+  stage = "tapAgain";
+  await button.click();
+};
+
+const expectRepeatedWithNoError = async (phone: Phone, write: string) => {
+  await expect.poll(() => phone.network.count(write)).toBeGreaterThan(1);
+  await phone.losesSightOf(UNREACHABLE);
+  const refusal = phone.text(/no longer have|already (used|has|in a)|is kept for you/);
+  expect(await refusal.allTextContents()).toEqual([]);
+};
+
+test("a note whose reply is lost is saved once, with no second tap", async () => {
+  const club = await openClub();
+  const notes = `/athletes/${club.athlete.id}/notes`;
+  const phone = await club.openPhone({ as: club.coach });
+  await openAthlete(phone);
+  await phone.tab("Notes").click();
+  await phone.field("New note").fill("Bike only");
+  loseFirstReply(phone, `POST ${notes}`);
+  await phone.button("Save note").click();
+
+  await expect.poll(() => phone.field("New note").inputValue()).toBe("");
+  await expectRepeatedWithNoError(phone, `POST ${notes}`);
+  expect((await club.coach.ok("GET", notes)).notes).toMatchObject([{ text: "Bike only" }]);
+});
+
+test("a session that is saved again after an outage is made once", async () => {
+  const club = await openClub();
+  const phone = await club.openPhone({ as: club.coach });
+  await phone.tab("Sessions").click();
+  await phone.button("New session").click();
+  await checkbox(phone, "Athlete 01").click();
+  await tapAgainAfterOutage(phone, phone.button("Save session"), "POST /sessions", "loseReply");
+
+  await phone.sees("Not rated");
+  await expectRepeatedWithNoError(phone, "POST /sessions");
+  expect((await club.coach.ok("GET", "/sessions")).sessions).toHaveLength(1);
+});
+
+test("a sign-up by invite that is tapped again after an outage makes one member, who gets in", async () => {
+  const club = await openClub({ athletes: 0 });
+  const phone = await club.openPhone();
+  phone.page = await phone.openTab(inviteLink("", await inviteCode(club)));
+  await fillJoinForm(phone);
+  await tapAgainAfterOutage(phone, phone.button("Join"), "POST /auth/signup", "loseReply");
+
+  await phone.sees("How did you sleep?");
+  await expectRepeatedWithNoError(phone, "POST /auth/signup");
+  const { members } = await club.coach.ok("GET", "/members");
+  expect(members.map(({ displayName }) => displayName).sort()).toEqual([NEWCOMER.name, "Coach"]);
+});
+
+test("a new team opens on a second tap, when the signal went between its reply and /me", async () => {
+  const club = await openClub({ athletes: 0 });
+  const owner = await club.server.signUp();
+  const phone = await club.openPhone({ as: owner });
+  await phone.tab("Create a team").click();
+  await phone.field("Team name").fill("Seniors");
+  await phone.field("Sport").fill("Rugby");
+  await tapAgainAfterOutage(phone, phone.button("Create team"), "POST /teams", "pass");
+
+  await phone.tab("Dashboard").waitFor();
+  await expectRepeatedWithNoError(phone, "POST /teams");
+  expect(await owner.ok("GET", "/me")).toMatchObject({ team: { name: "Seniors" } });
+});
+
+test("leaving the team reads as a success when it is tapped again, though it ended the access", async () => {
+  const club = await openClub();
+  const phone = await club.openPhone({ as: club.athlete });
+  await openSetting(phone, "Leave team");
+  const leave = dialogButton(phone, "Leave team");
+  await tapAgainAfterOutage(phone, leave, "DELETE /members/", "loseReply");
+
+  await phone.sees("Join a team");
+  await expectRepeatedWithNoError(phone, "DELETE /members/");
+  expect(await club.athlete.ok("GET", "/me")).toMatchObject({ team: null });
+});
+
+test("deleting the team reads as a success when its reply is lost", async () => {
+  const club = await openClub();
+  const phone = await club.openPhone({ as: club.coach });
+  await openSetting(phone, "Delete team");
+  await phone.field("Team name").fill(club.team.name);
+  loseFirstReply(phone, "DELETE /teams/");
+  await dialogButton(phone, "Delete team").click();
+
+  await phone.tab("Create a team").waitFor();
+  await expectRepeatedWithNoError(phone, "DELETE /teams/");
+  expect(await club.coach.ok("GET", "/me")).toMatchObject({ team: null });
+});
+
+test("a new password reads as a success when its reply is lost, though the old one is now wrong", async () => {
+  const club = await openClub();
+  const { email, password: old } = club.athlete;
+  const password = "another long password";
+  const phone = await club.openPhone({ as: club.athlete });
+  await openSetting(phone, "Change password");
+  await phone.field("Current password").fill(old);
+  await phone.field("New password").fill(password);
+  loseFirstReply(phone, "POST /me/password");
+  await dialogButton(phone, "Save").click();
+
+  await phone.sees("Password changed");
+  await expectRepeatedWithNoError(phone, "POST /me/password");
+  const signIn = await club.server.inject("POST", "/auth/login", { body: { email, password } });
+  expect(signIn.status).toBe(200);
+});
