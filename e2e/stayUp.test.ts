@@ -1,6 +1,5 @@
 import { sql } from "kysely";
 import { expect, test } from "vitest";
-import { createJobs } from "../server/src/jobs/jobs";
 import { answers } from "../server/test/support/records";
 import { openAthlete } from "./staff/screens";
 import { checkIn } from "./support/checkIn";
@@ -72,11 +71,8 @@ test("older notes come a page at a time", async () => {
   expect(await phone.button("Show older notes").count()).toBe(0);
 });
 
-test("a phone that heard of a deletion by a clock a year ahead forgets that time", async () => {
+test("a phone that heard of a deletion by a clock a year ahead checks in again after a new request", async () => {
   const club = await openClub({ env: { LOG_LEVEL: "silent" } });
-  const { context, app } = club.server;
-  const jobs = createJobs(context, app.log);
-  await jobs.run("clock");
   await club.travelTo("2027-03-09T07:00:00Z");
   const { email, password } = club.athlete;
   const signIn = await club.server.inject("POST", "/auth/login", { body: { email, password } });
@@ -88,10 +84,9 @@ test("a phone that heard of a deletion by a clock a year ahead forgets that time
   await expect.poll(outbox).toContain('"dataDeletedAt":"2027-03-09');
 
   await club.travelTo(`${MONDAY}T07:01:00Z`);
-  await jobs.run("clock");
+  await club.server.inject("POST", "/deletion-requests", request);
   await phone.wake();
   await expect.poll(outbox).toContain(`"dataDeletedAt":"${MONDAY}`);
   await checkIn(phone, [4, 3, 3, 4, 5]);
   await expect.poll(() => club.entries()).toMatchObject([{ total: 19 }]);
-  await jobs.stop();
 });

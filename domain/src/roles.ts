@@ -18,3 +18,7 @@ export const isAdmitted = (access: Access, role: Role | null): boolean =>
   ROLES_ADMITTED[access].some((admitted) => admitted === role);
 
 export const isStaff = (role: Role | null): boolean => isAdmitted("staff", role);
+
+/** Whether a membership is that of someone who is an athlete of the team now. */
+export const isActiveAthlete = ({ role, status }: { role: Role; status: string }): boolean =>
+  role === "athlete" && status === "active";

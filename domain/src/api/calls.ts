@@ -18,6 +18,8 @@ export interface Call {
   /** Each `:name` in it is a field of `params`. */
   path: string;
   access: Access;
+  /** It can take away its own caller's access, so a repeat of it needs none. It tells nothing private. */
+  endsAccess?: true;
   summary: string;
   params?: z.ZodType;
   query?: z.ZodType;
@@ -56,7 +58,7 @@ export const CALLS = {
     body: accounts.refreshBody, answer: accounts.signInAnswer,
   },
   logOut: {
-    method: "POST", path: "/auth/logout", access: "signedIn",
+    method: "POST", path: "/auth/logout", access: "signedIn", endsAccess: true,
     summary: "End this sign-in",
     answer: doneAnswer,
   },
@@ -117,7 +119,7 @@ export const CALLS = {
     params: idParams, body: teams.teamChangeBody, answer: teams.teamSchema,
   },
   handOverTeam: {
-    method: "PUT", path: "/teams/:id/owner", access: "owner",
+    method: "PUT", path: "/teams/:id/owner", access: "owner", endsAccess: true,
     summary: "Make a member of staff the owner. The caller becomes staff",
     params: idParams, body: roster.handOverBody, answer: doneAnswer,
   },
@@ -162,12 +164,12 @@ export const CALLS = {
     params: teams.memberParams, body: roster.renameBody, answer: doneAnswer,
   },
   changeRole: {
-    method: "PATCH", path: "/members/:userId", access: "staff",
+    method: "PATCH", path: "/members/:userId", access: "staff", endsAccess: true,
     summary: "Change a member's role",
     params: teams.memberParams, body: teams.memberBody, answer: doneAnswer,
   },
   removeMember: {
-    method: "DELETE", path: "/members/:userId", access: "member",
+    method: "DELETE", path: "/members/:userId", access: "member", endsAccess: true,
     summary: "Leave the team, or for staff remove anyone from it. Their records are kept",
     params: teams.memberParams, answer: doneAnswer,
   },
@@ -297,7 +299,7 @@ export const CALLS = {
     query: privacy.exportQuery, answer: "text/csv",
   },
   requestDeletion: {
-    method: "POST", path: "/deletion-requests", access: "signedIn",
+    method: "POST", path: "/deletion-requests", access: "signedIn", endsAccess: true,
     summary: "Delete the caller's records, or the team that they own",
     body: privacy.deletionBody, answer: privacy.deletionSchema,
   },
@@ -307,7 +309,7 @@ export const CALLS = {
     answer: privacy.deletionsAnswer,
   },
   deleteTeam: {
-    method: "DELETE", path: "/teams/:id", access: "owner",
+    method: "DELETE", path: "/teams/:id", access: "owner", endsAccess: true,
     summary: "Delete the team and all its records",
     params: idParams, body: teams.deleteTeamBody, answer: doneAnswer,
   },

@@ -22,7 +22,7 @@ export const BODY_LIMIT_BYTES = 64 * 1024;
 /** Every answer carries the server's clock, in epoch milliseconds, under this header. */
 export const SERVER_TIME_HEADER = "x-server-time";
 
-/** A write that is sent again with the same UUID under this header happens once, and gets the same answer. */
+/** A write that is sent again with the same UUID under this header happens once. */
 export const REPEAT_KEY_HEADER = "idempotency-key";
 
 export const countCodePoints = (text: string): number => Array.from(text).length;

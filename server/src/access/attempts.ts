@@ -9,14 +9,14 @@ const WRONG_GUESSES_PER_HOUR = 10;
 
 /**
  * Runs a guess at a secret, unless ten for the same `subject` were wrong within the hour. The guess
- * is counted first and given back unless it is refused as `wrong`, so that guesses made at the same
+ * is counted first and given back unless it throws `wrong`, so that guesses made at the same
  * time, on any server, cannot pass the limit.
  */
 export const limitGuesses = async <T>(
   { transact, now }: Context,
   subject: string,
   wrong: Refusal,
-  guess: () => Promise<T | undefined>,
+  guess: () => Promise<T>,
 ): Promise<T> => {
   const startedAt = now();
   await transact(async (trx) => {
@@ -29,10 +29,10 @@ export const limitGuesses = async <T>(
 
   let wasWrong = false;
   try {
-    const result = await guess();
-    if (result !== undefined) return result;
-    wasWrong = true;
-    throw wrong;
+    return await guess();
+  } catch (error) {
+    wasWrong = error === wrong;
+    throw error;
   } finally {
     if (!wasWrong) {
       await transact((trx) =>

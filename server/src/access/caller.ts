@@ -10,10 +10,10 @@ import { hashToken } from "./signIns";
 /** A caller as an active member of their team. */
 export interface TeamCaller {
   userId: string;
-  signInId: string;
   role: Role;
   team: Team;
   formerZone: string | null;
+  caughtUpAt: number;
   catchUpDueAt: number;
   dataDeletedAt: number | null;
   teamErasedAt: number | null;
@@ -49,7 +49,7 @@ const selectCaller = prepared((db, { accessHash, now }: { accessHash: string; no
     .leftJoin("teams", "teams.id", "memberships.teamId")
     .select(["signInId", "resetUntil", "users.id", "email", "displayName", "passwordHash"])
     .select(["role", "teamId", ...TEAM_COLUMNS, "formerZone", "catchUpDueAt", "dataDeletedAt"])
-    .select("erasedAt")
+    .select(["caughtUpAt", "erasedAt"])
     .where("accessHash", "=", accessHash)
     .where("accessExpiresAt", ">", now),
 );
@@ -58,7 +58,8 @@ const selectCaller = prepared((db, { accessHash, now }: { accessHash: string; no
 export const findCaller = async (db: Db, token: string, now: number): Promise<Caller | null> => {
   const [row] = await selectCaller(db, { accessHash: hashToken(token), now });
   if (!row) return null;
-  const { id, email, displayName, role, teamId, formerZone, catchUpDueAt, dataDeletedAt } = row;
+  const { id, email, displayName, role, teamId, formerZone, dataDeletedAt } = row;
+  const { caughtUpAt, catchUpDueAt } = row;
   // The join gives all of a team's columns, or none.
   const team = teamId && describeTeam({ ...row, id: teamId } as TeamRow);
   return {
@@ -66,13 +67,13 @@ export const findCaller = async (db: Db, token: string, now: number): Promise<Ca
     user: { id, email, displayName },
     canResetPassword: canResetPassword(row, now),
     member:
-      team && role && catchUpDueAt !== null
+      team && role && caughtUpAt !== null && catchUpDueAt !== null
         ? {
             userId: id,
-            signInId: row.signInId,
             role,
             team,
             formerZone,
+            caughtUpAt,
             catchUpDueAt,
             dataDeletedAt,
             teamErasedAt: row.erasedAt,
@@ -81,13 +82,16 @@ export const findCaller = async (db: Db, token: string, now: number): Promise<Ca
   };
 };
 
-/** A sign-in's team and role, which are null without a team. Undefined once it has ended. */
-export const findStanding = (db: Db, signInId: string, now: number) =>
+const selectStanding = prepared((db, { signInId, now }: { signInId: string; now: number }) =>
   signInsWithTeam(db)
     .select(["teamId", "role"])
     .where("signIns.id", "=", signInId)
-    .where("expiresAt", ">", now)
-    .executeTakeFirst();
+    .where("expiresAt", ">", now),
+);
+
+/** A sign-in's team and role, which are null without a team. Undefined once it has ended. */
+export const findStanding = async (db: Db, signInId: string, now: number) =>
+  (await selectStanding(db, { signInId, now })).at(0);
 
 export const isSameStanding = (
   standing: Awaited<ReturnType<typeof findStanding>>,

@@ -4,17 +4,18 @@ import type { Context } from "../context/context";
 import { Refusal } from "../http/refusal";
 import type { App } from "../http/route";
 import { findCaller, type Caller } from "./caller";
-import { findEarlier } from "./repeats";
+import { findUsedKey, type UsedKey } from "./repeats";
 
 declare module "fastify" {
   interface FastifyContextConfig {
     access?: Access;
+    endsAccess?: boolean;
   }
   interface FastifyRequest {
     /** Set whenever a valid token came with the request, on a public route too. */
     caller: Caller | null;
-    /** Set when this repeats a write. No handler runs for it, so it needs no access. */
-    earlier: { answer: string | null } | undefined;
+    /** Set when an earlier write had the same key. Such a request writes nothing. */
+    usedKey: UsedKey | undefined;
   }
 }
 
@@ -31,16 +32,16 @@ export const guardRoutes = (app: App, context: Context): void => {
   });
 
   app.decorateRequest("caller", null);
-  app.decorateRequest("earlier");
+  app.decorateRequest("usedKey");
   app.addHook("onRequest", async (request, reply) => {
     const now = context.now();
     const [, token] = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "") ?? [];
     if (token) request.caller = await findCaller(context.db, token, now);
     await limitRate.call(app, request, reply);
 
-    const { access } = request.routeOptions.config;
-    request.earlier = await findEarlier(context, request);
-    if (access === "public" || request.earlier) return;
+    const { access, endsAccess } = request.routeOptions.config;
+    request.usedKey = await findUsedKey(context.db, request);
+    if (access === "public" || (endsAccess && request.usedKey)) return;
     if (!request.caller) throw new Refusal("unauthorized");
     const role = request.caller.member?.role ?? null;
     if (!access || !isAdmitted(access, role)) throw new Refusal("forbidden");

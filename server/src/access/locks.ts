@@ -1,3 +1,4 @@
+import { isActiveAthlete } from "@athlete-monitor/domain/roles";
 import { sql } from "kysely";
 import { Refusal } from "../http/refusal";
 import { isSqlite, locking } from "../db/dialect";
@@ -9,20 +10,27 @@ import type { AthleteKey, Db } from "../db/tables";
 
 /**
  * Makes one user's writes take turns, and one team's, so that a role or a sign-in that is read next
- * stays as it is until the commit. Call it before any other lock: then nobody waits for a turn
- * while holding a row, and it cannot deadlock.
+ * stays as it is until the commit. Writes that change nobody else's role may share the team's turn.
+ * Call it before any other lock: then nobody waits for a turn while holding a row.
  */
-export const takeTurn = async (trx: Db, userId: string, teamId?: string): Promise<void> => {
+export const takeTurn = async (
+  trx: Db,
+  userId: string,
+  teamId?: string,
+  teamTurn: "alone" | "shared" = "alone",
+): Promise<void> => {
   // SQLite runs one write at a time.
   if (isSqlite(trx)) return;
   await sql`select pg_advisory_xact_lock(1, hashtext(${userId}))`.execute(trx);
-  if (teamId) await sql`select pg_advisory_xact_lock(2, hashtext(${teamId}))`.execute(trx);
+  const lock =
+    teamTurn === "alone" ? sql`pg_advisory_xact_lock` : sql`pg_advisory_xact_lock_shared`;
+  if (teamId) await sql`select ${lock}(2, hashtext(${teamId}))`.execute(trx);
 };
 
 const lockMemberships = (trx: Db, teamId: string) =>
   trx.selectFrom("memberships").where("teamId", "=", teamId).$call(locking(trx));
 
-const lockOther = prepared((trx, { teamId, athleteId }: AthleteKey) =>
+const lockMembership = prepared((trx, { teamId, athleteId }: AthleteKey) =>
   lockMemberships(trx, teamId)
     .where("userId", "=", athleteId)
     .select(["role", "status", "dataDeletedAt", "cardRevision"]),
@@ -30,27 +38,15 @@ const lockOther = prepared((trx, { teamId, athleteId }: AthleteKey) =>
 
 /** Makes the writes to one athlete's records take turns. */
 export const lockAthlete = async (trx: Db, athlete: AthleteKey) => {
-  const [membership] = await lockOther(trx, athlete);
+  const [membership] = await lockMembership(trx, athlete);
   if (!membership) throw new Refusal("forbidden");
   return membership;
 };
 
-const lockSelf = prepared(
-  (trx, { teamId, athleteId, signInId }: AthleteKey & { signInId: string }) =>
-    lockMemberships(trx, teamId)
-      .where("userId", "=", athleteId)
-      .select(["role", "status", "dataDeletedAt"])
-      .select((eb) =>
-        eb.selectFrom("signIns").select("id").where("id", "=", signInId).as("signIn"),
-      ),
-);
-
-/** `lockAthlete` for an athlete's own write, with the checks of `transactAs` in the same statement. */
-export const lockOwnRecords = async (trx: Db, athlete: AthleteKey, signInId: string) => {
-  const [membership] = await lockSelf(trx, { signInId, ...athlete });
-  if (membership?.role !== "athlete" || membership.status !== "active")
-    throw new Refusal("forbidden");
-  if (!membership.signIn) throw new Refusal("unauthorized");
+/** The same, for a write that only someone who is an athlete of the team now can be given. */
+export const lockActiveAthlete = async (trx: Db, athlete: AthleteKey) => {
+  const membership = await lockAthlete(trx, athlete);
+  if (!isActiveAthlete(membership)) throw new Refusal("forbidden");
   return membership;
 };
 

@@ -1,10 +1,8 @@
 import { DAY_MS } from "@athlete-monitor/domain/calendar";
 import { LATE_SYNC_DAYS, trustedStamp } from "@athlete-monitor/domain/stamps";
-import type { TeamCaller } from "./caller";
-import { lockAthlete, lockOwnRecords } from "./locks";
+import { lockAthlete } from "./locks";
 import { prepared } from "../db/prepared";
 import type { AthleteKey, Db, Tables } from "../db/tables";
-import { together } from "../db/together";
 import { Refusal } from "../http/refusal";
 
 /** The window counts whole dates, so a write can still be accepted on its 29th day. */
@@ -16,44 +14,40 @@ interface QueuedWrite {
   teamId?: string;
 }
 
-const rememberIfNew = prepared((trx, write: Tables["seenWrites"]) =>
+const rememberIfNew = prepared((trx, write: Tables["receivedWrites"]) =>
   trx
-    .insertInto("seenWrites")
+    .insertInto("receivedWrites")
     .values(write)
     .onConflict((conflict) => conflict.doNothing())
-    .returning("seenAt"),
+    .returning("receivedAt"),
 );
 
 /**
  * The first step of a check-in and of a rating, either of which a phone may send late or twice.
- * It locks the athlete, and remembers the write's id unless the transaction then fails. An athlete
- * is checked again by that lock, so these two, the busiest writes, can do without `transactAs`.
+ * It locks the athlete, and remembers the write's id unless the transaction then fails.
  */
 export const beginQueuedWrite = async (
   trx: Db,
-  writer: Pick<TeamCaller, "role" | "signInId">,
   athlete: AthleteKey,
   { updatedAt, writeId, teamId }: QueuedWrite,
   clock: () => number,
 ) => {
   if (teamId && teamId !== athlete.teamId) throw new Refusal("forbidden");
-  const [{ dataDeletedAt }, remembered] = await together([
-    writer.role === "athlete"
-      ? lockOwnRecords(trx, athlete, writer.signInId)
-      : lockAthlete(trx, athlete),
-    writeId ? rememberIfNew(trx, { writeId, seenAt: clock(), ...athlete }) : undefined,
-  ]);
+  const { dataDeletedAt } = await lockAthlete(trx, athlete);
   // Read under the lock, so that it is never earlier than a catch-up that has already run.
   const now = clock();
   const savedAt = trustedStamp(updatedAt, now);
   if (dataDeletedAt !== null && savedAt <= dataDeletedAt) throw new Refusal("data_deleted");
-  return { now, savedAt, isResend: remembered?.length === 0 };
+  const remembered = writeId
+    ? await rememberIfNew(trx, { writeId, receivedAt: now, ...athlete })
+    : undefined;
+  return { now, savedAt, isRepeat: remembered?.length === 0 };
 };
 
 /** The ids of the athlete's writes that have arrived. One that is missing was lost, or deleted. */
 export const heldWrites = async (db: Db, athlete: AthleteKey) => {
   const writes = await db
-    .selectFrom("seenWrites")
+    .selectFrom("receivedWrites")
     .select("writeId")
     .where((eb) => eb.and(athlete))
     .execute();
@@ -68,8 +62,8 @@ export const heldWrites = async (db: Db, athlete: AthleteKey) => {
 
 export const forgetOldWrites = async (trx: Db, teamId: string, now: number): Promise<void> => {
   await trx
-    .deleteFrom("seenWrites")
+    .deleteFrom("receivedWrites")
     .where("teamId", "=", teamId)
-    .where("seenAt", "<", now - REMEMBERED_MS)
+    .where("receivedAt", "<", now - REMEMBERED_MS)
     .execute();
 };

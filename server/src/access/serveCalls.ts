@@ -5,12 +5,13 @@ import type {
   CallName,
   CleanRequestOf,
   JsonCallName,
+  ReadCallName,
 } from "@athlete-monitor/domain/api/request";
 import type { FastifyReply } from "fastify";
 import type { Context } from "../context/context";
-import type { App } from "../http/route";
+import { DONE, type App } from "../http/route";
 import type { Caller, TeamCaller } from "./caller";
-import { answerOnce } from "./repeats";
+import { writeOnce, type Transact } from "./repeats";
 import { transactAs } from "./transactAs";
 
 /** What the guard has made sure of by the time a handler runs. */
@@ -20,29 +21,55 @@ type Identity<Access> = Access extends "public"
     ? { caller: Caller }
     : { caller: Caller; member: TeamCaller };
 
+type Request<Name extends CallName> = CleanRequestOf<Name> &
+  Identity<(typeof CALLS)[Name]["access"]>;
+
 export type Handlers = {
   [Name in CallName]: (
-    request: CleanRequestOf<Name> &
-      Identity<(typeof CALLS)[Name]["access"]> &
-      Pick<Context, "transact">,
+    request: Request<Name> & { transact: Transact },
     reply: FastifyReply,
   ) => Promise<Name extends JsonCallName ? AnswerOf<Name> : unknown>;
 };
+
+type WriteName = Exclude<JsonCallName, ReadCallName>;
+
+/**
+ * For each write whose answer says more than "done": how to answer a repeat of it. One that ends
+ * its caller's access gets no caller. `runAgain` is for a call that changes nothing by running twice.
+ */
+export type RepeatAnswers = {
+  [Name in WriteName as AnswerOf<Name> extends typeof DONE ? never : Name]:
+    | "runAgain"
+    | ((
+        request: (typeof CALLS)[Name] extends { endsAccess: true } ? unknown : Request<Name>,
+        madeId: string,
+      ) => Promise<AnswerOf<Name>>);
+};
+
+type AnyRepeatAnswer = "runAgain" | ((request: object, madeId: string) => Promise<unknown>);
 
 /** One subject's share of them. */
 export type Routes = Partial<Handlers>;
 
 /** Registers every call of the table. Call it after `guardRoutes`. */
-export const serveCalls = (app: App, context: Context, handlers: Handlers): void => {
+export const serveCalls = (
+  app: App,
+  context: Context,
+  handlers: Handlers,
+  repeatAnswers: RepeatAnswers,
+): void => {
   for (const name of Object.keys(CALLS) as CallName[]) {
-    const { method, path, access, summary, params, query, body, answer }: Call = CALLS[name];
+    const { method, path, access, endsAccess, summary, ...schemas }: Call = CALLS[name];
+    const { params, query, body, answer } = schemas;
     const handle = handlers[name] as (request: object, reply: FastifyReply) => Promise<unknown>;
+    const answerRepeat =
+      (repeatAnswers as Partial<Record<CallName, AnyRepeatAnswer>>)[name] ?? (async () => DONE);
     const isJson = typeof answer !== "string";
     app.route({
       method,
       url: path,
       exposeHeadRoute: isJson,
-      config: { access, ...(name === "health" && { rateLimit: false }) },
+      config: { access, endsAccess, ...(name === "health" && { rateLimit: false }) },
       // The plugin's heartbeat is a comment, which clients cannot see.
       ...(answer === "text/event-stream" && { sse: { kind: "manual", heartbeat: false } }),
       schema: {
@@ -54,9 +81,12 @@ export const serveCalls = (app: App, context: Context, handlers: Handlers): void
       },
       handler: (request, reply) => {
         const { params, query, body, caller } = request;
+        const parts = { params, query, body, caller, member: caller?.member };
+        const run = (transact: Transact) => handle({ ...parts, transact }, reply);
         const transact = transactAs(context, caller, access);
-        const parts = { params, query, body, caller, member: caller?.member, transact };
-        return answerOnce(context, request, () => handle(parts, reply));
+        if (answerRepeat === "runAgain") return run(transact);
+        const { db, now } = context;
+        return writeOnce({ db, transact, now }, request, run, (id) => answerRepeat(parts, id));
       },
     });
   }

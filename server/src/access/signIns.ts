@@ -4,7 +4,6 @@ import { DAY_MS, HOUR_MS } from "@athlete-monitor/domain/calendar";
 import type { Db, Tables } from "../db/tables";
 import { Refusal } from "../http/refusal";
 import { takeTurn } from "./locks";
-import { settledTime } from "./settledTime";
 
 const ACCESS_MS = HOUR_MS;
 const REFRESH_MS = SIGN_IN_DAYS * DAY_MS;
@@ -37,6 +36,18 @@ const issueTokens = async (trx: Db, signInId: string, generation: number, now: n
   return { accessToken, refreshToken };
 };
 
+const readUser = (trx: Db, id: string) =>
+  trx
+    .selectFrom("users")
+    .select(["id", "email", "displayName"])
+    .where("id", "=", id)
+    .executeTakeFirstOrThrow(() => new Refusal("unauthorized"));
+
+/** The id is for the server alone, and is no part of an answer. */
+type NewTokens = SignIn & { signInId: string };
+
+export const idOfSignIn = ({ signInId }: NewTokens): string => signInId;
+
 type Reset = Pick<Tables["signIns"], "resetUntil" | "codeMadeBy">;
 
 export const startSignIn = async (
@@ -44,34 +55,32 @@ export const startSignIn = async (
   { id: userId, email, displayName }: SignIn["user"],
   now: number,
   reset?: Reset,
-): Promise<SignIn> => {
+): Promise<NewTokens> => {
   const id = randomUUID();
   await trx
     .insertInto("signIns")
     .values({ id, userId, ...reset, expiresAt: now + REFRESH_MS })
     .execute();
-  return { ...(await issueTokens(trx, id, 0, now)), user: { id: userId, email, displayName } };
+  const tokens = await issueTokens(trx, id, 0, now);
+  return { ...tokens, signInId: id, user: { id: userId, email, displayName } };
 };
 
-/** Gives a sign-in that stands the right to reset, and one more pair of tokens. */
-export const continueSignIn = async (
-  trx: Db,
-  signInId: string,
-  { id, email, displayName }: SignIn["user"],
-  now: number,
-  reset: Reset,
-): Promise<SignIn> => {
-  await trx
+/** Gives a sign-in that still stands one more pair of tokens. */
+export const addTokens = async (trx: Db, signInId: string, now: number): Promise<NewTokens> => {
+  // The row is written first, so that this and a sign-out take turns.
+  const { userId } = await trx
     .updateTable("signIns")
-    .set({ ...reset, expiresAt: now + REFRESH_MS })
+    .set({ expiresAt: now + REFRESH_MS })
     .where("id", "=", signInId)
-    .execute();
+    .returning("userId")
+    .executeTakeFirstOrThrow(() => new Refusal("unauthorized"));
   const { newest } = await trx
     .selectFrom("tokens")
     .select((eb) => eb.fn.max("generation").as("newest"))
     .where("signInId", "=", signInId)
     .executeTakeFirstOrThrow();
-  return { ...(await issueTokens(trx, signInId, newest, now)), user: { id, email, displayName } };
+  const user = await readUser(trx, userId);
+  return { ...(await issueTokens(trx, signInId, newest, now)), signInId, user };
 };
 
 /** A refresh token stays valid until its successor is used, so a lost reply signs nobody out. */
@@ -95,11 +104,7 @@ export const refreshSignIn = async (trx: Db, token: string, now: number): Promis
     .select(["generation", "refreshExpiresAt"])
     .where("refreshHash", "=", refreshHash)
     .executeTakeFirstOrThrow(refused);
-  if (refreshExpiresAt <= now) {
-    // A refusal signs the device out, and the clock may yet come back.
-    if (refreshExpiresAt <= (await settledTime(trx, now))) throw refused();
-    throw new Refusal("unavailable", "The server's clock has just leapt. Try again later");
-  }
+  if (refreshExpiresAt <= now) throw refused();
   await trx
     .updateTable("tokens")
     .set({ refreshExpiresAt: expiresAt })
@@ -110,11 +115,7 @@ export const refreshSignIn = async (trx: Db, token: string, now: number): Promis
     .where("signInId", "=", signInId)
     .where("generation", "<", generation)
     .execute();
-  const user = await trx
-    .selectFrom("users")
-    .select(["id", "email", "displayName"])
-    .where("id", "=", userId)
-    .executeTakeFirstOrThrow(refused);
+  const user = await readUser(trx, userId);
   return { ...(await issueTokens(trx, signInId, generation + 1, now)), user };
 };
 

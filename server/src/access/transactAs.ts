@@ -17,7 +17,13 @@ export const transactAs = (
   const { user, member, signInId } = caller;
   return (work) =>
     transact(async (trx) => {
-      await takeTurn(trx, user.id, member?.team.id);
+      // A squad checks in all at once, so athletes do not wait for each other.
+      await takeTurn(
+        trx,
+        user.id,
+        member?.team.id,
+        member?.role === "athlete" ? "shared" : "alone",
+      );
       const standing = await findStanding(trx, signInId, now());
       if (!standing) throw new Refusal("unauthorized");
       if (access !== "signedIn" && !isSameStanding(standing, member))

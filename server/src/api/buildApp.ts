@@ -8,7 +8,6 @@ import helmet from "helmet";
 import { guardRoutes } from "../access/guard";
 import { serveCalls } from "../access/serveCalls";
 import type { Context } from "../context/context";
-import { catchUpTeam } from "../flags/catchUp";
 import { drainOnClose } from "../http/drain";
 import { loggable, sendError } from "../http/errors";
 import { openApiOptions } from "../http/openApi";
@@ -17,7 +16,9 @@ import type { App } from "../http/route";
 import { requireHttps } from "../http/requireHttps";
 import { serializerCompiler } from "../http/serializer";
 import { serveWebApp } from "../http/webApp";
+import { followClock } from "../week/followClock";
 import { handlersOf } from "./handlers";
+import { repeatAnswersOf } from "./repeatAnswers";
 
 const REQUEST_TIMEOUT_MS = 30_000;
 
@@ -70,8 +71,9 @@ export const buildApp = (context: Context, webRoot: string): App => {
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler<FastifyError | Refusal>((error, request, reply) => {
-    const isCutOff = context.peers?.isLinked === false && (error.statusCode ?? 500) === 500;
-    sendError(isCutOff ? new Refusal("unavailable") : error, request, reply);
+    const isOutage = !error.statusCode && context.isOutage?.(error);
+    if (isOutage) request.log.warn(loggable(error), "the database is not answering");
+    sendError(isOutage ? new Refusal("unavailable") : error, request, reply);
   });
   app.setNotFoundHandler((request, reply) =>
     sendError(new Refusal("not_found", "There is no such route or file"), request, reply),
@@ -95,14 +97,17 @@ export const buildApp = (context: Context, webRoot: string): App => {
     // So that no read or write depends on a timer having fired.
     scope.addHook("onRequest", async ({ caller, routeOptions, method, log }) => {
       const member = routeOptions.config.access === "public" ? null : caller?.member;
-      if (!member || member.catchUpDueAt > now()) return;
-      await catchUpTeam(context, member.team.id).catch((error: unknown) => {
-        if (method !== "GET") throw error;
-        // As on a full disk. Staff still need the check-ins, and the flags follow when they can.
-        log.error(loggable(error), "read without the latest flags");
-      });
+      if (!member) return;
+      const { team, caughtUpAt, catchUpDueAt } = member;
+      await followClock(context, log, { id: team.id, caughtUpAt, catchUpDueAt }).catch(
+        (error: unknown) => {
+          if (method !== "GET") throw error;
+          // As on a full disk. Staff still need the check-ins, and the flags follow when they can.
+          log.error(loggable(error), "read without the latest flags");
+        },
+      );
     });
-    serveCalls(scope, context, handlersOf(context, scope));
+    serveCalls(scope, context, handlersOf(context, scope), repeatAnswersOf(context));
     scope.get("/openapi.json", { config: { access: "public" }, schema: { hide: true } }, async () =>
       app.swagger(),
     );

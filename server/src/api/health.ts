@@ -10,9 +10,12 @@ const REUSED_MS = 1000;
 
 const tryWriting = ({ transact }: Context) =>
   transact(async (trx) => {
-    const [keyHash, answer] = [randomUUID(), randomBytes(TRIAL_BYTES / 2).toString("hex")];
-    await trx.insertInto("answeredWrites").values({ keyHash, answer, expiresAt: 0 }).execute();
-    await trx.deleteFrom("answeredWrites").where("keyHash", "=", keyHash).execute();
+    const [keyHash, filler] = [randomUUID(), randomBytes(TRIAL_BYTES / 2).toString("hex")];
+    await trx
+      .insertInto("usedKeys")
+      .values({ keyHash, requestHash: filler, expiresAt: 0 })
+      .execute();
+    await trx.deleteFrom("usedKeys").where("keyHash", "=", keyHash).execute();
   });
 
 /** Returns what tells whether the database takes writes. It leaves no row behind. */

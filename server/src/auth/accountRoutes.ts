@@ -15,7 +15,7 @@ import { setPassword } from "./setPassword";
 const describeInstant = (instant: number | null | undefined) =>
   instant ? new Date(instant).toISOString() : null;
 
-const describeCaller = ({ user, member, canResetPassword }: Caller): Me => ({
+export const describeCaller = ({ user, member, canResetPassword }: Caller): Me => ({
   user,
   team: member?.team ?? null,
   role: member?.role ?? null,
@@ -39,7 +39,7 @@ export const accountRoutes = (context: RouteContext) => {
         .select("passwordHash")
         .where("id", "=", user.id)
         .executeTakeFirst();
-      return (await isRightPassword(stored?.passwordHash, password)) || undefined;
+      if (!(await isRightPassword(stored?.passwordHash, password))) throw wrong;
     });
   };
 

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { limitGuesses, passwordOf } from "../access/attempts";
 import { lockUser } from "../access/locks";
 import type { Routes } from "../access/serveCalls";
-import { refreshSignIn, startSignIn } from "../access/signIns";
+import { idOfSignIn, refreshSignIn, startSignIn } from "../access/signIns";
 import type { RouteContext } from "../context/context";
 import { Refusal } from "../http/refusal";
 import { DONE } from "../http/route";
@@ -37,7 +37,7 @@ export const signInRoutes = (context: RouteContext) => {
           throw invalidCode();
         }
         return startSignIn(trx, user, now());
-      });
+      }, idOfSignIn);
       if (invite) live.publish({ kind: "changed", teamId: invite.team.id });
       return signIn;
     },
@@ -51,14 +51,13 @@ export const signInRoutes = (context: RouteContext) => {
           .select(["id", "passwordHash"])
           .where("email", "=", email)
           .executeTakeFirst();
-        if (!(await isRightPassword(found?.passwordHash, password)) || !found) return undefined;
+        if (!(await isRightPassword(found?.passwordHash, password)) || !found) throw wrong;
         return transact(async (trx) => {
           const user = await lockUser(trx, found.id);
           // The password may have been changed while it was being checked.
-          return user.passwordHash === found.passwordHash
-            ? startSignIn(trx, user, now())
-            : undefined;
-        });
+          if (user.passwordHash !== found.passwordHash) throw wrong;
+          return startSignIn(trx, user, now());
+        }, idOfSignIn);
       });
     },
 

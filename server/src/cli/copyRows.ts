@@ -29,9 +29,9 @@ const usingBoth = async <T>(
   url: string,
   work: (sqlite: Sqlite.Database, postgres: Db) => Promise<T>,
 ) => {
-  await (await openSqlite(file)).db.destroy();
-  const { db } = await blame("DATABASE_URL", () => openPostgres(url));
-  return usingSqlite(file, (sqlite) => work(sqlite, db)).finally(() => db.destroy());
+  await (await openSqlite(file)).close();
+  const { untimedDb, close } = await blame("DATABASE_URL", () => openPostgres(url));
+  return usingSqlite(file, (sqlite) => work(sqlite, untimedDb)).finally(close);
 };
 
 const refuseUnlessEmpty = async (trx: AnyDb, tables: string[]) => {

@@ -4,7 +4,7 @@ import { hashPassword } from "../auth/passwords";
 import { setPassword } from "../auth/setPassword";
 import { storedEmail } from "../auth/storedEmail";
 import { takeTurn } from "../access/locks";
-import { openDatabase } from "../db/database";
+import { openDatabase } from "../db/openDatabase";
 import type { Settings } from "../settings/settings";
 import { usingClub } from "./usingClub";
 
@@ -13,7 +13,7 @@ export const resetPassword = async (settings: Settings, typedEmail: string): Pro
   const password = Array.from({ length: 4 }, () => randomBytes(2).toString("hex")).join("-");
   const passwordHash = await hashPassword(password);
 
-  const { db, transact } = await usingClub(settings, () => openDatabase(settings));
+  const { transact, close } = await usingClub(settings, () => openDatabase(settings));
   const address = await transact(async (trx) => {
     const email = await storedEmail(trx, readEmail(typedEmail) ?? typedEmail);
     const { id } = await trx
@@ -24,7 +24,7 @@ export const resetPassword = async (settings: Settings, typedEmail: string): Pro
     await takeTurn(trx, id);
     await setPassword(trx, id, passwordHash);
     return email;
-  }).finally(() => db.destroy());
+  }).finally(close);
   console.log(`The password of ${address} is now ${password}`);
   console.log("They are signed out everywhere, and can change it in Settings.");
 };

@@ -52,6 +52,6 @@ export const serve = async (settings: Settings, webRoot: string): Promise<void> 
 
   clearInterval(timer);
   await Promise.all([app.close(), jobs.stop()]);
-  await context.db.destroy();
+  await context.close();
   release?.();
 };

@@ -3,6 +3,14 @@ import type { Db, Tables } from "./tables";
 
 export const isSqlite = (db: Db): boolean => db.getExecutor().adapter instanceof SqliteAdapter;
 
+/** Runs reads that all find the database as it was at one moment. */
+export const inSnapshot = <T>(db: Db, read: (snapshot: Db) => Promise<T>): Promise<T> => {
+  if (db.isTransaction) return read(db);
+  // SQLite has one connection, so no write can come between the reads of whoever holds it.
+  if (isSqlite(db)) return db.connection().execute(read);
+  return db.transaction().setIsolationLevel("repeatable read").execute(read);
+};
+
 type Clause = <From extends keyof Tables, Row>(
   rows: SelectQueryBuilder<Tables, From, Row>,
 ) => typeof rows;

@@ -13,6 +13,7 @@ import { lingering } from "./migrations/010Lingering";
 import { backups } from "./migrations/011Backups";
 import { stayUp } from "./migrations/012StayUp";
 import { roleOrder } from "./migrations/013RoleOrder";
+import { usedKeys } from "./migrations/014UsedKeys";
 import type { Db } from "./tables";
 
 const UNKNOWN_MIGRATION = /previously executed migration \S+ is missing/;
@@ -33,6 +34,7 @@ export const migrate = async (db: Db): Promise<void> => {
     "011Backups": backups,
     "012StayUp": stayUp(isSqlite(db)),
     "013RoleOrder": roleOrder,
+    "014UsedKeys": usedKeys,
   };
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
   const { error } = await migrator.migrateToLatest();

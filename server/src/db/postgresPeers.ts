@@ -7,34 +7,27 @@ import type { Peers } from "./database";
 const CHANNEL = "athlete_monitor";
 const RECONNECT_MS = 1000;
 /** A link that died without a word is found by asking it something this often. */
-const PING_MS = 1000;
-/** It is silent after this many of those with no answer, so a request waits 4 seconds at most. */
-const SILENT_PINGS = 3;
+const PING_MS = 5000;
 /** After one statement has told something, the next gathers messages for this long. */
 const GATHER_MS = 10;
 /** Tells the others that some of this server's messages may never have reached them. */
 const GAP = "";
 
-/**
- * LISTEN and NOTIFY on one connection, so that one recovery covers what was lost either way. It
- * never waits for a lock or for long work, so its silence is the database's.
- */
+/** LISTEN and NOTIFY share one connection, so that one recovery covers what was lost either way. */
 export class PostgresPeers implements Peers {
   readonly #config: pg.ClientConfig;
-  readonly #setSilent: (isSilent: boolean) => void;
   readonly #sender = `${randomUUID()} `;
   readonly #events = new EventEmitter<{ message: [string | null] }>();
   readonly #unsent = new Set<string>();
   #client: pg.Client | undefined;
   #timer: NodeJS.Timeout | undefined;
-  isLinked = true;
+  #isLinked = true;
   #isBusy = false;
   #isClosed = false;
   #work: Promise<void> = Promise.resolve();
 
-  constructor(config: pg.ClientConfig, setSilent: (isSilent: boolean) => void) {
+  constructor(config: pg.ClientConfig) {
     this.#config = config;
-    this.#setSilent = setSilent;
   }
 
   async start(): Promise<void> {
@@ -84,9 +77,6 @@ export class PostgresPeers implements Peers {
   /** One statement carries all that waits. With nothing waiting, it is the ping. */
   async #sendAll() {
     this.#isBusy = true;
-    let waits = 0;
-    // Turns are counted, not time: after this process has stalled, an answer may be waiting unread.
-    const watch = setInterval(() => ++waits === SILENT_PINGS && this.#giveUp(), PING_MS);
     try {
       const client = this.#client ?? (await this.#recover());
       do {
@@ -96,32 +86,22 @@ export class PostgresPeers implements Peers {
           CHANNEL,
           payloads,
         ]);
-        waits = 0;
         if (payloads.length > 0) await pause(GATHER_MS);
       } while (this.#unsent.size > 0);
     } catch (error) {
-      if (this.isLinked) console.warn(`Lost the link to PostgreSQL: ${String(error)}`);
-      this.isLinked = false;
+      if (this.#isLinked) console.warn(`Lost the link to PostgreSQL: ${String(error)}`);
+      this.#isLinked = false;
       void this.#client?.end();
       this.#client = undefined;
     }
-    clearInterval(watch);
     this.#isBusy = false;
     if (this.#isClosed) return;
     this.#timer = setTimeout(() => this.#wake(), this.#client ? PING_MS : RECONNECT_MS);
   }
 
-  #giveUp() {
-    if (this.isLinked) console.warn("PostgreSQL is not answering");
-    this.isLinked = false;
-    this.#setSilent(true);
-    this.#client?.connection.stream.destroy();
-  }
-
   async #recover() {
     const client = await this.#connect();
-    this.isLinked = true;
-    this.#setSilent(false);
+    this.#isLinked = true;
     this.#unsent.add(GAP);
     this.#events.emit("message", null);
     return client;

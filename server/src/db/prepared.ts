@@ -7,17 +7,12 @@ import {
   type DialectAdapter,
 } from "kysely";
 import { LRUCache } from "lru-cache";
-import { rowsOf } from "./oneStatement";
-import { nameStatement } from "./statementNames";
 import type { Db } from "./tables";
 
 /** Bounds what one query keeps of its forms for lists of different lengths. */
 const CACHED_PARAMETERS = 10_000;
 /** Enough for every kind or status that a field can hold. Ids and dates soon use it up. */
 const CHECKED_VALUES = 32;
-
-/** Each connection keeps every named statement, and a long list has a form for each length. */
-const MOST_VALUES_NAMED = 64;
 
 type Value = string | number | null;
 
@@ -86,7 +81,6 @@ const buildForm = <Input, Row>(build: (input: Input) => Compilable<Row>, input: 
     return new Slot(checked.push(values) - 1);
   });
   const query = build(standIns as Input).compile();
-  if (checked.length <= MOST_VALUES_NAMED) nameStatement(query.sql);
   return { query, checked };
 };
 
@@ -148,6 +142,6 @@ export const prepared = <Input, Row>(
         if (needsCheck(value, checked[index])) checked[index]?.add(value);
       });
     }
-    return rowsOf<Row>(db, filled);
+    return (await db.executeQuery<Row>(filled)).rows;
   };
 };

@@ -70,7 +70,7 @@ export const openSqlite = async (file: string, onClose?: () => void): Promise<Da
   statements.clear();
   // Only now, because it writes to the file, and a database that is refused stays untouched.
   sqlite.pragma("journal_mode = WAL");
-  return { db, transact };
+  return { db, untimedDb: db, transact, close: () => db.destroy() };
 };
 
 export const openDataDir = (dataDir: string): Promise<Database> => {

@@ -65,8 +65,8 @@ export interface Tables {
     expiresAt: Instant;
   };
   attempts: { key: string; count: number; expiresAt: Instant };
-  /** `answer` is sealed with what only its caller knows, and is null while the write is under way. */
-  answeredWrites: { keyHash: string; answer: string | null; expiresAt: Instant };
+  /** The `idempotency-key` of each recent write. `madeId` names the record that it made, if any. */
+  usedKeys: { keyHash: string; requestHash: string; madeId: string | null; expiresAt: Instant };
   teams: {
     id: string;
     name: string;
@@ -133,7 +133,8 @@ export interface Tables {
     };
   /** `date` is its first day. */
   statuses: AthleteKey & Omit<StatusPeriod, "from"> & { date: CalendarDate };
-  seenWrites: AthleteKey & { writeId: string; seenAt: Instant };
+  /** The id of each queued write that has arrived. */
+  receivedWrites: AthleteKey & { writeId: string; receivedAt: Instant };
   sessions: {
     id: string;
     teamId: string;
@@ -199,18 +200,6 @@ export interface Tables {
     createdAt: Instant;
   };
   lastBackup: { id: 1; madeAt: Instant };
-  /** One row, of what the servers' clocks have shown. */
-  clock: {
-    id: 1;
-    /** The latest time, to the minute. */
-    seenAt: Instant;
-    /** The last leap forward. */
-    leaptFrom: Instant;
-    leaptAt: Instant;
-    /** The length of the longest recent leap, which is how far the clock is believed to go back. */
-    leeway: number;
-    leewayEndsAt: Instant;
-  };
   pushKeys: { name: "vapid"; publicKey: string; privateKey: string };
   /** One for each sign-in, and gone with it. */
   devices: {

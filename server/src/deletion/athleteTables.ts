@@ -7,7 +7,7 @@ type AthleteTable = {
 // A table of one athlete's records that is not named here is a compile error.
 const ERASED: Record<AthleteTable, true> = {
   wellnessEntries: true,
-  seenWrites: true,
+  receivedWrites: true,
   sessionLoads: true,
   dailyMetrics: true,
   flags: true,

@@ -112,7 +112,7 @@ const finishRequests = async (context: Context, worker: Worker, signal?: AbortSi
   for (const request of requests) await carryOut(context, request, signal);
   signal?.throwIfAborted();
   const startedAt = performance.now();
-  const isScrubbed = await scrubDeletedRows(context.db).finally(() => {
+  const isScrubbed = await scrubDeletedRows(context.untimedDb).finally(() => {
     const rest = Math.min(LONGEST_REST_MS, REST_PER_SCRUB * (performance.now() - startedAt));
     worker.restsUntil = performance.now() + rest;
   });

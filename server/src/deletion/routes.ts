@@ -1,14 +1,15 @@
 import type { deletionBody } from "@athlete-monitor/domain/api/privacy";
 import type * as z from "zod";
+import type { Transact } from "../access/repeats";
 import type { Routes } from "../access/serveCalls";
-import type { Context, RouteContext } from "../context/context";
+import type { RouteContext } from "../context/context";
 import { backgroundWork } from "../http/background";
 import { Refusal } from "../http/refusal";
 import { DONE, type App } from "../http/route";
 import { processDeletions } from "./process";
 import { receiveRequest } from "./requests";
 
-const describeRequest = <Row extends { createdAt: number }>({ createdAt, ...row }: Row) => ({
+export const describeRequest = <Row extends { createdAt: number }>({ createdAt, ...row }: Row) => ({
   ...row,
   createdAt: new Date(createdAt).toISOString(),
 });
@@ -19,11 +20,14 @@ export const deletionRoutes = (context: RouteContext, app: App) => {
   const startWork = () => inBackground((closing) => processDeletions(context.asServer, closing));
 
   const requestDeletion = async (
-    transact: Context["transact"],
+    transact: Transact,
     userId: string,
     body: z.infer<typeof deletionBody>,
   ) => {
-    const { received, events } = await transact((trx) => receiveRequest(trx, userId, body, now));
+    const { received, events } = await transact(
+      (trx) => receiveRequest(trx, userId, body, now),
+      (made) => made.received.id,
+    );
     for (const event of events) live.publish(event);
     startWork();
     return describeRequest(received);

@@ -4,13 +4,13 @@ import {
   missedCheckIns,
   nextFlagChange,
 } from "@athlete-monitor/domain/flags/deadlines";
+import { isActiveAthlete } from "@athlete-monitor/domain/roles";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import type { Context } from "../context/context";
 import { lockTeam } from "../access/locks";
 import type { Db, Tables } from "../db/tables";
 import { groupByAthlete } from "../db/groupByAthlete";
 import { forgetOldWrites } from "../access/queuedWrites";
-import { settledTime } from "../access/settledTime";
 import { describeTeam } from "../db/teamRows";
 import { everyoneIn } from "../teams/memberships";
 import { readStatuses } from "../teams/statuses";
@@ -43,7 +43,7 @@ const flagMissedDeadlines = async (
       .execute(),
   );
   const rows = members
-    .filter(({ role, status }) => role === "athlete" && status === "active")
+    .filter(isActiveAthlete)
     .flatMap(({ userId: athleteId, roleSince, dataDeletedAt }) => {
       const entries = entriesByAthlete.get(athleteId) ?? [];
       const attendance = { roleSince, dataDeletedAt, statuses: statusesOf(athleteId), entries };
@@ -103,7 +103,7 @@ const catchUpSlice = async (trx: Db, teamId: string, clock: () => number) => {
   const lastNewDay = dateIn(team.timezone, until);
   if (firstNewDay <= lastNewDay) {
     await flagNewDays(trx, teamId, firstNewDay, lastNewDay, now);
-    await forgetOldWrites(trx, teamId, await settledTime(trx, until));
+    await forgetOldWrites(trx, teamId, until);
   }
   const catchUpDueAt = nextFlagChange(describeTeam(team), until);
   await trx

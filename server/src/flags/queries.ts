@@ -89,10 +89,8 @@ const selectSilences = prepared((db, scope: Scope) => {
 
 /** What `chipsOf` needs for the cards of this moment. */
 export const flagsOnCards = async (db: Db, scope: Scope, now: number) => {
-  const [recent, silences] = await Promise.all([
-    selectRecent(db, { scope, since: now - LINGER_DAYS * DAY_MS }),
-    selectSilences(db, scope),
-  ]);
+  const recent = await selectRecent(db, { scope, since: now - LINGER_DAYS * DAY_MS });
+  const silences = await selectSilences(db, scope);
   return [
     ...recent.map(recordOf),
     ...silences.map((row) => {

@@ -36,8 +36,9 @@ export const insightRoutes = (context: RouteContext, app: App) => {
       body: { athleteId },
     }) => {
       const source = settings.AI_URL ? "model" : "rules";
-      const { id, status, facts } = await transact((trx) =>
-        createInsight(trx, { team, athleteId, language, source }, now),
+      const { id, status, facts } = await transact(
+        (trx) => createInsight(trx, { team, athleteId, language, source }, now),
+        (made) => made.id,
       );
       if (source === "rules") live.publish({ kind: "changed", teamId: team.id });
       else inBackground((closing) => writeByModel(id, buildPrompt(facts, language), closing));

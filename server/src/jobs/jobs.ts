@@ -1,7 +1,6 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { HOUR_MS } from "@athlete-monitor/domain/calendar";
 import type { FastifyBaseLogger } from "fastify";
-import { clockWatcher } from "../clock/watch";
 import type { Context } from "../context/context";
 import { processDeletions } from "../deletion/process";
 import { loggable } from "../http/errors";
@@ -13,12 +12,10 @@ import { catchUpTeams } from "./catchUpTeams";
 import { removeExpired } from "./removeExpired";
 
 const TICK_MS = 5000;
-/** Until a wrong clock is healed, writes are judged against its stamps. */
-const CLOCK_TICK_MS = 1000;
 
 /**
  * The work that time brings. What is due is in the database, and each job takes its share in a
- * transaction, so every server runs them all and a restart neither repeats nor skips any.
+ * transaction, so every server runs them all and a restart neither doubles nor skips any.
  */
 export const createJobs = (context: Context, log: FastifyBaseLogger) => {
   const stopping = new AbortController();
@@ -34,14 +31,13 @@ export const createJobs = (context: Context, log: FastifyBaseLogger) => {
     }
   };
   const jobs = {
-    clock: { pauseMs: CLOCK_TICK_MS, run: clockWatcher(context, log) },
-    flags: { pauseMs: TICK_MS, run: () => catchUpTeams(context, signal) },
+    flags: { pauseMs: TICK_MS, run: () => catchUpTeams(context, log, signal) },
     push: { pauseMs: TICK_MS, run: push },
     deletions: { pauseMs: TICK_MS, run: () => processDeletions(context, signal) },
     expiry: { pauseMs: HOUR_MS, run: () => removeExpired(context) },
   };
 
-  const repeat = async (name: string, { pauseMs, run }: (typeof jobs)["flags"]) => {
+  const keepRunning = async (name: string, { pauseMs, run }: (typeof jobs)["flags"]) => {
     while (!signal.aborted) {
       await run().catch((error: unknown) =>
         log.error({ job: name, ...loggable(error) }, "job failed"),
@@ -57,7 +53,7 @@ export const createJobs = (context: Context, log: FastifyBaseLogger) => {
     /** Runs one job to its end, without the timer. */
     run: (name: keyof typeof jobs) => jobs[name].run(),
     start: () => {
-      running = Object.entries(jobs).map(([name, job]) => repeat(name, job));
+      running = Object.entries(jobs).map(([name, job]) => keepRunning(name, job));
     },
     /** Resolves when the batches in hand are done. */
     stop: async () => {

@@ -1,19 +1,18 @@
-import { settledTime } from "../access/settledTime";
 import type { Context } from "../context/context";
 
 const TABLES = [
   "signIns",
   "invites",
   "attempts",
-  "answeredWrites",
+  "usedKeys",
   "magicLinks",
   "ratingPrompts",
   "notices",
 ] as const;
 
 /** Only frees the space: every reader checks for expiry itself. */
-export const removeExpired = async ({ db, transact, now }: Context): Promise<void> => {
-  const passed = await settledTime(db, now());
+export const removeExpired = async ({ transact, now }: Context): Promise<void> => {
+  const passed = now();
   for (const table of TABLES) {
     await transact((trx) => trx.deleteFrom(table).where("expiresAt", "<=", passed).execute());
   }

@@ -9,7 +9,7 @@ import { LATEST_START_FIRST } from "./sessionQueries";
 /** Coming sessions are listed so that a phone can prompt for them while it is offline. */
 const DAYS_AHEAD = 7;
 
-export const ratingRoutes = ({ db, asServer, now, live }: RouteContext) =>
+export const ratingRoutes = ({ db, now, live }: RouteContext) =>
   ({
     ownLoads: async ({ member: { team, userId } }) => {
       const today = dateIn(team.timezone, now());
@@ -36,9 +36,7 @@ export const ratingRoutes = ({ db, asServer, now, live }: RouteContext) =>
     },
 
     saveRating: async ({ transact, member, params, body }) => {
-      // `beginQueuedWrite` checks an athlete again.
-      const run = member.role === "athlete" ? asServer.transact : transact;
-      const answer = await run((trx) => saveRating(trx, member, params.id, body, now));
+      const answer = await transact((trx) => saveRating(trx, member, params.id, body, now));
       const { athleteId } = answer.sessionLoad;
       live.publish({ kind: "changed", teamId: member.team.id, athleteId });
       return answer;

@@ -70,7 +70,7 @@ export const countUnrated = async (db: Db, scope: Scope, date: CalendarDate) => 
 /** Rates or skips a session, as its athlete or as staff. The newest stamp wins, but staff never lose sight of the athlete's own. */
 export const saveRating = async (
   trx: Db,
-  { team, userId, role, signInId }: TeamCaller,
+  { team, userId, role }: TeamCaller,
   id: string,
   rating: z.infer<typeof ratingBody>,
   clock: () => number,
@@ -84,13 +84,7 @@ export const saveRating = async (
   const { athleteId } = await find();
   if (!isStaff(role) && athleteId !== userId) throw new Refusal("forbidden");
   const athlete = { teamId: team.id, athleteId };
-  const { now, savedAt, isResend } = await beginQueuedWrite(
-    trx,
-    { role, signInId },
-    athlete,
-    rating,
-    clock,
-  );
+  const { now, savedAt, isRepeat } = await beginQueuedWrite(trx, athlete, rating, clock);
 
   // Again, now that no other write can come between.
   const stored = await find();
@@ -99,7 +93,7 @@ export const saveRating = async (
     return describeLoad({ ...stored, ...values });
   };
   const current = describeLoad(stored);
-  if (isResend) return { applied: false, sessionLoad: current };
+  if (isRepeat) return { applied: false, sessionLoad: current };
   if (
     rating.basedOn !== undefined &&
     (rating.basedOn && Date.parse(rating.basedOn)) !== stored.updatedAt

@@ -1,6 +1,7 @@
 import type { TeamCaller } from "../access/caller";
+import type { Transact } from "../access/repeats";
 import type { Routes } from "../access/serveCalls";
-import type { Context, RouteContext } from "../context/context";
+import type { RouteContext } from "../context/context";
 import type { Db } from "../db/tables";
 import { DONE } from "../http/route";
 import { planRatingPrompts } from "../push/ratingPrompts";
@@ -15,15 +16,18 @@ import {
 
 export const sessionRoutes = ({ db, now, live }: RouteContext) => {
   const writeAndTell = async <Change extends SessionChange>(
-    transact: Context["transact"],
+    transact: Transact,
     { team }: TeamCaller,
     write: (trx: Db) => Promise<Change>,
   ): Promise<Change["after"]> => {
-    const { before, after } = await transact(async (trx) => {
-      const written = await write(trx);
-      if (written.after) await planRatingPrompts(trx, team.timezone, written.after, now());
-      return written;
-    });
+    const { before, after } = await transact(
+      async (trx) => {
+        const written = await write(trx);
+        if (written.after) await planRatingPrompts(trx, team.timezone, written.after, now());
+        return written;
+      },
+      (written) => written.after?.id ?? "",
+    );
     const loads = [...(before?.loads ?? []), ...(after?.loads ?? [])];
     live.publish({ kind: "changed", teamId: team.id });
     for (const athleteId of new Set(loads.map((load) => load.athleteId))) {

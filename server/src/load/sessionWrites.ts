@@ -6,6 +6,7 @@ import {
   type sessionBody,
   type sessionChangeBody,
 } from "@athlete-monitor/domain/api/sessions";
+import { isActiveAthlete } from "@athlete-monitor/domain/roles";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import type * as z from "zod";
 import type { TeamCaller } from "../access/caller";
@@ -31,11 +32,7 @@ const addAthletes = async (
   { date, plannedMinutes, athleteIds }: Plan,
   members: Tables["memberships"][],
 ) => {
-  const roster = new Set(
-    members
-      .filter(({ role, status }) => role === "athlete" && status === "active")
-      .map(({ userId }) => userId),
-  );
+  const roster = new Set(members.filter(isActiveAthlete).map(({ userId }) => userId));
   if (!athleteIds.every((id) => roster.has(id))) throw new Refusal("forbidden");
   const pending = {
     ...session,

@@ -6,7 +6,7 @@ import {
   groupSignInCode,
 } from "@athlete-monitor/domain/signInCodes";
 import type { TeamCaller } from "../access/caller";
-import { lockAthlete } from "../access/locks";
+import { lockActiveAthlete } from "../access/locks";
 import { hashToken, newCode } from "../access/signIns";
 import type { Db, Tables } from "../db/tables";
 import { Refusal } from "../http/refusal";
@@ -18,8 +18,7 @@ export const issueCode = async (
   userId: string,
   clock: () => number,
 ) => {
-  const { role, status } = await lockAthlete(trx, { teamId: maker.team.id, athleteId: userId });
-  if (role !== "athlete" || status !== "active") throw new Refusal("forbidden");
+  await lockActiveAthlete(trx, { teamId: maker.team.id, athleteId: userId });
   const code = newCode(SIGN_IN_CODE_LENGTH);
   const createdAt = clock();
   const expiresAt = createdAt + LINK_MINUTES * MINUTE_MS;
@@ -28,6 +27,20 @@ export const issueCode = async (
     .values({ tokenHash: hashToken(code), userId, madeBy: maker.userId, createdAt, expiresAt })
     .execute();
   return { code: groupSignInCode(code), expiresAt: new Date(expiresAt).toISOString() };
+};
+
+/** For a maker who never got the code that lasts until `expiresAt`. Only its hash is stored. */
+export const replaceCode = async (trx: Db, madeBy: string, userId: string, expiresAt: string) => {
+  const code = newCode(SIGN_IN_CODE_LENGTH);
+  await trx
+    .updateTable("magicLinks")
+    .set({ tokenHash: hashToken(code) })
+    .where((eb) => eb.and({ userId, madeBy, expiresAt: Date.parse(expiresAt) }))
+    .returning("userId")
+    .executeTakeFirstOrThrow(
+      () => new Refusal("invalid_link", "This code has been used or cancelled"),
+    );
+  return { code: groupSignInCode(code), expiresAt };
 };
 
 /** Whether a code's maker and its athlete have both held their roles, in one team, ever since. */

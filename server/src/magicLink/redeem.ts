@@ -3,7 +3,7 @@ import { LINK_MINUTES, readSignInCode } from "@athlete-monitor/domain/signInCode
 import { clearPasswordGuesses } from "../access/attempts";
 import { findStanding, type Caller } from "../access/caller";
 import { lockUser, takeTurn } from "../access/locks";
-import { continueSignIn, endSignIns, hashToken, startSignIn } from "../access/signIns";
+import { addTokens, endSignIns, hashToken, startSignIn } from "../access/signIns";
 import type { Db } from "../db/tables";
 import { Refusal } from "../http/refusal";
 import { rolesHaveHeld } from "./codes";
@@ -63,8 +63,8 @@ export const redeemLink = async (trx: Db, token: string, now: number, caller: Ca
   await clearPasswordGuesses(trx, user.email);
 
   const reset = { resetUntil: now + LINK_MINUTES * MINUTE_MS, codeMadeBy: madeBy };
+  if (!ownSignInId) return startSignIn(trx, user, now, reset);
   // The device's other tabs and its notifications belong to the sign-in that it has.
-  return ownSignInId
-    ? continueSignIn(trx, ownSignInId, user, now, reset)
-    : startSignIn(trx, user, now, reset);
+  await trx.updateTable("signIns").set(reset).where("id", "=", ownSignInId).execute();
+  return addTokens(trx, ownSignInId, now);
 };

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import type { Routes } from "../access/serveCalls";
+import { idOfSignIn } from "../access/signIns";
 import type { RouteContext } from "../context/context";
 import { backgroundWork } from "../http/background";
 import { Refusal } from "../http/refusal";
@@ -13,7 +14,7 @@ import { redeemLink } from "./redeem";
 /** Long enough for the answer to have left before any work that depends on the address. */
 const ANSWER_FIRST_MS = 20;
 
-export const magicLinkRoutes = ({ now, live, settings }: RouteContext, app: App) => {
+export const magicLinkRoutes = ({ asServer, now, live, settings }: RouteContext, app: App) => {
   const inBackground = backgroundWork(app, "sign-in link not sent");
 
   return {
@@ -26,7 +27,7 @@ export const magicLinkRoutes = ({ now, live, settings }: RouteContext, app: App)
       const from = MAIL_FROM ?? `Athlete Monitor <no-reply@${new URL(publicUrl).hostname}>`;
       inBackground(async (closing) => {
         await sleep(ANSWER_FIRST_MS);
-        const token = await transact((trx) => issueLink(trx, email, now()));
+        const token = await asServer.transact((trx) => issueLink(trx, email, now()));
         if (!token) return;
         const mail = { from, to: email, ...linkMessage(publicUrl, token, language) };
         await sendMail(smtpOptions(SMTP_URL), mail, closing);
@@ -35,10 +36,16 @@ export const magicLinkRoutes = ({ now, live, settings }: RouteContext, app: App)
     },
 
     createSignInCode: ({ transact, member, params }) =>
-      transact((trx) => issueCode(trx, member, params.userId, now)),
+      transact(
+        (trx) => issueCode(trx, member, params.userId, now),
+        ({ expiresAt }) => expiresAt,
+      ),
 
     redeemLink: async ({ transact, body, caller }) => {
-      const signIn = await transact((trx) => redeemLink(trx, body.token, now(), caller));
+      const signIn = await transact(
+        (trx) => redeemLink(trx, body.token, now(), caller),
+        idOfSignIn,
+      );
       live.publish({ kind: "access", userId: signIn.user.id });
       return signIn;
     },

@@ -8,14 +8,14 @@ import { dateIn } from "@athlete-monitor/domain/teamDay";
 import { periodOn } from "@athlete-monitor/domain/statuses";
 import { freeDayOn } from "@athlete-monitor/domain/teamWeek";
 import { sql } from "kysely";
-import { inOneStatement } from "../db/oneStatement";
+import { inSnapshot } from "../db/dialect";
 import { prepared } from "../db/prepared";
 import type { Db } from "../db/tables";
 import { writeVersion } from "../flags/cardVersion";
 import { flagsOfDate, flagsOnCards } from "../flags/queries";
 import { groupByAthlete } from "../db/groupByAthlete";
 import { countUnrated } from "../load/ratings";
-import type { Scope } from "../teams/memberships";
+import { IS_ACTIVE_ATHLETE, type Scope } from "../teams/memberships";
 import { readStatuses, versionOfStatuses } from "../teams/statuses";
 import { SHOWN_COLUMNS, describeEntry, describeReply, type ShownEntry } from "../wellness/entries";
 
@@ -65,8 +65,7 @@ const readRoster = prepared((db, { scope, date, eve }: RosterDay) => {
     ])
     .select(SHOWN_COLUMNS.map((column) => `entry.${column}` as const))
     .where("memberships.teamId", "=", teamId)
-    .where("role", "=", "athlete")
-    .where("status", "=", sql.lit("active"));
+    .where(IS_ACTIVE_ATHLETE);
   return "athleteId" in scope ? roster.where("userId", "=", scope.athleteId) : roster;
 });
 
@@ -81,13 +80,15 @@ const readCards = async (
   const today = dateIn(team.timezone, now);
   const date = askedDate ?? today;
   const isPast = date < today;
-  // One moment's, so that a card's version stands for the very flags that it shows.
-  const [roster, unrated, records, statusesOf] = await inOneStatement(db, () => [
-    readRoster(db, { scope, date, eve: addDays(date, -1) }),
-    countUnrated(db, scope, isPast ? date : today),
-    isPast ? flagsOfDate(db, scope, date) : flagsOnCards(db, scope, now),
-    readStatuses(db, scope, date),
-  ]);
+  // These are read at one moment, so that a card's version stands for the very flags that it shows.
+  const { roster, unrated, records, statusesOf } = await inSnapshot(db, async (snapshot) => ({
+    roster: await readRoster(snapshot, { scope, date, eve: addDays(date, -1) }),
+    unrated: await countUnrated(snapshot, scope, isPast ? date : today),
+    records: await (isPast
+      ? flagsOfDate(snapshot, scope, date)
+      : flagsOnCards(snapshot, scope, now)),
+    statusesOf: await readStatuses(snapshot, scope, date),
+  }));
   const recordsByAthlete = groupByAthlete(records);
 
   const cards = roster.map((row): KnownCard => {

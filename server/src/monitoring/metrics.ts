@@ -14,19 +14,17 @@ export const readHistory = async (
   from: CalendarDate,
   to: CalendarDate,
 ): Promise<Pick<Metrics, "days" | "flags" | "statuses">> => {
-  const [entries, metrics, flags, statusesOf] = await Promise.all([
-    wholeEntriesOf(db, { teamId, athleteId })
-      .where((eb) => eb.between("date", from, to))
-      .execute(),
-    db
-      .selectFrom("dailyMetrics")
-      .select(["date", "dailyLoad", "acute7", "chronic28Avg", "acwr", "riskBand"])
-      .where((eb) => eb.and({ teamId, athleteId }))
-      .where((eb) => eb.between("date", from, to))
-      .execute(),
-    flagsBetween(db, { teamId, athleteId }, from, to),
-    readStatuses(db, { teamId, athleteId }, from),
-  ]);
+  const entries = await wholeEntriesOf(db, { teamId, athleteId })
+    .where((eb) => eb.between("date", from, to))
+    .execute();
+  const metrics = await db
+    .selectFrom("dailyMetrics")
+    .select(["date", "dailyLoad", "acute7", "chronic28Avg", "acwr", "riskBand"])
+    .where((eb) => eb.and({ teamId, athleteId }))
+    .where((eb) => eb.between("date", from, to))
+    .execute();
+  const flags = await flagsBetween(db, { teamId, athleteId }, from, to);
+  const statusesOf = await readStatuses(db, { teamId, athleteId }, from);
   const entryOn = new Map(entries.map((row) => [row.date, describeEntry(row)]));
   const loadOn = new Map(metrics.map((row) => [row.date, row]));
   const days = datesBetween(from, to).map((date) => {

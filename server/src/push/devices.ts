@@ -4,6 +4,7 @@ import type { Team } from "@athlete-monitor/domain/api/teams";
 import { locking } from "../db/dialect";
 import type { Db, Tables } from "../db/tables";
 import { Refusal, invalidField } from "../http/refusal";
+import { IS_ACTIVE_ATHLETE } from "../teams/memberships";
 import { isAllowedEndpoint } from "./pushHosts";
 
 export type Device = Tables["devices"];
@@ -79,4 +80,4 @@ export const membersDevices = (db: Db, now: number) =>
     .select(["memberships.teamId", "memberships.userId", "memberships.role"]);
 
 export const athletesDevices = (db: Db, now: number) =>
-  membersDevices(db, now).where("memberships.role", "=", "athlete");
+  membersDevices(db, now).where(IS_ACTIVE_ATHLETE);

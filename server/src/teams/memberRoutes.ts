@@ -1,6 +1,6 @@
 import { ROLES, isStaff } from "@athlete-monitor/domain/roles";
 import type { TeamCaller } from "../access/caller";
-import { lockAthlete, lockTeam, lockUser } from "../access/locks";
+import { lockActiveAthlete, lockAthlete, lockTeam, lockUser } from "../access/locks";
 import type { Routes } from "../access/serveCalls";
 import type { Context, RouteContext } from "../context/context";
 import { Refusal } from "../http/refusal";
@@ -79,8 +79,7 @@ export const memberRoutes = ({ db, now, live }: RouteContext) => {
       const { displayName, basedOn } = body;
       const teamId = member.team.id;
       await transact(async (trx) => {
-        const { role, status } = await lockAthlete(trx, { teamId, athleteId: userId });
-        if (role !== "athlete" || status !== "active") throw new Refusal("forbidden");
+        await lockActiveAthlete(trx, { teamId, athleteId: userId });
         const { displayName: stored } = await lockUser(trx, userId);
         if (basedOn !== undefined && stored !== basedOn && stored !== displayName) {
           throw new Refusal("name_changed", "Someone has changed this name meanwhile");

@@ -1,4 +1,5 @@
 import { isStaff, type Role } from "@athlete-monitor/domain/roles";
+import { sql } from "kysely";
 import type { TeamCaller } from "../access/caller";
 import { lockUser } from "../access/locks";
 import type { AthleteKey, Db } from "../db/tables";
@@ -71,3 +72,6 @@ export type Scope = { teamId: string } | AthleteKey;
 
 export const athletesIn = (db: Db, scope: Scope) =>
   "athleteId" in scope ? [scope.athleteId] : everyoneIn(db, scope.teamId);
+
+/** `isActiveAthlete`, as the condition of a query that reads `memberships`. */
+export const IS_ACTIVE_ATHLETE = sql<boolean>`memberships.role = 'athlete' and memberships.status = 'active'`;

@@ -12,29 +12,35 @@ export const teamRoutes = (context: RouteContext) => {
   const { now, live, settings } = context;
   return {
     createTeam: ({ transact, caller, body }) =>
-      transact(async (trx) => {
-        if (settings.NEW_TEAMS === "off") throw new Refusal("new_teams_off");
-        const ownerId = caller.user.id;
-        await requireNoTeam(trx, ownerId);
-        const row = {
-          id: randomUUID(),
-          ...body,
-          calendar: JSON.stringify(calendarIn(null)),
-          contact: null,
-        };
-        const team = describeTeam(row);
-        const createdAt = now();
-        const catchUpDueAt = nextFlagChange(team, createdAt);
-        await trx
-          .insertInto("teams")
-          .values({ ...row, ownerId, createdAt, caughtUpAt: createdAt, catchUpDueAt })
-          .execute();
-        await admit(trx, team.id, ownerId, "owner", createdAt);
-        return team;
-      }),
+      transact(
+        async (trx) => {
+          if (settings.NEW_TEAMS === "off") throw new Refusal("new_teams_off");
+          const ownerId = caller.user.id;
+          await requireNoTeam(trx, ownerId);
+          const row = {
+            id: randomUUID(),
+            ...body,
+            calendar: JSON.stringify(calendarIn(null)),
+            contact: null,
+          };
+          const team = describeTeam(row);
+          const createdAt = now();
+          const catchUpDueAt = nextFlagChange(team, createdAt);
+          await trx
+            .insertInto("teams")
+            .values({ ...row, ownerId, createdAt, caughtUpAt: createdAt, catchUpDueAt })
+            .execute();
+          await admit(trx, team.id, ownerId, "owner", createdAt);
+          return team;
+        },
+        ({ id }) => id,
+      ),
 
     createInvite: async ({ transact, member, body }) => {
-      const invite = await transact((trx) => createInvite(trx, member, body, now()));
+      const invite = await transact(
+        (trx) => createInvite(trx, member, body, now()),
+        ({ code }) => code,
+      );
       live.publish({ kind: "changed", teamId: member.team.id });
       return invite;
     },
@@ -43,7 +49,14 @@ export const teamRoutes = (context: RouteContext) => {
       const userId = caller.user.id;
       const wrong = new Refusal("invalid_code", undefined, "code");
       const joined = await limitGuesses(context.asServer, `code ${userId}`, wrong, () =>
-        transact((trx) => redeemInvite(trx, userId, body.code, now())),
+        transact(
+          async (trx) => {
+            const membership = await redeemInvite(trx, userId, body.code, now());
+            if (!membership) throw wrong;
+            return membership;
+          },
+          ({ team }) => team.id,
+        ),
       );
       live.publish({ kind: "changed", teamId: joined.team.id });
       return joined;

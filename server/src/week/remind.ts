@@ -4,11 +4,33 @@ import { isMissing } from "@athlete-monitor/domain/flags/cards";
 import { countUse } from "../access/allowance";
 import { lockTeam } from "../access/locks";
 import type { Context } from "../context/context";
+import type { Db } from "../db/tables";
 import { Refusal } from "../http/refusal";
 import { readDashboard } from "../monitoring/dashboard";
 import { membersDevices } from "../push/devices";
 import { planNotices } from "../push/notices";
 import { canSendTo } from "../push/sender";
+
+/** Today's missing athletes, and which of them a notification can reach. */
+export const findMissing = async (
+  db: Db,
+  settings: Context["settings"],
+  team: Team,
+  now: number,
+) => {
+  const { cards } = await readDashboard(db, team, now);
+  const devices = await membersDevices(db, now).where("memberships.teamId", "=", team.id).execute();
+  const reachable = new Set(
+    devices.filter((device) => canSendTo(settings, device)).map(({ userId }) => userId),
+  );
+  const missing = cards.filter(isMissing).map(({ athleteId }) => athleteId);
+  const reminded = missing.filter((athleteId) => reachable.has(athleteId));
+  const counts = {
+    missing: missing.length,
+    withoutNotifications: missing.length - reminded.length,
+  };
+  return { reminded, counts };
+};
 
 /** Notifies today's missing athletes. The team's hour is used only if somebody can be reached. */
 export const remindMissing = (
@@ -18,15 +40,7 @@ export const remindMissing = (
   transact(async (trx) => {
     await lockTeam(trx, team.id);
     const now = clock();
-    const { cards } = await readDashboard(trx, team, now);
-    const devices = await membersDevices(trx, now)
-      .where("memberships.teamId", "=", team.id)
-      .execute();
-    const reachable = new Set(
-      devices.filter((device) => canSendTo(settings, device)).map(({ userId }) => userId),
-    );
-    const missing = cards.filter(isMissing).map(({ athleteId }) => athleteId);
-    const reminded = missing.filter((athleteId) => reachable.has(athleteId));
+    const { reminded, counts } = await findMissing(trx, settings, team, now);
 
     if (reminded.length > 0) {
       const { count, expiresAt } = await countUse(trx, `remind ${team.id}`, now, now + HOUR_MS);
@@ -39,5 +53,5 @@ export const remindMissing = (
       }
       await planNotices(trx, team.id, reminded, "reminder", now);
     }
-    return { missing: missing.length, withoutNotifications: missing.length - reminded.length };
+    return counts;
   });

@@ -3,7 +3,7 @@ import type { Team } from "@athlete-monitor/domain/api/teams";
 import { withPeriod } from "@athlete-monitor/domain/statuses";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import type * as z from "zod";
-import { lockAthlete } from "../access/locks";
+import { lockActiveAthlete } from "../access/locks";
 import { inBatches } from "../db/batches";
 import type { Db } from "../db/tables";
 import { excuseDays } from "../flags/excuse";
@@ -18,9 +18,7 @@ export const setStatus = async (
   clock: () => number,
 ): Promise<void> => {
   const athlete = { teamId: team.id, athleteId };
-  const membership = await lockAthlete(trx, athlete);
-  if (membership.role !== "athlete" || membership.status !== "active")
-    throw new Refusal("forbidden");
+  await lockActiveAthlete(trx, athlete);
   const today = dateIn(team.timezone, clock());
   const { status, from = today, until = null, note, basedOn } = body;
   if (until !== null && until < from) throw invalidField("until", `must not be before ${from}`);

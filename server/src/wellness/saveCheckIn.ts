@@ -24,10 +24,8 @@ import { dateIn } from "@athlete-monitor/domain/teamDay";
 import { BASELINE_DAYS, WELLNESS_ITEMS, wellnessTotal } from "@athlete-monitor/domain/wellness";
 import type { TeamCaller } from "../access/caller";
 import { asInserted } from "../db/asInserted";
-import { inOneStatement } from "../db/oneStatement";
 import { prepared } from "../db/prepared";
 import type { AthleteKey, Db, Tables } from "../db/tables";
-import { together } from "../db/together";
 import { flagsInPlay, outdateCard, revisionOf, storeRevision } from "../flags/store";
 import { Refusal, invalidField } from "../http/refusal";
 import { planNotices } from "../push/notices";
@@ -86,17 +84,15 @@ const chipsFor = (flags: FlagState[]) =>
   );
 
 /** All that a save on one day is judged by. Needs the athlete's lock. */
-export const readDay = async (trx: Db, day: Day) => {
-  const [[stored], others, flags] = await inOneStatement(trx, () => [
-    selectEntry(trx, day),
-    selectOthers(trx, { from: addDays(day.date, -BASELINE_DAYS), ...day }),
-    flagsInPlay(trx, day, day.date),
-  ]);
+const readDay = async (trx: Db, day: Day) => {
+  const [stored] = await selectEntry(trx, day);
+  const others = await selectOthers(trx, { from: addDays(day.date, -BASELINE_DAYS), ...day });
+  const flags = await flagsInPlay(trx, day, day.date);
   return { day, stored, others, flags };
 };
 
 /** Merges a save into its day's entry and reviews the flags. */
-export const applyCheckIn = async (
+const applyCheckIn = async (
   trx: Db,
   team: Team,
   { day, stored, others, flags }: Awaited<ReturnType<typeof readDay>>,
@@ -140,36 +136,31 @@ export const applyCheckIn = async (
   const revision = revisionOf(flags, reviewed);
   const isPressing =
     revision.changed.length > 0 && callsForStaff(chipsFor(flags), chipsFor(reviewed));
-  await inOneStatement(trx, () => [
-    storeEntry(trx, row),
-    storeRevision(trx, athlete, revision),
-    isPressing && planNotices(trx, team.id, [athlete.athleteId], "attention", now),
-    (revision.saysOther || !isSame) && outdateCard(trx, athlete),
-  ]);
+  await storeEntry(trx, row);
+  await storeRevision(trx, athlete, revision);
+  if (isPressing) await planNotices(trx, team.id, [athlete.athleteId], "attention", now);
+  if (revision.saysOther || !isSame) await outdateCard(trx, athlete);
   return {
     applied: after.isNewest,
     entry: describeEntry({ replierName: stored?.replierName ?? null, ...row }),
   };
 };
 
-/** `applied` if it is the newest save of its day. A resend saves nothing, and gets the entry. */
+/** `applied` if it is the newest save of its day. A repeat saves nothing, and gets the entry. */
 export const saveCheckIn = async (
   trx: Db,
-  { team, formerZone, userId, ...writer }: TeamCaller,
+  { team, formerZone, userId }: TeamCaller,
   date: CalendarDate,
   body: WellnessBody,
   clock: () => number,
 ) => {
   const athlete = { teamId: team.id, athleteId: userId };
-  // The read is sent behind the lock, without waiting for it.
-  const [{ now, savedAt, isResend }, known] = await together([
-    beginQueuedWrite(trx, writer, athlete, body, clock),
-    readDay(trx, { date, ...athlete }),
-  ]);
+  const { now, savedAt, isRepeat } = await beginQueuedWrite(trx, athlete, body, clock);
+  const known = await readDay(trx, { date, ...athlete });
   const zones = [team.timezone, formerZone ?? team.timezone];
-  if (!isResend && !zones.some((zone) => isInEditWindow(zone, date, savedAt, now))) {
+  if (!isRepeat && !zones.some((zone) => isInEditWindow(zone, date, savedAt, now))) {
     throw new Refusal("edit_window_closed", CLOSED, "date");
   }
-  const save = isResend ? null : { answers: answersIn(body), savedAt, saw: stampsShown(body) };
+  const save = isRepeat ? null : { answers: answersIn(body), savedAt, saw: stampsShown(body) };
   return applyCheckIn(trx, team, known, save, now);
 };

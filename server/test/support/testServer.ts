@@ -111,7 +111,7 @@ export const startTestServer = async ({ at, env: given, webRoot }: TestServerOpt
 
   const close = async () => {
     await app.close();
-    await context.db.destroy();
+    await context.close();
     await database.remove();
   };
 

@@ -1,0 +1,101 @@
+import { describeFlag } from "@athlete-monitor/domain/flags/chips";
+import { isStaff } from "@athlete-monitor/domain/roles";
+import type { Caller, TeamCaller } from "../access/caller";
+import type { RepeatAnswers } from "../access/serveCalls";
+import { addTokens } from "../access/signIns";
+import { describeCaller } from "../auth/accountRoutes";
+import type { Context } from "../context/context";
+import { describeRequest } from "../deletion/routes";
+import { findFlag } from "../flags/queries";
+import { Refusal } from "../http/refusal";
+import { describeLoad } from "../load/ratings";
+import { readSession } from "../load/sessionQueries";
+import { replaceCode } from "../magicLink/codes";
+import { readCard } from "../monitoring/dashboard";
+import { readNote } from "../monitoring/noteRoutes";
+import { findMissing } from "../week/remind";
+import { describeEntry, wholeEntriesOf } from "../wellness/entries";
+
+/** What the first try made has been deleted since, or is in a team that the caller has left. */
+const gone = () => new Refusal("forbidden");
+
+const membershipIn = ({ member }: Caller, teamId: string) => {
+  if (member?.team.id !== teamId) throw gone();
+  return member;
+};
+
+/** Each reads only what its caller may read at this moment. */
+export const repeatAnswersOf = ({ db, transact, now, settings }: Context): RepeatAnswers => {
+  const tokens = (_: unknown, signInId: string) =>
+    transact((trx) => addTokens(trx, signInId, now()));
+  const card = ({ member, params }: { member: TeamCaller; params: { id: string } }) =>
+    readCard(db, member.team, params.id, now());
+  const session = ({ member }: { member: TeamCaller }, id: string) =>
+    readSession(db, member.team.id, id);
+
+  return {
+    signUp: tokens,
+    logIn: tokens,
+    redeemLink: tokens,
+    refresh: "runAgain",
+    previewInvite: "runAgain",
+    changeName: async ({ caller }) => describeCaller(caller),
+    createSignInCode: ({ member, params }, expiresAt) =>
+      transact((trx) => replaceCode(trx, member.userId, params.userId, expiresAt)),
+
+    createTeam: async ({ caller }, teamId) => membershipIn(caller, teamId).team,
+    joinTeam: async ({ caller }, teamId) => membershipIn(caller, teamId),
+    changeTeam: async ({ caller, params }) => membershipIn(caller, params.id).team,
+    createInvite: async ({ member, body }, code) => {
+      const { expiresAt } = await db
+        .selectFrom("invites")
+        .select("expiresAt")
+        .where((eb) => eb.and({ code, teamId: member.team.id }))
+        .executeTakeFirstOrThrow(gone);
+      return { ...body, code, expiresAt: new Date(expiresAt).toISOString() };
+    },
+
+    saveCheckIn: async ({ member: { team, userId }, params }) => {
+      const entry = await wholeEntriesOf(db, { teamId: team.id, athleteId: userId })
+        .where("date", "=", params.date)
+        .executeTakeFirstOrThrow(gone);
+      return { applied: false, entry: describeEntry(entry) };
+    },
+    markCard: card,
+    undoMark: card,
+    setStatus: card,
+    acknowledgeFlag: async ({ member, params }) =>
+      describeFlag(await findFlag(db, member.team.id, params.id)),
+    remind: async ({ member }) => (await findMissing(db, settings, member.team, now())).counts,
+    addNote: ({ member }, id) => readNote(db, member.team.id, id),
+
+    createSession: session,
+    correctSession: session,
+    changeSession: session,
+    saveRating: async ({ member: { team, role, userId }, params: { id } }) => {
+      const load = await db
+        .selectFrom("sessionLoads")
+        .selectAll()
+        .where((eb) =>
+          eb.and({ id, teamId: team.id, ...(!isStaff(role) && { athleteId: userId }) }),
+        )
+        .executeTakeFirstOrThrow(gone);
+      return { applied: false, sessionLoad: describeLoad(load) };
+    },
+
+    askForInsight: ({ member }, id) =>
+      db
+        .selectFrom("insights")
+        .select(["id", "status"])
+        .where((eb) => eb.and({ id, teamId: member.team.id }))
+        .executeTakeFirstOrThrow(gone),
+    requestDeletion: async (_, id) =>
+      describeRequest(
+        await db
+          .selectFrom("deletionRequests")
+          .select(["id", "scope", "status", "createdAt"])
+          .where("id", "=", id)
+          .executeTakeFirstOrThrow(gone),
+      ),
+  };
+};
