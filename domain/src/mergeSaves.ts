@@ -35,7 +35,7 @@ const saysAnything = (concerns: Concerns) =>
   JSON.stringify(concernsOf(concerns)) !== JSON.stringify(NO_CONCERNS);
 
 /** Picked areas add up. Of anything else, the newest that was given counts. */
-const together = (said: readonly Concerns[]): Concerns => ({
+const combined = (said: readonly Concerns[]): Concerns => ({
   painAreas: [...new Set(said.flatMap(({ painAreas }) => painAreas))],
   painWords: said.find(({ painWords }) => painWords !== null)?.painWords ?? null,
   ill: said.some(({ ill }) => ill),
@@ -59,7 +59,7 @@ export const mergedFrom = ({ arrived, standing }: SaveLog): number[] | undefined
     : undefined;
 
 /**
- * A day's entry once a save has arrived, or null when its stamp has been seen before. The newest
+ * A day's entry once a save has arrived, or null when its stamp has been received before. The newest
  * stamp gives the scores. Concerns stay until a later save blanks them from a form that showed them.
  */
 export const mergeSave = (
@@ -69,9 +69,12 @@ export const mergeSave = (
   const before = stored?.log ?? { arrived: [], shown: [], wholeAt: 0, standing: [] };
   if (before.arrived.includes(savedAt)) return null;
 
-  const sawAll = stored && saw?.includes(stored.updatedAt);
-  const seen = [...(saw ?? []), ...(sawAll ? before.standing.map((said) => said.savedAt) : [])];
-  const shown = newestFirst([...before.shown, ...seen.filter((stamp) => stamp < savedAt)]);
+  const showedAll = stored && saw?.includes(stored.updatedAt);
+  const onForm = [
+    ...(saw ?? []),
+    ...(showedAll ? before.standing.map((said) => said.savedAt) : []),
+  ];
+  const shown = newestFirst([...before.shown, ...onForm.filter((stamp) => stamp < savedAt)]);
   const wholeAt = saw ? before.wholeAt : Math.max(before.wholeAt, savedAt);
   const standing = [...before.standing, ...logOfOne(answers, savedAt).standing]
     .filter((said) => said.savedAt >= wholeAt && !shown.includes(said.savedAt))
@@ -85,7 +88,7 @@ export const mergeSave = (
   // later. Otherwise a form that showed only that save would pass for one that showed it all.
   const log = { arrived, shown, wholeAt, standing };
   return {
-    answers: { ...(isNewest || !stored ? answers : stored.answers), ...together(standing) },
+    answers: { ...(isNewest || !stored ? answers : stored.answers), ...combined(standing) },
     updatedAt: newest + (mergedFrom(log) ? arrived.length - 1 : 0),
     log,
     isNewest,

@@ -52,9 +52,13 @@ describe("an entry", () => {
   test("that comes late is cleared, kind by kind, by a later day without that condition", () => {
     const later = entry("2026-03-10", 19, "Neck");
     expect(arrive(arrive([], later, []), entry("2026-03-09", 11, "Neck"), [later])).toMatchObject([
-      { date: "2026-03-09", kind: "pain_reported", resolvedAt: null, course: { isNews: true } },
+      { date: "2026-03-09", kind: "pain_reported", resolvedAt: null, tracking: { isNews: true } },
       { date: "2026-03-09", kind: "low_wellness", resolvedAt: 7 },
-      { date: "2026-03-10", kind: "pain_reported", course: { isNews: false, runs: [{ days: 2 }] } },
+      {
+        date: "2026-03-10",
+        kind: "pain_reported",
+        tracking: { isNews: false, runs: [{ days: 2 }] },
+      },
     ]);
   });
 });

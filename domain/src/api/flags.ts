@@ -1,26 +1,21 @@
 import * as z from "zod";
+import type { Particulars } from "../flags/finding";
 import { FLAG_KINDS, type FlagKind } from "../flags/kinds";
 import { TEXT_LIMITS, instantField, openEnum, optionalText, requiredText } from "./fields";
 
-/** What explains a flag. Each kind fills the fields that it needs. */
 const particularsSchema = z.object({
-  /** The total that raised it. */
   total: z.number().nullable(),
-  /** The athlete's usual total then, when there was one. */
   usual: z.number().nullable(),
-  /** Each answer that is low. */
   lowAnswers: z.array(
     z.object({ item: z.string(), score: z.number(), usual: z.number().nullable() }),
   ),
-  /** The pain last named on that day. */
   painAreas: z.array(z.string()),
   painWords: z.string().nullable(),
   canTrain: z.string().nullable(),
   comment: z.string().nullable(),
-});
-export type Particulars = z.infer<typeof particularsSchema>;
+}) satisfies z.ZodType<Particulars>;
 
-/** Fills in those that a flag lacks. Field by field, as spreading takes several times as long. */
+/** Fills in the particulars that a flag lacks. Spreading would take several times as long. */
 export const allParticulars = (given: Partial<Particulars>): Particulars => ({
   total: given.total ?? null,
   usual: given.usual ?? null,
@@ -58,15 +53,20 @@ export const flagChipSchema = flagSchema.extend({
   parts: z.array(z.object({ name: z.string(), days: z.number() })),
   /** It has something that nobody on the staff has marked. */
   isNew: z.boolean(),
+  /**
+   * On the oldest comment or request to talk of a card: how many older ones nobody has marked.
+   * Marking the card leaves those unmarked, and the next of them are then shown.
+   */
+  earlierCount: z.number().optional(),
 });
 export type FlagChip = z.infer<typeof flagChipSchema>;
 export type KnownChip = FlagChip & { kind: FlagKind };
 
-/** `withEarlier` covers the earlier days that the same chip stands for. */
+/** `withEarlier` also covers the earlier flags of the same kind. */
 export const acknowledgeBody = z.object({ withEarlier: z.boolean().optional() }).nullish();
 
 export const markBody = z.object({
-  version: z.string().max(60),
+  version: z.string().max(120),
   /** For the check-in that the card's `lastCheckIn` names. */
   reply: optionalText(TEXT_LIMITS.reply),
   /** The `at` of the reply that the form showed, or null. If there is another now, the answer is 409. */

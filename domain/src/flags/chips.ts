@@ -1,25 +1,24 @@
-import { allParticulars, type Flag, type KnownChip, type Particulars } from "../api/flags";
-import { painKey, painText } from "../pain";
-import { FLAG_KINDS, FLAG_RULES, isAbsence, isFromEntry, type FlagKind } from "./kinds";
-import type { FlagState, Run } from "./state";
-
-/** How long news that nobody marked stays on the card once it has resolved. */
-export const LINGER_DAYS = 14;
+import { allParticulars, type Flag, type KnownChip } from "../api/flags";
+import { painText } from "../pain";
+import type { Particulars, Run } from "./finding";
+import { FLAG_KINDS, isAbsence, isFromEntry, isResolvedByMark, type FlagKind } from "./kinds";
+import { runKey } from "./runs";
+import { asksForMark, oldestFirst, type FlagState } from "./state";
 
 /** A stored flag, beside the entry of its date as that now stands. */
-export interface FlagRecord extends FlagState {
+export interface FlagRecord extends Omit<FlagState, "raisedAt" | "acknowledgedBy" | "shownUntil"> {
   id: string;
   entry: { total: number; syncedLate: boolean } | null;
 }
 
 /** A chip tells only some of a flag's particulars, and has no mark while its run has news. */
 const describe = (
-  { id, date, kind, value, course, entry, resolvedAt }: FlagRecord,
+  { id, date, kind, value, tracking, entry, resolvedAt }: FlagRecord,
   told: Particulars,
   acknowledgedAt: number | null,
 ): Flag & { kind: FlagKind } => {
   const { total, usual, lowAnswers, painAreas, painWords, canTrain, comment } = told;
-  const isEdited = course.isTakenBack || (total && total !== entry?.total);
+  const isEdited = tracking.isTakenBack || (total && total !== entry?.total);
   const isMarked = acknowledgedAt !== null;
   // prettier-ignore
   return {
@@ -37,10 +36,7 @@ const describe = (
 export const describeFlag = (record: FlagRecord) =>
   describe(record, allParticulars(record.particulars), record.acknowledgedAt);
 
-const isNew = ({ course, acknowledgedAt }: FlagState) =>
-  course.isNews === true && acknowledgedAt === null;
-
-/** Tells of a flag only the parts that `runs` are about. */
+/** A chip that tells only those parts of a flag that `runs` are about. */
 const chipOf = (record: FlagRecord, runs: readonly Run[], hasNews: boolean): KnownChip => {
   const parts = runs.filter(({ part }) => part).map(({ part, days }) => ({ name: part, days }));
   const isNamed = (part: string | null) => parts.some(({ name }) => name === part);
@@ -59,43 +55,38 @@ const chipOf = (record: FlagRecord, runs: readonly Run[], hasNews: boolean): Kno
 const inChipOrder = (chips: KnownChip[]) =>
   chips.sort((a, b) => {
     const [isAOver, isBOver] = [a.status === "resolved", b.status === "resolved"];
-    const byDate = Number(a.date < b.date) - Number(a.date > b.date);
+    const byDate = oldestFirst(b, a);
     const byKind = FLAG_KINDS.indexOf(a.kind) - FLAG_KINDS.indexOf(b.kind);
     return Number(isAOver) - Number(isBOver) || (isAOver ? byDate || byKind : byKind || byDate);
   });
 
-/** Each day of one run has the same key. */
-const keyed = (kind: FlagKind, { part, since, days }: Run) => {
-  return { part, since, days, key: `${kind} ${since} ${part && painKey(part)}` };
-};
-
 /**
- * A card's chips, from the athlete's flags that are unresolved, or that resolved unmarked in the
- * last `LINGER_DAYS`. A run is shown while it goes on, and after that only while it has news.
+ * A card's chips, from the flags that `placeOnCard` has put on it. A run is shown while it goes on,
+ * and after that only while it has news.
  */
 export const chipsOf = (records: readonly FlagRecord[]): KnownChip[] => {
   if (records.length === 0) return [];
-  const newestFirst = records
-    .map((record) => ({ record, runs: record.course.runs.map((run) => keyed(record.kind, run)) }))
-    .sort(({ record: a }, { record: b }) => Number(a.date < b.date) - Number(a.date > b.date));
   const withNews = new Set<string>();
-  for (const { record, runs } of newestFirst) {
-    if (isNew(record)) for (const { key } of runs) withNews.add(key);
+  for (const record of records) {
+    for (const run of record.tracking.runs) {
+      if (run.hasEarlierNews ?? asksForMark(record)) withNews.add(runKey(record.kind, run));
+    }
   }
 
-  const told = new Set<string>();
-  const kindsTold = new Set<FlagKind>();
+  const toldRuns = new Set<string>();
+  const toldKinds = new Set<FlagKind>();
   const chips: KnownChip[] = [];
-  for (const { record, runs } of newestFirst) {
-    const isLatest = !kindsTold.has(record.kind) || FLAG_RULES[record.kind].resolvedBy === "mark";
-    kindsTold.add(record.kind);
-    const stands = isLatest && record.resolvedAt === null;
-    const untold = runs.filter(({ key }) => !told.has(key));
-    for (const { key } of untold) told.add(key);
-    const news = untold.filter(({ key }) => withNews.has(key));
+  for (const record of [...records].sort((a, b) => oldestFirst(b, a))) {
+    const { kind, tracking } = record;
+    const stands = record.resolvedAt === null && (!toldKinds.has(kind) || isResolvedByMark(kind));
+    toldKinds.add(kind);
+    const untold = tracking.runs.filter((run) => !toldRuns.has(runKey(kind, run)));
+    for (const run of untold) toldRuns.add(runKey(kind, run));
+    const news = untold.filter((run) => withNews.has(runKey(kind, run)));
     if (!stands && news.length === 0) continue;
     const chip = chipOf(record, stands ? untold : news, news.length > 0);
     if (!stands) chip.status = "resolved";
+    if (tracking.earlierCount) chip.earlierCount = tracking.earlierCount;
     chips.push(chip);
   }
   return inChipOrder(chips);
@@ -103,4 +94,4 @@ export const chipsOf = (records: readonly FlagRecord[]): KnownChip[] => {
 
 /** For an earlier date: a chip for each of its flags, marked or not. */
 export const chipsOfDate = (records: readonly FlagRecord[]): KnownChip[] =>
-  inChipOrder(records.map((record) => chipOf(record, record.course.runs, isNew(record))));
+  inChipOrder(records.map((record) => chipOf(record, record.tracking.runs, asksForMark(record))));

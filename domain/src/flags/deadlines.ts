@@ -52,7 +52,7 @@ export const missedCheckIns = (
 };
 
 /** A check-in that was saved in time and arrived late shows that its day was never missed. */
-export const withoutFalseAbsence = (
+export const withoutFalseMiss = (
   flags: readonly FlagState[],
   team: TeamCalendar,
   { date, firstSavedAt }: Attendance["entries"][number],

@@ -1,8 +1,7 @@
-import type { Particulars } from "../api/flags";
 import { isLessAbleToTrain, type Concerns } from "../concerns";
 import { hasPain } from "../pain";
 import { baselineBefore, lowAnswersOf, usualTotal, type ScoredDay } from "../wellness";
-import type { Course } from "./state";
+import type { Finding, Tracking } from "./finding";
 
 const LOW_TOTAL = 12;
 const DROP_PERCENT = 20;
@@ -10,13 +9,7 @@ const RATIO_RISE = 0.25;
 
 export type EntryFacts = ScoredDay & Concerns;
 
-/** A condition that holds, with what explains it. */
-export interface Finding {
-  value: number;
-  particulars: Partial<Particulars>;
-}
-
-type FlagDay = Finding & { course: Course };
+type FlagDay = Finding & { tracking: Tracking };
 
 /** `entries` hold at least the athlete's 28 days before this one. */
 type EntryTest = (entry: EntryFacts, entries: readonly ScoredDay[]) => Finding | null;
@@ -78,8 +71,8 @@ const RULES = {
     raisedBy: ({ painAreas, painWords, canTrain }) =>
       hasPain({ painAreas, painWords }) ? said({ painAreas, painWords, canTrain }) : null,
     resolvedBy: "laterEntryWithoutItsParts",
-    isNews: ({ course, particulars }, [previous]) =>
-      course.runs.some(({ days }) => days === 1) ||
+    isNews: ({ tracking, particulars }, [previous]) =>
+      tracking.runs.some(({ days }) => days === 1) ||
       isLessAbleToTrain(particulars.canTrain, previous?.particulars.canTrain),
   },
   low_wellness: {
@@ -137,8 +130,8 @@ const RULES = {
     raisedBy: "ratio",
     resolvedBy: "calmDay",
     isNews: (flag, earlier) => {
-      const marked = [flag, ...earlier].find(({ course }) => course.markedValue !== undefined);
-      return earlier.length === 0 || hasRisenSince(marked?.course.markedValue, flag.value);
+      const marked = [flag, ...earlier].find(({ tracking }) => tracking.markedValue !== undefined);
+      return earlier.length === 0 || hasRisenSince(marked?.tracking.markedValue, flag.value);
     },
   },
   missing_checkin: {
@@ -161,10 +154,13 @@ export const FLAG_KINDS = (Object.keys(RULES) as FlagKind[]).sort(
   (a, b) => FLAG_RULES[a].rank - FLAG_RULES[b].rank,
 );
 
-/** These take any text, as an app may be sent a newer server's kinds. */
+/** This and the tests below take any text, because an app may be sent a newer server's kinds. */
 export const ruleOf = (kind: string): FlagRule | undefined =>
   Object.hasOwn(FLAG_RULES, kind) ? FLAG_RULES[kind as FlagKind] : undefined;
 
 export const isFromEntry = (kind: string): boolean => typeof ruleOf(kind)?.raisedBy === "function";
+
+/** A message from the athlete: a comment or a request to talk. Each day's stands by itself. */
+export const isResolvedByMark = (kind: string): boolean => ruleOf(kind)?.resolvedBy === "mark";
 
 export const isAbsence = (kind: string): boolean => ruleOf(kind)?.raisedBy === "cutOff";

@@ -1,27 +1,26 @@
-import { FLAG_RULES } from "./kinds";
-import { UNMARKED, withCourse, type FlagState } from "./state";
-
-const isResolvedByMark = ({ kind }: FlagState) => FLAG_RULES[kind].resolvedBy === "mark";
+import { isResolvedByMark } from "./kinds";
+import { UNMARKED, withTracking, type FlagState } from "./state";
 
 export const marked = (flag: FlagState, userId: string, now: number): FlagState =>
   flag.acknowledgedAt !== null
     ? flag
     : {
-        ...withCourse(flag, { markedValue: flag.value }),
+        ...withTracking(flag, { markedValue: flag.value }),
         acknowledgedAt: now,
         acknowledgedBy: userId,
-        resolvedAt: isResolvedByMark(flag) ? now : flag.resolvedAt,
+        resolvedAt: isResolvedByMark(flag.kind) ? now : flag.resolvedAt,
       };
 
-/** As it was before its mark. */
+/** The flag as it was before its mark. */
 export const unmarked = (flag: FlagState): FlagState => ({
-  ...withCourse(flag, { markedValue: undefined, isReopened: flag.course.isNews || undefined }),
+  ...withTracking(flag, { markedValue: undefined, isReopened: flag.tracking.isNews || undefined }),
   ...UNMARKED,
-  resolvedAt: isResolvedByMark(flag) ? null : flag.resolvedAt,
+  resolvedAt: isResolvedByMark(flag.kind) ? null : flag.resolvedAt,
 });
 
-/** New again, because what was marked has got worse. If it has resolved, its time on the card starts anew. */
-export const reopened = (flag: FlagState, now: number): FlagState =>
-  flag.acknowledgedAt === null
-    ? flag
-    : unmarked({ ...withCourse(flag, { isNews: true }), resolvedAt: flag.resolvedAt && now });
+/** The flag once what it tells has got worse. It is new again, and its time on the card starts anew. */
+export const reopened = (stored: FlagState, now: number): FlagState => {
+  const flag = withTracking(stored, { runEndedAt: undefined });
+  if (flag.acknowledgedAt === null) return flag;
+  return unmarked({ ...withTracking(flag, { isNews: true }), resolvedAt: flag.resolvedAt && now });
+};

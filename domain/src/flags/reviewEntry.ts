@@ -4,14 +4,14 @@ import type { ScoredDay } from "../wellness";
 import { FLAG_KINDS, FLAG_RULES, isFromEntry, type EntryFacts, type FlagKind } from "./kinds";
 import { reopened } from "./marks";
 import { isSamePart, withRuns } from "./runs";
-import { isUnsettled, newFlag, partsOf, resolvedBy, withCourse, type FlagState } from "./state";
+import { isUnsettled, newFlag, partsOf, resolvedBy, withTracking, type FlagState } from "./state";
 
 export interface Arrival {
   /** The save that has arrived. One that lost to a later edit was still true when it was made. */
   save: EntryFacts & { savedAt: number };
   /** The day's entry as it now stands. */
   entry: EntryFacts;
-  /** The entry says more, or worse, than it did. */
+  /** The entry now has a further concern or a lower answer than it had. */
   isWorse: boolean;
   /** The athlete's other entries from 28 days before it onwards, oldest first. */
   others: readonly ScoredDay[];
@@ -22,7 +22,7 @@ const find = (kind: FlagKind, entry: EntryFacts, entries: readonly ScoredDay[]) 
   return typeof raisedBy === "function" ? raisedBy(entry, entries) : null;
 };
 
-/** One kind's flag on the day of the save. It goes by stamps, never by the order of arrival. */
+/** One kind's flag on the day of the save. Stamps decide what it tells, never the order of arrival. */
 const reviewDay = (
   kind: FlagKind,
   stored: FlagState | undefined,
@@ -37,12 +37,12 @@ const reviewDay = (
 
   const keepsFirst = afterEdit === "keepsFirst";
   const { savedAt = 0, ownFinding = { value: flag.value, particulars: flag.particulars } } =
-    flag.course;
+    flag.tracking;
   const isTold =
     inSave && (!stored || (keepsFirst ? save.savedAt < savedAt : save.savedAt > savedAt));
   const own = isTold ? inSave : ownFinding;
   const shown = keepsFirst ? own : (inEntry ?? own);
-  flag = withCourse(
+  flag = withTracking(
     { ...flag, ...shown },
     {
       savedAt: isTold ? save.savedAt : savedAt,
@@ -64,14 +64,14 @@ const recheck = (
   const found = find(kind, { ...NO_CONCERNS, ...day }, entries);
   if (!found) return stored;
   if (!stored) return newFlag(day.date, kind, found, now);
-  const flag = withCourse(stored, { isTakenBack: false });
+  const flag = withTracking(stored, { isTakenBack: false });
   const addsAPart = partsOf(found).some((part) => !partsOf(flag).includes(part));
   return addsAPart ? reopened({ ...flag, ...found }, now) : flag;
 };
 
 /** Whether the entry of a later day, which has the flag `later` or none, ends `flag`. */
 const isEndedBy = (flag: FlagState, later: FlagState | undefined) => {
-  if (!later || later.course.isTakenBack || !isFromEntry(flag.kind)) return true;
+  if (!later || later.tracking.isTakenBack || !isFromEntry(flag.kind)) return true;
   return (
     FLAG_RULES[flag.kind].resolvedBy === "laterEntryWithoutItsParts" &&
     !partsOf(flag).some((part) => partsOf(later).some((other) => isSamePart(part, other)))

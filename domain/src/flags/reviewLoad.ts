@@ -3,12 +3,12 @@ import type { LoadDay } from "../load";
 import { hasRisenSince } from "./kinds";
 import { reopened } from "./marks";
 import { withRuns } from "./runs";
-import { isUnsettled, newFlag, resolvedBy, withCourse, type FlagState } from "./state";
+import { isUnsettled, newFlag, resolvedBy, withTracking, type FlagState } from "./state";
 
 const KIND = "high_acwr";
 
 export interface LoadChange {
-  /** None is before `from`. A day that is left out keeps its flag, or its lack of one. */
+  /** None of these is before `from`. A day that is left out keeps its flag, or its lack of one. */
   days: readonly Pick<LoadDay, "date" | "acwr" | "riskBand">[];
   from: CalendarDate;
   today: CalendarDate;
@@ -33,7 +33,7 @@ export const reviewLoad = (
     }
     const finding = { value: acwr, particulars: {} };
     const flag = { ...(high.get(date) ?? newFlag(date, KIND, finding, now)), ...finding };
-    high.set(date, hasRisenSince(flag.course.markedValue, acwr) ? reopened(flag, now) : flag);
+    high.set(date, hasRisenSince(flag.tracking.markedValue, acwr) ? reopened(flag, now) : flag);
   }
 
   const settled = [...high.values()].map((flag) => {
@@ -41,7 +41,7 @@ export const reviewLoad = (
     let calm = flag.date < from ? from : flag.date;
     while (high.has(calm)) calm = addDays(calm, 1);
     const resolved = resolvedBy(flag, calm <= today ? calm : undefined, now);
-    return cause === "midnight" ? withCourse(resolved, { resolvedOn: undefined }) : resolved;
+    return cause === "midnight" ? withTracking(resolved, { resolvedOn: undefined }) : resolved;
   });
   return [...stored.filter(({ kind }) => kind !== KIND), ...withRuns(settled, from)];
 };

@@ -1,43 +1,19 @@
 import type { CalendarDate } from "../calendar";
 import { painParts } from "../pain";
-import type { Finding, FlagKind } from "./kinds";
-
-/** An unbroken run of one thing, up to a flag's own day. */
-export interface Run {
-  /** A pain area, the athlete's words for their pain or a low item. Empty for other kinds. */
-  part: string;
-  since: CalendarDate;
-  days: number;
-}
-
-/** What the rules remember of a flag besides what it shows. */
-export interface Course {
-  runs: Run[];
-  /** It asks for a mark, or did until it got one. */
-  isNews?: boolean;
-  /** Its mark was taken away, so it asks for one whatever its kind's rule says. */
-  isReopened?: boolean;
-  /** The stamp of the save whose answers it tells. */
-  savedAt?: number;
-  /** What that save said by itself, while the flag also shows what other saves added. */
-  ownFinding?: Finding;
-  /** The day's entry has been edited, and no longer raises it. */
-  isTakenBack?: boolean;
-  /** The day that resolved it, where a change to that day can open it again. */
-  resolvedOn?: CalendarDate;
-  /** Its value when it was marked. */
-  markedValue?: number;
-}
+import type { Finding, Tracking } from "./finding";
+import type { FlagKind } from "./kinds";
 
 /** One athlete's flag, as the rules see it. They have at most one of each kind a day. */
 export interface FlagState extends Finding {
   date: CalendarDate;
   kind: FlagKind;
-  course: Course;
+  tracking: Tracking;
   raisedAt: number;
   acknowledgedAt: number | null;
   acknowledgedBy: string | null;
   resolvedAt: number | null;
+  /** Until when today's card reads it, or null if the card has no need of it. See `onCard.ts`. */
+  shownUntil: number | null;
 }
 
 export const UNMARKED = { acknowledgedAt: null, acknowledgedBy: null };
@@ -51,16 +27,26 @@ export const newFlag = (
   date,
   kind,
   ...finding,
-  course: { runs: [] },
+  tracking: { runs: [] },
   raisedAt: now,
   ...UNMARKED,
   resolvedAt: null,
+  shownUntil: null,
 });
 
-export const withCourse = (flag: FlagState, change: Partial<Course>): FlagState => ({
+export const withTracking = (flag: FlagState, change: Partial<Tracking>): FlagState => ({
   ...flag,
-  course: { ...flag.course, ...change },
+  tracking: { ...flag.tracking, ...change },
 });
+
+export const oldestFirst = (a: { date: CalendarDate }, b: { date: CalendarDate }): number =>
+  Number(a.date > b.date) - Number(a.date < b.date);
+
+export const asksForMark = ({
+  tracking,
+  acknowledgedAt,
+}: Pick<FlagState, "tracking" | "acknowledgedAt">): boolean =>
+  tracking.isNews === true && acknowledgedAt === null;
 
 /** The things that a flag names, each of which has its own run of days. */
 export const partsOf = ({
@@ -71,15 +57,15 @@ export const partsOf = ({
 };
 
 /** Whether a change on `from` can alter what resolves a flag. */
-export const isUnsettled = ({ resolvedAt, course }: FlagState, from: CalendarDate): boolean =>
-  resolvedAt === null || (course.resolvedOn ?? "") >= from;
+export const isUnsettled = ({ resolvedAt, tracking }: FlagState, from: CalendarDate): boolean =>
+  resolvedAt === null || (tracking.resolvedOn ?? "") >= from;
 
-/** Resolved by a day or, without one, open. */
+/** The flag as resolved by `day`, or as unresolved if there is no such day. */
 export const resolvedBy = (
   flag: FlagState,
   day: CalendarDate | undefined,
   now: number,
 ): FlagState =>
-  day === flag.course.resolvedOn
+  day === flag.tracking.resolvedOn
     ? flag
-    : { ...withCourse(flag, { resolvedOn: day }), resolvedAt: day ? now : null };
+    : { ...withTracking(flag, { resolvedOn: day }), resolvedAt: day ? now : null };

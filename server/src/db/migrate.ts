@@ -14,6 +14,7 @@ import { backups } from "./migrations/011Backups";
 import { stayUp } from "./migrations/012StayUp";
 import { roleOrder } from "./migrations/013RoleOrder";
 import { usedKeys } from "./migrations/014UsedKeys";
+import { shownFlags } from "./migrations/015ShownFlags";
 import type { Db } from "./tables";
 
 const UNKNOWN_MIGRATION = /previously executed migration \S+ is missing/;
@@ -35,6 +36,7 @@ export const migrate = async (db: Db): Promise<void> => {
     "012StayUp": stayUp(isSqlite(db)),
     "013RoleOrder": roleOrder,
     "014UsedKeys": usedKeys,
+    "015ShownFlags": shownFlags,
   };
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
   const { error } = await migrator.migrateToLatest();

@@ -167,7 +167,7 @@ export interface Tables {
    */
   dailyMetrics: AthleteKey & LoadDay;
   flags: AthleteKey &
-    Omit<FlagState, "particulars" | "course"> & { id: string; particulars: Json; course: Json };
+    Omit<FlagState, "particulars" | "tracking"> & { id: string; particulars: Json; tracking: Json };
   notes: AthleteKey & { id: string; text: string; authorId: string | null; createdAt: Instant };
   insights: {
     id: string;

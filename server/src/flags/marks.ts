@@ -1,7 +1,14 @@
-import { DAY_MS, utcDate, type CalendarDate } from "@athlete-monitor/domain/calendar";
-import { LINGER_DAYS } from "@athlete-monitor/domain/flags/chips";
+import { utcDate, type CalendarDate } from "@athlete-monitor/domain/calendar";
 import { isAbsence, isFromEntry } from "@athlete-monitor/domain/flags/kinds";
 import { marked, unmarked } from "@athlete-monitor/domain/flags/marks";
+import {
+  LINGER_MS,
+  datesNotShown,
+  isCoveredByCard,
+  placeOnCard,
+  withoutEarlierCount,
+  withoutEarlierNews,
+} from "@athlete-monitor/domain/flags/onCard";
 import type { FlagState } from "@athlete-monitor/domain/flags/state";
 import type { TeamCaller } from "../access/caller";
 import { lockAthlete } from "../access/locks";
@@ -9,7 +16,7 @@ import type { AthleteKey, Db } from "../db/tables";
 import { Refusal } from "../http/refusal";
 import { readVersion } from "./cardVersion";
 import { findFlag } from "./queries";
-import { reviseFlags } from "./store";
+import { outdateCard, readFlags, revisionOf, storeRevision } from "./store";
 
 const membershipOf = (trx: Db, { teamId, athleteId }: AthleteKey) =>
   trx.updateTable("memberships").where("teamId", "=", teamId).where("userId", "=", athleteId);
@@ -17,28 +24,44 @@ const membershipOf = (trx: Db, { teamId, athleteId }: AthleteKey) =>
 const entriesOf = (trx: Db, athlete: AthleteKey) =>
   trx.updateTable("wellnessEntries").where((eb) => eb.and(athlete));
 
-const isOnCard = ({ resolvedAt }: FlagState, now: number) =>
-  resolvedAt === null || resolvedAt > now - LINGER_DAYS * DAY_MS;
+/** Marks or unmarks flags dated `from` or later, or still on the card. Gives all that it read, as changed. */
+const changeMarks = async (
+  trx: Db,
+  athlete: AthleteKey,
+  { from, now }: { from: CalendarDate; now: number },
+  change: (flag: FlagState) => FlagState,
+) => {
+  const oldestOnCard = utcDate(now - LINGER_MS);
+  const before = await readFlags(trx, athlete, from < oldestOnCard ? from : oldestOnCard);
+  const changed = before.map(change);
+  const placed = placeOnCard(changed.map(withoutEarlierCount).map(withoutEarlierNews), now);
+  await storeRevision(trx, athlete, revisionOf(before, placed));
+  return { changed, placed };
+};
 
-/** Marks the flags that `isMeant`, the entries that raised them, and the entry of `date`. */
+interface Marking {
+  date: CalendarDate;
+  /** The entry of `date` was itself shown, whether or not it has a flag. */
+  isEntryShown: boolean;
+  isMeant: (flag: FlagState) => boolean;
+}
+
+/** Marks the flags that are meant. Their entries become seen, unless one says more than was shown. */
 const mark = async (
   trx: Db,
   athlete: AthleteKey,
-  {
-    date,
-    hasSeenEntry,
-    isMeant,
-  }: { date: CalendarDate; hasSeenEntry: boolean; isMeant: (flag: FlagState) => boolean },
+  { date, isEntryShown, isMeant }: Marking,
   { userId, now }: { userId: string; now: number },
 ) => {
-  const oldestOnCard = utcDate(now - LINGER_DAYS * DAY_MS);
   const fresh: FlagState[] = [];
-  await reviseFlags(trx, athlete, date < oldestOnCard ? date : oldestOnCard, (flags) => {
-    fresh.push(...flags.filter((flag) => flag.acknowledgedAt === null && isMeant(flag)));
-    return flags.map((flag) => (fresh.includes(flag) ? marked(flag, userId, now) : flag));
+  const { changed } = await changeMarks(trx, athlete, { from: date, now }, (flag) => {
+    if (flag.acknowledgedAt !== null || !isMeant(flag)) return flag;
+    fresh.push(flag);
+    return marked(flag, userId, now);
   });
   const dates = new Set(fresh.filter(({ kind }) => isFromEntry(kind)).map((flag) => flag.date));
-  if (hasSeenEntry) dates.add(date);
+  for (const notShown of datesNotShown(changed, now)) dates.delete(notShown);
+  if (isEntryShown) dates.add(date);
   const seen =
     dates.size === 0
       ? []
@@ -69,12 +92,13 @@ export const markCard = async (
   }
   const now = clock();
   const isMeant = (flag: FlagState) =>
-    !isAbsence(flag.kind) && (shown.isPast ? flag.date === shown.date : isOnCard(flag, now));
-  await mark(trx, athlete, { date: shown.date, hasSeenEntry: true, isMeant }, { userId, now });
+    !isAbsence(flag.kind) &&
+    (shown.isPast ? flag.date === shown.date : isCoveredByCard(flag, now, shown.oldestShown));
+  await mark(trx, athlete, { date: shown.date, isEntryShown: true, isMeant }, { userId, now });
   return shown.date;
 };
 
-/** Marks one flag and, `withEarlier`, the earlier ones of its kind that are on the card. */
+/** Marks one flag and, `withEarlier`, the earlier ones of its kind that are still current. */
 export const acknowledgeFlag = async (
   trx: Db,
   { team, userId }: TeamCaller,
@@ -87,13 +111,18 @@ export const acknowledgeFlag = async (
   const now = clock();
   const isMeant = (flag: FlagState) =>
     flag.kind === kind &&
-    (flag.date === date || (withEarlier && flag.date < date && isOnCard(flag, now)));
-  await mark(trx, athlete, { date, hasSeenEntry: false, isMeant }, { userId, now });
+    (flag.date === date || (withEarlier && flag.date < date && isCoveredByCard(flag, now)));
+  await mark(trx, athlete, { date, isEntryShown: false, isMeant }, { userId, now });
   return findFlag(trx, team.id, id);
 };
 
 /** Takes back what the mark of that instant still covers. A second time, that is nothing. */
-export const undoMark = async (trx: Db, athlete: AthleteKey, markedAt: number): Promise<void> => {
+export const undoMark = async (
+  trx: Db,
+  athlete: AthleteKey,
+  markedAt: number,
+  now: number,
+): Promise<void> => {
   await lockAthlete(trx, athlete);
   const oldest = await trx
     .selectFrom("flags")
@@ -102,9 +131,11 @@ export const undoMark = async (trx: Db, athlete: AthleteKey, markedAt: number): 
     .orderBy("date")
     .executeTakeFirst();
   if (oldest) {
-    await reviseFlags(trx, athlete, oldest.date, (flags) =>
-      flags.map((flag) => (flag.acknowledgedAt === markedAt ? unmarked(flag) : flag)),
+    const { placed } = await changeMarks(trx, athlete, { from: oldest.date, now }, (flag) =>
+      flag.acknowledgedAt === markedAt ? unmarked(flag) : flag,
     );
+    // A colleague's card may show the older messages that came up after the mark, and not these.
+    if (placed.some(({ tracking }) => tracking.earlierCount)) await outdateCard(trx, athlete);
   }
   await entriesOf(trx, athlete).set({ seenAt: null }).where("seenAt", "=", markedAt).execute();
   await membershipOf(trx, athlete)

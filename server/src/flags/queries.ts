@@ -1,16 +1,17 @@
-import { DAY_MS, type CalendarDate } from "@athlete-monitor/domain/calendar";
-import { LINGER_DAYS, type FlagRecord } from "@athlete-monitor/domain/flags/chips";
+import type { CalendarDate } from "@athlete-monitor/domain/calendar";
+import type { FlagRecord } from "@athlete-monitor/domain/flags/chips";
 import { FLAG_KINDS, isAbsence } from "@athlete-monitor/domain/flags/kinds";
 import { sql, type InferResult } from "kysely";
 import { prepared } from "../db/prepared";
 import type { AthleteKey, Db } from "../db/tables";
 import { Refusal } from "../http/refusal";
 import { athletesIn, type Scope } from "../teams/memberships";
-import { STATE_COLUMNS, stateOf } from "./rows";
+import { parseTracking } from "./rows";
 
 // prettier-ignore
 const RECORD_COLUMNS = [
-  "id", "flags.athleteId", ...STATE_COLUMNS, "entry.total", "entry.syncedLate",
+  "id", "flags.athleteId", "flags.date", "kind", "value", "particulars", "tracking",
+  "acknowledgedAt", "resolvedAt", "entry.total", "entry.syncedLate",
 ] as const;
 
 const records = (db: Db, teamId: string) =>
@@ -27,24 +28,26 @@ const records = (db: Db, teamId: string) =>
 
 type Row = InferResult<ReturnType<typeof records>>[number];
 
-const recordOf = (row: Row): FlagRecord & { athleteId: string } =>
-  Object.assign(stateOf(row), {
-    id: row.id,
-    athleteId: row.athleteId,
-    entry: row.total === null ? null : { total: row.total, syncedLate: row.syncedLate === 1 },
-  });
-
-const ABSENCES = FLAG_KINDS.filter(isAbsence).map((kind) => sql.lit(kind));
-const OTHER_KINDS = FLAG_KINDS.filter((kind) => !isAbsence(kind)).map((kind) => sql.lit(kind));
-
-const selectRecent = prepared((db, { scope, since }: { scope: Scope; since: number }) => {
-  const flags = records(db, scope.teamId).where("kind", "in", OTHER_KINDS);
-  const named = flags.where("flags.athleteId", "in", athletesIn(db, scope));
-  // The index of the unresolved needs no names to find a whole team's.
-  return ("athleteId" in scope ? named : flags)
-    .where("resolvedAt", "is", null)
-    .unionAll(named.where("resolvedAt", ">", since).where("acknowledgedAt", "is", null));
+const recordOf = (row: Row): FlagRecord & { athleteId: string } => ({
+  id: row.id,
+  athleteId: row.athleteId,
+  date: row.date,
+  kind: row.kind,
+  value: row.value,
+  particulars: JSON.parse(row.particulars) as FlagRecord["particulars"],
+  tracking: parseTracking(row.tracking),
+  acknowledgedAt: row.acknowledgedAt,
+  resolvedAt: row.resolvedAt,
+  entry: row.total === null ? null : { total: row.total, syncedLate: row.syncedLate === 1 },
 });
+
+const MISSED_KINDS = FLAG_KINDS.filter(isAbsence).map((kind) => sql.lit(kind));
+
+const selectShown = prepared((db, { scope, now }: { scope: Scope; now: number }) =>
+  records(db, scope.teamId)
+    .where("flags.athleteId", "in", athletesIn(db, scope))
+    .where("shownUntil", ">", now),
+);
 
 /** A silence can last for years, so the database counts its days and gives only the newest. */
 const selectSilences = prepared((db, scope: Scope) => {
@@ -58,7 +61,7 @@ const selectSilences = prepared((db, scope: Scope) => {
       eb.fn.countAll<number>().as("days"),
     ])
     .where((eb) => eb.and(scope))
-    .where("kind", "in", ABSENCES)
+    .where("kind", "in", MISSED_KINDS)
     .where("resolvedAt", "is", null)
     .groupBy(["kind", "athleteId"]);
   return (
@@ -89,13 +92,13 @@ const selectSilences = prepared((db, scope: Scope) => {
 
 /** What `chipsOf` needs for the cards of this moment. */
 export const flagsOnCards = async (db: Db, scope: Scope, now: number) => {
-  const recent = await selectRecent(db, { scope, since: now - LINGER_DAYS * DAY_MS });
+  const recent = await selectShown(db, { scope, now });
   const silences = await selectSilences(db, scope);
   return [
     ...recent.map(recordOf),
     ...silences.map((row) => {
       const run = { part: "", since: row.oldest, days: row.days - (row.lateOn ? 1 : 0) };
-      return Object.assign(recordOf(row), { course: { runs: [run] } });
+      return Object.assign(recordOf(row), { tracking: { runs: [run] } });
     }),
   ];
 };

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
-import type { Course, FlagState } from "@athlete-monitor/domain/flags/state";
+import type { Tracking } from "@athlete-monitor/domain/flags/finding";
+import type { FlagState } from "@athlete-monitor/domain/flags/state";
 import type { AthleteKey, Tables } from "../db/tables";
 
 export const STATE_COLUMNS = [
@@ -7,23 +8,28 @@ export const STATE_COLUMNS = [
   "kind",
   "value",
   "particulars",
-  "course",
+  "tracking",
   "raisedAt",
   "acknowledgedAt",
   "acknowledgedBy",
   "resolvedAt",
+  "shownUntil",
 ] as const;
+
+export const parseTracking = (json: string): Tracking =>
+  Object.assign({ runs: [] }, JSON.parse(json) as Partial<Tracking>);
 
 export const stateOf = (row: Omit<Tables["flags"], "id" | keyof AthleteKey>): FlagState => ({
   date: row.date,
   kind: row.kind,
   value: row.value,
   particulars: JSON.parse(row.particulars) as FlagState["particulars"],
-  course: Object.assign({ runs: [] }, JSON.parse(row.course) as Partial<Course>),
+  tracking: parseTracking(row.tracking),
   raisedAt: row.raisedAt,
   acknowledgedAt: row.acknowledgedAt,
   acknowledgedBy: row.acknowledgedBy,
   resolvedAt: row.resolvedAt,
+  shownUntil: row.shownUntil,
 });
 
 /** The id is used only if the flag is not stored yet. */
@@ -33,5 +39,5 @@ export const rowOf = ({ teamId, athleteId }: AthleteKey, flag: FlagState): Table
   athleteId,
   ...flag,
   particulars: JSON.stringify(flag.particulars),
-  course: JSON.stringify(flag.course),
+  tracking: JSON.stringify(flag.tracking),
 });

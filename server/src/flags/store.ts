@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
 import { DAY_MS, addDays, type CalendarDate } from "@athlete-monitor/domain/calendar";
-import { FLAG_KINDS } from "@athlete-monitor/domain/flags/kinds";
+import { FLAG_KINDS, type FlagKind } from "@athlete-monitor/domain/flags/kinds";
+import { WHILE_IT_STANDS, placeOnCard } from "@athlete-monitor/domain/flags/onCard";
 import { reviewLoad, type LoadChange } from "@athlete-monitor/domain/flags/reviewLoad";
 import type { FlagState } from "@athlete-monitor/domain/flags/state";
 import { CHRONIC_DAYS } from "@athlete-monitor/domain/load";
@@ -11,27 +12,52 @@ import { prepared } from "../db/prepared";
 import type { AthleteKey, Db, Tables } from "../db/tables";
 import { STATE_COLUMNS, rowOf, stateOf } from "./rows";
 
-const selectInPlay = prepared((trx, { since, ...athlete }: AthleteKey & { since: number }) => {
-  const flags = trx
-    .selectFrom("flags")
-    .select(STATE_COLUMNS)
-    .where((eb) => eb.and(athlete));
-  return (
-    flags
+type Range = AthleteKey & { resolvedSince: number; unresolvedFrom: CalendarDate };
+
+/** Makes a reader of one athlete's flags of these kinds. Its caller needs the athlete's lock. */
+const readerOf = (kinds: FlagKind[]) => {
+  const literals = kinds.map((kind) => sql.lit(kind));
+  const select = prepared((trx, { resolvedSince, unresolvedFrom, ...athlete }: Range) => {
+    const flags = trx
+      .selectFrom("flags")
+      .select(STATE_COLUMNS)
+      .where((eb) => eb.and(athlete))
+      .where("kind", "in", literals);
+    return flags
       .where("resolvedAt", "is", null)
-      // Naming every kind leads to the index of the unresolved.
-      .where(
-        "kind",
-        "in",
-        FLAG_KINDS.map((kind) => sql.lit(kind)),
-      )
-      .unionAll(flags.where("resolvedAt", ">=", since))
-  );
-});
+      .where("date", ">=", unresolvedFrom)
+      .unionAll(flags.where("resolvedAt", ">=", resolvedSince))
+      .unionAll(
+        flags
+          .where("shownUntil", "=", sql.lit(WHILE_IT_STANDS))
+          // With the bare column, SQLite would choose to walk through all the earlier dates.
+          .where(sql<string>`date || ''`, "<", unresolvedFrom),
+      );
+  });
+
+  /**
+   * The flags that a change on `from` or later can touch: those resolved since, and the unresolved.
+   * With `unresolvedFrom`, the unresolved ones before that date are left out unless the card shows them.
+   */
+  return async (
+    trx: Db,
+    { teamId, athleteId }: AthleteKey,
+    from: CalendarDate,
+    unresolvedFrom = "",
+  ) => {
+    // Nothing is resolved before its date has begun, and no zone is a day ahead of UTC.
+    const resolvedSince = Date.parse(from) - DAY_MS;
+    return (await select(trx, { teamId, athleteId, resolvedSince, unresolvedFrom })).map(stateOf);
+  };
+};
+
+export const readFlags = readerOf(FLAG_KINDS);
+export const readCheckInFlags = readerOf(FLAG_KINDS.filter((kind) => kind !== "high_acwr"));
+const readLoadFlags = readerOf(["high_acwr"]);
 
 // prettier-ignore
 const REVISED_COLUMNS: (keyof Tables["flags"])[] = [
-  "value", "particulars", "course", "acknowledgedAt", "acknowledgedBy", "resolvedAt",
+  "value", "particulars", "tracking", "acknowledgedAt", "acknowledgedBy", "resolvedAt", "shownUntil",
 ];
 
 const upsert = prepared((trx, rows: Tables["flags"][]) =>
@@ -49,33 +75,28 @@ export const storeFlags = async (trx: Db, rows: Tables["flags"][]): Promise<void
   for (const batch of inBatches(rows)) await upsert(trx, batch);
 };
 
+/** Compared as they would be stored, where a field that is undefined is left out. */
+const isSameFlag = (a: FlagState, b: FlagState) => JSON.stringify(a) === JSON.stringify(b);
+
 const keyOf = ({ date, kind }: FlagState) => date + kind;
 
-/** The athlete's flags that a change on `from` or later can touch. Needs the athlete's lock. */
-export const flagsInPlay = async (
-  trx: Db,
-  { teamId, athleteId }: AthleteKey,
-  from: CalendarDate,
-) => {
-  // Nothing is resolved before its date has begun, and no zone is a day ahead of UTC.
-  const since = Date.parse(from) - DAY_MS;
-  return (await selectInPlay(trx, { teamId, athleteId, since })).map(stateOf);
-};
-
-/** `saysOther` unless flags were only marked or resolved. */
+/**
+ * How flags differ after a rule has run. One that the rule left out is withdrawn. `changesCard` is
+ * true when a flag was raised, withdrawn or given other contents, and not only marked or resolved.
+ */
 export const revisionOf = (before: readonly FlagState[], after: readonly FlagState[]) => {
   const left = new Map(before.map((flag) => [keyOf(flag), flag]));
   const changed = [];
-  let saysOther = false;
+  let changesCard = false;
   for (const flag of after) {
     const stored = left.get(keyOf(flag));
     left.delete(keyOf(flag));
-    if (flag === stored || (stored && JSON.stringify(flag) === JSON.stringify(stored))) continue;
+    if (flag === stored || (stored && isSameFlag(flag, stored))) continue;
     changed.push(flag);
-    saysOther ||=
+    changesCard ||=
       flag.value !== stored?.value || !isDeepStrictEqual(flag.particulars, stored.particulars);
   }
-  return { changed, withdrawn: [...left.values()], saysOther: saysOther || left.size > 0 };
+  return { changed, withdrawn: [...left.values()], changesCard: changesCard || left.size > 0 };
 };
 
 export const storeRevision = async (
@@ -93,19 +114,6 @@ export const storeRevision = async (
       .where((eb) => eb.and({ teamId, athleteId, date, kind }))
       .execute();
   }
-};
-
-/** Stores what a rule makes of the flags in play. Those that it leaves out are withdrawn. */
-export const reviseFlags = async (
-  trx: Db,
-  athlete: AthleteKey,
-  from: CalendarDate,
-  rule: (flags: FlagState[]) => FlagState[],
-) => {
-  const before = await flagsInPlay(trx, athlete, from);
-  const revision = revisionOf(before, rule(before));
-  await storeRevision(trx, athlete, revision);
-  return revision;
 };
 
 const countRevision = prepared((trx, { teamId, athleteId }: AthleteKey) =>
@@ -129,6 +137,8 @@ export const reviseLoadFlags = async (
 ): Promise<void> => {
   // The earlier days of a run hold the ratio that was last marked.
   const from = addDays(change.from, -CHRONIC_DAYS);
-  const revision = await reviseFlags(trx, athlete, from, (flags) => reviewLoad(flags, change, now));
-  if (revision.saysOther) await outdateCard(trx, athlete);
+  const before = await readLoadFlags(trx, athlete, from);
+  const revision = revisionOf(before, placeOnCard(reviewLoad(before, change, now), now));
+  await storeRevision(trx, athlete, revision);
+  if (revision.changesCard) await outdateCard(trx, athlete);
 };

@@ -118,7 +118,7 @@ const readCards = async (
       unrated: unrated.get(athleteId) ?? 0,
       flags,
       isNew,
-      version: writeVersion({ date, isPast, revision: row.cardRevision }),
+      version: writeVersion({ date, isPast, revision: row.cardRevision }, flags),
       mark: isMarked
         ? { at: new Date(markedAt).toISOString(), byName: row.markerName || null }
         : null,

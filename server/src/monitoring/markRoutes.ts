@@ -25,7 +25,7 @@ export const markRoutes = ({ db, now, live }: RouteContext) => {
 
     undoMark: async ({ transact, member, params: { id }, body }) => {
       const athlete = { teamId: member.team.id, athleteId: id };
-      await transact((trx) => undoMark(trx, athlete, Date.parse(body.markedAt)));
+      await transact((trx) => undoMark(trx, athlete, Date.parse(body.markedAt), now()));
       return tellAndShow(member, id);
     },
 

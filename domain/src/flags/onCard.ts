@@ -1,0 +1,106 @@
+// What stays on a card. A flag can stay unresolved for years, so each write works out which few
+// flags the card needs and stores that in `shownUntil`. Reading a card then reads only those.
+import { DAY_MS, type CalendarDate } from "../calendar";
+import type { Run } from "./finding";
+import { FLAG_KINDS, isAbsence, isResolvedByMark, type FlagKind } from "./kinds";
+import { runKey } from "./runs";
+import { asksForMark, oldestFirst, withTracking, type FlagState } from "./state";
+
+/** How long news that nobody marked stays on the card once it is over. */
+export const LINGER_MS = 14 * DAY_MS;
+
+/** A card shows this many comments, and this many requests to talk. Older ones wait their turn. */
+export const MOST_MESSAGES_SHOWN = 3;
+
+/** The `shownUntil` of a flag that no passing of time takes off the card. */
+export const WHILE_IT_STANDS = Number.MAX_SAFE_INTEGER;
+
+/** By kind, the date of the oldest message that a card showed, where older ones were waiting. */
+export type OldestShown = Partial<Record<FlagKind, CalendarDate>>;
+
+const isCurrent = ({ resolvedAt }: FlagState, now: number) =>
+  resolvedAt === null || resolvedAt + LINGER_MS > now;
+
+/** Whether a mark on today's card covers a flag: the card showed it, or a later day of its run. */
+export const isCoveredByCard = (flag: FlagState, now: number, oldestShown: OldestShown = {}) =>
+  isCurrent(flag, now) && flag.date >= (oldestShown[flag.kind] ?? "");
+
+/** By the key of each run, its last flag. `flags` are oldest first. */
+const lastDaysOf = (flags: readonly FlagState[]) =>
+  new Map(flags.flatMap((flag) => flag.tracking.runs.map((run) => [runKey(flag.kind, run), flag])));
+
+/**
+ * The days that staff have not been shown in full, although a mark may cover one of their flags:
+ * those with a message that is still unmarked, or with news whose time on the card ran out.
+ */
+export const datesNotShown = (flags: readonly FlagState[], now: number): CalendarDate[] => {
+  const lastDayOf = lastDaysOf([...flags].sort(oldestFirst));
+  const isNotShown = ({ kind, tracking, resolvedAt }: FlagState) =>
+    isResolvedByMark(kind)
+      ? resolvedAt === null
+      : tracking.runs.some(
+          (run) => (lastDayOf.get(runKey(kind, run))?.shownUntil ?? Infinity) <= now,
+        );
+  return flags.filter(isNotShown).map(({ date }) => date);
+};
+
+const placeMessages = (flags: FlagState[]): FlagState[] => {
+  const unmarked = flags.filter(({ resolvedAt }) => resolvedAt === null);
+  const shown = unmarked.slice(-MOST_MESSAGES_SHOWN);
+  const notGiven = flags.reduce((sum, { tracking }) => sum + (tracking.earlierCount ?? 0), 0);
+  const waiting = notGiven + unmarked.length - shown.length;
+  return flags.map((flag) => ({
+    ...withTracking(flag, { earlierCount: flag === shown[0] && waiting > 0 ? waiting : undefined }),
+    shownUntil: shown.includes(flag) ? WHILE_IT_STANDS : null,
+  }));
+};
+
+/** The last day of a run stands for it. It is shown while the run goes on, or lingers as news. */
+const placeRuns = (flags: FlagState[], now: number): FlagState[] => {
+  const lastDayOf = lastDaysOf(flags);
+  const withNews = new Set<string>();
+  return flags.map((flag) => {
+    const { kind, tracking, resolvedAt } = flag;
+    const isNews = asksForMark(flag) && isCurrent(flag, now);
+    const endingHere: string[] = [];
+    const runs = tracking.runs.map((run): Run => {
+      const key = runKey(kind, run);
+      const hasEarlierNews = run.hasEarlierNews ?? withNews.has(key);
+      if (hasEarlierNews || isNews) withNews.add(key);
+      if (lastDayOf.get(key) === flag) endingHere.push(key);
+      return hasEarlierNews ? { ...run, hasEarlierNews } : run;
+    });
+
+    const stands = resolvedAt === null && flag === flags.at(-1);
+    const isLastOfARun = !stands && endingHere.length > 0;
+    const runEndedAt = isLastOfARun
+      ? (tracking.runEndedAt ?? (resolvedAt === null ? now : undefined))
+      : undefined;
+    const lingers = endingHere.some((key) => withNews.has(key));
+    const lingersUntil = lingers ? (runEndedAt ?? resolvedAt ?? now) + LINGER_MS : null;
+    return {
+      ...withTracking(flag, { runs, runEndedAt }),
+      shownUntil: stands ? WHILE_IT_STANDS : lingersUntil,
+    };
+  });
+};
+
+/**
+ * Gives each of an athlete's flags its `shownUntil`. Older flags may be left out, because the newer
+ * ones carry a summary of them. Missed check-ins are counted when a card is read, and need no place.
+ */
+export const placeOnCard = (flags: readonly FlagState[], now: number): FlagState[] =>
+  FLAG_KINDS.flatMap((kind) => {
+    const ofKind = flags.filter((flag) => flag.kind === kind);
+    if (ofKind.length === 0 || isAbsence(kind)) return ofKind;
+    ofKind.sort(oldestFirst);
+    return isResolvedByMark(kind) ? placeMessages(ofKind) : placeRuns(ofKind, now);
+  });
+
+/** Before placing flags among which is every unresolved one, so that they are counted afresh. */
+export const withoutEarlierCount = (flag: FlagState): FlagState =>
+  withTracking(flag, { earlierCount: undefined });
+
+/** Before placing flags whose marks have changed. Every flag that is still current must be there. */
+export const withoutEarlierNews = (flag: FlagState): FlagState =>
+  withTracking(flag, { runs: flag.tracking.runs.map(({ hasEarlierNews, ...run }) => run) });

@@ -1,0 +1,120 @@
+import type { Team } from "@athlete-monitor/domain/api/teams";
+import { addDays, type CalendarDate } from "@athlete-monitor/domain/calendar";
+import { addsOrWorsens, type Answers } from "@athlete-monitor/domain/concerns";
+import { callsForStaff } from "@athlete-monitor/domain/flags/cards";
+import { chipsOf } from "@athlete-monitor/domain/flags/chips";
+import { withoutFalseMiss } from "@athlete-monitor/domain/flags/deadlines";
+import { placeOnCard, withoutEarlierCount } from "@athlete-monitor/domain/flags/onCard";
+import { endsAFlag, narrowedPain } from "@athlete-monitor/domain/flags/reach";
+import { reviewEntry } from "@athlete-monitor/domain/flags/reviewEntry";
+import type { FlagState } from "@athlete-monitor/domain/flags/state";
+import type { Save } from "@athlete-monitor/domain/mergeSaves";
+import { BASELINE_DAYS, WELLNESS_ITEMS, wellnessTotal } from "@athlete-monitor/domain/wellness";
+import { sql } from "kysely";
+import { prepared } from "../db/prepared";
+import type { AthleteKey, Db } from "../db/tables";
+import { outdateCard, readCheckInFlags, revisionOf, storeRevision } from "./store";
+
+type Day = AthleteKey & { date: CalendarDate };
+
+/** What storing a save did to the entry of its day. */
+export interface EntryChange {
+  save: Save;
+  before: Answers | undefined;
+  after: Answers;
+  hasNewAnswers: boolean;
+  firstSavedAt: number;
+}
+
+const selectOtherEntries = prepared(
+  (trx, { date, from, ...athlete }: Day & { from: CalendarDate }) =>
+    trx
+      .selectFrom("wellnessEntries")
+      .select(["date", "total", "sleepHours", ...WELLNESS_ITEMS])
+      .where((eb) => eb.and(athlete))
+      .where("date", ">=", from)
+      .where("date", "<>", date)
+      .orderBy("date"),
+);
+
+const selectOldestPain = prepared((trx, athlete: AthleteKey) =>
+  trx
+    .selectFrom("flags")
+    .select((eb) => eb.fn.min("date").as("date"))
+    .where((eb) => eb.and(athlete))
+    .where("kind", "=", sql.lit("pain_reported"))
+    .where("resolvedAt", "is", null),
+);
+
+/** Whether a review of the latest flags shows that older ones, which were not read, may change too. */
+const reachesOlderFlags = async (
+  trx: Db,
+  { date, ...athlete }: Day,
+  before: FlagState[],
+  after: FlagState[],
+) => {
+  if (endsAFlag(before, after)) return true;
+  const pain = narrowedPain(after, date);
+  if (!pain) return false;
+  // An area that has hurt since the oldest unresolved day keeps every one of those days unresolved.
+  const [oldest] = await selectOldestPain(trx, athlete);
+  return pain.tracking.runs.every(({ since }) => since > (oldest?.date ?? ""));
+};
+
+/** What was taken back is no reason to notify anyone. */
+const chipsToNotifyOf = (flags: FlagState[]) =>
+  chipsOf(
+    flags
+      .filter(({ tracking }) => !tracking.isTakenBack)
+      .map((flag) => ({ id: "", entry: null, ...flag })),
+  );
+
+/**
+ * Raises and resolves the flags that follow from a stored check-in, and says whether staff should
+ * be notified. Needs the athlete's lock.
+ */
+export const flagCheckIn = async (
+  trx: Db,
+  team: Team,
+  day: Day,
+  { save, before, after, hasNewAnswers, firstSavedAt }: EntryChange,
+  now: number,
+): Promise<{ isPressing: boolean }> => {
+  const { date, ...athlete } = day;
+  const others = await selectOtherEntries(trx, { from: addDays(date, -BASELINE_DAYS), ...day });
+  const factsOf = (answers: Answers) => ({ date, total: wellnessTotal(answers), ...answers });
+  const arrival = {
+    save: { ...factsOf(save.answers), savedAt: save.savedAt },
+    entry: factsOf(after),
+    isWorse: before !== undefined && addsOrWorsens(before, after),
+    others,
+  };
+  const reviewFrom = async (unresolvedFrom?: CalendarDate) => {
+    const stored = await readCheckInFlags(trx, athlete, date, unresolvedFrom);
+    const flags = unresolvedFrom ? stored : stored.map(withoutEarlierCount);
+    const reviewed = withoutFalseMiss(reviewEntry(flags, arrival, now), team, {
+      date,
+      firstSavedAt,
+    });
+    return { stored, reviewed };
+  };
+
+  // Flags can stay unresolved for years. A check-in that only adds a day to them needs just the
+  // latest. All are read for one that ends something, or that arrives behind a later day's.
+  const lastDate = others.at(-1)?.date;
+  const previousDate = lastDate && lastDate < date ? lastDate : undefined;
+  let { stored, reviewed } = await reviewFrom(previousDate);
+  if (previousDate && (await reachesOlderFlags(trx, day, stored, reviewed))) {
+    ({ stored, reviewed } = await reviewFrom());
+  }
+
+  const placed = placeOnCard(reviewed, now);
+  const revision = revisionOf(stored, placed);
+  await storeRevision(trx, athlete, revision);
+  if (revision.changesCard || hasNewAnswers) await outdateCard(trx, athlete);
+  return {
+    isPressing:
+      revision.changed.length > 0 &&
+      callsForStaff(chipsToNotifyOf(stored), chipsToNotifyOf(placed)),
+  };
+};

@@ -1,0 +1,82 @@
+import type { CalendarDate } from "@athlete-monitor/domain/calendar";
+import { answersOf, isSameAnswers } from "@athlete-monitor/domain/concerns";
+import {
+  logOfOne,
+  mergeSave,
+  type MergedEntry,
+  type Save,
+  type SaveLog,
+} from "@athlete-monitor/domain/mergeSaves";
+import { wellnessTotal } from "@athlete-monitor/domain/wellness";
+import { asInserted } from "../db/asInserted";
+import { prepared } from "../db/prepared";
+import type { AthleteKey, Db, Tables } from "../db/tables";
+import { answerColumns, describeEntry, wholeEntriesOf, type ShownEntry } from "./entries";
+
+type Day = AthleteKey & { date: CalendarDate };
+
+const selectEntry = prepared((trx, day: Day) =>
+  wholeEntriesOf(trx, day).where("date", "=", day.date),
+);
+
+const upsertEntry = prepared((trx, entry: Tables["wellnessEntries"]) => {
+  const { teamId, athleteId, date, ...values } = entry;
+  return trx
+    .insertInto("wellnessEntries")
+    .values(entry)
+    .onConflict((conflict) =>
+      conflict
+        .columns(["teamId", "athleteId", "date"])
+        .doUpdateSet(asInserted(Object.keys(values))),
+    );
+});
+
+const mergedOf = (row: ShownEntry & { saves: string | null }): MergedEntry => {
+  const answers = answersOf(describeEntry(row));
+  const log = row.saves ? (JSON.parse(row.saves) as SaveLog) : logOfOne(answers, row.updatedAt);
+  return { answers, updatedAt: row.updatedAt, log };
+};
+
+export const readEntry = async (trx: Db, day: Day) => {
+  const [stored] = await selectEntry(trx, day);
+  return stored && describeEntry(stored);
+};
+
+/**
+ * Merges a save into the entry of its day, and does nothing else: it raises no flag and notifies
+ * nobody. Gives null for a save whose stamp was received before. Needs the athlete's lock.
+ */
+export const storeCheckIn = async (
+  trx: Db,
+  day: Day,
+  save: Save,
+  { isLate }: { isLate: boolean },
+) => {
+  const [stored] = await selectEntry(trx, day);
+  const before = stored && mergedOf(stored);
+  const after = mergeSave(before, save);
+  if (!after) return null;
+
+  const hasNewAnswers = !before || !isSameAnswers(before.answers, after.answers);
+  // Even a save that loses to a later edit shows that the athlete met the deadline.
+  const firstSavedAt = Math.min(save.savedAt, stored?.firstSavedAt ?? save.savedAt);
+  const row: Tables["wellnessEntries"] = {
+    total: wellnessTotal(after.answers),
+    firstSavedAt,
+    updatedAt: after.updatedAt,
+    syncedLate: stored && !hasNewAnswers ? stored.syncedLate : isLate ? 1 : 0,
+    saves: JSON.stringify(after.log),
+    seenAt: stored && !hasNewAnswers ? stored.seenAt : null,
+    reply: stored?.reply ?? null,
+    repliedAt: stored?.repliedAt ?? null,
+    repliedBy: stored?.repliedBy ?? null,
+    ...day,
+    ...answerColumns(after.answers),
+  };
+  await upsertEntry(trx, row);
+  return {
+    entry: describeEntry({ replierName: stored?.replierName ?? null, ...row }),
+    isNewest: after.isNewest,
+    change: { save, before: before?.answers, after: after.answers, hasNewAnswers, firstSavedAt },
+  };
+};
