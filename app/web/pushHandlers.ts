@@ -1,6 +1,5 @@
 /// <reference lib="webworker" />
-import { LANGUAGES } from "@athlete-monitor/domain/languages";
-import { pushMessage, type PushKind, type PushMessage } from "@athlete-monitor/domain/pushMessages";
+import type { PushKind, PushMessage } from "@athlete-monitor/domain/pushMessages";
 import { noteTap } from "../src/device/pushTap.web";
 
 declare const self: ServiceWorkerGlobalScope;
@@ -12,19 +11,13 @@ const SCREENS: Record<PushKind, string> = {
   attention: "/app/dashboard",
 };
 
-/** What an empty push means. A server sends one while it lacks this browser's keys. */
-const plainReminder = () => {
-  const language = LANGUAGES.find((code) => self.navigator.language.startsWith(code));
-  return pushMessage("reminder", language ?? "en");
-};
-
 /** On iOS a notification does not replace one with the same tag. */
 const closeEarlier = async (tag: PushKind) => {
   for (const earlier of await self.registration.getNotifications({ tag })) earlier.close();
 };
 
 self.addEventListener("push", (event) => {
-  const { kind, title, body } = event.data ? (event.data.json() as PushMessage) : plainReminder();
+  const { kind, title, body } = event.data?.json() as PushMessage;
   const options = {
     body,
     icon: "/app/icon-192.png",

@@ -41,7 +41,7 @@ program
 program
   .command("restore <file-or-folder>")
   .description("put a backup, or a folder's newest, in place of the database")
-  .option("--deletions-from <file>", "a later backup, whose deletions and removals are repeated")
+  .option("--deletions-from <file>", "a later backup, whose deletions and removals are reapplied")
   .action(async (file: string, options: { deletionsFrom?: string }) =>
     (await import("./cli/restore")).restore(settings(), file, options.deletionsFrom),
   );

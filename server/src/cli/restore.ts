@@ -10,15 +10,15 @@ import {
   sqliteFile,
 } from "../db/dataDir";
 import { openSqlite } from "../db/sqlite";
-import { repeatRevocations, type Later } from "../deletion/repeat";
+import { readLater, type Later } from "../restore/laterDatabase";
+import { reapplyRevocations } from "../restore/reapply";
 import { blame, messageOf, type Settings } from "../settings/settings";
 import { copyToPostgres } from "./copyRows";
 import { checkDatabase } from "./databaseFiles";
 import { backupsAfter, newestBackupIn } from "./datedCopies";
-import { readLater } from "./laterDatabase";
 
 const MAY_BE_BACK = `is back: deleted data, removed people, and old roles, passwords, codes and sign-ins.
-Restore again with --deletions-from and a later backup, or have people repeat those changes.`;
+Restore again with --deletions-from and a later backup, or have people make those changes again.`;
 
 const chooseFile = (source: string) => {
   if (!fs.existsSync(source)) throw new Error(`There is no file ${source}`);
@@ -67,7 +67,7 @@ const bringUpToDate = async (draft: string, settings: Settings, file: string, gi
   try {
     const userIds = (await db.selectFrom("users").select("id").execute()).map(({ id }) => id);
     const { later, warning } = await findLater(settings, file, userIds, given);
-    const counts = await transact((trx) => repeatRevocations(trx, later));
+    const counts = await transact((trx) => reapplyRevocations(trx, later));
     return { ...counts, isInformed: later.length > 0, warning };
   } finally {
     await db.destroy();
@@ -96,16 +96,13 @@ export const restore = async (settings: Settings, source: string, laterBackup?: 
     if (DATABASE_URL) await copyToPostgres(draft, DATABASE_URL);
     else putInPlace(draft, DATA_DIR);
 
-    const { requests, standings, passwords, nameless, ownerless, warning } = result;
+    const { requests, standings, passwords, ownerless, warning } = result;
     console.log(`Restored ${file}.`);
     if (result.isInformed) {
-      console.log(`Deletion requests made since the backup, and repeated: ${requests}.`);
+      console.log(`Deletion requests made since the backup, and reapplied: ${requests}.`);
       console.log(`Removals and changes of role: ${standings}. Changes of password: ${passwords}.`);
     }
     if (warning) console.warn(warning);
-    if (nameless > 0) {
-      console.warn(`Accounts that release 0.1.0 closed, which may be back: ${nameless}.`);
-    }
     if (ownerless > 0) {
       console.warn(`Teams left with no owner, as theirs has closed their account: ${ownerless}.`);
     }

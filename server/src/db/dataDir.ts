@@ -68,7 +68,7 @@ export const setAside = (dataDir: string, instant: number): string | undefined =
   return folder;
 };
 
-/** Can be cut short and repeated. Returns where the database that was here is kept. */
+/** Can be cut short and run again. Returns where the database that was here is kept. */
 export const finishRestore = (dataDir: string): string | undefined => {
   // The file's own time, so that a second try goes on filling the same folder.
   const folder = setAside(dataDir, fs.statSync(restoredFile(dataDir)).mtimeMs);

@@ -120,7 +120,7 @@ const finishRequests = async (context: Context, worker: Worker, signal?: AbortSi
 };
 
 /**
- * Finishes the requests that are still `received`. Every step can be repeated, so any server may
+ * Finishes the requests that are still `received`. Every step can be run again, so any server may
  * call this at any time, and what `signal` or a crash cuts short is finished by the next call.
  */
 export const processDeletions = (context: Context, signal?: AbortSignal): Promise<void> => {

@@ -20,7 +20,7 @@ export const openApns = (settings: Settings): Channel => {
     token: { key, keyId, teamId },
     address: hostname,
     port: Number(port || 443),
-    // Its own retries would repeat a message whose answer was lost.
+    // Its own retries would show a message twice if its answer was lost.
     connectionRetryLimit: 0,
     // Its timer also runs while a message waits for a free stream.
     requestTimeout: 25_000,

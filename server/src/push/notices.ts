@@ -9,7 +9,7 @@ import type { Db, Tables } from "../db/tables";
 import { flagsOnCards } from "../flags/queries";
 import { awaitedDevices } from "./awaited";
 import { membersDevices } from "./devices";
-import { RETRY_MS, worthRepeating, type Sender } from "./sender";
+import { RETRY_MS, worthRetrying, type Sender } from "./sender";
 
 type Notice = Tables["notices"];
 
@@ -103,7 +103,7 @@ const takeDue = ({ transact, now: clock }: Context) =>
 /** Sends one batch of notices, and says whether more are due. */
 export const sendNotices = async (context: Context, sender: Sender): Promise<boolean> => {
   const { pushes, hasMore } = await takeDue(context);
-  for (const notice of worthRepeating(await sender.send(pushes), (tried) => tried.notice)) {
+  for (const notice of worthRetrying(await sender.send(pushes), (tried) => tried.notice)) {
     const again = { dueAt: context.now() + RETRY_MS, sentAt: notice.sentAt };
     await context.transact((trx) => setTimes(trx, notice, again));
   }

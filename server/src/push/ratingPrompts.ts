@@ -7,9 +7,9 @@ import { inBatches } from "../db/batches";
 import { lockingIfFree } from "../db/dialect";
 import type { Db } from "../db/tables";
 import { athletesDevices } from "./devices";
-import { PUSH_BATCH, RETRY_MS, worthRepeating, type Sender } from "./sender";
+import { PUSH_BATCH, RETRY_MS, worthRetrying, type Sender } from "./sender";
 
-/** Call it in the transaction that saves a session. A prompt that has gone is repeated only for a new date. */
+/** Call it in the transaction that saves a session. A prompt that has gone is sent again only for a new date. */
 export const planRatingPrompts = async (
   trx: Db,
   teamZone: string,
@@ -88,7 +88,7 @@ export const sendRatingPrompts = async (context: Context, sender: Sender): Promi
       loadId,
     })),
   );
-  const again = worthRepeating(tried, ({ loadId }) => loadId);
+  const again = worthRetrying(tried, ({ loadId }) => loadId);
   if (again.length > 0) {
     await context.transact((trx) => setDue(trx, again, context.now() + RETRY_MS));
   }

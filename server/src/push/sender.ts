@@ -13,11 +13,12 @@ export const RETRY_MS = 5 * MINUTE_MS;
 /** web-push waits for ever on an answer that is cut off midway, and every later push would too. */
 export const SEND_DEADLINE_MS = 30_000;
 
-export const canSendTo = ({ APNS_KEY }: Settings, { channel }: Device): boolean =>
-  channel === "web" || Boolean(APNS_KEY);
+/** A browser whose subscription was stored without its keys gets nothing until it registers again. */
+export const canSendTo = ({ APNS_KEY }: Settings, { channel, p256dh }: Device): boolean =>
+  Boolean(channel === "web" ? p256dh : APNS_KEY);
 
-/** A message goes to several devices, so it is repeated only if none of them can have it. */
-export const worthRepeating = <Tried extends Outcome, Key>(
+/** A message goes to several devices, so it is sent again only if none of them can have it. */
+export const worthRetrying = <Tried extends Outcome, Key>(
   tried: Tried[],
   keyOf: (one: Tried) => Key,
 ): Key[] => {

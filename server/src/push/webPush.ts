@@ -40,9 +40,7 @@ export const openWebPush = async (context: Context): Promise<Channel> => {
       if (!isAllowedEndpoint(address, context.settings.PUSH_HOSTS) || !contact) {
         return { result: "gone", reason: "not an allowed host" };
       }
-      // Without keys only an empty push can go, which the service worker shows as the reminder.
-      const payload = p256dh ? JSON.stringify(pushMessage(kind, language)) : null;
-      if (!payload && kind !== "reminder") return { result: "later", reason: "no keys yet" };
+      const payload = JSON.stringify(pushMessage(kind, language));
 
       const { origin, host } = new URL(address);
       const signature = signatures.memo(`${origin} ${contact}`, { context: [origin, contact] });

@@ -29,7 +29,7 @@ const start = async () => {
     await runCommand(env, "backup", file);
     return file;
   };
-  /** Gives the restored server once it has finished every request that it was to repeat. */
+  /** Gives the restored server once it has finished every request that it was to reapply. */
   const restore = async (file: string, later: string) => {
     const elsewhere = await emptyDatabase();
     const { stderr } = await runCommand(elsewhere, "restore", file, "--deletions-from", later);
@@ -52,7 +52,7 @@ const standingOf = async (server: ServerProcess, name: string) => {
   return `${role} of ${team?.name}`;
 };
 
-test("a former owner's closure, repeated on a backup in which they own the team, passes it on", async () => {
+test("a former owner's closure, reapplied to a backup in which they own the team, passes it on", async () => {
   const { server, coach, backUp, restore } = await start();
   const beforeHeirJoined = await backUp();
   const heir = await enter(server, "signup", "heir");

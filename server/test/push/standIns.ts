@@ -91,12 +91,12 @@ export const startWebPushService = async () => {
     if (!token) return response.writeHead(403).end();
     signatures.add(headers.authorization);
     const isWellFormed = /^\d+$/.test(String(headers.ttl)) && headers["content-length"];
-    const isReadable = body.length === 0 || headers["content-encoding"] === "aes128gcm";
+    const isReadable = headers["content-encoding"] === "aes128gcm";
     if (!isWellFormed || !isReadable || request.method !== "POST") {
       return response.writeHead(400).end();
     }
     inbox.push({
-      message: body.length > 0 ? decrypt(body, browser, auth) : null,
+      message: decrypt(body, browser, auth),
       ttl: Number(headers.ttl),
       from: token.sub,
     });

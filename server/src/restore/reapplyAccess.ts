@@ -1,20 +1,20 @@
 import type { Db, Tables } from "../db/tables";
 import { leaveComingSessions } from "../teams/comingSessions";
-import type { LaterAccess, Standing } from "./repeat";
+import type { LaterAccess, Standing } from "./laterDatabase";
 
 const keyOf = ({ teamId, userId }: Standing) => `${teamId} ${userId}`;
 
-/** Repeats removals, leavings and changes of role, and counts them. `before` is the backup's roster. */
-export const repeatStandings = async (trx: Db, before: Standing[], later: LaterAccess) => {
+/** Reapplies removals, leavings and changes of role, and counts them. `before` is the backup's roster. */
+export const reapplyStandings = async (trx: Db, before: Standing[], later: LaterAccess) => {
   const earlier = new Map(before.map((standing) => [keyOf(standing), standing]));
   let count = 0;
   for (const standing of later.memberships) {
     const { teamId, userId, role, status, roleSince, roleOrder } = standing;
     const was = earlier.get(keyOf(standing));
     if (was && roleOrder <= was.roleOrder) continue;
-    // Joining is lost like anything else. The row of a removal stays, as it bars older codes.
+    // A later joining is lost. A removal is kept even then, because it bars older invite codes.
     if (status === "active" && was?.status !== "active") continue;
-    // An owner comes by a hand-over, and goes by one or with the team.
+    // Changes of owner have been made already, by `reapplyHandOvers`.
     if (role === "owner") continue;
     const team = await trx
       .selectFrom("teams")
@@ -41,7 +41,7 @@ export const repeatStandings = async (trx: Db, before: Standing[], later: LaterA
 };
 
 /** Returns how many passwords it changed. */
-export const repeatPasswords = async (trx: Db, later: LaterAccess): Promise<number> => {
+export const reapplyPasswords = async (trx: Db, later: LaterAccess): Promise<number> => {
   const users = await trx.selectFrom("users").selectAll().execute();
   const restored = new Map(users.map((user) => [user.id, user]));
   let count = 0;
@@ -72,7 +72,7 @@ const newestGenerations = (tokens: Tables["tokens"][]) => {
 };
 
 /** A sign-in that has ended stays so. One that goes on gets its later tokens in place of spent ones. */
-export const repeatSignOuts = async (trx: Db, later: LaterAccess): Promise<void> => {
+export const reapplySignOuts = async (trx: Db, later: LaterAccess): Promise<void> => {
   const laterEnds = new Map(later.signIns.map(({ id, expiresAt }) => [id, expiresAt]));
   const laterGeneration = newestGenerations(later.tokens);
   const ownGeneration = newestGenerations(await trx.selectFrom("tokens").selectAll().execute());
@@ -99,10 +99,10 @@ export const repeatSignOuts = async (trx: Db, later: LaterAccess): Promise<void>
 };
 
 /**
- * A code keeps only the uses that it had left later. One that went with its maker has none. It also
- * takes its healed times, since a removal bars only the codes that are older.
+ * An invite code keeps only the uses that it had left later, and has none if it was deleted. It takes
+ * the earlier of its times in the two databases, since a removal bars only the codes that are older.
  */
-export const repeatCancelledCodes = async (trx: Db, later: LaterAccess): Promise<void> => {
+export const reapplyCancelledCodes = async (trx: Db, later: LaterAccess): Promise<void> => {
   const laterInvites = new Map(later.invites.map((invite) => [invite.code, invite]));
   for (const invite of await trx.selectFrom("invites").selectAll().execute()) {
     const other = laterInvites.get(invite.code) ?? { ...invite, usesLeft: 0 };

@@ -1,7 +1,7 @@
 import type { Db } from "../db/tables";
 import { passTeam } from "../teams/ownership";
 import { roleStamps } from "../teams/roleStamps";
-import type { LaterAccess, Standing } from "./repeat";
+import type { LaterAccess, Standing } from "./laterDatabase";
 
 const isOwner = ({ role, status }: Standing) => role === "owner" && status === "active";
 
@@ -15,7 +15,10 @@ const livingTeams = (trx: Db) =>
       trx.selectFrom("deletionRequests").select("teamId").where("teamId", "is not", null),
     );
 
-/** An heir who signed up after the backup needs their account. False if its address is taken. */
+/**
+ * An heir is the person who owns a team in the later database. One who signed up after the backup
+ * needs their account copied. Returns false if its address is taken.
+ */
 const bringAccount = async (trx: Db, heir: LaterAccess["users"][number]) => {
   await trx
     .insertInto("users")
@@ -43,7 +46,7 @@ const passToHeir = async (trx: Db, { teamId, userId, roleSince }: Standing, late
 };
 
 /** Passes each team of a restored database to its later owner. `before` is the backup's roster. */
-export const repeatHandOvers = async (trx: Db, before: Standing[], later: LaterAccess) => {
+export const reapplyHandOvers = async (trx: Db, before: Standing[], later: LaterAccess) => {
   const laterOwners = new Map(later.memberships.filter(isOwner).map((row) => [row.teamId, row]));
   const ownerOrders = new Map(before.filter(isOwner).map((row) => [row.teamId, row.roleOrder]));
   for (const { id: teamId, ownerId } of await livingTeams(trx).execute()) {

@@ -1,15 +1,35 @@
 import Sqlite from "better-sqlite3";
+import type { Selectable } from "kysely";
 import { hashToken } from "../access/signIns";
 import type { Tables } from "../db/tables";
-import type { Later, LaterAccess, Standing } from "../deletion/repeat";
 import { messageOf } from "../settings/settings";
+
+export type Standing = Pick<
+  Tables["memberships"],
+  "teamId" | "userId" | "role" | "status" | "joinedAt" | "roleSince" | "roleOrder" | "dataDeletedAt"
+>;
+
+/** Who could get in, and as what, in a later database. */
+export interface LaterAccess {
+  users: Selectable<Tables["users"]>[];
+  memberships: Standing[];
+  invites: Pick<Tables["invites"], "code" | "usesLeft" | "createdAt" | "expiresAt">[];
+  signIns: Pick<Tables["signIns"], "id" | "expiresAt">[];
+  tokens: Tables["tokens"][];
+}
+
+/** What a restore takes from a later database. `access` is missing where those tables are damaged. */
+export interface Later {
+  requests: Tables["deletionRequests"][];
+  access?: LaterAccess;
+}
 
 const rowsOf = <Row>(sqlite: Sqlite.Database, table: keyof Tables, columns = "*") =>
   sqlite.prepare<[], Row>(`select ${columns} from "${table}"`).all();
 
 const readStandings = (sqlite: Sqlite.Database) => {
   const columns = sqlite.prepare("select * from memberships").columns();
-  // As the migration that added it fills it.
+  // A database from before this column gets the value that the migration would give it.
   const order = columns.some(({ name }) => name === "roleOrder") ? "roleOrder" : "roleSince";
   return rowsOf<Standing>(
     sqlite,
