@@ -3,9 +3,16 @@ import { dirname, join, sep } from "node:path";
 import { flush, privateFile, sqliteFile, tryLock } from "../db/dataDir";
 import type { Db } from "../db/tables";
 import type { Settings } from "../settings/settings";
+import {
+  SIZES_LEFT_FREE,
+  lastGoodBackupIn,
+  makeRoom,
+  requireRoom,
+  sizeOfDatabase,
+} from "./backupRoom";
 import { copyFromPostgres } from "./copyRows";
 import { checkDatabase, usingSqlite } from "./databaseFiles";
-import { backupName, pruneCopies } from "./datedCopies";
+import { backupName, expiredCopies } from "./datedCopies";
 import { hasTable, usingClub } from "./usingClub";
 
 const holdScratch = (scratch: string) => tryLock(scratch, "backup.lock", "alone");
@@ -49,17 +56,24 @@ const writeBackup = async ({ DATABASE_URL, DATA_DIR }: Settings, file: string) =
   }
 };
 
-/** Tells the servers of a backup, and returns the times of this one and the one before. */
+// An earlier release may still be serving the database, so it is not migrated and may lack this table.
+const recordsBackups = (db: Db) => hasTable(db, "lastBackup");
+
+/** Holds one time, or none if no backup is on record. */
+const lastBackupTimes = async (db: Db) => {
+  if (!(await recordsBackups(db))) return [];
+  const rows = await db.selectFrom("lastBackup").select("madeAt").execute();
+  return rows.map(({ madeAt }) => Number(madeAt));
+};
+
+/** Tells the servers of a backup, so that they do not warn that one is overdue. */
 const recordBackup = async (db: Db, madeAt: number) => {
-  // An earlier release may still be serving this database, so it is not migrated here.
-  if (!(await hasTable(db, "lastBackup"))) return [madeAt];
-  const before = await db.selectFrom("lastBackup").select("madeAt").execute();
+  if (!(await recordsBackups(db))) return;
   await db
     .insertInto("lastBackup")
     .values({ id: 1, madeAt })
     .onConflict((conflict) => conflict.column("id").doUpdateSet({ madeAt }))
     .execute();
-  return [madeAt, ...before.map((row) => Number(row.madeAt))];
 };
 
 /** A backup is one SQLite file, whichever database it came from. `target` is a new file or a folder. */
@@ -72,10 +86,21 @@ export const backup = async (settings: Settings, target: string): Promise<void> 
   if (!existsSync(folder)) throw new Error(`There is no folder ${folder}`);
   clearAbandoned(folder);
   await usingClub(settings, async (db) => {
+    const size = await sizeOfDatabase(db);
+    const backupTimes = [madeAt, ...(await lastBackupTimes(db))];
+    const tidy = (sizesFree: number, lastGood: string | undefined) => {
+      const expired = expiredCopies(folder, settings.DATA_DIR, backupTimes);
+      makeRoom(folder, { bytes: sizesFree * size, expired, lastGood });
+    };
+
+    // A backup to a named file deletes nothing.
+    const lastGood = isFolder ? await lastGoodBackupIn(folder) : undefined;
+    if (isFolder) tidy(SIZES_LEFT_FREE + 1, lastGood);
+    requireRoom(folder, size, lastGood);
     await writeBackup(settings, file);
     const advice = isFolder ? "" : " It holds health data: delete it within 30 days.";
     console.log(`Backed up to ${file}.${advice}`);
-    const backupTimes = await recordBackup(db, madeAt);
-    if (isFolder) pruneCopies(folder, settings.DATA_DIR, backupTimes);
+    if (isFolder) tidy(SIZES_LEFT_FREE, file);
+    await recordBackup(db, madeAt);
   });
 };

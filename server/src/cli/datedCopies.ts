@@ -1,4 +1,4 @@
-import { existsSync, readdirSync, rmSync } from "node:fs";
+import { existsSync, readdirSync } from "node:fs";
 import { dirname, join, resolve } from "node:path";
 import { DAY_MS } from "@athlete-monitor/domain/calendar";
 import { SET_ASIDE, stampOf } from "../db/dataDir";
@@ -22,10 +22,10 @@ export const backupsIn = (folder: string) => datedIn(folder, `${BACKUP}${STAMP}\
 /** Such a backup was made under a wrong clock, so its name does not tell its place among the others. */
 const isDatedAhead = ({ madeAt }: { madeAt: number }) => madeAt > Date.now();
 
-/** One that is dated ahead counts only when there is no other. */
-export const newestBackupIn = (folder: string) => {
-  const backups = backupsIn(folder);
-  return backups.findLast((backup) => !isDatedAhead(backup)) ?? backups.at(-1);
+/** Those that are dated ahead come last. */
+export const newestFirstIn = (folder: string) => {
+  const backups = backupsIn(folder).reverse();
+  return [...backups.filter((backup) => !isDatedAhead(backup)), ...backups.filter(isDatedAhead)];
 };
 
 /** The backups that the same folder may have got after this one. `dated` has the newest first. */
@@ -42,13 +42,10 @@ export const backupsAfter = (file: string) => {
 };
 
 /**
- * Deletes the backups, and the databases set aside, that are far from each of `backupTimes`. Given
- * the last two, one run under a wrong clock costs no backup, and its own does not stay for ever.
+ * The backups, and the databases set aside, that are far from each of `backupTimes`. Given the last
+ * two, one run under a wrong clock costs no backup, and its own backup does not stay for ever.
  */
-export const pruneCopies = (folder: string, dataDir: string, backupTimes: number[]): void => {
-  for (const { path, madeAt } of [...backupsIn(folder), ...datedIn(dataDir, SET_ASIDE + STAMP)]) {
-    if (!backupTimes.every((time) => Math.abs(time - madeAt) > KEPT_MS)) continue;
-    rmSync(path, { recursive: true, force: true });
-    console.log(`Deleted ${path}, which is four weeks old.`);
-  }
-};
+export const expiredCopies = (folder: string, dataDir: string, backupTimes: number[]) =>
+  [...backupsIn(folder), ...datedIn(dataDir, SET_ASIDE + STAMP)].filter(({ madeAt }) =>
+    backupTimes.every((time) => Math.abs(time - madeAt) > KEPT_MS),
+  );

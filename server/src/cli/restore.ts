@@ -15,14 +15,14 @@ import { reapplyRevocations } from "../restore/reapply";
 import { blame, messageOf, type Settings } from "../settings/settings";
 import { copyToPostgres } from "./copyRows";
 import { checkDatabase } from "./databaseFiles";
-import { backupsAfter, newestBackupIn } from "./datedCopies";
+import { backupsAfter, newestFirstIn } from "./datedCopies";
 
 const MAY_BE_BACK = `is back: deleted data, removed people, and old roles, passwords, codes and sign-ins.
 Restore again with --deletions-from and a later backup, or have people make those changes again.`;
 
 const chooseFile = (source: string) => {
   if (!fs.existsSync(source)) throw new Error(`There is no file ${source}`);
-  const file = fs.statSync(source).isDirectory() ? newestBackupIn(source)?.path : source;
+  const file = fs.statSync(source).isDirectory() ? newestFirstIn(source)[0]?.path : source;
   if (!file) throw new Error(`${source} holds no backup that was named by backup. Name a file`);
   if (fs.existsSync(`${file}-wal`)) {
     throw new Error(`${file} is a database in use, not a backup. Run backup on its folder first`);

@@ -1,19 +1,25 @@
+import { spawnSync } from "node:child_process";
 import * as fs from "node:fs";
 import { join } from "node:path";
 import { DAY_MS, HOUR_MS } from "@athlete-monitor/domain/calendar";
 import { sql } from "kysely";
-import pg from "pg";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { backup } from "../../src/cli/backup";
-import { backupName, backupsIn, newestBackupIn } from "../../src/cli/datedCopies";
+import { sizeOfDatabase } from "../../src/cli/backupRoom";
+import { backupName, backupsIn, newestFirstIn } from "../../src/cli/datedCopies";
 import { backupWarning } from "../../src/cli/serverNotices";
 import { sqliteFile, stampOf, tryLock } from "../../src/db/dataDir";
 import { POSTGRES_URL } from "../support/testDatabase";
 import { startTestServer } from "../support/testServer";
-import { emptyDatabase, runCommand, startProcess } from "./command";
+import { COMMAND, countPostgresTables, emptyDatabase, runCommand, startProcess } from "./command";
 import { scratchFolder, scratchPath } from "./scratch";
 
 vi.spyOn(console, "log").mockReturnValue();
+vi.spyOn(console, "warn").mockReturnValue();
+vi.mock("node:fs", async (original) => {
+  const real = await original<typeof fs>();
+  return { ...real, statfsSync: vi.fn(real.statfsSync) };
+});
 
 const START = Date.parse("2026-03-01T04:15:00Z");
 const day = (number: number) => START + number * DAY_MS;
@@ -60,15 +66,60 @@ test("a backup that is dated ahead is not taken for the newest", () => {
   const folder = scratchFolder();
   const [real, ahead] = [Date.now() - DAY_MS, Date.now() + 365 * DAY_MS];
   for (const time of [real, ahead]) fs.writeFileSync(join(folder, backupName(time)), "");
-  expect(newestBackupIn(folder).madeAt).toBe(real);
+  expect(newestFirstIn(folder)[0].madeAt).toBe(real);
 });
 
-test("a backup that fails deletes nothing", async () => {
-  const { context, folder, backUpOn } = await club([1]);
+test("a backup that fails leaves the last good one, however old", async () => {
+  const { context, folder, backUpOn } = await club();
+  await backUpOn(1);
+  await sql`delete from "lastBackup"`.execute(context.db);
   await sql`alter table "wellnessEntries" rename to lost`.execute(context.db);
   await expect(backUpOn(90)).rejects.toThrow(/wellnessEntries/);
   expect(fs.readdirSync(folder)).toEqual([backupName(day(1))]);
 });
+
+test("a disk that others have filled gets no backup, and keeps the last good one", async () => {
+  const { context, folder, backUpOn, kept } = await club();
+  for (const number of [1, 2, 3]) await backUpOn(number);
+  fs.truncateSync(join(folder, backupName(day(3))), 5000);
+  const free = { bavail: await sizeOfDatabase(context.db), bsize: 1 };
+  const disk = vi.mocked(fs.statfsSync).mockReturnValue(free as fs.StatsFs);
+  onTestFinished(() => void disk.mockReset());
+
+  await expect(backUpOn(4, join(folder, "named.sqlite"))).rejects.toThrow(/^No backup was made/);
+  expect(kept()).toEqual([1, 2, 3]);
+  await expect(backUpOn(4)).rejects.toThrow(/^No backup was made.* MB free.* Free some space/);
+  expect(kept()).toEqual([2]);
+});
+
+// Linux lets a process mount a small file system that only it can see.
+const inOwnMounts = (script: string, env = {}) =>
+  spawnSync("unshare", ["--map-root-user", "--mount", "sh", "-euc", script], {
+    env: { PATH: process.env.PATH, ...env },
+    encoding: "utf8",
+  });
+
+test.runIf(!POSTGRES_URL && inOwnMounts("mount -t tmpfs tmpfs /tmp").status === 0).each([
+  { room: 3.5, keeps: 1 },
+  { room: 4.5, keeps: 2 },
+])(
+  "a disk with room for $room databases keeps $keeps, and leaves the database its space",
+  async ({ room, keeps }) => {
+    const { env, context, folder } = await club();
+    const size = await sizeOfDatabase(context.db);
+    const { stdout, stderr } = inOwnMounts(
+      `mount -t tmpfs -o size=${room * size} tmpfs "$folder"
+      for night in $(seq ${Math.ceil(room)}); do "$node" "$command" backup "$folder"; done
+      echo "Kept" $(ls "$folder")
+      echo "Free $(($(stat -f -c '%a * %S' "$folder")))"`,
+      { ...env, folder, node: process.execPath, command: COMMAND },
+    );
+    expect(stderr).toBe("");
+    const made = stdout.match(/(?<=^Backed up to .*)athlete-monitor-[^/\s]*\.sqlite/gm);
+    expect(stdout).toContain(`Kept ${made.slice(-keeps).join(" ")}\n`);
+    expect(Number(/^Free (\d+)/m.exec(stdout)[1])).toBeGreaterThanOrEqual(2 * size);
+  },
+);
 
 test("a backup leaves alone the copy of one that is still running", async () => {
   const { folder, backUpOn } = await club();
@@ -86,12 +137,7 @@ test("an empty database is not backed up, before or after a server has opened it
   const folder = scratchFolder();
   const refusal = async () => (await runCommand(env, "backup", folder)).stderr;
   expect(await refusal()).toMatch(POSTGRES_URL ? /^DATABASE_URL: .* is empty/ : /no database/);
-  if (POSTGRES_URL) {
-    const client = new pg.Client({ connectionString: env.DATABASE_URL });
-    await client.connect();
-    const tables = client.query("select from pg_tables where schemaname = 'public'");
-    expect((await tables.finally(() => client.end())).rowCount).toBe(0);
-  }
+  if (POSTGRES_URL) expect(await countPostgresTables(env)).toBe(0);
   const { stdout } = await (await startProcess(env)).stop();
   expect(stdout).toMatch(/\nOpened .*\. It is empty\.\n$/);
   expect(await refusal()).toMatch(/the database is empty/);

@@ -2,6 +2,7 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { join } from "node:path";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
+import pg from "pg";
 import { onTestFinished } from "vitest";
 import { distDir } from "../../../scripts/lib/build.js";
 import { PASSWORD, Person, type Inject } from "../support/person";
@@ -18,6 +19,18 @@ export const emptyDatabase = async () => {
   onTestFinished(remove);
   return env;
 };
+
+export const countPostgresTables = async ({ DATABASE_URL }: Env) => {
+  const client = new pg.Client({ connectionString: DATABASE_URL });
+  await client.connect();
+  const tables = client.query("select from pg_tables where schemaname = 'public'");
+  return (await tables.finally(() => client.end())).rowCount;
+};
+
+/** An environment in which Node runs `code` before the program. */
+export const preloading = (code: string) => ({
+  NODE_OPTIONS: `--import=data:text/javascript;base64,${btoa(code)}`,
+});
 
 const launch = (env: Env, words: string[]) => {
   const child = spawn(process.execPath, [COMMAND, ...words], {
@@ -65,7 +78,7 @@ export const startProcess = async (env: Env) => {
 export type ServerProcess = Awaited<ReturnType<typeof startProcess>>;
 
 /** A team in whichever zone it is mid-afternoon, so that no test meets its noon or midnight. */
-export const foundTeam = async ({ inject }: ServerProcess, size: number) => {
+export const foundTeam = async ({ inject }: { inject: Inject }, size: number) => {
   const hoursAhead = ((15 - new Date().getUTCHours() + 36) % 24) - 12;
   const timezone = `Etc/GMT${hoursAhead > 0 ? "-" : "+"}${Math.abs(hoursAhead)}`;
   const signUp = async (name: string) => {
