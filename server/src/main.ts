@@ -29,7 +29,12 @@ program
   .description("Daily wellness check-ins, session load and risk flags, for a club's own server")
   .version(version)
   .option("--settings <file>", "a file of NAME=value lines; the environment overrules it")
-  .addHelpText("after", SETTINGS_HELP);
+  .addHelpText("after", SETTINGS_HELP)
+  .hook("preAction", async (_, command) => {
+    // Backups are SQLite files on either database, so only serving PostgreSQL can do without it.
+    if (command.name() === "serve" && settings().DATABASE_URL) return;
+    (await import("./cli/requireSqlite")).requireSqlite();
+  });
 program
   .command("serve")
   .description("serve the API and the web app (the default)")
