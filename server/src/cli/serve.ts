@@ -1,3 +1,5 @@
+import { once } from "node:events";
+import { createServer } from "node:net";
 import { HOUR_MS } from "@athlete-monitor/domain/calendar";
 import { buildApp } from "../api/buildApp";
 import { openContext } from "../context/context";
@@ -20,6 +22,13 @@ const claimDataDir = ({ DATABASE_URL, DATA_DIR }: Settings) => {
   throw new Error(`another server is using ${DATA_DIR}. Stop it, or move to PostgreSQL to run two`);
 };
 
+/** Keeps the port until the real server is ready, and returns what lets go. Callers are turned away. */
+const reservePort = async ({ HOST: host, PORT: port }: Settings) => {
+  const holder = createServer((socket) => socket.destroy()).listen({ host, port });
+  await once(holder, "listening");
+  return () => once(holder.close(), "close");
+};
+
 /** Serves until SIGTERM or SIGINT, and then finishes what it has begun. */
 export const serve = async (settings: Settings, webRoot: string): Promise<void> => {
   for (const output of [process.stdout, process.stderr]) {
@@ -28,11 +37,15 @@ export const serve = async (settings: Settings, webRoot: string): Promise<void> 
     });
   }
   const { HOST: host, PORT: port } = settings;
+  // Opening the database migrates it, and an older server may still be using it. So whatever else
+  // can stop the start comes first: the settings have been checked, and now the port and the folder.
+  const releasePort = await blame("HOST and PORT", () => reservePort(settings));
   const release = await blame("DATA_DIR", async () => claimDataDir(settings));
   const context = await openContext(settings);
   const opened = await describeDatabase(context);
   const app = buildApp(context, webRoot);
   await app.ready();
+  await releasePort();
   const address = await blame("HOST and PORT", () => app.listen({ host, port }));
   const jobs = createJobs(context, app.log);
   jobs.start();

@@ -1,6 +1,7 @@
 import assert from "node:assert";
 import { createPrivateKey, X509Certificate } from "node:crypto";
 import { readFileSync } from "node:fs";
+import { createSecureContext } from "node:tls";
 import { parse as parsePostgresUrl } from "pg-connection-string";
 import * as z from "zod";
 
@@ -51,7 +52,11 @@ export const isLoopback = (name: string) => /^(localhost|127(\.\d+){3}|\[?::1\]?
 const fields = z.object({
   HOST: z.string().default("127.0.0.1"),
   PORT: z.coerce.number().int().min(0).max(65_535).default(8080),
-  TLS_CERT: pemFile("a certificate", (pem) => new X509Certificate(pem)).optional(),
+  // Read as the server will read it, which also refuses a broken chain and a key that is too short.
+  TLS_CERT: pemFile("a certificate", (cert) => [
+    new X509Certificate(cert),
+    createSecureContext({ cert }),
+  ]).optional(),
   TLS_KEY: pemFile("a private key", createPrivateKey).optional(),
   TRUST_PROXY: commaList(proxyAddress).optional(),
   DATA_DIR: z.string().default("./data"),

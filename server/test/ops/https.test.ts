@@ -1,18 +1,13 @@
 import { once } from "node:events";
 import { get } from "node:https";
-import { describe, expect, onTestFinished, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { readSettings } from "../../src/settings/settings";
-import { startTestServer } from "../support/testServer";
 import { makeCertificate } from "./certificate";
+import { serve } from "./inProcess";
 import { scratchPath } from "./scratch";
 
 const { cert, key } = makeCertificate();
 const tls = () => ({ TLS_CERT: scratchPath(cert), TLS_KEY: scratchPath(key) });
-const start = async (env) => {
-  const server = await startTestServer({ env });
-  onTestFinished(server.close);
-  return server;
-};
 
 describe("settings", () => {
   test.each(["0.0.0.0", "::", "192.0.2.1", "127.0.0.1.example.test"])(
@@ -32,6 +27,8 @@ describe("settings", () => {
     ["TRUST_PROXY", () => ({ TRUST_PROXY: "0.0.0.0/0" })],
     ["TLS_CERT", () => ({ ...tls(), TLS_CERT: scratchPath() })],
     ["TLS_CERT", () => ({ ...tls(), TLS_CERT: scratchPath(key) })],
+    ["TLS_CERT", () => ({ ...tls(), TLS_CERT: scratchPath("") })],
+    ["TLS_CERT", () => ({ ...tls(), TLS_CERT: scratchPath(cert + cert.slice(0, 200)) })],
     ["TLS_KEY", () => ({ TLS_CERT: scratchPath(cert) })],
     ["TLS_KEY", () => ({ ...tls(), TLS_KEY: scratchPath(makeCertificate().key) })],
     ["PUBLIC_URL", () => ({ PUBLIC_URL: "http://monitor.example.test" })],
@@ -65,7 +62,7 @@ describe("settings", () => {
 });
 
 test("with a certificate it serves HTTPS with HSTS, and no plain HTTP", async () => {
-  const { url } = await start(tls());
+  const { url } = await serve(tls());
   const [response] = await once(get(`${url}/health`, { ca: cert }), "response");
   expect(response.resume().statusCode).toBe(200);
   expect(response.headers["strict-transport-security"]).toBe("max-age=31536000");
@@ -81,7 +78,7 @@ test.each([
 ])(
   "with TRUST_PROXY=%s, a request forwarded as '%s' gets %i",
   async (TRUST_PROXY, scheme, status) => {
-    const { url } = await start({ TRUST_PROXY });
+    const { url } = await serve({ TRUST_PROXY });
     const response = await fetch(`${url}/config`, { headers: { "x-forwarded-proto": scheme } });
     expect(response.status).toBe(status);
     // A refusal in the API's own JSON would make a phone give up its queued write.
@@ -91,7 +88,7 @@ test.each([
 );
 
 test("behind a proxy, each client's address has its own rate limit", async () => {
-  const { inject } = await start({ TRUST_PROXY: "loopback", RATE_LIMIT_PER_MINUTE: "1" });
+  const { inject } = await serve({ TRUST_PROXY: "loopback", RATE_LIMIT_PER_MINUTE: "1" });
   const statuses = [];
   for (const client of ["192.0.2.1", "192.0.2.2", "192.0.2.1"]) {
     const headers = { "x-forwarded-proto": "https", "x-forwarded-for": client };

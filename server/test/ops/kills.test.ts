@@ -2,9 +2,11 @@ import { cpSync, mkdirSync, readdirSync } from "node:fs";
 import { join } from "node:path";
 import { expect, test } from "vitest";
 import { checkDatabase } from "../../src/cli/databaseFiles";
+import { openDatabase } from "../../src/db/database";
+import { readSettings } from "../../src/settings/settings";
 import { POSTGRES_URL } from "../support/testDatabase";
-import { startTestServer } from "../support/testServer";
-import { emptyDatabase, foundTeam, runCommand, startProcess } from "./command";
+import { emptyDatabase, foundTeam, preloading, runCommand, startProcess } from "./command";
+import { backUp, serve } from "./inProcess";
 import { scratchFolder, scratchPath } from "./scratch";
 
 /** Settings with which a command is killed just before its `step`th change to a folder. */
@@ -21,7 +23,7 @@ const killedAt = (step: number) => {
       };
     }
     syncBuiltinESMExports();`;
-  return { NODE_OPTIONS: `--import=data:text/javascript;base64,${btoa(hook)}` };
+  return preloading(hook);
 };
 
 /** Runs `attempt` with a kill at each step in turn, until its command gets to the end. */
@@ -32,14 +34,14 @@ const atEveryStep = async (attempt: (kill: Record<string, string>) => Promise<nu
 };
 
 const clubIn = async (env: Record<string, string>) => {
-  const { context, close } = await startTestServer({ env });
-  const rows = await context.db
+  const { db } = await openDatabase(readSettings(env));
+  const rows = await db
     .selectFrom("memberships")
     .innerJoin("users", "users.id", "userId")
     .select(["displayName", "status"])
     .orderBy("displayName")
     .execute();
-  await close();
+  await db.destroy();
   return rows.map(({ displayName, status }) => `${displayName} ${status}`).join(", ");
 };
 
@@ -49,8 +51,7 @@ const LATEST = "athlete0 removed, renamed active";
 const changedSinceBackup = async (env: Record<string, string>) => {
   const server = await startProcess(env);
   const { coach, athletes } = await foundTeam(server, 1);
-  const file = scratchPath();
-  await runCommand(env, "backup", file);
+  const file = await backUp({ env });
   await coach.ok("PATCH", "/me", { displayName: "renamed" });
   await coach.ok("DELETE", `/members/${athletes[0].id}`);
   await server.stop("SIGKILL");
@@ -63,8 +64,8 @@ const changedSinceBackup = async (env: Record<string, string>) => {
 };
 
 test("a killed backup leaves no broken file, and the next one clears its copy", async () => {
-  const env = await emptyDatabase();
-  await changedSinceBackup(env);
+  const { env, signUp } = await serve();
+  await signUp();
   const folder = scratchFolder();
   mkdirSync(join(folder, "download.partial-abcdef", "another program's"), { recursive: true });
   const seen = new Set<string>();

@@ -2,11 +2,11 @@ import { copyFileSync, mkdirSync, readdirSync, readFileSync } from "node:fs";
 import { fileURLToPath } from "node:url";
 import Sqlite from "better-sqlite3";
 import { sql } from "kysely";
-import { describe, expect, onTestFinished, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { sqliteFile } from "../../src/db/dataDir";
 import { POSTGRES_URL } from "../support/testDatabase";
-import { startTestServer } from "../support/testServer";
 import { emptyDatabase, runCommand, startProcess } from "./command";
+import { serve } from "./inProcess";
 import { scratchPath } from "./scratch";
 
 const FOLDER = fileURLToPath(new URL("releases/", import.meta.url));
@@ -17,12 +17,6 @@ const dataDirOf = (release: string) => {
   mkdirSync(folder);
   copyFileSync(`${FOLDER}${release}.sqlite`, sqliteFile(folder));
   return folder;
-};
-
-const serve = async (env: Record<string, string>, at?: string) => {
-  const server = await startTestServer({ env, at });
-  onTestFinished(server.close);
-  return server;
 };
 
 const withFlagsById = (json: string) =>

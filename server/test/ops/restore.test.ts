@@ -4,29 +4,29 @@ import { sqliteFile } from "../../src/db/dataDir";
 import { answers } from "../support/records";
 import { POSTGRES_URL } from "../support/testDatabase";
 import { waitUntil } from "../support/waitUntil";
-import { emptyDatabase, foundTeam, runCommand, startProcess, type ServerProcess } from "./command";
+import { emptyDatabase, foundTeam, runCommand } from "./command";
+import { backUp, restoreInto, serve, type Server } from "./inProcess";
 import { scratchPath } from "./scratch";
 
 /** Three athletes check in. After the backup one deletes their data, and one closes their account. */
 const deletedSinceBackup = async () => {
   const env = await emptyDatabase();
-  const server = await startProcess(env);
+  const server = await serve(env);
   const { coach, athletes, today } = await foundTeam(server, 3);
   for (const athlete of athletes) await athlete.ok("PUT", `/wellness/${today}`, answers(15));
-  const file = scratchPath();
-  await runCommand(env, "backup", file);
+  const file = await backUp(server);
   const [deleted, closed, other] = athletes;
   const deletion = { scope: "my_data" };
   await closed!.ok("POST", "/deletion-requests", { ...deletion, closeAccount: true });
   const { createdAt } = await deleted!.ok("POST", "/deletion-requests", deletion);
-  const allDone = (on: ServerProcess) =>
+  const allDone = (on: Server) =>
     waitUntil(async () => {
       const { requests } = await on.as(deleted!).ok("GET", "/deletion-requests");
       return requests[0].status === "done";
     });
   await allDone(server);
 
-  const expectReapplied = async (restored: ServerProcess) => {
+  const expectReapplied = async (restored: Server) => {
     await allDone(restored);
     const { cards } = await restored.as(coach).ok("GET", "/dashboard");
     expect(Object.fromEntries(cards.map((card) => [card.athleteId, card.wellnessTotal]))).toEqual({
@@ -47,10 +47,8 @@ const deletedSinceBackup = async () => {
 
 test("a restore into an empty database says that it reapplies no deletion, unless given a later backup", async () => {
   const { env, file, expectReapplied } = await deletedSinceBackup();
-  const later = scratchPath();
-  await runCommand(env, "backup", later);
-  expect(await runCommand(await emptyDatabase(), "restore", file)).toMatchObject({
-    code: 0,
+  const later = await backUp({ env });
+  expect(await restoreInto(await emptyDatabase(), file)).toMatchObject({
     stderr: expect.stringMatching(/^No database was here[^]*is back: deleted data/),
   });
 
@@ -59,7 +57,7 @@ test("a restore into an empty database says that it reapplies no deletion, unles
     runCommand(elsewhere, "restore", file, "--deletions-from", from);
   expect(await restoreWith(scratchPath("not a database"))).toMatchObject({ code: 1 });
   expect(await restoreWith(later)).toMatchObject({ code: 0, stderr: "" });
-  await expectReapplied(await startProcess(elsewhere));
+  await expectReapplied(await serve(elsewhere));
 });
 
 describe.skipIf(POSTGRES_URL)("on SQLite", () => {
@@ -67,13 +65,13 @@ describe.skipIf(POSTGRES_URL)("on SQLite", () => {
     const { env, server, file, expectReapplied } = await deletedSinceBackup();
     let running = server;
     for (let time = 0; time < 2; time += 1) {
-      await running.stop("SIGKILL");
-      const { stdout, stderr } = await runCommand(env, "restore", file);
+      await running.stop();
+      const { stdout, stderr } = await restoreInto(env, file);
       expect({ stdout, stderr }).toEqual({
         stdout: expect.stringContaining("reapplied: 2"),
         stderr: "",
       });
-      running = await startProcess(env);
+      running = await serve(env);
       await expectReapplied(running);
     }
   });
@@ -82,16 +80,15 @@ describe.skipIf(POSTGRES_URL)("on SQLite", () => {
     const { env, server, coach, other, file } = await deletedSinceBackup();
     await coach.ok("POST", "/deletion-requests", { scope: "team", confirmName: "U18 Squad" });
     await server.stop();
-    expect(await runCommand(env, "restore", file)).toMatchObject({ code: 0, stderr: "" });
-    expect((await (await startProcess(env)).as(other).ok("GET", "/me")).team).toBeNull();
+    expect(await restoreInto(env, file)).toMatchObject({ stderr: "" });
+    expect((await (await serve(env)).as(other).ok("GET", "/me")).team).toBeNull();
   });
 
   test("a restore over a damaged database says that what was deleted is back", async () => {
     const { env, server, file } = await deletedSinceBackup();
     await server.stop();
     writeFileSync(sqliteFile(env.DATA_DIR!), "not a database");
-    expect(await runCommand(env, "restore", file)).toMatchObject({
-      code: 0,
+    expect(await restoreInto(env, file)).toMatchObject({
       stderr: expect.stringMatching(/cannot be read[^]*is back: deleted data/),
     });
   });

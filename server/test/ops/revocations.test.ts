@@ -2,37 +2,24 @@ import { copyFileSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import { DAY_MS } from "@athlete-monitor/domain/calendar";
 import Sqlite from "better-sqlite3";
-import { expect, onTestFinished, test } from "vitest";
+import { expect, test } from "vitest";
 import { backupName } from "../../src/cli/datedCopies";
 import { clockWatcher } from "../../src/clock/watch";
 import { sqliteFile } from "../../src/db/dataDir";
 import { PASSWORD, Person } from "../support/person";
 import { POSTGRES_URL } from "../support/testDatabase";
-import { startTestServer, type TestServer } from "../support/testServer";
-import { emptyDatabase, runCommand } from "./command";
+import { emptyDatabase } from "./command";
+import { backUp, restoreInto, serve } from "./inProcess";
 import { scratchFolder, scratchPath } from "./scratch";
 
 const NEW_PASSWORD = "another long password";
-
-const serve = async (env?: Record<string, string>, at?: string) => {
-  const server = await startTestServer({ env, at });
-  onTestFinished(server.close);
-  return server;
-};
-
-const backUp = async ({ env }: TestServer) => {
-  const file = scratchPath();
-  expect(await runCommand(env, "backup", file)).toMatchObject({ code: 0 });
-  return file;
-};
 
 /** On SQLite `later` is the database that is replaced. PostgreSQL is restored into an empty one. */
 const restoreOver = async (later: string, file: string, at?: string) => {
   const env = await emptyDatabase();
   if (!POSTGRES_URL) copyFileSync(later, sqliteFile(env.DATA_DIR));
-  const option = POSTGRES_URL ? ["--deletions-from", later] : [];
-  const { stdout, ...ending } = await runCommand(env, "restore", file, ...option);
-  expect(ending).toEqual({ code: 0, stderr: "" });
+  const { stdout, stderr } = await restoreInto(env, file, POSTGRES_URL ? later : undefined);
+  expect(stderr).toBe("");
   const server = await serve(env, at);
   const post = async (path: string, body: unknown) =>
     (await server.inject("POST", path, { body })).status;
@@ -40,7 +27,6 @@ const restoreOver = async (later: string, file: string, at?: string) => {
     ...server,
     stdout,
     post,
-    as: (person: Person) => new Person(server.inject, { ...person, user: person }),
     logIn: ({ email }: { email: string }, password: string) =>
       post("/auth/login", { email, password }),
   };
@@ -216,16 +202,14 @@ test("where the database is lost, the folder's last backup says what was taken a
   const server = await serve();
   const { coach, athletes } = await server.createTeam("UTC", ["Removed"]);
   const folder = scratchFolder();
-  const backUpToFolder = async () =>
-    /^Backed up to (.+)\.$/m.exec((await runCommand(server.env, "backup", folder)).stdout)[1];
-  const first = await backUpToFolder();
+  const first = await backUp(server, folder);
   await coach.ok("DELETE", `/members/${athletes[0].id}`);
-  const last = await backUpToFolder();
+  const last = await backUp(server, folder);
 
   const env = await emptyDatabase();
   // As a server that has found its database gone leaves it.
-  await (await startTestServer({ env })).close();
-  const { stderr } = await runCommand(env, "restore", first);
+  await (await serve(env)).stop();
+  const { stderr } = await restoreInto(env, first);
   expect(stderr).toMatch(POSTGRES_URL ? /^No database was here/ : /it is empty or another club's/);
   expect(stderr).toContain(`What was taken away after ${last} is back`);
   const { inject } = await serve(env);
@@ -249,7 +233,7 @@ test("a backup that is dated ahead hides no later one in its folder", async () =
 
   for (const file of [first, ahead]) {
     const env = await emptyDatabase();
-    const { stderr } = await runCommand(env, "restore", file);
+    const { stderr } = await restoreInto(env, file);
     const me = await (await serve(env)).inject("GET", "/me", { token: athletes[0].accessToken });
     expect(me.body.role).toBeNull();
     expect(stderr).toContain(`What was taken away after ${last} is back`);
