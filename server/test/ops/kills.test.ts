@@ -2,7 +2,7 @@ import { cpSync, mkdirSync, readdirSync } from "node:fs";
 import { join } from "node:path";
 import { expect, test } from "vitest";
 import { checkDatabase } from "../../src/cli/databaseFiles";
-import { openDatabase } from "../../src/db/database";
+import { openDatabase } from "../../src/db/openDatabase";
 import { readSettings } from "../../src/settings/settings";
 import { POSTGRES_URL } from "../support/testDatabase";
 import { emptyDatabase, foundTeam, preloading, runCommand, startProcess } from "./command";
@@ -34,14 +34,14 @@ const atEveryStep = async (attempt: (kill: Record<string, string>) => Promise<nu
 };
 
 const clubIn = async (env: Record<string, string>) => {
-  const { db } = await openDatabase(readSettings(env));
+  const { db, close } = await openDatabase(readSettings(env));
   const rows = await db
     .selectFrom("memberships")
     .innerJoin("users", "users.id", "userId")
     .select(["displayName", "status"])
     .orderBy("displayName")
     .execute();
-  await db.destroy();
+  await close();
   return rows.map(({ displayName, status }) => `${displayName} ${status}`).join(", ");
 };
 
