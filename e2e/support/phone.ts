@@ -123,9 +123,11 @@ export const openPhone = async (
       await phone.field("E-mail").waitFor({ state: "detached" });
     },
 
-    /** No signal. Waits first for the service worker, as any earlier visit would have. */
+    /** No signal. A phone that installs the service worker finishes that first, as on an earlier visit. */
     goOffline: async () => {
-      await phone.page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+      if (options.serviceWorkers !== "block") {
+        await phone.page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+      }
       network.become("cut");
       await context.setOffline(true);
     },

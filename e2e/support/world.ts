@@ -12,6 +12,8 @@ interface ClubOptions extends TestServerOptions {
   zone?: string;
   /** How many, named "Athlete 01" and so on. */
   athletes?: number;
+  /** The default for the club's phones. */
+  serviceWorkers?: PhoneOptions["serviceWorkers"];
 }
 
 export const launchOptions = () => ({
@@ -29,6 +31,7 @@ export const openClub = async (
     athletes: count = 1,
     at = `${MONDAY}T07:00:00Z`,
     env,
+    serviceWorkers,
     webRoot = join(distDir, "web"),
   }: ClubOptions = {},
 ) => {
@@ -49,7 +52,7 @@ export const openClub = async (
     phones,
     openPhone: async (options: PhoneOptions = {}) => {
       const clock = new Date(server.now()).toISOString();
-      const phone = await openPhone(browser, server.url, { clock, ...options });
+      const phone = await openPhone(browser, server.url, { clock, serviceWorkers, ...options });
       phones.push(phone);
       return phone;
     },
