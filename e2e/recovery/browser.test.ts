@@ -52,7 +52,7 @@ test.each([
   expect(await phone.text("storage failed").count()).toBe(0);
 });
 
-test("a full disk's message goes once there is room", async () => {
+test("a full disk's message stays until the check-in is saved", async () => {
   const club = await openClub();
   const phone = await openWindablePhone(club, { as: club.athlete });
   await phone.page.evaluate(`window.put = IDBObjectStore.prototype.put;
@@ -60,12 +60,15 @@ test("a full disk's message goes once there is room", async () => {
   await answer(phone, [4, 3, 3, 4, 5]);
   await phone.button("Submit").tap();
   await phone.sees("Free some space");
-  await phone.context.clock.runFor(21_000);
-  expect(await phone.text("Free some space").isVisible()).toBe(true);
 
   await phone.page.evaluate("IDBObjectStore.prototype.put = window.put; 0");
-  await windUntilGone(phone, "Free some space");
+  await phone.context.clock.runFor(21_000);
+  expect(await phone.text("Free some space").isVisible()).toBe(true);
   expect(await sliderScores(phone)).toEqual([4, 3, 3, 4, 5]);
+
+  await phone.button("Submit").tap();
+  await phone.sees("Sent to staff");
+  await windUntilGone(phone, "Free some space");
 });
 
 test("a browser that blocks site data is told to allow it, not to free space", async () => {

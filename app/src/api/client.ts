@@ -5,7 +5,7 @@ import type { Owner } from "../storage/keys";
 import { createRepeater, type Repeater } from "./repeats";
 import { readTokens, writeTokens, type Tokens } from "./tokens";
 import type { Caller, Transport } from "./transport";
-import { createUnsettledWrites } from "./unsettledWrites";
+import { createUnconfirmedWrites } from "./unconfirmedWrites";
 
 /** The server, as one signed-in user. */
 export interface Client extends Repeater {
@@ -77,7 +77,7 @@ export const createClient = (options: ClientOptions): Client => {
     };
 
   return {
-    ...createRepeater(createUnsettledWrites(), send),
+    ...createRepeater(createUnconfirmedWrites(), send),
     accessToken: async () => (await current()).accessToken,
   };
 };

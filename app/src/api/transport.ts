@@ -11,6 +11,8 @@ import {
 import type * as z from "zod";
 import { NotUnderstood, Refusal, Unreachable } from "../helpers/failures";
 import { parseJson } from "../helpers/parseJson";
+import { recordAnswer, recordNoAnswer, type ConnectionStatus } from "./connectionStatus";
+import { asksForLogin } from "./loginPage";
 
 const TIMEOUT_MS = 10_000;
 
@@ -20,32 +22,27 @@ export type Caller = <Name extends JsonCallName>(
   ...args: RequestArgs<Name>
 ) => Promise<AnswerOf<Name>>;
 
-/** One try at each call. A screen writes through a `Repeater`, which gives the keys. */
+/** Tries each call once. A screen writes through a `Repeater`, which tries again safely. */
 export interface Transport {
-  /** As nobody. */
+  /** Calls with no token. */
   call: Caller;
   withToken: (accessToken: string | undefined, repeatKey?: string) => Caller;
 }
 
-export interface TransportOptions {
+interface TransportOptions {
   serverUrl: string;
   fetch: (url: string, request: RequestInit) => Promise<Response>;
   phoneNow: () => number;
-  /** `serverTime` was read between the phone's `sentAt` and now. */
-  onContact: (serverTime: number, sentAt: number) => void;
-  onNoContact: () => void;
-  /** After each contact: whether this release could read what the server said. */
-  onAnswer: (name: CallName, isUnderstood: boolean) => void;
+  /** Left out for a server that is not the one in use. */
+  status?: ConnectionStatus;
 }
 
-export const createTransport = (options: TransportOptions): Transport => {
-  const { serverUrl, fetch, phoneNow, onContact, onNoContact, onAnswer } = options;
-
-  const unreachable = (cause?: unknown) => {
-    onNoContact();
-    return new Unreachable(cause);
-  };
-
+export const createTransport = ({
+  serverUrl,
+  fetch,
+  phoneNow,
+  status,
+}: TransportOptions): Transport => {
   const exchange = async (method: string, path: string, body?: object, headers?: object) => {
     const timeout = new AbortController();
     const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
@@ -53,6 +50,8 @@ export const createTransport = (options: TransportOptions): Transport => {
       const response = await fetch(serverUrl + path, {
         method,
         signal: timeout.signal,
+        // The API never redirects. Followed to another host, a redirect would look like no signal.
+        redirect: "manual",
         headers: {
           ...headers,
           ...(body !== undefined && { "content-type": "application/json" }),
@@ -61,7 +60,8 @@ export const createTransport = (options: TransportOptions): Transport => {
       });
       return { response, json: parseJson(await response.text()) };
     } catch (cause) {
-      throw unreachable(cause);
+      if (status) recordNoAnswer(status, false);
+      throw new Unreachable(cause);
     } finally {
       clearTimeout(timer);
     }
@@ -79,17 +79,19 @@ export const createTransport = (options: TransportOptions): Transport => {
       });
       const serverTime = Number(response.headers.get(SERVER_TIME_HEADER));
       // A proxy can answer in JSON of the same shape, but not with the server's own header.
-      if (!serverTime) throw unreachable();
-      onContact(serverTime, sentAt);
+      if (!serverTime) {
+        if (status) recordNoAnswer(status, asksForLogin(response));
+        throw new Unreachable();
+      }
 
-      const understand = <Answer>(schema: z.ZodType<Answer>) => {
-        const read = schema.safeParse(json);
-        onAnswer(name, read.success);
-        if (!read.success) throw new NotUnderstood(read.error);
-        return read.data;
+      const parse = <Answer>(schema: z.ZodType<Answer>) => {
+        const { success: isUnderstood, data, error } = schema.safeParse(json);
+        if (status) recordAnswer(status, { name, sentAt, serverTime, isUnderstood });
+        if (!isUnderstood) throw new NotUnderstood(error);
+        return data;
       };
-      if (!response.ok) throw new Refusal(response.status, understand(errorAnswer).error);
-      return understand<unknown>(call.answer) as AnswerOf<typeof name>;
+      if (!response.ok) throw new Refusal(response.status, parse(errorAnswer).error);
+      return parse<unknown>(call.answer) as AnswerOf<typeof name>;
     };
 
   return { call: callerFor(), withToken: callerFor };

@@ -15,7 +15,7 @@ Linking.addEventListener("url", ({ url }) => open(url));
 const withLaunchLink =
   <Listener>(subscribe: (listener: Listener) => () => void) =>
   (listener: Listener): (() => void) => {
-    // The system repeats the launch link to everyone who asks, but it is to be opened only once.
+    // The system gives the launch link to everyone who asks, but it is to be opened only once.
     void Linking.getInitialURL().then((url) => {
       if (!url || url === launchUrl) return;
       launchUrl = url;

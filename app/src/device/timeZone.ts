@@ -2,7 +2,7 @@ import moment from "moment-timezone";
 
 /**
  * The device's IANA zone at this moment. A new Intl formatter reads the system's setting, whereas
- * an existing one, moment.tz.guess() and Hermes's Date all remember the first zone that they saw.
+ * an existing one, moment.tz.guess() and Hermes's Date all remember the first zone that they read.
  */
 export const deviceTimeZone = (): string => {
   const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();

@@ -11,17 +11,17 @@ export interface Contact {
   by: keyof typeof REACH;
 }
 
-let press: { start: Contact; isSecond: boolean; isRepeatable: boolean } | undefined;
+let press: { start: Contact; isSecond: boolean; allowsNextTap: boolean } | undefined;
 let tapEnd: Contact | undefined;
 
 const isNear = (one: Contact, other: Contact) =>
   Math.hypot(one.x - other.x, one.y - other.y) <= REACH[other.by];
 
 export const noteTouch = (start: Contact): void => {
-  const first = press?.isRepeatable ? undefined : tapEnd;
+  const first = press?.allowsNextTap ? undefined : tapEnd;
   const isSecond =
     first !== undefined && isNear(first, start) && Math.abs(start.at - first.at) <= DOUBLE_TAP_MS;
-  press = { start, isSecond, isRepeatable: false };
+  press = { start, isSecond, allowsNextTap: false };
   tapEnd = undefined;
 };
 
@@ -34,5 +34,5 @@ export const isSecondTap = (): boolean => press?.isSecond ?? false;
 
 /** For a control that stays where it is and is meant to be tapped in quick succession. */
 export const allowNextTap = (): void => {
-  if (press) press.isRepeatable = true;
+  if (press) press.allowsNextTap = true;
 };

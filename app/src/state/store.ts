@@ -15,6 +15,12 @@ export const report = (error: unknown): void => {
   if (!isTransient(error) && !(error instanceof SignedOut)) store.set(problemAtom, { error });
 };
 
+/** Takes a reported error off the screen, because the work that failed has since been done. */
+export const withdrawReport = (error: unknown): void =>
+  store.set(problemAtom, (shown) =>
+    shown !== "setAside" && shown?.error === error ? null : shown,
+  );
+
 /** For work that nobody waits for. */
 export const inBackground = (work: Promise<unknown>): void => void work.catch(report);
 
@@ -23,4 +29,5 @@ export const storage: Storage = {
   store,
   onSetAside: () => store.set(problemAtom, "setAside"),
   onError: report,
+  onRecovered: withdrawReport,
 };

@@ -5,7 +5,7 @@ import { isInBackground } from "../device/foreground";
 import { coalesce } from "../helpers/coalesce";
 import { isForbidden } from "../helpers/failures";
 import { changeLog } from "./dashboard/changeLog";
-import { isReachableAtom } from "./server/connection";
+import { isReachableAtom } from "../api/connectionStatus";
 import { queryClient } from "./server/queryClient";
 import { RETRY_MS, keepTrying, retryFailures } from "./server/recovery";
 import { refreshMe, type SignedIn } from "./account/signedIn";

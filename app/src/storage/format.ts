@@ -11,11 +11,6 @@ export interface Format<Value> {
   schema: z.ZodType<Value>;
   /** Picks what is still good out of a value that `schema` refuses. */
   salvage?: z.ZodType<Value>;
-  /**
-   * Takes back a readable value from `setAside/`. A tab that still runs release 0.1.0 moves there
-   * whatever a later release stores.
-   */
-  rejoin?: (current: Value, setAside: Value) => Value;
   /** The server can give it again, so a value that cannot be read is dropped in silence. */
   isRefetchable: boolean;
 }

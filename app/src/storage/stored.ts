@@ -12,6 +12,8 @@ export interface Storage {
   store: ReturnType<typeof createStore>;
   onSetAside: () => void;
   onError: (error: unknown) => void;
+  /** The work that failed with this error has since been done. */
+  onRecovered: (error: unknown) => void;
 }
 
 /**
@@ -22,24 +24,25 @@ export interface Stored<Value> {
   atom: Atom<Value>;
   get: () => Value;
   load: () => Promise<Value>;
-  /** Disk first: the screen shows the change only once it is safe. Rejects if the disk fails. */
+  /** Writes to the disk first, so that the screen shows only what is safe. Rejects if that fails. */
   update: (change: (current: Value) => Value) => Promise<Value>;
-  /** Screen first, for what must keep up with a thumb. The disk follows. */
+  /** Changes the screen first and the disk afterwards, for what must keep up with a thumb. */
   set: (value: Value) => void;
   /** Stops following other tabs. A cache also stops writing, so that a wipe stays wiped. */
   close: () => Promise<void>;
 }
 
 export const createStored = <Value>(
-  { disk, store, onSetAside, onError }: Storage,
+  { disk, store, onSetAside, onError, onRecovered }: Storage,
   key: string,
   format: Format<Value>,
   initial: Value,
 ): Stored<Value> => {
   const valueAtom = atom(initial);
-  const setAsideFolder = `${SET_ASIDE_PREFIX}${key}/`;
   let isClosed = false;
   let unwrittenSets = 0;
+  /** Why the disk lacks what the screen shows, until a later write succeeds. */
+  let failedSet: unknown;
   /** While the disk holds this text, reading gives the same object, and so redraws nothing. */
   let known: { text: string; value: Value } | undefined;
 
@@ -48,16 +51,17 @@ export const createStored = <Value>(
     return value;
   };
 
-  const write = async (data: Value, rejoinedKeys: string[] = []) => {
+  const write = async (data: Value) => {
     if (isClosed && key.startsWith(CACHE_PREFIX)) return;
     const text = JSON.stringify({ version: format.version, data });
     await disk.write(key, text);
     known = { text, value: data };
-    if (rejoinedKeys.length > 0) await disk.remove(rejoinedKeys);
+    if (failedSet) onRecovered(failedSet);
+    failedSet = undefined;
   };
 
-  // A migrated value is not written back, so an older tab can read it until it next changes.
-  const readKey = async () => {
+  // An older version is migrated in memory. The disk gets the new one at the next change.
+  const read = async () => {
     const text = await disk.read(key);
     if (text === null) return initial;
     if (text === known?.text) return known.value;
@@ -68,31 +72,15 @@ export const createStored = <Value>(
     if (reading.kind === "newer") throw new NewerFormat();
 
     // It may hold answers that a later release can rescue, so it is copied before the key is reused.
-    await disk.write(setAsideFolder + uuid(), text);
+    await disk.write(`${SET_ASIDE_PREFIX}${key}/${uuid()}`, text);
     await (reading.salvaged === undefined ? disk.remove([key]) : write(reading.salvaged));
     onSetAside();
     return reading.salvaged ?? initial;
   };
 
-  // A copy stays where it is until the next change. Written back now, the older tab would hear of
-  // it and move it again, without end.
-  const read = async () => {
-    const { rejoin } = format;
-    const [stored, keys] = await Promise.all([readKey(), rejoin ? disk.keys() : []]);
-    let value: Value = stored;
-    const rejoinedKeys: string[] = [];
-    for (const copyKey of keys.filter((other) => other.startsWith(setAsideFolder))) {
-      const copy = readFormat(format, parseJson((await disk.read(copyKey)) ?? ""));
-      if (copy.kind !== "whole" || !rejoin) continue;
-      value = rejoin(value, copy.value);
-      rejoinedKeys.push(copyKey);
-    }
-    return { value, rejoinedKeys };
-  };
-
   const load = () =>
     disk.exclusive(key, async () => {
-      const { value } = await read();
+      const value = await read();
       // A tap that is still on its way to the disk is newer than what was read.
       return unwrittenSets > 0 ? store.get(valueAtom) : show(value);
     });
@@ -104,21 +92,23 @@ export const createStored = <Value>(
     load,
     update: (change) =>
       disk.exclusive(key, async () => {
-        // From the disk, not from memory: another tab may have written since.
-        const { value: current, rejoinedKeys } = await read();
+        // It is read from the disk, because another tab may have written since.
+        const current = await read();
         const next = change(current);
-        if (next !== current) await write(next, rejoinedKeys);
+        if (next !== current) await write(next);
         return show(next);
       }),
     set: (value) => {
       show(value);
       unwrittenSets += 1;
       const save = async () => {
-        // For its checks: what this replaces may be damaged, or a newer release's.
-        const replaced = format.isRefetchable ? undefined : await read();
-        await write(value, replaced?.rejoinedKeys);
+        // Reading first sets a damaged value aside, and refuses to replace a newer release's.
+        if (!format.isRefetchable) await read();
+        await write(value);
       };
-      disk.exclusive(key, () => save().finally(() => (unwrittenSets -= 1))).catch(onError);
+      disk
+        .exclusive(key, () => save().finally(() => (unwrittenSets -= 1)))
+        .catch((error: unknown) => onError((failedSet = error)));
     },
     close: () => {
       isClosed = true;

@@ -1,157 +1,89 @@
-import type { Team } from "@athlete-monitor/domain/api/teams";
 import type { OwnLoad } from "@athlete-monitor/domain/api/sessions";
+import type { Team } from "@athlete-monitor/domain/api/teams";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import type { Answers } from "@athlete-monitor/domain/concerns";
-import { isAhead, nextStamp } from "@athlete-monitor/domain/stamps";
+import { nextStamp } from "@athlete-monitor/domain/stamps";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import { atom } from "jotai/vanilla";
 import { v4 as uuid } from "uuid";
-import type { Client } from "../api/client";
 import { coalesce } from "../helpers/coalesce";
-import type { Sight } from "../storage/formats/answers";
-import { outboxFormat, type PendingWrite, type RatingPayload } from "../storage/formats/outbox";
-import { recordsFormat, type Records } from "../storage/formats/records";
-import { outboxKey, type Owner } from "../storage/keys";
-import { createStored, type Storage } from "../storage/stored";
-import { isDeletedUpTo, outboxAfterDeletion, recordsAfterDeletion } from "./deleted";
-import { deliverWrite } from "./deliver";
-import { withDelivered, withLostRequeued, withoutExpired } from "./delivered";
+import type { ShownVersions } from "../storage/formats/answers";
+import { draftFormat } from "../storage/formats/draft";
+import { outboxFormat, type RatingPayload } from "../storage/formats/outbox";
+import { recordsFormat } from "../storage/formats/records";
+import { draftKey, outboxKey } from "../storage/keys";
+import { createStored } from "../storage/stored";
+import { forgetDeleted } from "./deleted";
 import { downloadRecords } from "./download";
-import { EMPTY_OUTBOX, withWrite, withoutSetback } from "./outbox";
-import { withOverruledRead } from "./overruled";
-import { NO_RECORDS, withPending } from "./records";
+import { EMPTY_OUTBOX, withWrite, withoutNotice } from "./outbox";
+import { withOverruledDismissed } from "./overruled";
+import { NO_RECORDS } from "./records";
 import { withRepliesRead, type DatedReply } from "./replies";
 import { createSender } from "./sender";
-import { sightOf } from "./sight";
+import { shownVersionsOn } from "./shownVersions";
+import type { SyncContext } from "./syncContext";
+import type { NewWrite } from "./writeKinds/writeKind";
+import { kindOf, withPending } from "./writeKinds/writeKinds";
 
-interface SyncOptions {
-  storage: Storage;
-  client: Client;
-  owner: Owner;
-  /** Null without a team: what is queued is still sent, and the server decides. */
-  teamId: string | null;
+interface SyncOptions extends Omit<SyncContext, "outbox" | "records" | "draft"> {
   cacheFolder: string;
-  /** The server's time. */
-  now: () => number;
   retryDelay: (failures: number) => number;
-  /** Drops whatever else the device holds from before the user's deletion request. */
-  onDeleted: (deletedAt: string) => Promise<unknown>;
 }
 
 /** One user's queue and the records that it changes. Screens read and save only through this. */
-export const createAthleteSync = (options: SyncOptions) => {
-  const { storage, client, owner, teamId, cacheFolder, now, retryDelay, onDeleted } = options;
+export const createAthleteSync = ({ cacheFolder, retryDelay, ...options }: SyncOptions) => {
+  const { storage, owner, teamId, now } = options;
   const outbox = createStored(storage, outboxKey(owner), outboxFormat, EMPTY_OUTBOX);
   const records = createStored(storage, `${cacheFolder}records`, recordsFormat, NO_RECORDS);
-  let keepsDelivered = true;
+  const draft = createStored(storage, draftKey(cacheFolder), draftFormat, null);
+  const context: SyncContext = { ...options, outbox, records, draft };
+  const sender = createSender(context, retryDelay);
 
-  const sendFailureAtom = atom<unknown>(null);
-  const sender = createSender({
-    outbox,
-    retryDelay,
-    onTried: (failure) => storage.store.set(sendFailureAtom, failure),
-    onError: storage.onError,
-    exclusive: (work) => storage.disk.exclusive(`send/${outboxKey(owner)}`, work),
-    deliver: async (write) => {
-      const { setback, remember } = await deliverWrite(client, write);
-      if (isDeletedUpTo(outbox.get(), write.updatedAt)) return null;
-      // Before the write leaves the queue, so that the screen never has neither.
-      await records.update((current) => ({ ...remember(current), revision: current.revision + 1 }));
-      await outbox.update((current) =>
-        keepsDelivered ? withDelivered(current, write, now()) : current,
-      );
-      return setback;
-    },
-  });
-
-  const isYetToCome = (instant: string | null) =>
-    instant !== null && isAhead(Date.parse(instant), now());
-
-  const forgetDeleted = async (deletedAt: string | null) => {
-    // A time yet to come is from when the server's clock was wrong, and would drop every real save.
-    if (!deletedAt || isYetToCome(deletedAt)) return;
-    if (isYetToCome(outbox.get().dataDeletedAt)) {
-      await outbox.update((current) => ({ ...current, dataDeletedAt: null }));
-    }
-    if (isDeletedUpTo(outbox.get(), deletedAt)) return;
-    await onDeleted(deletedAt);
-    await records.update((current) => recordsAfterDeletion(current, deletedAt));
-    // Last, since it remembers the deletion as dealt with.
-    await outbox.update((current) => outboxAfterDeletion(current, deletedAt));
-  };
-
-  // By id, not by stamp: a newer entry can lack this phone's pain, and staff can remove a rating.
-  const requeueLost = async () => {
-    // First, because a write that is delivered later may be missing from the answer.
-    const { delivered } = await outbox.load();
-    const { writeIds, dataDeletedAt } = await client.call("heldWrites");
-    await forgetDeleted(dataDeletedAt);
-    const lostIds = delivered.flatMap(({ write }) =>
-      write.teamId === teamId && !writeIds.includes(write.id) ? write.id : [],
-    );
-    await outbox.update((current) => withLostRequeued(withoutExpired(current, now()), lostIds));
-    if (lostIds.length > 0) void sender.send();
-  };
-
-  const enqueue = (build: (shown: Records) => PendingWrite) =>
-    sender.add((current) => withWrite(current, build(withPending(records.get(), current, teamId))));
-
-  const newWrite = (team: Team, savedAt: number, editedStamp: string | null | undefined) => ({
-    id: uuid(),
-    teamId: team.id,
-    updatedAt: nextStamp(savedAt, editedStamp),
-    attempts: 0,
-  });
+  /** Gives a write of any kind its id and stamp, and resolves once it is on the disk. */
+  const enqueue = (team: Team, write: NewWrite, savedAt = now()) =>
+    sender.add((current) => {
+      const onScreen = withPending(records.get(), current, teamId);
+      const updatedAt = nextStamp(savedAt, kindOf(write).editedStamp(onScreen, write));
+      return withWrite(current, { ...write, id: uuid(), teamId: team.id, updatedAt, attempts: 0 });
+    });
 
   return {
+    draft,
     outboxAtom: outbox.atom,
-    sendFailureAtom,
+    sendFailureAtom: sender.failureAtom,
     recordsAtom: atom((get) => withPending(get(records.atom), get(outbox.atom), teamId)),
-    load: () => Promise.all([outbox.load(), records.load()]),
+    load: () => Promise.all([outbox.load(), records.load(), draft.load()]),
     startRound: sender.startRound,
 
-    /** What a form sees that opens now on this day's entry. */
-    sightOf: (date: CalendarDate) => sightOf(records.get(), outbox.get(), teamId, date),
+    /** The versions of this day's entry that a form shows if it opens now. */
+    shownVersionsOn: (date: CalendarDate) =>
+      shownVersionsOn(records.get(), outbox.get(), teamId, date),
 
-    /** Resolves once today's answers are on the disk. `sight` is from when their form opened. */
-    saveCheckIn: (team: Team, payload: Answers, sight: Sight) => {
+    /** Queues today's answers. `shown` is from the moment when their form opened. */
+    saveCheckIn: (team: Team, payload: Answers, shown: ShownVersions) => {
       const savedAt = now();
       const date = dateIn(team.timezone, savedAt);
-      return enqueue(({ entries }) => {
-        const edited = entries.find((entry) => entry.date === date);
-        const write = newWrite(team, savedAt, edited?.updatedAt);
-        return { ...write, table: "wellness", date, payload, sight };
-      });
+      return enqueue(team, { table: "wellness", date, payload, shown }, savedAt);
     },
 
-    /** Resolves once the rating is on the disk. */
     saveRating: (team: Team, { id: loadId, date }: OwnLoad, payload: RatingPayload) =>
-      enqueue(({ loads }) => {
-        const edited = loads.find((load) => load.id === loadId);
-        const write = newWrite(team, now(), edited?.updatedAt);
-        return { ...write, table: "rating", loadId, date, payload };
-      }),
+      enqueue(team, { table: "rating", loadId, date, payload }),
 
-    downloader: (team: Team) => {
-      const today = () => dateIn(team.timezone, now());
-      const athleteId = owner.userId;
-      return coalesce(() => downloadRecords({ client, records, athleteId, today, requeueLost }));
-    },
-
-    /** Drops all that was saved up to the user's last deletion request, and remembers its time. */
-    forgetDeleted,
+    downloader: (team: Team) => coalesce(() => downloadRecords(context, sender, team.timezone)),
+    forgetDeleted: (deletedAt: string | null) => forgetDeleted(context, deletedAt),
 
     markRepliesRead: (replies: DatedReply[], today: CalendarDate) =>
       records.update((current) => withRepliesRead(current, replies, today)),
 
-    dismissSetback: (id: string) => outbox.update((current) => withoutSetback(current, id)),
+    dismissNotice: (id: string) => outbox.update((current) => withoutNotice(current, id)),
     dismissOverruled: (load: OwnLoad) =>
-      records.update((current) => withOverruledRead(current, load)),
-    dismissPutBack: () => outbox.update((current) => ({ ...current, putBack: [] })),
-    /** For a sign-out: a write that is still in flight leaves no copy either. */
+      records.update((current) => withOverruledDismissed(current, load)),
+    dismissResent: () => outbox.update((current) => ({ ...current, resentDates: [] })),
+
+    /** For a sign-out, which keeps only what is unsent. */
     discardDelivered: () => {
-      keepsDelivered = false;
-      return outbox.update((current) => ({ ...current, delivered: [], putBack: [] }));
+      sender.stopKeepingDelivered();
+      return outbox.update((current) => ({ ...current, delivered: [], resentDates: [] }));
     },
     discardQueue: () => outbox.update(({ dataDeletedAt }) => ({ ...EMPTY_OUTBOX, dataDeletedAt })),
     discardRecords: () =>
@@ -159,7 +91,7 @@ export const createAthleteSync = (options: SyncOptions) => {
 
     close: async () => {
       sender.stop();
-      await Promise.all([outbox.close(), records.close()]);
+      await Promise.all([outbox.close(), records.close(), draft.close()]);
     },
   };
 };

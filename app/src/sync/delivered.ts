@@ -1,8 +1,9 @@
 import { DAY_MS } from "@athlete-monitor/domain/calendar";
 import { LATE_SYNC_DAYS, trustedStamp } from "@athlete-monitor/domain/stamps";
 import type { Delivered, Outbox, PendingWrite } from "../storage/formats/outbox";
+import { replaces } from "./writeKinds/writeKinds";
 
-/** As long as the server would take a write, which counts whole dates. It remembers ids for longer. */
+/** A delivered write is kept as long as the server would accept it. The server counts whole days. */
 const KEPT_MS = (LATE_SYNC_DAYS + 1) * DAY_MS;
 
 export const isTooOldToSend = (savedAt: string, now: number): boolean =>
@@ -10,18 +11,13 @@ export const isTooOldToSend = (savedAt: string, now: number): boolean =>
 
 const isPending = ({ pending }: Outbox, id: string) => pending.some((write) => write.id === id);
 
-/** A rating's last version says it all. Each check-in also says what it took back, so all are kept. */
 const outdates = (write: PendingWrite, other: PendingWrite) =>
-  write.id === other.id ||
-  (write.table === "rating" &&
-    other.table === "rating" &&
-    write.loadId === other.loadId &&
-    write.updatedAt >= other.updatedAt);
+  write.id === other.id || replaces("replacesDelivered", write, other);
 
-/** Keeps a write that the server has just taken, unless it was replaced or discarded on its way. */
+/** Keeps a write that the server has just received, unless it was replaced or discarded on its way. */
 export const withDelivered = (outbox: Outbox, sent: PendingWrite, now: number): Outbox => {
   if (!isPending(outbox, sent.id)) return outbox;
-  // The stamp as the server believed it. From a clock that ran ahead, it would count as new again.
+  // The server caps a stamp that is ahead. Uncapped, a resend of it would count as a newer save.
   const write = { ...sent, updatedAt: new Date(trustedStamp(sent.updatedAt, now)).toISOString() };
   const others = outbox.delivered.filter((kept) => !outdates(write, kept.write));
   return { ...outbox, delivered: [...others, { write, at: new Date(now).toISOString() }] };

@@ -1,14 +1,17 @@
 import { addDays, type CalendarDate } from "@athlete-monitor/domain/calendar";
+import { dateIn } from "@athlete-monitor/domain/teamDay";
 import { BASELINE_DAYS } from "@athlete-monitor/domain/wellness";
 import type { Client } from "../api/client";
 import type { Records } from "../storage/formats/records";
-import type { Stored } from "../storage/stored";
 import { withOldRepliesRead } from "./replies";
+import { resendLost } from "./resend";
+import type { Sender } from "./sender";
+import type { SyncContext } from "./syncContext";
 
 /** How far back the last entry is looked for. */
 const LONGEST_BREAK_DAYS = 365;
 
-/** The last 28 days' entries. After a longer break, the last one: the form asks about its pain. */
+/** Fetches 28 days, or after a longer break the last entry, since the form asks about its pain. */
 const downloadDays = async (
   client: Client,
   athleteId: string,
@@ -32,26 +35,22 @@ const downloadDays = async (
   return { ...recent, entries: entries.slice(-1) };
 };
 
-interface DownloadOptions {
-  client: Client;
-  records: Stored<Records>;
-  athleteId: string;
-  today: () => CalendarDate;
-  /** Queues again what the server has lost. */
-  requeueLost: () => Promise<void>;
-}
-
 /** Replaces the phone's copy with the server's, so that deletions reach the phone too. */
-export const downloadRecords = async (options: DownloadOptions): Promise<void> => {
-  const { client, records, athleteId, today, requeueLost } = options;
+export const downloadRecords = async (
+  context: SyncContext,
+  sender: Sender,
+  timezone: string,
+): Promise<void> => {
+  const { client, records, owner, now } = context;
+  const today = () => dateIn(timezone, now());
   const { revision, entries: known } = await records.load();
   const date = today();
   const [days, { loads }] = await Promise.all([
-    downloadDays(client, athleteId, date, known.at(-1)?.date),
+    downloadDays(client, owner.userId, date, known.at(-1)?.date),
     client.call("ownLoads"),
   ]);
-  // After the fetch and before it is shown, so that the screen never loses what these records lack.
-  await requeueLost();
+  // Lost writes are queued before these records are shown, so that they never leave the screen.
+  await resendLost(context, sender);
   // A write delivered meanwhile, a deletion, or a corrected clock, leaves this download out of date.
   const isCurrent = (current: Records) => current.revision === revision && today() === date;
   const stored = await records.update((current) => {
@@ -59,5 +58,5 @@ export const downloadRecords = async (options: DownloadOptions): Promise<void> =
     const downloaded = { ...current, ...days, loads, isDownloaded: true };
     return current.isDownloaded ? downloaded : withOldRepliesRead(downloaded, date);
   });
-  if (!isCurrent(stored)) await downloadRecords(options);
+  if (!isCurrent(stored)) await downloadRecords(context, sender, timezone);
 };

@@ -1,21 +1,13 @@
-import type { Outbox, PendingWrite, Setback } from "../storage/formats/outbox";
+import type { Outbox, PendingWrite, SaveNotice } from "../storage/formats/outbox";
+import { kindOf, replaces } from "./writeKinds/writeKinds";
 
 export const EMPTY_OUTBOX: Outbox = {
   pending: [],
-  setbacks: [],
+  notices: [],
   delivered: [],
-  putBack: [],
+  resentDates: [],
   dataDeletedAt: null,
 };
-
-/** A check-in stands in only for those that its form showed: another tab's may say more. */
-const takesThePlaceOf = (write: PendingWrite, other: PendingWrite) =>
-  write.table === "rating"
-    ? other.table === "rating" && other.loadId === write.loadId
-    : other.table === "wellness" &&
-      other.teamId === write.teamId &&
-      other.date === write.date &&
-      write.sight?.replaces.includes(other.updatedAt);
 
 /**
  * A newer edit takes the place of a waiting one. It has an id of its own, so a request that is
@@ -23,7 +15,7 @@ const takesThePlaceOf = (write: PendingWrite, other: PendingWrite) =>
  */
 export const withWrite = (outbox: Outbox, write: PendingWrite): Outbox => ({
   ...outbox,
-  pending: [...outbox.pending.filter((other) => !takesThePlaceOf(write, other)), write],
+  pending: [...outbox.pending.filter((other) => !replaces("replacesPending", write, other)), write],
 });
 
 export const withFailedAttempt = (outbox: Outbox, id: string): Outbox => ({
@@ -33,36 +25,38 @@ export const withFailedAttempt = (outbox: Outbox, id: string): Outbox => ({
   ),
 });
 
-const withSetback = (outbox: Outbox, setback: Setback): Outbox => ({
+const withNotice = (outbox: Outbox, notice: SaveNotice): Outbox => ({
   ...outbox,
-  setbacks: [...withoutSetback(outbox, setback.id).setbacks, setback],
+  notices: [...withoutNotice(outbox, notice.id).notices, notice],
 });
 
-/** That a later save stands over an earlier one is no news the second time. A refusal is. */
-const withResendAnswer = (outbox: Outbox, write: PendingWrite, setback: Setback | null): Outbox => {
-  const { id, date } = write;
-  if (!setback || setback.kind === "superseded" || setback.kind === "merged") {
-    return { ...outbox, putBack: [...new Set([...outbox.putBack, date])] };
+/** If a later save won, the athlete was told when the write first arrived. Only a refusal is news. */
+const withResendAnswer = (
+  outbox: Outbox,
+  write: PendingWrite,
+  notice: SaveNotice | null,
+): Outbox => {
+  if (!notice || notice.kind === "superseded" || notice.kind === "merged") {
+    return { ...outbox, resentDates: [...new Set([...outbox.resentDates, write.date])] };
   }
-  return setback.kind === "dropped" && write.table === "rating"
-    ? withSetback(outbox, { kind: "lost", id, date, rating: write.payload })
-    : withSetback(outbox, setback);
+  const ownNotice = notice.kind === "dropped" ? kindOf(write).forbiddenResendNotice?.(write) : null;
+  return withNotice(outbox, ownNotice ?? notice);
 };
 
 /** The server has answered. A write that was replaced meanwhile needs no report. */
-export const withAnswer = (outbox: Outbox, id: string, setback: Setback | null): Outbox => {
+export const withAnswer = (outbox: Outbox, id: string, notice: SaveNotice | null): Outbox => {
   const write = outbox.pending.find((waiting) => waiting.id === id);
   if (!write) return outbox;
   const rest = { ...outbox, pending: outbox.pending.filter((other) => other !== write) };
-  if (write.isResend) return withResendAnswer(rest, write, setback);
-  return setback ? withSetback(rest, setback) : rest;
+  if (write.isResend) return withResendAnswer(rest, write, notice);
+  return notice ? withNotice(rest, notice) : rest;
 };
 
 /** How many saves the server has not taken: those that wait, and those that it refused. */
-export const countUnsent = ({ pending, setbacks }: Outbox): number =>
-  pending.length + setbacks.filter(({ kind }) => kind === "refused").length;
+export const countUnsent = ({ pending, notices }: Outbox): number =>
+  pending.length + notices.filter(({ kind }) => kind === "refused").length;
 
-export const withoutSetback = (outbox: Outbox, id: string): Outbox => ({
+export const withoutNotice = (outbox: Outbox, id: string): Outbox => ({
   ...outbox,
-  setbacks: outbox.setbacks.filter((setback) => setback.id !== id),
+  notices: outbox.notices.filter((notice) => notice.id !== id),
 });

@@ -8,14 +8,14 @@ const versionOf = ({ id, updatedAt, overruled }: OwnLoad) =>
   [id, updatedAt, overruled?.rpe, overruled?.minutes].join(" ");
 
 /** The loads in which staff's entry stands over the athlete's own, and the athlete has yet to say OK. */
-export const unreadOverruled = ({ loads, overruledRead }: Records): Overruled[] =>
+export const undismissedOverruled = ({ loads, overruledRead }: Records): Overruled[] =>
   loads.filter(
     (load): load is Overruled =>
       load.overruled !== null && !overruledRead.includes(versionOf(load)),
   );
 
 /** Also forgets the versions that are gone. */
-export const withOverruledRead = (records: Records, load: OwnLoad): Records => {
+export const withOverruledDismissed = (records: Records, load: OwnLoad): Records => {
   const read = [...records.overruledRead, versionOf(load)];
   const current = records.loads.map(versionOf);
   return { ...records, overruledRead: current.filter((version) => read.includes(version)) };

@@ -1,36 +1,32 @@
+import { atom } from "jotai/vanilla";
 import { Refusal, SignedOut, isTransient } from "../helpers/failures";
-import type { Outbox, PendingWrite, Setback } from "../storage/formats/outbox";
-import type { Stored } from "../storage/stored";
+import type { Outbox, PendingWrite, SaveNotice } from "../storage/formats/outbox";
+import { outboxKey } from "../storage/keys";
 import { PARKED_MS, RETRIES_PER_ROUND } from "./backoff";
+import { isDeletedUpTo } from "./deleted";
+import { withDelivered } from "./delivered";
 import { withAnswer, withFailedAttempt } from "./outbox";
+import type { SyncContext } from "./syncContext";
+import { kindOf } from "./writeKinds/writeKinds";
 
-interface SenderOptions {
-  outbox: Stored<Outbox>;
-  /** Resolves with how the server's copy differs from this write, if it does. */
-  deliver: (write: PendingWrite) => Promise<Setback | null>;
-  /** Keeps other tabs from sending at the same time. */
-  exclusive: (work: () => Promise<void>) => Promise<void>;
-  retryDelay: (failures: number) => number;
-  /** After each try: why it must be made again, or null if it need not be. */
-  onTried: (failure: unknown) => void;
-  onError: (error: unknown) => void;
-}
-
-const setbackFor = (write: PendingWrite, { status, code, message }: Refusal): Setback =>
+const noticeOfRefusal = (write: PendingWrite, { status, code, message }: Refusal): SaveNotice =>
   status === 403
     ? { kind: "dropped", id: write.id, date: write.date }
     : { kind: "refused", id: write.id, code, message, write };
 
-/** Sends the outbox in order, one write at a time. A write leaves only on the server's own answer. */
-export const createSender = ({
-  outbox,
-  deliver,
-  exclusive,
-  retryDelay,
-  onTried,
-  onError,
-}: SenderOptions) => {
-  /** Failures in this round. A write that has used up its retries is parked until the next. */
+/**
+ * Sends the outbox in order, one write at a time. A write leaves the queue only when the server
+ * itself has answered it. A round is a first try and its retries. A write that fails a whole round
+ * is parked for a while, so that later writes can go past it.
+ */
+export const createSender = (context: SyncContext, retryDelay: (failures: number) => number) => {
+  const { storage, client, owner, outbox, records, now } = context;
+  /** Why the latest try must be made again, or null if it need not be. */
+  const failureAtom = atom<unknown>(null);
+  /** An error that stopped the sending and was shown to the user, such as a full disk's. */
+  let reported: unknown;
+  let keepsDelivered = true;
+  /** How often each write has failed in its current round. */
   const failures = new Map<string, number>();
   const nextRounds = new Map<string, ReturnType<typeof setTimeout>>();
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -41,7 +37,7 @@ export const createSender = ({
 
   const isParked = ({ id }: PendingWrite) => (failures.get(id) ?? 0) > RETRIES_PER_ROUND;
 
-  // Each on its own timer: were all rounds to start anew, a later write might never get its turn.
+  // Each write has its own timer. If all rounds started together, a later write might never be tried.
   const park = ({ id }: PendingWrite) => {
     const nextRound = () => {
       nextRounds.delete(id);
@@ -56,24 +52,36 @@ export const createSender = ({
     nextRounds.clear();
   };
 
+  const deliver = async (write: PendingWrite) => {
+    const { notice, remember } = await kindOf(write).send(client, write);
+    if (isDeletedUpTo(outbox.get(), write.updatedAt)) return null;
+    // The records get the row before the write leaves the queue, so the screen never lacks both.
+    await records.update((current) => ({ ...remember(current), revision: current.revision + 1 }));
+    await outbox.update((current) =>
+      keepsDelivered ? withDelivered(current, write, now()) : current,
+    );
+    return notice;
+  };
+
+  /** Resolves with whether the server has answered the write for good. */
   const attempt = async (write: PendingWrite) => {
-    let setback: Setback | null;
+    let notice: SaveNotice | null;
     try {
-      setback = await deliver(write);
+      notice = await deliver(write);
     } catch (error) {
       if (isTransient(error)) {
-        onTried(error);
+        storage.store.set(failureAtom, error);
         return false;
       }
       if (!(error instanceof Refusal)) throw error;
-      setback = setbackFor(write, error);
+      notice = noticeOfRefusal(write, error);
     }
-    onTried(null);
-    await outbox.update((current) => withAnswer(current, write.id, setback));
+    storage.store.set(failureAtom, null);
+    await outbox.update((current) => withAnswer(current, write.id, notice));
     return true;
   };
 
-  // Reading the disk again would put the request behind the drawing of the result.
+  // A new write is sent without reading the disk again, or it would wait for the screen to be drawn.
   const readOutbox = () => adding?.catch(outbox.load) ?? outbox.load();
 
   /** Ends when nothing is left to try now: all is answered, parked, or behind a backoff. */
@@ -94,17 +102,26 @@ export const createSender = ({
     }
   };
 
+  // The lock keeps other tabs from sending at the same time.
+  const passAlone = async () => {
+    await storage.disk.exclusive(`send/${outboxKey(owner)}`, pass);
+    if (reported) storage.onRecovered(reported);
+    reported = undefined;
+  };
+
   /** Tries now, without waiting for a backoff. Never rejects: whatever failed is still queued. */
   const send = (): Promise<void> =>
-    (waitingPass ??= exclusive(pass).catch((error: unknown) => {
+    (waitingPass ??= passAlone().catch((error: unknown) => {
       if (error instanceof SignedOut) return;
-      onError(error);
+      reported = error;
+      storage.onError(error);
       // The disk failed, say, and may work again.
       clearTimeout(retryTimer);
       if (!isStopped) retryTimer = setTimeout(() => void send(), PARKED_MS);
     }));
 
   return {
+    failureAtom,
     send,
     /** Resolves once the change is on the disk, and sends from that moment. */
     add: async (change: (current: Outbox) => Outbox) => {
@@ -121,6 +138,10 @@ export const createSender = ({
       cancelNextRounds();
       return send();
     },
+    /** For a sign-out, after which not even a write that is still in flight may leave a copy. */
+    stopKeepingDelivered: () => {
+      keepsDelivered = false;
+    },
     stop: () => {
       isStopped = true;
       cancelNextRounds();
@@ -128,3 +149,5 @@ export const createSender = ({
     },
   };
 };
+
+export type Sender = ReturnType<typeof createSender>;

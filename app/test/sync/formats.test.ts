@@ -21,20 +21,67 @@ const NEW = {
 const DAY = { date: "2026-03-09", updatedAt: "2026-03-09T07:00:00.000Z" };
 const WRITE = { ...DAY, id: "1", teamId: "team", attempts: 2, table: "wellness" };
 
-test("a version 1 queue keeps every write and notice, and no write claims to have seen anything", () => {
+test("a version 1 queue keeps every write and notice, and no write claims that its form showed anything", () => {
   const rating = { ...WRITE, id: "2", table: "rating", loadId: "3", payload: { skipped: true } };
-  const outbox = (payload: object) => ({
+  const outbox = (payload: object, noticesName: string) => ({
     pending: [{ ...WRITE, payload }, rating],
-    setbacks: [
+    [noticesName]: [
       { kind: "refused", id: "4", code: "code", message: "Why", write: { ...WRITE, payload } },
       { kind: "superseded", id: "5", date: DAY.date },
       { kind: "dropped", id: "6", date: DAY.date },
     ],
   });
-  expect(readFormat(outboxFormat, { version: 1, data: outbox(OLD) })).toEqual({
+  expect(readFormat(outboxFormat, { version: 1, data: outbox(OLD, "setbacks") })).toEqual({
     kind: "whole",
-    value: { ...EMPTY_OUTBOX, ...outbox(NEW) },
+    value: { ...EMPTY_OUTBOX, ...outbox(NEW, "notices") },
   });
+});
+
+const SHOWN = { basedOn: "2026-03-09T06:00:00.000Z", replaces: ["2026-03-09T06:30:00.000Z"] };
+
+test("a version 2 queue keeps every write, what its form showed, and every notice", () => {
+  const rating = { ...WRITE, id: "2", table: "rating", loadId: "3", payload: { skipped: true } };
+  const outbox = (shownName: string, noticesName: string, resentName: string) => {
+    const write = { ...WRITE, payload: NEW, [shownName]: SHOWN };
+    return {
+      pending: [write, rating, { ...WRITE, payload: NEW, isResend: true }],
+      [noticesName]: [
+        { kind: "refused", id: "4", code: "code", message: "Why", write },
+        { kind: "merged", id: "5", date: DAY.date, answers: { ill: true } },
+      ],
+      delivered: [write, rating].map((sent) => ({ write: sent, at: DAY.updatedAt })),
+      [resentName]: [DAY.date],
+      dataDeletedAt: "2026-03-01T07:00:00.000Z",
+    };
+  };
+  const data = outbox("sight", "setbacks", "putBack");
+  expect(readFormat(outboxFormat, { version: 2, data })).toEqual({
+    kind: "whole",
+    value: outbox("shown", "notices", "resentDates"),
+  });
+});
+
+test("a version 2 draft, and the form on offer beside it, keep what they showed", () => {
+  const fields = {
+    date: DAY.date,
+    scores: SCORES,
+    sleepHours: "7h",
+    painAreas: [],
+    painWords: "",
+    ill: false,
+    wantsToTalk: false,
+    canTrain: null,
+    comment: "Half a ",
+    earlierPain: {},
+  };
+  const draft = (shownName: string) => {
+    const edit = { ...fields, openedOn: { answers: NEW, [shownName]: SHOWN } };
+    return { ...edit, leftOver: edit };
+  };
+  const read = (data: object) => readFormat(draftFormat, { version: 2, data });
+  expect(read(draft("sight"))).toEqual({ kind: "whole", value: draft("shown") });
+  const blank = { ...fields, openedOn: "blank" };
+  expect(read(blank)).toEqual({ kind: "whole", value: blank });
 });
 
 test("one damaged write in a version 1 queue costs only itself", () => {

@@ -2,7 +2,7 @@ import { DAY_MS } from "@athlete-monitor/domain/calendar";
 import { expect, test } from "vitest";
 import { planSession } from "../../../server/test/support/records";
 import { takeSnapshot } from "../../../server/test/support/snapshot";
-import { NO_SIGHT } from "../../src/sync/sight";
+import { NOTHING_SHOWN } from "../../src/sync/shownVersions";
 import { MONDAY, setUp } from "./setUp";
 import { answers, type SimulatedPhone } from "./simulatedPhone";
 
@@ -38,7 +38,7 @@ test("an edit that a restore lost is sent again as it was, once, and takes back 
   for (let round = 0; round < 3; round += 1) await catchUp(phone);
   expect(phone.app.records().entries).toEqual(entries);
   expect(phone.count("PUT")).toBe(2);
-  expect(phone.app.outbox()).toMatchObject({ pending: [], setbacks: [], putBack: [MONDAY] });
+  expect(phone.app.outbox()).toMatchObject({ pending: [], notices: [], resentDates: [MONDAY] });
 });
 
 test("pain that a restore lost is put back under another phone's newer entry", async () => {
@@ -54,7 +54,7 @@ test("pain that a restore lost is put back under another phone's newer entry", a
 
   await catchUp(phone);
   expect(phone.app.records().entries).toMatchObject([{ total: 20, painAreas: ["head"] }]);
-  expect(phone.app.outbox().setbacks).toEqual([]);
+  expect(phone.app.outbox().notices).toEqual([]);
 });
 
 test("after a restore, an edit takes back what its merged entry showed, and nothing else", async () => {
@@ -63,7 +63,7 @@ test("after a restore, an edit takes back what its merged entry showed, and noth
   const restore = await takeSnapshot(server);
   const saveBlind = async (on: SimulatedPhone, area: string, time: string) => {
     server.setClock(`${MONDAY}T${time}:00Z`);
-    await on.app.sync.saveCheckIn(team, { ...HURT, painAreas: [area] }, NO_SIGHT);
+    await on.app.sync.saveCheckIn(team, { ...HURT, painAreas: [area] }, NOTHING_SHOWN);
   };
   await saveBlind(other, "head", "07:10");
   await drained(other);
@@ -100,7 +100,7 @@ test("a newer entry, or a rating that staff removed, is no sign of a restore", a
 
   await catchUp(phone);
   expect(phone.count("PUT")).toBe(2);
-  expect(phone.app.outbox()).toMatchObject({ setbacks: [], putBack: [] });
+  expect(phone.app.outbox()).toMatchObject({ notices: [], resentDates: [] });
 });
 
 test("a rating whose session the restore took is tried once, and shown as lost", async () => {
@@ -113,8 +113,8 @@ test("a rating whose session the restore took is tried once, and shown as lost",
   for (let round = 0; round < 3; round += 1) await catchUp(phone);
   expect(phone.count("PUT")).toBe(2);
   expect(phone.app.outbox()).toMatchObject({
-    setbacks: [{ kind: "lost", date: MONDAY, rating: RATING }],
-    putBack: [],
+    notices: [{ kind: "lost", date: MONDAY, rating: RATING }],
+    resentDates: [],
   });
 });
 
@@ -128,7 +128,7 @@ test("a deleted save stays deleted though its stamp ran ahead of the request", a
 
   await catchUp(phone);
   expect(await totals()).toEqual({});
-  expect(phone.app.outbox()).toMatchObject({ delivered: [], setbacks: [] });
+  expect(phone.app.outbox()).toMatchObject({ delivered: [], notices: [] });
 });
 
 test("joining again after a restore that lost the membership revives nothing deleted in it", async () => {
@@ -158,7 +158,7 @@ test("a delivered save is kept for as long as the server would take it, and no l
 
   server.setClock(new Date(server.now() + 2 * DAY_MS).toISOString());
   await catchUp(phone);
-  expect(phone.app.outbox()).toMatchObject({ pending: [], delivered: [], setbacks: [] });
+  expect(phone.app.outbox()).toMatchObject({ pending: [], delivered: [], notices: [] });
 });
 
 test("a sign-out leaves no copy of a save that was still in flight", async () => {

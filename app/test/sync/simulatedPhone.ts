@@ -18,7 +18,7 @@ import { DiskFailure } from "../../src/helpers/failures";
 import type { Disk } from "../../src/storage/disk";
 import { createNamedLocks } from "../../src/storage/namedLocks";
 import { createAthleteSync } from "../../src/sync/athleteSync";
-import { createServerClock } from "../../src/sync/serverClock";
+import { createServerClock } from "../../src/api/serverClock";
 
 export const FATES = [
   "pass",
@@ -122,6 +122,7 @@ export const createPhone = async (
       store,
       onSetAside: () => phone.reports.push("set aside"),
       onError: (error: unknown) => phone.reports.push(String(error)),
+      onRecovered: (error: unknown) => phone.recovered.push(String(error)),
     };
     const phoneNow = () => server.now() + phone.clockError;
     const clock = createServerClock(storage, phoneNow);
@@ -129,9 +130,7 @@ export const createPhone = async (
       serverUrl: server.url,
       fetch: whileAlive(travel),
       phoneNow,
-      onContact: clock.observe,
-      onNoContact: () => undefined,
-      onAnswer: () => undefined,
+      status: { store, clock },
     });
     const onSignedOut = () => phone.reports.push("signed out");
     const client = createClient({
@@ -149,7 +148,6 @@ export const createPhone = async (
       cacheFolder: "cache/",
       now: clock.now,
       retryDelay: () => phone.retryDelayMs,
-      onDeleted: async () => undefined,
     });
     await Promise.all([clock.offset.load(), sync.load()]);
     return {
@@ -157,7 +155,7 @@ export const createPhone = async (
       vault,
       /** Saves from a form that has just opened on what the phone shows for today. */
       save: (given: Answers) =>
-        sync.saveCheckIn(team, given, sync.sightOf(dateIn(team.timezone, clock.now()))),
+        sync.saveCheckIn(team, given, sync.shownVersionsOn(dateIn(team.timezone, clock.now()))),
       download: sync.downloader(team),
       askWhoIAm: () => client.call("me"),
       outbox: () => store.get(sync.outboxAtom),
@@ -179,6 +177,8 @@ export const createPhone = async (
     calls: [] as string[],
     /** Whatever the app would have told the user outside the queue's own lists. */
     reports: [] as string[],
+    /** Those of the reports that the app has taken back. */
+    recovered: [] as string[],
     clockError,
     retryDelayMs: 1,
     isDiskFull: false,

@@ -8,16 +8,16 @@ import { holdsDeleted } from "../../sync/deleted";
 import { Banner } from "../banner/banner";
 
 /** One line for all that a restored server had lost, however many days that was. */
-const PutBackBanner = () => {
+const ResentBanner = () => {
   const { t } = useTranslation();
   const formats = useFormats();
   const { sync } = useSignedIn();
-  const { pending, putBack } = useAtomValue(sync.outboxAtom);
+  const { pending, resentDates } = useAtomValue(sync.outboxAtom);
   const waiting = pending.flatMap(({ isResend, date }) => (isResend ? date : []));
-  const days = [...new Set([...putBack, ...waiting])].sort();
+  const days = [...new Set([...resentDates, ...waiting])].sort();
   if (!days[0]) return null;
   const isSent = waiting.length === 0;
-  const dismiss = () => inBackground(sync.dismissPutBack());
+  const dismiss = () => inBackground(sync.dismissResent());
   return (
     <Banner
       icon="information-circle-outline"
@@ -28,7 +28,7 @@ const PutBackBanner = () => {
   );
 };
 
-/** Only this device may know of the request, and staff can read those records until it is repeated. */
+/** Only this device may know of the request, and staff can read those records until it is made again. */
 const UndeletedBanner = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -50,7 +50,7 @@ const UndeletedBanner = () => {
 /** What the athlete has to know after the server was restored from a backup. */
 export const RestoreNotices = () => (
   <>
-    <PutBackBanner />
+    <ResentBanner />
     <UndeletedBanner />
   </>
 );

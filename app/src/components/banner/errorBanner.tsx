@@ -1,7 +1,7 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { describeError } from "../../helpers/describeError";
 import { Unreachable, isTransient } from "../../helpers/failures";
-import { useUntilOver } from "../../state/server/useUntilOver";
 import { Banner } from "./banner";
 import { useLoginAction } from "./useLoginAction";
 
@@ -9,24 +9,28 @@ interface ErrorBannerProps {
   error: unknown;
   /** Offered where trying again can help. */
   onRetry?: () => void;
+  /** For a fetch that the app tries again by itself. Its error goes when that succeeds. */
+  isFetch?: boolean;
 }
 
-/** Nothing when there is no error, or once its cause is over. */
-export const ErrorBanner = ({ error: latest, onRetry }: ErrorBannerProps) => {
+/** Says that an action was not done, until the action is tried again or this is dismissed. */
+export const ErrorBanner = ({ error, onRetry, isFetch }: ErrorBannerProps) => {
   const { t } = useTranslation();
-  const error = useUntilOver(latest);
   const logIn = useLoginAction();
-  if (!error) return null;
+  const [dismissed, setDismissed] = useState<unknown>();
+  if (!error || error === dismissed) return null;
   if (logIn && error instanceof Unreachable) {
     return <Banner icon={logIn.icon} title={t("sync.loginWanted")} actions={[logIn]} />;
   }
+  const action =
+    onRetry && isTransient(error)
+      ? { label: t("common.retry"), onPress: onRetry }
+      : { label: t("common.dismiss"), icon: "close" as const, onPress: () => setDismissed(error) };
   return (
     <Banner
       icon={error instanceof Unreachable ? "cloud-offline-outline" : "alert-circle-outline"}
       title={describeError(t, error)}
-      actions={
-        onRetry && isTransient(error) ? [{ label: t("common.retry"), onPress: onRetry }] : []
-      }
+      actions={isFetch ? [] : [action]}
     />
   );
 };

@@ -9,7 +9,7 @@ import { usePageStyles } from "./pageStyles";
 /** As long as a thumb that is on its way needs to stop. */
 const SETTLING_MS = 500;
 
-/** Later arrivals go on top, where they are in sight and move none of the others. */
+/** Later arrivals go on top, where they are in view and move none of the others. */
 const useStacked = (ids: string[]) => {
   const [known, setKnown] = useState(ids);
   const arrivals = ids.filter((id) => !known.includes(id));

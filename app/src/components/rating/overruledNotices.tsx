@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { inBackground } from "../../state/store";
 import { useRecords } from "../../state/athlete/useRecords";
 import { useSignedIn } from "../../state/account/useSignedIn";
-import { unreadOverruled } from "../../sync/overruled";
+import { undismissedOverruled } from "../../sync/overruled";
 import { Banner } from "../banner/banner";
 import { givenWords } from "./ratingWords";
 import { useSessionName } from "./useSessionName";
@@ -12,7 +12,7 @@ export const OverruledNotices = () => {
   const { t } = useTranslation();
   const { sync } = useSignedIn();
   const nameOf = useSessionName();
-  return unreadOverruled(useRecords()).map((load) => (
+  return undismissedOverruled(useRecords()).map((load) => (
     <Banner
       key={load.id}
       icon="information-circle-outline"

@@ -13,7 +13,7 @@ import { ErrorBanner } from "../banner/errorBanner";
 import { Button } from "../button/button";
 import { Fact } from "../card/fact";
 import { DiscardGuard } from "../confirm/discardGuard";
-import { useBroughtIntoSight } from "../page/reveal";
+import { useScrolledIntoView } from "../page/reveal";
 import { Text } from "../text/text";
 import { FieldError } from "../textField/fieldError";
 import { EffortPicker } from "./effortPicker";
@@ -36,7 +36,7 @@ interface RatingFormProps {
   onUnsaved?: (hasChanges: boolean) => void;
 }
 
-/** Never saves over a rating that its user has not seen: it stops, shows it, and keeps what was chosen. */
+/** Never saves over a rating that it has not shown: it stops, shows it, and keeps what was chosen. */
 export const RatingForm = ({ load, skipLabel, onSave, onUnsaved }: RatingFormProps) => {
   const { t } = useTranslation();
   const formats = useFormats();
@@ -51,7 +51,7 @@ export const RatingForm = ({ load, skipLabel, onSave, onUnsaved }: RatingFormPro
   const [hasTried, setHasTried] = useState(false);
   const [newer, setNewer] = useState<SessionLoad>();
   const basedOn = (newer ?? start).updatedAt;
-  const outcome = useBroughtIntoSight(newer?.updatedAt ?? undefined);
+  const outcome = useScrolledIntoView(newer?.updatedAt ?? undefined);
   const save = useMutation({
     mutationFn: async (rating: RatingPayload) => {
       const isOvertaken = (load.updatedAt ?? "") > (basedOn ?? "");

@@ -1,13 +1,12 @@
 import { isStaff } from "@athlete-monitor/domain/roles";
 import { NavigationRouteContext } from "@react-navigation/native";
 import { useAtom } from "jotai";
-import { useContext, useEffect } from "react";
+import { useContext } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { describeError } from "../../helpers/describeError";
 import { problemAtom } from "../../state/store";
 import { SignedInContext } from "../../state/account/useSignedIn";
-import { useUntilOver } from "../../state/server/useUntilOver";
 import { Banner } from "../banner/banner";
 import { useBannerStyles } from "../banner/bannerStyles";
 import { AttentionBanner } from "./attentionBanner";
@@ -21,11 +20,6 @@ export const StatusBanners = () => {
   const signedIn = useContext(SignedInContext);
   const route = useContext(NavigationRouteContext);
   const [problem, setProblem] = useAtom(problemAtom);
-  const error = problem === "setAside" ? undefined : problem?.error;
-  const isOver = useUntilOver(error) !== error;
-  useEffect(() => {
-    if (isOver) setProblem(null);
-  }, [isOver, setProblem]);
   return (
     <>
       {problem && (

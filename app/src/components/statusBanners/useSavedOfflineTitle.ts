@@ -5,16 +5,18 @@ import { useTranslation } from "react-i18next";
 import { useFormats } from "../../locales/useFormats";
 import type { SignedIn } from "../../state/account/signedIn";
 import { clockAtom } from "../../state/team/useToday";
+import { pendingCheckInsOn } from "../../sync/shownVersions";
 
 /** Alone, "Saved offline" reads as today's check-in. When that is not what waits, it names what does. */
 export const useSavedOfflineTitle = ({ sync, me }: Pick<SignedIn, "sync" | "me">): string => {
   const { t } = useTranslation();
   const formats = useFormats();
-  const { pending } = useAtomValue(sync.outboxAtom);
+  const outbox = useAtomValue(sync.outboxAtom);
+  const { pending } = outbox;
   const zone = me.team?.timezone;
   const today = useAtomValue(useMemo(() => clockAtom((now) => zone && dateIn(zone, now)), [zone]));
   const last = pending.at(-1);
-  if (!last || pending.some(({ table, date }) => table === "wellness" && date === today)) {
+  if (!last || (today && pendingCheckInsOn(outbox, today).length > 0)) {
     return t("sync.savedOffline");
   }
   const save = t(`sync.saves.${last.table}`, { day: formats.day(last.date) });

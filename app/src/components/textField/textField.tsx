@@ -11,7 +11,7 @@ export interface TextFieldProps extends TextInputProps {
   label: string;
   hint?: string;
   error?: string;
-  /** Shows a counter. Longer text can be typed, so that nothing is cut off unseen. */
+  /** Shows a counter. Longer text can be typed, so that nothing is cut off in silence. */
   limit?: number;
   /** A control inside the field's right edge. */
   accessory?: ReactNode;

@@ -3,7 +3,7 @@ import { draftOf } from "../../state/athlete/draft";
 import { useSignedIn } from "../../state/account/useSignedIn";
 import { hasUnsentAnswers } from "../../state/athlete/unsentAnswers";
 
-/** Opens and cancels an edit of today's entry. A form that gave way stays on offer through both. */
+/** Opens and cancels an edit of today's entry. An unsent earlier form stays on offer through both. */
 export const useEntryEditor = () => {
   const { draft, sync } = useSignedIn();
   return {
@@ -11,7 +11,7 @@ export const useEntryEditor = () => {
       const stale = draft.get();
       const isOnOffer = stale?.date === entry.date && hasUnsentAnswers(stale, entry);
       const leftOver = isOnOffer ? { ...stale, leftOver: undefined } : undefined;
-      draft.set({ ...draftOf(entry, sync.sightOf(entry.date)), leftOver });
+      draft.set({ ...draftOf(entry, sync.shownVersionsOn(entry.date)), leftOver });
     },
     cancel: () => draft.set(draft.get()?.leftOver ?? null),
   };

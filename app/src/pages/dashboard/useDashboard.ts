@@ -2,7 +2,7 @@ import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { useAtomValue } from "jotai";
 import { useEffect } from "react";
 import { isForbidden } from "../../helpers/failures";
-import { isReachableAtom } from "../../state/server/connection";
+import { isReachableAtom } from "../../api/connectionStatus";
 import { useLiveDashboard } from "../../state/dashboard/useLiveDashboard";
 import { useSignedIn } from "../../state/account/useSignedIn";
 

@@ -5,7 +5,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { RatingsBanner } from "../../components/athletePrompts/ratingsBanner";
 import { DueBanner } from "../../components/athletePrompts/reminderBanners";
-import { SetbackList } from "../../components/athletePrompts/setbackList";
+import { SaveNotices } from "../../components/athletePrompts/saveNotices";
 import { Button } from "../../components/button/button";
 import { Card } from "../../components/card/card";
 import { Fact } from "../../components/card/fact";
@@ -65,7 +65,7 @@ const HistoryPage = () => {
 
   return (
     <Page title={t("tabs.history")}>
-      <SetbackList />
+      <SaveNotices />
       {!isEmpty && <DueBanner onOpen={openCheckIn} />}
       <RatingsBanner />
       {isEmpty ? (

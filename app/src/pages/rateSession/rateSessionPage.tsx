@@ -1,7 +1,7 @@
 import type { OwnLoad } from "@athlete-monitor/domain/api/sessions";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { SetbackList } from "../../components/athletePrompts/setbackList";
+import { SaveNotices } from "../../components/athletePrompts/saveNotices";
 import { Banner } from "../../components/banner/banner";
 import { Card } from "../../components/card/card";
 import { DiscardDialog } from "../../components/confirm/discardDialog";
@@ -70,7 +70,7 @@ const RateSessionPage = () => {
     // The key starts each session's form afresh, at the top of the page.
     <Page key={openId} title={t("rating.title")} hasBack>
       {saved && <Banner icon="checkmark" title={t("rating.saved", { session: nameOf(saved) })} />}
-      <SetbackList />
+      <SaveNotices />
       {open && (
         <Card>
           <Heading kind="title">{nameOf(open)}</Heading>

@@ -7,7 +7,7 @@ import type * as z from "zod";
 import { serverAddressField } from "../../api/serverAddress";
 import { useCheckedForm } from "../../components/form/useCheckedForm";
 import { servedFrom } from "../../device/host";
-import { entranceTo } from "../../state/server/connection";
+import { signInClientFor } from "../../state/server/connection";
 import { invitationAtom } from "../../state/team/invitation";
 import { preferences } from "../../state/preferences";
 import { signIn } from "../../state/account/signedIn";
@@ -62,21 +62,19 @@ export const useSignInForm = () => {
     },
     save: async ({ serverUrl, link, email = "", password = "", displayName = "" }) => {
       if (link) return openPasted(link, serverUrl);
-      const entrance = entranceTo(serverUrl);
+      const client = signInClientFor(serverUrl);
       setIsLinkSent(false);
       if (mode === "signIn") {
         const body = { email, password };
-        return entrance.asOneAction(async (call) =>
-          signIn(serverUrl, await call("logIn", { body })),
-        );
+        return client.asOneAction(async (call) => signIn(serverUrl, await call("logIn", { body })));
       }
       if (mode === "signUp") {
         const body = { email, password, displayName };
-        return entrance.asOneAction(async (call) =>
+        return client.asOneAction(async (call) =>
           signIn(serverUrl, await call("signUp", { body })),
         );
       }
-      await entrance.call("sendLink", { body: { email, language: preferences.get().language } });
+      await client.call("sendLink", { body: { email, language: preferences.get().language } });
       setIsLinkSent(true);
     },
   });
@@ -86,7 +84,7 @@ export const useSignInForm = () => {
     mutationFn: async (): Promise<Mode | null> => {
       if (!(await form.trigger("serverUrl", { shouldFocus: true }))) return null;
       const serverUrl = serverAddressField.parse(form.getValues("serverUrl"));
-      const { magicLinks } = await entranceTo(serverUrl).call("config");
+      const { magicLinks } = await signInClientFor(serverUrl).call("config");
       return magicLinks ? "sendLink" : "askCoach";
     },
   });

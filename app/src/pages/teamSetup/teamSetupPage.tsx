@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { SetbackList } from "../../components/athletePrompts/setbackList";
+import { SaveNotices } from "../../components/athletePrompts/saveNotices";
 import { ErrorBanner } from "../../components/banner/errorBanner";
 import { Button } from "../../components/button/button";
 import { FormField } from "../../components/form/formField";
@@ -41,7 +41,7 @@ const TeamSetupPage = ({ navigation }: ScreenProps<"TeamSetup">) => {
       }
     >
       <FormerTeamBanner />
-      <SetbackList />
+      <SaveNotices />
       {isClosed ? (
         <Text>{t("teamSetup.closed")}</Text>
       ) : (

@@ -1,4 +1,4 @@
-import { requestClosure } from "./closure";
+import { requestAccountClosure } from "./closeAccount";
 import { leaveClosedAccount, type SignedIn } from "./signedIn";
 import { inBackground } from "../store";
 
@@ -14,7 +14,7 @@ export const deleteOwnData = async (
   { closeAccount, onReceived }: DeletionOptions,
 ): Promise<void> => {
   if (closeAccount) {
-    await requestClosure(signedIn);
+    await requestAccountClosure(signedIn);
     return leaveClosedAccount(signedIn);
   }
   const { client, sync, downloadRecords } = signedIn;

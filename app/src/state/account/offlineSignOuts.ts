@@ -10,7 +10,8 @@ import { isTransient } from "../../helpers/failures";
 import { signOutsFormat, type SignOut } from "../../storage/formats/signOuts";
 import type { Owner } from "../../storage/keys";
 import { createStored } from "../../storage/stored";
-import { clock, isReachableAtom, quietTransportTo } from "../server/connection";
+import { isReachableAtom } from "../../api/connectionStatus";
+import { clock, quietTransportTo } from "../server/connection";
 import { inBackground, storage, store } from "../store";
 
 // A sign-out wipes the tokens at once, with or without a network. What stays is the refresh token's
@@ -18,7 +19,7 @@ import { inBackground, storage, store } from "../store";
 
 const RETRY_MS = 15_000;
 
-const untold = createStored(storage, "signOuts", signOutsFormat, []);
+const unsentSignOuts = createStored(storage, "signOuts", signOutsFormat, []);
 
 /** False while another try could help. */
 const isSettled = async ({ serverUrl, refreshTokenHash, signedOutAt }: SignOut) => {
@@ -40,13 +41,13 @@ const waitForContact = (retry: () => void) => {
 };
 
 const tellServers = coalesce(async () => {
-  for (const signOut of await untold.load()) {
+  for (const signOut of await unsentSignOuts.load()) {
     if (!(await isSettled(signOut))) continue;
-    await untold.update((all) =>
+    await unsentSignOuts.update((all) =>
       all.filter(({ refreshTokenHash }) => refreshTokenHash !== signOut.refreshTokenHash),
     );
   }
-  if (untold.get().length > 0) stopWaiting ??= waitForContact(resumeSignOuts);
+  if (unsentSignOuts.get().length > 0) stopWaiting ??= waitForContact(resumeSignOuts);
   else {
     stopWaiting?.();
     stopWaiting = undefined;
@@ -62,6 +63,6 @@ export const finishSignOutLater = async (owner: Owner): Promise<void> => {
   if (!tokens) return;
   const refreshTokenHash = bytesToHex(sha256(utf8ToBytes(tokens.refreshToken)));
   const signOut = { serverUrl: owner.serverUrl, refreshTokenHash, signedOutAt: clock.now() };
-  await untold.update((all) => [...all, signOut]);
+  await unsentSignOuts.update((all) => [...all, signOut]);
   stopWaiting ??= waitForContact(resumeSignOuts);
 };

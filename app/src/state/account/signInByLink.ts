@@ -1,4 +1,4 @@
-import { entranceTo } from "../server/connection";
+import { signInClientFor } from "../server/connection";
 import { refreshMe, signIn, signOut, type SignedIn } from "./signedIn";
 
 /** Spends a link's token. Anyone else who is signed in is signed out, once the link proves good. */
@@ -11,7 +11,7 @@ export const signInByLink = async (
   // The route is public and so never says 401: another call has to renew a stale token.
   if (isSameServer) await refreshMe();
   const accessToken = isSameServer ? await current.client.accessToken() : undefined;
-  await entranceTo(serverUrl, accessToken).asOneAction(async (call) => {
+  await signInClientFor(serverUrl, accessToken).asOneAction(async (call) => {
     const answer = await call("redeemLink", { body: { token } });
     const isSameUser = isSameServer && current.me.user.id === answer.user.id;
     if (current && !isSameUser) await signOut(current);

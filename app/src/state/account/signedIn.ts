@@ -7,8 +7,9 @@ import { coalesce } from "../../helpers/coalesce";
 import { waitAtMost } from "../../helpers/waitAtMost";
 import { accountFormat, type Account } from "../../storage/formats/account";
 import { createStored } from "../../storage/stored";
-import { hasClosedAccountAtom, wasClosed } from "./closure";
-import { clock, transportTo, unreadableCallsAtom } from "../server/connection";
+import { hasClosedAccountAtom, wasAccountClosed } from "./closeAccount";
+import { unreadableCallsAtom } from "../../api/connectionStatus";
+import { clock, transportTo } from "../server/connection";
 import { dropTeamCopies } from "../dashboard/dropTeamCopies";
 import { finishSignOutLater, resumeSignOuts } from "./offlineSignOuts";
 import { changePreferences, preferences } from "../preferences";
@@ -57,7 +58,7 @@ export const leaveClosedAccount = async (signedIn: SignedIn): Promise<void> => {
 const expire = async (folder: string) => {
   const signedIn = store.get(signedInAtom);
   if (signedIn?.folder !== folder || !account.get()) return;
-  if (await wasClosed(signedIn)) return leaveClosedAccount(signedIn);
+  if (await wasAccountClosed(signedIn)) return leaveClosedAccount(signedIn);
   store.set(hasExpiredAtom, true);
   store.set(hasKeptUnsentAtom, signedIn.unsent() !== null);
   await forget(signedIn);

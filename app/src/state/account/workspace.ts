@@ -2,15 +2,13 @@ import type { Me } from "@athlete-monitor/domain/api/accounts";
 import { createClient } from "../../api/client";
 import { vault } from "../../device/vault";
 import { closureKeyFormat } from "../../storage/formats/closureKey";
-import { draftFormat } from "../../storage/formats/draft";
 import { lastDashboardFormat } from "../../storage/formats/lastDashboard";
-import { cacheFolder, draftKey } from "../../storage/keys";
+import { cacheFolder } from "../../storage/keys";
 import { createStored } from "../../storage/stored";
 import { createAthleteSync } from "../../sync/athleteSync";
 import { retryDelay } from "../../sync/backoff";
 import { countUnsent } from "../../sync/outbox";
 import { clock, transportTo } from "../server/connection";
-import { draftAfterDeletion } from "../athlete/draft";
 import { storage, store } from "../store";
 import { isWorthKeeping } from "../athlete/unsentAnswers";
 
@@ -31,7 +29,6 @@ export const openWorkspace = async (serverUrl: string, me: Me, onSignedOut: () =
   const transport = transportTo(serverUrl);
   const { exclusive } = storage.disk;
   const client = createClient({ owner, transport, vault, exclusive, onSignedOut });
-  const draft = createStored(storage, draftKey(folder), draftFormat, null);
   const sync = createAthleteSync({
     storage,
     client,
@@ -40,11 +37,11 @@ export const openWorkspace = async (serverUrl: string, me: Me, onSignedOut: () =
     cacheFolder: folder,
     now: clock.now,
     retryDelay,
-    onDeleted: (deletedAt) => draft.update((stored) => draftAfterDeletion(stored, deletedAt)),
   });
+  const { draft } = sync;
   const lastDashboard = createStored(storage, `${folder}dashboard`, lastDashboardFormat, null);
   const closureKey = createStored(storage, `${folder}closureKey`, closureKeyFormat, null);
-  await Promise.all([sync.load(), draft.load(), lastDashboard.load(), closureKey.load()]);
+  await Promise.all([sync.load(), lastDashboard.load(), closureKey.load()]);
   await sync.forgetDeleted(me.dataDeletedAt);
 
   const unsent = (): Unsent | null => {
@@ -64,8 +61,7 @@ export const openWorkspace = async (serverUrl: string, me: Me, onSignedOut: () =
     unsent,
     discardUnsent: () => Promise.all([sync.discardQueue(), draft.update(() => null)]),
     downloadRecords: me.team && me.role === "athlete" ? sync.downloader(me.team) : null,
-    close: () =>
-      Promise.all([sync.close(), draft.close(), lastDashboard.close(), closureKey.close()]),
+    close: () => Promise.all([sync.close(), lastDashboard.close(), closureKey.close()]),
   };
 };
 

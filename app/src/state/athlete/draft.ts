@@ -9,9 +9,8 @@ import {
 import { asPicked } from "@athlete-monitor/domain/pain";
 import { parseSleepHours } from "@athlete-monitor/domain/sleepHours";
 import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
-import type { Sight } from "../../storage/formats/answers";
+import type { ShownVersions } from "../../storage/formats/answers";
 import type { Draft, Fields } from "../../storage/formats/draft";
-import { stampsIn } from "../../sync/sight";
 
 export const BLANK_FIELDS: Fields = {
   scores: {},
@@ -46,27 +45,17 @@ export const fieldsOf = (answers: Answers): Fields => {
 };
 
 /** The form that edits an entry. */
-export const draftOf = (entry: Entry, sight: Sight): Draft => ({
+export const draftOf = (entry: Entry, shown: ShownVersions): Draft => ({
   ...fieldsOf(entry),
   date: entry.date,
   earlierPain: {},
-  openedOn: { answers: answersOf(entry), sight },
+  openedOn: { answers: answersOf(entry), shown },
 });
 
 /** False for a stale form: one that was begun before the entry came to say what it says now. */
 export const isEditOf = (entry: Entry, draft: Draft | null): boolean => {
   if (draft?.date !== entry.date || draft.openedOn === "blank") return false;
   return draft.openedOn === "unknown" || isSameAnswers(draft.openedOn.answers, entry);
-};
-
-const showsDeleted = ({ openedOn }: Draft, deletedAt: string) =>
-  typeof openedOn !== "string" && stampsIn(openedOn.sight).some((stamp) => stamp <= deletedAt);
-
-/** An edit holds its entry's answers, so it goes when the entry is deleted on another device. */
-export const draftAfterDeletion = (stored: Draft | null, deletedAt: string): Draft | null => {
-  if (!stored || showsDeleted(stored, deletedAt)) return null;
-  const { leftOver, ...form } = stored;
-  return leftOver && showsDeleted(leftOver, deletedAt) ? form : stored;
 };
 
 /** What the hours field means, or null when it means nothing. */

@@ -19,7 +19,7 @@ const saysTheSame = (a: Fields, b: Fields) => {
   return plain(a) === plain(b);
 };
 
-/** `current` with only what the athlete changed in a form that gave way. No unseen text is lost. */
+/** Applies to `current` only what the athlete changed in a stale form, and keeps the texts of both. */
 export const withChangesOf = (stale: Draft, current: Fields): Fields => {
   const before =
     typeof stale.openedOn === "string" ? BLANK_FIELDS : fieldsOf(stale.openedOn.answers);

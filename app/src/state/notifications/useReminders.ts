@@ -16,7 +16,7 @@ import { permissionAtom } from "./permission";
 import { inBackground } from "../store";
 import { useReminded } from "./useReminded";
 
-/** One notification a day, since a repeating one cannot skip a day. iOS holds at most 64. */
+/** One notification a day, since a recurring one cannot skip a day. iOS holds at most 64. */
 const DAYS_AHEAD = 30;
 
 /** Keeps the phone's reminders in step with the check-ins, the free days, the language and the zone. */

@@ -1,34 +1,18 @@
-import type { CallName } from "@athlete-monitor/domain/api/request";
 import { atom } from "jotai";
-import { asksForLogin } from "../../api/loginPage";
+import { isLoginWantedAtom } from "../../api/connectionStatus";
 import { createRepeater } from "../../api/repeats";
+import { createServerClock } from "../../api/serverClock";
 import { createTransport } from "../../api/transport";
-import { createUnsettledWrites } from "../../api/unsettledWrites";
+import { createUnconfirmedWrites } from "../../api/unconfirmedWrites";
 import { servedFrom } from "../../device/host";
-import { takeUpdate } from "../../device/updates";
-import { createServerClock } from "../../sync/serverClock";
 import { storage, store } from "../store";
 
-const phoneNow = () => Date.now();
-
-export const clock = createServerClock(storage, phoneNow);
-
-/** Whether the latest call got an answer from the server. */
-export const isReachableAtom = atom(true);
-
-/** By call, because the calls that are still understood would otherwise make the banner blink. */
-export const unreadableCallsAtom = atom<CallName[]>([]);
-
-/** Whether the latest answer to any call was one that this release cannot read. */
-export const needsUpdateAtom = atom((get) => get(unreadableCallsAtom).length > 0);
-
-const noteAnswer = (name: CallName, isUnderstood: boolean) => {
-  const others = store.get(unreadableCallsAtom).filter((other) => other !== name);
-  store.set(unreadableCallsAtom, isUnderstood ? others : [...others, name]);
-  if (!isUnderstood) takeUpdate();
+const device = {
+  phoneNow: () => Date.now(),
+  fetch: (url: string, request: RequestInit) => fetch(url, request),
 };
 
-const isLoginWantedAtom = atom(false);
+export const clock = createServerClock(storage, device.phoneNow);
 
 /**
  * Where to go while a sign-in proxy or a Wi-Fi portal answers in the server's place. The root is
@@ -38,57 +22,17 @@ export const loginPageAtom = atom((get) =>
   get(isLoginWantedAtom) && servedFrom ? `${servedFrom}/` : null,
 );
 
-let latestServerUrl = "";
-
-const fetchNotingLogin = async (url: string, request: RequestInit) => {
-  let isLoginWanted = false;
-  try {
-    // The API never redirects. Followed to another host, a redirect would look like no signal.
-    const response = await fetch(url, { ...request, redirect: "manual" });
-    isLoginWanted = asksForLogin(response);
-    return response;
-  } finally {
-    store.set(isLoginWantedAtom, isLoginWanted);
-  }
-};
-
 export const transportTo = (serverUrl: string) =>
-  createTransport({
-    serverUrl,
-    phoneNow,
-    fetch: (url, request) => {
-      latestServerUrl = serverUrl;
-      return fetchNotingLogin(url, request);
-    },
-    onContact: (serverTime, sentAt) => {
-      clock.observe(serverTime, sentAt);
-      store.set(isReachableAtom, true);
-    },
-    onNoContact: () => store.set(isReachableAtom, false),
-    onAnswer: noteAnswer,
-  });
+  createTransport({ ...device, serverUrl, status: { store, clock } });
 
-const ignore = () => undefined;
+/** For a server that the app may have left. Its answers change neither the clock nor a banner. */
+export const quietTransportTo = (serverUrl: string) => createTransport({ ...device, serverUrl });
 
-/** For a server that the app may have left, whose clock and silence say nothing of the one in use. */
-export const quietTransportTo = (serverUrl: string) =>
-  createTransport({
-    serverUrl,
-    phoneNow,
-    fetch: (url, request) => fetch(url, { ...request, redirect: "manual" }),
-    onContact: ignore,
-    onNoContact: ignore,
-    onAnswer: ignore,
-  });
+// A key means nothing to a server that never received it, so one list serves all servers.
+const unconfirmedSignIns = createUnconfirmedWrites();
 
-/** Asks whether the server that was called last is there, with nobody signed in. */
-export const pingServer = (): Promise<unknown> => transportTo(latestServerUrl).call("health");
-
-// A key means nothing to a server that has not seen it, so one list serves them all.
-const unsettledAtEntrance = createUnsettledWrites();
-
-/** For the ways of signing in, whose writes belong to no user yet. */
-export const entranceTo = (serverUrl: string, accessToken?: string) =>
-  createRepeater(unsettledAtEntrance, (repeatKey) =>
+/** For signing up and signing in, whose writes belong to no user yet. */
+export const signInClientFor = (serverUrl: string, accessToken?: string) =>
+  createRepeater(unconfirmedSignIns, (repeatKey) =>
     transportTo(serverUrl).withToken(accessToken, repeatKey),
   );

@@ -15,8 +15,8 @@ export const queryClient = new QueryClient({
   },
 });
 
-/** The very fetch that failed, which for a list may have been that of its next page. */
-const repeat = (query: Query) =>
+/** Makes the same fetch that failed. For a list, that may be the fetch of its next page. */
+const fetchAgain = (query: Query) =>
   query.fetch(undefined, { meta: query.state.fetchMeta ?? undefined });
 
 queryClient.getQueryCache().subscribe((event) => {
@@ -24,6 +24,10 @@ queryClient.getQueryCache().subscribe((event) => {
   const outcome = event.type === "updated" ? event.action.type : undefined;
   if (outcome === "success" || event.type === "removed" || !query.isActive()) forgetFailure(query);
   else if (outcome === "error") {
-    noteFailure(query, { error: query.state.error, retry: () => repeat(query), isOnScreen: true });
+    noteFailure(query, {
+      error: query.state.error,
+      retry: () => fetchAgain(query),
+      isOnScreen: true,
+    });
   }
 });

@@ -1,7 +1,7 @@
 import { atom } from "jotai";
 import { coalesce } from "../../helpers/coalesce";
 import { DiskFailure, isTransient } from "../../helpers/failures";
-import { report, store } from "../store";
+import { report, store, withdrawReport } from "../store";
 
 /** With a try's 10 s timeout, a screen is current within 15 s of the server answering again. */
 export const RETRY_MS = 3_000;
@@ -43,15 +43,24 @@ export const keepTrying = (
   { isOnScreen }: Pick<Failure, "isOnScreen">,
 ) => {
   let isStopped = false;
+  let reported: unknown;
   const run: () => Promise<void> = coalesce(async () => {
     if (isStopped) return;
     try {
       await work();
       forgetFailure(run);
+      if (reported) withdrawReport(reported);
+      reported = undefined;
     } catch (error) {
       if (isStopped) return;
-      // Once, or a message that was dismissed would be back with every try.
-      if (!store.get(failuresAtom).has(run) || !(error instanceof DiskFailure)) report(error);
+      // A failing disk is reported once, or a dismissed message would be back with every try.
+      if (
+        !isTransient(error) &&
+        !(reported instanceof DiskFailure && error instanceof DiskFailure)
+      ) {
+        reported = error;
+        report(error);
+      }
       noteFailure(run, { error, retry: run, isOnScreen });
     }
   });

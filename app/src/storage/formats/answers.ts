@@ -22,11 +22,16 @@ export const answerFields = {
 } satisfies FieldsOf<Answers>;
 
 /** The versions of a day's entry that a form showed, as the API takes them. */
-export const sightSchema = z.object({
+export const shownVersionsSchema = z.object({
   basedOn: z.string().nullable(),
   replaces: z.array(z.string()),
 });
-export type Sight = z.infer<typeof sightSchema>;
+export type ShownVersions = z.infer<typeof shownVersionsSchema>;
+
+/** Version 2 stored the versions that a form showed under another name. */
+export const shownFromVersion2 = z
+  .looseObject({ sight: z.looseObject({}) })
+  .transform(({ sight: shown, ...rest }) => ({ ...rest, shown }));
 
 /** Version 1 had pain as one text, which becomes the athlete's own words. */
 export const answersFromVersion1 = z

@@ -1,7 +1,7 @@
 import { asPicked } from "@athlete-monitor/domain/pain";
 import * as z from "zod";
 import type { Format } from "../format";
-import { answerFields, sightSchema } from "./answers";
+import { answerFields, shownFromVersion2, shownVersionsSchema } from "./answers";
 
 const ITEMS = ["sleep", "fatigue", "soreness", "stress", "mood"] as const;
 
@@ -26,12 +26,15 @@ const formSchema = fieldsSchema.extend({
   /** What the form showed when it opened. Version 1 did not record which entry an edit was of. */
   openedOn: z.union([
     z.enum(["blank", "unknown"]),
-    z.object({ answers: z.object(answerFields), sight: sightSchema }),
+    z.object({ answers: z.object(answerFields), shown: shownVersionsSchema }),
   ]),
 });
 
 const draftSchema = formSchema.extend({
-  /** A form that gave way, on offer until it is used, discarded or this one is submitted. */
+  /**
+   * An unsent form that this one replaced, because the day ended or the entry changed elsewhere.
+   * It is offered until it is used or discarded, or until this one is submitted.
+   */
   leftOver: formSchema.optional(),
 });
 export type Draft = z.infer<typeof draftSchema>;
@@ -58,17 +61,17 @@ const formFromVersion1 = (form: z.infer<typeof version1Form>) => {
   };
 };
 
+const formFromVersion2 = z.looseObject({ openedOn: shownFromVersion2.or(z.string()) });
+
 export const draftFormat: Format<Draft | null> = {
-  version: 2,
+  version: 3,
   migrations: {
     1: version1Form
       .extend({ leftOver: version1Form.transform(formFromVersion1).optional() })
       .transform(formFromVersion1)
       .nullable(),
+    2: formFromVersion2.extend({ leftOver: formFromVersion2.optional() }).nullable(),
   },
   schema: draftSchema.nullable(),
-  // A form begun since, in the older tab, is the one in use. The other is offered beside it.
-  rejoin: (current, setAside) =>
-    current && setAside ? { ...current, leftOver: setAside } : (current ?? setAside),
   isRefetchable: false,
 };

@@ -1,16 +1,21 @@
 import * as z from "zod";
 import type { Format } from "../format";
-import { answerFields, answersFromVersion1, sightSchema } from "./answers";
+import {
+  answerFields,
+  answersFromVersion1,
+  shownFromVersion2,
+  shownVersionsSchema,
+} from "./answers";
 
 const common = {
-  /** Also the write's id on the server. */
+  /** Made on the device. The server knows the write by it, and so applies it only once. */
   id: z.string(),
   teamId: z.string(),
   date: z.string(),
   /** When the athlete saved, on the server's clock. */
   updatedAt: z.string(),
   attempts: z.number(),
-  /** The server took it once, and has since lost it. */
+  /** The server received it once, and a restore from a backup has since lost it. */
   isResend: z.boolean().optional(),
 };
 
@@ -20,13 +25,14 @@ const ratingSchema = z.union([
 ]);
 export type RatingPayload = z.infer<typeof ratingSchema>;
 
+/** Each kind of write has its stored shape here, and its behaviour in `sync/writeKinds/`. */
 const pendingWriteSchema = z.discriminatedUnion("table", [
   z.object({
     ...common,
     table: z.literal("wellness"),
     payload: z.object(answerFields),
-    /** Version 1 did not record it. Such a write replaces the entry whole, as it always would have. */
-    sight: sightSchema.optional(),
+    /** A write stored by version 1 lacks this, and replaces the whole entry. */
+    shown: shownVersionsSchema.optional(),
   }),
   z.object({ ...common, table: z.literal("rating"), loadId: z.string(), payload: ratingSchema }),
 ]);
@@ -34,11 +40,11 @@ export type PendingWrite = z.infer<typeof pendingWriteSchema>;
 export type PendingCheckIn = Extract<PendingWrite, { table: "wellness" }>;
 export type PendingRating = Extract<PendingWrite, { table: "rating" }>;
 
-const notice = { id: z.string(), date: z.string() };
+const noticeFields = { id: z.string(), date: z.string() };
 const someAnswers = z.object(answerFields).partial();
 
-/** Writes that did not become the server's copy as they were. Each stays until it is dismissed. */
-const setbackSchema = z.discriminatedUnion("kind", [
+/** Tells the user that a save did not become the server's copy as it was, until it is dismissed. */
+const saveNoticeSchema = z.discriminatedUnion("kind", [
   z.object({
     kind: z.literal("refused"),
     id: z.string(),
@@ -47,33 +53,33 @@ const setbackSchema = z.discriminatedUnion("kind", [
     write: pendingWriteSchema,
   }),
   // The answers of a write that the user may no longer make are not kept.
-  z.object({ ...notice, kind: z.literal("dropped") }),
+  z.object({ ...noticeFields, kind: z.literal("dropped") }),
   // A rating of a session that has since moved to a later day.
-  z.object({ ...notice, kind: z.literal("postponed") }),
+  z.object({ ...noticeFields, kind: z.literal("postponed") }),
   // A rating that the server lost together with its session.
-  z.object({ ...notice, kind: z.literal("lost"), rating: ratingSchema }),
-  // With what was not kept, which version 1 did not record.
+  z.object({ ...noticeFields, kind: z.literal("lost"), rating: ratingSchema }),
+  // A later save won. It lists what was not kept, unless version 1 stored it.
   z.object({
-    ...notice,
+    ...noticeFields,
     kind: z.literal("superseded"),
     answers: someAnswers.optional(),
     rating: ratingSchema.optional(),
   }),
-  // With what the server kept from a save that this one's form did not show.
-  z.object({ ...notice, kind: z.literal("merged"), answers: someAnswers }),
+  // It lists what the server kept from another save, which this one's form did not show.
+  z.object({ ...noticeFields, kind: z.literal("merged"), answers: someAnswers }),
 ]);
-export type Setback = z.infer<typeof setbackSchema>;
+export type SaveNotice = z.infer<typeof saveNoticeSchema>;
 
 const deliveredSchema = z.object({ write: pendingWriteSchema, at: z.string() });
 export type Delivered = z.infer<typeof deliveredSchema>;
 
 const outboxSchema = z.object({
   pending: z.array(pendingWriteSchema),
-  setbacks: z.array(setbackSchema),
-  /** What the server has taken, kept in case it is restored from a backup. */
+  notices: z.array(saveNoticeSchema),
+  /** What the server has received, kept in case the server is restored from a backup. */
   delivered: z.array(deliveredSchema).default([]),
-  /** The days whose saves were put back after a restore, until the athlete has read that. */
-  putBack: z.array(z.string()).default([]),
+  /** The days whose saves were resent after a restore, until the athlete dismisses that news. */
+  resentDates: z.array(z.string()).default([]),
   /** The user's last deletion request, which a restored server may have forgotten. */
   dataDeletedAt: z.string().nullable().default(null),
 });
@@ -89,32 +95,32 @@ const readableItems = <Item>(schema: z.ZodType<Item>) =>
 const eachThatFits = (step: z.ZodType) => z.array(step.or(z.unknown())).or(z.unknown());
 const writeFromVersion1 = z.looseObject({ payload: answersFromVersion1 });
 
-const eachOnce = <Item extends { id: string }>(items: Item[]) => [
-  ...new Map(items.map((item) => [item.id, item])).values(),
-];
-
 export const outboxFormat: Format<Outbox> = {
-  version: 2,
+  version: 3,
   migrations: {
     1: z.object({
       pending: eachThatFits(writeFromVersion1).optional(),
       setbacks: eachThatFits(z.looseObject({ write: writeFromVersion1 })).optional(),
     }),
+    2: z
+      .looseObject({
+        pending: eachThatFits(shownFromVersion2).optional(),
+        setbacks: eachThatFits(z.looseObject({ write: shownFromVersion2 })).optional(),
+        delivered: eachThatFits(z.looseObject({ write: shownFromVersion2 })).optional(),
+      })
+      .transform(({ setbacks: notices, putBack: resentDates, ...rest }) => ({
+        ...rest,
+        notices,
+        resentDates,
+      })),
   },
   schema: outboxSchema,
   salvage: z.object({
     pending: readableItems(pendingWriteSchema),
-    setbacks: readableItems(setbackSchema),
+    notices: readableItems(saveNoticeSchema),
     delivered: readableItems(deliveredSchema),
-    putBack: readableItems(z.string()),
+    resentDates: readableItems(z.string()),
     dataDeletedAt: z.string().nullable().catch(null),
-  }),
-  rejoin: (current, setAside) => ({
-    pending: eachOnce([...setAside.pending, ...current.pending]),
-    setbacks: eachOnce([...setAside.setbacks, ...current.setbacks]),
-    delivered: [...setAside.delivered, ...current.delivered],
-    putBack: [...new Set([...setAside.putBack, ...current.putBack])],
-    dataDeletedAt: current.dataDeletedAt ?? setAside.dataDeletedAt,
   }),
   isRefetchable: false,
 };

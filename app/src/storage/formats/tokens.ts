@@ -1,17 +1,10 @@
 import * as z from "zod";
-import type { Format } from "../format";
 
-const tokensSchema = z.object({
+/** What the vault holds. It has no version, so a later release may only add fields to it. */
+export const tokensSchema = z.object({
   serverUrl: z.string(),
   userId: z.string(),
   accessToken: z.string(),
   refreshToken: z.string(),
 });
 export type StoredTokens = z.infer<typeof tokensSchema>;
-
-export const tokensFormat: Format<StoredTokens> = {
-  version: 1,
-  migrations: {},
-  schema: tokensSchema,
-  isRefetchable: false,
-};

@@ -12,9 +12,9 @@ export const outcomes = {
   refused: 0,
   deleted: 0,
   sessionGone: 0,
-  putBack: 0,
+  resentDates: 0,
   seen: 0,
-  keptUnseen: 0,
+  keptUnshown: 0,
   takenBack: 0,
   diskFailed: 0,
 };
@@ -46,16 +46,19 @@ const expectConcernsKept = ({ saves }: Run, save: Save, entry) => {
       ({ shown, said }) => thingsIn(shown!).includes(thing) && !thingsIn(said!).includes(thing),
     );
     const isThere = thingsIn(entry).includes(thing);
-    expect(isThere || isTakenBack, `${thing} of save ${save.order} was blanked unseen`).toBe(true);
+    expect(
+      isThere || isTakenBack,
+      `${thing} of save ${save.order} was blanked by a form that never showed it`,
+    ).toBe(true);
     if (!isThere) outcomes.takenBack += 1;
-    else if (later.some(({ said }) => !thingsIn(said!).includes(thing))) outcomes.keptUnseen += 1;
+    else if (later.some(({ said }) => !thingsIn(said!).includes(thing))) outcomes.keptUnshown += 1;
   }
 };
 
 /** The saves that their phones show as not having become the server's, by the kind of notice. */
 const toldAs = ({ phones, saves }: Run, ...kinds: string[]) =>
   saves.filter(({ phone, writeId }) =>
-    phones[phone]!.app.outbox().setbacks.some(
+    phones[phone]!.app.outbox().notices.some(
       ({ id, kind }) => id === writeId && kinds.includes(kind),
     ),
   );
@@ -118,14 +121,14 @@ export const expectPhonesToBeAtRest = async (run: Run) => {
     const sent = phone.count("PUT");
     await phone.app.download();
     const others = phone.reports.filter((report) => !report.includes("storage failed"));
-    const { pending, putBack } = phone.app.outbox();
+    const { pending, resentDates } = phone.app.outbox();
     expect({ pending, others, sent }).toEqual({
       pending: [],
       others: [],
       sent: phone.count("PUT"),
     });
     expect(phone.app.records().entries.filter(isRecent)).toEqual(entries);
-    outcomes.putBack += putBack.length;
+    outcomes.resentDates += resentDates.length;
     outcomes.diskFailed += phone.reports.length;
   }
 };

@@ -65,14 +65,18 @@ export const startRun = async ({ server, team, coach, athlete }, phones: Simulat
   const openForm = ({ app }: SimulatedPhone) => {
     const date = today();
     const entry = app.records().entries.find((other) => other.date === date);
-    return { date, shown: concernsOf(entry ?? NO_CONCERNS), sight: app.sync.sightOf(date) };
+    return {
+      date,
+      shown: concernsOf(entry ?? NO_CONCERNS),
+      versions: app.sync.shownVersionsOn(date),
+    };
   };
   const openForms = new Map<number, ReturnType<typeof openForm>>();
-  const submit = (index: number, { shown, sight }, { score, adds, clears = false }) => {
+  const submit = (index: number, { shown, versions }, { score, adds, clears = false }) => {
     const said = withAdded(clears ? NO_CONCERNS : shown, adds, saves.length + 1);
     return save(index, { row: today(), shown, said }, (order) => {
       const given = { ...answers(score), ...said, sleepHours: hoursFor(order) };
-      return phones[index]!.app.sync.saveCheckIn(team, given, sight);
+      return phones[index]!.app.sync.saveCheckIn(team, given, versions);
     });
   };
 

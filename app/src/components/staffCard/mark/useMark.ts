@@ -5,7 +5,6 @@ import { isRefusedAs } from "../../../helpers/failures";
 import { changeLog } from "../../../state/dashboard/changeLog";
 import { queryClient } from "../../../state/server/queryClient";
 import { useSignedIn } from "../../../state/account/useSignedIn";
-import { useUntilOver } from "../../../state/server/useUntilOver";
 
 const isOutdated = (error: unknown) => isRefusedAs(error, "card_changed");
 
@@ -25,15 +24,18 @@ export const useMark = (card: AthleteCard) => {
     onError: (refusal) => (isOutdated(refusal) ? showAgain() : undefined),
   });
 
-  // A reply may be lost, or a colleague be quicker: once the card shows it done, nothing failed.
-  const isMoot = error !== null && variables.mark?.at !== card.mark?.at;
+  // A reply may be lost, or a colleague be quicker. Once the card shows it done, nothing failed.
+  const isDone = error !== null && variables.mark?.at !== card.mark?.at;
+  // With no button left, the error could never be cleared by trying again.
+  const hasNothingToMark = error !== null && !isOutdated(error) && !card.isNew && !card.mark;
+  const isErrorObsolete = isDone || hasNothingToMark;
   useEffect(() => {
-    if (isMoot) reset();
-  }, [isMoot, reset]);
+    if (isErrorObsolete) reset();
+  }, [isErrorObsolete, reset]);
 
   return {
     toggle: () => mutate(card),
     isPending,
-    error: useUntilOver(isMoot ? null : error),
+    error: isErrorObsolete ? null : error,
   };
 };

@@ -5,7 +5,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { SetbackList } from "../../../components/athletePrompts/setbackList";
+import { SaveNotices } from "../../../components/athletePrompts/saveNotices";
 import { Banner } from "../../../components/banner/banner";
 import { Button } from "../../../components/button/button";
 import type { CardTask } from "../../../components/staffCard/actions/cardDialog";
@@ -70,7 +70,7 @@ export const Squad = ({ latest, today, staleSince, isTable, onStart }: SquadProp
       onLayout={({ nativeEvent }) => setTopHeight(nativeEvent.layout.height)}
     >
       {/* An athlete who was made staff may have had a save waiting. */}
-      <SetbackList />
+      <SaveNotices />
       {latest.date !== today && <Banner icon="time-outline" title={t("dashboard.olderDay")} />}
       <View style={styles.summary}>
         <View style={styles.count}>

@@ -58,7 +58,7 @@ export const InviteScreen = ({ invite }: InviteScreenProps) => {
       {isRefusedAs(error, "too_many_attempts") ? (
         !signedIn && <Banner icon="alert-circle-outline" title={t("join.networkLimited")} />
       ) : (
-        <ErrorBanner error={error} />
+        <ErrorBanner error={error} isFetch />
       )}
     </>
   );

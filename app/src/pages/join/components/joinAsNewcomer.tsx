@@ -7,7 +7,7 @@ import { NameField } from "../../../components/form/nameField";
 import { returnKey } from "../../../components/form/returnKey";
 import { useCheckedForm } from "../../../components/form/useCheckedForm";
 import { PhoneAppButton } from "../../../components/install/phoneAppButton";
-import { entranceTo } from "../../../state/server/connection";
+import { signInClientFor } from "../../../state/server/connection";
 import { changeInvitation } from "../../../state/team/invitation";
 import { signIn } from "../../../state/account/signedIn";
 import { InviteFrame, type WayInProps } from "./inviteFrame";
@@ -19,7 +19,7 @@ export const JoinAsNewcomer = ({ invite: { code, serverUrl }, heading }: WayInPr
     schema: newAccountFields,
     defaultValues: { displayName: "", email: "", password: "" },
     save: (account) =>
-      entranceTo(serverUrl).asOneAction(async (call) => {
+      signInClientFor(serverUrl).asOneAction(async (call) => {
         const answer = await call("signUp", { body: { ...account, code } });
         changeInvitation({ isAccepted: true });
         await signIn(serverUrl, answer);

@@ -1,7 +1,7 @@
 import { useAtom } from "jotai";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { hasClosedAccountAtom } from "../../../state/account/closure";
+import { hasClosedAccountAtom } from "../../../state/account/closeAccount";
 import { Banner } from "../../../components/banner/banner";
 
 export const AccountClosedBanner = () => {

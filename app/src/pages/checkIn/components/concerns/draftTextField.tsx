@@ -13,7 +13,7 @@ const textsSchema = answersSchema.pick({ painWords: true, comment: true });
 
 interface DraftTextFieldProps extends TextFieldProps {
   field: keyof typeof LIMITS;
-  /** With each new number above 0, in either, it takes the focus and so comes into sight. */
+  /** With each new number above 0, in either, it takes the focus and so comes into view. */
   openedAt?: number;
   pointedAt: number | undefined;
 }

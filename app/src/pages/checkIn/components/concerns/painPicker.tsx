@@ -73,7 +73,7 @@ const OtherAreas = () => {
 };
 
 interface PainPickerProps {
-  /** Each new number above 0 brings it into sight. */
+  /** Each new number above 0 brings it into view. */
   openedAt: number;
   wordsPointedAt: number | undefined;
 }

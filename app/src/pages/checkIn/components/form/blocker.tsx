@@ -29,7 +29,7 @@ interface BlockerProps {
   earlierPain: Pain | undefined;
 }
 
-/** Says beside Submit what stops it, because the field itself may be scrolled out of sight. */
+/** Says beside Submit what stops it, because the field itself may be scrolled out of view. */
 export const Blocker = ({ earlierPain }: BlockerProps) => {
   const { t } = useTranslation();
   const message = useDraft(

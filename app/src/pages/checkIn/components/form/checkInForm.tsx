@@ -3,7 +3,7 @@ import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
 import { memo, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { RatingsBanner } from "../../../../components/athletePrompts/ratingsBanner";
-import { SetbackList } from "../../../../components/athletePrompts/setbackList";
+import { SaveNotices } from "../../../../components/athletePrompts/saveNotices";
 import { ErrorBanner } from "../../../../components/banner/errorBanner";
 import { Card } from "../../../../components/card/card";
 import { Page } from "../../../../components/page/page";
@@ -12,7 +12,7 @@ import { useToday } from "../../../../state/team/useToday";
 import { earlierPainOf } from "../../earlierPain";
 import { useEntryEditor } from "../../useEntryEditor";
 import { Concerns } from "../concerns/concerns";
-import { GaveWayBanner } from "../gaveWayBanner";
+import { StaleFormBanner } from "../staleFormBanner";
 import { ScoreSlider } from "../scoreSlider/scoreSlider";
 import { Blocker } from "./blocker";
 import { useFormStyles } from "./formStyles";
@@ -52,8 +52,8 @@ export const CheckInForm = memo(({ entry }: CheckInFormProps) => {
       }
     >
       <NoticeLine />
-      <SetbackList />
-      {entry ? <GaveWayBanner entry={entry} /> : <MorningBanner />}
+      <SaveNotices />
+      {entry ? <StaleFormBanner entry={entry} /> : <MorningBanner />}
       <Card style={styles.sliderCard}>
         {WELLNESS_ITEMS.map((item) => (
           <ScoreSlider

@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from "react";
 import { View, type StyleProp, type ViewStyle } from "react-native";
 import { Card } from "../../../../components/card/card";
-import { useBroughtIntoSight } from "../../../../components/page/reveal";
+import { useScrolledIntoView } from "../../../../components/page/reveal";
 import { focusView } from "../../../../device/focus";
 import { useFormStyles } from "./formStyles";
 
@@ -9,7 +9,7 @@ interface QuestionProps {
   label: string;
   /** Submit has been tapped and this is still open, so it stands out. */
   isMissed?: boolean;
-  /** Each new number brings the card into sight and gives it the focus. */
+  /** Each new number brings the card into view and gives it the focus. */
   pointedAt: number | undefined;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -18,7 +18,7 @@ interface QuestionProps {
 /** A card of the form that can be pointed to. */
 export const Question = ({ label, isMissed, pointedAt, style, children }: QuestionProps) => {
   const styles = useFormStyles();
-  const view = useBroughtIntoSight(pointedAt);
+  const view = useScrolledIntoView(pointedAt);
 
   useEffect(() => {
     if (pointedAt !== undefined && view.current) focusView(view.current);

@@ -2,7 +2,7 @@ import type { Pain } from "@athlete-monitor/domain/pain";
 import { useRef, useState } from "react";
 import { Keyboard } from "react-native";
 import { useSignedIn, useTeam } from "../../../../state/account/useSignedIn";
-import { NO_SIGHT } from "../../../../sync/sight";
+import { NOTHING_SHOWN } from "../../../../sync/shownVersions";
 import { readDraft, type QuestionName } from "../../readDraft";
 import { useDraftEditor } from "../../useDraft";
 import { useReplies } from "../../useReplies";
@@ -41,7 +41,7 @@ export const useSubmit = (earlierPain: Pain | undefined) => {
       await sync.saveCheckIn(
         team,
         answers,
-        typeof openedOn === "string" ? NO_SIGHT : openedOn.sight,
+        typeof openedOn === "string" ? NOTHING_SHOWN : openedOn.shown,
       );
       draft.clear();
       // They were at the top of the form, and the result shows them whole for the rest of the day.

@@ -2,9 +2,9 @@ import type { Entry } from "@athlete-monitor/domain/api/wellness";
 import { useTranslation } from "react-i18next";
 import { RatingsBanner } from "../../../../components/athletePrompts/ratingsBanner";
 import { ReminderOffer } from "../../../../components/athletePrompts/reminderBanners";
-import { SetbackList } from "../../../../components/athletePrompts/setbackList";
+import { SaveNotices } from "../../../../components/athletePrompts/saveNotices";
 import { Page } from "../../../../components/page/page";
-import { GaveWayBanner } from "../gaveWayBanner";
+import { StaleFormBanner } from "../staleFormBanner";
 import { ResultDetails } from "./resultDetails";
 import { ScoreCard } from "./scoreCard";
 import { TeamNotices } from "./teamNotices";
@@ -18,10 +18,10 @@ export const CheckInResult = ({ entry }: CheckInResultProps) => {
 
   return (
     <Page title={t("tabs.checkIn")} date={entry.date}>
-      <SetbackList />
+      <SaveNotices />
       <ScoreCard entry={entry} />
       <TeamNotices entry={entry} />
-      <GaveWayBanner entry={entry} />
+      <StaleFormBanner entry={entry} />
       <RatingsBanner />
       <ReminderOffer />
       <ResultDetails entry={entry} />

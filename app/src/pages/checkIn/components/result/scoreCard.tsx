@@ -17,6 +17,7 @@ import { Heading, Text } from "../../../../components/text/text";
 import { useFormats } from "../../../../locales/useFormats";
 import { useRecords } from "../../../../state/athlete/useRecords";
 import { useSignedIn } from "../../../../state/account/useSignedIn";
+import { pendingCheckInsOn } from "../../../../sync/shownVersions";
 import { Total } from "../total";
 import { useResultStyles } from "./resultStyles";
 
@@ -59,8 +60,8 @@ export const ScoreCard = ({ entry }: ScoreCardProps) => {
   const formats = useFormats();
   const styles = useResultStyles();
   const records = useRecords();
-  const { pending } = useAtomValue(useSignedIn().sync.outboxAtom);
-  const isQueued = pending.some(({ table, date }) => table === "wellness" && date === entry.date);
+  const outbox = useAtomValue(useSignedIn().sync.outboxAtom);
+  const isQueued = pendingCheckInsOn(outbox, entry.date).length > 0;
   // Staff often look after the athlete has put the phone away, so yesterday's answer counts too.
   const yesterday = records.entries.find(({ date }) => date === addDays(entry.date, -1));
 

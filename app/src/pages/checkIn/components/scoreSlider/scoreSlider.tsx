@@ -3,7 +3,7 @@ import { useCallback, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View, useWindowDimensions } from "react-native";
 import { scoreWord } from "../../../../components/answers/scoreWord";
-import { useBroughtIntoSight } from "../../../../components/page/reveal";
+import { useScrolledIntoView } from "../../../../components/page/reveal";
 import { Text } from "../../../../components/text/text";
 import { focusView, sliderKeys } from "../../../../device/focus";
 import { TouchTrack } from "../../../../device/touchTrack";
@@ -23,14 +23,14 @@ interface ScoreSliderProps {
   item: WellnessItem;
   /** Submit has been tapped, so an unanswered slider stands out. */
   showsGap: boolean;
-  /** Each new number brings the slider into sight and gives it the focus. */
+  /** Each new number brings the slider into view and gives it the focus. */
   pointedAt: number | undefined;
 }
 
 export const ScoreSlider = ({ item, showsGap, pointedAt }: ScoreSliderProps) => {
   const { t } = useTranslation();
   const styles = useScoreSliderStyles();
-  const slider = useBroughtIntoSight(pointedAt);
+  const slider = useScrolledIntoView(pointedAt);
   const isStacked = useWindowDimensions().width / useFontScale() < SIDE_BY_SIDE_WIDTH;
   const score = useDraft(useCallback((draft: Draft) => draft.scores[item], [item]));
   const draft = useDraftEditor();

@@ -61,7 +61,7 @@ export const SessionForm = ({
   const unnamed = dropped.length - NAMES_SHOWN;
   const names = dropped.slice(0, NAMES_SHOWN).join(", ") + (unnamed > 0 ? ` +${unnamed}` : "");
   const athletesError = errors.athleteIds?.message;
-  // Save is pinned, so the field at fault may be far out of sight.
+  // Save is pinned, so the field at fault may be far out of view.
   const faults = NAMED_FAULTS.filter((name) => errors[name]).map((name) => t(`sessions.${name}`));
 
   const footer = (

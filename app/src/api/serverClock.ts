@@ -22,3 +22,5 @@ export const createServerClock = (storage: Storage, phoneNow: () => number) => {
     },
   };
 };
+
+export type ServerClock = ReturnType<typeof createServerClock>;

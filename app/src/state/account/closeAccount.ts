@@ -4,22 +4,22 @@ import { Refusal } from "../../helpers/failures";
 import { transportTo } from "../server/connection";
 import type { Workspace } from "./workspace";
 
-// Closing an account ends its sign-in. If the reply is lost, only the request's key can tell that
-// from any other ending, so the key is on the disk before the request leaves.
+// Closing an account ends its sign-in. If the reply is lost, the app finds itself signed out and
+// cannot tell why. So the request's key is stored first, and repeating the request gives the answer.
 
 const REQUEST = { body: { scope: "my_data", closeAccount: true } } as const;
 
 /** The receipt for the request, which is shown on Sign-in. */
 export const hasClosedAccountAtom = atom(false);
 
-export const requestClosure = async ({ client, closureKey }: Workspace): Promise<void> => {
+export const requestAccountClosure = async ({ client, closureKey }: Workspace): Promise<void> => {
   const key = closureKey.get() ?? uuid();
   await closureKey.update(() => key);
   await client.asOneAction((call) => call("requestDeletion", REQUEST), key);
 };
 
-/** With no token the request cannot act: it gets its earlier answer, or a refusal. */
-export const wasClosed = async ({ serverUrl, closureKey }: Workspace): Promise<boolean> => {
+/** With no token the request cannot close anything. It succeeds only as a repeat of one that did. */
+export const wasAccountClosed = async ({ serverUrl, closureKey }: Workspace): Promise<boolean> => {
   const key = closureKey.get();
   if (!key) return false;
   try {

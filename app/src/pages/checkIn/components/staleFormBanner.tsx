@@ -8,12 +8,12 @@ import { hasUnsentAnswers, withChangesOf } from "../../../state/athlete/unsentAn
 import { useSignedIn } from "../../../state/account/useSignedIn";
 import { answersNotIn } from "../../../sync/answersNotIn";
 
-interface GaveWayBannerProps {
+interface StaleFormBannerProps {
   entry: Entry;
 }
 
-/** Offers what was typed in a form that gave way to an entry made elsewhere. */
-export const GaveWayBanner = ({ entry }: GaveWayBannerProps) => {
+/** Offers what was typed in a form that was still open when the entry was saved elsewhere. */
+export const StaleFormBanner = ({ entry }: StaleFormBannerProps) => {
   const { t } = useTranslation();
   const { draft, sync } = useSignedIn();
   const stored = useAtomValue(draft.atom);
@@ -24,14 +24,14 @@ export const GaveWayBanner = ({ entry }: GaveWayBannerProps) => {
 
   const unsent = answersNotIn(entry, saidIn(withChangesOf(stale, fieldsOf(entry))));
   const add = () => {
-    const form = edit ?? draftOf(entry, sync.sightOf(entry.date));
+    const form = edit ?? draftOf(entry, sync.shownVersionsOn(entry.date));
     draft.set({ ...form, ...withChangesOf(stale, form), leftOver: undefined });
   };
   return (
     <Banner
       icon="time-outline"
-      title={t("checkIn.gaveWay")}
-      detail={t("checkIn.gaveWayDetail")}
+      title={t("checkIn.staleForm")}
+      detail={t("checkIn.staleFormDetail")}
       actions={[
         {
           label: t("checkIn.discard"),
