@@ -14,7 +14,7 @@ import { linking } from "./navigators/linking";
 import { RootNavigator } from "./navigators/rootNavigator";
 import { SignInLinkDialog, openedLinkAtom } from "./pages/signIn/components/signInLinkDialog";
 import { followInviteLinks, invitationViewAtom } from "./state/team/invitation";
-import { queryClient } from "./state/server/queryClient";
+import { queryClient } from "./state/network/queryClient";
 import { restoreSignIn, signedInAtom, type SignedIn } from "./state/account/signedIn";
 import { inBackground } from "./state/store";
 import { useKeepInSync } from "./state/useKeepInSync";
@@ -28,7 +28,7 @@ import { useTheme } from "./themes/useTheme";
 followInviteLinks();
 void restoreSignIn();
 
-const AthleteDuties = () => {
+const AthleteTasks = () => {
   useReminders();
   const hasCheckedIn = useRecords().entries.length > 0;
   // Not at first launch, because some browsers ask the user.
@@ -38,24 +38,24 @@ const AthleteDuties = () => {
   return null;
 };
 
-const MemberDuties = ({ isAthlete }: { isAthlete: boolean }) => {
+const MemberTasks = ({ isAthlete }: { isAthlete: boolean }) => {
   usePushRegistration();
-  return isAthlete && <AthleteDuties />;
+  return isAthlete && <AthleteTasks />;
 };
 
-interface DutiesProps {
+interface SignedInProps {
   signedIn: SignedIn;
 }
 
 /** What runs behind the screens for a signed-in user. */
-const Duties = ({ signedIn }: DutiesProps) => {
+const BackgroundTasks = ({ signedIn }: SignedInProps) => {
   useKeepInSync(signedIn);
   const { role } = signedIn.me;
-  return role && <MemberDuties isAthlete={role === "athlete"} />;
+  return role && <MemberTasks isAthlete={role === "athlete"} />;
 };
 
 /** Once begun it stays, so that a form is not taken away when the right to reset runs out. */
-const PasswordDuty = ({ signedIn: { me } }: DutiesProps) => {
+const PasswordPrompt = ({ signedIn: { me } }: SignedInProps) => {
   const [isDue, setIsDue] = useState(false);
   if (me.canResetPassword && !isDue) setIsDue(true);
   return isDue && <NewPasswordPrompt />;
@@ -94,9 +94,9 @@ const App = () => {
                 >
                   <RootNavigator />
                   {invitationView === "dialog" && <InviteDialog />}
-                  {signedIn && <Duties key={signedIn.folder} signedIn={signedIn} />}
+                  {signedIn && <BackgroundTasks key={signedIn.folder} signedIn={signedIn} />}
                   {signedIn && !hasLinkDialog && (
-                    <PasswordDuty key={signedIn.me.user.id} signedIn={signedIn} />
+                    <PasswordPrompt key={signedIn.me.user.id} signedIn={signedIn} />
                   )}
                   <SignInLinkDialog />
                 </NavigationContainer>

@@ -2,7 +2,7 @@ import { changedEvent } from "@athlete-monitor/domain/api/monitoring";
 import { pathOf } from "@athlete-monitor/domain/api/request";
 import EventSource from "react-native-sse";
 import { isInBackground, onBackground } from "../device/foreground";
-import { createStreamPlace } from "../device/streamPlace";
+import { createStreamSlot } from "../device/streamSlot";
 import { parseJson } from "../helpers/parseJson";
 
 const POLL_MS = 5_000;
@@ -16,7 +16,7 @@ interface LiveOptions {
   /** Something changed on the server: only these athletes' records, when they are named. */
   onChanged: (athleteIds?: string[]) => void;
   /** Anything may have changed: the stream is down or just back, or the team itself changed. */
-  onOutOfTouch: () => void;
+  onAnythingChanged: () => void;
   onConnected: () => void;
   onError: (error: unknown) => void;
 }
@@ -26,7 +26,7 @@ interface LiveOptions {
  * streams that a browser can spare, polls every 5 s and tries it again each time.
  */
 export const followLiveUpdates = (options: LiveOptions) => {
-  const place = createStreamPlace();
+  const slot = createStreamSlot();
   let source: EventSource<"changed" | "team" | "erased" | "heartbeat"> | undefined;
   let attempt = 0;
   let triedAt = 0;
@@ -39,9 +39,9 @@ export const followLiveUpdates = (options: LiveOptions) => {
     source = undefined;
   };
 
-  const rest = () => {
+  const pause = () => {
     drop();
-    place.leave();
+    slot.leave();
   };
 
   const hear = (change?: { athleteIds?: string[] }) => {
@@ -56,8 +56,8 @@ export const followLiveUpdates = (options: LiveOptions) => {
     triedAt = Date.now();
     const thisAttempt = attempt;
     if (isInBackground()) return;
-    const [token, hasPlace] = await Promise.all([options.accessToken(), place.take()]);
-    if (!hasPlace || thisAttempt !== attempt) return;
+    const [token, hasSlot] = await Promise.all([options.accessToken(), slot.take()]);
+    if (!hasSlot || thisAttempt !== attempt) return;
     source = new EventSource(
       options.serverUrl + pathOf("stream", { query: { naming: "athletes" } }),
       {
@@ -74,16 +74,16 @@ export const followLiveUpdates = (options: LiveOptions) => {
     );
     source.addEventListener("team", () => {
       hear();
-      options.onOutOfTouch();
+      options.onAnythingChanged();
     });
     // Asking who the user is tells which copies must go.
-    source.addEventListener("erased", options.onOutOfTouch);
+    source.addEventListener("erased", options.onAnythingChanged);
     source.addEventListener("heartbeat", () => hear());
     source.addEventListener("error", drop);
   };
 
   const reconnect = () => {
-    options.onOutOfTouch();
+    options.onAnythingChanged();
     connect().catch(options.onError);
   };
 
@@ -93,15 +93,15 @@ export const followLiveUpdates = (options: LiveOptions) => {
     // The absolute value keeps this working when the phone's clock is set back.
     if (Math.abs(Date.now() - since) > limit - TICK_MS / 2) reconnect();
   }, TICK_MS);
-  const stopResting = onBackground(rest);
+  const stopPausing = onBackground(pause);
   reconnect();
 
   return {
     reconnect,
     stop: () => {
       clearInterval(ticker);
-      stopResting();
-      rest();
+      stopPausing();
+      pause();
     },
   };
 };

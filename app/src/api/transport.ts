@@ -4,7 +4,6 @@ import { REPEAT_KEY_HEADER, SERVER_TIME_HEADER } from "@athlete-monitor/domain/a
 import {
   pathOf,
   type AnswerOf,
-  type CallName,
   type JsonCallName,
   type RequestArgs,
 } from "@athlete-monitor/domain/api/request";

@@ -8,7 +8,7 @@ const fail = (cause: unknown) => {
   throw new DiskFailure(cause);
 };
 
-/** SQLite. */
+/** On a phone, the library keeps its data in SQLite. */
 export const asyncStorage = {
   read: (key: string) => database.getItem(key).catch(fail),
   write: (key: string, text: string) => database.setItem(key, text).catch(fail),

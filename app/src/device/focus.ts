@@ -16,7 +16,7 @@ export const focusView = (view: View): void =>
 export const sliderKeys: (
   value: number | undefined,
   act: (action: "increment" | "decrement" | number) => void,
-  /** A score's, unless given. */
+  /** The default is the range of a score. */
   range?: { min: number; max: number },
 ) => ViewProps = () => ({});
 

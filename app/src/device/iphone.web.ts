@@ -3,9 +3,9 @@ const isIphone =
   /iPhone|iPad/.test(navigator.userAgent) ||
   (navigator.userAgent.includes("Macintosh") && navigator.maxTouchPoints > 1);
 
-/** Installed. It shares no storage with Safari, and no link opens in it. */
+/** The installed app shares no storage with Safari, and no link opens in it. */
 export const isOnIphoneHomeScreen =
   isIphone && "standalone" in navigator && navigator.standalone === true;
 
-/** Not installed. It gets no push, and Safari erases its storage after 7 days unused. */
+/** In a tab the app gets no push, and Safari erases its storage after 7 days unused. */
 export const isInIphoneTab = isIphone && !isOnIphoneHomeScreen;

@@ -3,7 +3,7 @@ import { dateIn } from "@athlete-monitor/domain/teamDay";
 import { useContext } from "react";
 import { useTranslation } from "react-i18next";
 import { deviceTimeZone } from "../device/locale";
-import { clock } from "../state/server/connection";
+import { clock } from "../state/network/connection";
 import { SignedInContext } from "../state/account/useSignedIn";
 
 const LOCALES: Record<string, string> = { en: "en-GB", pt: "pt-BR" };

@@ -6,8 +6,8 @@ import { coalesce } from "../helpers/coalesce";
 import { isForbidden } from "../helpers/failures";
 import { changeLog } from "./dashboard/changeLog";
 import { isReachableAtom } from "../api/connectionStatus";
-import { queryClient } from "./server/queryClient";
-import { RETRY_MS, keepTrying, retryFailures } from "./server/recovery";
+import { queryClient } from "./network/queryClient";
+import { RETRY_MS, keepTrying, retryFailures } from "./network/recovery";
 import { refreshMe, type SignedIn } from "./account/signedIn";
 import { inBackground, report, store } from "./store";
 
@@ -55,7 +55,7 @@ export const useKeepInSync = ({ me, serverUrl, client, sync, downloadRecords }: 
       inBackground(refetchScreens());
       records.run();
     };
-    const onOutOfTouch = () => {
+    const onAnythingChanged = () => {
       account.run();
       onChanged();
     };
@@ -64,7 +64,7 @@ export const useKeepInSync = ({ me, serverUrl, client, sync, downloadRecords }: 
           serverUrl,
           accessToken: client.accessToken,
           onChanged,
-          onOutOfTouch,
+          onAnythingChanged,
           onConnected: () => {
             sendQueue();
             account.run();
@@ -72,13 +72,13 @@ export const useKeepInSync = ({ me, serverUrl, client, sync, downloadRecords }: 
           onError: report,
         })
       : null;
-    if (!live) onOutOfTouch();
+    if (!live) onAnythingChanged();
     sendQueue();
     const stopWaking = onWake(() => {
       sendQueue();
       // A fetch from before the sleep would hold up the next one until it timed out.
       inBackground(queryClient.cancelQueries());
-      (live?.reconnect ?? onOutOfTouch)();
+      (live?.reconnect ?? onAnythingChanged)();
     });
     const retrying = setInterval(() => {
       if (isInBackground()) return;

@@ -97,7 +97,7 @@ export const launch = async (at: string, options: LaunchOptions = {}) => {
     // Each holds timers, which a phone ends by killing the process.
     const { store } = require("../../src/state/store");
     await store.get(require("../../src/state/account/signedIn").signedInAtom)?.close();
-    require("../../src/state/server/queryClient").queryClient.clear();
+    require("../../src/state/network/queryClient").queryClient.clear();
   };
   const { fireEventAsync: fire, waitFor, act } = testing;
   const step = (slider, actionName: string) =>

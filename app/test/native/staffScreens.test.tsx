@@ -16,7 +16,7 @@ import "../../src/locales/i18n";
 import DashboardPage from "../../src/pages/dashboard/dashboardPage";
 import InvitePage from "../../src/pages/invite/invitePage";
 import SessionFormPage from "../../src/pages/sessions/sessionForm/sessionFormPage";
-import { queryClient } from "../../src/state/server/queryClient";
+import { queryClient } from "../../src/state/network/queryClient";
 import { SignedInContext } from "../../src/state/account/useSignedIn";
 import { openWorkspace } from "../../src/state/account/workspace";
 

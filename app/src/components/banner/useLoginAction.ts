@@ -1,7 +1,7 @@
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
-import { loginPageAtom } from "../../state/server/connection";
+import { loginPageAtom } from "../../state/network/connection";
 import { inBackground } from "../../state/store";
 
 /** Offered while the network wants a login. Its page opens in a new tab, so no form is lost. */

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import type { Client } from "../../api/client";
-import { useServerAction } from "../../state/server/useServerData";
+import { useServerAction } from "../../state/network/useServerData";
 import { ErrorBanner } from "../banner/errorBanner";
 import { Button } from "../button/button";
 import { Dialog } from "../dialog/dialog";

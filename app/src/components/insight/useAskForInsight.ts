@@ -1,5 +1,5 @@
 import { preferences } from "../../state/preferences";
-import { useServerAction } from "../../state/server/useServerData";
+import { useServerAction } from "../../state/network/useServerData";
 
 /** Takes an athlete's id, or null for the whole team. The text arrives later, as a live update. */
 export const useAskForInsight = () =>

@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { useServerDataOptions } from "../../state/server/useServerData";
+import { useServerDataOptions } from "../../state/network/useServerData";
 
 const RECHECK_MS = 5000;
 

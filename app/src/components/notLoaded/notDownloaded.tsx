@@ -2,7 +2,7 @@ import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { describeFetchError } from "../../helpers/describeError";
 import { Unreachable } from "../../helpers/failures";
-import { staleReasonAtom } from "../../state/server/recovery";
+import { staleReasonAtom } from "../../state/network/recovery";
 import { EmptyState } from "../emptyState/emptyState";
 import { Loading } from "../emptyState/loading";
 

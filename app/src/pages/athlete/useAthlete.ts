@@ -3,7 +3,7 @@ import { addDays, type CalendarDate } from "@athlete-monitor/domain/calendar";
 import { freeDayOn } from "@athlete-monitor/domain/teamWeek";
 import { BASELINE_DAYS } from "@athlete-monitor/domain/wellness";
 import { isForbidden } from "../../helpers/failures";
-import { useServerData } from "../../state/server/useServerData";
+import { useServerData } from "../../state/network/useServerData";
 import { useTeam } from "../../state/account/useSignedIn";
 import { useToday } from "../../state/team/useToday";
 import { flagsByDay } from "./saidOnce";

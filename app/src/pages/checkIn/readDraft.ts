@@ -2,7 +2,7 @@ import { answersSchema } from "@athlete-monitor/domain/api/wellness";
 import { asksCanTrain, type Answers } from "@athlete-monitor/domain/concerns";
 import type { Pain } from "@athlete-monitor/domain/pain";
 import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
-import { saidIn } from "../../state/athlete/draft";
+import { answersIn } from "../../state/athlete/draft";
 import type { Draft } from "../../storage/formats/draft";
 import { isAnswered } from "./earlierPain";
 
@@ -25,7 +25,7 @@ type Reading =
 
 /** The answers, checked with the schema that the server uses, or the first question that stops them. */
 export const readDraft = (draft: Draft, earlier: Pain | undefined): Reading => {
-  const said = saidIn(draft);
+  const said = answersIn(draft);
   const { data, error } = checkedSchema.safeParse(said);
   const open = new Set(error?.issues.map(({ path }) => path[0]));
   if (earlier && !isAnswered(draft, earlier)) open.add("earlierPain");

@@ -2,8 +2,8 @@ import { MINUTE_MS } from "@athlete-monitor/domain/calendar";
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { isRefusedAs, isTransient } from "../../helpers/failures";
-import { transportTo } from "../../state/server/connection";
-import { RETRY_MS } from "../../state/server/recovery";
+import { transportTo } from "../../state/network/connection";
+import { RETRY_MS } from "../../state/network/recovery";
 
 export interface Invite {
   code: string;

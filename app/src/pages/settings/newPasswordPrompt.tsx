@@ -3,7 +3,7 @@ import { LINK_MINUTES } from "@athlete-monitor/domain/signInCodes";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Dialog } from "../../components/dialog/dialog";
-import { keepTrying } from "../../state/server/recovery";
+import { keepTrying } from "../../state/network/recovery";
 import { useSignedIn } from "../../state/account/useSignedIn";
 import { PasswordDialog } from "./components/passwordDialog";
 

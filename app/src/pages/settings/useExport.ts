@@ -7,7 +7,7 @@ import type * as z from "zod";
 import { saveDownload } from "../../device/files";
 import { isTransient } from "../../helpers/failures";
 import { preferences } from "../../state/preferences";
-import { RETRY_MS } from "../../state/server/recovery";
+import { RETRY_MS } from "../../state/network/recovery";
 import { refreshMe } from "../../state/account/signedIn";
 import { useSignedIn } from "../../state/account/useSignedIn";
 import { useToday } from "../../state/team/useToday";

@@ -4,7 +4,7 @@ import * as z from "zod";
 import { serverAddressField } from "../../api/serverAddress";
 import { openLink } from "../../device/openedLinks";
 import { Refusal } from "../../helpers/failures";
-import { transportTo } from "../../state/server/connection";
+import { transportTo } from "../../state/network/connection";
 
 /** A link brings its own server. Only a bare code needs the one that is typed. */
 export const pastedSchema = z

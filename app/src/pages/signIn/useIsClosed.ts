@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { serverAddressField } from "../../api/serverAddress";
-import { quietTransportTo } from "../../state/server/connection";
+import { quietTransportTo } from "../../state/network/connection";
 
 /** Whether a server is known to take only people with an invite. If it is not, its refusal says so. */
 export const useIsClosed = (address: string): boolean => {

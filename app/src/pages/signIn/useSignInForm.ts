@@ -7,7 +7,7 @@ import type * as z from "zod";
 import { serverAddressField } from "../../api/serverAddress";
 import { useCheckedForm } from "../../components/form/useCheckedForm";
 import { servedFrom } from "../../device/host";
-import { signInClientFor } from "../../state/server/connection";
+import { signInClientFor } from "../../state/network/connection";
 import { invitationAtom } from "../../state/team/invitation";
 import { preferences } from "../../state/preferences";
 import { signIn } from "../../state/account/signedIn";

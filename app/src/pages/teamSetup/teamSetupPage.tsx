@@ -9,7 +9,7 @@ import { TeamFields } from "../../components/teamFields/teamFields";
 import { Text } from "../../components/text/text";
 import { TopTabs } from "../../components/topTabs/topTabs";
 import type { ScreenProps } from "../../helpers/routes";
-import { useServerData } from "../../state/server/useServerData";
+import { useServerData } from "../../state/network/useServerData";
 import { FormerTeamBanner } from "./components/formerTeamBanner";
 import { useJoinForm, useTeamForm } from "./useTeamForms";
 

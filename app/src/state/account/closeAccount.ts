@@ -1,7 +1,7 @@
 import { atom } from "jotai";
 import { v4 as uuid } from "uuid";
 import { Refusal } from "../../helpers/failures";
-import { transportTo } from "../server/connection";
+import { transportTo } from "../network/connection";
 import type { Workspace } from "./workspace";
 
 // Closing an account ends its sign-in. If the reply is lost, the app finds itself signed out and

@@ -11,7 +11,7 @@ import { signOutsFormat, type SignOut } from "../../storage/formats/signOuts";
 import type { Owner } from "../../storage/keys";
 import { createStored } from "../../storage/stored";
 import { isReachableAtom } from "../../api/connectionStatus";
-import { clock, quietTransportTo } from "../server/connection";
+import { clock, quietTransportTo } from "../network/connection";
 import { inBackground, storage, store } from "../store";
 
 // A sign-out wipes the tokens at once, with or without a network. What stays is the refresh token's
@@ -21,8 +21,8 @@ const RETRY_MS = 15_000;
 
 const unsentSignOuts = createStored(storage, "signOuts", signOutsFormat, []);
 
-/** False while another try could help. */
-const isSettled = async ({ serverUrl, refreshTokenHash, signedOutAt }: SignOut) => {
+/** Resolves with false while another try could help. */
+const trySignOut = async ({ serverUrl, refreshTokenHash, signedOutAt }: SignOut) => {
   try {
     await quietTransportTo(serverUrl).call("endSignIn", { body: { refreshTokenHash } });
     return true;
@@ -40,9 +40,9 @@ const waitForContact = (retry: () => void) => {
   return () => stops.forEach((stop) => stop());
 };
 
-const tellServers = coalesce(async () => {
+const sendSignOuts = coalesce(async () => {
   for (const signOut of await unsentSignOuts.load()) {
-    if (!(await isSettled(signOut))) continue;
+    if (!(await trySignOut(signOut))) continue;
     await unsentSignOuts.update((all) =>
       all.filter(({ refreshTokenHash }) => refreshTokenHash !== signOut.refreshTokenHash),
     );
@@ -55,7 +55,7 @@ const tellServers = coalesce(async () => {
 });
 
 /** Tells each server of its sign-outs, and goes on trying for as long as any is left. */
-export const resumeSignOuts = (): void => inBackground(tellServers());
+export const resumeSignOuts = (): void => inBackground(sendSignOuts());
 
 /** Call it before the tokens are wiped. */
 export const finishSignOutLater = async (owner: Owner): Promise<void> => {

@@ -1,4 +1,4 @@
-import { signInClientFor } from "../server/connection";
+import { signInClientFor } from "../network/connection";
 import { refreshMe, signIn, signOut, type SignedIn } from "./signedIn";
 
 /** Spends a link's token. Anyone else who is signed in is signed out, once the link proves good. */

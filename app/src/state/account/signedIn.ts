@@ -9,11 +9,11 @@ import { accountFormat, type Account } from "../../storage/formats/account";
 import { createStored } from "../../storage/stored";
 import { hasClosedAccountAtom, wasAccountClosed } from "./closeAccount";
 import { unreadableCallsAtom } from "../../api/connectionStatus";
-import { clock, transportTo } from "../server/connection";
+import { clock, transportTo } from "../network/connection";
 import { dropTeamCopies } from "../dashboard/dropTeamCopies";
 import { finishSignOutLater, resumeSignOuts } from "./offlineSignOuts";
 import { changePreferences, preferences } from "../preferences";
-import { queryClient } from "../server/queryClient";
+import { queryClient } from "../network/queryClient";
 import { inBackground, report, storage, store } from "../store";
 import { tidyDisk } from "./tidyDisk";
 import { folderOf, openWorkspace, type Workspace } from "./workspace";
@@ -48,7 +48,7 @@ const forget = async (signedIn: SignedIn) => {
   await followAccount();
 };
 
-/** Gives the receipt, and leaves nothing of the user on this phone. */
+/** Has Sign-in confirm the closure, and leaves nothing of the user on this phone. */
 export const leaveClosedAccount = async (signedIn: SignedIn): Promise<void> => {
   store.set(hasClosedAccountAtom, true);
   await signedIn.discardUnsent();
@@ -121,7 +121,8 @@ export const refreshMe = coalesce(async () => {
   if (!signedIn) return;
   const me = await signedIn.client.call("me");
   if (JSON.stringify(me) === JSON.stringify(account.get()?.me)) return;
-  // Before the account says so, or a kill could leave the copies with nothing to give them away.
+  // Deleted data goes before the account is updated. If the app were killed between the two in
+  // the other order, nothing would show that the copies are still there.
   await signedIn.sync.forgetDeleted(me.dataDeletedAt);
   if (me.teamErasedAt && me.teamErasedAt !== signedIn.me.teamErasedAt) {
     await dropTeamCopies(signedIn);

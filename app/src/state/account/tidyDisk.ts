@@ -8,7 +8,7 @@ import { OUTBOX_PREFIX, isOthersCache, isOthersDraft, outboxKey } from "../../st
 import { createStored } from "../../storage/stored";
 import { isTooOldToSend, withoutExpired } from "../../sync/delivered";
 import { EMPTY_OUTBOX } from "../../sync/outbox";
-import { clock } from "../server/connection";
+import { clock } from "../network/connection";
 import { storage } from "../store";
 import { folderOf } from "./workspace";
 

@@ -2,7 +2,7 @@ import type { Team } from "@athlete-monitor/domain/api/teams";
 import { createContext, useContext } from "react";
 import type { SignedIn } from "./signedIn";
 
-// A context, not the atom: a screen that is on its way out keeps the user that it was drawn for.
+// Screens read a context and not the atom, so that one that is closing keeps its own user.
 export const SignedInContext = createContext<SignedIn | null>(null);
 
 export const useSignedIn = (): SignedIn => {

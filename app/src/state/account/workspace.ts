@@ -8,7 +8,7 @@ import { createStored } from "../../storage/stored";
 import { createAthleteSync } from "../../sync/athleteSync";
 import { retryDelay } from "../../sync/backoff";
 import { countUnsent } from "../../sync/outbox";
-import { clock, transportTo } from "../server/connection";
+import { clock, transportTo } from "../network/connection";
 import { storage, store } from "../store";
 import { isWorthKeeping } from "../athlete/unsentAnswers";
 
@@ -22,7 +22,7 @@ export interface Unsent {
 export const folderOf = (serverUrl: string, { user, team, role }: Me) =>
   cacheFolder({ serverUrl, userId: user.id }, team?.id ?? null, role);
 
-/** All that belongs to one server, user, team and role. When any of them changes, so does this. */
+/** Opens the client and the stored data of one server, user, team and role. A change opens another. */
 export const openWorkspace = async (serverUrl: string, me: Me, onSignedOut: () => void) => {
   const owner = { serverUrl, userId: me.user.id };
   const folder = folderOf(serverUrl, me);

@@ -63,7 +63,7 @@ export const readSleepHours = (typed: Fields["sleepHours"]): number | null =>
   typeof typed === "string" ? parseSleepHours(typed) : typed;
 
 /** What a form says so far, unchecked. */
-export const saidIn = (fields: Fields) => {
+export const answersIn = (fields: Fields) => {
   const { scores, painAreas, ill, wantsToTalk } = fields;
   const pain = { painAreas, painWords: fields.painWords.trim() || null };
   return {

@@ -1,7 +1,7 @@
 import type { Entry } from "@athlete-monitor/domain/api/wellness";
 import type { Answers } from "@athlete-monitor/domain/concerns";
 import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
-import { BLANK_FIELDS, fieldsOf, readSleepHours, saidIn } from "./draft";
+import { BLANK_FIELDS, fieldsOf, readSleepHours, answersIn } from "./draft";
 import type { Draft, Fields } from "../../storage/formats/draft";
 
 /** Both texts, unless one already holds the other. */
@@ -13,7 +13,7 @@ export const joinWords = (first: string, second: string): string => {
 const saysTheSame = (a: Fields, b: Fields) => {
   const plain = (fields: Fields) => {
     const scores = WELLNESS_ITEMS.map((item) => fields.scores[item]);
-    const said = saidIn({ ...fields, scores: {}, painAreas: [...fields.painAreas].sort() });
+    const said = answersIn({ ...fields, scores: {}, painAreas: [...fields.painAreas].sort() });
     return JSON.stringify([scores, said]);
   };
   return plain(a) === plain(b);

@@ -1,6 +1,6 @@
 let position = 0;
-let lastUnnamed = 0;
-const lastNamed = new Map<string, number>();
+let lastChangeOfAnything = 0;
+const lastChangeByAthlete = new Map<string, number>();
 
 /** What has changed on the server. A copy that remembers its position can fetch only the rest. */
 export const changeLog = {
@@ -10,13 +10,15 @@ export const changeLog = {
   note: (athleteIds?: readonly string[]): void => {
     position += 1;
     if (!athleteIds) {
-      lastUnnamed = position;
-      lastNamed.clear();
+      lastChangeOfAnything = position;
+      lastChangeByAthlete.clear();
     }
-    for (const athleteId of athleteIds ?? []) lastNamed.set(athleteId, position);
+    for (const athleteId of athleteIds ?? []) lastChangeByAthlete.set(athleteId, position);
   },
 
-  /** Whose records have changed after `since`, or null if more than that may have. */
+  /** The athletes whose records changed after `since`, or null if anything may have changed. */
   athletesAfter: (since: number): string[] | null =>
-    lastUnnamed > since ? null : [...lastNamed].flatMap(([id, at]) => (at > since ? id : [])),
+    lastChangeOfAnything > since
+      ? null
+      : [...lastChangeByAthlete].flatMap(([id, at]) => (at > since ? id : [])),
 };

@@ -1,6 +1,6 @@
 import { changeLog } from "./changeLog";
 import { liveDashboardKey } from "./fetchDashboard";
-import { queryClient } from "../server/queryClient";
+import { queryClient } from "../network/queryClient";
 import { inBackground } from "../store";
 import type { Workspace } from "../account/workspace";
 

@@ -2,7 +2,7 @@ import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { useIsFocused } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 import { fetchDashboard, liveDashboardKey, type LiveDashboard } from "./fetchDashboard";
-import { queryClient } from "../server/queryClient";
+import { queryClient } from "../network/queryClient";
 import { useSignedIn } from "../account/useSignedIn";
 
 /** Today's cards, which follow the server's changes while the screen is in front. */

@@ -11,7 +11,7 @@ import { schedulesLocally } from "../../device/reminders";
 import { Refusal } from "../../helpers/failures";
 import { permissionAtom } from "./permission";
 import { preferences } from "../preferences";
-import { keepTrying } from "../server/recovery";
+import { keepTrying } from "../network/recovery";
 import { signedInAtom } from "../account/signedIn";
 import { inBackground, store } from "../store";
 import { useSignedIn } from "../account/useSignedIn";

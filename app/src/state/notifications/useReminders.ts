@@ -11,7 +11,7 @@ import {
   scheduleReminders,
   schedulesLocally,
 } from "../../device/reminders";
-import { clock } from "../server/connection";
+import { clock } from "../network/connection";
 import { permissionAtom } from "./permission";
 import { inBackground } from "../store";
 import { useReminded } from "./useReminded";

@@ -1,6 +1,6 @@
 import { atom } from "jotai";
 
-/** The receipt for a hand-over, which outlives the screens that a new role replaces. */
+/** Confirms a hand-over. It is kept here because the new role replaces the screen that made it. */
 export const handOverAtom = atom<{ byUserId: string; teamId: string; heirName: string } | null>(
   null,
 );

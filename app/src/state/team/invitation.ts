@@ -45,7 +45,7 @@ const open = ({ code, serverUrl }: InviteLink) =>
     serverUrl: serverAddressField.safeParse(servedFrom ?? serverUrl).data ?? null,
   });
 
-/** That address has done its work once anyone has signed in here. */
+/** An iPhone starts the installed app from its invite at every launch. Only the first counts. */
 const openAtFirstStart = async (link: InviteLink) => {
   const hasSignedIn = (await preferences.load()).serverUrl !== "";
   if (hasSignedIn) forgetInviteAddress();

@@ -2,7 +2,7 @@ import { MINUTE_MS, type CalendarDate } from "@athlete-monitor/domain/calendar";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import { atom, useAtomValue, type Atom } from "jotai";
 import { onWake } from "../../device/connectivity";
-import { clock } from "../server/connection";
+import { clock } from "../network/connection";
 import { useTeam } from "../account/useSignedIn";
 
 /** Divides a minute, so a tick lands on midnight. Short, because timers stop while a phone sleeps. */

@@ -3,7 +3,7 @@ import { replyForm } from "@athlete-monitor/domain/api/flags";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useFormats } from "../../../locales/useFormats";
-import { useServerData } from "../../../state/server/useServerData";
+import { useServerData } from "../../../state/network/useServerData";
 import { useToday } from "../../../state/team/useToday";
 import { AnswerList } from "../../answers/answerList";
 import { Touchable } from "../../button/touchable";

@@ -3,7 +3,7 @@ import { useState } from "react";
 import type { Client } from "../../../api/client";
 import { isRefusedAs } from "../../../helpers/failures";
 import { changeLog } from "../../../state/dashboard/changeLog";
-import { queryClient } from "../../../state/server/queryClient";
+import { queryClient } from "../../../state/network/queryClient";
 import { inBackground } from "../../../state/store";
 import { useSignedIn } from "../../../state/account/useSignedIn";
 

@@ -3,7 +3,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { isRefusedAs } from "../../../helpers/failures";
 import { changeLog } from "../../../state/dashboard/changeLog";
-import { queryClient } from "../../../state/server/queryClient";
+import { queryClient } from "../../../state/network/queryClient";
 import { useSignedIn } from "../../../state/account/useSignedIn";
 
 const isOutdated = (error: unknown) => isRefusedAs(error, "card_changed");

@@ -14,7 +14,7 @@ import { useCheckedForm } from "../../../components/form/useCheckedForm";
 import { NotLoaded } from "../../../components/notLoaded/notLoaded";
 import { Text } from "../../../components/text/text";
 import { useFormats } from "../../../locales/useFormats";
-import { useServerAction } from "../../../state/server/useServerData";
+import { useServerAction } from "../../../state/network/useServerData";
 import { useAthleteStyles } from "../athletePageStyles";
 import { useNotes } from "../useNotes";
 

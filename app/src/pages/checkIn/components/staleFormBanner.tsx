@@ -3,7 +3,7 @@ import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { AnswerList } from "../../../components/answers/answerList";
 import { Banner } from "../../../components/banner/banner";
-import { draftOf, fieldsOf, isEditOf, saidIn } from "../../../state/athlete/draft";
+import { draftOf, fieldsOf, isEditOf, answersIn } from "../../../state/athlete/draft";
 import { hasUnsentAnswers, withChangesOf } from "../../../state/athlete/unsentAnswers";
 import { useSignedIn } from "../../../state/account/useSignedIn";
 import { answersNotIn } from "../../../sync/answersNotIn";
@@ -22,7 +22,7 @@ export const StaleFormBanner = ({ entry }: StaleFormBannerProps) => {
   const isOnOffer = stale?.date === entry.date && hasUnsentAnswers(stale, entry);
   if (!isOnOffer) return null;
 
-  const unsent = answersNotIn(entry, saidIn(withChangesOf(stale, fieldsOf(entry))));
+  const unsent = answersNotIn(entry, answersIn(withChangesOf(stale, fieldsOf(entry))));
   const add = () => {
     const form = edit ?? draftOf(entry, sync.shownVersionsOn(entry.date));
     draft.set({ ...form, ...withChangesOf(stale, form), leftOver: undefined });

@@ -12,7 +12,7 @@ import type { CardTask } from "../../../components/staffCard/actions/cardDialog"
 import { EmptyState } from "../../../components/emptyState/emptyState";
 import { PlacesContext } from "../../../components/staffCard/mark/places";
 import { NotLoaded } from "../../../components/notLoaded/notLoaded";
-import { useServerDataOptions } from "../../../state/server/useServerData";
+import { useServerDataOptions } from "../../../state/network/useServerData";
 import { useDashboardStyles } from "../dashboardPageStyles";
 import { placesOf } from "../order/placesOf";
 import { READING_ORDER } from "../order/sort";

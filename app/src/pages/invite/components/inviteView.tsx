@@ -12,7 +12,7 @@ import { Page } from "../../../components/page/page";
 import { Heading, Text } from "../../../components/text/text";
 import { shareText } from "../../../device/share";
 import { useFormats } from "../../../locales/useFormats";
-import type { usePublicAddress } from "../../../state/server/usePublicAddress";
+import type { usePublicAddress } from "../../../state/network/usePublicAddress";
 import { useTeam } from "../../../state/account/useSignedIn";
 import { audienceOf, type ShownInvite } from "../audiences";
 import { InviteCard } from "./inviteCard";

@@ -7,7 +7,7 @@ import { NameField } from "../../../components/form/nameField";
 import { returnKey } from "../../../components/form/returnKey";
 import { useCheckedForm } from "../../../components/form/useCheckedForm";
 import { PhoneAppButton } from "../../../components/install/phoneAppButton";
-import { signInClientFor } from "../../../state/server/connection";
+import { signInClientFor } from "../../../state/network/connection";
 import { changeInvitation } from "../../../state/team/invitation";
 import { signIn } from "../../../state/account/signedIn";
 import { InviteFrame, type WayInProps } from "./inviteFrame";

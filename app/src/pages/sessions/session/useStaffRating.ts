@@ -1,6 +1,6 @@
 import type { SessionLoad } from "@athlete-monitor/domain/api/sessions";
 import { isRefusedAs } from "../../../helpers/failures";
-import { useServerAction } from "../../../state/server/useServerData";
+import { useServerAction } from "../../../state/network/useServerData";
 import type { RatingPayload } from "../../../storage/formats/outbox";
 
 type StaffRating = RatingPayload & { loadId: string; basedOn: string | null };

@@ -5,7 +5,7 @@ import { NoAthletes } from "../../../components/noAthletes/noAthletes";
 import { NotLoaded } from "../../../components/notLoaded/notLoaded";
 import { Page } from "../../../components/page/page";
 import type { ScreenProps } from "../../../helpers/routes";
-import { useServerData } from "../../../state/server/useServerData";
+import { useServerData } from "../../../state/network/useServerData";
 import { useLoggedSession } from "../useSessions";
 import { SessionForm } from "./components/sessionForm";
 

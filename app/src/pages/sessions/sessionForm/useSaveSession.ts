@@ -1,7 +1,7 @@
 import { sessionBody, sessionChangeBody, type Session } from "@athlete-monitor/domain/api/sessions";
 import { useState } from "react";
 import { v4 as uuid } from "uuid";
-import { useServerAction } from "../../../state/server/useServerData";
+import { useServerAction } from "../../../state/network/useServerData";
 import { changeBetween, planOf, type Plan } from "./plan";
 
 /** Sends only what the plan changes in `shown`. Without one, makes one session however often it is called. */

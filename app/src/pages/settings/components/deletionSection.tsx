@@ -6,7 +6,7 @@ import { Row } from "../../../components/list/row";
 import { Section } from "../../../components/list/section";
 import { useFormats } from "../../../locales/useFormats";
 import { wordFor } from "../../../locales/wordFor";
-import { useServerData } from "../../../state/server/useServerData";
+import { useServerData } from "../../../state/network/useServerData";
 import { useSignedIn } from "../../../state/account/useSignedIn";
 import { DeleteDataDialog } from "./deleteDataDialog";
 import { DeleteTeamDialog } from "./deleteTeamDialog";

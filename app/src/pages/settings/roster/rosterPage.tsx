@@ -11,7 +11,7 @@ import { NotLoaded } from "../../../components/notLoaded/notLoaded";
 import { Page } from "../../../components/page/page";
 import type { ScreenProps } from "../../../helpers/routes";
 import { useFormats } from "../../../locales/useFormats";
-import { useServerData } from "../../../state/server/useServerData";
+import { useServerData } from "../../../state/network/useServerData";
 import { useSignedIn, useTeam } from "../../../state/account/useSignedIn";
 import { MemberDialog } from "./components/memberDialog";
 

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Chip } from "../../../../components/chip/chip";
 import { useChipStyles } from "../../../../components/chip/chipStyles";
 import { Text } from "../../../../components/text/text";
-import { saidIn } from "../../../../state/athlete/draft";
+import { answersIn } from "../../../../state/athlete/draft";
 import type { Draft } from "../../../../storage/formats/draft";
 import { useDraft, useDraftEditor } from "../../useDraft";
 import { Question } from "../form/question";
@@ -12,8 +12,8 @@ import { cueFor, type Refusals } from "../form/useSubmit";
 import { useConcernStyles } from "./concernStyles";
 import { useIsRoomy } from "./useIsRoomy";
 
-export const isCanTrainAsked = (draft: Draft) => asksCanTrain(saidIn(draft));
-const answerOf = (draft: Draft) => saidIn(draft).canTrain;
+export const isCanTrainAsked = (draft: Draft) => asksCanTrain(answersIn(draft));
+const answerOf = (draft: Draft) => answersIn(draft).canTrain;
 
 interface CanTrainProps {
   refusals: Refusals;

@@ -2,7 +2,7 @@ import { hasPain, painParts } from "@athlete-monitor/domain/pain";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { saidIn } from "../../../../state/athlete/draft";
+import { answersIn } from "../../../../state/athlete/draft";
 import type { Draft } from "../../../../storage/formats/draft";
 import type { EarlierPain } from "../../earlierPain";
 import { useDraft, useDraftEditor } from "../../useDraft";
@@ -14,10 +14,10 @@ import { DraftTextField } from "./draftTextField";
 import { EarlierPainQuestion } from "./earlierPainQuestion";
 import { PainPicker } from "./painPicker";
 
-const saysPain = (draft: Draft) => hasPain(saidIn(draft));
+const saysPain = (draft: Draft) => hasPain(answersIn(draft));
 const saysIll = (draft: Draft) => draft.ill;
 const asksToTalk = (draft: Draft) => draft.wantsToTalk;
-const hasComment = (draft: Draft) => saidIn(draft).comment !== null;
+const hasComment = (draft: Draft) => answersIn(draft).comment !== null;
 
 /** What has unfolded stays unfolded: folding it would pull the page from under the thumb. */
 const useOnceTrue = (isTrue: boolean) => {
@@ -44,7 +44,7 @@ export const Concerns = ({ earlierPain, refusals }: ConcernsProps) => {
     useCallback(
       (draft: Draft) => {
         const asked = earlierPain ? painParts(earlierPain) : [];
-        return painParts(saidIn(draft)).some((part) => !asked.includes(part));
+        return painParts(answersIn(draft)).some((part) => !asked.includes(part));
       },
       [earlierPain],
     ),

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { FormDialog } from "../../../../components/form/formDialog";
 import { FormField } from "../../../../components/form/formField";
 import { isRefusedAs } from "../../../../helpers/failures";
-import { useServerAction } from "../../../../state/server/useServerData";
+import { useServerAction } from "../../../../state/network/useServerData";
 import { useSharedForm } from "../../team/useSharedForm";
 
 interface RenameDialogProps {

@@ -13,8 +13,8 @@ import { QrCode } from "../../../../components/qrCode/qrCode";
 import { Text } from "../../../../components/text/text";
 import { shareText } from "../../../../device/share";
 import { useFormats } from "../../../../locales/useFormats";
-import { clock } from "../../../../state/server/connection";
-import { usePublicAddress } from "../../../../state/server/usePublicAddress";
+import { clock } from "../../../../state/network/connection";
+import { usePublicAddress } from "../../../../state/network/usePublicAddress";
 import { useSignedIn } from "../../../../state/account/useSignedIn";
 import { useRosterStyles } from "../rosterPageStyles";
 

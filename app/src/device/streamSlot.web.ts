@@ -1,4 +1,4 @@
-import type * as Native from "./streamPlace";
+import type * as Native from "./streamSlot";
 
 /** On HTTP/1.1 all of a browser's windows share six connections to a server. Calls keep three. */
 const PLACES = ["stream/1", "stream/2", "stream/3"];
@@ -18,7 +18,7 @@ const lockAny = async () => {
   return null;
 };
 
-export const createStreamPlace: typeof Native.createStreamPlace = () => {
+export const createStreamSlot: typeof Native.createStreamSlot = () => {
   let held: ReturnType<typeof lockAny> = Promise.resolve(null);
   // A refusal has gone to whoever asked, and leaves nothing held.
   const settled = () => held.catch(() => null);
