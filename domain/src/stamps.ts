@@ -30,3 +30,6 @@ export const isInEditWindow = (
   now: number,
 ): boolean =>
   dateIn(timeZone, savedAt) === date && daysBetween(date, dateIn(timeZone, now)) <= LATE_SYNC_DAYS;
+
+/** More than an ordinary correction of a server's clock, or the difference between two servers'. */
+export const CLOCK_TOLERANCE_MS = 10 * MINUTE_MS;

@@ -1,6 +1,7 @@
 import { existsSync, mkdtempSync, readdirSync, renameSync, rmSync, statSync } from "node:fs";
 import { dirname, join, sep } from "node:path";
 import { flush, privateFile, sqliteFile, tryLock } from "../db/dataDir";
+import { requireMigrated } from "../db/migrate";
 import type { Db } from "../db/tables";
 import type { Settings } from "../settings/settings";
 import {
@@ -86,6 +87,8 @@ export const backup = async (settings: Settings, target: string): Promise<void> 
   if (!existsSync(folder)) throw new Error(`There is no folder ${folder}`);
   clearAbandoned(folder);
   await usingClub(settings, async (db) => {
+    // A backup of PostgreSQL is copied into this release's tables, so the two must match.
+    if (settings.DATABASE_URL) await requireMigrated(db);
     const size = await sizeOfDatabase(db);
     const backupTimes = [madeAt, ...(await lastBackupTimes(db))];
     const tidy = (sizesFree: number, lastGood: string | undefined) => {

@@ -4,6 +4,7 @@ import { hashPassword } from "../auth/passwords";
 import { setPassword } from "../auth/setPassword";
 import { storedEmail } from "../auth/storedEmail";
 import { takeTurn } from "../access/locks";
+import { requireMigrated } from "../db/migrate";
 import { openDatabase } from "../db/openDatabase";
 import type { Settings } from "../settings/settings";
 import { usingClub } from "./usingClub";
@@ -13,7 +14,10 @@ export const resetPassword = async (settings: Settings, typedEmail: string): Pro
   const password = Array.from({ length: 4 }, () => randomBytes(2).toString("hex")).join("-");
   const passwordHash = await hashPassword(password);
 
-  const { transact, close } = await usingClub(settings, () => openDatabase(settings));
+  const { transact, close } = await usingClub(settings, async (db) => {
+    await requireMigrated(db);
+    return openDatabase(settings);
+  });
   const address = await transact(async (trx) => {
     const email = await storedEmail(trx, readEmail(typedEmail) ?? typedEmail);
     const { id } = await trx

@@ -19,8 +19,7 @@ import type { Db } from "./tables";
 
 const UNKNOWN_MIGRATION = /previously executed migration \S+ is missing/;
 
-/** Brings the schema up to date, whole or not at all. On failure it closes the database. */
-export const migrate = async (db: Db): Promise<void> => {
+const migratorOf = (db: Db) => {
   const migrations = {
     "001Initial": initial(isSqlite(db)),
     "002Push": push,
@@ -38,8 +37,21 @@ export const migrate = async (db: Db): Promise<void> => {
     "014UsedKeys": usedKeys,
     "015ShownFlags": shownFlags,
   };
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
-  const { error } = await migrator.migrateToLatest();
+  return new Migrator({ db, provider: { getMigrations: async () => migrations } });
+};
+
+/** For a command that may run beside an older server, whose database it must not change. */
+export const requireMigrated = async (db: Db): Promise<void> => {
+  const migrations = await migratorOf(db).getMigrations();
+  if (migrations.every(({ executedAt }) => executedAt)) return;
+  throw new Error(
+    "The database is from an earlier release. Restart the server first, which upgrades it",
+  );
+};
+
+/** Brings the schema up to date, whole or not at all. On failure it closes the database. */
+export const migrate = async (db: Db): Promise<void> => {
+  const { error } = await migratorOf(db).migrateToLatest();
   if (!(error instanceof Error)) return;
   await db.destroy();
   throw UNKNOWN_MIGRATION.test(error.message)

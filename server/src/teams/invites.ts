@@ -1,5 +1,6 @@
 import { INVITE_CODE_LENGTH, INVITE_DAYS, type Invite } from "@athlete-monitor/domain/api/teams";
 import { DAY_MS } from "@athlete-monitor/domain/calendar";
+import { CLOCK_TOLERANCE_MS } from "@athlete-monitor/domain/stamps";
 import type { TeamCaller } from "../access/caller";
 import { newCode } from "../access/signIns";
 import type { Db } from "../db/tables";
@@ -50,7 +51,14 @@ export const redeemInvite = async (trx: Db, userId: string, code: string, now: n
             .select("userId")
             .whereRef("memberships.teamId", "=", "invites.teamId")
             .where("userId", "=", userId)
-            .whereRef("roleSince", ">", "invites.createdAt"),
+            // A code that a wrong clock dated ahead may be older than the removal too.
+            .where((member) =>
+              member("invites.createdAt", "<", member.ref("roleSince")).or(
+                "invites.createdAt",
+                ">",
+                now + CLOCK_TOLERANCE_MS,
+              ),
+            ),
         ),
       ),
     )

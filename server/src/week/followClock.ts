@@ -1,5 +1,6 @@
-import { DAY_MS, MINUTE_MS, addDays } from "@athlete-monitor/domain/calendar";
+import { DAY_MS, addDays } from "@athlete-monitor/domain/calendar";
 import { nextFlagChange } from "@athlete-monitor/domain/flags/deadlines";
+import { CLOCK_TOLERANCE_MS } from "@athlete-monitor/domain/stamps";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import { cutOffOn } from "@athlete-monitor/domain/teamWeek";
 import type { FastifyBaseLogger } from "fastify";
@@ -10,10 +11,7 @@ import { describeTeam } from "../db/teamRows";
 import { catchUpTeam } from "../flags/catchUp";
 import { planRemindersAgain } from "../push/reminders";
 
-/** More than an ordinary correction of a clock, or the difference between two servers' clocks. */
-const TOLERANCE_MS = 10 * MINUTE_MS;
-
-const hasSteppedBack = (caughtUpAt: number, now: number) => caughtUpAt > now + TOLERANCE_MS;
+const hasSteppedBack = (caughtUpAt: number, now: number) => caughtUpAt > now + CLOCK_TOLERANCE_MS;
 
 const countDatedAhead = async (trx: Db, teamId: string, today: string, now: number) => {
   const count = trx.fn.countAll<number>().as("count");

@@ -50,6 +50,16 @@ test("a start on a busy port, as beside an older server, migrates nothing", asyn
   if (POSTGRES_URL) expect(await countPostgresTables(env)).toBe(0);
 });
 
+test("a command beside an older server does not migrate its database", async () => {
+  const env = { DATA_DIR: (await emptyDatabase()).DATA_DIR };
+  const release = fs.readFileSync(new URL("releases/0.2.0.sqlite", import.meta.url));
+  fs.writeFileSync(sqliteFile(env.DATA_DIR), release);
+  expect(await runCommand(env, "reset-password", "user01@example.test")).toMatchObject(
+    failure(/from an earlier release. Restart the server/),
+  );
+  expect(fs.readFileSync(sqliteFile(env.DATA_DIR)).equals(release)).toBe(true);
+});
+
 test("after a change of Node, the server and its commands say how to rebuild SQLite", async () => {
   const env = preloading(`
     const { dlopen } = process;

@@ -1,6 +1,6 @@
 import { sql } from "kysely";
 import { processDeletions } from "../../src/deletion/process";
-import { repeatRevocations } from "../../src/deletion/repeat";
+import { reapplyRevocations } from "../../src/restore/reapply";
 import type { TestServer } from "./testServer";
 
 /**
@@ -28,7 +28,7 @@ export const takeSnapshot = async ({ context }: TestServer) => {
       for (const { name, rows } of tables) {
         if (rows.length > 0) await trx.insertInto(name).values(rows).execute();
       }
-      if (!forgetsDeletions) await repeatRevocations(trx, [{ requests }]);
+      if (!forgetsDeletions) await reapplyRevocations(trx, [{ requests }]);
     });
     await processDeletions(context);
   };
