@@ -1,4 +1,4 @@
-import type { AthleteCard } from "@athlete-monitor/domain/api/monitoring";
+import { dashboardAnswer, type AthleteCard } from "@athlete-monitor/domain/api/monitoring";
 import { describe, expect, test } from "vitest";
 import { useMarch } from "./support/march";
 import { cardOf, flagsOf, markCard, metricsOf, statusesOf } from "./support/records";
@@ -186,6 +186,18 @@ describe("a mark", () => {
     expect(await chips()).toMatchObject([{ painArea: "Head", isNew: true }]);
     expect([await isSeen(), await isSeen("2026-03-02")]).toEqual([true, false]);
   });
+});
+
+test("a dashboard that omits what is empty is smaller, and its schema reads it as the whole", async () => {
+  await server.join(team.coach, "Not checked in");
+  await checkIn("01T07:00", 20, {}, await server.join(team.coach, "Well"));
+  await checkIn("01T07:00", 11, { ...KNEE, comment: "Fell" });
+  goTo("01T13:00");
+  const whole = await team.coach.call("GET", "/dashboard");
+  const brief = await team.coach.call("GET", "/dashboard?empty=omit");
+  expect(dashboardAnswer.parse(brief.body)).toEqual(whole.body);
+  expect(brief.headers["content-type"]).toBe(whole.headers["content-type"]);
+  expect(brief.text.length).toBeLessThan(0.7 * whole.text.length);
 });
 
 test("cards are read by what is new, then what goes on, and those who are missing last", async () => {

@@ -4,15 +4,15 @@ import { FLAG_KINDS, type FlagKind } from "../flags/kinds";
 import { TEXT_LIMITS, instantField, openEnum, optionalText, requiredText } from "./fields";
 
 const particularsSchema = z.object({
-  total: z.number().nullable(),
-  usual: z.number().nullable(),
-  lowAnswers: z.array(
-    z.object({ item: z.string(), score: z.number(), usual: z.number().nullable() }),
-  ),
-  painAreas: z.array(z.string()),
-  painWords: z.string().nullable(),
-  canTrain: z.string().nullable(),
-  comment: z.string().nullable(),
+  total: z.number().nullable().default(null),
+  usual: z.number().nullable().default(null),
+  lowAnswers: z
+    .array(z.object({ item: z.string(), score: z.number(), usual: z.number().nullable() }))
+    .default([]),
+  painAreas: z.array(z.string()).default([]),
+  painWords: z.string().nullable().default(null),
+  canTrain: z.string().nullable().default(null),
+  comment: z.string().nullable().default(null),
 }) satisfies z.ZodType<Particulars>;
 
 /** Fills in the particulars that a flag lacks. Spreading would take several times as long. */
@@ -34,15 +34,15 @@ export const flagSchema = z.object({
   value: z.number(),
   status: openEnum(["open", "acknowledged", "resolved"]),
   /** Kept when the flag resolves. */
-  acknowledgedAt: z.string().nullable(),
+  acknowledgedAt: z.string().nullable().default(null),
   ...particularsSchema.shape,
   /** The pain as English text. */
-  painArea: z.string().nullable(),
+  painArea: z.string().nullable().default(null),
   /** The day's present total, when a same-day edit changed the total or took back the cause. */
-  editedTo: z.number().nullable(),
-  syncedLate: z.boolean(),
+  editedTo: z.number().nullable().default(null),
+  syncedLate: z.boolean().default(false),
   /** A missing_checkin whose day has an entry after all. */
-  checkedInLate: z.boolean(),
+  checkedInLate: z.boolean().default(false),
 });
 export type Flag = z.infer<typeof flagSchema>;
 
@@ -50,9 +50,9 @@ export type Flag = z.infer<typeof flagSchema>;
 export const flagChipSchema = flagSchema.extend({
   days: z.number(),
   /** For pain and low answers: each area, the athlete's words or each item, with its own run's days. */
-  parts: z.array(z.object({ name: z.string(), days: z.number() })),
+  parts: z.array(z.object({ name: z.string(), days: z.number() })).default([]),
   /** It has something that nobody on the staff has marked. */
-  isNew: z.boolean(),
+  isNew: z.boolean().default(false),
   /**
    * On the oldest comment or request to talk of a card: how many older ones nobody has marked.
    * Marking the card leaves those unmarked, and the next of them are then shown.

@@ -11,34 +11,42 @@ import { entrySchema, replySchema } from "./wellness";
 
 const METRICS_MAX_DAYS = 731;
 
-const ratio = { acwr: z.number().nullable(), riskBand: openEnum(RISK_BANDS) };
+const ratio = { acwr: z.number().nullable().default(null), riskBand: openEnum(RISK_BANDS) };
 
-export const dashboardQuery = z.object({ date: dateField.optional() });
+export const dashboardQuery = z.object({
+  date: dateField.optional(),
+  /** With `omit`, a card, its entry and its flags leave out each null, false and empty list. */
+  empty: z.enum(["omit"]).optional(),
+});
 
+/** Here, in an entry and in a flag, whatever can be empty needs a default, for `empty=omit`. */
 export const cardSchema = z.object({
   athleteId: z.string(),
   displayName: z.string(),
-  wellnessTotal: z.number().nullable(),
-  hasComment: z.boolean(),
-  entry: entrySchema.nullable(),
+  wellnessTotal: z.number().nullable().default(null),
+  hasComment: z.boolean().default(false),
+  entry: entrySchema.nullable().default(null),
   /** The check-in that a reply goes to: this date's, or else the last one before it. */
-  lastCheckIn: z.object({ date: z.string(), reply: replySchema.nullable() }).nullable(),
+  lastCheckIn: z
+    .object({ date: z.string(), reply: replySchema.nullable() })
+    .nullable()
+    .default(null),
   /** Why no check-in is expected, if none is. */
-  freeDay: openEnum(FREE_DAYS).nullable(),
+  freeDay: openEnum(FREE_DAYS).nullable().default(null),
   status: openEnum(STATUSES),
   /** The period in force, if staff have set one, and then those that are planned. */
-  statuses: z.array(statusPeriodSchema),
+  statuses: z.array(statusPeriodSchema).default([]),
   statusVersion: z.string(),
   yesterdayLoad: z.number(),
   ...ratio,
   /** Sessions in the ratio's 28 days that still wait for a rating. */
   unrated: z.number(),
-  flags: z.array(flagChipSchema),
-  isNew: z.boolean(),
+  flags: z.array(flagChipSchema).default([]),
+  isNew: z.boolean().default(false),
   /** Opaque. A mark names it, and is refused if the athlete has changed the card since. */
   version: z.string(),
   /** Today's last mark, until something is new again. `byName` is null for a closed account. */
-  mark: z.object({ at: z.string(), byName: z.string().nullable() }).nullable(),
+  mark: z.object({ at: z.string(), byName: z.string().nullable() }).nullable().default(null),
 });
 export type AthleteCard = z.infer<typeof cardSchema>;
 

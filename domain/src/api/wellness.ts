@@ -72,13 +72,13 @@ export const entrySchema = z.object({
   ...scores,
   sleepHours: z.number(),
   /** `painAreas` in English, then `painWords`. */
-  painArea: z.string().nullable(),
-  painAreas: z.array(openEnum(PAIN_AREAS)),
-  painWords: z.string().nullable(),
-  ill: z.boolean(),
-  wantsToTalk: z.boolean(),
-  canTrain: openEnum(CAN_TRAIN).nullable(),
-  comment: z.string().nullable(),
+  painArea: z.string().nullable().default(null),
+  painAreas: z.array(openEnum(PAIN_AREAS)).default([]),
+  painWords: z.string().nullable().default(null),
+  ill: z.boolean().default(false),
+  wantsToTalk: z.boolean().default(false),
+  canTrain: openEnum(CAN_TRAIN).nullable().default(null),
+  comment: z.string().nullable().default(null),
   total: z.number(),
   updatedAt: z.string(),
   /**
@@ -87,10 +87,10 @@ export const entrySchema = z.object({
    */
   mergedFrom: z.array(z.string()).optional(),
   /** It reached the server after its own day had ended. */
-  syncedLate: z.boolean(),
+  syncedLate: z.boolean().default(false),
   /** Staff have marked these very answers. */
-  seen: z.boolean(),
-  reply: replySchema.nullable(),
+  seen: z.boolean().default(false),
+  reply: replySchema.nullable().default(null),
 });
 export type Entry = z.infer<typeof entrySchema>;
 

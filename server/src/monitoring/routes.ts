@@ -8,10 +8,15 @@ import { findReadableAthlete } from "../teams/memberships";
 import { readNames } from "../teams/roster";
 import { readCard, readDashboard } from "./dashboard";
 import { readHistory } from "./metrics";
+import { omitEmpty } from "./omitEmpty";
 
 export const monitoringRoutes = ({ db, now }: RouteContext) =>
   ({
-    dashboard: ({ member, query }) => readDashboard(db, member.team, now(), query.date),
+    dashboard: async ({ member, query }, reply) => {
+      const dashboard = await readDashboard(db, member.team, now(), query.date);
+      if (query.empty) reply.type("application/json; charset=utf-8").serializer(omitEmpty);
+      return dashboard;
+    },
 
     card: async ({ member, params }) => {
       await findReadableAthlete(db, member, params.id);
