@@ -1,6 +1,6 @@
 import { TEXT_LIMITS } from "./api/fields";
 import type { CalendarDate } from "./calendar";
-import { FLAG_RULES, isAbsence } from "./flags/kinds";
+import { FLAG_RULES, isMissedCheckIn } from "./flags/kinds";
 import { FLAG_WORDS, WELLNESS_PHRASE } from "./flags/words";
 import {
   labelsIn,
@@ -70,7 +70,7 @@ const athleteSummary = (words: InsightWords, athlete: AthleteFacts, today?: Load
     const mention = { total: latest.total, day: dayOf(words, latest.date) };
     phrases.push(WELLNESS_PHRASE[words.language](mention) + usually(words, usual));
   }
-  if (!latest && athlete.isExpected && !flags.some(({ kind }) => isAbsence(kind))) {
+  if (!latest && athlete.isExpected && !flags.some(({ kind }) => isMissedCheckIn(kind))) {
     phrases.push(words.noCheckIn);
   }
   const isTold = flags.some(({ lowAnswers }) =>

@@ -7,7 +7,7 @@ export interface Save {
   answers: Answers;
   savedAt: number;
   /** The `updatedAt` of each version that its form showed. Without it, it replaces the entry whole. */
-  saw?: number[];
+  shownVersions?: number[];
 }
 
 /** What one day's saves leave behind, so that they add up the same in any order. */
@@ -64,18 +64,18 @@ export const mergedFrom = ({ arrived, standing }: SaveLog): number[] | undefined
  */
 export const mergeSave = (
   stored: MergedEntry | undefined,
-  { answers, savedAt, saw }: Save,
+  { answers, savedAt, shownVersions }: Save,
 ): (MergedEntry & { isNewest: boolean }) | null => {
   const before = stored?.log ?? { arrived: [], shown: [], wholeAt: 0, standing: [] };
   if (before.arrived.includes(savedAt)) return null;
 
-  const showedAll = stored && saw?.includes(stored.updatedAt);
+  const showedAll = stored && shownVersions?.includes(stored.updatedAt);
   const onForm = [
-    ...(saw ?? []),
+    ...(shownVersions ?? []),
     ...(showedAll ? before.standing.map((said) => said.savedAt) : []),
   ];
   const shown = newestFirst([...before.shown, ...onForm.filter((stamp) => stamp < savedAt)]);
-  const wholeAt = saw ? before.wholeAt : Math.max(before.wholeAt, savedAt);
+  const wholeAt = shownVersions ? before.wholeAt : Math.max(before.wholeAt, savedAt);
   const standing = [...before.standing, ...logOfOne(answers, savedAt).standing]
     .filter((said) => said.savedAt >= wholeAt && !shown.includes(said.savedAt))
     .sort((a, b) => b.savedAt - a.savedAt)

@@ -3,7 +3,7 @@ import type { AthleteCard } from "../api/monitoring";
 import type { CalendarDate } from "../calendar";
 import { byDisplayName, tellApart } from "../names";
 import { isOfTheHead } from "../pain";
-import { URGENT_RANK, isAbsence, ruleOf } from "./kinds";
+import { URGENT_RANK, isMissedCheckIn, ruleOf } from "./kinds";
 
 /** After every known kind. */
 const LAST_RANK = 99;
@@ -50,7 +50,7 @@ export const linesOf = <Chip extends Pick<FlagChip, "kind" | "date" | "status">>
 const placeOf = ({ flags, entry, freeDay }: AthleteCard): number[] => {
   const news = flags.filter(({ isNew }) => isNew);
   const standing = news.filter(({ status }) => status !== "resolved");
-  const ongoing = flags.filter(({ kind }) => !isAbsence(kind));
+  const ongoing = flags.filter(({ kind }) => !isMissedCheckIn(kind));
   const tier = standing.length > 0 ? 0 : news.length > 0 ? 1 : entry ? 2 : freeDay ? 4 : 3;
   const counted = [standing, news][tier] ?? ongoing;
   const newest = Math.max(0, ...counted.map(({ date }) => Date.parse(date)));

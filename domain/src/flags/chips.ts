@@ -1,7 +1,7 @@
 import { allParticulars, type Flag, type KnownChip } from "../api/flags";
 import { painText } from "../pain";
 import type { Particulars, Run } from "./finding";
-import { FLAG_KINDS, isAbsence, isFromEntry, isResolvedByMark, type FlagKind } from "./kinds";
+import { FLAG_KINDS, isMissedCheckIn, isFromEntry, isResolvedByMark, type FlagKind } from "./kinds";
 import { runKey } from "./runs";
 import { asksForMark, oldestFirst, type FlagState } from "./state";
 
@@ -28,8 +28,8 @@ const describe = (
     total, usual, lowAnswers, painAreas, painWords, canTrain, comment,
     painArea: painText(told, "en"),
     editedTo: isEdited && entry ? entry.total : null,
-    syncedLate: entry?.syncedLate === true && (isFromEntry(kind) || isAbsence(kind)),
-    checkedInLate: isAbsence(kind) && entry !== null,
+    syncedLate: entry?.syncedLate === true && (isFromEntry(kind) || isMissedCheckIn(kind)),
+    checkedInLate: isMissedCheckIn(kind) && entry !== null,
   };
 };
 

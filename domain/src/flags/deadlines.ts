@@ -2,7 +2,7 @@ import { datesBetween, type CalendarDate } from "../calendar";
 import type { StatusPeriod } from "../statuses";
 import { dateIn, endOfDay } from "../teamDay";
 import { cutOffOn, freeDayOn, type TeamCalendar } from "../teamWeek";
-import { isAbsence } from "./kinds";
+import { isMissedCheckIn } from "./kinds";
 import { newFlag, type FlagState } from "./state";
 
 export interface Deadline {
@@ -58,5 +58,6 @@ export const withoutFalseMiss = (
   { date, firstSavedAt }: Attendance["entries"][number],
 ): FlagState[] =>
   flags.filter(
-    (flag) => !(isAbsence(flag.kind) && flag.date === date && firstSavedAt < cutOffOn(team, date)),
+    (flag) =>
+      !(isMissedCheckIn(flag.kind) && flag.date === date && firstSavedAt < cutOffOn(team, date)),
   );

@@ -163,4 +163,4 @@ export const isFromEntry = (kind: string): boolean => typeof ruleOf(kind)?.raise
 /** A message from the athlete: a comment or a request to talk. Each day's stands by itself. */
 export const isResolvedByMark = (kind: string): boolean => ruleOf(kind)?.resolvedBy === "mark";
 
-export const isAbsence = (kind: string): boolean => ruleOf(kind)?.raisedBy === "cutOff";
+export const isMissedCheckIn = (kind: string): boolean => ruleOf(kind)?.raisedBy === "cutOff";

@@ -2,7 +2,7 @@
 // flags the card needs and stores that in `shownUntil`. Reading a card then reads only those.
 import { DAY_MS, type CalendarDate } from "../calendar";
 import type { Run } from "./finding";
-import { FLAG_KINDS, isAbsence, isResolvedByMark, type FlagKind } from "./kinds";
+import { FLAG_KINDS, isMissedCheckIn, isResolvedByMark, type FlagKind } from "./kinds";
 import { runKey } from "./runs";
 import { asksForMark, oldestFirst, withTracking, type FlagState } from "./state";
 
@@ -92,7 +92,7 @@ const placeRuns = (flags: FlagState[], now: number): FlagState[] => {
 export const placeOnCard = (flags: readonly FlagState[], now: number): FlagState[] =>
   FLAG_KINDS.flatMap((kind) => {
     const ofKind = flags.filter((flag) => flag.kind === kind);
-    if (ofKind.length === 0 || isAbsence(kind)) return ofKind;
+    if (ofKind.length === 0 || isMissedCheckIn(kind)) return ofKind;
     ofKind.sort(oldestFirst);
     return isResolvedByMark(kind) ? placeMessages(ofKind) : placeRuns(ofKind, now);
   });

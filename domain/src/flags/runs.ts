@@ -1,7 +1,7 @@
 import { addDays, type CalendarDate } from "../calendar";
 import { painKey } from "../pain";
 import type { Run } from "./finding";
-import { FLAG_RULES, isAbsence, type FlagKind } from "./kinds";
+import { FLAG_RULES, isMissedCheckIn, type FlagKind } from "./kinds";
 import { isUnsettled, oldestFirst, partsOf, withTracking, type FlagState } from "./state";
 
 export const isSamePart = (a: string, b: string): boolean => a === b || painKey(a) === painKey(b);
@@ -21,7 +21,7 @@ const leadsInto = (earlier: FlagState, flag: FlagState) => {
 export const withRuns = (flags: readonly FlagState[], from: CalendarDate): FlagState[] => {
   const runOfKind = new Map<string, FlagState[]>();
   return [...flags].sort(oldestFirst).map((stored) => {
-    if (isAbsence(stored.kind)) return stored;
+    if (isMissedCheckIn(stored.kind)) return stored;
     const before = runOfKind.get(stored.kind) ?? [];
     const earlier = before[0] && leadsInto(before[0], stored) ? before : [];
     let flag = stored;

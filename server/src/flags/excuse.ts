@@ -1,5 +1,5 @@
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
-import { FLAG_KINDS, isAbsence } from "@athlete-monitor/domain/flags/kinds";
+import { FLAG_KINDS, isMissedCheckIn } from "@athlete-monitor/domain/flags/kinds";
 import type { Db } from "../db/tables";
 import { athletesIn, type Scope } from "../teams/memberships";
 
@@ -15,6 +15,6 @@ export const excuseDays = async (
     .where("teamId", "=", scope.teamId)
     .where("athleteId", "in", athletesIn(trx, scope))
     .where((eb) => eb.between("date", from, to))
-    .where("kind", "in", FLAG_KINDS.filter(isAbsence))
+    .where("kind", "in", FLAG_KINDS.filter(isMissedCheckIn))
     .execute();
 };

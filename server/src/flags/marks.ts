@@ -1,5 +1,5 @@
 import { utcDate, type CalendarDate } from "@athlete-monitor/domain/calendar";
-import { isAbsence, isFromEntry } from "@athlete-monitor/domain/flags/kinds";
+import { isMissedCheckIn, isFromEntry } from "@athlete-monitor/domain/flags/kinds";
 import { marked, unmarked } from "@athlete-monitor/domain/flags/marks";
 import {
   LINGER_MS,
@@ -92,7 +92,7 @@ export const markCard = async (
   }
   const now = clock();
   const isMeant = (flag: FlagState) =>
-    !isAbsence(flag.kind) &&
+    !isMissedCheckIn(flag.kind) &&
     (shown.isPast ? flag.date === shown.date : isCoveredByCard(flag, now, shown.oldestShown));
   await mark(trx, athlete, { date: shown.date, isEntryShown: true, isMeant }, { userId, now });
   return shown.date;

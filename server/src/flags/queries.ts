@@ -1,6 +1,6 @@
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import type { FlagRecord } from "@athlete-monitor/domain/flags/chips";
-import { FLAG_KINDS, isAbsence } from "@athlete-monitor/domain/flags/kinds";
+import { FLAG_KINDS, isMissedCheckIn } from "@athlete-monitor/domain/flags/kinds";
 import { sql, type InferResult } from "kysely";
 import { prepared } from "../db/prepared";
 import type { AthleteKey, Db } from "../db/tables";
@@ -41,7 +41,7 @@ const recordOf = (row: Row): FlagRecord & { athleteId: string } => ({
   entry: row.total === null ? null : { total: row.total, syncedLate: row.syncedLate === 1 },
 });
 
-const MISSED_KINDS = FLAG_KINDS.filter(isAbsence).map((kind) => sql.lit(kind));
+const MISSED_KINDS = FLAG_KINDS.filter(isMissedCheckIn).map((kind) => sql.lit(kind));
 
 const selectShown = prepared((db, { scope, now }: { scope: Scope; now: number }) =>
   records(db, scope.teamId)

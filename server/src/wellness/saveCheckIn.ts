@@ -41,7 +41,7 @@ export const saveCheckIn = async (
     throw new Refusal("edit_window_closed", CLOSED, "date");
   }
 
-  const save = { answers: answersIn(body), savedAt, saw: stampsShown(body) };
+  const save = { answers: answersIn(body), savedAt, shownVersions: stampsShown(body) };
   const stored = await storeCheckIn(trx, day, save, { isLate: dateIn(team.timezone, now) > date });
   if (!stored) return answerUnchanged();
   const { isPressing } = await flagCheckIn(trx, team, day, stored.change, now);

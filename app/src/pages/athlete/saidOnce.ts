@@ -2,7 +2,7 @@ import { allParticulars, type Flag, type FlagChip } from "@athlete-monitor/domai
 import type { Entry } from "@athlete-monitor/domain/api/wellness";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { NO_CONCERNS, type Answers } from "@athlete-monitor/domain/concerns";
-import { isAbsence, ruleOf, type FlagKind } from "@athlete-monitor/domain/flags/kinds";
+import { isMissedCheckIn, ruleOf, type FlagKind } from "@athlete-monitor/domain/flags/kinds";
 
 /** Today's answers without those that the card's lines tell. Marking takes some lines away. */
 export const answersBesideFlags = (entry: Entry, onCard: readonly Flag[]): Answers => {
@@ -29,9 +29,9 @@ const countsAbsence = (chip: FlagChip, flag: Flag, flags: Flag[]) => {
   // By its flags and not by the calendar, since a run passes over free days.
   const run = flags.filter(
     ({ kind, date, checkedInLate }) =>
-      isAbsence(kind) && !checkedInLate && date >= flag.date && date <= chip.date,
+      isMissedCheckIn(kind) && !checkedInLate && date >= flag.date && date <= chip.date,
   );
-  return isAbsence(chip.kind) && run.includes(flag) && run.length <= chip.days;
+  return isMissedCheckIn(chip.kind) && run.includes(flag) && run.length <= chip.days;
 };
 
 /** A comment that was stored before comments raised flags is listed as though it had one. */

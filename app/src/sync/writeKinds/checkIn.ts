@@ -30,8 +30,10 @@ const withQueuedDay = (records: Records, date: string, saves: PendingCheckIn[]):
   const stored = entryOn(records, date);
   let merged = stored && mergedOf(stored);
   for (const { payload, updatedAt, shown } of saves) {
-    const saw = shown && versionsIn(shown, stored).map(Date.parse);
-    merged = mergeSave(merged, { answers: payload, savedAt: Date.parse(updatedAt), saw }) ?? merged;
+    const shownVersions = shown && versionsIn(shown, stored).map(Date.parse);
+    merged =
+      mergeSave(merged, { answers: payload, savedAt: Date.parse(updatedAt), shownVersions }) ??
+      merged;
   }
   if (!merged) return records;
   return withEntry(records, {

@@ -1,6 +1,6 @@
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { linesOf } from "@athlete-monitor/domain/flags/cards";
-import { FLAG_KINDS, isAbsence, ruleOf } from "@athlete-monitor/domain/flags/kinds";
+import { FLAG_KINDS, isMissedCheckIn, ruleOf } from "@athlete-monitor/domain/flags/kinds";
 import { weekOn } from "@athlete-monitor/domain/teamWeek";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -17,7 +17,7 @@ import { explainLine, type LineFlag } from "./explainLine";
 import { useFlagLinesStyles } from "./flagLinesStyles";
 
 const stateOf = (first: LineFlag, line: LineFlag[], today: CalendarDate) => {
-  if (isAbsence(first.kind)) return null;
+  if (isMissedCheckIn(first.kind)) return null;
   if (first.status === "resolved") return "resolved";
   if (line.some(({ isNew }) => isNew)) return "new";
   // A card says once, below its lines, that it has been seen. A day's flags say it themselves.

@@ -1,7 +1,7 @@
 import type { AthleteCard } from "@athlete-monitor/domain/api/monitoring";
 import type { Entry } from "@athlete-monitor/domain/api/wellness";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
-import { isAbsence } from "@athlete-monitor/domain/flags/kinds";
+import { isMissedCheckIn } from "@athlete-monitor/domain/flags/kinds";
 import { lowsOf } from "@athlete-monitor/domain/flags/lows";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -34,7 +34,7 @@ export const TodayCard = ({ card, entries, today, onStart }: TodayCardProps) => 
   const entry = card ? card.entry : entries.find(({ date }) => date === today);
   if (!card && !entry) return null;
   const flags = card?.flags ?? [];
-  const isFlaggedMissing = flags.some(({ kind, date }) => isAbsence(kind) && date === today);
+  const isFlaggedMissing = flags.some(({ kind, date }) => isMissedCheckIn(kind) && date === today);
   const lows = lowsOf({ entry: entry ?? null, flags });
   return (
     <Card role="region" aria-label={t("athlete.checkIn")}>
