@@ -101,7 +101,7 @@ const factsOf = (card: KnownCard, entries: readonly ScoredDay[], date: CalendarD
   };
 };
 
-/** Lower is more pressing: by the flags, and with none by the load. */
+/** Lower is more pressing. The flags decide or, for an athlete with none, the load. */
 const placeOf = ({ flags, riskBand }: Pick<AthleteFacts, "flags" | "riskBand">) =>
   Math.min(FLAG_KINDS.length + (riskBand === "caution" ? 1 : 2), ...flags.map(({ rank }) => rank));
 

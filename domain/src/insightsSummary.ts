@@ -46,7 +46,7 @@ const lowAnswersPhrase = (words: InsightWords, lowAnswers: readonly LowAnswer[])
     .join(", ");
 };
 
-/** Nothing for a ratio that is still high, which the change in load says better. */
+/** A ratio that is still high gets no phrase, because the change in load says it better. */
 const flagPhrase = (words: InsightWords, flag: FlagSummary, { riskBand }: AthleteFacts) => {
   const { kind, date, days, total, usual, editedTo, isResolved } = flag;
   if (FLAG_RULES[kind].raisedBy === "ratio" && riskBand === "high") return [];

@@ -5,7 +5,7 @@ import { byDisplayName, tellApart } from "../names";
 import { isOfTheHead } from "../pain";
 import { URGENT_RANK, isMissedCheckIn, ruleOf } from "./kinds";
 
-/** After every known kind. */
+/** The rank of a newer server's kind, which comes after every known one. */
 const LAST_RANK = 99;
 
 const isUrgent = ({ kind, canTrain, parts, isNew, editedTo }: FlagChip) =>
@@ -24,7 +24,7 @@ export const callsForStaff = (before: readonly FlagChip[], after: readonly FlagC
   return reasons(after).some((reason) => !reasons(before).includes(reason));
 };
 
-/** Expected, and not checked in. */
+/** Whether a check-in is expected and has not come. */
 export const isMissing = ({ entry, freeDay }: AthleteCard): boolean => !entry && !freeDay;
 
 /** Lower is more pressing. */

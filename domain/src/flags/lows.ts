@@ -4,7 +4,7 @@ import { FLAG_KINDS, FLAG_RULES, type FlagKind } from "./kinds";
 
 /** What stands out in a card's entry as it now is, which an edit may have lifted above its flags. */
 export interface Lows {
-  /** The items, and `sleepHours`. */
+  /** The names of the low items, with `sleepHours` for a short night. */
   answers: string[];
   /** The most pressing kind that the total raises. */
   total: FlagKind | null;
@@ -13,7 +13,7 @@ export interface Lows {
 export const lowsOf = ({ entry, flags }: Pick<AthleteCard, "entry" | "flags">): Lows => {
   if (!entry) return { answers: [], total: null };
   const figures: Record<string, unknown> = entry;
-  // Only the flags know the athlete's usual. What is low for anyone needs no flag.
+  // Only the flags know the athlete's usual. An answer that is low for anyone is found without them.
   const ofDay = flags.filter(({ date }) => date === entry.date);
   const belowUsual = ofDay
     .flatMap(({ lowAnswers }) => lowAnswers)

@@ -10,7 +10,7 @@ import { asksForMark, oldestFirst, withTracking, type FlagState } from "./state"
 export const LINGER_MS = 14 * DAY_MS;
 
 /** A card shows this many comments, and this many requests to talk. Older ones wait their turn. */
-export const MOST_MESSAGES_SHOWN = 3;
+const MOST_MESSAGES_SHOWN = 3;
 
 /** The `shownUntil` of a flag that no passing of time takes off the card. */
 export const WHILE_IT_STANDS = Number.MAX_SAFE_INTEGER;
@@ -47,8 +47,9 @@ export const datesNotShown = (flags: readonly FlagState[], now: number): Calenda
 const placeMessages = (flags: FlagState[]): FlagState[] => {
   const unmarked = flags.filter(({ resolvedAt }) => resolvedAt === null);
   const shown = unmarked.slice(-MOST_MESSAGES_SHOWN);
-  const notGiven = flags.reduce((sum, { tracking }) => sum + (tracking.earlierCount ?? 0), 0);
-  const waiting = notGiven + unmarked.length - shown.length;
+  // Older ones may have been left out of `flags`. The one that was last shown has their count.
+  const leftOut = flags.reduce((sum, { tracking }) => sum + (tracking.earlierCount ?? 0), 0);
+  const waiting = leftOut + unmarked.length - shown.length;
   return flags.map((flag) => ({
     ...withTracking(flag, { earlierCount: flag === shown[0] && waiting > 0 ? waiting : undefined }),
     shownUntil: shown.includes(flag) ? WHILE_IT_STANDS : null,

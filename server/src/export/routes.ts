@@ -20,7 +20,7 @@ const forExcel = ({ delimiter, decimalMark }: ExportWords): Options => ({
   escape_formulas: true,
   cast: {
     number: (value) => String(value).replace(".", decimalMark),
-    // Any separator, for an import that splits on several. Options on every cell would be slow.
+    // This covers every separator, as an import may split on several. Options on each cell are slow.
     string: (value) => (/[,;\t]/.test(value) ? { value, quoted: true } : value),
   },
 });
@@ -39,7 +39,7 @@ export const exportRoutes = ({ db, now }: RouteContext) =>
       // Everyone who is or was in the team, since today's staff may once have been athletes.
       const people = await readEveryone(db, teamId);
 
-      // An error here cuts the connection before the last chunk, so no client takes a part for all.
+      // An error here cuts the connection before the last chunk, so no client takes it for whole.
       const chunks = async function* () {
         yield BYTE_ORDER_MARK + stringify([columns.map((key) => words.headers[key])], options);
         for (const { id: athleteId, displayName } of people) {

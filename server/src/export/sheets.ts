@@ -11,7 +11,7 @@ import { readStatuses } from "../teams/statuses";
 import { describeEntry, wholeEntriesOf } from "../wellness/entries";
 import type { ExportWords } from "./words";
 
-// Small pages and plain arrays let rows die young, which is what keeps the heap from growing.
+// With small pages and plain arrays, rows are freed soon after they are sent, so memory stays flat.
 const PAGE_DAYS = 120;
 const PAGE_RATINGS = 120;
 

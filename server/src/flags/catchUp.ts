@@ -17,7 +17,7 @@ import { readStatuses } from "../teams/statuses";
 import { rowOf } from "./rows";
 import { reviseLoadFlags, storeFlags } from "./store";
 
-/** Members times days in one transaction, which on SQLite holds up every other request. */
+/** The most flags that one transaction may raise, since on SQLite it holds up every other request. */
 const SLICE_FLAGS = 1000;
 
 const flagMissedDeadlines = async (
@@ -114,7 +114,7 @@ const catchUpSlice = async (trx: Db, teamId: string, clock: () => number) => {
   return { isBehind: catchUpDueAt <= now };
 };
 
-/** By team. Its callers share a slice, or all of theirs would be one long commit again. */
+/** The slice under way for each team. Callers share it, or their slices would join in one long commit. */
 const slicesInHand = new WeakMap<Context, Map<string, ReturnType<typeof catchUpSlice>>>();
 
 const nextSlice = (context: Context, teamId: string) => {

@@ -6,7 +6,7 @@ import type { Db } from "../db/tables";
 export const LEASE_MS = 15_000;
 export const RENEW_EVERY_MS = LEASE_MS / 3;
 
-/** Only ever updates, and within the lease, so neither a deleted nor a failed insight comes back. */
+/** This only updates, and only within the lease, so a deleted or failed insight never comes back. */
 const pendingInsights = (trx: Db, now: number) =>
   trx.updateTable("insights").where("leasedUntil", ">", now);
 

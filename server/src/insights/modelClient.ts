@@ -63,7 +63,7 @@ const readBody = async (body: AsyncIterable<Uint8Array>) => {
   return Buffer.concat(chunks).toString();
 };
 
-/** Not `fetch`, which gives up after 300 seconds. This follows no redirect either. */
+/** This avoids `fetch`, which gives up after 300 seconds. It also follows no redirect. */
 const post = ({ AI_URL, AI_KEY }: Settings, body: object, signal: AbortSignal) =>
   new Promise<IncomingMessage>((resolve, reject) => {
     const url = new URL(`${AI_URL}/chat/completions`);
