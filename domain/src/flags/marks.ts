@@ -18,9 +18,8 @@ export const unmarked = (flag: FlagState): FlagState => ({
   resolvedAt: isResolvedByMark(flag.kind) ? null : flag.resolvedAt,
 });
 
-/** The flag once what it tells has got worse. It is new again, and its time on the card starts anew. */
-export const reopened = (stored: FlagState, now: number): FlagState => {
-  const flag = withTracking(stored, { runEndedAt: undefined });
-  if (flag.acknowledgedAt === null) return flag;
-  return unmarked({ ...withTracking(flag, { isNews: true }), resolvedAt: flag.resolvedAt && now });
-};
+/** New again, because what was marked has got worse. If it has resolved, its time on the card starts anew. */
+export const reopened = (flag: FlagState, now: number): FlagState =>
+  flag.acknowledgedAt === null
+    ? flag
+    : unmarked({ ...withTracking(flag, { isNews: true }), resolvedAt: flag.resolvedAt && now });

@@ -58,7 +58,10 @@ const placeMessages = (flags: FlagState[]): FlagState[] => {
 
 /** The last day of a run stands for it. It is shown while the run goes on, or lingers as news. */
 const placeRuns = (flags: FlagState[], now: number): FlagState[] => {
-  const lastDayOf = lastDaysOf(flags);
+  // A late save can bring news to a run whose later days have left the card.
+  const hasLeft = (flag: FlagState) =>
+    flag.resolvedAt !== null && (flag.acknowledgedAt !== null || !isCurrent(flag, now));
+  const lastDayOf = lastDaysOf(flags.filter((flag) => !hasLeft(flag)));
   const withNews = new Set<string>();
   return flags.map((flag) => {
     const { kind, tracking, resolvedAt } = flag;
@@ -73,8 +76,9 @@ const placeRuns = (flags: FlagState[], now: number): FlagState[] => {
     });
 
     const stands = resolvedAt === null && flag === flags.at(-1);
-    const isLastOfARun = !stands && endingHere.length > 0;
-    const runEndedAt = isLastOfARun
+    // One that has left keeps the time at which its run ended, in case its mark is undone.
+    const hasEnded = hasLeft(flag) || (!stands && endingHere.length > 0);
+    const runEndedAt = hasEnded
       ? (tracking.runEndedAt ?? (resolvedAt === null ? now : undefined))
       : undefined;
     const lingers = endingHere.some((key) => withNews.has(key));

@@ -30,7 +30,8 @@ export const withRuns = (flags: readonly FlagState[], from: CalendarDate): FlagS
         const run = earlier[0]?.tracking.runs.find((other) => isSamePart(other.part, part));
         return { part, since: run?.since ?? flag.date, days: (run?.days ?? 0) + 1 };
       });
-      flag = withTracking(flag, { runs });
+      // Runs may have changed with the save, so one that has ended gets its time on the card anew.
+      flag = withTracking(flag, { runs, runEndedAt: undefined });
       const isNews = flag.tracking.isReopened ?? FLAG_RULES[flag.kind].isNews(flag, earlier);
       flag = withTracking(flag, { isNews });
     }
