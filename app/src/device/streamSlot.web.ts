@@ -1,7 +1,7 @@
 import type * as Native from "./streamSlot";
 
 /** On HTTP/1.1 all of a browser's windows share six connections to a server. Calls keep three. */
-const PLACES = ["stream/1", "stream/2", "stream/3"];
+const SLOTS = ["stream/1", "stream/2", "stream/3"];
 
 /** Resolves with what lets go of the lock, or with null if another window has it. */
 const tryLock = (name: string) =>
@@ -11,7 +11,7 @@ const tryLock = (name: string) =>
   });
 
 const lockAny = async () => {
-  for (const name of PLACES) {
+  for (const name of SLOTS) {
     const release = await tryLock(name);
     if (release) return release;
   }
