@@ -31,7 +31,6 @@ export const ERROR_STATUS = {
   insight_limit: 429,
   reminded_recently: 429,
   server_error: 500,
-  still_running: 503,
   unavailable: 503,
 } as const;
 

@@ -1,5 +1,6 @@
 import { DAY_MS, addDays } from "@athlete-monitor/domain/calendar";
 import { nextFlagChange } from "@athlete-monitor/domain/flags/deadlines";
+import { WHILE_IT_STANDS } from "@athlete-monitor/domain/flags/onCard";
 import { CLOCK_TOLERANCE_MS } from "@athlete-monitor/domain/stamps";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import { cutOffOn } from "@athlete-monitor/domain/teamWeek";
@@ -49,7 +50,7 @@ const goOnFromNow = async (trx: Db, teamId: string, clock: () => number) => {
   // Only a later day can have resolved a flag of today.
   await trx
     .updateTable("flags")
-    .set({ resolvedAt: null })
+    .set({ resolvedAt: null, shownUntil: WHILE_IT_STANDS })
     .where((eb) => eb.and({ teamId, kind: "high_acwr", date: today }))
     .execute();
   await trx

@@ -13,7 +13,7 @@ const MARGIN = 10;
 /** Long enough for the layout around a view to settle. */
 const SETTLE_MS = 400;
 
-/** Scrolls a view into view and keeps it there, until the returned function is called. */
+/** Scrolls to a view and keeps it on the screen, until the returned function is called. */
 type Hold = (target: RefObject<View | null>) => () => void;
 
 export const RevealContext = createContext<Hold | null>(null);
@@ -75,7 +75,7 @@ export const useHeldInSight = (isHeld: boolean) => {
   return view;
 };
 
-/** Brings a view into view once for each new `cue`, and then lets the user scroll. */
+/** Scrolls to a view once for each new `cue`, and then lets the user scroll. */
 export const useScrolledIntoView = (cue: string | number | undefined) => {
   const hold = useContext(RevealContext);
   const view = useRef<View>(null);

@@ -62,12 +62,12 @@ export const flagsByDay = (
     if (entry?.comment && !raised.some(({ kind }) => kind === "comment_left")) {
       raised.push(commentLine(entry));
     }
-    const unsentSignOuts = raised
+    const untold = raised
       .filter(
         (flag) =>
           !onCard.some((chip) => tellsAllOf(chip, flag) || countsAbsence(chip, flag, flags)),
       )
       .sort((a, b) => rankOfKind(a) - rankOfKind(b));
     const reply = entry?.reply ?? null;
-    return unsentSignOuts.length > 0 || reply ? { date, flags: unsentSignOuts, reply } : [];
+    return untold.length > 0 || reply ? { date, flags: untold, reply } : [];
   });

@@ -53,7 +53,7 @@ export const fetchDashboard = async (
   const position = changeLog.position();
   const changed = earlier && changeLog.athletesAfter(earlier.position);
   const merged = changed && (await withCardsOf(client, earlier.dashboard, changed));
-  const dashboard = merged ?? (await client.call("dashboard", { query: { date } }));
+  const dashboard = merged ?? (await client.call("dashboard", { query: { date, empty: "omit" } }));
   const cards = reusing(earlier?.dashboard.cards ?? [], dashboard.cards);
   return { dashboard: { ...dashboard, cards }, position };
 };

@@ -10,7 +10,7 @@ import { wordFor } from "../../../locales/wordFor";
 import { describeLoadChange } from "../risk/describeLoadChange";
 
 /** A card's chip, or one day's flag, which knows nothing of its run. */
-export type LineFlag = Flag & Partial<Pick<FlagChip, "days" | "parts" | "isNew">>;
+export type LineFlag = Flag & Partial<Pick<FlagChip, "days" | "parts" | "isNew" | "earlierCount">>;
 
 interface Wording {
   t: TFunction;
@@ -49,7 +49,7 @@ const partsOf = ({ t, formats, language }: Wording, flag: LineFlag): string[] =>
 
 const causeOf = (wording: Wording, flag: LineFlag): string => {
   const { t } = wording;
-  const { kind, value, total, usual, comment, days } = flag;
+  const { kind, value, total, usual, comment, days, earlierCount = 0 } = flag;
   const parts = partsOf(wording, flag);
   if (parts.length > 0) return parts.join(". ");
   if (flag.checkedInLate) return t("flags.checkedInLate");
@@ -58,6 +58,7 @@ const causeOf = (wording: Wording, flag: LineFlag): string => {
     total !== null && besideUsual(t, String(total), usual),
     comment !== null && `“${comment}”`,
     dayCount(t, days),
+    earlierCount > 0 && t("flags.earlier", { count: earlierCount }),
   ]);
 };
 
