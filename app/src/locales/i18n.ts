@@ -5,15 +5,37 @@ import { inBackground, store } from "../state/store";
 import enAccount from "./en/account.json";
 import enCheckIn from "./en/checkIn.json";
 import enCommon from "./en/common.json";
+import enRefusals from "./en/refusals.json";
+import enSessions from "./en/sessions.json";
 import enStaff from "./en/staff.json";
+import enTeam from "./en/team.json";
 import ptAccount from "./pt/account.json";
 import ptCheckIn from "./pt/checkIn.json";
 import ptCommon from "./pt/common.json";
+import ptRefusals from "./pt/refusals.json";
+import ptSessions from "./pt/sessions.json";
 import ptStaff from "./pt/staff.json";
+import ptTeam from "./pt/team.json";
 
-const en = { ...enCommon, ...enAccount, ...enCheckIn, ...enStaff };
+const en = {
+  ...enAccount,
+  ...enCheckIn,
+  ...enCommon,
+  ...enRefusals,
+  ...enSessions,
+  ...enStaff,
+  ...enTeam,
+};
 // Its type makes a missing translation a compile error.
-const pt: typeof en = { ...ptCommon, ...ptAccount, ...ptCheckIn, ...ptStaff };
+const pt: typeof en = {
+  ...ptAccount,
+  ...ptCheckIn,
+  ...ptCommon,
+  ...ptRefusals,
+  ...ptSessions,
+  ...ptStaff,
+  ...ptTeam,
+};
 
 declare module "i18next" {
   interface CustomTypeOptions {
