@@ -3,7 +3,7 @@ import { checkIn, total } from "./support/checkIn";
 import type { Phone } from "./support/phone";
 import { useClub } from "./support/useClub";
 
-const openClub = useClub();
+const openClub = useClub({ serviceWorkers: "block" });
 
 const signUp = async (phone: Phone, name: string, email: string) => {
   await phone.tab("Create account").click();

@@ -4,7 +4,7 @@ import { SMALL_PHONE, type Phone } from "./support/phone";
 import { useClub } from "./support/useClub";
 import { liveAWeek } from "./support/week";
 
-const openClub = useClub();
+const openClub = useClub({ serviceWorkers: "block" });
 
 /** Text that runs off the side of the screen, and controls too small for a thumb. */
 const layoutFaults = ({ page }: Phone) =>

@@ -6,7 +6,7 @@ import type { Phone } from "./support/phone";
 import { useClub } from "./support/useClub";
 import { MONDAY } from "./support/world";
 
-const openClub = useClub();
+const openClub = useClub({ serviceWorkers: "block" });
 
 const storedKeys = async (phone: Phone) => Object.keys(await readDisk(phone));
 

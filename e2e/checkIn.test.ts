@@ -12,7 +12,7 @@ import { SMALL_PHONE, type Phone } from "./support/phone";
 import { useClub } from "./support/useClub";
 import { MONDAY } from "./support/world";
 
-const openClub = useClub();
+const openClub = useClub({ serviceWorkers: "block" });
 
 const athletePhone = async (options = {}) => {
   const club = await openClub();

@@ -6,7 +6,7 @@ import { type Phone, type PhoneOptions } from "./support/phone";
 import { useClub } from "./support/useClub";
 import { MONDAY } from "./support/world";
 
-const openClub = useClub();
+const openClub = useClub({ serviceWorkers: "block" });
 const FINE = [4, 4, 4, 4, 4];
 
 const athletePhone = async (options: PhoneOptions = {}) => {

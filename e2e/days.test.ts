@@ -3,11 +3,11 @@ import { answer, checkIn, sliderScores, total } from "./support/checkIn";
 import { useClub } from "./support/useClub";
 import { MONDAY } from "./support/world";
 
-const openClub = useClub();
+const openClub = useClub({ serviceWorkers: "block" });
 const BLANK = [0, 0, 0, 0, 0];
 
 test("saved at 23:50 offline, killed, reconnected at 07:00: one entry on the earlier date", async () => {
-  const club = await openClub({ at: `${MONDAY}T23:50:00Z` });
+  const club = await openClub({ serviceWorkers: "allow", at: `${MONDAY}T23:50:00Z` });
   const phone = await club.openPhone({ as: club.athlete });
   await phone.goOffline();
   await checkIn(phone, [2, 2, 3, 2, 2]);
@@ -85,7 +85,7 @@ test.each([
 ])(
   "a clock that is %s gives the right date, and a later edit elsewhere still wins",
   async (_, clock) => {
-    const club = await openClub();
+    const club = await openClub({ serviceWorkers: "allow" });
     const wrong = await club.openPhone({ as: club.athlete, clock });
     await wrong.goOffline();
     await wrong.restart();

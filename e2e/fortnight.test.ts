@@ -10,7 +10,7 @@ import { answersOf, checkIn } from "./support/checkIn";
 import type { Phone } from "./support/phone";
 import { useClub } from "./support/useClub";
 
-const openClub = useClub();
+const openClub = useClub({ serviceWorkers: "block" });
 
 // Athlete 01 checks in on a phone. The others never do: 02 is away for three days, and 03 is out.
 const NAMES = ["Athlete 01", "Athlete 02", "Athlete 03"];

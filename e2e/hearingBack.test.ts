@@ -7,7 +7,7 @@ import { SMALL_PHONE, type Phone } from "./support/phone";
 import { useClub } from "./support/useClub";
 import { MONDAY, type Club } from "./support/world";
 
-const openClub = useClub();
+const openClub = useClub({ serviceWorkers: "block" });
 
 const USUAL = [4, 4, 4, 3, 3];
 const PHYSIO = "See the physio at 08:30";
@@ -39,7 +39,7 @@ const openOn = async (club: Club, phone: Phone, days: number, time?: string) => 
 };
 
 test("a reply shows live on the result, on the next form while unread, and in History, offline too", async () => {
-  const club = await openClub();
+  const club = await openClub({ serviceWorkers: "allow" });
   const phone = await club.openPhone({ as: club.athlete });
   await checkIn(phone, USUAL);
   await phone.sees("Sent to staff");
@@ -168,7 +168,7 @@ test.each([{}, { viewport: SMALL_PHONE, textScale: 2 }])(
 );
 
 test("the status, its last day and its note show offline, and end by themselves", async () => {
-  const club = await openClub();
+  const club = await openClub({ serviceWorkers: "allow" });
   const phone = await club.openPhone({ as: club.athlete });
   await setStatus(club, { status: "away", from: day(7), until: day(8) });
   await setStatus(club, { status: "modified", until: day(1), note: "No sprints" });
@@ -241,7 +241,7 @@ test("the result says what moved, and History counts expected days from joining"
 });
 
 test("a request to talk or the lowest mood shows whom to contact, offline too", async () => {
-  const club = await openClub();
+  const club = await openClub({ serviceWorkers: "allow" });
   const phone = await club.openPhone({ as: club.athlete });
   await checkIn(phone, [3, 3, 3, 3, 1]);
   await phone.sees("Speak to a coach or another trusted adult.");

@@ -4,7 +4,7 @@ import { readDisk, writeDisk } from "./support/disk";
 import { useClub } from "./support/useClub";
 import { MONDAY } from "./support/world";
 
-const openClub = useClub();
+const openClub = useClub({ serviceWorkers: "block" });
 
 const athletePhone = async (options = {}) => {
   const club = await openClub(options);
@@ -31,7 +31,6 @@ test("the server commits, the reply is lost and the token expires: stored once, 
 
 test("the server is down through all five retries: still queued, and it arrives on Retry", async () => {
   const { club, phone } = await athletePhone();
-  await phone.page.waitForFunction(() => navigator.serviceWorker.controller !== null);
   phone.network.become({ status: 503 });
   await checkIn(phone, [4, 3, 3, 4, 5]);
   await expect.poll(() => phone.network.count("PUT")).toBe(6);
@@ -44,7 +43,7 @@ test("the server is down through all five retries: still queued, and it arrives 
 });
 
 test("hotel Wi-Fi answers 200 with a login page: still queued, and the app still opens", async () => {
-  const { club, phone } = await athletePhone();
+  const { club, phone } = await athletePhone({ serviceWorkers: "allow" });
   await phone.page.waitForFunction(() => navigator.serviceWorker.controller !== null);
   phone.network.become("portal");
   await checkIn(phone, [4, 3, 3, 4, 5]);
@@ -97,7 +96,10 @@ test("a disk that fails says so, keeps the form and sends nothing", async () => 
 });
 
 test("two tabs do not overwrite each other's queue", async () => {
-  const { club, phone } = await athletePhone({ at: `${MONDAY}T23:00:00Z` });
+  const { club, phone } = await athletePhone({
+    serviceWorkers: "allow",
+    at: `${MONDAY}T23:00:00Z`,
+  });
   await phone.goOffline();
   const otherTab = { page: await phone.openTab() };
   await checkIn(phone, [4, 3, 3, 4, 5]);

@@ -8,7 +8,7 @@ import { centreOf, thumbOn } from "./support/thumb";
 import { useClub } from "./support/useClub";
 import { MONDAY, type Club } from "./support/world";
 
-const openClub = useClub();
+const openClub = useClub({ serviceWorkers: "block" });
 
 const NEW_PASSWORD = "another long password";
 

@@ -8,7 +8,7 @@ import { LARGE_PHONE, SMALL_PHONE, type Phone } from "./support/phone";
 import { useClub } from "./support/useClub";
 import { MONDAY } from "./support/world";
 
-const openClub = useClub();
+const openClub = useClub({ serviceWorkers: "block" });
 
 /** With no scrolling. */
 const expectInSight = (text: Locator) =>

@@ -8,7 +8,7 @@ import { centreOf, thumbOn, type Point } from "./support/thumb";
 import { useClub } from "./support/useClub";
 import { MONDAY } from "./support/world";
 
-const openClub = useClub();
+const openClub = useClub({ serviceWorkers: "block" });
 
 const athletePhone = async () => {
   const club = await openClub();

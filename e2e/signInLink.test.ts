@@ -3,7 +3,7 @@ import { startMailServer } from "../server/test/support/mailServer";
 import { sliderScores } from "./support/checkIn";
 import { useClub } from "./support/useClub";
 
-const openClub = useClub();
+const openClub = useClub({ serviceWorkers: "block" });
 
 test("a link by e-mail signs in once, and only after a tap", async () => {
   const mail = await startMailServer();

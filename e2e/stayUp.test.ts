@@ -7,7 +7,7 @@ import { readDisk } from "./support/disk";
 import { useClub } from "./support/useClub";
 import { MONDAY } from "./support/world";
 
-const openClub = useClub();
+const openClub = useClub({ serviceWorkers: "block" });
 
 test("a closed server offers neither an account without an invite nor a new team", async () => {
   const club = await openClub();

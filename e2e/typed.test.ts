@@ -5,7 +5,7 @@ import { checkIn } from "./support/checkIn";
 import { useClub } from "./support/useClub";
 import { MONDAY } from "./support/world";
 
-const openClub = useClub();
+const openClub = useClub({ serviceWorkers: "block" });
 
 test("hours and minutes are read in any script's digits, and never as another number", async () => {
   const club = await openClub();

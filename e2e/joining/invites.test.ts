@@ -7,7 +7,7 @@ import type { PhoneOptions } from "../support/phone";
 import { useClub } from "../support/useClub";
 import type { Club } from "../support/world";
 
-const openClub = useClub();
+const openClub = useClub({ serviceWorkers: "block" });
 
 const CHECK_IN = "How did you sleep?";
 
@@ -90,7 +90,7 @@ test("a code that dies under the form makes no account, and a dead one shows no 
 });
 
 test("with no signal the form is there, and the team's name follows with no tap", async () => {
-  const club = await openClub();
+  const club = await openClub({ serviceWorkers: "allow" });
   const phone = await club.openPhone();
   await phone.goOffline();
   await follow(phone, inviteLink("", await inviteCode(club)));

@@ -4,7 +4,7 @@ import { checkIn } from "../support/checkIn";
 import { NEWCOMER, follow, scan } from "../support/joining";
 import { useClub } from "../support/useClub";
 
-const openClub = useClub();
+const openClub = useClub({ serviceWorkers: "block" });
 
 const COUNT_EFFORT = `{
   window.effort = { taps: 0, fields: new Set() };

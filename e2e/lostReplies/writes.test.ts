@@ -9,7 +9,7 @@ import { useClub } from "../support/useClub";
 
 // The server's tests repeat every write over HTTP. These are the cases in which the screen has a part.
 
-const openClub = useClub();
+const openClub = useClub({ serviceWorkers: "block" });
 
 const UNREACHABLE = "Check your connection";
 

@@ -7,7 +7,7 @@ import { useClub } from "../support/useClub";
 import { MONDAY } from "../support/world";
 import { dialogButton, openSetting, radio } from "./screens";
 
-const openClub = useClub();
+const openClub = useClub({ serviceWorkers: "block" });
 
 /** A club whose screens show every risk colour. */
 const openBusyClub = async () => {

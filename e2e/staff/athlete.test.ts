@@ -12,7 +12,7 @@ import { useClub } from "../support/useClub";
 import { MONDAY, type Club } from "../support/world";
 import { card, dialogButton, openAthlete } from "./screens";
 
-const openClub = useClub();
+const openClub = useClub({ serviceWorkers: "block" });
 
 const LAPTOP = { width: 1440, height: 900 };
 

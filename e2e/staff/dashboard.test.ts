@@ -12,7 +12,7 @@ import { useClub } from "../support/useClub";
 import { MONDAY } from "../support/world";
 import { card, cardNames, choose, markButton, openAthlete, radio } from "./screens";
 
-const openClub = useClub();
+const openClub = useClub({ serviceWorkers: "block" });
 
 test("an invite's share text carries the server's address and a code that works", async () => {
   const club = await openClub({ athletes: 0, env: { PUBLIC_URL: "https://monitor.example.test" } });
@@ -206,7 +206,7 @@ test("the filter for missing check-ins follows them live, and unrated sessions a
 });
 
 test("offline, the dashboard keeps its last data through a restart and dates it", async () => {
-  const club = await openClub();
+  const club = await openClub({ serviceWorkers: "allow" });
   await club.athlete.ok("PUT", `/wellness/${MONDAY}`, answers(19));
   const phone = await club.openPhone({ as: club.coach });
   await phone.sees("19 / 25");

@@ -4,7 +4,7 @@ import { readDisk } from "../support/disk";
 import { useClub } from "../support/useClub";
 import { MONDAY } from "../support/world";
 
-const openClub = useClub();
+const openClub = useClub({ serviceWorkers: "block" });
 
 test.each([
   ["their data", false],

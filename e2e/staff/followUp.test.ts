@@ -6,7 +6,7 @@ import { useClub } from "../support/useClub";
 import { MONDAY } from "../support/world";
 import { LAPTOP, card, checkbox, dialogButton, openAthlete } from "./screens";
 
-const openClub = useClub();
+const openClub = useClub({ serviceWorkers: "block" });
 
 const KNEE = { painAreas: ["knee_left"] };
 const TODAY = `/wellness/${MONDAY}`;

@@ -5,7 +5,7 @@ import { useClub } from "../support/useClub";
 import { MONDAY } from "../support/world";
 import { card, cardNames, markButton, undoButton } from "./screens";
 
-const openClub = useClub();
+const openClub = useClub({ serviceWorkers: "block" });
 
 const KNEE = { painAreas: ["knee_left"] };
 const HEAD = { painAreas: ["head"] };

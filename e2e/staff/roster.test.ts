@@ -7,7 +7,7 @@ import { useClub } from "../support/useClub";
 import { MONDAY } from "../support/world";
 import { card, checkbox, dialogButton, openMember, openSetting } from "./screens";
 
-const openClub = useClub();
+const openClub = useClub({ serviceWorkers: "block" });
 
 const CLIPBOARD = { permissions: ["clipboard-read", "clipboard-write"] };
 

@@ -5,7 +5,7 @@ import { useClub } from "../support/useClub";
 import { MONDAY, type Club } from "../support/world";
 import { checkbox, choose, dialogButton, openAthlete, openSetting, radio } from "./screens";
 
-const openClub = useClub();
+const openClub = useClub({ serviceWorkers: "block" });
 
 const loadOn = async (club: Club, date: string) =>
   (await metricsOf(club.coach, club.athlete, date, date)).days[0].dailyLoad;

@@ -6,7 +6,7 @@ import { useClub } from "../support/useClub";
 import { MONDAY } from "../support/world";
 import { card, checkbox, dialogButton, openAthlete, openSetting, radio } from "./screens";
 
-const openClub = useClub();
+const openClub = useClub({ serviceWorkers: "block" });
 
 const download = async (phone: Phone, row: string) => {
   const [file] = await Promise.all([
@@ -70,7 +70,7 @@ test("export downloads the team's records in the app's language, after the token
 });
 
 test("the roster changes a role and removes a member, who loses access at once", async () => {
-  const club = await openClub({ athletes: 2 });
+  const club = await openClub({ serviceWorkers: "allow", athletes: 2 });
   const member = await club.openPhone({ as: club.athlete });
   const coach = await club.openPhone({ as: club.coach });
   await openSetting(coach, "Roster");

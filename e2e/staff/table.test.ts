@@ -7,7 +7,7 @@ import { MONDAY } from "../support/world";
 import { giveBadMonday } from "./badMonday";
 import { LAPTOP, card, radio } from "./screens";
 
-const openClub = useClub();
+const openClub = useClub({ serviceWorkers: "block" });
 
 const row = ({ page }: Phone, name: string) =>
   page.getByRole("row").filter({ has: page.getByRole("rowheader", { name }) });

@@ -5,7 +5,7 @@ import { useClub } from "../support/useClub";
 import type { Club } from "../support/world";
 import { checkbox, choose, dialogButton, openSetting } from "./screens";
 
-const openClub = useClub();
+const openClub = useClub({ serviceWorkers: "block" });
 
 const teamOf = async ({ coach }: Club) => (await coach.ok("GET", "/me")).team;
 

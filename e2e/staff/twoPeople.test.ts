@@ -5,7 +5,7 @@ import { useClub } from "../support/useClub";
 import { MONDAY } from "../support/world";
 import { checkbox, dialogButton, openSetting, radio } from "./screens";
 
-const openClub = useClub();
+const openClub = useClub({ serviceWorkers: "block" });
 
 /** A club whose first athlete is in today's training. */
 const withTraining = async () => {
