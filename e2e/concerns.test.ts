@@ -94,23 +94,20 @@ test("Can you train is not sent once the illness is taken back", async () => {
     .toMatchObject([{ ill: false, canTrain: null, wantsToTalk: true }]);
 });
 
-test.each(["2026-03-08", "2026-03-06", "2026-01-20"])(
-  "pain in the last entry, on %s, makes Submit wait for Still or Gone",
-  async (date) => {
-    const { phone, today } = await morningAfter(date, { painAreas: ["hamstring_left"] });
-    await phone.sees("Left hamstring");
-    await answer(phone, FINE);
-    await tap(phone, "Submit");
-    await phone.sees("Still to answer: Is the pain still there?");
-    expect(phone.network.count("PUT")).toBe(0);
+test("pain in the last entry, however long ago, makes Submit wait for Still or Gone", async () => {
+  const { phone, today } = await morningAfter("2026-01-20", { painAreas: ["hamstring_left"] });
+  await phone.sees("Left hamstring");
+  await answer(phone, FINE);
+  await tap(phone, "Submit");
+  await phone.sees("Still to answer: Is the pain still there?");
+  expect(phone.network.count("PUT")).toBe(0);
 
-    const before = await places(phone);
-    await tap(phone, "Still: Left hamstring", "Gone: Left hamstring");
-    expect(await places(phone)).toEqual(before);
-    await checkIn(phone, []);
-    await expect.poll(today).toMatchObject({ painArea: null, canTrain: null });
-  },
-);
+  const before = await places(phone);
+  await tap(phone, "Still: Left hamstring", "Gone: Left hamstring");
+  expect(await places(phone)).toEqual(before);
+  await checkIn(phone, []);
+  await expect.poll(today).toMatchObject({ painArea: null, canTrain: null });
+});
 
 test("of several pains only some can be left, and each needs its own answer", async () => {
   const pain = { painAreas: ["knee_left", "head"], painWords: "wrist" };

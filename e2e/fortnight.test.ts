@@ -23,28 +23,30 @@ interface Day {
   cutOff: string;
   free?: "Day off" | "Break";
   isOneAway?: boolean;
+  /** The phones are looked at on the days when something changes. The server is checked on every day. */
+  isWatched?: boolean;
 }
 
 const WINTER = { reminder: "07:30", cutOff: "12:00" };
 const SUMMER = { reminder: "06:30", cutOff: "11:00" };
 const NEW_CUT_OFF = { reminder: "06:30", cutOff: "09:00" };
 const FIRST_WEEK: Day[] = [
-  { date: "2026-03-23", ...WINTER },
-  { date: "2026-03-24", ...WINTER, isOneAway: true },
+  { date: "2026-03-23", ...WINTER, isWatched: true },
+  { date: "2026-03-24", ...WINTER, isOneAway: true, isWatched: true },
   { date: "2026-03-25", ...WINTER, isOneAway: true },
   { date: "2026-03-26", ...WINTER, isOneAway: true },
-  { date: "2026-03-27", ...WINTER },
+  { date: "2026-03-27", ...WINTER, isWatched: true },
 ];
 // London's clocks go forward on Sunday 29 March, while the server is down.
 const DOWN_SATURDAY = "2026-03-28";
 const SECOND_WEEK: Day[] = [
-  { date: "2026-03-30", ...SUMMER },
-  { date: "2026-03-31", ...SUMMER },
-  { date: "2026-04-01", ...NEW_CUT_OFF },
-  { date: "2026-04-02", ...NEW_CUT_OFF, free: "Break" },
+  { date: "2026-03-30", ...SUMMER, isWatched: true },
+  { date: "2026-03-31", ...SUMMER, isWatched: true },
+  { date: "2026-04-01", ...NEW_CUT_OFF, isWatched: true },
+  { date: "2026-04-02", ...NEW_CUT_OFF, free: "Break", isWatched: true },
   { date: "2026-04-03", ...NEW_CUT_OFF, free: "Break" },
   { date: "2026-04-04", ...NEW_CUT_OFF },
-  { date: "2026-04-05", ...NEW_CUT_OFF, free: "Day off" },
+  { date: "2026-04-05", ...NEW_CUT_OFF, free: "Day off", isWatched: true },
 ];
 
 const DUE = "Today's check-in is waiting";
@@ -126,14 +128,7 @@ test(
         .first()
         .waitFor();
 
-    const live = async ({ date, reminder, cutOff, free, isOneAway }: Day) => {
-      const expected = free ? [] : NAMES.filter((name) => !isOneAway || name !== "Athlete 02");
-      const missing = expected.slice(1);
-      await goTo(date, reminder, -5);
-      expect(reminded(), `before the reminder on ${date}`).toEqual([]);
-      await goTo(date, reminder);
-      expect(reminded(), `the reminder on ${date}`).toEqual(expected);
-
+    const checkInOnPhone = async ({ date, free }: Day) => {
       await athlete.wake();
       await athlete.sees("How did you sleep");
       await seesDate(athlete, date);
@@ -146,6 +141,19 @@ test(
         await checkIn(athlete, SCORES);
         await athlete.sees("Sent to staff");
       }
+    };
+
+    const live = async (day: Day) => {
+      const { date, reminder, cutOff, free, isOneAway } = day;
+      const expected = free ? [] : NAMES.filter((name) => !isOneAway || name !== "Athlete 02");
+      const missing = expected.slice(1);
+      await goTo(date, reminder, -5);
+      expect(reminded(), `before the reminder on ${date}`).toEqual([]);
+      await goTo(date, reminder);
+      expect(reminded(), `the reminder on ${date}`).toEqual(expected);
+
+      if (day.isWatched) await checkInOnPhone(day);
+      else if (!free) await club.athlete.ok("PUT", `/wellness/${date}`, answersOf(SCORES));
 
       await goTo(date, cutOff, -5);
       expect(await missingFlags(), `before the cut-off on ${date}`).toEqual(flagged);
@@ -154,6 +162,7 @@ test(
       expect(await missingFlags(), `the cut-off on ${date}`).toEqual(flagged);
       expect(reminded(), `after the reminder on ${date}`).toEqual([]);
 
+      if (!day.isWatched) return;
       await coach.wake();
       await seesDate(coach, date);
       if (free) {

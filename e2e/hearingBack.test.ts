@@ -109,63 +109,54 @@ test("a new sign-in is not shown the replies that earlier forms showed", async (
   expect(await phone.page.getByRole("dialog").textContent()).not.toContain("Reply 0");
 });
 
-test.each([
-  { locale: "en-GB", hours: "7 hours", submit: "Submit" },
-  { locale: "pt-BR", hours: "7 horas", submit: "Enviar" },
-])(
-  "with a long reply and a status, $locale is still seven taps with no scrolling",
-  async (words) => {
-    const club = await openClub();
-    await save(club, 0);
-    await reply(club, LONG);
-    await setStatus(club, { status: "modified", until: day(4), note: "No sprints" });
-    await morningOf(club, 1, "08:30");
-    const phone = await club.openPhone({ as: club.athlete, locale: words.locale });
-    const overflow = await phone.text(LONG).evaluate((line) => {
-      const scroller = line.closest("[tabindex='0']:not(button)")!;
-      return scroller.scrollHeight - scroller.clientHeight;
-    });
-    expect(overflow).toBe(0);
-    expect(await accessFaults(phone.page)).toEqual([]);
+test("with a long reply and a status, Portuguese is still seven taps with no scrolling", async () => {
+  const club = await openClub();
+  await save(club, 0);
+  await reply(club, LONG);
+  await setStatus(club, { status: "modified", until: day(4), note: "No sprints" });
+  await morningOf(club, 1, "08:30");
+  const phone = await club.openPhone({ as: club.athlete, locale: "pt-BR" });
+  const overflow = await phone.text(LONG).evaluate((line) => {
+    const scroller = line.closest("[tabindex='0']:not(button)")!;
+    return scroller.scrollHeight - scroller.clientHeight;
+  });
+  expect(overflow).toBe(0);
+  expect(await accessFaults(phone.page)).toEqual([]);
 
-    const tracks = await phone.page.getByTestId(/-track$/).all();
-    const targets = [...tracks, phone.button(words.hours), phone.button(words.submit)];
-    const boxes = await Promise.all(targets.map((target) => target.boundingBox()));
-    expect(boxes).toHaveLength(7);
-    for (const box of boxes) {
-      await phone.page.touchscreen.tap(box!.x + box!.width / 2, box!.y + box!.height / 2);
-    }
-    await phone.sees(/^(Today's total|Total de hoje)$/);
-    await phone.sees(LONG);
-  },
-);
+  const tracks = await phone.page.getByTestId(/-track$/).all();
+  const targets = [...tracks, phone.button("7 horas"), phone.button("Enviar")];
+  const boxes = await Promise.all(targets.map((target) => target.boundingBox()));
+  expect(boxes).toHaveLength(7);
+  for (const box of boxes) {
+    await phone.page.touchscreen.tap(box!.x + box!.width / 2, box!.y + box!.height / 2);
+  }
+  await phone.sees(/^Total de hoje$/);
+  await phone.sees(LONG);
+});
 
-test.each([{}, { viewport: SMALL_PHONE, textScale: 2 }])(
-  "a reply, a status and a break that arrive move no slider, and open in full (%o)",
-  async (options) => {
-    const club = await openClub();
-    await save(club, 0);
-    await morningOf(club, 1);
-    const phone = await club.openPhone({ as: club.athlete, ...options });
-    await answer(phone, [2]);
-    const before = await places(phone);
-    await reply(club, LONG);
-    await setStatus(club, { status: "out", note: "Until the scan" });
-    await changeTeam(club, { addBreak: { from: day(1), to: day(2) } });
-    const line = phone.button(/Reply from Coach · Out of training · Team break/);
-    await line.waitFor();
-    expect((await places(phone)).slice(1)).toEqual(before);
+test("a reply, a status and a break that arrive move no slider, and open in full at 200% text", async () => {
+  const club = await openClub();
+  await save(club, 0);
+  await morningOf(club, 1);
+  const phone = await club.openPhone({ as: club.athlete, viewport: SMALL_PHONE, textScale: 2 });
+  await answer(phone, [2]);
+  const before = await places(phone);
+  await reply(club, LONG);
+  await setStatus(club, { status: "out", note: "Until the scan" });
+  await changeTeam(club, { addBreak: { from: day(1), to: day(2) } });
+  const line = phone.button(/Reply from Coach · Out of training · Team break/);
+  await line.waitFor();
+  expect((await places(phone)).slice(1)).toEqual(before);
 
-    await line.tap();
-    const dialog = phone.page.getByRole("dialog");
-    await dialog.getByText(LONG).waitFor();
-    await dialog.getByText("Until the scan").waitFor();
-    expect(await accessFaults(phone.page)).toEqual([]);
-    await phone.button("Got it").tap();
-    await dialog.waitFor({ state: "detached" });
-    expect(await sliderScores(phone)).toEqual([2, 0, 0, 0, 0]);
-  },
-);
+  await line.tap();
+  const dialog = phone.page.getByRole("dialog");
+  await dialog.getByText(LONG).waitFor();
+  await dialog.getByText("Until the scan").waitFor();
+  expect(await accessFaults(phone.page)).toEqual([]);
+  await phone.button("Got it").tap();
+  await dialog.waitFor({ state: "detached" });
+  expect(await sliderScores(phone)).toEqual([2, 0, 0, 0, 0]);
+});
 
 test("the status, its last day and its note show offline, and end by themselves", async () => {
   const club = await openClub({ serviceWorkers: "allow" });

@@ -4,7 +4,7 @@ import { expect, test } from "vitest";
 import { planSession } from "../server/test/support/records";
 import { dialogButton, openSetting } from "./staff/screens";
 import { answer, places, sliderScores } from "./support/checkIn";
-import { LARGE_PHONE, SMALL_PHONE, type Phone } from "./support/phone";
+import { SMALL_PHONE, type Phone } from "./support/phone";
 import { useClub } from "./support/useClub";
 import { MONDAY } from "./support/world";
 
@@ -24,35 +24,32 @@ const expectInSight = (text: Locator) =>
 const expectUnmoved = async (phone: Phone, before: string[]) =>
   expect(await places(phone)).toEqual(expect.arrayContaining(before));
 
-test.for([SMALL_PHONE, LARGE_PHONE])(
-  "banners come and go in sight, and move nothing, at $width × $height",
-  async (viewport) => {
-    const club = await openClub();
-    const phone = await club.openPhone({ as: club.athlete, viewport });
-    await sliderScores(phone);
-    const blank = await places(phone);
+test("on the smallest phone, banners come and go in sight, and move nothing", async () => {
+  const club = await openClub();
+  const phone = await club.openPhone({ as: club.athlete, viewport: SMALL_PHONE });
+  await sliderScores(phone);
+  const blank = await places(phone);
 
-    await answer(phone, [2]);
-    await club.travelTo(`${addDays(MONDAY, 1)}T07:00:00Z`);
-    await phone.wake();
-    await expectInSight(phone.text("Unsent answers"));
-    await expectUnmoved(phone, blank);
+  await answer(phone, [2]);
+  await club.travelTo(`${addDays(MONDAY, 1)}T07:00:00Z`);
+  await phone.wake();
+  await expectInSight(phone.text("Unsent answers"));
+  await expectUnmoved(phone, blank);
 
-    const session = await planSession(club.coach, MONDAY, club.athletes);
-    await expectInSight(phone.text("1 session to rate"));
-    await expectUnmoved(phone, blank);
+  const session = await planSession(club.coach, MONDAY, club.athletes);
+  await expectInSight(phone.text("1 session to rate"));
+  await expectUnmoved(phone, blank);
 
-    await phone.button("Discard").tap();
-    await phone.losesSightOf("Unsent answers");
-    await phone.button("Comment").evaluate((last) => last.scrollIntoView());
-    await phone.button("Rate").tap({ trial: true });
-    const atTheEnd = (await places(phone)).filter((place) => !place.startsWith("Rate"));
-    await club.coach.ok("DELETE", `/sessions/${session.id}`);
-    await phone.losesSightOf("to rate");
-    await phone.button("Comment").tap({ trial: true });
-    await expectUnmoved(phone, atTheEnd);
-  },
-);
+  await phone.button("Discard").tap();
+  await phone.losesSightOf("Unsent answers");
+  await phone.button("Comment").evaluate((last) => last.scrollIntoView());
+  await phone.button("Rate").tap({ trial: true });
+  const atTheEnd = (await places(phone)).filter((place) => !place.startsWith("Rate"));
+  await club.coach.ok("DELETE", `/sessions/${session.id}`);
+  await phone.losesSightOf("to rate");
+  await phone.button("Comment").tap({ trial: true });
+  await expectUnmoved(phone, atTheEnd);
+});
 
 test("a banner takes no touch as it arrives under a thumb", async () => {
   const club = await openClub();

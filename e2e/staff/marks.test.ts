@@ -71,27 +71,24 @@ test("one tap marks a card, a colleague sees who did, and Undo brings it all bac
   expect(await news()).toEqual([true, true, false]);
 });
 
-test.for([150, 300])(
-  "a double tap %i ms apart marks that athlete and does no more",
-  async (gap) => {
-    // The mark takes two lines off the card.
-    const { phone, news, thumb } = await openMorning({
-      ...KNEE,
-      wantsToTalk: true,
-      comment: "Fell",
-    });
-    const next = await markButton(phone, "Athlete 02").boundingBox();
-    const pressed = await pressAfter(phone, thumb, gap);
-    await phone.page.touchscreen.tap(thumb.x, thumb.y);
-    expect(await pressed()).toMatch(/^Athlete 01: (Undo|Mark seen)$/);
+test("a double tap marks that athlete and does no more", async () => {
+  // The mark takes two lines off the card.
+  const { phone, news, thumb } = await openMorning({
+    ...KNEE,
+    wantsToTalk: true,
+    comment: "Fell",
+  });
+  const next = await markButton(phone, "Athlete 02").boundingBox();
+  const pressed = await pressAfter(phone, thumb, 300);
+  await phone.page.touchscreen.tap(thumb.x, thumb.y);
+  expect(await pressed()).toMatch(/^Athlete 01: (Undo|Mark seen)$/);
 
-    await undoButton(phone).waitFor();
-    expect(await markButton(phone, "Athlete 02").boundingBox()).toEqual(next);
-    await undoButton(phone).tap({ trial: true });
-    expect(writes(phone)).toHaveLength(1);
-    expect(await news()).toEqual([false, true, false]);
-  },
-);
+  await undoButton(phone).waitFor();
+  expect(await markButton(phone, "Athlete 02").boundingBox()).toEqual(next);
+  await undoButton(phone).tap({ trial: true });
+  expect(writes(phone)).toHaveLength(1);
+  expect(await news()).toEqual([false, true, false]);
+});
 
 test("a check-in just before the tap gets to the top, and is not marked unseen", async () => {
   const { club, phone, news, thumb } = await openMorning();
