@@ -87,3 +87,12 @@ test.each(["", "ACE34", `${serverUrl}/app/join`, "athletemonitor://join?code=%E0
   "%j is neither link nor code",
   (pasted) => expect(readLinkOrCode(pasted)).toBeNull(),
 );
+
+test("a pasted link that a mail service has wrapped leads to the club's server", () => {
+  const link = "https://club.example/app/#sign-in=abc-DEF_1";
+  const wrap = (inner: string) => `https://mail.example/app/?url=${encodeURIComponent(inner)}&d=1%`;
+  for (const pasted of [wrap(link), wrap(wrap(link)), `Sign in: ${wrap(link)} today`]) {
+    expect(readLinkOrCode(pasted)).toEqual(readLinkOrCode(link));
+  }
+  expect(readLinkOrCode(wrap("https://club.example/other"))).toBeNull();
+});

@@ -120,3 +120,8 @@ test.each([
 ])("a wrong %s fails with its name", (name, value) => {
   expect(() => readSettings({ [name]: value })).toThrow(name);
 });
+
+test("an idle connection is kept for longer than the 120 s that Caddy keeps it", async () => {
+  const { headers } = await fetch(`${server.url}/health`);
+  expect(Number(/timeout=(\d+)/.exec(headers.get("keep-alive"))[1])).toBeGreaterThan(120);
+});

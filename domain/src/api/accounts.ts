@@ -35,6 +35,7 @@ export const redeemLinkBody = z.object({ token });
 export const profileBody = z.object({ displayName });
 /** `currentPassword` may be left out only where `/me` says `canResetPassword`. */
 export const passwordBody = z.object({ currentPassword: anyPassword.optional(), newPassword });
+export const emailBody = z.object({ email, currentPassword: anyPassword });
 
 const userSchema = z.object({ id: z.string(), email: z.string(), displayName: z.string() });
 
@@ -47,6 +48,11 @@ export type SignIn = z.infer<typeof signInAnswer>;
 
 /** `code` is in groups of four, with dashes. */
 export const signInCodeAnswer = z.object({ code: z.string(), expiresAt: z.string() });
+
+/** Only a code's hash is stored, so the list cannot show the code itself. */
+export const signInCodesAnswer = z.object({
+  codes: z.array(z.object({ userId: z.string(), madeBy: z.string(), expiresAt: z.string() })),
+});
 
 export const meAnswer = z.object({
   user: userSchema,
@@ -66,6 +72,8 @@ export const passwordResetAnswer = z.object({
   reason: openEnum(["link", "code", "no_password"]).nullable(),
   /** The name of whoever made the code. */
   madeBy: z.string().nullable(),
+  /** The last sign-in code that opened this account, on any device. A closed account has no name. */
+  lastCode: z.object({ madeBy: z.string().nullable(), usedAt: z.string() }).optional(),
 });
 export type PasswordReset = z.infer<typeof passwordResetAnswer>;
 

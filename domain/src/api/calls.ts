@@ -79,8 +79,18 @@ export const CALLS = {
   },
   createSignInCode: {
     method: "POST", path: "/members/:userId/sign-in-code", access: "staff",
-    summary: "Make a code that signs an athlete in once, as the token of a link does",
+    summary: "Make a code that signs an athlete in once and erases their password. It replaces the last",
     params: teams.memberParams, answer: accounts.signInCodeAnswer,
+  },
+  signInCodes: {
+    method: "GET", path: "/sign-in-codes", access: "staff",
+    summary: "The athletes who have a sign-in code that still works",
+    answer: accounts.signInCodesAnswer,
+  },
+  cancelSignInCode: {
+    method: "DELETE", path: "/members/:userId/sign-in-code", access: "staff",
+    summary: "Stop an athlete's sign-in code, if they have one",
+    params: teams.memberParams, answer: doneAnswer,
   },
   me: {
     method: "GET", path: "/me", access: "signedIn",
@@ -97,9 +107,14 @@ export const CALLS = {
     summary: "Change the display name",
     body: accounts.profileBody, answer: accounts.meAnswer,
   },
+  changeEmail: {
+    method: "PUT", path: "/me/email", access: "signedIn",
+    summary: "Change the e-mail address, which needs the password",
+    body: accounts.emailBody, answer: doneAnswer,
+  },
   passwordReset: {
     method: "GET", path: "/me/password-reset", access: "signedIn",
-    summary: "Why this sign-in may set a password without the current one",
+    summary: "Why this sign-in may set a password without the current one, and the last code used",
     answer: accounts.passwordResetAnswer,
   },
   changePassword: {

@@ -4,6 +4,7 @@ import * as z from "zod";
 export const ERROR_STATUS = {
   invalid_request: 400,
   invalid_code: 400,
+  invite_too_old: 400,
   invalid_link: 400,
   wrong_password: 400,
   name_mismatch: 400,
@@ -23,6 +24,8 @@ export const ERROR_STATUS = {
   rating_changed: 409,
   name_changed: 409,
   heir_not_staff: 409,
+  no_code_for_account: 409,
+  email_held: 409,
   too_large: 413,
   edit_window_closed: 422,
   session_in_future: 422,
@@ -42,5 +45,7 @@ export const errorAnswer = z.object({
     code: z.string(),
     message: z.string(),
     field: z.string().optional(),
+    /** With `too_many_attempts`: whether `links`, `passwords` or other `tries` ran out, and for how long. */
+    wait: z.object({ reason: z.string(), minutes: z.number() }).optional(),
   }),
 });

@@ -1,8 +1,8 @@
-import { HOUR_MS, MINUTE_MS } from "@athlete-monitor/domain/calendar";
+import { HOUR_MS } from "@athlete-monitor/domain/calendar";
 import { countUse } from "./allowance";
 import type { Context } from "../context/context";
 import type { Db } from "../db/tables";
-import { Refusal } from "../http/refusal";
+import { tooManyAttempts, type LimitReason, type Refusal } from "../http/refusal";
 import { hashToken } from "./signIns";
 
 const WRONG_GUESSES_PER_HOUR = 10;
@@ -17,14 +17,12 @@ export const limitGuesses = async <T>(
   subject: string,
   wrong: Refusal,
   guess: () => Promise<T>,
+  reason: LimitReason = "tries",
 ): Promise<T> => {
   const startedAt = now();
   await transact(async (trx) => {
     const { count, expiresAt } = await countUse(trx, subject, startedAt, startedAt + HOUR_MS);
-    if (count > WRONG_GUESSES_PER_HOUR) {
-      const minutes = Math.ceil((expiresAt - startedAt) / MINUTE_MS);
-      throw new Refusal("too_many_attempts", `Too many wrong tries. Try again in ${minutes} min`);
-    }
+    if (count > WRONG_GUESSES_PER_HOUR) throw tooManyAttempts(reason, expiresAt - startedAt);
   });
 
   let wasWrong = false;

@@ -21,6 +21,11 @@ import { handlersOf } from "./handlers";
 import { repeatAnswersOf } from "./repeatAnswers";
 
 const REQUEST_TIMEOUT_MS = 30_000;
+/**
+ * Longer than the 120 s for which Caddy keeps an idle connection. If the server closed it first, a
+ * request that Caddy sent at that moment would get a 502.
+ */
+const KEEP_ALIVE_MS = 130_000;
 
 /** An invite's code is the one secret that a path can hold. */
 const SECRETS_IN_PATHS = {
@@ -64,6 +69,7 @@ export const buildApp = (context: Context, webRoot: string): App => {
     logger: { level: settings.LOG_LEVEL, stream: process.stdout, redact: SECRETS_IN_PATHS },
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    keepAliveTimeout: KEEP_ALIVE_MS,
     forceCloseConnections: true,
     frameworkErrors: (error, request, reply) => sendError(error, request, stamp(reply)),
   }).withTypeProvider<ZodTypeProvider>();

@@ -8,8 +8,10 @@ import { endSignInByHash } from "../access/signIns";
 import type { RouteContext } from "../context/context";
 import { Refusal, invalidField } from "../http/refusal";
 import { DONE } from "../http/route";
-import { findPasswordReset } from "./passwordReset";
+import { renameUser } from "../teams/names";
+import { findLastCode, findPasswordReset } from "./passwordReset";
 import { hashPassword, isRightPassword } from "./passwords";
+import { limitEmailChanges, setEmail } from "./setEmail";
 import { setPassword } from "./setPassword";
 
 const describeInstant = (instant: number | null | undefined) =>
@@ -53,14 +55,23 @@ export const accountRoutes = (context: RouteContext) => {
 
     changeName: async ({ transact, caller, body: { displayName } }) => {
       const { user, member } = caller;
-      await transact((trx) =>
-        trx.updateTable("users").set({ displayName }).where("id", "=", user.id).execute(),
-      );
+      await transact((trx) => renameUser(trx, user.id, displayName));
       if (member) live.publish({ kind: "changed", teamId: member.team.id, athleteId: user.id });
       return describeCaller({ ...caller, user: { ...user, displayName } });
     },
 
-    passwordReset: ({ caller }) => findPasswordReset(db, caller.signInId, now()),
+    changeEmail: async ({ transact, caller, body }, { request }) => {
+      await confirmPassword(caller, body.currentPassword);
+      await context.asServer.transact((trx) => limitEmailChanges(trx, request.ip, now()));
+      await transact((trx) => setEmail(trx, caller.user.id, body.email, now()));
+      live.publish({ kind: "access", userId: caller.user.id });
+      return DONE;
+    },
+
+    passwordReset: async ({ caller }) => ({
+      ...(await findPasswordReset(db, caller.signInId, now())),
+      lastCode: await findLastCode(db, caller.user.id),
+    }),
 
     changePassword: async ({ transact, caller, body }) => {
       const { user, signInId, canResetPassword } = caller;

@@ -21,3 +21,15 @@ export const findPasswordReset = async (
   if (row.madeBy) return { reason: "code", madeBy: row.madeBy };
   return { reason: row.passwordHash === null ? "no_password" : "link", madeBy: null };
 };
+
+/** The last sign-in code that opened an account. Nobody who is signed in to it can clear this. */
+export const findLastCode = async (db: Db, userId: string): Promise<PasswordReset["lastCode"]> => {
+  const row = await db
+    .selectFrom("users")
+    .leftJoin("users as makers", "makers.id", "users.lastCodeMadeBy")
+    .select(["users.lastCodeUsedAt", "makers.displayName"])
+    .where("users.id", "=", userId)
+    .executeTakeFirst();
+  if (!row?.lastCodeUsedAt) return undefined;
+  return { madeBy: row.displayName || null, usedAt: new Date(row.lastCodeUsedAt).toISOString() };
+};

@@ -9,6 +9,7 @@ import { DONE } from "../http/route";
 import { invalidCode, previewInvite } from "../teams/invitePreview";
 import { redeemInvite } from "../teams/invites";
 import { hashPassword, isRightPassword } from "./passwords";
+import { emailTaken } from "./setEmail";
 import { storedEmail } from "./storedEmail";
 
 export const signInRoutes = (context: RouteContext) => {
@@ -29,9 +30,7 @@ export const signInRoutes = (context: RouteContext) => {
           .values({ id: randomUUID(), email, displayName, passwordHash, createdAt: now() })
           .onConflict((conflict) => conflict.column("email").doNothing())
           .returning(["id", "email", "displayName"])
-          .executeTakeFirstOrThrow(
-            () => new Refusal("email_taken", "email: already has an account", "email"),
-          );
+          .executeTakeFirstOrThrow(emailTaken);
         // The code may have been used up or cancelled since, and then no account is made.
         if (code !== undefined && !(await redeemInvite(trx, user.id, code, now()))) {
           throw invalidCode();
@@ -45,7 +44,7 @@ export const signInRoutes = (context: RouteContext) => {
     logIn: async ({ transact, body: { email: typed, password } }) => {
       const email = await storedEmail(db, typed);
       const wrong = new Refusal("wrong_credentials", "Wrong e-mail or password");
-      return limitGuesses(context.asServer, passwordOf(email), wrong, async () => {
+      const tryPassword = async () => {
         const found = await db
           .selectFrom("users")
           .select(["id", "passwordHash"])
@@ -58,7 +57,8 @@ export const signInRoutes = (context: RouteContext) => {
           if (user.passwordHash !== found.passwordHash) throw wrong;
           return startSignIn(trx, user, now());
         }, idOfSignIn);
-      });
+      };
+      return limitGuesses(context.asServer, passwordOf(email), wrong, tryPassword, "passwords");
     },
 
     refresh: ({ transact, body }) =>

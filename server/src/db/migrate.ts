@@ -15,6 +15,7 @@ import { stayUp } from "./migrations/012StayUp";
 import { roleOrder } from "./migrations/013RoleOrder";
 import { usedKeys } from "./migrations/014UsedKeys";
 import { shownFlags } from "./migrations/015ShownFlags";
+import { accounts } from "./migrations/016Accounts";
 import type { Db } from "./tables";
 
 const UNKNOWN_MIGRATION = /previously executed migration \S+ is missing/;
@@ -36,6 +37,7 @@ const migratorOf = (db: Db) => {
     "013RoleOrder": roleOrder,
     "014UsedKeys": usedKeys,
     "015ShownFlags": shownFlags,
+    "016Accounts": accounts(isSqlite(db)),
   };
   return new Migrator({ db, provider: { getMigrations: async () => migrations } });
 };

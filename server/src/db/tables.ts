@@ -32,10 +32,15 @@ export interface Tables {
     email: string;
     displayName: string;
     passwordHash: string | null;
-    /** By this count a restore tells which of two passwords is the later. */
+    /** Counts the changes of password and of address, so that a restore can tell which are later. */
     passwordChanges: Generated<number>;
-    /** When a magic link first proved that the address is this user's. */
+    /** When a mailed link proved that the address is this user's. A sign-in code undoes the proof. */
     emailVerifiedAt: Instant | null;
+    /** In any team, at any time. Such an account gets no sign-in code. */
+    hasBeenStaff: Generated<Bit>;
+    /** The last sign-in code that opened the account, which its owner can always look up. */
+    lastCodeUsedAt: Instant | null;
+    lastCodeMadeBy: string | null;
     createdAt: Instant;
   };
   signIns: {
@@ -102,6 +107,8 @@ export interface Tables {
     /** The card's last mark. */
     markedAt: Instant | null;
     markedBy: string | null;
+    /** The name under which a former member left, once they have taken another. */
+    knownAs: string | null;
   };
   invites: {
     code: string;

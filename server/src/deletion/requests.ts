@@ -94,6 +94,11 @@ const closeAccountOf = async (trx: Db, userId: string, now: number) => {
   await trx.deleteFrom("invites").where("createdBy", "=", userId).execute();
   await removeMembers(trx, now).where("userId", "=", userId).execute();
   await trx
+    .updateTable("memberships")
+    .set({ knownAs: null })
+    .where("userId", "=", userId)
+    .execute();
+  await trx
     .updateTable("users")
     .set({ email: userId, displayName: "", passwordHash: null })
     .where("id", "=", userId)

@@ -4,7 +4,15 @@ import type { Db } from "../db/tables";
 import { ATHLETE_TABLES } from "./athleteTables";
 
 /** `pg_statistic` can hold samples that were taken before the typed columns were left out of it. */
-const REWRITTEN = [...ATHLETE_TABLES, "insights", "users", "teams", "devices", "pg_statistic"];
+const REWRITTEN = [
+  ...ATHLETE_TABLES,
+  "insights",
+  "users",
+  "memberships",
+  "teams",
+  "devices",
+  "pg_statistic",
+];
 const PATIENCE_MS = 3000;
 const POLL_MS = 50;
 /** Requests queue behind a rewrite that waits for its table, so it soon gives way. */

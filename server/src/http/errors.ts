@@ -27,9 +27,9 @@ export const sendError = (
   request: FastifyRequest,
   reply: FastifyReply,
 ): void => {
-  const { statusCode, code, message, field } = refusalFor(error);
+  const { statusCode, code, message, field, wait } = refusalFor(error);
   if (code === "server_error") {
     request.log.error({ route: request.routeOptions.url, ...loggable(error) }, "request failed");
   }
-  reply.code(statusCode).type("application/json").send({ error: { code, message, field } });
+  reply.code(statusCode).type("application/json").send({ error: { code, message, field, wait } });
 };

@@ -2,8 +2,9 @@ import { HOUR_MS, MINUTE_MS } from "@athlete-monitor/domain/calendar";
 import { LINK_MINUTES } from "@athlete-monitor/domain/signInCodes";
 import { countUse } from "../access/allowance";
 import { hashToken, newToken } from "../access/signIns";
+import { locking } from "../db/dialect";
 import type { Db } from "../db/tables";
-import { Refusal } from "../http/refusal";
+import { tooManyAttempts } from "../http/refusal";
 
 const LINKS_PER_HOUR = 5;
 
@@ -15,11 +16,7 @@ export const limitLinks = async (trx: Db, email: string, now: number) => {
   const hour = await countUse(trx, `link ${email}`, now, now + HOUR_MS);
   const live = await countUse(trx, `live link ${email}`, now, now + LINK_MINUTES * MINUTE_MS);
   if (hour.count <= LINKS_PER_HOUR || live.count === 1) return;
-  const minutes = Math.ceil((Math.min(hour.expiresAt, live.expiresAt) - now) / MINUTE_MS);
-  throw new Refusal(
-    "too_many_attempts",
-    `Too many links. Use the last one, or try again in ${minutes} min`,
-  );
+  throw tooManyAttempts("links", Math.min(hour.expiresAt, live.expiresAt) - now);
 };
 
 /** The new link's token, or undefined when the address has no account. */
@@ -28,6 +25,8 @@ export const issueLink = async (trx: Db, email: string, now: number) => {
     .selectFrom("users")
     .select("id")
     .where("email", "=", email)
+    // Takes turns with a change of address, which cancels the links to the old one.
+    .$call(locking(trx))
     .executeTakeFirst();
   if (!user) return undefined;
   const token = newToken();

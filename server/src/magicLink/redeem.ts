@@ -6,7 +6,7 @@ import { lockUser, takeTurn } from "../access/locks";
 import { addTokens, endSignIns, hashToken, startSignIn } from "../access/signIns";
 import type { Db } from "../db/tables";
 import { Refusal } from "../http/refusal";
-import { rolesHaveHeld } from "./codes";
+import { cancelCode, isStillGood } from "./codes";
 
 const invalid = () =>
   new Refusal("invalid_link", "This link or code is wrong, has expired or was already used");
@@ -28,23 +28,19 @@ const spend = async (trx: Db, token: string, now: number) => {
     .where("tokenHash", "=", tokenHash)
     .returningAll()
     .executeTakeFirstOrThrow(invalid);
-  if (link.madeBy && !(await rolesHaveHeld(trx, link))) throw invalid();
+  if (link.madeBy && !(await isStillGood(trx, link))) throw invalid();
   return link;
 };
 
-/** Someone else may have signed up with this address, and would keep their ways in. */
-const takeOver = async (trx: Db, userId: string) => {
+/** Erases the password, and ends the other sign-ins and any sign-in code. */
+const takeOver = async (trx: Db, userId: string, keptSignInId?: string) => {
   await trx
     .updateTable("users")
     .set((eb) => ({ passwordHash: null, passwordChanges: eb("passwordChanges", "+", 1) }))
     .where("id", "=", userId)
     .execute();
-  await endSignIns(trx, userId);
-  await trx
-    .deleteFrom("magicLinks")
-    .where("userId", "=", userId)
-    .where("madeBy", "is not", null)
-    .execute();
+  await endSignIns(trx, userId, keptSignInId);
+  await cancelCode(trx, userId);
 };
 
 /** Spends a mailed link or a sign-in code. `caller` is whoever was signed in when they used it. */
@@ -54,10 +50,17 @@ export const redeemLink = async (trx: Db, token: string, now: number, caller: Ca
   const isOwn = caller?.user.id === userId && (await findStanding(trx, caller.signInId, now));
   const ownSignInId = isOwn ? caller.signInId : undefined;
 
-  // A code proves nothing about the address.
-  if (madeBy) await endSignIns(trx, userId, ownSignInId);
-  else if (user.emailVerifiedAt === null) {
-    await trx.updateTable("users").set({ emailVerifiedAt: now }).where("id", "=", userId).execute();
+  const account = trx.updateTable("users").where("id", "=", userId);
+  if (madeBy) {
+    // Its maker may be the one using it. The athlete notices, because none of their ways in works any
+    // more, and the next mailed link takes the account back.
+    await account
+      .set({ emailVerifiedAt: null, lastCodeUsedAt: now, lastCodeMadeBy: madeBy })
+      .execute();
+    await takeOver(trx, userId, ownSignInId);
+  } else if (user.emailVerifiedAt === null) {
+    await account.set({ emailVerifiedAt: now }).execute();
+    // Someone else may have signed up with this address, or have come in by a code.
     if (!ownSignInId) await takeOver(trx, userId);
   }
   await clearPasswordGuesses(trx, user.email);

@@ -1,4 +1,6 @@
 import { setTimeout as sleep } from "node:timers/promises";
+import { findStanding } from "../access/caller";
+import { lockActiveAthlete } from "../access/locks";
 import type { Routes } from "../access/serveCalls";
 import { idOfSignIn } from "../access/signIns";
 import type { RouteContext } from "../context/context";
@@ -6,7 +8,7 @@ import { backgroundWork } from "../http/background";
 import { Refusal } from "../http/refusal";
 import { DONE, type App } from "../http/route";
 import { sendMail, smtpOptions } from "../mail/send";
-import { issueCode } from "./codes";
+import { cancelCode, issueCode, listCodes } from "./codes";
 import { issueLink, limitLinks } from "./links";
 import { linkMessage } from "./message";
 import { redeemLink } from "./redeem";
@@ -14,7 +16,7 @@ import { redeemLink } from "./redeem";
 /** Long enough for the answer to have left before any work that depends on the address. */
 const ANSWER_FIRST_MS = 20;
 
-export const magicLinkRoutes = ({ asServer, now, live, settings }: RouteContext, app: App) => {
+export const magicLinkRoutes = ({ db, asServer, now, live, settings }: RouteContext, app: App) => {
   const inBackground = backgroundWork(app, "sign-in link not sent");
 
   return {
@@ -35,11 +37,26 @@ export const magicLinkRoutes = ({ asServer, now, live, settings }: RouteContext,
       return DONE;
     },
 
-    createSignInCode: ({ transact, member, params }) =>
-      transact(
+    createSignInCode: async ({ transact, member, params }) => {
+      const made = await transact(
         (trx) => issueCode(trx, member, params.userId, now),
         ({ expiresAt }) => expiresAt,
-      ),
+      );
+      live.publish({ kind: "changed", teamId: member.team.id });
+      return made;
+    },
+
+    signInCodes: async ({ member }) => ({ codes: await listCodes(db, member.team.id, now()) }),
+
+    cancelSignInCode: async ({ transact, member, params: { userId } }) => {
+      const teamId = member.team.id;
+      await transact(async (trx) => {
+        await lockActiveAthlete(trx, { teamId, athleteId: userId });
+        await cancelCode(trx, userId);
+      });
+      live.publish({ kind: "changed", teamId });
+      return DONE;
+    },
 
     redeemLink: async ({ transact, body, caller }) => {
       const signIn = await transact(
@@ -47,6 +64,9 @@ export const magicLinkRoutes = ({ asServer, now, live, settings }: RouteContext,
         idOfSignIn,
       );
       live.publish({ kind: "access", userId: signIn.user.id });
+      // Staff may have a code on their screens that has just stopped working.
+      const teamId = (await findStanding(db, signIn.signInId, now()))?.teamId;
+      if (teamId) live.publish({ kind: "changed", teamId });
       return signIn;
     },
   } satisfies Routes;

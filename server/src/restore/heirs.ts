@@ -2,6 +2,7 @@ import type { Db } from "../db/tables";
 import { passTeam } from "../teams/ownership";
 import { roleStamps } from "../teams/roleStamps";
 import type { LaterAccess, Standing } from "./laterDatabase";
+import { idIfRestored } from "./reapplyAccounts";
 
 const isOwner = ({ role, status }: Standing) => role === "owner" && status === "active";
 
@@ -22,7 +23,7 @@ const livingTeams = (trx: Db) =>
 const bringAccount = async (trx: Db, heir: LaterAccess["users"][number]) => {
   await trx
     .insertInto("users")
-    .values(heir)
+    .values({ ...heir, lastCodeMadeBy: idIfRestored(trx, heir.lastCodeMadeBy) })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   return Boolean(

@@ -39,11 +39,19 @@ const readStandings = (sqlite: Sqlite.Database) => {
   );
 };
 
-/** The defaults stand for columns that earlier releases lack. */
+/** These stand for the columns that earlier releases lack. */
+const USER_DEFAULTS = {
+  passwordChanges: 0,
+  hasBeenStaff: 0,
+  lastCodeUsedAt: null,
+  lastCodeMadeBy: null,
+} as const;
+
 const readAccess = (sqlite: Sqlite.Database): LaterAccess => ({
-  users: rowsOf<Omit<LaterAccess["users"][number], "passwordChanges">>(sqlite, "users").map(
-    (user) => ({ passwordChanges: 0, ...user }),
-  ),
+  users: rowsOf<Omit<LaterAccess["users"][number], keyof typeof USER_DEFAULTS>>(
+    sqlite,
+    "users",
+  ).map((user) => ({ ...USER_DEFAULTS, ...user })),
   memberships: readStandings(sqlite),
   invites: rowsOf(sqlite, "invites", `code, "usesLeft", "createdAt", "expiresAt"`),
   signIns: rowsOf(sqlite, "signIns", `id, "expiresAt"`),

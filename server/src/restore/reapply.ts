@@ -3,12 +3,8 @@ import type { Db, Tables } from "../db/tables";
 import { enterRequest } from "../deletion/requests";
 import { countOwnerless, reapplyHandOvers } from "./heirs";
 import type { Later } from "./laterDatabase";
-import {
-  reapplyCancelledCodes,
-  reapplyPasswords,
-  reapplySignOuts,
-  reapplyStandings,
-} from "./reapplyAccess";
+import { reapplyCancelledCodes, reapplySignOuts, reapplyStandings } from "./reapplyAccess";
+import { reapplyAccounts } from "./reapplyAccounts";
 
 /**
  * Enters into a restored database the requests that were made after its backup, each at its own
@@ -42,12 +38,12 @@ export const reapplyRevocations = async (trx: Db, laterDatabases: Later[]) => {
   const counts = { requests: 0, standings: 0, passwords: 0 };
   for (const { requests, access } of laterDatabases) {
     const before = await trx.selectFrom("memberships").selectAll().execute();
-    // Requests come first, because closing an account frees an address that a new owner may have.
+    // Requests and accounts come first, because both can free an address that a new owner has.
     counts.requests += await reapplyRequests(trx, requests);
     if (!access) continue;
+    counts.passwords += await reapplyAccounts(trx, access);
     await reapplyHandOvers(trx, before, access);
     counts.standings += await reapplyStandings(trx, before, access);
-    counts.passwords += await reapplyPasswords(trx, access);
     await reapplySignOuts(trx, access);
     await reapplyCancelledCodes(trx, access);
   }

@@ -40,29 +40,6 @@ export const reapplyStandings = async (trx: Db, before: Standing[], later: Later
   return count;
 };
 
-/** Returns how many passwords it changed. */
-export const reapplyPasswords = async (trx: Db, later: LaterAccess): Promise<number> => {
-  const users = await trx.selectFrom("users").selectAll().execute();
-  const restored = new Map(users.map((user) => [user.id, user]));
-  let count = 0;
-  for (const { id, passwordHash, passwordChanges, emailVerifiedAt } of later.users) {
-    const user = restored.get(id);
-    // A closed account has its id for an address.
-    if (!user || user.email === id || passwordChanges < user.passwordChanges) continue;
-    await trx
-      .updateTable("users")
-      .set({
-        passwordHash,
-        passwordChanges,
-        emailVerifiedAt: user.emailVerifiedAt ?? emailVerifiedAt,
-      })
-      .where("id", "=", id)
-      .execute();
-    if (passwordHash !== user.passwordHash) count += 1;
-  }
-  return count;
-};
-
 const newestGenerations = (tokens: Tables["tokens"][]) => {
   const newest = new Map<string, number>();
   for (const { signInId, generation } of tokens) {

@@ -49,6 +49,19 @@ const pemFile = (what: string, parse: (pem: string) => unknown) =>
 
 export const isLoopback = (name: string) => /^(localhost|127(\.\d+){3}|\[?::1\]?)$/i.test(name);
 
+const NEEDS_ESCAPES = "In its user and password, write % as %25, # as %23, / as %2F and ? as %3F";
+
+/** An unescaped # or / ends the host early, and an unescaped % cannot be decoded. */
+const isWholeMailAddress = (address: string) => {
+  try {
+    const { username, password, pathname, hash } = new URL(address);
+    decodeURIComponent(`${username}:${password}`);
+    return pathname.length <= 1 && hash === "";
+  } catch {
+    return false;
+  }
+};
+
 const fields = z.object({
   HOST: z.string().default("127.0.0.1"),
   PORT: z.coerce.number().int().min(0).max(65_535).default(8080),
@@ -66,7 +79,9 @@ const fields = z.object({
     .optional(),
   PUBLIC_URL: webBase("https://monitor.example.org").optional(),
   NEW_TEAMS: z.enum(["on", "off"]).default("on"),
-  SMTP_URL: url(/^smtps?$/, "smtps://user:password@mail.example.org").optional(),
+  SMTP_URL: url(/^smtps?$/, "smtps://user:password@mail.example.org")
+    .refine(isWholeMailAddress, `cannot be read. ${NEEDS_ESCAPES}`)
+    .optional(),
   MAIL_FROM: z.string().optional(),
   AI_URL: webBase("http://127.0.0.1:8081/v1").optional(),
   AI_MODEL: z.string().optional(),

@@ -1,17 +1,17 @@
-import { HOUR_MS, MINUTE_MS } from "@athlete-monitor/domain/calendar";
+import { HOUR_MS } from "@athlete-monitor/domain/calendar";
 import { normalizeIP } from "@fastify/rate-limit";
 import { countUse } from "../access/allowance";
 import { hashToken } from "../access/signIns";
 import type { Context } from "../context/context";
 import type { Db } from "../db/tables";
-import { Refusal } from "../http/refusal";
+import { Refusal, tooManyAttempts } from "../http/refusal";
 
 /** Well above a squad's typos, and under one in a million of the possible codes. */
 export const WRONG_CODES_PER_NETWORK = 100;
 
 export const invalidCode = () => new Refusal("invalid_code", undefined, "code");
 
-const findLiveInvite = (trx: Db, code: string, now: number) =>
+export const findLiveInvite = (trx: Db, code: string, now: number) =>
   trx
     .selectFrom("invites")
     .innerJoin("teams", "teams.id", "invites.teamId")
@@ -44,8 +44,7 @@ export const previewInvite = async ({ db, transact, now }: Context, ip: string, 
     const guesses = await countUse(trx, network, at, at + HOUR_MS);
     const isNew = (await countUse(trx, asking, at, at + HOUR_MS)).count === 1;
     if (isNew && guesses.count > WRONG_CODES_PER_NETWORK) {
-      const minutes = Math.ceil((guesses.expiresAt - at) / MINUTE_MS);
-      throw new Refusal("too_many_attempts", `Too many wrong codes. Try again in ${minutes} min`);
+      throw tooManyAttempts("tries", guesses.expiresAt - at);
     }
     const found = await findLiveInvite(trx, code, at);
     if (found || !isNew) {

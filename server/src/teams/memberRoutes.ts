@@ -6,6 +6,8 @@ import type { Context, RouteContext } from "../context/context";
 import { Refusal } from "../http/refusal";
 import { DONE } from "../http/route";
 import { leaveComingSessions } from "./comingSessions";
+import { rememberAsStaff } from "./memberships";
+import { renameUser } from "./names";
 import { passTeam } from "./ownership";
 import { roleStamps } from "./roleStamps";
 import { readEveryone } from "./roster";
@@ -37,6 +39,8 @@ export const memberRoutes = ({ db, now, live }: RouteContext) => {
         .set({ ...change, ...roleStamps(now()) })
         .where((eb) => eb.and({ teamId, userId }))
         .execute();
+      // A change of role is either to staff or from it.
+      if ("role" in change) await rememberAsStaff(trx, userId);
       // They are no longer an athlete here, so nothing still to come waits for their rating.
       await leaveComingSessions(trx, { teamId, athleteId: userId }, timezone, now());
       // Or someone who has lost their rights could let another account of theirs back in.
@@ -84,7 +88,7 @@ export const memberRoutes = ({ db, now, live }: RouteContext) => {
         if (basedOn !== undefined && stored !== basedOn && stored !== displayName) {
           throw new Refusal("name_changed", "Someone has changed this name meanwhile");
         }
-        await trx.updateTable("users").set({ displayName }).where("id", "=", userId).execute();
+        await renameUser(trx, userId, displayName);
       });
       // The athlete's own phone reads `/me` again only on this event.
       live.publish({ kind: "team", teamId });

@@ -18,6 +18,10 @@ export const requireNoTeam = async (trx: Db, userId: string): Promise<void> => {
   if (active) throw new Refusal("already_in_team");
 };
 
+export const rememberAsStaff = async (trx: Db, userId: string): Promise<void> => {
+  await trx.updateTable("users").set({ hasBeenStaff: 1 }).where("id", "=", userId).execute();
+};
+
 /** Someone who comes back to a team finds their records there. */
 export const admit = async (
   trx: Db,
@@ -27,7 +31,7 @@ export const admit = async (
   now: number,
   leastOrder = now,
 ) => {
-  const standing = { role, status: "active" } as const;
+  const standing = { role, status: "active", knownAs: null } as const;
   const stamps = { joinedAt: now, roleSince: now, roleOrder: leastOrder };
   // After a restore that lost the membership, a device may still hold what was deleted in it.
   const dataDeletedAt = trx
@@ -43,6 +47,7 @@ export const admit = async (
         .doUpdateSet({ ...standing, ...roleStamps(now, leastOrder) }),
     )
     .execute();
+  if (isStaff(role)) await rememberAsStaff(trx, userId);
 };
 
 /** Staff may read anyone who is or was in their team, and an athlete only themselves. */

@@ -1,18 +1,20 @@
 import { byDisplayName, tellApart } from "@athlete-monitor/domain/names";
 import type { Db } from "../db/tables";
+import { nameInTeam } from "./names";
 
 /** Everyone who is or was in a team, in the order of the names that staff are shown. */
 export const readEveryone = async (db: Db, teamId: string) => {
   const rows = await db
     .selectFrom("memberships")
-    .innerJoin("users", "users.id", "userId")
-    .select(["id", "displayName", "role", "status", "joinedAt", "roleSince"])
+    .select(["userId as id", "role", "status", "joinedAt", "roleSince"])
+    .select(nameInTeam(teamId, "memberships.userId").$notNull().as("displayName"))
     .where("teamId", "=", teamId)
-    // A closed account, whose row is about to go.
-    .where("displayName", "!=", "")
     .orderBy("userId")
     .execute();
-  const people = rows.map(({ status, ...row }) => ({ ...row, isFormer: status !== "active" }));
+  const people = rows
+    // A closed account, whose row is about to go, has no name.
+    .filter(({ displayName }) => displayName !== "")
+    .map(({ status, ...row }) => ({ ...row, isFormer: status !== "active" }));
   const names = tellApart(people);
   return people
     .map((person) => ({ ...person, displayName: names.get(person.id) ?? person.displayName }))

@@ -5,6 +5,7 @@ import type { Routes } from "../access/serveCalls";
 import type { RouteContext } from "../context/context";
 import { calendarIn, describeTeam } from "../db/teamRows";
 import { Refusal } from "../http/refusal";
+import { findLiveInvite } from "./invitePreview";
 import { createInvite, redeemInvite } from "./invites";
 import { admit, requireNoTeam } from "./memberships";
 
@@ -52,8 +53,9 @@ export const teamRoutes = (context: RouteContext) => {
         transact(
           async (trx) => {
             const membership = await redeemInvite(trx, userId, body.code, now());
-            if (!membership) throw wrong;
-            return membership;
+            if (membership) return membership;
+            const isLive = await findLiveInvite(trx, body.code, now());
+            throw isLive ? new Refusal("invite_too_old", undefined, "code") : wrong;
           },
           ({ team }) => team.id,
         ),

@@ -1,6 +1,7 @@
 import type { SMTPServerOptions } from "smtp-server";
 import { expect, onTestFinished, test } from "vitest";
 import { sendMail, smtpOptions } from "../../src/mail/send";
+import { readSettings } from "../../src/settings/settings";
 import { makeCertificate } from "../ops/certificate";
 import { emptyDatabase, foundTeam, startProcess } from "../ops/command";
 import { scratchPath } from "../ops/scratch";
@@ -105,4 +106,13 @@ test("the URL's sign-in is used, and a refusal is told without the address", asy
   expect(signIns).toEqual([["club@example.test", "p/w"]]);
   expect(error.stack).toContain("550");
   expect(error.stack).not.toContain(NOTE.to);
+});
+
+test("an SMTP_URL whose password needs escapes is refused at start, with how to write it", () => {
+  const read = (password: string) =>
+    readSettings({ SMTP_URL: `smtps://club:${password}@mail.example.org` });
+  for (const password of ["100%sure", "%ff", "12#34", "12/34", "a#b"]) {
+    expect(() => read(password), password).toThrow(/SMTP_URL: .*write % as %25/);
+  }
+  expect(smtpOptions(read("100%25sure").SMTP_URL).auth.pass).toBe("100%sure");
 });

@@ -230,3 +230,34 @@ test("a backup that is dated ahead hides no later one in its folder", async () =
     expect(stderr).toContain(`What was taken away after ${last} is back`);
   }
 });
+
+test("changed addresses, and what a sign-in code did, hold after a restore", async () => {
+  const server = await serve();
+  const { coach, athletes } = await server.createTeam("UTC", ["One", "Two", "Opened", "Promoted"]);
+  const [one, two, opened, promoted] = athletes;
+  await server.context.db.updateTable("users").set({ emailVerifiedAt: 1 }).execute();
+  const file = await backUp(server);
+
+  const move = (person: Person, email: string) =>
+    person.ok("PUT", "/me/email", { email, currentPassword: PASSWORD });
+  await move(one, "between@example.test");
+  await move(two, one.email);
+  await move(one, two.email);
+  const newcomer = await server.join(coach, "Newcomer", "staff");
+  const { code } = await newcomer.ok("POST", `/members/${opened.id}/sign-in-code`);
+  await server.inject("POST", "/auth/magic-link/redeem", { body: { token: code } });
+  for (const role of ["staff", "athlete"]) {
+    await coach.ok("PATCH", `/members/${promoted.id}`, { role });
+  }
+  const later = await backUp(server);
+
+  for (const restored of [await restoreOver(later, file), await restoreOver(file, later)]) {
+    const users = await restored.context.db.selectFrom("users").selectAll().execute();
+    expect(athletes.map(({ id }) => users.find((user) => user.id === id))).toMatchObject([
+      { email: two.email, emailVerifiedAt: null },
+      { email: one.email, emailVerifiedAt: null },
+      { passwordHash: null, emailVerifiedAt: null, lastCodeUsedAt: expect.any(Number) },
+      { hasBeenStaff: 1, emailVerifiedAt: 1 },
+    ]);
+  }
+});

@@ -59,6 +59,19 @@ export const rows: Row[] = [
     allowed: STAFF,
     request: ({ athleteId }) => ({ url: `/members/${athleteId}/sign-in-code` }),
   },
+  { route: "GET /sign-in-codes", allowed: ANY_STAFF },
+  {
+    route: "DELETE /members/:userId/sign-in-code",
+    allowed: STAFF,
+    request: ({ athleteId }) => ({ url: `/members/${athleteId}/sign-in-code` }),
+  },
+  {
+    route: "PUT /me/email",
+    allowed: SIGNED_IN,
+    request: ({ athleteId }) => ({
+      body: { email: `${athleteId}@example.test`, currentPassword: PASSWORD },
+    }),
+  },
   {
     route: "POST /auth/end-sign-in",
     allowed: EVERYONE,
