@@ -147,9 +147,9 @@ test("a deleted team's members and owner are told why they have none, until they
   const phone = await club.openPhone({ as: club.athlete });
   const owners = await club.openPhone({ as: club.coach });
   await club.coach.ok("DELETE", `/teams/${club.team.id}`, { confirmName: club.team.name });
-  await owners.sees("U18 Squad no longer exists");
+  await owners.sees("The team was deleted, or it has a new owner");
   await owners.button("OK").click();
-  await owners.losesSightOf("U18 Squad no longer exists");
+  await owners.losesSightOf("You are no longer in U18 Squad");
   await phone.sees("You are no longer in U18 Squad");
   await phone.restart();
   await phone.sees("You are no longer in U18 Squad");

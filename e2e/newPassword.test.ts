@@ -75,20 +75,26 @@ test("a link used while signed in replaces a forgotten password", async () => {
   await setPassword(club, phone);
 });
 
-test("a second link is not hidden by the question that the first one left", async () => {
+test("a link after a code says who made the code, in a form that names the account", async () => {
   const club = await openClub();
+  const body = { token: await coachsCode(club) };
+  await club.server.inject("POST", "/auth/magic-link/redeem", { body });
   const phone = await club.openPhone();
   await spend(phone, await mailedToken(club));
-  await phone.sees("removed your old password");
+  await phone.sees("A sign-in code made by Coach opened this account");
+  const account = phone.page.getByRole("dialog").locator("input[autocomplete=username]");
+  expect(await account.inputValue()).toBe(club.athlete.email);
+
+  // The question that the link left must not hide a later code's.
   await spend(phone, await coachsCode(club));
-  await phone.sees("a code made by Coach");
+  await phone.sees("You signed in with a code made by Coach");
   await setPassword(club, phone);
 });
 
 test("a form that has outlived its 15 minutes says so, and keeps what was typed", async () => {
   const club = await openClub();
-  const phone = await club.openPhone();
-  await spend(phone, await coachsCode(club));
+  const phone = await club.openPhone({ as: club.athlete });
+  await spend(phone, await mailedToken(club));
   await phone.field("New password").fill(NEW_PASSWORD);
   await club.travelTo(`${MONDAY}T07:30:00Z`);
   await phone.wake();

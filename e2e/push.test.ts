@@ -163,7 +163,7 @@ test("Remind reaches a missing athlete once an hour, and a reply opens their che
   const { receiveAndTap } = await watchPushes(started);
   const coach = await club.openPhone({ as: club.coach });
   await coach.button("Remind").click();
-  await coach.sees("1 athlete reminded.");
+  await coach.sees("Trying to notify 1 athlete.");
   await receiveAndTap("Time to check in");
   await coach.button("Remind").click();
   await coach.sees(/hour/);

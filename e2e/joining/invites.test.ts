@@ -47,6 +47,11 @@ test("a member's own link opens the check-in, another team's says why not, and n
   await expect.poll(() => phone.page.url()).not.toContain(own);
   expect(await phone.page.getByRole("dialog").count()).toBe(0);
 
+  const forStaff = await club.coach.ok("POST", "/invites", { role: "staff" });
+  await follow(phone, inviteLink("", forStaff.code));
+  await phone.sees("This invite is for staff");
+  await phone.button("OK").click();
+
   const coach = await club.server.signUp();
   await coach.ok("POST", "/teams", { name: "Rowing Eight", sport: "Rowing", timezone: "UTC" });
   await follow(phone, inviteLink("", await inviteCode({ coach })));
@@ -63,7 +68,11 @@ test("someone who was removed while the app was closed joins again by a new link
   const phone = await club.openPhone({ as: club.athlete });
   await phone.sees(CHECK_IN);
   await phone.kill();
+  const older = await inviteCode(club);
   await club.coach.ok("DELETE", `/members/${club.athlete.id}`);
+  await follow(phone, inviteLink("", older));
+  await phone.button("Join").click();
+  await phone.sees("This code is from before you left the team");
   await follow(phone, inviteLink("", await inviteCode(club)));
   await phone.button("Join").click();
   await phone.sees(CHECK_IN);

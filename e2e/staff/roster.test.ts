@@ -55,7 +55,7 @@ test("a code on the screen says when it ends, as when its maker is removed after
   await showing.sees(`${code} no longer works`);
 });
 
-test("a sign-in code is shown until it expires, and the next one signs the athlete in", async () => {
+test("a sign-in code is shown until it expires or is replaced, and the next one signs the athlete in", async () => {
   const club = await openClub();
   const phone = await club.openPhone({ as: club.coach, viewport: SMALL_PHONE, ...CLIPBOARD });
   await openMember(phone, "Athlete 01", "Sign-in code");
@@ -64,6 +64,14 @@ test("a sign-in code is shown until it expires, and the next one signs the athle
   expect(await accessFaults(phone.page)).toEqual([]);
   await club.travelTo(`${MONDAY}T07:30:00Z`);
   await phone.sees("That code has expired");
+
+  await dialogButton(phone, "Create sign-in code").click();
+  await phone.page.getByTestId("sign-in-code").waitFor();
+  await club.coach.ok("POST", `/members/${club.athlete.id}/sign-in-code`);
+  await phone.sees("That code no longer works");
+  await phone.sees("A code made by Coach works until");
+  await dialogButton(phone, "Cancel this code").click();
+  await phone.losesSightOf("A code made by Coach works until");
 
   await dialogButton(phone, "Create sign-in code").click();
   const token = await phone.page.getByTestId("sign-in-code").textContent();

@@ -78,6 +78,7 @@ test("the roster changes a role and removes a member, who loses access at once",
   expect(await coach.button(/^Coach/).count()).toBe(0);
   await dialogButton(coach, "Make staff").click();
   await coach.sees("Athlete 01 will see every athlete's records");
+  await coach.sees("taken out of planned sessions");
   await dialogButton(coach, "Make staff").click();
   await card(member, "Athlete 02").waitFor();
 
@@ -100,25 +101,33 @@ test("only the owner deletes the team, by typing its name", async () => {
   await staff.button("Roster").waitFor();
   expect(await staff.button("Delete team").count()).toBe(0);
 
+  club.server.context.settings.NEW_TEAMS = "off";
   const owner = await club.openPhone({ as: club.coach });
   await openSetting(owner, "Delete team");
+  await owner.sees("you cannot create another");
   const name = owner.field("Team name");
   await name.fill("U17 Squad");
   await dialogButton(owner, "Delete team").click();
   await owner.sees("That is not the team's name");
   await name.fill(" u18 squad ");
   await dialogButton(owner, "Delete team").click();
-  await owner.sees("Create a team");
-  await staff.sees("Create a team");
+  await owner.sees("You are no longer in U18 Squad");
+  await staff.sees("You are no longer in U18 Squad");
 });
 
-test("a name and a password are changed, with a wrong password shown beside its field", async () => {
+test("a name, an address and a password are changed, with a wrong password shown beside its field", async () => {
   const club = await openClub();
   const phone = await club.openPhone({ as: club.athlete });
   await openSetting(phone, /^Athlete 01/);
   await phone.field("Name").fill(" Athlete 99 ");
   await dialogButton(phone, "Save").click();
   await phone.button(/^Athlete 99/).waitFor();
+
+  await phone.button("Change e-mail address").click();
+  await phone.field("New e-mail").fill("right@example.test");
+  await phone.field("Current password").fill(club.athlete.password);
+  await dialogButton(phone, "Save").click();
+  await phone.button(/right@example.test/).waitFor();
 
   await phone.button("Change password").click();
   await phone.field("Current password").fill("not the password");
@@ -129,7 +138,7 @@ test("a name and a password are changed, with a wrong password shown beside its 
   await dialogButton(phone, "Save").click();
   await phone.sees("Password changed");
 
-  const body = { email: club.athlete.email, password: "another long password" };
+  const body = { email: "right@example.test", password: "another long password" };
   const answer = await club.server.inject("POST", "/auth/login", { body });
   expect(answer.body.user.displayName).toBe("Athlete 99");
 });

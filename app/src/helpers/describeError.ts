@@ -20,6 +20,11 @@ export const describeRefusal = (
 ) => (isKnownCode(code) ? t(`refusals.${code}`, { message }) : message);
 
 export const describeError = (t: TFunction, error: unknown): string => {
+  if (error instanceof Refusal && error.wait) {
+    const { reason, minutes } = error.wait;
+    const limit = reason === "links" || reason === "passwords" ? reason : "tries";
+    return t(`waits.${limit}`, { minutes });
+  }
   if (error instanceof Refusal) return describeRefusal(t, error);
   if (error instanceof Unreachable) return t("errors.unreachable");
   if (error instanceof NotUnderstood) return t("errors.notUnderstood");

@@ -12,17 +12,28 @@ export class NotUnderstood extends Error {
   }
 }
 
+/** Which limit was reached, and for how long it holds. */
+interface Wait {
+  reason: string;
+  minutes: number;
+}
+
 /** The server itself said no. */
 export class Refusal extends Error {
   readonly status: number;
   readonly code: string;
   readonly field: string | undefined;
+  readonly wait: Wait | undefined;
 
-  constructor(status: number, error: { code: string; message: string; field?: string }) {
+  constructor(
+    status: number,
+    error: { code: string; message: string; field?: string; wait?: Wait },
+  ) {
     super(error.message);
     this.status = status;
     this.code = error.code;
     this.field = error.field;
+    this.wait = error.wait;
   }
 }
 

@@ -7,15 +7,16 @@ import { FormField, type FormFieldProps } from "./formField";
 // (straße as strasse). Browsers read the mode in any case, so this gives the keyboard alone.
 const INPUT_MODE = (Platform.OS === "web" ? "EMAIL" : "email") as InputModeOptions;
 
+/** The address is the account's name, under which a password manager saves the password. */
 export const EmailField = <Typed extends FieldValues, Clean>(
-  props: Omit<FormFieldProps<Typed, Clean>, "label">,
+  props: Omit<FormFieldProps<Typed, Clean>, "label"> & { label?: string },
 ) => {
   const { t } = useTranslation();
   return (
     <FormField
       label={t("signIn.email")}
       inputMode={INPUT_MODE}
-      autoComplete="email"
+      autoComplete="username"
       autoCapitalize="none"
       autoCorrect={false}
       {...props}

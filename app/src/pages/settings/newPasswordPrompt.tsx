@@ -6,6 +6,7 @@ import { Dialog } from "../../components/dialog/dialog";
 import { keepTrying } from "../../state/network/recovery";
 import { useSignedIn } from "../../state/account/useSignedIn";
 import { PasswordDialog } from "./components/passwordDialog";
+import { useLastCodeText } from "./useLastCodeText";
 
 /** After a link or a sign-in code: says what it did to the account, and asks for a new password. */
 const NewPasswordPrompt = () => {
@@ -14,6 +15,7 @@ const NewPasswordPrompt = () => {
   const [reset, setReset] = useState<PasswordReset>();
   const [isChanged, setIsChanged] = useState(false);
   const [isAsking, setIsAsking] = useState(true);
+  const lastCode = useLastCodeText(reset);
 
   const isKnown = reset !== undefined;
   useEffect(() => {
@@ -38,7 +40,8 @@ const NewPasswordPrompt = () => {
 
   const explain = ({ reason, madeBy }: PasswordReset) => {
     if (madeBy) return t("newPassword.code", { name: madeBy });
-    if (reason === "no_password") return t("newPassword.noPassword");
+    if (reason === "no_password")
+      return [t("newPassword.noPassword"), lastCode].filter(Boolean).join(" ");
     return t("newPassword.link", { minutes: LINK_MINUTES });
   };
   return (

@@ -57,7 +57,9 @@ const SignInPage = () => {
         <Banner
           icon="lock-closed-outline"
           title={t("signIn.expired")}
-          detail={hasKeptUnsent ? t("signIn.expiredDetail") : undefined}
+          detail={[hasKeptUnsent && t("signIn.expiredDetail"), t("signIn.expiredWayBack")]
+            .filter(Boolean)
+            .join(" ")}
         />
       ) : (
         <Text kind="quiet">{t(isInvited ? "signIn.thenJoin" : "signIn.pitch")}</Text>

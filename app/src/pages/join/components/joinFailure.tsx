@@ -11,6 +11,8 @@ interface JoinFailureProps {
 /** The code is in no field here, so its refusal has to say what to do. */
 export const JoinFailure = ({ error, onRetry }: JoinFailureProps) => {
   const { t } = useTranslation();
+  // Trying again cannot help.
+  if (isRefusedAs(error, "invite_too_old")) return <ErrorBanner error={error} />;
   if (!isRefusedAs(error, "invalid_code")) return <ErrorBanner error={error} onRetry={onRetry} />;
   return (
     <Banner

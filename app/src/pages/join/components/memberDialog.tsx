@@ -22,7 +22,9 @@ export const MemberDialog = ({ invite }: MemberDialogProps) => {
     queryFn: () => refreshMe().then(() => null),
     gcTime: 0,
   });
-  const isOwn = isFetched && team !== null && preview?.team.id === team.id;
+  const isSameTeam = isFetched && team !== null && preview?.team.id === team.id;
+  const isForStaff = isSameTeam && preview?.role === "staff" && role === "athlete";
+  const isOwn = isSameTeam && !isForStaff;
   useEffect(() => {
     if (isOwn) closeInvitation();
   }, [isOwn]);
@@ -30,10 +32,11 @@ export const MemberDialog = ({ invite }: MemberDialogProps) => {
 
   const wayOut = t(role === "owner" ? "join.handOverFirst" : "join.leaveFirst");
   const otherTeam = preview && `${t("join.otherTeam", { team: preview.team.name })} ${wayOut}`;
+  const reason = otherTeam ?? t(isDead ? "join.deadForMember" : "join.unchecked");
   return (
     <Dialog
       title={t("join.alreadyIn", { team: team?.name })}
-      message={otherTeam ?? t(isDead ? "join.deadForMember" : "join.unchecked")}
+      message={isForStaff ? t("join.forStaff") : reason}
       closeLabel={t("common.ok")}
       onClose={closeInvitation}
     />

@@ -3,8 +3,10 @@ import { useTranslation } from "react-i18next";
 import { FormDialog } from "../../../components/form/formDialog";
 import { FormField } from "../../../components/form/formField";
 import { useCheckedForm } from "../../../components/form/useCheckedForm";
+import { Text } from "../../../components/text/text";
 import { refreshMe } from "../../../state/account/signedIn";
 import { useSignedIn, useTeam } from "../../../state/account/useSignedIn";
+import { useServerData } from "../../../state/network/useServerData";
 
 interface DeleteTeamDialogProps {
   onClose: () => void;
@@ -14,6 +16,7 @@ export const DeleteTeamDialog = ({ onClose }: DeleteTeamDialogProps) => {
   const { t } = useTranslation();
   const { client } = useSignedIn();
   const team = useTeam();
+  const isClosed = useServerData("config").data?.newTeams === false;
   const form = useCheckedForm({
     schema: deleteTeamBody,
     defaultValues: { confirmName: "" },
@@ -31,6 +34,7 @@ export const DeleteTeamDialog = ({ onClose }: DeleteTeamDialogProps) => {
       form={form}
       onClose={onClose}
     >
+      {isClosed && <Text kind="strong">{t("deletion.noNewTeams")}</Text>}
       <FormField
         control={form.control}
         name="confirmName"

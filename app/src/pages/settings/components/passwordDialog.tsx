@@ -5,6 +5,7 @@ import { Banner } from "../../../components/banner/banner";
 import { FormDialog } from "../../../components/form/formDialog";
 import { FormField } from "../../../components/form/formField";
 import { useCheckedForm } from "../../../components/form/useCheckedForm";
+import { TextField } from "../../../components/textField/textField";
 import { Refusal } from "../../../helpers/failures";
 import { refreshMe } from "../../../state/account/signedIn";
 import { inBackground } from "../../../state/store";
@@ -51,6 +52,13 @@ export const PasswordDialog = ({ words, onChanged, onClose }: PasswordDialogProp
       onClose={onClose}
     >
       {isTooLate && <Banner icon="alert-circle-outline" title={t("newPassword.tooLate")} />}
+      {/* A password manager saves a new password only under an account that the form names. */}
+      <TextField
+        readOnly
+        label={t("settings.account")}
+        value={me.user.email}
+        autoComplete="username"
+      />
       {(!isReset || isTooLate) && (
         <FormField
           isPassword

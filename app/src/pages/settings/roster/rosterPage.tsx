@@ -22,6 +22,7 @@ const RosterPage = ({ navigation }: ScreenProps<"Roster">) => {
   const { timezone } = useTeam();
   const query = useServerData("members");
   const former = useServerData("formerMembers").data?.members ?? [];
+  const codes = useServerData("signInCodes").data?.codes;
   const [chosen, setChosen] = useState<Member>();
   const members = query.data?.members;
   // What the dialog offers depends on the role, so it closes when that changes or they leave.
@@ -36,10 +37,18 @@ const RosterPage = ({ navigation }: ScreenProps<"Roster">) => {
     onPress: () => navigation.navigate("Invite"),
   } as const;
 
-  const detailOf = ({ userId, displayName, role, joinedAt }: Member) =>
-    withoutTag(userId, displayName) === displayName
+  const detailOf = ({ userId, displayName, role, joinedAt }: Member) => {
+    const code = codes?.find((live) => live.userId === userId);
+    if (code) {
+      return t("roster.signInCode.onRoster", {
+        role: t(`roles.${role}`),
+        until: formats.time(code.expiresAt),
+      });
+    }
+    return withoutTag(userId, displayName) === displayName
       ? t(`roles.${role}`)
       : t("roster.joined", { role: t(`roles.${role}`), when: formats.moment(joinedAt) });
+  };
 
   const formerRow = ({ userId, displayName, role, leftAt }: FormerMember) => {
     const lastDay = dateIn(timezone, Date.parse(leftAt));

@@ -12,8 +12,8 @@ export const FormerTeamBanner = () => {
   return (
     <Banner
       icon="information-circle-outline"
-      title={t(team.wasOwner ? "teamSetup.gone" : "teamSetup.left", { team: team.name })}
-      detail={team.wasOwner ? undefined : t("teamSetup.leftDetail")}
+      title={t("teamSetup.left", { team: team.name })}
+      detail={t(team.wasOwner ? "teamSetup.ownerLeftDetail" : "teamSetup.leftDetail")}
       actions={[{ label: t("common.ok"), onPress: () => inBackground(dismissFormerTeam()) }]}
     />
   );

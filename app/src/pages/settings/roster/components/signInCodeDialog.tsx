@@ -15,7 +15,7 @@ import { shareText } from "../../../../device/share";
 import { useFormats } from "../../../../locales/useFormats";
 import { clock } from "../../../../state/network/connection";
 import { usePublicAddress } from "../../../../state/network/usePublicAddress";
-import { useSignedIn } from "../../../../state/account/useSignedIn";
+import { useServerAction, useServerData } from "../../../../state/network/useServerData";
 import { useRosterStyles } from "../rosterPageStyles";
 
 const EXPIRY_CHECK_MS = 1_000;
@@ -25,24 +25,44 @@ interface SignInCodeDialogProps {
   onClose: () => void;
 }
 
-/** Says what a sign-in code does, makes one, and shows it until it expires. */
+/** Says what a sign-in code does, makes one, and shows it for as long as it works. */
 export const SignInCodeDialog = ({ member, onClose }: SignInCodeDialogProps) => {
   const { t } = useTranslation();
   const styles = useRosterStyles();
   const formats = useFormats();
-  const { client } = useSignedIn();
   const { address, query } = usePublicAddress();
   const { userId, displayName: name } = member;
   const [hasExpired, setHasExpired] = useState(false);
   const share = useMutation({ mutationFn: shareText });
-  const create = useMutation({
-    mutationFn: () => client.call("createSignInCode", { params: { userId } }),
-    onSuccess: () => {
-      share.reset();
-      setHasExpired(false);
-    },
+  const live = useServerData("signInCodes").data?.codes.find((code) => code.userId === userId);
+  const cancel = useServerAction((client) =>
+    client.call("cancelSignInCode", { params: { userId } }),
+  );
+  const create = useServerAction(async (client) => {
+    const code = await client.call("createSignInCode", { params: { userId } });
+    share.reset();
+    cancel.reset();
+    setHasExpired(false);
+    return code;
   });
   const made = create.data;
+
+  // A code that the list has not shown yet may only be newer than the list.
+  const [listed, setListed] = useState<typeof made>();
+  const isListed = made !== undefined && live?.expiresAt === made.expiresAt;
+  if (isListed && listed !== made) setListed(made);
+  const hasEnded = made ? listed === made && !isListed : cancel.isSuccess && !live;
+  const cancelButton = (
+    <>
+      <ErrorBanner error={cancel.error} />
+      <Button
+        kind="outlined"
+        label={t("invite.cancel")}
+        isBusy={cancel.isPending}
+        onPress={() => cancel.mutate()}
+      />
+    </>
+  );
 
   // Not one long timer, which stands still while a phone sleeps.
   useEffect(() => {
@@ -52,14 +72,32 @@ export const SignInCodeDialog = ({ member, onClose }: SignInCodeDialogProps) => 
     return () => clearInterval(timer);
   }, [made]);
 
-  if (!made || hasExpired) {
+  if (!made || hasExpired || hasEnded) {
     return (
       <Dialog
         title={name}
         message={t("roster.signInCode.message", { name, minutes: LINK_MINUTES })}
         onClose={onClose}
       >
-        {hasExpired && <Banner icon="time-outline" title={t("roster.signInCode.expired")} />}
+        {(hasExpired || hasEnded) && (
+          <Banner
+            icon="time-outline"
+            title={t(`roster.signInCode.${hasExpired ? "expired" : "ended"}`)}
+          />
+        )}
+        {live && !isListed && !create.isPending && (
+          <>
+            <Banner
+              icon="lock-closed-outline"
+              title={t("roster.signInCode.live", {
+                name: live.madeBy,
+                until: formats.time(live.expiresAt),
+              })}
+              detail={t("roster.signInCode.replaces")}
+            />
+            {cancelButton}
+          </>
+        )}
         <ErrorBanner error={create.error} />
         <Button
           label={t("roster.signInCode.create")}
@@ -93,6 +131,7 @@ export const SignInCodeDialog = ({ member, onClose }: SignInCodeDialogProps) => 
       )}
       <ErrorBanner error={share.error} />
       {share.data === "copied" && <Banner icon="copy-outline" title={t("invite.copied")} />}
+      {cancelButton}
     </Dialog>
   );
 };
