@@ -86,7 +86,7 @@ test("a former team keeps the name that it knew, until a return or the account's
   for (const path of [
     "/former-members",
     `/sessions/${sessionId}`,
-    `/athletes/${athlete.id}/metrics`,
+    `/athletes/${athlete.id}/metrics?from=${SCENE_DATE}&to=${SCENE_DATE}`,
     `/export.csv?from=${SCENE_DATE}&to=${SCENE_DATE}`,
   ]) {
     expect((await owner.call("GET", path)).text, path).toContain("First name");
