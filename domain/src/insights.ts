@@ -40,6 +40,8 @@ export interface AthleteFacts {
   fallenItem: { item: WellnessItem; score: number; usual: number } | null;
   acwr: number | null;
   riskBand: RiskBand;
+  /** Today's training is not in yet, so the ratio is last night's. */
+  isRatioLastNights: boolean;
   unrated: number;
   flags: FlagSummary[];
 }
@@ -96,6 +98,7 @@ const factsOf = (card: KnownCard, entries: readonly ScoredDay[], date: CalendarD
     fallenItem: latest && baseline && fallenItemOf(latest, entries.slice(0, -1)),
     acwr: card.acwr,
     riskBand: card.riskBand,
+    isRatioLastNights: (card.ratioDate ?? date) < date,
     unrated: card.unrated,
     flags,
   };

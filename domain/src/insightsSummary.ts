@@ -32,6 +32,9 @@ const loadChange = (words: InsightWords, acwr: number) => {
   return percent > 0 ? words.above(percent) : words.below(-percent);
 };
 
+const asOf = (words: InsightWords, { isRatioLastNights }: AthleteFacts) =>
+  isRatioLastNights ? words.lastNight : "";
+
 /** The lowest few, a short night first: "hours slept 3, mood 1 (usually 4)". */
 const lowAnswersPhrase = (words: InsightWords, lowAnswers: readonly LowAnswer[]) => {
   const names: Record<string, string> = words.items;
@@ -83,7 +86,9 @@ const athleteSummary = (words: InsightWords, athlete: AthleteFacts, today?: Load
   phrases.push(
     acwr === null || !today
       ? words.noRatio
-      : loadChange(words, acwr) + words.against(whole(today.acute7), whole(today.chronic28Avg)),
+      : loadChange(words, acwr) +
+          words.against(whole(today.acute7), whole(today.chronic28Avg)) +
+          asOf(words, athlete),
   );
   if (unrated > 0) phrases.push(words.unrated(unrated));
   return `${words.advice[severity](label)}\n${phrases.map(sentence).join(" ")}`;
@@ -93,7 +98,8 @@ const isLoadUp = ({ riskBand }: AthleteFacts) => riskBand === "caution" || riskB
 
 const lineOn = (words: InsightWords, athlete: AthleteFacts) => {
   const { label, acwr } = athlete;
-  const load = acwr !== null && isLoadUp(athlete) ? [loadChange(words, acwr)] : [];
+  const load =
+    acwr !== null && isLoadUp(athlete) ? [loadChange(words, acwr) + asOf(words, athlete)] : [];
   return `• ${label}: ${[...flagPhrases(words, athlete), ...load].join("; ")}.`;
 };
 

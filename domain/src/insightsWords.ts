@@ -30,6 +30,7 @@ const en = {
   below: (percent: number) => `7-day load is ${percent}% below the 4-week average`,
   level: "7-day load is level with the 4-week average",
   against: (week: string, average: string) => ` (${week} against ${average})`,
+  lastNight: ", as of last night",
   noRatio: "too little rated load to compare this week with earlier ones",
   unrated: (count: number) =>
     `${count} ${count === 1 ? "session is" : "sessions are"} unrated, so load may be higher`,
@@ -73,6 +74,7 @@ const pt: InsightWords = {
   below: (percent) => `carga de 7 dias ${percent}% abaixo da média de 4 semanas`,
   level: "carga de 7 dias igual à média de 4 semanas",
   against: (week, average) => ` (${week} contra ${average})`,
+  lastNight: ", até ontem à noite",
   noRatio: "há pouca carga registrada para comparar esta semana com as anteriores",
   unrated: (count) =>
     `${count} ${count === 1 ? "sessão está" : "sessões estão"} sem nota, então a carga pode ser maior`,

@@ -46,6 +46,16 @@ export const workloadOf = (
   };
 };
 
+/**
+ * Today's ratio is too low until today's training is in it. So until a load is rated, last night's
+ * stands in for it, unless today's is already higher.
+ */
+export const usesLastNightsRatio = (
+  today: number | null,
+  lastNight: number | null,
+  hasRatedLoadToday: boolean,
+): boolean => !hasRatedLoadToday && lastNight !== null && lastNight >= (today ?? 0);
+
 /** The ratio to two decimals, never rounded across a band edge: 1.503 is high, so it shows as 1.51. */
 export const displayRatio = (acwr: number): number => {
   const hundredths = Math.round(acwr * 100);

@@ -1,5 +1,5 @@
-import { addDays, weekdayOf, type CalendarDate } from "./calendar";
-import { periodOn, type StatusPeriod } from "./statuses";
+import { addDays, daysBetween, weekdayOf, type CalendarDate } from "./calendar";
+import { absenceOn, type StatusPeriod } from "./statuses";
 import { timeIn } from "./teamDay";
 
 /** Times are `HH:mm`. Of the days off, 1 is Monday and 7 is Sunday. */
@@ -15,6 +15,13 @@ export interface Break {
   from: CalendarDate;
   to: CalendarDate;
 }
+
+/** A longer break is likelier a slip in the year or month, and would remove missing flags for good. */
+const LONGEST_LIKELY_BREAK_DAYS = 60;
+
+export const daysIn = ({ from, to }: Break): number => daysBetween(from, to) + 1;
+
+export const isLongBreak = (dates: Break): boolean => daysIn(dates) > LONGEST_LIKELY_BREAK_DAYS;
 
 export interface TeamCalendar {
   timezone: string;
@@ -60,7 +67,7 @@ export const freeDayOn = (
   date: CalendarDate,
   statuses: readonly StatusPeriod[] = [],
 ): FreeDay | null => {
-  if (periodOn(statuses, date)?.status === "away") return "away";
+  if (absenceOn(statuses, date)) return "away";
   if (team.breaks.some(({ from, to }) => from <= date && date <= to)) return "break";
   return weekOn(team, date).daysOff.includes(weekdayOf(date)) ? "dayOff" : null;
 };

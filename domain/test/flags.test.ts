@@ -63,7 +63,7 @@ describe("an entry", () => {
   });
 });
 
-test("a calm day resolves the high days before it, and not the run that ends today", () => {
+test("a calm day that is over resolves the high days before it, and not the run that ends today", () => {
   const days = ["05", "08", "09"].map((day) => ({
     date: `2026-03-${day}`,
     acwr: 2,
@@ -74,7 +74,8 @@ test("a calm day resolves the high days before it, and not the run that ends tod
       ({ resolvedAt }) => resolvedAt,
     );
   expect(resolvedOn("2026-03-09")).toEqual([7, null, null]);
-  expect(resolvedOn("2026-03-10")).toEqual([7, 7, 7]);
+  expect(resolvedOn("2026-03-10")).toEqual([7, null, null]);
+  expect(resolvedOn("2026-03-11")).toEqual([7, 7, 7]);
 });
 
 describe("deadlines", () => {

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { datesBetween } from "../src/calendar";
-import { periodOn, withPeriod, type StatusPeriod } from "../src/statuses";
+import { isAbsence, periodOn, withPeriod, type StatusPeriod } from "../src/statuses";
 
 const day = (number: number) => `2026-03-0${number}`;
 
@@ -14,8 +14,13 @@ test.each([
   [["out 4 - 4", "away 1 2 5"], "aa.oooooo"],
   [["out 2 - 2", "away 1 3 5"], "aaaoooooo"],
   [["away 7 8 2", "modified 3 - 3"], "..mmmmaam"],
-  [["away 7 8 2", "available 7 8 3"], "........."],
-  [["out 2 - 2", "away 7 8 2", "available 7 8 3"], ".oooooooo"],
+  [["out 2 8 2", "away 3 3 3"], ".oaooooo."],
+  [["out 3 8 3", "away 3 3 3"], "..aooooo."],
+  [["away 2 6 2", "out 3 8 3"], ".aaaaaoo."],
+  [["away 2 8 2", "away 2 4 5"], ".aaa....."],
+  [["away 5 8 2", "away 6 8 2"], ".....aaa."],
+  [["away 3 4 1", "away 6 7 1", "away 4 6 1"], "...aaa..."],
+  [["out 4 9 1", "modified 6 7 1", "available 3 5 1"], ".....mm.."],
   [["away 3 8 3", "away 3 4 3"], "..aa....."],
 ])("%j gives %s", (steps, letters) => {
   const periods = steps.reduce<StatusPeriod[]>((before, step) => {
@@ -34,5 +39,7 @@ test.each([
   expect(statuses.map((status) => (status === "available" ? "." : status[0])).join("")).toBe(
     letters,
   );
-  expect(new Set(periods.map(({ from }) => from)).size).toBe(periods.length);
+  expect(new Set(periods.map((period) => period.from + isAbsence(period))).size).toBe(
+    periods.length,
+  );
 });

@@ -105,6 +105,13 @@ test("a break is checked, added beside a colleague's, and removed", async () => 
 
   await first.fill("2026-03-30");
   await coach.losesSightOf("The last day is before the first day");
+  await last.fill("2027-04-03");
+  await dialogButton(coach, "Save").click();
+  await coach.page
+    .getByRole("dialog", { name: "A break of 370 days?" })
+    .getByRole("button", { name: "Cancel" })
+    .click();
+  await last.fill("2026-04-01");
   const theirs = { from: "2026-05-01", to: "2026-05-01" };
   await changeElsewhere(club, { addBreak: theirs });
   await save(coach);

@@ -1,3 +1,4 @@
+import { CALLS } from "@athlete-monitor/domain/api/calls";
 import type { AthleteCard } from "@athlete-monitor/domain/api/monitoring";
 import { expect, test, vi } from "vitest";
 import { answers } from "../../../server/test/support/records";
@@ -14,8 +15,8 @@ const DATE = "2026-03-01";
 const openDashboard = async () => {
   goTo("01T07:00");
   const teammate = await server.join(team.coach, "Athlete 02");
-  const call = vi.fn((name: "card", request: { params: { id: string } }) =>
-    team.coach.ok("GET", pathOf(name, request)),
+  const call = vi.fn(async (name: "card", request: { params: { id: string } }) =>
+    CALLS[name].answer.parse(await team.coach.ok("GET", pathOf(name, request))),
   );
   const fetch = fetchDashboard.bind(null, { call } as unknown as Client, DATE);
   const first = await fetch(undefined);

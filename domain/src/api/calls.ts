@@ -226,8 +226,13 @@ export const CALLS = {
   },
   setStatus: {
     method: "PUT", path: "/athletes/:id/status", access: "staff",
-    summary: "Set an athlete's status, for today and on or for some days",
+    summary: "Set an athlete's fitness, or save an absence",
     params: idParams, body: statuses.statusBody, answer: monitoring.cardAnswer,
+  },
+  removeAbsence: {
+    method: "DELETE", path: "/athletes/:id/absences/:from", access: "staff",
+    summary: "Remove the absence that starts on a date",
+    params: statuses.absenceParams, body: statuses.removeAbsenceBody, answer: monitoring.cardAnswer,
   },
   remind: {
     method: "POST", path: "/reminders", access: "staff",

@@ -11,6 +11,9 @@ import { entrySchema, replySchema } from "./wellness";
 
 const METRICS_MAX_DAYS = 731;
 
+/** `notExpected` is an earlier day from before the athlete joined, or had their data deleted. */
+export const CARD_FREE_DAYS = [...FREE_DAYS, "notExpected"] as const;
+
 const ratio = { acwr: z.number().nullable().default(null), riskBand: openEnum(RISK_BANDS) };
 
 export const dashboardQuery = z.object({
@@ -32,14 +35,18 @@ export const cardSchema = z.object({
     .nullable()
     .default(null),
   /** Why no check-in is expected, if none is. */
-  freeDay: openEnum(FREE_DAYS).nullable().default(null),
+  freeDay: openEnum(CARD_FREE_DAYS).nullable().default(null),
   status: openEnum(STATUSES),
-  /** The period in force, if staff have set one, and then those that are planned. */
+  /** They last said that they are ill or cannot train, and staff have not set their fitness since. */
+  awaitsAssessment: z.boolean().default(false),
+  /** The fitness and the absence in force, if staff have set them, and then what is planned. */
   statuses: z.array(statusPeriodSchema).default([]),
   statusVersion: z.string(),
   yesterdayLoad: z.number(),
   ...ratio,
-  /** Sessions in the ratio's 28 days that still wait for a rating. */
+  /** The day whose ratio this is. It is the day before while today's training is not in. */
+  ratioDate: z.string().nullable().default(null),
+  /** Sessions in the ratio's 28 days that are over and still wait for a rating. */
   unrated: z.number(),
   flags: z.array(flagChipSchema).default([]),
   isNew: z.boolean().default(false),

@@ -12,9 +12,11 @@ export interface LoadChange {
   days: readonly Pick<LoadDay, "date" | "acwr" | "riskBand">[];
   from: CalendarDate;
   today: CalendarDate;
+  /** Without one, today's ratio is too low to resolve anything. */
+  hasRatedLoadToday?: boolean;
   /**
-   * What midnight resolves stays resolved, even if that day's training lifts the ratio again. What
-   * a rating resolves may only be waiting for the next back-filled day.
+   * What the end of a day or today's training resolves stays resolved, even if more training lifts
+   * the ratio again. What an earlier day's rating resolves may only be waiting for the next one.
    */
   cause: "midnight" | "rating";
 }
@@ -22,7 +24,7 @@ export interface LoadChange {
 /** An athlete's flags once some days' ratios are known. One on a day that is not high is withdrawn. */
 export const reviewLoad = (
   stored: readonly FlagState[],
-  { days, from, today, cause }: LoadChange,
+  { days, from, today, hasRatedLoadToday, cause }: LoadChange,
   now: number,
 ): FlagState[] => {
   const high = new Map(stored.filter(({ kind }) => kind === KIND).map((flag) => [flag.date, flag]));
@@ -38,10 +40,12 @@ export const reviewLoad = (
 
   const settled = [...high.values()].map((flag) => {
     if (!isUnsettled(flag, from)) return flag;
-    let calm = flag.date < from ? from : flag.date;
+    let calm = flag.date;
     while (high.has(calm)) calm = addDays(calm, 1);
-    const resolved = resolvedBy(flag, calm <= today ? calm : undefined, now);
-    return cause === "midnight" ? withTracking(resolved, { resolvedOn: undefined }) : resolved;
+    const isJudged = calm < today || (calm === today && hasRatedLoadToday);
+    const resolved = resolvedBy(flag, isJudged ? calm : undefined, now);
+    const isForGood = cause === "midnight" || calm === today;
+    return isForGood ? withTracking(resolved, { resolvedOn: undefined }) : resolved;
   });
   return [...stored.filter(({ kind }) => kind !== KIND), ...withRuns(settled, from)];
 };

@@ -1,10 +1,11 @@
 import type { SignIn } from "@athlete-monitor/domain/api/accounts";
 import type { Team } from "@athlete-monitor/domain/api/teams";
+import type { FormerZone } from "@athlete-monitor/domain/formerZones";
 import type { Role } from "@athlete-monitor/domain/roles";
 import { sql } from "kysely";
 import { prepared } from "../db/prepared";
 import type { Db } from "../db/tables";
-import { TEAM_COLUMNS, describeTeam, type TeamRow } from "../db/teamRows";
+import { TEAM_COLUMNS, describeTeam, formerZonesIn, type TeamRow } from "../db/teamRows";
 import { hashToken } from "./signIns";
 
 /** A caller as an active member of their team. */
@@ -12,7 +13,7 @@ export interface TeamCaller {
   userId: string;
   role: Role;
   team: Team;
-  formerZone: string | null;
+  formerZones: FormerZone[];
   caughtUpAt: number;
   catchUpDueAt: number;
   dataDeletedAt: number | null;
@@ -48,7 +49,7 @@ const selectCaller = prepared((db, { accessHash, now }: { accessHash: string; no
     .innerJoin("users", "users.id", "signIns.userId")
     .leftJoin("teams", "teams.id", "memberships.teamId")
     .select(["signInId", "resetUntil", "users.id", "email", "displayName", "passwordHash"])
-    .select(["role", "teamId", ...TEAM_COLUMNS, "formerZone", "catchUpDueAt", "dataDeletedAt"])
+    .select(["role", "teamId", ...TEAM_COLUMNS, "formerZones", "catchUpDueAt", "dataDeletedAt"])
     .select(["caughtUpAt", "erasedAt"])
     .where("accessHash", "=", accessHash)
     .where("accessExpiresAt", ">", now),
@@ -58,7 +59,7 @@ const selectCaller = prepared((db, { accessHash, now }: { accessHash: string; no
 export const findCaller = async (db: Db, token: string, now: number): Promise<Caller | null> => {
   const [row] = await selectCaller(db, { accessHash: hashToken(token), now });
   if (!row) return null;
-  const { id, email, displayName, role, teamId, formerZone, dataDeletedAt } = row;
+  const { id, email, displayName, role, teamId, dataDeletedAt } = row;
   const { caughtUpAt, catchUpDueAt } = row;
   // The join gives all of a team's columns, or none.
   const team = teamId && describeTeam({ ...row, id: teamId } as TeamRow);
@@ -72,7 +73,7 @@ export const findCaller = async (db: Db, token: string, now: number): Promise<Ca
             userId: id,
             role,
             team,
-            formerZone,
+            formerZones: formerZonesIn(row.formerZones),
             caughtUpAt,
             catchUpDueAt,
             dataDeletedAt,

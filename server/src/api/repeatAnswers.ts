@@ -64,6 +64,7 @@ export const repeatAnswersOf = ({ db, transact, now, settings }: Context): Repea
     markCard: card,
     undoMark: card,
     setStatus: card,
+    removeAbsence: card,
     acknowledgeFlag: async ({ member, params }) =>
       describeFlag(await findFlag(db, member.team.id, params.id)),
     remind: async ({ member }) => (await findMissing(db, settings, member.team, now())).counts,

@@ -16,6 +16,7 @@ import { roleOrder } from "./migrations/013RoleOrder";
 import { usedKeys } from "./migrations/014UsedKeys";
 import { shownFlags } from "./migrations/015ShownFlags";
 import { accounts } from "./migrations/016Accounts";
+import { absences } from "./migrations/017Absences";
 import type { Db } from "./tables";
 
 const UNKNOWN_MIGRATION = /previously executed migration \S+ is missing/;
@@ -38,6 +39,7 @@ const migratorOf = (db: Db) => {
     "014UsedKeys": usedKeys,
     "015ShownFlags": shownFlags,
     "016Accounts": accounts(isSqlite(db)),
+    "017Absences": absences(isSqlite(db)),
   };
   return new Migrator({ db, provider: { getMigrations: async () => migrations } });
 };

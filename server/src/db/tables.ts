@@ -80,8 +80,8 @@ export interface Tables {
     /** Its `weeks` and `breaks`. */
     calendar: Json;
     contact: string | null;
-    /** The zone before the last correction, in which a phone that is offline still counts its days. */
-    formerZone: string | null;
+    /** Its `FormerZone` list. */
+    formerZones: Json;
     ownerId: string;
     createdAt: Instant;
     /** The flags that time alone raises are right up to `caughtUpAt`, and stay so until `catchUpDueAt`. */
@@ -102,6 +102,8 @@ export interface Tables {
     roleOrder: number;
     /** The last deletion request. Older writes are refused, and no check-in is due that day. */
     dataDeletedAt: Instant | null;
+    /** When staff last set the fitness that was then in force. */
+    fitnessSetAt: Instant | null;
     /** Counts the changes to what the athlete's card says, so that a mark can tell it is outdated. */
     cardRevision: number;
     /** The card's last mark. */
@@ -138,7 +140,7 @@ export interface Tables {
       updatedAt: Instant;
       syncedLate: Bit;
     };
-  /** `date` is its first day. */
+  /** Periods of fitness, and absences. `date` is the first day. */
   statuses: AthleteKey & Omit<StatusPeriod, "from"> & { date: CalendarDate };
   /** The id of each queued write that has arrived. */
   receivedWrites: AthleteKey & { writeId: string; receivedAt: Instant };

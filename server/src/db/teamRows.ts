@@ -1,4 +1,5 @@
 import type { Team } from "@athlete-monitor/domain/api/teams";
+import type { FormerZone } from "@athlete-monitor/domain/formerZones";
 import { latestWeek, type TeamCalendar } from "@athlete-monitor/domain/teamWeek";
 import type { Tables } from "./tables";
 
@@ -13,3 +14,5 @@ export const describeTeam = ({ id, name, sport, timezone, calendar, contact }: T
   const { weeks, breaks } = calendarIn(calendar);
   return { id, name, sport, timezone, ...latestWeek({ weeks }), weeks, breaks, contact };
 };
+
+export const formerZonesIn = (json: string | null) => JSON.parse(json ?? "[]") as FormerZone[];

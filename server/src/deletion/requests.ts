@@ -32,6 +32,7 @@ const eraseRecords = async (trx: Db, athleteId: string, now: number) => {
       dataDeletedAt: now,
       markedAt: null,
       markedBy: null,
+      fitnessSetAt: null,
       cardRevision: eb("cardRevision", "+", 1),
     }))
     .where("userId", "=", athleteId)

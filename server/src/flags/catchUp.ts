@@ -4,6 +4,7 @@ import {
   missedCheckIns,
   nextFlagChange,
 } from "@athlete-monitor/domain/flags/deadlines";
+import { isExcusedByZone } from "@athlete-monitor/domain/formerZones";
 import { isActiveAthlete } from "@athlete-monitor/domain/roles";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import type { Context } from "../context/context";
@@ -11,7 +12,7 @@ import { lockTeam } from "../access/locks";
 import type { Db, Tables } from "../db/tables";
 import { groupByAthlete } from "../db/groupByAthlete";
 import { forgetOldWrites } from "../access/queuedWrites";
-import { describeTeam } from "../db/teamRows";
+import { describeTeam, formerZonesIn } from "../db/teamRows";
 import { everyoneIn } from "../teams/memberships";
 import { readStatuses } from "../teams/statuses";
 import { rowOf } from "./rows";
@@ -29,7 +30,9 @@ const flagMissedDeadlines = async (
 ) => {
   const team = describeTeam(row);
   const teamId = team.id;
-  const deadlines = deadlinesBetween(team, row.caughtUpAt, until);
+  const deadlines = deadlinesBetween(team, row.caughtUpAt, until).filter(
+    ({ date }) => !isExcusedByZone(team.timezone, formerZonesIn(row.formerZones), date),
+  );
   if (!deadlines[0]) return;
   const statusesOf = await readStatuses(trx, { teamId }, deadlines[0].date);
   const entriesByAthlete = groupByAthlete(

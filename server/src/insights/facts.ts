@@ -33,7 +33,7 @@ export const gatherFacts = async (db: Db, team: Team, now: number, athleteId?: s
     .selectFrom("dailyMetrics")
     .select(["date", "dailyLoad", "acute7", "chronic28Avg", "acwr", "riskBand"])
     .where((eb) => eb.and({ teamId: team.id, athleteId }))
-    .where((eb) => eb.between("date", from, date))
+    .where((eb) => eb.between("date", from, chosen[0]?.ratioDate ?? date))
     .orderBy("date")
     .execute();
   const facts = { about: "athlete", date, athlete, entries, loads } satisfies InsightFacts;

@@ -24,7 +24,7 @@ a chance of injury.
 wellness: the latest self-rated total, 5 to 25, higher is better, with its date unless it is \
 today's. Its five items run from 1 to 5, \
 and 5 is always best. usual: the athlete's own mean. change: percent by which 7-day load is above \
-the 4-week average; over 30 is a sharp rise. unrated: sessions missing from load. An empty cell \
+the 4-week average, as of last night until today's training is rated; over 30 is a sharp rise. unrated: sessions missing from load. An empty cell \
 is unknown.
 Flags, each with its number of days: ${LEGEND.join(", ")}. * marks a resolved flag.
 Reply as JSON, {"text": "..."}: under 700 characters of plain ${LANGUAGE_NAMES[language]}.`;

@@ -1,17 +1,13 @@
 import type { SessionLoad, ratingBody } from "@athlete-monitor/domain/api/sessions";
-import type { CalendarDate } from "@athlete-monitor/domain/calendar";
-import { chronicWindowStart, sessionLoad } from "@athlete-monitor/domain/load";
+import { sessionLoad } from "@athlete-monitor/domain/load";
 import { isStaff } from "@athlete-monitor/domain/roles";
 import { nextStamp, supersedes } from "@athlete-monitor/domain/stamps";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
-import { sql } from "kysely";
 import type * as z from "zod";
 import type { TeamCaller } from "../access/caller";
-import { prepared } from "../db/prepared";
 import type { Db, Tables } from "../db/tables";
 import { Refusal } from "../http/refusal";
 import { beginQueuedWrite } from "../access/queuedWrites";
-import type { Scope } from "../teams/memberships";
 import { recomputeLoad } from "./recompute";
 
 type Load = Tables["sessionLoads"];
@@ -48,24 +44,6 @@ export const describeLoad = (row: Tables["sessionLoads"]): SessionLoad => ({
   isDisputed: row.isDisputed === 1,
   overruled: overruledBy(row, ownRating(row)),
 });
-
-const selectPending = prepared(
-  (db, { scope, from, to }: { scope: Scope; from: CalendarDate; to: CalendarDate }) =>
-    db
-      .selectFrom("sessionLoads")
-      .select("athleteId")
-      .where((eb) => eb.and(scope))
-      .where("status", "=", sql.lit("pending"))
-      .where((eb) => eb.between("date", from, to)),
-);
-
-/** How many sessions in the 28 days up to `date` each athlete has yet to rate. */
-export const countUnrated = async (db: Db, scope: Scope, date: CalendarDate) => {
-  const rows = await selectPending(db, { scope, from: chronicWindowStart(date), to: date });
-  const counts = new Map<string, number>();
-  for (const { athleteId } of rows) counts.set(athleteId, (counts.get(athleteId) ?? 0) + 1);
-  return counts;
-};
 
 /** Rates or skips a session, as its athlete or as staff. The newest stamp wins, but staff never lose sight of the athlete's own. */
 export const saveRating = async (

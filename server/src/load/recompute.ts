@@ -1,5 +1,5 @@
 import type { Team } from "@athlete-monitor/domain/api/teams";
-import type { CalendarDate } from "@athlete-monitor/domain/calendar";
+import { addDays, type CalendarDate } from "@athlete-monitor/domain/calendar";
 import {
   chronicWindowStart,
   lastDayAffectedBy,
@@ -82,10 +82,11 @@ export const recomputeLoad = async (
   }
   const from = dates.reduce((a, b) => (a < b ? a : b));
   const today = dateIn(team.timezone, now);
+  const hasRatedLoadToday = (await loadAfter(addDays(today, -1))) === today;
   await reviseLoadFlags(
     trx,
     athlete,
-    { days: [...days.values()], from, today, cause: "rating" },
+    { days: [...days.values()], from, today, hasRatedLoadToday, cause: "rating" },
     now,
   );
 };

@@ -1,11 +1,12 @@
 import type { KnownCard } from "@athlete-monitor/domain/api/monitoring";
 import type { Team } from "@athlete-monitor/domain/api/teams";
+import { firstExpectedDay } from "@athlete-monitor/domain/attendance";
 import { addDays, type CalendarDate } from "@athlete-monitor/domain/calendar";
 import { dashboardOf } from "@athlete-monitor/domain/flags/cards";
 import { chipsOf, chipsOfDate } from "@athlete-monitor/domain/flags/chips";
-import { NO_LOAD } from "@athlete-monitor/domain/load";
+import { NO_LOAD, usesLastNightsRatio } from "@athlete-monitor/domain/load";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
-import { periodOn } from "@athlete-monitor/domain/statuses";
+import { awaitsAssessment, periodOn, periodsFrom } from "@athlete-monitor/domain/statuses";
 import { freeDayOn } from "@athlete-monitor/domain/teamWeek";
 import { sql } from "kysely";
 import { inSnapshot } from "../db/dialect";
@@ -14,7 +15,7 @@ import type { Db } from "../db/tables";
 import { writeVersion } from "../flags/cardVersion";
 import { flagsOfDate, flagsOnCards } from "../flags/queries";
 import { groupByAthlete } from "../db/groupByAthlete";
-import { countUnrated } from "../load/ratings";
+import { countUnrated } from "../load/unrated";
 import { IS_ACTIVE_ATHLETE, type Scope } from "../teams/memberships";
 import { readStatuses, versionOfStatuses } from "../teams/statuses";
 import { SHOWN_COLUMNS, describeEntry, describeReply, type ShownEntry } from "../wellness/entries";
@@ -58,6 +59,18 @@ const readRoster = prepared((db, { scope, date, eve }: RosterDay) => {
         .on("eve.date", "=", eve),
     )
     .select(["userId", "day.acwr", "day.riskBand", "eve.dailyLoad", "cardRevision", "markedAt"])
+    .select(["eve.acwr as eveAcwr", "eve.riskBand as eveRiskBand", "fitnessSetAt"])
+    .select((eb) =>
+      eb
+        .selectFrom("sessionLoads as loads")
+        .select("loads.id")
+        .where("loads.teamId", "=", teamId)
+        .whereRef("loads.athleteId", "=", "memberships.userId")
+        .where("loads.date", "=", date)
+        .where("loads.status", "=", sql.lit("rated"))
+        .limit(sql.lit(1))
+        .as("ratedLoadId"),
+    )
     .select([
       nameIn("userId").$asScalar().$notNull().as("displayName"),
       nameIn("markedBy").as("markerName"),
@@ -68,6 +81,19 @@ const readRoster = prepared((db, { scope, date, eve }: RosterDay) => {
     .where(IS_ACTIVE_ATHLETE);
   return "athleteId" in scope ? roster.where("userId", "=", scope.athleteId) : roster;
 });
+
+/** Those who were in the team on an earlier date, and whose records of it have not been deleted. */
+const readExpected = async (db: Db, team: Team, date: CalendarDate) => {
+  const members = await db
+    .selectFrom("memberships")
+    .select(["userId", "roleSince", "dataDeletedAt"])
+    .where("teamId", "=", team.id)
+    .execute();
+  const expected = members.filter(
+    (one) => firstExpectedDay(team, one.roleSince, one.dataDeletedAt) <= date,
+  );
+  return new Set(expected.map(({ userId }) => userId));
+};
 
 /** Today's cards carry every flag that still stands; an earlier date's carry that date's flags. */
 const readCards = async (
@@ -80,15 +106,24 @@ const readCards = async (
   const today = dateIn(team.timezone, now);
   const date = askedDate ?? today;
   const isPast = date < today;
+  const eve = addDays(date, -1);
   // These are read at one moment, so that a card's version stands for the very flags that it shows.
-  const { roster, unrated, records, statusesOf } = await inSnapshot(db, async (snapshot) => ({
-    roster: await readRoster(snapshot, { scope, date, eve: addDays(date, -1) }),
-    unrated: await countUnrated(snapshot, scope, isPast ? date : today),
-    records: await (isPast
-      ? flagsOfDate(snapshot, scope, date)
-      : flagsOnCards(snapshot, scope, now)),
-    statusesOf: await readStatuses(snapshot, scope, date),
-  }));
+  const { roster, unrated, records, statusesOf, expected } = await inSnapshot(
+    db,
+    async (snapshot) => ({
+      roster: await readRoster(snapshot, { scope, date, eve }),
+      unrated: await countUnrated(snapshot, scope, {
+        date: isPast ? date : today,
+        timezone: team.timezone,
+        now,
+      }),
+      records: await (isPast
+        ? flagsOfDate(snapshot, scope, date)
+        : flagsOnCards(snapshot, scope, now)),
+      statusesOf: await readStatuses(snapshot, scope, date),
+      expected: isPast ? await readExpected(snapshot, team, date) : undefined,
+    }),
+  );
   const recordsByAthlete = groupByAthlete(records);
 
   const cards = roster.map((row): KnownCard => {
@@ -97,7 +132,9 @@ const readCards = async (
     // The join gives all of an entry's columns, or none.
     const entry = row.date === date ? describeEntry(row as ShownEntry) : null;
     const periods = statusesOf(athleteId);
-    const inForce = periodOn(periods, date);
+    const isLastNights =
+      !isPast && usesLastNightsRatio(row.acwr, row.eveAcwr, row.ratedLoadId !== null);
+    const lastSaid = { ill: row.ill === 1, canTrain: row.canTrain, savedAt: row.updatedAt ?? 0 };
     const isNew = flags.some((flag) => flag.isNew);
     const isMarked =
       !isNew && !isPast && markedAt !== null && dateIn(team.timezone, markedAt) === today;
@@ -108,13 +145,17 @@ const readCards = async (
       hasComment: Boolean(entry?.comment),
       entry,
       lastCheckIn: row.date === null ? null : { date: row.date, reply: describeReply(row) },
-      freeDay: freeDayOn(team, date, periods),
-      status: inForce?.status ?? "available",
-      statuses: periods.filter((period) => period === inForce || period.from > date),
+      freeDay:
+        freeDayOn(team, date, periods) ??
+        (expected?.has(athleteId) === false ? "notExpected" : null),
+      status: periodOn(periods, date)?.status ?? "available",
+      awaitsAssessment: awaitsAssessment(lastSaid, row.fitnessSetAt),
+      statuses: periodsFrom(periods, date),
       statusVersion: versionOfStatuses(periods, date),
       yesterdayLoad: row.dailyLoad ?? NO_LOAD.dailyLoad,
-      acwr: row.acwr,
-      riskBand: row.riskBand ?? NO_LOAD.riskBand,
+      acwr: isLastNights ? row.eveAcwr : row.acwr,
+      riskBand: (isLastNights ? row.eveRiskBand : row.riskBand) ?? NO_LOAD.riskBand,
+      ratioDate: isLastNights ? eve : date,
       unrated: unrated.get(athleteId) ?? 0,
       flags,
       isNew,

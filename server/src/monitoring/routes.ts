@@ -3,7 +3,7 @@ import { isStaff } from "@athlete-monitor/domain/roles";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import type { Routes } from "../access/serveCalls";
 import type { RouteContext } from "../context/context";
-import { countUnrated } from "../load/ratings";
+import { countUnrated } from "../load/unrated";
 import { findReadableAthlete } from "../teams/memberships";
 import { readNames } from "../teams/roster";
 import { readCard, readDashboard } from "./dashboard";
@@ -34,7 +34,7 @@ export const monitoringRoutes = ({ db, now }: RouteContext) =>
       const last = to < today ? to : today;
       const [history, unrated] = await Promise.all([
         readHistory(db, athlete, from, last),
-        countUnrated(db, athlete, last),
+        countUnrated(db, athlete, { date: last, timezone: member.team.timezone, now: now() }),
       ]);
       const since = firstExpectedDay(member.team, roleSince, dataDeletedAt);
       const displayName = isStaff(member.role)

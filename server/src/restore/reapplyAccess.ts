@@ -1,5 +1,6 @@
 import type { Db, Tables } from "../db/tables";
 import { leaveComingSessions } from "../teams/comingSessions";
+import { endStatuses } from "../teams/statuses";
 import type { LaterAccess, Standing } from "./laterDatabase";
 
 const keyOf = ({ teamId, userId }: Standing) => `${teamId} ${userId}`;
@@ -34,6 +35,7 @@ export const reapplyStandings = async (trx: Db, before: Standing[], later: Later
       .execute();
     if (status === "removed" || role !== "athlete") {
       await leaveComingSessions(trx, { teamId, athleteId: userId }, team.timezone, roleSince);
+      await endStatuses(trx, { teamId, athleteId: userId }, team.timezone, roleSince);
     }
     count += 1;
   }

@@ -11,6 +11,7 @@ import { renameUser } from "./names";
 import { passTeam } from "./ownership";
 import { roleStamps } from "./roleStamps";
 import { readEveryone } from "./roster";
+import { endStatuses } from "./statuses";
 
 type Change = { role: "staff" | "athlete" } | { status: "removed" };
 
@@ -43,6 +44,7 @@ export const memberRoutes = ({ db, now, live }: RouteContext) => {
       if ("role" in change) await rememberAsStaff(trx, userId);
       // They are no longer an athlete here, so nothing still to come waits for their rating.
       await leaveComingSessions(trx, { teamId, athleteId: userId }, timezone, now());
+      await endStatuses(trx, { teamId, athleteId: userId }, timezone, now());
       // Or someone who has lost their rights could let another account of theirs back in.
       await trx
         .deleteFrom("invites")

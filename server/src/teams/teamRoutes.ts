@@ -29,7 +29,14 @@ export const teamRoutes = (context: RouteContext) => {
           const catchUpDueAt = nextFlagChange(team, createdAt);
           await trx
             .insertInto("teams")
-            .values({ ...row, ownerId, createdAt, caughtUpAt: createdAt, catchUpDueAt })
+            .values({
+              ...row,
+              formerZones: "[]",
+              ownerId,
+              createdAt,
+              caughtUpAt: createdAt,
+              catchUpDueAt,
+            })
             .execute();
           await admit(trx, team.id, ownerId, "owner", createdAt);
           return team;

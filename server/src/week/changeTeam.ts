@@ -1,15 +1,17 @@
 import { MOST_BREAKS, type Team, type TeamChange } from "@athlete-monitor/domain/api/teams";
 import { addDays } from "@athlete-monitor/domain/calendar";
 import { nextFlagChange } from "@athlete-monitor/domain/flags/deadlines";
+import { withFormerZone } from "@athlete-monitor/domain/formerZones";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import { withWeek, type Break } from "@athlete-monitor/domain/teamWeek";
 import { lockTeam } from "../access/locks";
 import type { Db } from "../db/tables";
-import { describeTeam } from "../db/teamRows";
+import { describeTeam, formerZonesIn } from "../db/teamRows";
 import { flagNewDays } from "../flags/catchUp";
 import { excuseDays } from "../flags/excuse";
 import { Refusal, invalidField } from "../http/refusal";
 import { planRemindersAgain } from "../push/reminders";
+import { movePromptsToZone } from "./movePrompts";
 
 const isSame = (a: Break, b: Break | undefined) => a.from === b?.from && a.to === b.to;
 
@@ -59,6 +61,7 @@ export const changeTeam = async (
     timezone = row.timezone,
     contact = row.contact,
   } = change;
+  const hasMoved = timezone !== row.timezone;
   const [wasToday, today] = [dateIn(row.timezone, now), dateIn(timezone, now)];
   const weeks = withWeek(
     before.weeks,
@@ -72,7 +75,11 @@ export const changeTeam = async (
     .updateTable("teams")
     .set({
       ...values,
-      formerZone: timezone === row.timezone ? row.formerZone : row.timezone,
+      ...(hasMoved && {
+        formerZones: JSON.stringify(
+          withFormerZone(formerZonesIn(row.formerZones), row.timezone, now),
+        ),
+      }),
       catchUpDueAt: Math.min(row.catchUpDueAt, nextFlagChange(team, now)),
     })
     .where("id", "=", teamId)
@@ -82,6 +89,7 @@ export const changeTeam = async (
     await excuseDays(trx, { teamId }, added.from, added.to);
   }
   if (today > wasToday) await flagNewDays(trx, teamId, addDays(wasToday, 1), today, now);
+  if (hasMoved) await movePromptsToZone(trx, team);
   if (team.reminderTime !== before.reminderTime) await planRemindersAgain(trx, team, now);
   return team;
 };

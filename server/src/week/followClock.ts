@@ -47,11 +47,13 @@ const goOnFromNow = async (trx: Db, teamId: string, clock: () => number) => {
   const flags = trx.deleteFrom("flags").where("teamId", "=", teamId);
   await flags.where("kind", "=", "missing_checkin").where("date", ">=", nextCutOffDay).execute();
   await flags.where("kind", "=", "high_acwr").where("date", ">", today).execute();
-  // Only a later day can have resolved a flag of today.
+  // The latest high ratios may have been resolved by the end of a day that is not over.
   await trx
     .updateTable("flags")
     .set({ resolvedAt: null, shownUntil: WHILE_IT_STANDS })
-    .where((eb) => eb.and({ teamId, kind: "high_acwr", date: today }))
+    .where((eb) => eb.and({ teamId, kind: "high_acwr" }))
+    .where("date", ">=", addDays(today, -1))
+    .where("resolvedAt", ">", now)
     .execute();
   await trx
     .updateTable("teams")

@@ -4,7 +4,7 @@ import { Refusal } from "../http/refusal";
 import { readCard } from "../monitoring/dashboard";
 import { changeTeam } from "./changeTeam";
 import { remindMissing } from "./remind";
-import { setStatus } from "./setStatus";
+import { removeAbsence, setStatus } from "./setStatus";
 
 export const weekRoutes = (context: RouteContext) => {
   const { db, now, live } = context;
@@ -20,6 +20,12 @@ export const weekRoutes = (context: RouteContext) => {
       await transact((trx) => setStatus(trx, team, id, body, now));
       live.publish({ kind: "changed", teamId: team.id, athleteId: id });
       return readCard(db, team, id, now());
+    },
+
+    removeAbsence: async ({ transact, member: { team }, params, body }) => {
+      await transact((trx) => removeAbsence(trx, team, { ...params, ...body }, now));
+      live.publish({ kind: "changed", teamId: team.id, athleteId: params.id });
+      return readCard(db, team, params.id, now());
     },
 
     remind: ({ transact, member }) => remindMissing({ ...context, transact }, member.team),

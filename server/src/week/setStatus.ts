@@ -1,14 +1,43 @@
 import type { statusBody } from "@athlete-monitor/domain/api/statuses";
 import type { Team } from "@athlete-monitor/domain/api/teams";
-import { withPeriod } from "@athlete-monitor/domain/statuses";
+import type { CalendarDate } from "@athlete-monitor/domain/calendar";
+import {
+  absenceOn,
+  covers,
+  isAbsence,
+  withPeriod,
+  withReturn,
+  type StatusPeriod,
+} from "@athlete-monitor/domain/statuses";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import type * as z from "zod";
 import { lockActiveAthlete } from "../access/locks";
-import { inBatches } from "../db/batches";
 import type { Db } from "../db/tables";
 import { excuseDays } from "../flags/excuse";
 import { Refusal, invalidField } from "../http/refusal";
-import { readStatuses, versionOfStatuses } from "../teams/statuses";
+import { changeStatuses, readStatuses, versionOfStatuses } from "../teams/statuses";
+
+/** Locks the athlete, and stops if their statuses are no longer those that the form showed. */
+const begin = async (
+  trx: Db,
+  team: Team,
+  athleteId: string,
+  basedOn: string | undefined,
+  clock: () => number,
+) => {
+  const athlete = { teamId: team.id, athleteId };
+  await lockActiveAthlete(trx, athlete);
+  const now = clock();
+  const today = dateIn(team.timezone, now);
+  const current = (await readStatuses(trx, athlete, today))(athleteId);
+  if (basedOn !== undefined && basedOn !== versionOfStatuses(current, today)) {
+    throw new Refusal("card_changed", "The status has changed since this version. Read it again");
+  }
+  return { athlete, now, today, current };
+};
+
+const withoutAbsence = (periods: StatusPeriod[], from: CalendarDate | undefined) =>
+  periods.filter((period) => !(isAbsence(period) && period.from === from));
 
 export const setStatus = async (
   trx: Db,
@@ -17,23 +46,40 @@ export const setStatus = async (
   body: z.infer<typeof statusBody>,
   clock: () => number,
 ): Promise<void> => {
-  const athlete = { teamId: team.id, athleteId };
-  await lockActiveAthlete(trx, athlete);
-  const today = dateIn(team.timezone, clock());
-  const { status, from = today, until = null, note, basedOn } = body;
+  const { athlete, now, today, current } = await begin(trx, team, athleteId, body.basedOn, clock);
+  const { status, until = null, note } = body;
+  // An absence that replaces today's keeps the days that the athlete has already been away.
+  const from =
+    body.from ?? (isAbsence(body) ? absenceOn(current, today)?.from : undefined) ?? today;
   if (until !== null && until < from) throw invalidField("until", `must not be before ${from}`);
-  const before = (await readStatuses(trx, athlete, ""))(athleteId);
-  if (basedOn !== undefined && basedOn !== versionOfStatuses(before, today)) {
-    throw new Refusal("card_changed", "The status has changed since this version. Read it again");
+  const added = { status, from, until, note };
+
+  if (isAbsence(added)) {
+    await changeStatuses(trx, athlete, (periods) =>
+      withPeriod(withoutAbsence(periods, body.corrects), added, today),
+    );
+    return excuseDays(trx, athlete, from, until ?? today);
   }
 
-  await trx
-    .deleteFrom("statuses")
-    .where((eb) => eb.and(athlete))
-    .execute();
-  const rows = withPeriod(before, { status, from, until, note }, today).map(
-    ({ from: date, ...period }) => ({ ...athlete, date, ...period }),
+  const isBack = status === "available" && covers(added, today) && !body.keepsAbsence;
+  await changeStatuses(trx, athlete, (periods) =>
+    withPeriod(isBack ? withReturn(periods, today) : periods, added, today),
   );
-  for (const batch of inBatches(rows)) await trx.insertInto("statuses").values(batch).execute();
-  if (status === "away") await excuseDays(trx, athlete, from, until ?? today);
+  if (!covers(added, today)) return;
+  await trx
+    .updateTable("memberships")
+    .set({ fitnessSetAt: now })
+    .where((eb) => eb.and({ teamId: team.id, userId: athleteId }))
+    .execute();
+};
+
+/** Removing one that is not there does nothing, so two coaches who both remove it both succeed. */
+export const removeAbsence = async (
+  trx: Db,
+  team: Team,
+  { id, from, basedOn }: { id: string; from: CalendarDate; basedOn?: string },
+  clock: () => number,
+): Promise<void> => {
+  const { athlete } = await begin(trx, team, id, basedOn, clock);
+  await changeStatuses(trx, athlete, (periods) => withoutAbsence(periods, from));
 };

@@ -1,5 +1,6 @@
 import { answersIn, type WellnessBody } from "@athlete-monitor/domain/api/wellness";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
+import { zonesInUse } from "@athlete-monitor/domain/formerZones";
 import { isInEditWindow } from "@athlete-monitor/domain/stamps";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import type { TeamCaller } from "../access/caller";
@@ -21,7 +22,7 @@ const stampsShown = ({ basedOn, replaces = [] }: WellnessBody) =>
  */
 export const saveCheckIn = async (
   trx: Db,
-  { team, formerZone, userId }: TeamCaller,
+  { team, formerZones, userId }: TeamCaller,
   date: CalendarDate,
   body: WellnessBody,
   clock: () => number,
@@ -36,7 +37,7 @@ export const saveCheckIn = async (
 
   const { now, savedAt, isRepeat } = await beginQueuedWrite(trx, athlete, body, clock);
   if (isRepeat) return answerUnchanged();
-  const zones = [team.timezone, formerZone ?? team.timezone];
+  const zones = zonesInUse(team.timezone, formerZones, now);
   if (!zones.some((zone) => isInEditWindow(zone, date, savedAt, now))) {
     throw new Refusal("edit_window_closed", CLOSED, "date");
   }

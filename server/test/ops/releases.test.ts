@@ -42,6 +42,39 @@ test.each(releases)("the database of release %s reads back as it did then", asyn
   }
 });
 
+test("the statuses of 0.2.0 arrive as fitness and absences, and a leaver's end", async () => {
+  const { at, users } = JSON.parse(readFileSync(`${FOLDER}0.2.0.json`, "utf8"));
+  const DATA_DIR = dataDirOf("0.2.0");
+  const [athlete, leaver] = ["Athlete 01", "Athlete 02"].map(
+    (name) => users[0].read["/members"].members.find((one) => one.displayName === name).userId,
+  );
+  const stored = new Sqlite(sqliteFile(DATA_DIR));
+  stored.exec(`delete from statuses; update teams set formerZone = 'Asia/Tokyo';
+    update memberships set status = 'removed' where userId = '${leaver}'`);
+  const insert = stored.prepare("insert into statuses select id, ?, ?, ?, ?, ? from teams");
+  insert.run(athlete, "2026-03-01", "2026-03-31", "out", "Knee");
+  insert.run(athlete, "2026-03-08", "2026-03-10", "away", "Exams");
+  insert.run(leaver, "2026-03-01", null, "out", null);
+  stored.close();
+  const env = { ...(await emptyDatabase()), DATA_DIR };
+  if (POSTGRES_URL) expect(await runCommand(env, "move-to-postgres")).toMatchObject({ code: 0 });
+  const { inject } = await serve(env, at);
+
+  const { email, password } = users[0];
+  const token = (await inject("POST", "/auth/login", { body: { email, password } })).body
+    .accessToken;
+  const read = async (path: string) => (await inject("GET", `/athletes/${path}`, { token })).body;
+  expect((await read(`${athlete}/card`)).card).toMatchObject({
+    status: "away",
+    statuses: [
+      { status: "out", from: "2026-03-01", until: "2026-03-31", note: "Knee" },
+      { status: "away", from: "2026-03-08", until: "2026-03-10", note: "Exams" },
+    ],
+  });
+  const { statuses } = await read(`${leaver}/metrics?from=2026-03-01&to=2026-03-09`);
+  expect(statuses).toMatchObject([{ status: "out", until: "2026-03-09" }]);
+});
+
 describe.runIf(POSTGRES_URL)("move-to-postgres", () => {
   const prepare = async () => ({
     ...(await emptyDatabase()),

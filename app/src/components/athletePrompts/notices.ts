@@ -1,6 +1,11 @@
 import type { Reply } from "@athlete-monitor/domain/api/wellness";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
-import { STATUSES, periodOn, type StatusPeriod } from "@athlete-monitor/domain/statuses";
+import {
+  STATUSES,
+  isNotable,
+  periodsFrom,
+  type StatusPeriod,
+} from "@athlete-monitor/domain/statuses";
 import type { TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
 import { useFormats } from "../../locales/useFormats";
@@ -37,9 +42,7 @@ export const useReplyNotice = () => {
   });
 };
 
-const saysSomething = ({ status, note }: StatusPeriod) => status !== "available" || note !== null;
-
-/** The status in force, unless it is plainly available, and those that staff have planned. */
+/** The fitness and the absence in force, and what staff have planned. */
 export const useStatusNotices = (): { current: Notice[]; planned: Notice[] } => {
   const { t } = useTranslation();
   const { day } = useFormats();
@@ -53,7 +56,7 @@ export const useStatusNotices = (): { current: Notice[]; planned: Notice[] } => 
       : t("notices.planned", { status, from: day(from) });
   };
   const noticeOf = ({ status, from, until, note }: StatusPeriod): Notice => ({
-    key: `status ${from}`,
+    key: `${status} ${from}`,
     icon: status === "away" ? "airplane-outline" : "clipboard-outline",
     title: titleOf(
       wordFor(STATUSES, status, (known) => t(`notices.statuses.${known}`)),
@@ -62,11 +65,9 @@ export const useStatusNotices = (): { current: Notice[]; planned: Notice[] } => 
     ),
     text: note ?? t("notices.setByStaff"),
   });
-  const inForce = periodOn(statuses, today);
+  const periods = periodsFrom(statuses, today).filter(isNotable);
   return {
-    current: inForce && saysSomething(inForce) ? [noticeOf(inForce)] : [],
-    planned: statuses
-      .filter((period) => period.from > today && saysSomething(period))
-      .map(noticeOf),
+    current: periods.filter(({ from }) => from <= today).map(noticeOf),
+    planned: periods.filter(({ from }) => from > today).map(noticeOf),
   };
 };

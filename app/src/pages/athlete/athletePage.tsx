@@ -80,7 +80,11 @@ const AthletePage = ({ navigation, route }: ScreenProps<"Athlete">) => {
                 onStart={setTask}
               />
               {lastDay?.date === athlete.today && (
-                <WorkloadCard day={lastDay} unrated={athlete.unrated} />
+                <WorkloadCard
+                  today={lastDay}
+                  ratioDay={athlete.days.find(({ date }) => date === athlete.card?.ratioDate)}
+                  unrated={athlete.unrated}
+                />
               )}
               <LatestInsight athleteId={athleteId} canAsk={!hasLeft} />
             </>

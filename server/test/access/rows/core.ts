@@ -129,6 +129,11 @@ export const rows: Row[] = [
       body: { status: "out", from: SCENE_DATE, until: SCENE_DATE, note: "Resting" },
     }),
   },
+  {
+    route: "DELETE /athletes/:id/absences/:from",
+    allowed: STAFF,
+    request: ({ athleteId }) => ({ url: `/athletes/${athleteId}/absences/${SCENE_DATE}` }),
+  },
   { route: "GET /members", allowed: ANY_STAFF },
   {
     route: "PATCH /members/:userId",

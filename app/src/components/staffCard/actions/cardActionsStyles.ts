@@ -11,6 +11,6 @@ export const useCardActionsStyles = themedStyles((theme) => ({
   context: { gap: 4, marginHorizontal: -8 },
   choice: { minWidth: "45%" },
   recent: { justifyContent: "center", padding: 8, borderRadius: 8, backgroundColor: theme.raised },
-  planned: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", gap: 8 },
-  grown: { flex: 1 },
+  planned: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8 },
+  grown: { flexGrow: 1, flexBasis: 160 },
 }));

@@ -1,7 +1,7 @@
 import type { AthleteCard } from "@athlete-monitor/domain/api/monitoring";
 import type { Reply } from "@athlete-monitor/domain/api/wellness";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
-import type { StatusPeriod } from "@athlete-monitor/domain/statuses";
+import { isNotable, type StatusPeriod } from "@athlete-monitor/domain/statuses";
 import { useTranslation } from "react-i18next";
 import { useFormats } from "../../../locales/useFormats";
 import { Text } from "../../text/text";
@@ -54,18 +54,19 @@ export const StatusLine = (props: Density & { period: StatusPeriod; date: Calend
   return <Line lead={lead} words={period.note} isDense={isDense} />;
 };
 
-/** Being available goes without saying. */
-export const notablePeriods = ({ statuses }: AthleteCard) =>
-  statuses.filter(({ status, note }) => status !== "available" || note);
-
 /** What staff have said on the card of `date`: the statuses in force and planned, and the reply. */
 export const StaffLines = (props: Density & { card: AthleteCard; date: CalendarDate }) => {
   const { card, date, isDense } = props;
   const { lastCheckIn } = card;
   return (
     <>
-      {notablePeriods(card).map((period) => (
-        <StatusLine key={period.from} period={period} date={date} isDense={isDense} />
+      {card.statuses.filter(isNotable).map((period) => (
+        <StatusLine
+          key={period.from + period.status}
+          period={period}
+          date={date}
+          isDense={isDense}
+        />
       ))}
       {lastCheckIn?.reply && (
         <ReplyLine

@@ -1,5 +1,5 @@
 import { TEXT_LIMITS } from "@athlete-monitor/domain/api/fields";
-import { STATUSES, periodOn } from "@athlete-monitor/domain/statuses";
+import { STATUSES, fitnessOn, isAbsence, isNotable } from "@athlete-monitor/domain/statuses";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useToday } from "../../../state/team/useToday";
@@ -13,7 +13,8 @@ import { FormField } from "../../form/formField";
 import { CheckRow } from "../../list/checkRow";
 import { Text } from "../../text/text";
 import { useCardActionsStyles } from "./cardActionsStyles";
-import { StatusLine, notablePeriods } from "./staffLines";
+import { StatusLine } from "./staffLines";
+import { needsAssessing } from "./statusWords";
 import type { CardDialogProps } from "./useCardAsRead";
 import { useStatusForm } from "./useStatusForm";
 
@@ -22,23 +23,23 @@ export const StatusDialog = (props: CardDialogProps) => {
   const styles = useCardActionsStyles();
   const chipStyles = useChipStyles();
   const today = useToday();
-  const { card, outdated, form, values, hasTyped, choose, callOff } = useStatusForm(props);
+  const { card, outdated, form, values, hasTyped, choose, correct, removal } = useStatusForm(props);
   const { errors, isSubmitted } = form.formState;
   const setDay = (name: "from" | "until", date: string | null) => {
     form.setValue(name, date);
+    // The last day follows a first day that has passed it.
+    if (name === "from" && date && values.until && values.until < date)
+      form.setValue("until", date);
     if (isSubmitted) void form.trigger();
   };
-  const inForce = periodOn(card.statuses, today) ?? {
-    status: card.status,
-    from: today,
-    until: null,
-    note: null,
-  };
+  const fitness = fitnessOn(card.statuses, today);
+  const others = card.statuses.filter((period) => period !== fitness && isNotable(period));
+  const available = { status: "available", from: today, until: null, note: null };
 
   return (
     <FormDialog
       title={t("availability.title", { name: card.displayName })}
-      label={t("availability.save")}
+      label={t(values.status === "away" ? "availability.saveAbsence" : "availability.save")}
       form={{ ...form, hasChanges: hasTyped }}
       conflict={outdated && t("availability.changed")}
       onClose={props.onClose}
@@ -47,23 +48,32 @@ export const StatusDialog = (props: CardDialogProps) => {
         <Text kind="quiet" style={styles.line}>
           {t("availability.asItStands")}
         </Text>
-        <StatusLine period={inForce} date={today} />
-        {notablePeriods(card)
-          .filter(({ from }) => from > today)
-          .map((period) => (
-            <View key={period.from} style={styles.planned}>
-              <View style={styles.grown}>
-                <StatusLine period={period} date={today} />
-              </View>
-              <SmallButton
-                label={t("availability.callOff")}
-                isBusy={callOff.isPending}
-                onPress={() => callOff.mutate(period)}
-              />
+        {needsAssessing(card, today) ? (
+          <Text kind="quiet" style={[styles.line, styles.lead]}>
+            {t("availability.toBeAssessed")}
+          </Text>
+        ) : (
+          <StatusLine period={fitness ?? available} date={today} />
+        )}
+        {others.map((period) => (
+          <View key={period.from + period.status} style={styles.planned}>
+            <View style={styles.grown}>
+              <StatusLine period={period} date={today} />
             </View>
-          ))}
+            {isAbsence(period) && (
+              <View style={styles.buttons}>
+                <SmallButton label={t("availability.correct")} onPress={() => correct(period)} />
+                <SmallButton
+                  label={t("availability.remove")}
+                  isBusy={removal.isPending}
+                  onPress={() => removal.mutate(period)}
+                />
+              </View>
+            )}
+          </View>
+        ))}
       </View>
-      <ErrorBanner error={callOff.error} />
+      <ErrorBanner error={removal.error} />
       <View style={chipStyles.row}>
         {STATUSES.map((status) => (
           <Chip

@@ -1,8 +1,12 @@
-import type { AthleteCard } from "@athlete-monitor/domain/api/monitoring";
+import { CARD_FREE_DAYS, type AthleteCard } from "@athlete-monitor/domain/api/monitoring";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { byDisplayName } from "@athlete-monitor/domain/names";
-import { STATUSES, periodOn, type StatusPeriod } from "@athlete-monitor/domain/statuses";
-import { FREE_DAYS } from "@athlete-monitor/domain/teamWeek";
+import {
+  STATUSES,
+  absenceOn,
+  fitnessOn,
+  type StatusPeriod,
+} from "@athlete-monitor/domain/statuses";
 import type { TFunction } from "i18next";
 import type { Formats } from "../../../locales/useFormats";
 import { wordFor } from "../../../locales/wordFor";
@@ -13,7 +17,10 @@ interface Wording {
 }
 
 export const freeDayWord = (t: TFunction, freeDay: string): string =>
-  wordFor(FREE_DAYS, freeDay, (known) => t(`availability.freeDays.${known}`));
+  wordFor(CARD_FREE_DAYS, freeDay, (known) => t(`availability.freeDays.${known}`));
+
+const statusWord = (t: TFunction, status: string) =>
+  wordFor(STATUSES, status, (known) => t(`availability.statuses.${known}`));
 
 /** "Out until Fri 13 Mar", or for a period after `date`, "Away from Mon 16 Mar until Tue 17 Mar". */
 export const describePeriod = (
@@ -22,22 +29,40 @@ export const describePeriod = (
   date: CalendarDate,
 ): string =>
   [
-    wordFor(STATUSES, status, (known) => t(`availability.statuses.${known}`)),
+    statusWord(t, status),
     from > date && t("availability.from", { day: formats.day(from) }),
     until && t("availability.until", { day: formats.day(until) }),
   ]
     .filter(Boolean)
     .join(" ");
 
-/** For the head coach: names, statuses and last days. No note and no answer is in it. */
+/** Nobody is listed as available whose last word was that they are ill or cannot train. */
+export const needsAssessing = (card: AthleteCard, date: CalendarDate): boolean =>
+  card.awaitsAssessment && (fitnessOn(card.statuses, date)?.status ?? "available") === "available";
+
+/** For the head coach: the counts, and then those who are not available. No note or answer is in it. */
 export const availabilityText = (wording: Wording, date: CalendarDate, cards: AthleteCard[]) => {
-  const rank = ({ status }: AthleteCard) => STATUSES.findIndex((known) => known === status);
-  const lines = [...cards]
-    .sort((a, b) => rank(a) - rank(b) || byDisplayName(a, b))
-    .map(({ displayName, status, statuses }) => {
-      const until = periodOn(statuses, date)?.until ?? null;
-      return `${displayName}: ${describePeriod(wording, { status, from: date, until }, date)}`;
-    });
-  const heading = wording.t("availability.heading", { day: wording.formats.day(date) });
-  return [heading, ...lines].join("\n");
+  const { t, formats } = wording;
+  const toAssess = t("availability.toBeAssessed");
+  const groupOf = (card: AthleteCard) =>
+    card.status === "available" && needsAssessing(card, date)
+      ? toAssess
+      : statusWord(t, card.status);
+  const describe = (card: AthleteCard) => {
+    const periods = [absenceOn(card.statuses, date), fitnessOn(card.statuses, date)].flatMap(
+      (period) =>
+        period && period.status !== "available" ? describePeriod(wording, period, date) : [],
+    );
+    return `${card.displayName}: ${[...periods, ...(needsAssessing(card, date) ? [toAssess] : [])].join(", ")}`;
+  };
+
+  const [available = "", ...others] = STATUSES.map((status) => statusWord(t, status));
+  const groups = [...new Set([available, toAssess, ...others, ...cards.map(groupOf)])]
+    .map((name) => ({ name, members: cards.filter((card) => groupOf(card) === name) }))
+    .filter(({ name, members }) => name === available || members.length > 0);
+  return [
+    t("availability.heading", { day: formats.day(date) }),
+    groups.map(({ name, members }) => `${name} ${members.length}`).join(" · "),
+    ...groups.slice(1).flatMap(({ members }) => members.sort(byDisplayName).map(describe)),
+  ].join("\n");
 };

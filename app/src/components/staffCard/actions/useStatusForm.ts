@@ -1,6 +1,13 @@
 import { statusForm } from "@athlete-monitor/domain/api/statuses";
-import { STATUSES, periodOn, type Status } from "@athlete-monitor/domain/statuses";
+import {
+  FITNESS,
+  absenceOn,
+  fitnessOn,
+  type Status,
+  type StatusPeriod,
+} from "@athlete-monitor/domain/statuses";
 import { useMutation } from "@tanstack/react-query";
+import { useState } from "react";
 import type * as z from "zod";
 import { useToday } from "../../../state/team/useToday";
 import { useCheckedForm } from "../../form/useCheckedForm";
@@ -11,46 +18,68 @@ type Period = z.infer<typeof statusForm>;
 export const useStatusForm = (props: CardDialogProps) => {
   const today = useToday();
   const { card, outdated, save } = useCardAsRead(props);
-  const opened = periodOn(props.card.statuses, today);
-  /** The status in force comes with its last day and note, and any other starts blank. */
-  const startOf = (status: Status) => ({
-    until: (status === opened?.status && opened.until) || null,
-    note: (status === opened?.status && opened.note) || "",
-  });
+  /** What is in force comes with its days and note. Any other absence starts as today alone. */
+  const startOf = (status: Status) => {
+    const inForce = (status === "away" ? absenceOn : fitnessOn)(props.card.statuses, today);
+    const opened = inForce?.status === status ? inForce : undefined;
+    return {
+      from: (status === "away" && opened?.from) || today,
+      until: opened ? opened.until : status === "away" ? today : null,
+      note: opened?.note ?? "",
+    };
+  };
 
+  const params = { id: card.athleteId };
+  const basedOn = card.statusVersion;
   const send = (period: Period) =>
     save((client) =>
-      client.call("setStatus", {
-        params: { id: card.athleteId },
-        body: { ...period, basedOn: card.statusVersion },
-      }),
+      client.call("setStatus", { params, body: { ...period, keepsAbsence: true, basedOn } }),
     );
 
-  const first = STATUSES.find((known) => known === props.card.status) ?? "available";
+  const fitness = fitnessOn(props.card.statuses, today)?.status;
+  const first = FITNESS.find((known) => known === fitness) ?? "available";
   const form = useCheckedForm({
     schema: statusForm,
-    defaultValues: { status: first, from: today, ...startOf(first) },
+    defaultValues: { status: first, ...startOf(first) },
     // A form that was open over midnight still means today.
     save: (period) => send(period.status === "away" ? period : { ...period, from: today }),
   });
   const values = form.watch();
-  const start = startOf(values.status);
-  const hasTyped = (values.note ?? "").trim() !== start.note;
+  const [filledNote, setFilledNote] = useState(startOf(first).note);
+  const hasTyped = (values.note ?? "").trim() !== filledNote;
 
-  const choose = (status: Status) => {
+  const fill = (
+    status: Status,
+    { from, until, note }: Omit<StatusPeriod, "status">,
+    corrects?: string,
+  ) => {
     form.setValue("status", status);
-    if (status !== "away") form.setValue("from", today);
-    if (!hasTyped) form.setValue("note", startOf(status).note);
-    if (values.until === start.until || status === "available") {
-      form.setValue("until", startOf(status).until);
+    form.setValue("corrects", corrects);
+    form.setValue("from", from);
+    form.setValue("until", until);
+    if (!hasTyped) {
+      form.setValue("note", note ?? "");
+      setFilledNote(note ?? "");
     }
     form.forgetErrors();
   };
 
-  const callOff = useMutation({
-    mutationFn: ({ from, until }: Pick<Period, "from" | "until">) =>
-      send({ status: "available", from, until, note: null }),
+  const choose = (status: Status) => {
+    // A last day that the user has set goes with them between Modified and Out.
+    const isOwnLastDay = values.until !== startOf(values.status).until;
+    const keepsLastDay =
+      isOwnLastDay && ![status, values.status].some((one) => one === "away" || one === "available");
+    if (status !== values.status)
+      fill(status, { ...startOf(status), ...(keepsLastDay && { until: values.until }) });
+  };
+
+  const removal = useMutation({
+    mutationFn: ({ from }: StatusPeriod) =>
+      save((client) =>
+        client.call("removeAbsence", { params: { ...params, from }, body: { basedOn } }),
+      ),
   });
 
-  return { card, outdated, form, values, hasTyped, choose, callOff };
+  const correct = (absence: StatusPeriod) => fill("away", absence, absence.from);
+  return { card, outdated, form, values, hasTyped, choose, correct, removal };
 };

@@ -1,4 +1,6 @@
 import { isOneOf, type Open } from "@athlete-monitor/domain/api/fields";
+import type { AthleteCard } from "@athlete-monitor/domain/api/monitoring";
+import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { RISK_BANDS, displayRatio, type RiskBand } from "@athlete-monitor/domain/load";
 import { useTranslation } from "react-i18next";
 import { useFormats } from "../../../locales/useFormats";
@@ -19,12 +21,24 @@ interface RatioProps {
   acwr: number | null;
   riskBand: Open<RiskBand>;
   unrated: number;
+  /** Today's training is not in yet, so this is the ratio of the day before. */
+  isLastNights?: boolean;
   /** For a table, whose column has the name. */
   isDense?: boolean;
 }
 
+export const ratioOf = (
+  { acwr, riskBand, unrated, ratioDate }: AthleteCard,
+  date: CalendarDate,
+) => ({
+  acwr,
+  riskBand,
+  unrated,
+  isLastNights: (ratioDate ?? date) < date,
+});
+
 /** "ACWR 1.60 high, 2 unrated" */
-export const Ratio = ({ acwr, riskBand, unrated, isDense }: RatioProps) => {
+export const Ratio = ({ acwr, riskBand, unrated, isLastNights, isDense }: RatioProps) => {
   const { t } = useTranslation();
   const styles = useRiskStyles();
   const formats = useFormats();
@@ -38,6 +52,7 @@ export const Ratio = ({ acwr, riskBand, unrated, isDense }: RatioProps) => {
       <RiskWord kind={kind} tone={tone}>
         {figure + word}
       </RiskWord>
+      {isLastNights && ` ${t("workload.lastNight")}`}
       {unrated > 0 && `, ${t("workload.unrated", { count: unrated })}`}
     </Text>
   );

@@ -20,15 +20,17 @@ interface SummaryProps {
 }
 
 export const Summary = ({ dashboard, today, staleSince, isTable }: SummaryProps) => {
-  const { date, checkedIn, expected, rosterSize, cards } = dashboard;
+  const { date, checkedIn, expected, cards } = dashboard;
   const { t } = useTranslation();
   const styles = useDashboardStyles();
   const formats = useFormats();
   const isDense = isTable && hasFinePointer();
   const day = formats.dayAndMonth(date);
   const when = date === today ? t("dashboard.checkedIn") : t("dashboard.checkedInOn", { day });
-  const freeForAll = cards.find(({ freeDay }) => freeDay && freeDay !== "away")?.freeDay;
-  const away = rosterSize - expected;
+  const freeForAll = cards.find(
+    ({ freeDay }) => freeDay === "break" || freeDay === "dayOff",
+  )?.freeDay;
+  const away = cards.filter(({ entry, freeDay }) => !entry && freeDay === "away").length;
   const missing = cards.filter(isMissing);
   return (
     <View style={styles.withButtons}>

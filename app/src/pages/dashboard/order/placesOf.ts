@@ -8,6 +8,7 @@ const shapeOf = (card: AthleteCard) =>
     card.version,
     card.mark?.at,
     card.riskBand,
+    card.ratioDate,
     card.unrated,
     card.freeDay,
     card.statusVersion,

@@ -1,9 +1,12 @@
 import { breakField } from "@athlete-monitor/domain/api/teams";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
+import { daysIn, isLongBreak, type Break } from "@athlete-monitor/domain/teamWeek";
 import { useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { ConfirmDialog } from "../../../components/confirm/confirmDialog";
 import { useCheckedForm } from "../../../components/form/useCheckedForm";
+import { useFormats } from "../../../locales/useFormats";
 import { useToday } from "../../../state/team/useToday";
 import { DateField } from "../../../components/form/dateField";
 import { FormDialog } from "../../../components/form/formDialog";
@@ -15,15 +18,21 @@ interface BreakDialogProps {
 
 export const BreakDialog = ({ onClose }: BreakDialogProps) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const [openedOn] = useState(useToday());
   const changeTeam = useChangeTeam();
   const [hasLastDay, setHasLastDay] = useState(false);
+  const [longBreak, setLongBreak] = useState<Break>();
+  const add = async (addBreak: Break) => {
+    await changeTeam({ addBreak });
+    onClose();
+  };
   const form = useCheckedForm({
     schema: breakField,
     defaultValues: { from: openedOn, to: openedOn },
-    save: async (addBreak) => {
-      await changeTeam({ addBreak });
-      onClose();
+    save: async (dates) => {
+      if (isLongBreak(dates)) return setLongBreak(dates);
+      await add(dates);
     },
   });
   const first = useController({ control: form.control, name: "from", rules: { deps: "to" } });
@@ -62,6 +71,18 @@ export const BreakDialog = ({ onClose }: BreakDialogProps) => {
         error={last.fieldState.error?.message}
         onChange={changeLast}
       />
+      {longBreak && (
+        <ConfirmDialog
+          title={t("breaks.longTitle", { days: daysIn(longBreak) })}
+          message={t("breaks.longMessage", {
+            from: formats.day(longBreak.from),
+            to: formats.day(longBreak.to),
+          })}
+          label={t("breaks.longConfirm")}
+          action={() => add(longBreak)}
+          onClose={() => setLongBreak(undefined)}
+        />
+      )}
     </FormDialog>
   );
 };

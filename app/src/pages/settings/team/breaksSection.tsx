@@ -1,6 +1,5 @@
 import { MOST_BREAKS } from "@athlete-monitor/domain/api/teams";
-import { daysBetween } from "@athlete-monitor/domain/calendar";
-import type { Break } from "@athlete-monitor/domain/teamWeek";
+import { daysIn, type Break } from "@athlete-monitor/domain/teamWeek";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ConfirmDialog } from "../../../components/confirm/confirmDialog";
@@ -32,7 +31,7 @@ export const BreaksSection = () => {
           <Row
             key={`${one.from} ${one.to}`}
             title={datesOf(one)}
-            detail={t("breaks.days", { count: daysBetween(one.from, one.to) + 1 })}
+            detail={t("breaks.days", { count: daysIn(one) })}
             icon="trash-outline"
             onPress={() => setRemoving(one)}
           />

@@ -8,7 +8,7 @@ import { CardFooter } from "../../../../components/staffCard/actions/cardButtons
 import { StaffLines } from "../../../../components/staffCard/actions/staffLines";
 import { FlagLines } from "../../../../components/staffCard/flagLines/flagLines";
 import { MarkCard } from "../../../../components/staffCard/mark/markCard";
-import { Ratio } from "../../../../components/staffCard/risk/ratio";
+import { Ratio, ratioOf } from "../../../../components/staffCard/risk/ratio";
 import { Text } from "../../../../components/text/text";
 import { useFormats } from "../../../../locales/useFormats";
 import { useHasLargeText } from "../../../../themes/useTheme";
@@ -67,7 +67,7 @@ export const AthleteTile = memo((props: AthleteTileProps) => {
           </View>
         )}
         <View style={styles.line}>
-          <Ratio acwr={card.acwr} riskBand={card.riskBand} unrated={card.unrated} />
+          <Ratio {...ratioOf(card, date)} />
           <Text kind="quiet" style={styles.shrinking}>
             {`${loadLabel} `}
             <Text kind="quiet" style={styles.load}>

@@ -7,7 +7,7 @@ import { CardButtons } from "../../../../components/staffCard/actions/cardButton
 import { StaffLines } from "../../../../components/staffCard/actions/staffLines";
 import { FlagLines } from "../../../../components/staffCard/flagLines/flagLines";
 import { MarkCard } from "../../../../components/staffCard/mark/markCard";
-import { Ratio } from "../../../../components/staffCard/risk/ratio";
+import { Ratio, ratioOf } from "../../../../components/staffCard/risk/ratio";
 import { Text } from "../../../../components/text/text";
 import { useFormats } from "../../../../locales/useFormats";
 import { ANSWERS, type Column } from "../../order/sort";
@@ -81,10 +81,7 @@ export const AthleteRow = memo((props: AthleteRowProps) => {
           "yesterdayLoad",
           <Text kind="quiet">{formats.number(card.yesterdayLoad)}</Text>,
         )}
-        {drawFigure(
-          "acwr",
-          <Ratio acwr={card.acwr} riskBand={card.riskBand} unrated={card.unrated} isDense />,
-        )}
+        {drawFigure("acwr", <Ratio {...ratioOf(card, date)} isDense />)}
       </View>
       <View style={[styles.cells, layout.isOneLine && styles.rest]}>
         <View role="cell" style={[layout.cell("flags"), styles.flags]}>
