@@ -14,6 +14,8 @@ const manifest = {
   name: "Athlete Monitor",
   short_name: "Athlete Monitor",
   description: "Daily wellness check-ins, session load and risk flags",
+  lang: "en",
+  scope: "/app/",
   display: "standalone",
   background_color: "#171923",
   theme_color: "#1A202C",
@@ -24,13 +26,15 @@ const manifest = {
   ],
 } satisfies Partial<ManifestOptions>;
 
-// The plugin adds a start_url to its own. This one has none, for src/device/install.web.ts.
-const inviteManifest: Plugin = {
-  name: "invite-manifest",
+// The plugin would also link to its manifest in the page. src/device/install.web.ts chooses one.
+const manifests: Plugin = {
+  name: "manifests",
   apply: "build",
   generateBundle() {
-    const source = JSON.stringify({ ...manifest, scope: "/app/" });
-    this.emitFile({ type: "asset", fileName: "invite.webmanifest", source });
+    const emit = (fileName: string, content: object) =>
+      this.emitFile({ type: "asset", fileName, source: JSON.stringify(content) });
+    emit("manifest.webmanifest", { ...manifest, start_url: "/app/" });
+    emit("invite.webmanifest", manifest);
   },
 };
 
@@ -42,10 +46,10 @@ const installable = VitePWA({
   includeManifestIcons: false,
   injectManifest: {
     rollupFormat: "iife",
-    globPatterns: ["index.html", "icon.svg", "assets/*"],
+    globPatterns: ["index.html", "icon.svg", "manifest.webmanifest", "assets/*"],
     maximumFileSizeToCacheInBytes: 8_000_000,
   },
-  manifest,
+  manifest: false,
 });
 
 // Chromium compiles a classic script once, as the service worker stores it, and keeps the result.
@@ -63,7 +67,7 @@ const classicScript: Plugin = {
 export default defineConfig(({ mode }) => ({
   root: folder("web"),
   base: "/app/",
-  plugins: [react(), iconFont(folder("src")), classicScript, installable, inviteManifest],
+  plugins: [react(), iconFont(folder("src")), classicScript, installable, manifests],
   define: { __DEV__: JSON.stringify(mode === "development"), global: "globalThis" },
   resolve: {
     extensions,

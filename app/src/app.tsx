@@ -1,22 +1,26 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useAtomValue } from "jotai";
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useMemo, useState, type ReactNode } from "react";
+import { ErrorBoundary } from "react-error-boundary";
 import { useTranslation } from "react-i18next";
 import { SafeAreaProvider, initialWindowMetrics } from "react-native-safe-area-context";
+import { CopyByHandDialog } from "./components/dialog/copyByHandDialog";
 import { applyAppearance } from "./device/appearance";
 import { protectFromEviction } from "./device/disk";
+import { OverlayHost } from "./device/overlay";
 import { SecondTapGate } from "./device/secondTapGate";
 import { GestureRoot } from "./device/touchTrack";
 import "./locales/i18n";
+import { Crash } from "./navigators/crash";
 import { InviteDialog, NewPasswordPrompt } from "./navigators/deferredPages";
 import { linking } from "./navigators/linking";
 import { RootNavigator } from "./navigators/rootNavigator";
-import { SignInLinkDialog, openedLinkAtom } from "./pages/signIn/components/signInLinkDialog";
+import { SignInLinkDialog } from "./pages/signIn/components/signInLinkDialog";
 import { followInviteLinks, invitationViewAtom } from "./state/team/invitation";
 import { queryClient } from "./state/network/queryClient";
 import { restoreSignIn, signedInAtom, type SignedIn } from "./state/account/signedIn";
-import { inBackground } from "./state/store";
+import { inBackground, report } from "./state/store";
 import { useKeepInSync } from "./state/useKeepInSync";
 import { usePushRegistration } from "./state/notifications/usePushRegistration";
 import { useRecords } from "./state/athlete/useRecords";
@@ -27,6 +31,13 @@ import { useTheme } from "./themes/useTheme";
 // At load, so that the disk is being read while React starts.
 followInviteLinks();
 void restoreSignIn();
+
+/** Around what the screens can do without. Its failure is reported, and stops nothing else. */
+const Contained = ({ children }: { children: ReactNode }) => (
+  <ErrorBoundary fallback={null} onError={report}>
+    {children}
+  </ErrorBoundary>
+);
 
 const AthleteTasks = () => {
   useReminders();
@@ -40,7 +51,13 @@ const AthleteTasks = () => {
 
 const MemberTasks = ({ isAthlete }: { isAthlete: boolean }) => {
   usePushRegistration();
-  return isAthlete && <AthleteTasks />;
+  return (
+    isAthlete && (
+      <Contained>
+        <AthleteTasks />
+      </Contained>
+    )
+  );
 };
 
 interface SignedInProps {
@@ -51,7 +68,13 @@ interface SignedInProps {
 const BackgroundTasks = ({ signedIn }: SignedInProps) => {
   useKeepInSync(signedIn);
   const { role } = signedIn.me;
-  return role && <MemberTasks isAthlete={role === "athlete"} />;
+  return (
+    role && (
+      <Contained>
+        <MemberTasks isAthlete={role === "athlete"} />
+      </Contained>
+    )
+  );
 };
 
 /** Once begun it stays, so that a form is not taken away when the right to reset runs out. */
@@ -61,11 +84,9 @@ const PasswordPrompt = ({ signedIn: { me } }: SignedInProps) => {
   return isDue && <NewPasswordPrompt />;
 };
 
-const App = () => {
+const Screens = () => {
   const signedIn = useAtomValue(signedInAtom);
   const invitationView = useAtomValue(invitationViewAtom);
-  // One dialog at a time, which is all that iOS can show.
-  const hasLinkDialog = useAtomValue(openedLinkAtom) !== null || invitationView === "dialog";
   const theme = useTheme();
   const { t, i18n } = useTranslation();
   const { language } = i18n;
@@ -80,33 +101,50 @@ const App = () => {
     return { ...base, colors: { ...base.colors, background: theme.page, card: theme.card } };
   }, [isDark, theme]);
 
+  if (signedIn === undefined) return null;
   return (
-    <GestureRoot style={{ flex: 1, backgroundColor: theme.page }}>
-      <SecondTapGate>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          {signedIn !== undefined && (
-            <QueryClientProvider client={queryClient}>
-              <SignedInContext value={signedIn}>
-                <NavigationContainer
-                  theme={navigationTheme}
-                  linking={linking}
-                  documentTitle={{ formatter: () => t("common.appName") }}
-                >
-                  <RootNavigator />
-                  {invitationView === "dialog" && <InviteDialog />}
-                  {signedIn && <BackgroundTasks key={signedIn.folder} signedIn={signedIn} />}
-                  {signedIn && !hasLinkDialog && (
-                    <PasswordPrompt key={signedIn.me.user.id} signedIn={signedIn} />
-                  )}
-                  <SignInLinkDialog />
-                </NavigationContainer>
-              </SignedInContext>
-            </QueryClientProvider>
+    <QueryClientProvider client={queryClient}>
+      <SignedInContext value={signedIn}>
+        <NavigationContainer
+          theme={navigationTheme}
+          linking={linking}
+          documentTitle={{ formatter: () => t("common.appName") }}
+        >
+          <OverlayHost />
+          <RootNavigator />
+          {signedIn && (
+            <Contained key={signedIn.folder}>
+              <BackgroundTasks signedIn={signedIn} />
+            </Contained>
           )}
-        </SafeAreaProvider>
-      </SecondTapGate>
-    </GestureRoot>
+          {signedIn && (
+            <Contained key={signedIn.me.user.id}>
+              <PasswordPrompt signedIn={signedIn} />
+            </Contained>
+          )}
+          {invitationView === "dialog" && (
+            <Contained>
+              <InviteDialog />
+            </Contained>
+          )}
+          <SignInLinkDialog />
+          <CopyByHandDialog />
+        </NavigationContainer>
+      </SignedInContext>
+    </QueryClientProvider>
   );
 };
+
+const App = () => (
+  <GestureRoot style={{ flex: 1, backgroundColor: useTheme().page }}>
+    <SecondTapGate>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ErrorBoundary FallbackComponent={Crash}>
+          <Screens />
+        </ErrorBoundary>
+      </SafeAreaProvider>
+    </SecondTapGate>
+  </GestureRoot>
+);
 
 export default App;

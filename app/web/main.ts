@@ -1,6 +1,7 @@
 // First, so that a sign-in link leaves the address bar before anything else reads it.
 import "../src/device/links";
 import "../src/device/install";
+import "./composingEscape";
 import "./zodWithoutEval";
 import { AppRegistry } from "react-native";
 import { name } from "../app.json";

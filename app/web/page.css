@@ -28,6 +28,25 @@ body {
   display: flex;
 }
 
+/* For a script that never arrives or cannot run. The delay keeps it out of an ordinary launch. */
+#root:empty::before {
+  content: "Athlete Monitor has not started. Reload the page, or try a newer browser.\A\A "
+    "O Athlete Monitor não iniciou. Recarregue a página ou use um navegador mais recente.";
+  margin: auto;
+  padding: 24px;
+  font: 1rem system-ui;
+  color: CanvasText;
+  text-align: center;
+  white-space: pre-line;
+  animation: wait 10s step-end;
+}
+
+@keyframes wait {
+  from {
+    visibility: hidden;
+  }
+}
+
 /* Modals are drawn outside #root. */
 body :focus-visible,
 body :has(> input[type="date"]:focus-within) {

@@ -63,6 +63,11 @@ test("an iPhone's tab says to install first, and the installed app starts on the
   expect(await tab.page.getByRole("textbox").count()).toBe(0);
   expect(await accessFaults(tab.page)).toEqual([]);
 
+  // WebKit keeps the first manifest that it finds, so the page must arrive with none.
+  expect(await (await fetch(`${club.server.url}/app/`)).text()).not.toContain("manifest");
+  const manifest = tab.page.locator("link[rel=manifest]");
+  expect(await manifest.getAttribute("crossorigin")).toBe("use-credentials");
+
   const start = await startAddress(tab);
   const installed = await openIphone(club, "installed", start);
   await installed.sees(club.team.name);

@@ -35,6 +35,6 @@ export const disk: typeof Native.disk = {
   },
 };
 
-/** Asks the browser not to clear the queue when the phone runs short of space. */
-export const protectFromEviction: typeof Native.protectFromEviction = () =>
-  navigator.storage.persist();
+/** Asks the browser not to clear the queue when space runs short. Some browsers cannot be asked. */
+export const protectFromEviction: typeof Native.protectFromEviction = async () =>
+  navigator.storage?.persist?.() ?? false;

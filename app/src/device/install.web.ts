@@ -7,10 +7,15 @@ export const needsHomeScreen: typeof Native.needsHomeScreen = isInIphoneTab;
 
 export const canNotify: typeof Native.canNotify = "Notification" in window;
 
+// The page has no other link to a manifest, because WebKit keeps the first that it ever finds.
+const manifest = document.createElement("link");
+manifest.rel = "manifest";
+// Otherwise it is fetched without the cookie that a sign-in proxy asks for.
+manifest.crossOrigin = "use-credentials";
 // With no start_url, the installed app starts from this page's address, and so gets its invite.
-if (isInIphoneTab && readLink(location.href)?.kind === "invite") {
-  document.querySelector("link[rel=manifest]")?.setAttribute("href", "/app/invite.webmanifest");
-}
+const carriesInvite = isInIphoneTab && readLink(location.href)?.kind === "invite";
+manifest.href = carriesInvite ? "/app/invite.webmanifest" : "/app/manifest.webmanifest";
+if (!__DEV__) document.head.append(manifest);
 
 const promptAtom = atom<{ show: () => Promise<unknown> } | null>(null);
 export const installPromptAtom: typeof Native.installPromptAtom = promptAtom;

@@ -1,6 +1,11 @@
 import Share from "react-native-share";
+import { withoutIsolates } from "../helpers/direction";
 
-export const shareText = async (message: string): Promise<"shared" | "copied" | "dismissed"> => {
+/** After "refused", the app shows the text to be copied by hand. */
+type Outcome = "shared" | "copied" | "dismissed" | "refused";
+
+export const shareText = async (text: string): Promise<Outcome> => {
+  const message = withoutIsolates(text);
   const { success } = await Share.open({ message, failOnCancel: false });
   return success ? "shared" : "dismissed";
 };

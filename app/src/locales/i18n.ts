@@ -1,5 +1,6 @@
 import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
+import { isolate } from "../helpers/direction";
 import { preferences } from "../state/preferences";
 import { inBackground, store } from "../state/store";
 import enAccount from "./en/account.json";
@@ -48,8 +49,8 @@ inBackground(
     lng: preferences.get().language,
     resources: { en: { translation: en }, pt: { translation: pt } },
     initAsync: false,
-    // React shows strings as text, so escaping would only garble names such as O'Neill.
-    interpolation: { escapeValue: false },
+    // In place of escaping for HTML, which React needs none of.
+    interpolation: { escape: isolate },
   }),
 );
 

@@ -1,20 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
-import { useTranslation } from "react-i18next";
+import { ErrorBoundary } from "react-error-boundary";
 import { Platform, View, type ViewStyle } from "react-native";
-import { Button } from "../components/button/button";
-import { EmptyState } from "../components/emptyState/emptyState";
-import { describeError } from "../helpers/describeError";
-
-const Crash = ({ error, resetErrorBoundary }: FallbackProps) => {
-  const { t } = useTranslation();
-  return (
-    <EmptyState title={t("errors.crashed")} detail={describeError(t, error)}>
-      <Button label={t("common.retry")} onPress={resetErrorBoundary} />
-    </EmptyState>
-  );
-};
+import { Crash } from "./crash";
 
 interface ScreenBoundaryProps {
   children: ReactNode;

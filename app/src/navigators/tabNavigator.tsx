@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "../components/icon/icon";
+import { useIsCramped } from "../components/page/cramped";
 import type { TabRoutes } from "../helpers/routes";
 import CheckInPage from "../pages/checkIn/checkInPage";
 import { useSignedIn } from "../state/account/useSignedIn";
@@ -34,8 +35,15 @@ const TABS = {
 const BAR_HEIGHT = 56;
 
 const TabBar = (props: BottomTabBarProps) => {
+  const isCramped = useIsCramped();
   const bar = <BottomTabBar {...props} />;
-  return Platform.OS === "web" ? <View role="navigation">{bar}</View> : bar;
+  // On a phone the bar makes way for any keyboard by itself.
+  if (Platform.OS !== "web") return bar;
+  return (
+    <View role="navigation" style={isCramped && { display: "none" }}>
+      {bar}
+    </View>
+  );
 };
 
 export const TabNavigator = () => {

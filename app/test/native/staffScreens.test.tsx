@@ -11,6 +11,7 @@ import DateTimePickerModal from "react-native-modal-datetime-picker";
 import Share from "react-native-share";
 import { FlagLines } from "../../src/components/staffCard/flagLines/flagLines";
 import { RatingForm } from "../../src/components/rating/ratingForm";
+import { OverlayHost } from "../../src/device/overlay";
 import { DiskFailure, Refusal } from "../../src/helpers/failures";
 import "../../src/locales/i18n";
 import DashboardPage from "../../src/pages/dashboard/dashboardPage";
@@ -93,6 +94,7 @@ const show = async (Screen, answerTo = jest.fn()) => {
     <QueryClientProvider client={queryClient}>
       <SignedInContext value={signedIn}>
         <NavigationContainer>
+          <OverlayHost />
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             <Stack.Screen name="Shown" component={Screen} />
             <Stack.Screen name="Session">{() => null}</Stack.Screen>

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { Button } from "../button/button";
-import { Dialog } from "../dialog/dialog";
+import { DialogFrame } from "../dialog/dialogFrame";
 
 interface DiscardDialogProps {
   onDiscard: () => void;
@@ -15,8 +15,8 @@ export const DiscardDialog = ({ onDiscard, onClose }: DiscardDialogProps) => {
     onDiscard();
   };
   return (
-    <Dialog title={t("unsaved.title")} message={t("unsaved.message")} onClose={onClose}>
+    <DialogFrame title={t("unsaved.title")} message={t("unsaved.message")} onClose={onClose}>
       <Button label={t("unsaved.discard")} onPress={discard} />
-    </Dialog>
+    </DialogFrame>
   );
 };

@@ -1,23 +1,26 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from "@react-navigation/native";
-import { useEffect, useState } from "react";
-import { holdUpdates } from "../../device/updates";
+import { useState } from "react";
+import { Unsaved } from "../dialog/unsaved";
 import { DiscardDialog } from "./discardDialog";
 
 interface DiscardGuardProps {
   hasChanges: boolean;
 }
 
-/** Asks before the screen is left with something unsaved, and keeps an update from reloading it. */
+/** Asks before the screen, or the dialog around this, is left with something unsaved. */
 export const DiscardGuard = ({ hasChanges }: DiscardGuardProps) => {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
   usePreventRemove(hasChanges, ({ data }) => setLeaving(data.action));
-  useEffect(() => (hasChanges ? holdUpdates() : undefined), [hasChanges]);
-  if (!leaving) return null;
   return (
-    <DiscardDialog
-      onDiscard={() => navigation.dispatch(leaving)}
-      onClose={() => setLeaving(undefined)}
-    />
+    <>
+      {hasChanges && <Unsaved />}
+      {leaving && (
+        <DiscardDialog
+          onDiscard={() => navigation.dispatch(leaving)}
+          onClose={() => setLeaving(undefined)}
+        />
+      )}
+    </>
   );
 };

@@ -13,14 +13,15 @@ interface CopyLinkButtonProps {
 export const CopyLinkButton = ({ link, label }: CopyLinkButtonProps) => {
   const { t } = useTranslation();
   // Safari lets only a tap's own turn write to the clipboard, which a mutation's function may miss.
-  const copy = useMutation({ mutationFn: (copying: Promise<unknown>) => copying });
+  const copy = useMutation({ mutationFn: (copying: ReturnType<typeof copyText>) => copying });
+  const isCopied = copy.data === "copied";
   return (
     <>
       <ErrorBanner error={copy.error} />
       <Button
         kind="outlined"
-        icon={copy.isSuccess ? "checkmark" : "copy-outline"}
-        label={copy.isSuccess ? t("install.copied") : label}
+        icon={isCopied ? "checkmark" : "copy-outline"}
+        label={isCopied ? t("install.copied") : label}
         onPress={() => copy.mutate(copyText(link))}
       />
     </>

@@ -4,6 +4,7 @@ import { useContext, useRef, useState, type ReactNode } from "react";
 import { KeyboardAvoidingView, Platform, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { DockContext, type NoticesAtom } from "../banner/docking";
+import { useIsCramped } from "./cramped";
 import { Dock } from "./dock";
 import { Header, type HeaderProps } from "./header";
 import { usePageStyles } from "./pageStyles";
@@ -31,6 +32,7 @@ export const Page = ({ children, footer, isList, isWide, ...header }: PageProps)
   const { contentRef, hold, scrollProps, keepPlace, minHeight } = useRevealer(scroller);
   const [notices] = useState<NoticesAtom>(() => atom<ReadonlyMap<string, ReactNode>>(new Map()));
   const [noticesHeight, setNoticesHeight] = useState<number>();
+  const whileTyping = useIsCramped() && styles.hidden;
   const column = [
     isWide ? styles.wideColumn : styles.column,
     header.isFullWidth && styles.fullColumn,
@@ -46,7 +48,9 @@ export const Page = ({ children, footer, isList, isWide, ...header }: PageProps)
       behavior={Platform.OS === "web" ? undefined : "padding"}
       style={styles.page}
     >
-      <Header {...header} isWide={isWide} />
+      <View style={whileTyping}>
+        <Header {...header} isWide={isWide} />
+      </View>
       <View
         role="main"
         style={[styles.body, safeArea]}
@@ -70,7 +74,7 @@ export const Page = ({ children, footer, isList, isWide, ...header }: PageProps)
             </ScrollView>
           )}
         </DockContext>
-        <View style={column}>
+        <View style={[column, whileTyping]}>
           <Dock notices={notices} maxHeight={noticesHeight} onShrink={keepPlace} />
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>

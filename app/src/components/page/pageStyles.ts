@@ -17,6 +17,7 @@ export const usePageStyles = themedStyles((theme) => ({
     paddingVertical: SIZES.gap,
   },
   dock: { justifyContent: "flex-end" },
+  hidden: { display: "none" },
   untouchable: { pointerEvents: "none" },
   notices: { flexGrow: 0, marginVertical: 4 },
   noticeStack: { gap: 6, paddingHorizontal: SIZES.pageMargin },

@@ -1,7 +1,8 @@
-import { useMemo, useRef } from "react";
+import { useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
 import { Dropdown, type IDropdownRef } from "react-native-element-dropdown";
+import { useCloseOnBack } from "../../device/back";
 import { useTheme } from "../../themes/useTheme";
 import { Touchable } from "../button/touchable";
 import { Icon } from "../icon/icon";
@@ -37,6 +38,8 @@ export const Select = <Value extends string>(props: SelectProps<Value>) => {
   const styles = useSelectStyles();
   const fieldStyles = useTextFieldStyles();
   const dropdown = useRef<IDropdownRef>(null);
+  const [isOpen, setIsOpen] = useState(false);
+  useCloseOnBack(isOpen, () => dropdown.current?.close());
   // The library writes to its items, so it gets copies.
   const items = useMemo(() => options.map((option) => ({ ...option })), [options]);
   const chosen = options.find((option) => option.value === value)?.label ?? value;
@@ -56,6 +59,8 @@ export const Select = <Value extends string>(props: SelectProps<Value>) => {
             valueField="value"
             placeholder=""
             onChange={(option: Option<Value>) => onChange(option.value)}
+            onFocus={() => setIsOpen(true)}
+            onBlur={() => setIsOpen(false)}
             search={isSearchable}
             searchQuery={(typed, candidate) => searchable(candidate).includes(searchable(typed))}
             autoScroll={false}

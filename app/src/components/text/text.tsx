@@ -1,11 +1,27 @@
 import { Children, Fragment, isValidElement, type PropsWithChildren, type ReactNode } from "react";
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { Platform, Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 import { textScale } from "../../device/host";
+import { isolateParts, splitAtIsolates } from "../../helpers/direction";
 import { useTextStyles } from "./textStyles";
 
 interface TextProps extends NativeTextProps {
   kind?: keyof ReturnType<typeof useTextStyles>;
 }
+
+const OWN_DIRECTION = { dir: "auto" } as NativeTextProps;
+
+/** A browser isolates words by an element, so that no mark is in what its user selects and copies. */
+const withDirections = (words: ReactNode): ReactNode => {
+  if (typeof words !== "string") return words;
+  const marked = isolateParts(words);
+  const pieces = splitAtIsolates(marked);
+  if (Platform.OS !== "web" || pieces.length === 1) return marked;
+  return pieces.map((piece, index) => (
+    <NativeText key={index} {...(index % 2 === 1 && OWN_DIRECTION)}>
+      {piece}
+    </NativeText>
+  ));
+};
 
 /**
  * A browser that translates the page replaces its text nodes. React copes where the words are all
@@ -13,7 +29,7 @@ interface TextProps extends NativeTextProps {
  */
 const wordsApart = (children: ReactNode): ReactNode =>
   Children.map(children, (child) => {
-    if (typeof child !== "object") return <NativeText>{child}</NativeText>;
+    if (typeof child !== "object") return <NativeText>{withDirections(child)}</NativeText>;
     const isFragment = isValidElement<PropsWithChildren>(child) && child.type === Fragment;
     return isFragment ? wordsApart(child.props.children) : child;
   });
@@ -21,7 +37,7 @@ const wordsApart = (children: ReactNode): ReactNode =>
 /** Text in the style of the text around it. A component that goes inside a text returns this. */
 export const Words = ({ children, ...props }: NativeTextProps) => (
   <NativeText {...props}>
-    {typeof children === "object" ? wordsApart(children) : children}
+    {typeof children === "object" ? wordsApart(children) : withDirections(children)}
   </NativeText>
 );
 

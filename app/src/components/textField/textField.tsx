@@ -2,6 +2,7 @@ import { countCodePoints } from "@athlete-monitor/domain/api/fields";
 import { useState, type ReactNode, type Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
 import { useTheme } from "../../themes/useTheme";
+import { useRoomToType } from "../page/cramped";
 import { useHeldInSight } from "../page/reveal";
 import { Text } from "../text/text";
 import { FieldError } from "./fieldError";
@@ -24,6 +25,7 @@ export const TextField = (props: TextFieldProps) => {
   const theme = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const field = useHeldInSight(isFocused);
+  useRoomToType(isFocused);
   return (
     <View ref={field} collapsable={false} style={styles.field}>
       <View style={styles.labelRow}>
