@@ -68,6 +68,15 @@ const checkScene = (info, swift) => {
   }
 };
 
+const checkPushes = (swift) => {
+  const has = (text) => swift.some((file) => file.includes(text));
+  assert.ok(
+    has("UNUserNotificationCenter.current().delegate = ") && has("willPresent notification:"),
+    "No notification delegate shows the server's push while the app is in front",
+  );
+  assert.ok(!has("didReceive response:"), "A delegate that takes taps hides them from notifee");
+};
+
 const checkInfo = (info, { resources }, links) => {
   const schemes = (info.CFBundleURLTypes ?? []).flatMap((type) => type.CFBundleURLSchemes);
   for (const { scheme } of links) {
@@ -94,6 +103,7 @@ export const checkIosProject = (folder, links) => {
   const read = (file) => readFileSync(join(folder, file), "utf8");
   const target = readTarget(folder);
   checkFiles(folder, target);
+  checkPushes(target.sources.map(read));
 
   for (const { name, buildSettings } of target.configurations) {
     const fileOf = (setting) => {
