@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { answer, checkIn, sliderScores, total } from "./support/checkIn";
+import { answer, checkIn, markCard, sliderScores, total } from "./support/checkIn";
 import { useClub } from "./support/useClub";
 import { MONDAY } from "./support/world";
 
@@ -58,6 +58,20 @@ test("at midnight the screen turns by itself, and offers what was being typed", 
   await phone.button("Replace").tap();
   await phone.button("Submit").tap();
   await expect.poll(club.entries).toMatchObject([{ date: "2026-03-10", total: 19 }]);
+});
+
+test("a check-in stays on the screen after the team has moved to a zone that is a day ahead", async () => {
+  const club = await openClub({ zone: "America/Sao_Paulo", at: `${MONDAY}T22:00:00Z` });
+  const phone = await club.openPhone({ as: club.athlete });
+  await phone.sees("Mon 9 Mar");
+  await club.coach.ok("PATCH", `/teams/${club.team.id}`, { timezone: "Asia/Tokyo" });
+  await phone.sees("Tue 10 Mar");
+  await checkIn(phone, [2, 2, 2, 2, 2]);
+  await phone.sees("Sent to staff");
+  // Only a download that reaches the new date can bring the mark.
+  await markCard(club);
+  await phone.sees("Seen by staff");
+  expect(await total(phone)).toBe("10 / 25");
 });
 
 test("a Los Angeles team at 2026-03-10T03:30Z is on 9 March on phones in Tokyo", async () => {

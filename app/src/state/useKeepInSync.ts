@@ -44,9 +44,11 @@ export const syncNow = (signedIn: SignedIn): Promise<unknown> => {
 
 /** Keeps the phone and the server in step for as long as a user is signed in. */
 export const useKeepInSync = ({ me, serverUrl, client, sync, downloadRecords }: SignedIn): void => {
-  const hasTeam = me.team !== null;
+  const zone = me.team?.timezone;
 
+  // A new zone can be on another date, so it starts all this again and everything is fetched.
   useEffect(() => {
+    if (zone) sync.followZone(zone);
     const account = keepTrying(refreshMe, { isOnScreen: true });
     const records = keepTrying(() => download({ downloadRecords }), { isOnScreen: true });
     const sendQueue = () => void sync.startRound();
@@ -59,7 +61,7 @@ export const useKeepInSync = ({ me, serverUrl, client, sync, downloadRecords }: 
       account.run();
       onChanged();
     };
-    const live = hasTeam
+    const live = zone
       ? followLiveUpdates({
           serverUrl,
           accessToken: client.accessToken,
@@ -93,5 +95,5 @@ export const useKeepInSync = ({ me, serverUrl, client, sync, downloadRecords }: 
       account.stop();
       records.stop();
     };
-  }, [hasTeam, serverUrl, client, sync, downloadRecords]);
+  }, [zone, serverUrl, client, sync, downloadRecords]);
 };

@@ -38,6 +38,7 @@ export const createAthleteSync = ({ cacheFolder, retryDelay, ...options }: SyncO
   const draft = createStored(storage, draftKey(cacheFolder), draftFormat, null);
   const context: SyncContext = { ...options, outbox, records, draft };
   const sender = createSender(context, retryDelay);
+  let zone = "UTC";
 
   /** Gives a write of any kind its id and stamp, and resolves once it is on the disk. */
   const enqueue = (team: Team, write: NewWrite, savedAt = now()) =>
@@ -69,7 +70,12 @@ export const createAthleteSync = ({ cacheFolder, retryDelay, ...options }: SyncO
     saveRating: (team: Team, { id: loadId, date }: OwnLoad, payload: RatingPayload) =>
       enqueue(team, { table: "rating", loadId, date, payload }),
 
-    downloader: (team: Team) => coalesce(() => downloadRecords(context, sender, team.timezone)),
+    /** The download ends on the team's today, so `followZone` must hear of a change of zone. */
+    downloader: (team: Team) => {
+      zone = team.timezone;
+      return coalesce(() => downloadRecords(context, sender, () => zone));
+    },
+    followZone: (timezone: string) => void (zone = timezone),
     forgetDeleted: (deletedAt: string | null) => forgetDeleted(context, deletedAt),
 
     markRepliesRead: (replies: DatedReply[], today: CalendarDate) =>

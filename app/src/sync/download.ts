@@ -39,10 +39,10 @@ const downloadDays = async (
 export const downloadRecords = async (
   context: SyncContext,
   sender: Sender,
-  timezone: string,
+  zone: () => string,
 ): Promise<void> => {
   const { client, records, owner, now } = context;
-  const today = () => dateIn(timezone, now());
+  const today = () => dateIn(zone(), now());
   const { revision, entries: known } = await records.load();
   const date = today();
   const [days, { loads }] = await Promise.all([
@@ -51,12 +51,12 @@ export const downloadRecords = async (
   ]);
   // Lost writes are queued before these records are shown, so that they never leave the screen.
   await resendLost(context, sender);
-  // A write delivered meanwhile, a deletion, or a corrected clock, leaves this download out of date.
+  // A write delivered meanwhile, a deletion, a corrected clock or a new zone leaves this download out of date.
   const isCurrent = (current: Records) => current.revision === revision && today() === date;
   const stored = await records.update((current) => {
     if (!isCurrent(current)) return current;
     const downloaded = { ...current, ...days, loads, isDownloaded: true };
     return current.isDownloaded ? downloaded : withOldRepliesRead(downloaded, date);
   });
-  if (!isCurrent(stored)) await downloadRecords(context, sender, timezone);
+  if (!isCurrent(stored)) await downloadRecords(context, sender, zone);
 };

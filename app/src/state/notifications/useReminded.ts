@@ -7,7 +7,8 @@ import { useTeam } from "../account/useSignedIn";
 export const useReminded = (): Reminded => {
   const { timezone, weeks, breaks } = useTeam();
   const { entries, statuses } = useRecords();
-  const checkedIn = entries.slice(-1).map(({ date }) => date);
+  // After a move to a zone further west, up to two entries can be later than today's.
+  const checkedIn = entries.slice(-3).map(({ date }) => date);
   const written = JSON.stringify({
     team: { timezone, weeks, breaks },
     statuses,
