@@ -1,7 +1,7 @@
 import { atom, getDefaultStore } from "jotai";
 import { disk } from "../device/disk";
 import { takeUpdate } from "../device/updates";
-import { NewerFormat, SignedOut, isTransient } from "../helpers/failures";
+import { DiskFailure, NewerFormat, SignedOut, isTransient } from "../helpers/failures";
 import type { Storage } from "../storage/stored";
 
 export const store = getDefaultStore();
@@ -30,4 +30,10 @@ export const storage: Storage = {
   onSetAside: () => store.set(problemAtom, "setAside"),
   onError: report,
   onRecovered: withdrawReport,
+  // Whichever write had failed, "this device's storage failed" is no longer true.
+  onWritten: () =>
+    store.set(problemAtom, (shown) =>
+      shown !== "setAside" && shown?.error instanceof DiskFailure ? null : shown,
+    ),
+  refusedSets: new Map(),
 };

@@ -1,6 +1,6 @@
 import { atom, type Atom, type createStore } from "jotai/vanilla";
 import { v4 as uuid } from "uuid";
-import { NewerFormat } from "../helpers/failures";
+import { DiskFailure, NewerFormat } from "../helpers/failures";
 import { parseJson } from "../helpers/parseJson";
 import type { Disk } from "./disk";
 import { readFormat, type Format } from "./format";
@@ -14,6 +14,10 @@ export interface Storage {
   onError: (error: unknown) => void;
   /** The work that failed with this error has since been done. */
   onRecovered: (error: unknown) => void;
+  /** The disk has taken a write, so it is working. */
+  onWritten: () => void;
+  /** For each key whose `set` the disk refused, how to try again once the disk is working. */
+  refusedSets: Map<string, () => void>;
 }
 
 /**
@@ -33,7 +37,7 @@ export interface Stored<Value> {
 }
 
 export const createStored = <Value>(
-  { disk, store, onSetAside, onError, onRecovered }: Storage,
+  { disk, store, onSetAside, onError, onWritten, refusedSets }: Storage,
   key: string,
   format: Format<Value>,
   initial: Value,
@@ -41,8 +45,6 @@ export const createStored = <Value>(
   const valueAtom = atom(initial);
   let isClosed = false;
   let unwrittenSets = 0;
-  /** Why the disk lacks what the screen shows, until a later write succeeds. */
-  let failedSet: unknown;
   /** While the disk holds this text, reading gives the same object, and so redraws nothing. */
   let known: { text: string; value: Value } | undefined;
 
@@ -56,8 +58,11 @@ export const createStored = <Value>(
     const text = JSON.stringify({ version: format.version, data });
     await disk.write(key, text);
     known = { text, value: data };
-    if (failedSet) onRecovered(failedSet);
-    failedSet = undefined;
+    onWritten();
+    refusedSets.delete(key);
+    const retries = [...refusedSets.values()];
+    refusedSets.clear();
+    for (const retry of retries) retry();
   };
 
   // An older version is migrated in memory. The disk gets the new one at the next change.
@@ -84,6 +89,25 @@ export const createStored = <Value>(
       // A tap that is still on its way to the disk is newer than what was read.
       return unwrittenSets > 0 ? store.get(valueAtom) : show(value);
     });
+
+  const set = (value: Value) => {
+    show(value);
+    unwrittenSets += 1;
+    const save = async () => {
+      // Reading first sets a damaged value aside, and refuses to replace a newer release's.
+      if (!format.isRefetchable) await read();
+      await write(value);
+    };
+    disk
+      .exclusive(key, () => save().finally(() => (unwrittenSets -= 1)))
+      .catch((error: unknown) => {
+        if (error instanceof DiskFailure && !isClosed) {
+          refusedSets.set(key, () => set(store.get(valueAtom)));
+        }
+        onError(error);
+      });
+  };
+
   const stopWatching = disk.watch(key, () => void load().catch(onError));
 
   return {
@@ -98,20 +122,10 @@ export const createStored = <Value>(
         if (next !== current) await write(next);
         return show(next);
       }),
-    set: (value) => {
-      show(value);
-      unwrittenSets += 1;
-      const save = async () => {
-        // Reading first sets a damaged value aside, and refuses to replace a newer release's.
-        if (!format.isRefetchable) await read();
-        await write(value);
-      };
-      disk
-        .exclusive(key, () => save().finally(() => (unwrittenSets -= 1)))
-        .catch((error: unknown) => onError((failedSet = error)));
-    },
+    set,
     close: () => {
       isClosed = true;
+      refusedSets.delete(key);
       stopWatching();
       return disk.exclusive(key, () => Promise.resolve());
     },

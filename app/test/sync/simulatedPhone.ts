@@ -123,6 +123,8 @@ export const createPhone = async (
       onSetAside: () => phone.reports.push("set aside"),
       onError: (error: unknown) => phone.reports.push(String(error)),
       onRecovered: (error: unknown) => phone.recovered.push(String(error)),
+      onWritten: () => undefined,
+      refusedSets: new Map(),
     };
     const phoneNow = () => server.now() + phone.clockError;
     const clock = createServerClock(storage, phoneNow);
