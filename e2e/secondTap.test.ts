@@ -44,11 +44,12 @@ test("a quick athlete loses no tap, on a stepper or a slider either", async () =
   // Two taps on one slider, on either side of the line between 3 and 4.
   const corrected = [20, 42].map((by) => ({ ...mood, x: mood.x + by }));
 
+  const sixThenSeven = [-8, 8].map((by) => ({ ...six, x: (six.x + seven.x) / 2 + by }));
+
   await tapQuickly(phone, [
     ...places.slice(0, 4),
     ...corrected,
-    six,
-    seven,
+    ...sixThenSeven,
     more,
     more,
     more,

@@ -10,15 +10,17 @@ const contactOf = ({ nativeEvent }: GestureResponderEvent): Contact => ({
 });
 
 /**
- * Wraps the app, and takes the second tap of a double tap before any control, dialog or library
- * can. Keyboards and screen readers do not touch, and so pass.
+ * Wraps the app, and keeps the second tap of a double tap from every control, dialog and
+ * library. Keyboards and screen readers do not touch, and so pass.
  */
 export const SecondTapGate = ({ children }: { children: ReactNode }): ReactNode => (
   <View
     style={{ flex: 1 }}
     onStartShouldSetResponderCapture={(event) => {
       noteTouch(contactOf(event));
-      return isSecondTap();
+      // Nobody else is asked, and the gate declines too: iOS does not scroll inside a responder.
+      if (isSecondTap()) event.stopPropagation();
+      return false;
     }}
     onTouchEndCapture={(event) => noteRelease(contactOf(event))}
   >

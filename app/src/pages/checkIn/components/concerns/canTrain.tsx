@@ -43,6 +43,7 @@ export const CanTrain = ({ refusals }: CanTrainProps) => {
           <Chip
             key={canTrain}
             label={t(`canTrain.${canTrain}`)}
+            staysPut
             isSelected={canTrain === answer}
             disabled={!isAsked}
             style={isRoomy ? styles.snugAnswer : styles.oneOfThree}

@@ -47,6 +47,7 @@ const AreaChip = ({ area: bareArea, side, style }: AreaChipProps) => {
     <Chip
       label={label}
       spokenLabel={spokenLabel}
+      staysPut
       isSelected={isPicked}
       style={style}
       onPress={toggle}

@@ -6,6 +6,7 @@ import { useChipStyles } from "../../../../components/chip/chipStyles";
 import { switchedOn } from "../../../../components/chip/switchedOn";
 import { Text } from "../../../../components/text/text";
 import { quickTap } from "../../../../device/quickTap";
+import { allowNextTap } from "../../../../helpers/secondTap";
 import { useDraftEditor } from "../../useDraft";
 import { useFormStyles } from "./formStyles";
 
@@ -19,7 +20,10 @@ export const WholeHour = memo(({ hours, isSelected }: WholeHourProps) => {
   const styles = useFormStyles();
   const chipStyles = useChipStyles();
   const { change } = useDraftEditor();
-  const choose = () => change({ sleepHours: hours });
+  const choose = () => {
+    allowNextTap();
+    change({ sleepHours: hours });
+  };
   return (
     <Touchable
       aria-label={t("checkIn.wholeHours", { hours })}
