@@ -14,7 +14,7 @@ const entryOf = (date: string, body: object) => ({
 });
 
 test("a screen reader adjusts a slider and hears its value", async () => {
-  const { screen, step } = await launch("2026-03-09T07:00:00Z");
+  const { screen, step, act } = await launch("2026-03-09T07:00:00Z");
   const fatigue = await screen.findByRole("adjustable", { name: "How tired are you?" });
   // iOS takes its traits from `role` where there is one, and has none for "slider".
   expect(fatigue.props.role).toBeUndefined();
@@ -22,6 +22,8 @@ test("a screen reader adjusts a slider and hears its value", async () => {
   await step(fatigue, "increment");
   await step(fatigue, "increment");
   expect(fatigue).toHaveAccessibilityValue({ text: "Fatigue, 4 of 5, fresh" });
+  // Without this handler, VoiceOver's double tap is a touch in the middle of the track.
+  await act(async () => fatigue.props.onAccessibilityTap());
   expect(screen.getByLabelText("Total 4 of 25")).toBeOnTheScreen();
 });
 
@@ -30,6 +32,8 @@ test("with no signal, a check-in goes to the disk and says so", async () => {
   await checkIn();
   expect(await screen.findByText("Saved offline")).toBeOnTheScreen();
   expect(await queue()).toMatchObject([{ date: "2026-03-09", payload: { mood: 3 } }]);
+  const spoken = require("react-native").AccessibilityInfo.announceForAccessibilityWithOptions;
+  expect(spoken).toHaveBeenCalledWith(expect.stringMatching(/^Saved offline/), { queue: true });
 });
 
 test("a queued check-in outlives a killed app, and is sent once at a later launch", async () => {

@@ -7,6 +7,7 @@ import { Icon, type IconName } from "../icon/icon";
 import { Text } from "../text/text";
 import { useBannerStyles } from "./bannerStyles";
 import { Docked } from "./docking";
+import { useSpokenOnIos } from "./useSpokenOnIos";
 
 interface BannerProps {
   icon: IconName;
@@ -21,6 +22,7 @@ interface BannerProps {
 export const Banner = ({ icon, title, detail, actions = [], children }: BannerProps) => {
   const styles = useBannerStyles();
   const hasLargeText = useHasLargeText();
+  useSpokenOnIos(detail ? `${title}. ${detail}` : title);
   const buttons = actions.map(({ icon: actionIcon, ...action }) =>
     hasLargeText && actionIcon ? (
       <IconButton key={action.label} icon={actionIcon} {...action} />

@@ -1,3 +1,5 @@
+import { useState } from "react";
+import { useSpokenOnIos } from "../banner/useSpokenOnIos";
 import { Icon, type IconName } from "../icon/icon";
 import { Text } from "../text/text";
 import { useButtonStyles } from "./buttonStyles";
@@ -16,6 +18,8 @@ interface SmallButtonProps {
 /** A lesser action, in a line of text or a table's row. */
 export const SmallButton = ({ label, icon, isDense, isBusy, onPress }: SmallButtonProps) => {
   const styles = useButtonStyles();
+  const [firstLabel] = useState(label);
+  useSpokenOnIos(icon || label === firstLabel ? undefined : label);
   return (
     <Touchable
       aria-label={icon && label}

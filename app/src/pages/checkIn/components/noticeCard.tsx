@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { SIZES } from "../../../themes/theme";
 import { themedStyles, useHasLargeText } from "../../../themes/useTheme";
+import { useSpokenOnIos } from "../../../components/banner/useSpokenOnIos";
 import { Button } from "../../../components/button/button";
 import { Card } from "../../../components/card/card";
 import { Icon } from "../../../components/icon/icon";
@@ -24,6 +25,7 @@ export const NoticeCard = ({ notice: { icon, title, detail, text }, onRead }: No
   const { t } = useTranslation();
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
+  useSpokenOnIos(title);
   return (
     <Card role="status" aria-live="polite" style={styles.card}>
       <View style={styles.head}>

@@ -8,6 +8,7 @@ import {
   type Notice,
 } from "../../../../components/athletePrompts/notices";
 import { useIsDue } from "../../../../components/athletePrompts/reminderBanners";
+import { useSpokenOnIos } from "../../../../components/banner/useSpokenOnIos";
 import { Touchable } from "../../../../components/button/touchable";
 import { Dialog } from "../../../../components/dialog/dialog";
 import { Icon } from "../../../../components/icon/icon";
@@ -46,6 +47,8 @@ export const NoticeLine = () => {
   // Away is a status and a free day: the one has the title, and the other the kinder words.
   const away = notices.find(({ key }) => key === "away");
   const titles = new Set(notices.filter((one) => one !== away).map(({ title }) => title));
+  const headline = [...titles].join(" · ");
+  useSpokenOnIos(headline);
   const close = () => {
     markRead(unread);
     setIsOpen(false);
@@ -58,7 +61,7 @@ export const NoticeLine = () => {
           {!hasLargeText && <Icon name={first.icon} />}
           <View style={styles.noticeWords}>
             <Text numberOfLines={1} style={styles.noticeTitle}>
-              {[...titles].join(" · ")}
+              {headline}
             </Text>
             <Text kind="quiet" numberOfLines={1}>
               {(replyNotices[0] ?? away ?? first).text}

@@ -18,6 +18,8 @@ const SLOP = 10;
 /** The least room, at the usual text size, for the longest question beside the longest word. */
 const SIDE_BY_SIDE_WIDTH = 320;
 const SCREEN_READER_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
+/** Unless its double tap is handled, VoiceOver touches the middle of the slider, which is a 3. */
+const keepScore = () => undefined;
 
 interface ScoreSliderProps {
   item: WellnessItem;
@@ -64,6 +66,7 @@ export const ScoreSlider = ({ item, showsGap, pointedAt }: ScoreSliderProps) => 
       aria-invalid={isMissed}
       accessibilityActions={SCREEN_READER_ACTIONS}
       onAccessibilityAction={({ nativeEvent }) => act(nativeEvent.actionName as SliderAction)}
+      onAccessibilityTap={keepScore}
       {...sliderKeys(score, act)}
       style={[styles.slider, isMissed && styles.missed]}
     >
