@@ -170,7 +170,9 @@ test("last night's hours are not filled in, and Submit waits for today's", async
   await club.athlete.ok("PUT", "/wellness/2026-03-08", answersOf([3, 3, 3, 3, 3]));
   await club.travelTo(`${MONDAY}T07:00:00Z`);
   const phone = await club.openPhone({ as: club.athlete, viewport: SMALL_PHONE });
-  for (const index of [0, 1, 2, 3, 4]) await tapScore(phone.page, index, 3);
+  await answer(phone, [3, 3, 3, 3]);
+  await phone.button("Submit").tap();
+  await tapScore(phone.page, 4, 3);
   await phone.button("Submit").tap();
   await phone.sees("Still to answer: Hours slept");
   await expect.poll(() => isOnTop(phone.button("10 hours"))).toBe(true);

@@ -1,7 +1,8 @@
 import type { Pain } from "@athlete-monitor/domain/pain";
 import type { TFunction } from "i18next";
-import { useCallback } from "react";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { Text } from "../../../../components/text/text";
 import { FieldError } from "../../../../components/textField/fieldError";
 import type { Draft } from "../../../../storage/formats/draft";
@@ -41,10 +42,14 @@ export const Blocker = ({ earlierPain }: BlockerProps) => {
       [earlierPain, t],
     ),
   );
-  // The line stays, or a page that is scrolled to its end would slide down with the last answer.
-  return message ? (
-    <FieldError message={message} />
-  ) : (
-    <Text kind="quiet">{t("checkIn.ready")}</Text>
+  // It never shrinks, or a page that is scrolled to its end would slide down with an answer.
+  const [minHeight, setMinHeight] = useState(0);
+  return (
+    <View
+      style={{ minHeight }}
+      onLayout={({ nativeEvent }) => setMinHeight(nativeEvent.layout.height)}
+    >
+      {message ? <FieldError message={message} /> : <Text kind="quiet">{t("checkIn.ready")}</Text>}
+    </View>
   );
 };
