@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { datesEnding } from "../src/calendar";
-import { parseSleepHours } from "../src/sleepHours";
+import { parseSleepHours, writeSleepHours } from "../src/sleepHours";
 import { isInEditWindow, nextStamp, supersedes, trustedStamp } from "../src/stamps";
 import { baselineBefore, usualTotal, wellnessTotal } from "../src/wellness";
 import { SEEDED, anyInstant } from "./arbitraries";
@@ -47,13 +47,31 @@ describe("typed sleep hours", () => {
     },
   );
 
-  test("keep two decimals with either separator", () => {
+  test.each([
+    ["7.30", 7.5],
+    ["7,30", 7.5],
+    ["7.30 h", 7.5],
+    ["7.15", 7.25],
+    ["7.45", 7.75],
+    ["7.20", 7.33],
+    ["7.50", 7.5],
+    ["7.25", 7.25],
+    ["7.75", 7.75],
+    ["7.3", 7.3],
+  ])("%s is %d hours", (typed, hours) => expect(parseSleepHours(typed)).toBe(hours));
+
+  test("are written as decimals, unless those would be read as minutes", () => {
+    const written = [7.3, 7.25, 7.15].map((hours) => writeSleepHours(hours, ","));
+    expect(written).toEqual(["7,3", "7,25", "7:09"]);
+  });
+
+  test("read back as they are written, to two decimals and with either separator", () => {
     expect(parseSleepHours("7:20")).toBe(7.33);
     const property = fc.property(
       fc.integer({ min: 0, max: 1400 }),
       fc.constantFrom(".", ","),
       (hundredths, mark) => {
-        expect(parseSleepHours(String(hundredths / 100).replace(".", mark))).toBe(hundredths / 100);
+        expect(parseSleepHours(writeSleepHours(hundredths / 100, mark))).toBe(hundredths / 100);
       },
     );
     fc.assert(property, SEEDED);

@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+import { BLANK_FIELDS, answersIn } from "../../src/state/athlete/draft";
 import { readFormat } from "../../src/storage/format";
 import { accountFormat } from "../../src/storage/formats/account";
 import { draftFormat } from "../../src/storage/formats/draft";
@@ -83,6 +84,33 @@ test("a version 2 draft, and the form on offer beside it, keep what they showed"
   const blank = { ...fields, openedOn: "blank" };
   expect(read(blank)).toEqual({ kind: "whole", value: blank });
 });
+
+test.each([
+  // What version 2 stored, and then what is left as today's and which answers are kept.
+  [["knee_left", "head"], "wrist; thumb", ["head"], "thumb", { knee_left: "same", wrist: "same" }],
+  [["knee_left"], "wrist", [], "", { knee_left: "same", wrist: "same" }],
+  [[], "my wrist is worse", [], "my wrist is worse", {}],
+])(
+  "a version 2 draft that said Still with %j and %j sends the same",
+  (painAreas, painWords, areas, words, kept) => {
+    const earlierPain = { knee_left: "still", wrist: "still", neck: "gone" };
+    const form = {
+      ...BLANK_FIELDS,
+      date: DAY.date,
+      openedOn: "blank",
+      painAreas,
+      painWords,
+      earlierPain,
+    };
+    const { value } = readFormat(draftFormat, { version: 2, data: { ...form, leftOver: form } });
+    for (const draft of [value, value.leftOver]) {
+      expect(draft).toMatchObject({ painAreas: areas, painWords: words });
+      const answers = Object.entries(draft.earlierPain).map(([part, { answer }]) => [part, answer]);
+      expect(Object.fromEntries(answers)).toEqual({ ...kept, neck: "gone" });
+      expect(answersIn(draft)).toMatchObject({ painAreas, painWords });
+    }
+  },
+);
 
 test("one damaged write in a version 1 queue costs only itself", () => {
   const data = {

@@ -14,6 +14,8 @@ interface StepperProps {
   text: string;
   /** What the text means, or null when it means nothing. */
   value: number | null;
+  /** How the text was understood. It takes the label's place, so that nothing moves. */
+  reading?: string;
   range: { min: number; max: number; step: number };
   /** Where the first step lands while there is no value. */
   start?: number;
@@ -49,7 +51,7 @@ export const Stepper = (props: StepperProps) => {
     <View ref={field} collapsable={false} style={styles.stepper}>
       <View style={styles.row}>
         <Text kind="strong" aria-hidden style={[styles.label, { flexBasis: 88 * fontScale }]}>
-          {label}
+          {props.reading ?? label}
         </Text>
         <View style={styles.controls}>
           <IconButton

@@ -1,5 +1,5 @@
 import { attendanceOf, outcomeOn } from "@athlete-monitor/domain/attendance";
-import { datesEnding } from "@athlete-monitor/domain/calendar";
+import { addDays, datesEnding } from "@athlete-monitor/domain/calendar";
 import { BASELINE_DAYS } from "@athlete-monitor/domain/wellness";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
@@ -56,8 +56,12 @@ const HistoryPage = () => {
         />
       );
     }
+    const isNewcomer = entries.length === 0 && since > addDays(today, -BASELINE_DAYS);
     return (
-      <EmptyState title={t("history.empty")} detail={t("history.emptyDetail")}>
+      <EmptyState
+        title={t(isNewcomer ? "history.empty" : "history.noneLately")}
+        detail={t("history.emptyDetail")}
+      >
         <Button label={t("reminder.open")} onPress={openCheckIn} />
       </EmptyState>
     );

@@ -62,8 +62,33 @@ export const isEditOf = (entry: Entry, draft: Draft | null): boolean => {
 export const readSleepHours = (typed: Fields["sleepHours"]): number | null =>
   typeof typed === "string" ? parseSleepHours(typed) : typed;
 
+const wordsOf = (text: string) => ` ${text.replace(/[\s.,;:!?]+/g, " ").trim()} `;
+
+/** Both texts, unless one already holds the other as whole words: "warm-up" does not hold "arm". */
+export const joinWords = (first: string, second: string): string => {
+  if (second.trim() === "") return first;
+  if (first.trim() === "" || wordsOf(second).includes(wordsOf(first))) return second;
+  return wordsOf(first).includes(wordsOf(second)) ? first : `${first.trim()}; ${second}`;
+};
+
+/** The form's fields, with the earlier pain that has not gone put before what was added today. */
+export const withLastingPain = ({ earlierPain, ...draft }: Draft): Fields => {
+  const lasting = Object.entries(earlierPain).filter(([, { answer }]) => answer !== "gone");
+  const words = lasting.filter(([, { isWords }]) => isWords).map(([part]) => part);
+  // An area that had no side is the same pain once it is given one.
+  const isPicked = (part: string) =>
+    draft.painAreas.some((area) => area === part || area.startsWith(`${part}_`));
+  const areas = lasting.filter(([part, { isWords }]) => !isWords && !isPicked(part));
+  return {
+    ...draft,
+    painAreas: [...areas.map(([part]) => part), ...draft.painAreas],
+    painWords: [...words, draft.painWords].reduce(joinWords),
+  };
+};
+
 /** What a form says so far, unchecked. */
-export const answersIn = (fields: Fields) => {
+export const answersIn = (form: Draft | Fields) => {
+  const fields = "earlierPain" in form ? withLastingPain(form) : form;
   const { scores, painAreas, ill, wantsToTalk } = fields;
   const pain = { painAreas, painWords: fields.painWords.trim() || null };
   return {

@@ -1,14 +1,15 @@
 import type { Entry } from "@athlete-monitor/domain/api/wellness";
 import type { Answers } from "@athlete-monitor/domain/concerns";
 import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
-import { BLANK_FIELDS, fieldsOf, readSleepHours, answersIn } from "./draft";
+import {
+  BLANK_FIELDS,
+  fieldsOf,
+  readSleepHours,
+  answersIn,
+  joinWords,
+  withLastingPain,
+} from "./draft";
 import type { Draft, Fields } from "../../storage/formats/draft";
-
-/** Both texts, unless one already holds the other. */
-export const joinWords = (first: string, second: string): string => {
-  if (second.includes(first.trim())) return second;
-  return first.includes(second.trim()) ? first : `${first.trim()}; ${second}`;
-};
 
 const saysTheSame = (a: Fields, b: Fields) => {
   const plain = (fields: Fields) => {
@@ -19,10 +20,13 @@ const saysTheSame = (a: Fields, b: Fields) => {
   return plain(a) === plain(b);
 };
 
+const fieldsAtOpening = ({ openedOn }: Draft) =>
+  typeof openedOn === "string" ? BLANK_FIELDS : fieldsOf(openedOn.answers);
+
 /** Applies to `current` only what the athlete changed in a stale form, and keeps the texts of both. */
-export const withChangesOf = (stale: Draft, current: Fields): Fields => {
-  const before =
-    typeof stale.openedOn === "string" ? BLANK_FIELDS : fieldsOf(stale.openedOn.answers);
+export const withChangesOf = (form: Draft, current: Fields): Fields => {
+  const stale = withLastingPain(form);
+  const before = fieldsAtOpening(form);
   const choice = <Field extends "ill" | "wantsToTalk" | "canTrain">(field: Field) =>
     stale[field] === before[field] ? current[field] : stale[field];
   const text = (field: "painWords" | "comment") => {
@@ -57,8 +61,47 @@ export const withChangesOf = (stale: Draft, current: Fields): Fields => {
 /** Whether a form holds anything that its own day's entry does not. */
 export const hasUnsentAnswers = (draft: Draft, entry: Answers | undefined): boolean => {
   const saved = entry ? fieldsOf(entry) : BLANK_FIELDS;
-  return !saysTheSame(entry ? withChangesOf(draft, saved) : draft, saved);
+  return !saysTheSame(entry ? withChangesOf(draft, saved) : withLastingPain(draft), saved);
 };
+
+/** A blank form that has only those answers of an earlier day's form which were never saved. */
+export const unsentPartOf = (form: Draft, entry: Answers | undefined): Draft => {
+  if (!entry && typeof form.openedOn === "string") return form;
+  const said = withLastingPain(form);
+  const saved = [fieldsAtOpening(form), entry ? fieldsOf(entry) : BLANK_FIELDS];
+  const isUnsent = (read: (fields: Fields) => unknown) =>
+    saved.every((fields) => read(fields) !== read(said));
+  const choice = <Field extends "ill" | "wantsToTalk" | "canTrain">(field: Field) =>
+    isUnsent((fields) => fields[field]) ? said[field] : BLANK_FIELDS[field];
+  const text = (field: "painWords" | "comment") =>
+    isUnsent((fields) => fields[field].trim()) ? said[field] : "";
+  const moved = WELLNESS_ITEMS.filter(
+    (item) => item in said.scores && isUnsent(({ scores }) => scores[item]),
+  );
+  return {
+    scores: Object.fromEntries(moved.map((item) => [item, said.scores[item]])),
+    sleepHours: isUnsent(({ sleepHours }) => readSleepHours(sleepHours)) ? said.sleepHours : null,
+    painAreas: said.painAreas.filter((area) =>
+      isUnsent(({ painAreas }) => painAreas.includes(area)),
+    ),
+    painWords: text("painWords"),
+    ill: choice("ill"),
+    wantsToTalk: choice("wantsToTalk"),
+    canTrain: choice("canTrain"),
+    comment: text("comment"),
+    date: form.date,
+    earlierPain: {},
+    openedOn: "blank",
+  };
+};
+
+/** Today's form with an earlier day's unsent answers laid over it. */
+export const withUnsentPart = (today: Draft, unsent: Draft): Draft => ({
+  ...today,
+  ...withChangesOf({ ...unsent, earlierPain: {} }, today),
+  earlierPain: { ...today.earlierPain, ...unsent.earlierPain },
+  leftOver: undefined,
+});
 
 /** Whether the stored form, or the one on offer beside it, holds anything unsent. */
 export const isWorthKeeping = (stored: Draft | null, entries: Entry[]): boolean =>

@@ -1,4 +1,4 @@
-import { asPicked } from "@athlete-monitor/domain/pain";
+import { PAIN_AREAS, asPicked } from "@athlete-monitor/domain/pain";
 import * as z from "zod";
 import type { Format } from "../format";
 import { answerFields, shownFromVersion2, shownVersionsSchema } from "./answers";
@@ -19,10 +19,17 @@ const fieldsSchema = z.object({
 });
 export type Fields = z.infer<typeof fieldsSchema>;
 
+const painAnswerSchema = z.object({
+  answer: z.enum(["better", "same", "worse", "gone"]),
+  /** The part is the athlete's own words, and not an area. */
+  isWords: z.boolean(),
+});
+export type PainAnswer = z.infer<typeof painAnswerSchema>;
+
 const formSchema = fieldsSchema.extend({
   date: z.string(),
-  /** What was said of each part of the last entry's pain. */
-  earlierPain: z.record(z.string(), z.enum(["still", "gone"])),
+  /** What was said of each part of the last entry's pain. The fields hold only what is added today. */
+  earlierPain: z.record(z.string(), painAnswerSchema),
   /** What the form showed when it opened. Version 1 did not record which entry an edit was of. */
   openedOn: z.union([
     z.enum(["blank", "unknown"]),
@@ -61,7 +68,33 @@ const formFromVersion1 = (form: z.infer<typeof version1Form>) => {
   };
 };
 
-const formFromVersion2 = z.looseObject({ openedOn: shownFromVersion2.or(z.string()) });
+const version2Form = z.looseObject({
+  painAreas: z.array(z.string()),
+  painWords: z.string(),
+  earlierPain: z.record(z.string(), z.enum(["still", "gone"])),
+  openedOn: shownFromVersion2.or(z.string()),
+});
+
+/**
+ * Version 2 copied a pain that was still there into the fields, so that copy is taken out again.
+ * Where the athlete has since rewritten it, their text stays and the question is asked again.
+ */
+const formFromVersion2 = (form: z.infer<typeof version2Form>) => {
+  let { painAreas, painWords } = form;
+  const earlierPain: Record<string, PainAnswer> = {};
+  for (const [part, said] of Object.entries(form.earlierPain)) {
+    if (painAreas.some((area) => area === part || area.startsWith(`${part}_`))) {
+      earlierPain[part] = { answer: "same", isWords: false };
+      painAreas = painAreas.filter((area) => area !== part);
+    } else if (said === "gone") {
+      earlierPain[part] = { answer: "gone", isWords: !PAIN_AREAS.some((area) => area === part) };
+    } else if (painWords === part || painWords.startsWith(`${part}; `)) {
+      earlierPain[part] = { answer: "same", isWords: true };
+      painWords = painWords.slice(`${part}; `.length);
+    }
+  }
+  return { ...form, painAreas, painWords, earlierPain };
+};
 
 export const draftFormat: Format<Draft | null> = {
   version: 3,
@@ -70,7 +103,10 @@ export const draftFormat: Format<Draft | null> = {
       .extend({ leftOver: version1Form.transform(formFromVersion1).optional() })
       .transform(formFromVersion1)
       .nullable(),
-    2: formFromVersion2.extend({ leftOver: formFromVersion2.optional() }).nullable(),
+    2: version2Form
+      .extend({ leftOver: version2Form.transform(formFromVersion2).optional() })
+      .transform(formFromVersion2)
+      .nullable(),
   },
   schema: draftSchema.nullable(),
   isRefetchable: false,

@@ -1,5 +1,5 @@
-import { hasPain, painParts } from "@athlete-monitor/domain/pain";
-import { useCallback, useState } from "react";
+import { hasPain } from "@athlete-monitor/domain/pain";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { answersIn } from "../../../../state/athlete/draft";
@@ -15,6 +15,9 @@ import { EarlierPainQuestion } from "./earlierPainQuestion";
 import { PainPicker } from "./painPicker";
 
 const saysPain = (draft: Draft) => hasPain(answersIn(draft));
+// "Still" is a whole answer, so only pain that is added today unfolds the picker.
+const addsPain = (draft: Draft) => draft.painAreas.length > 0 || draft.painWords.trim() !== "";
+const answersEarlierPain = (draft: Draft) => Object.keys(draft.earlierPain).length > 0;
 const saysIll = (draft: Draft) => draft.ill;
 const asksToTalk = (draft: Draft) => draft.wantsToTalk;
 const hasComment = (draft: Draft) => answersIn(draft).comment !== null;
@@ -39,16 +42,8 @@ export const Concerns = ({ earlierPain, refusals }: ConcernsProps) => {
   const [painTaps, setPainTaps] = useState(0);
   const [commentTaps, setCommentTaps] = useState(0);
 
-  // "Still" is a whole answer, so it does not unfold the picker.
-  const hasOtherPain = useDraft(
-    useCallback(
-      (draft: Draft) => {
-        const asked = earlierPain ? painParts(earlierPain) : [];
-        return painParts(answersIn(draft)).some((part) => !asked.includes(part));
-      },
-      [earlierPain],
-    ),
-  );
+  const asksOfEarlierPain = useDraft(answersEarlierPain) || earlierPain !== undefined;
+  const hasOtherPain = useDraft(addsPain);
   const isCommented = useDraft(hasComment);
   const showsPicker = useOnceTrue(painTaps > 0 || hasOtherPain);
   const showsCanTrain = useOnceTrue(useDraft(isCanTrainAsked) || showsPicker);
@@ -57,7 +52,7 @@ export const Concerns = ({ earlierPain, refusals }: ConcernsProps) => {
   return (
     <>
       <View style={styles.stack}>
-        {earlierPain && (
+        {asksOfEarlierPain && (
           <>
             <EarlierPainQuestion pain={earlierPain} refusals={refusals} />
             <CanTrain refusals={refusals} />
@@ -94,7 +89,7 @@ export const Concerns = ({ earlierPain, refusals }: ConcernsProps) => {
         {showsPicker && (
           <PainPicker openedAt={painTaps} wordsPointedAt={cueFor(refusals, "painWords")} />
         )}
-        {showsCanTrain && !earlierPain && <CanTrain refusals={refusals} />}
+        {showsCanTrain && !asksOfEarlierPain && <CanTrain refusals={refusals} />}
       </View>
       {showsComment && (
         <DraftTextField

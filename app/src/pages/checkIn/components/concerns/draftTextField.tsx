@@ -5,11 +5,16 @@ import { useTranslation } from "react-i18next";
 import type { TextInput } from "react-native";
 import { TextField, type TextFieldProps } from "../../../../components/textField/textField";
 import { describeIssues } from "../../../../helpers/describeError";
+import { answersIn } from "../../../../state/athlete/draft";
 import type { Draft } from "../../../../storage/formats/draft";
 import { useDraft, useDraftEditor } from "../../useDraft";
 
 const LIMITS = { painWords: TEXT_LIMITS.painArea, comment: TEXT_LIMITS.comment };
 const textsSchema = answersSchema.pick({ painWords: true, comment: true });
+
+/** Earlier words that still hold are sent in the same field as today's, and share its limit. */
+const overflowsWithEarlierWords = (draft: Draft) =>
+  !textsSchema.shape.painWords.safeParse(answersIn(draft).painWords).success;
 
 interface DraftTextFieldProps extends TextFieldProps {
   field: keyof typeof LIMITS;
@@ -32,13 +37,15 @@ export const DraftTextField = ({ field, openedAt, pointedAt, ...props }: DraftTe
   }, [pointedAt]);
 
   const typed = { [field]: text };
+  const overflows = useDraft(overflowsWithEarlierWords) && field === "painWords";
+  const error = describeIssues(t, textsSchema.safeParse(typed).error, typed)[field];
   return (
     <TextField
       {...props}
       ref={input}
       limit={LIMITS[field]}
       value={text}
-      error={describeIssues(t, textsSchema.safeParse(typed).error, typed)[field]}
+      error={error ?? (overflows ? t("pain.tooLongTogether") : undefined)}
       onChangeText={(next) => change({ [field]: next })}
     />
   );

@@ -1,68 +1,89 @@
+import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { areaName, painParts } from "@athlete-monitor/domain/pain";
-import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { useLanguage } from "../../../../components/answers/useLanguage";
 import { Chip } from "../../../../components/chip/chip";
 import { Text } from "../../../../components/text/text";
 import { useFormats } from "../../../../locales/useFormats";
-import type { Draft } from "../../../../storage/formats/draft";
-import { isAnswered, outcomeOf, withOutcome, type EarlierPain } from "../../earlierPain";
+import type { Draft, PainAnswer } from "../../../../storage/formats/draft";
+import type { EarlierPain } from "../../earlierPain";
 import { useDraft, useDraftEditor } from "../../useDraft";
 import { Question } from "../form/question";
 import { cueFor, type Refusals } from "../form/useSubmit";
 import { AnswerRow } from "./answerRow";
 
+/** "Still" is stored as `same`. */
+const ANSWERS = ["same", "gone"] as const;
+
 interface PartProps {
-  pain: EarlierPain;
   part: string;
+  isWords: boolean;
+  given: PainAnswer["answer"] | undefined;
+  /** The day on which it hurt. */
+  date: CalendarDate | undefined;
 }
 
-const Part = ({ pain, part }: PartProps) => {
+const Part = ({ part, isWords, given, date }: PartProps) => {
   const { t } = useTranslation();
   const formats = useFormats();
   const language = useLanguage();
-  const given = useDraft(useCallback((draft: Draft) => outcomeOf(draft, pain, part), [pain, part]));
   const { latest, change } = useDraftEditor();
-  const name =
-    part === pain.painWords ? t("pain.quoted", { words: part }) : areaName(part, language);
+  const name = isWords ? t("pain.quoted", { words: part }) : areaName(part, language);
   return (
     <AnswerRow
       answers={(style) =>
-        (["still", "gone"] as const).map((outcome) => (
+        ANSWERS.map((answer) => (
           <Chip
-            key={outcome}
-            label={t(`pain.${outcome}`)}
-            spokenLabel={t("pain.spokenAnswer", { answer: t(`pain.${outcome}`), pain: name })}
-            isSelected={outcome === given}
+            key={answer}
+            label={t(`pain.${answer}`)}
+            spokenLabel={t("pain.spokenAnswer", { answer: t(`pain.${answer}`), pain: name })}
+            staysPut
+            isSelected={answer === given}
             style={style}
-            onPress={() => change(withOutcome(latest(), pain, part, outcome))}
+            onPress={() =>
+              change({ earlierPain: { ...latest().earlierPain, [part]: { answer, isWords } } })
+            }
           />
         ))
       }
     >
       <Text kind="strong">{name}</Text>
-      <Text kind="caption">{t("pain.earlier", { day: formats.dayAndMonth(pain.date) })}</Text>
+      {date && <Text kind="caption">{t("pain.earlier", { day: formats.dayAndMonth(date) })}</Text>}
     </AnswerRow>
   );
 };
 
+const earlierAnswersOf = (draft: Draft) => draft.earlierPain;
+
 interface EarlierPainQuestionProps {
-  pain: EarlierPain;
+  pain: EarlierPain | undefined;
   refusals: Refusals;
 }
 
-/** "Still" or "Gone" for each part of the last entry's pain. Neither is ever filled in. */
+/**
+ * "Still" or "Gone" for each part of the last entry's pain. Neither is ever filled in. A part that
+ * was answered stays when a download brings a later entry, because its answer is still sent.
+ */
 export const EarlierPainQuestion = ({ pain, refusals }: EarlierPainQuestionProps) => {
   const { t } = useTranslation();
-  const isDone = useDraft(useCallback((draft: Draft) => isAnswered(draft, pain), [pain]));
+  const answers = new Map(Object.entries(useDraft(earlierAnswersOf)));
+  const asked = pain ? painParts(pain) : [];
   return (
     <Question
       label={t("pain.earlierName")}
-      isMissed={refusals.tries > 0 && !isDone}
+      isMissed={refusals.tries > 0 && !asked.every((part) => answers.has(part))}
       pointedAt={cueFor(refusals, "earlierPain")}
     >
-      {painParts(pain).map((part) => (
-        <Part key={part} pain={pain} part={part} />
+      {[...new Set([...asked, ...answers.keys()])].map((part) => (
+        <Part
+          key={part}
+          part={part}
+          isWords={
+            asked.includes(part) ? part === pain?.painWords : answers.get(part)?.isWords === true
+          }
+          given={answers.get(part)?.answer}
+          date={asked.includes(part) ? pain?.date : undefined}
+        />
       ))}
     </Question>
   );

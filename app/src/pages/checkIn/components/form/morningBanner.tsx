@@ -4,7 +4,11 @@ import { Banner } from "../../../../components/banner/banner";
 import { Button } from "../../../../components/button/button";
 import { Dialog } from "../../../../components/dialog/dialog";
 import { useFormats } from "../../../../locales/useFormats";
-import { hasUnsentAnswers } from "../../../../state/athlete/unsentAnswers";
+import {
+  hasUnsentAnswers,
+  unsentPartOf,
+  withUnsentPart,
+} from "../../../../state/athlete/unsentAnswers";
 import { useRecords } from "../../../../state/athlete/useRecords";
 import { useToday } from "../../../../state/team/useToday";
 import type { Draft } from "../../../../storage/formats/draft";
@@ -12,7 +16,7 @@ import { useDraft, useDraftEditor } from "../../useDraft";
 
 const leftOverOf = (draft: Draft) => draft.leftOver;
 
-/** Offers the answers that were on screen when the day turned. */
+/** Offers the answers that were not yet saved when the day turned. */
 export const MorningBanner = () => {
   const { t } = useTranslation();
   const formats = useFormats();
@@ -22,12 +26,12 @@ export const MorningBanner = () => {
   const { latest, change } = useDraftEditor();
   const [isAsking, setIsAsking] = useState(false);
   const itsEntry = entries.find(({ date }) => date === leftOver?.date);
-  if (!leftOver || !hasUnsentAnswers(leftOver, itsEntry)) return null;
-  const day = formats.day(leftOver.date);
+  const unsent = leftOver && unsentPartOf(leftOver, itsEntry);
+  if (!unsent || !hasUnsentAnswers(unsent, undefined)) return null;
+  const day = formats.day(unsent.date);
   const carryOver = () => {
     setIsAsking(false);
-    // What it said of an earlier pain, and the entry that it showed, belonged to its own day.
-    change({ ...leftOver, date: today, earlierPain: {}, openedOn: "blank", leftOver: undefined });
+    change(withUnsentPart(latest(), unsent));
   };
   const offer = () => (hasUnsentAnswers(latest(), undefined) ? setIsAsking(true) : carryOver());
   return (
@@ -35,7 +39,7 @@ export const MorningBanner = () => {
       <Banner
         icon="time-outline"
         title={t("checkIn.leftOver", { day })}
-        detail={leftOver.date === today ? undefined : t("checkIn.leftOverDetail")}
+        detail={unsent.date >= today ? undefined : t("checkIn.leftOverDetail")}
         actions={[
           { label: t("checkIn.discard"), onPress: () => change({ leftOver: undefined }) },
           { label: t("checkIn.useToday"), onPress: offer },

@@ -1,5 +1,10 @@
 import { answersSchema } from "@athlete-monitor/domain/api/wellness";
-import { COMMON_SLEEP_HOURS, SLEEP_HOURS } from "@athlete-monitor/domain/sleepHours";
+import {
+  COMMON_SLEEP_HOURS,
+  SLEEP_HOURS,
+  inHoursAndMinutes,
+  writeSleepHours,
+} from "@athlete-monitor/domain/sleepHours";
 import { useTranslation } from "react-i18next";
 import { Platform, View, useWindowDimensions } from "react-native";
 import { Stepper } from "../../../../components/stepper/stepper";
@@ -11,7 +16,7 @@ import { useFormStyles } from "./formStyles";
 import { Question } from "./question";
 import { WholeHour } from "./wholeHour";
 
-// The keypad has to offer a colon for "7:30". Android's decimal one has none, so there it is 7.5.
+// The keypad has to offer a colon for "7:30". Android's decimal one has none, so there it is "7.30".
 const KEYBOARD = Platform.OS === "ios" ? "numbers-and-punctuation" : "decimal-pad";
 /** The first step lands between the one-tap choices, which leans neither way. */
 const FIRST_STEP = (Math.min(...COMMON_SLEEP_HOURS) + Math.max(...COMMON_SLEEP_HOURS)) / 2;
@@ -33,16 +38,20 @@ export const SleepHours = ({ showsFault, pointedAt }: SleepHoursProps) => {
   const value = readSleepHours(hours);
   const isFaulty = showsFault && !answersSchema.shape.sleepHours.safeParse(value).success;
   const label = t("checkIn.sleepHours");
+  const isFractionTyped = typeof hours === "string" && value !== null && !Number.isInteger(value);
   return (
     <Question label={label} isMissed={isFaulty} pointedAt={pointedAt} style={styles.sleepCard}>
       <Stepper
         label={label}
         text={
           typeof hours === "number"
-            ? String(hours).replace(".", t("common.decimalMark"))
+            ? writeSleepHours(hours, t("common.decimalMark"))
             : (hours ?? "")
         }
         value={value}
+        reading={
+          isFractionTyped ? t("checkIn.hoursAndMinutes", inHoursAndMinutes(value)) : undefined
+        }
         range={SLEEP_HOURS}
         start={FIRST_STEP}
         keyboardType={KEYBOARD}
