@@ -54,6 +54,16 @@ export const isLessAbleToTrain = (now?: string | null, before?: string | null): 
   return level(now) > level(before);
 };
 
+/** The least able of the answers that were given, or null if none was. */
+export const strictestCanTrain = (said: readonly Partial<Concerns>[]): string | null =>
+  said.reduce<string | null>(
+    (strictest, { canTrain = null }) =>
+      strictest === null || (canTrain !== null && isLessAbleToTrain(canTrain, strictest))
+        ? canTrain
+        : strictest,
+    null,
+  );
+
 /** What `after` says that `before` does not. */
 export const addedConcerns = (before: Concerns, after: Concerns) => {
   const known = painParts(before).map(painKey);

@@ -1,4 +1,10 @@
-import { NO_CONCERNS, concernsOf, type Answers, type Concerns } from "./concerns";
+import {
+  NO_CONCERNS,
+  concernsOf,
+  strictestCanTrain,
+  type Answers,
+  type Concerns,
+} from "./concerns";
 
 /** Far more than a day has. It only keeps a row from growing without end. */
 const MOST_REMEMBERED = 100;
@@ -34,13 +40,13 @@ const newestFirst = (stamps: number[]) =>
 const saysAnything = (concerns: Concerns) =>
   JSON.stringify(concernsOf(concerns)) !== JSON.stringify(NO_CONCERNS);
 
-/** Picked areas add up. Of anything else, the newest that was given counts. */
+/** Picked areas add up, and the strictest "Can you train?" counts. Of typed text, the newest does. */
 const combined = (said: readonly Concerns[]): Concerns => ({
   painAreas: [...new Set(said.flatMap(({ painAreas }) => painAreas))],
   painWords: said.find(({ painWords }) => painWords !== null)?.painWords ?? null,
   ill: said.some(({ ill }) => ill),
   wantsToTalk: said.some(({ wantsToTalk }) => wantsToTalk),
-  canTrain: said.find(({ canTrain }) => canTrain !== null)?.canTrain ?? null,
+  canTrain: strictestCanTrain(said),
   comment: said.find(({ comment }) => comment !== null)?.comment ?? null,
 });
 

@@ -18,7 +18,11 @@ type Entry = ReturnType<typeof entry>;
 const history = (totals: number[]) =>
   datesEnding("2026-03-08", totals.length).map((date, index) => entry(date, totals[index]!));
 const arrive = (flags: FlagState[], saved: Entry, others: Entry[]) =>
-  reviewEntry(flags, { save: { ...saved, savedAt: 1 }, entry: saved, isWorse: false, others }, 7);
+  reviewEntry(
+    flags,
+    { save: { ...saved, savedAt: 1 }, entry: saved, stamps: [1], isWorse: false, others },
+    7,
+  );
 const kindsRaised = (total: number, totals: number[]) =>
   arrive([], entry("2026-03-09", total), history(totals)).map(({ kind }) => kind);
 

@@ -42,6 +42,23 @@ test.each(["in order", "in reverse"])(
   },
 );
 
+test.each(["in order", "in reverse"])(
+  "a blind 'yes', %s, leaves another device's 'no' standing",
+  async (order) => {
+    goTo("01T09:00");
+    const saves = [
+      () => sync("01T07:00", 20, { painAreas: ["knee_left"], canTrain: "no", basedOn: null }),
+      () => sync("01T08:00", 20, { ill: true, canTrain: "yes", basedOn: null }),
+    ];
+    for (const save of order === "in order" ? saves : saves.reverse()) await save();
+    const { entry, flags } = await cardOf(team.coach, team.athlete);
+    expect([entry!, ...flags].map(({ canTrain }) => canTrain)).toEqual(["no", "no", "no"]);
+
+    const edit = { ill: true, canTrain: "yes", basedOn: entry!.updatedAt };
+    expect((await sync("01T08:10", 20, edit)).entry.canTrain).toBe("yes");
+  },
+);
+
 test("a call that does not say what it saw replaces the entry whole", async () => {
   await checkIn("01T07:00", 15, { ...SAID, basedOn: null });
   expect((await checkIn("01T08:00", 20)).entry).toMatchObject({

@@ -26,6 +26,13 @@ export const allParticulars = (given: Partial<Particulars>): Particulars => ({
   comment: given.comment ?? null,
 });
 
+const saidSchema = particularsSchema.pick({
+  painAreas: true,
+  painWords: true,
+  canTrain: true,
+  lowAnswers: true,
+});
+
 export const flagSchema = z.object({
   id: z.string(),
   date: z.string(),
@@ -40,6 +47,8 @@ export const flagSchema = z.object({
   painArea: z.string().nullable().default(null),
   /** The day's present total, when a same-day edit changed the total or took back the cause. */
   editedTo: z.number().nullable().default(null),
+  /** What an earlier save of the day said, and the flag no longer does. */
+  beforeEdit: saidSchema.optional(),
   syncedLate: z.boolean().default(false),
   /** A missing_checkin whose day has an entry after all. */
   checkedInLate: z.boolean().default(false),
@@ -58,6 +67,14 @@ export const flagChipSchema = flagSchema.extend({
    * Marking the card leaves those unmarked, and the next of them are then shown.
    */
   earlierCount: z.number().optional(),
+  /** Unmarked earlier days of the run that were worse than this one: at most three for each part. */
+  worseDays: z
+    .array(
+      particularsSchema
+        .pick({ total: true, canTrain: true, lowAnswers: true })
+        .extend({ date: z.string(), beforeEdit: saidSchema.optional() }),
+    )
+    .optional(),
 });
 export type FlagChip = z.infer<typeof flagChipSchema>;
 export type KnownChip = FlagChip & { kind: FlagKind };

@@ -52,7 +52,7 @@ export const cardSchema = z.object({
   isNew: z.boolean().default(false),
   /** Opaque. A mark names it, and is refused if the athlete has changed the card since. */
   version: z.string(),
-  /** Today's last mark, until something is new again. `byName` is null for a closed account. */
+  /** Today's last mark, until answers arrive or change, or something is new. `byName` is null for a closed account. */
   mark: z.object({ at: z.string(), byName: z.string().nullable() }).nullable().default(null),
 });
 export type AthleteCard = z.infer<typeof cardSchema>;

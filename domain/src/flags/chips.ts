@@ -4,6 +4,7 @@ import type { Particulars, Run } from "./finding";
 import { FLAG_KINDS, isMissedCheckIn, isFromEntry, isResolvedByMark, type FlagKind } from "./kinds";
 import { runKey } from "./runs";
 import { asksForMark, oldestFirst, type FlagState } from "./state";
+import { worseDaysOf } from "./worseDays";
 
 /** A stored flag, beside the entry of its date as that now stands. */
 export interface FlagRecord extends Omit<FlagState, "raisedAt" | "acknowledgedBy" | "shownUntil"> {
@@ -27,6 +28,7 @@ const describe = (
     acknowledgedAt: isMarked ? new Date(acknowledgedAt).toISOString() : null,
     total, usual, lowAnswers, painAreas, painWords, canTrain, comment,
     painArea: painText(told, "en"),
+    beforeEdit: tracking.beforeEdit,
     editedTo: isEdited && entry ? entry.total : null,
     syncedLate: entry?.syncedLate === true && (isFromEntry(kind) || isMissedCheckIn(kind)),
     checkedInLate: isMissedCheckIn(kind) && entry !== null,
@@ -86,6 +88,8 @@ export const chipsOf = (records: readonly FlagRecord[]): KnownChip[] => {
     if (!stands && news.length === 0) continue;
     const chip = chipOf(record, stands ? untold : news, news.length > 0);
     if (!stands) chip.status = "resolved";
+    const worseDays = worseDaysOf(record, news);
+    if (worseDays.length > 0) chip.worseDays = worseDays;
     if (tracking.earlierCount) chip.earlierCount = tracking.earlierCount;
     chips.push(chip);
   }

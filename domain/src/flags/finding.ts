@@ -20,6 +20,24 @@ export interface Finding {
   particulars: Partial<Particulars>;
 }
 
+/** The particulars that an edit can take back while their flag stays. */
+export type Said = Pick<Particulars, "painAreas" | "painWords" | "canTrain" | "lowAnswers">;
+
+/** What one save said of a flag. */
+export type FlagSave = Partial<Said> & { savedAt: number };
+
+/** How bad one day of a run was. */
+export interface DayOfRun {
+  date: CalendarDate;
+  total?: number;
+  /** Left out unless it was worse than "yes". */
+  canTrain?: string;
+  lowAnswer?: Particulars["lowAnswers"][number];
+  /** The total or the score that raised the flag. Lower is worse. */
+  figure?: number;
+  beforeEdit?: Said;
+}
+
 /** An unbroken run of days with one thing, up to a flag's own day. */
 export interface Run {
   /** A pain area, the athlete's words for their pain or a low item. Empty for other kinds. */
@@ -28,6 +46,8 @@ export interface Run {
   days: number;
   /** An earlier day of the run still asks for a mark. A card learns that without reading that day. */
   hasEarlierNews?: true;
+  /** The worst few of the earlier days that nobody has marked since the run had news. */
+  worstDays?: DayOfRun[];
 }
 
 /** What the rules keep track of for a flag, besides what it shows. */
@@ -41,6 +61,14 @@ export interface Tracking {
   savedAt?: number;
   /** What that save said by itself, while the flag also shows what other saves added. */
   ownFinding?: Finding;
+  /** The saves that raised it, newest first, once there are several. */
+  saves?: FlagSave[];
+  /** What those saves said that the flag no longer does. */
+  beforeEdit?: Said;
+  /** One of the day's saves gave a worse "Can you train?" than the save before it. */
+  hasWorsened?: true;
+  /** The total of the day's entry as it stands. */
+  entryTotal?: number;
   /** The day's entry has been edited, and no longer raises it. */
   isTakenBack?: boolean;
   /** The day that resolved it, where a change to that day can open it again. */

@@ -1,6 +1,7 @@
 import { isLessAbleToTrain, type Concerns } from "../concerns";
 import { hasPain } from "../pain";
 import { baselineBefore, lowAnswersOf, usualTotal, type ScoredDay } from "../wellness";
+import { saidOnlyIn } from "./edits";
 import type { Finding, Tracking } from "./finding";
 
 const LOW_TOTAL = 12;
@@ -71,9 +72,11 @@ const RULES = {
     raisedBy: ({ painAreas, painWords, canTrain }) =>
       hasPain({ painAreas, painWords }) ? said({ painAreas, painWords, canTrain }) : null,
     resolvedBy: "laterEntryWithoutItsParts",
-    isNews: ({ tracking, particulars }, [previous]) =>
-      tracking.runs.some(({ days }) => days === 1) ||
-      isLessAbleToTrain(particulars.canTrain, previous?.particulars.canTrain),
+    isNews: ({ tracking: { runs, hasWorsened, beforeEdit = {} }, particulars }, [previous]) =>
+      runs.some(({ days }) => days === 1) ||
+      hasWorsened === true ||
+      isLessAbleToTrain(particulars.canTrain, previous?.particulars.canTrain) ||
+      saidOnlyIn([beforeEdit], [previous?.particulars ?? {}]) !== undefined,
   },
   low_wellness: {
     rank: 5,

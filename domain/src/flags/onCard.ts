@@ -1,10 +1,11 @@
 // What stays on a card. A flag can stay unresolved for years, so each write works out which few
 // flags the card needs and stores that in `shownUntil`. Reading a card then reads only those.
 import { DAY_MS, type CalendarDate } from "../calendar";
-import type { Run } from "./finding";
+import type { DayOfRun, Run } from "./finding";
 import { FLAG_KINDS, isMissedCheckIn, isResolvedByMark, type FlagKind } from "./kinds";
 import { runKey } from "./runs";
 import { asksForMark, oldestFirst, withTracking, type FlagState } from "./state";
+import { dayOfRun, isWorseThan, worstDaysWith } from "./worseDays";
 
 /** How long news that nobody marked stays on the card once it is over. */
 export const LINGER_MS = 14 * DAY_MS;
@@ -31,16 +32,25 @@ const lastDaysOf = (flags: readonly FlagState[]) =>
 
 /**
  * The days that staff have not been shown in full, although a mark may cover one of their flags:
- * those with a message that is still unmarked, or with news whose time on the card ran out.
+ * those with a message that is still unmarked, with news whose time on the card ran out, or that
+ * were worse than their run's last day and went unnamed.
  */
 export const datesNotShown = (flags: readonly FlagState[], now: number): CalendarDate[] => {
   const lastDayOf = lastDaysOf([...flags].sort(oldestFirst));
-  const isNotShown = ({ kind, tracking, resolvedAt }: FlagState) =>
-    isResolvedByMark(kind)
-      ? resolvedAt === null
-      : tracking.runs.some(
-          (run) => (lastDayOf.get(runKey(kind, run))?.shownUntil ?? Infinity) <= now,
-        );
+  const isHidden = (flag: FlagState, run: Run) => {
+    const key = runKey(flag.kind, run);
+    const last = lastDayOf.get(key) ?? flag;
+    const lastRun = last.tracking.runs.find((other) => runKey(flag.kind, other) === key) ?? run;
+    const isNamed = last === flag || lastRun.worstDays?.some(({ date }) => date === flag.date);
+    return (
+      (last.shownUntil ?? Infinity) <= now ||
+      (!isNamed && isWorseThan(dayOfRun(flag, run), dayOfRun(last, lastRun)))
+    );
+  };
+  const isNotShown = (flag: FlagState) =>
+    isResolvedByMark(flag.kind)
+      ? flag.resolvedAt === null
+      : flag.tracking.runs.some((run) => isHidden(flag, run));
   return flags.filter(isNotShown).map(({ date }) => date);
 };
 
@@ -62,7 +72,8 @@ const placeRuns = (flags: FlagState[], now: number): FlagState[] => {
   const hasLeft = (flag: FlagState) =>
     flag.resolvedAt !== null && (flag.acknowledgedAt !== null || !isCurrent(flag, now));
   const lastDayOf = lastDaysOf(flags.filter((flag) => !hasLeft(flag)));
-  const withNews = new Set<string>();
+  /** By the key of each run that has news, its worst unmarked days so far. */
+  const withNews = new Map<string, DayOfRun[]>();
   return flags.map((flag) => {
     const { kind, tracking, resolvedAt } = flag;
     const isNews = asksForMark(flag) && isCurrent(flag, now);
@@ -70,9 +81,15 @@ const placeRuns = (flags: FlagState[], now: number): FlagState[] => {
     const runs = tracking.runs.map((run): Run => {
       const key = runKey(kind, run);
       const hasEarlierNews = run.hasEarlierNews ?? withNews.has(key);
-      if (hasEarlierNews || isNews) withNews.add(key);
+      const worstDays = run.worstDays ?? withNews.get(key) ?? [];
+      if (hasEarlierNews || isNews) {
+        const isUnmarked = flag.acknowledgedAt === null;
+        withNews.set(key, isUnmarked ? worstDaysWith(worstDays, dayOfRun(flag, run)) : worstDays);
+      }
       if (lastDayOf.get(key) === flag) endingHere.push(key);
-      return hasEarlierNews ? { ...run, hasEarlierNews } : run;
+      return hasEarlierNews
+        ? { ...run, hasEarlierNews, ...(worstDays.length > 0 && { worstDays }) }
+        : run;
     });
 
     const stands = resolvedAt === null && flag === flags.at(-1);
@@ -108,4 +125,6 @@ export const withoutEarlierCount = (flag: FlagState): FlagState =>
 
 /** Before placing flags whose marks have changed. Every flag that is still current must be there. */
 export const withoutEarlierNews = (flag: FlagState): FlagState =>
-  withTracking(flag, { runs: flag.tracking.runs.map(({ hasEarlierNews, ...run }) => run) });
+  withTracking(flag, {
+    runs: flag.tracking.runs.map(({ hasEarlierNews, worstDays, ...run }) => run),
+  });

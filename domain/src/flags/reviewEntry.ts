@@ -1,6 +1,7 @@
 import { NO_CONCERNS } from "../concerns";
 import type { CalendarDate } from "../calendar";
 import type { ScoredDay } from "../wellness";
+import { hasWorsened, saidOnlyIn, withSave } from "./edits";
 import { FLAG_KINDS, FLAG_RULES, isFromEntry, type EntryFacts, type FlagKind } from "./kinds";
 import { reopened } from "./marks";
 import { isSamePart, withRuns } from "./runs";
@@ -11,6 +12,8 @@ export interface Arrival {
   save: EntryFacts & { savedAt: number };
   /** The day's entry as it now stands. */
   entry: EntryFacts;
+  /** The stamps of all the day's saves so far, newest first. */
+  stamps: readonly number[];
   /** The entry now has a further concern or a lower answer than it had. */
   isWorse: boolean;
   /** The athlete's other entries from 28 days before it onwards, oldest first. */
@@ -26,7 +29,7 @@ const find = (kind: FlagKind, entry: EntryFacts, entries: readonly ScoredDay[]) 
 const reviewDay = (
   kind: FlagKind,
   stored: FlagState | undefined,
-  { save, entry, isWorse, others }: Arrival,
+  { save, entry, stamps, isWorse, others }: Arrival,
   now: number,
 ): FlagState | undefined => {
   const { afterEdit } = FLAG_RULES[kind];
@@ -48,9 +51,21 @@ const reviewDay = (
       savedAt: isTold ? save.savedAt : savedAt,
       ownFinding: JSON.stringify(shown) === JSON.stringify(own) ? undefined : own,
       isTakenBack: !inEntry,
+      entryTotal: entry.total,
     },
   );
-  return isWorse ? reopened(flag, now) : flag;
+  if (afterEdit) return isWorse ? reopened(flag, now) : flag;
+
+  const known = stored ? (stored.tracking.saves ?? [{ ...ownFinding.particulars, savedAt }]) : [];
+  const saves = inSave ? withSave(known, { ...inSave.particulars, savedAt: save.savedAt }) : known;
+  flag = withTracking(flag, {
+    saves: saves.length > 1 ? saves : undefined,
+    beforeEdit: saidOnlyIn(saves, [shown.particulars]),
+    hasWorsened: hasWorsened(saves, stamps) || undefined,
+  });
+  // A save that lost to a later edit leaves the entry as it was, and can still add to the card.
+  const addsToCard = inSave && !isTold && saidOnlyIn([inSave.particulars], known);
+  return isWorse || addsToCard ? reopened(flag, now) : flag;
 };
 
 /** A late entry moves the mean of a later day. That can raise or add to a flag, but takes none back. */

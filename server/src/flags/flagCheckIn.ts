@@ -13,7 +13,7 @@ import { BASELINE_DAYS, WELLNESS_ITEMS, wellnessTotal } from "@athlete-monitor/d
 import { sql } from "kysely";
 import { prepared } from "../db/prepared";
 import type { AthleteKey, Db } from "../db/tables";
-import { outdateCard, readCheckInFlags, revisionOf, storeRevision } from "./store";
+import { outdateCardAndMark, readCheckInFlags, revisionOf, storeRevision } from "./store";
 
 type Day = AthleteKey & { date: CalendarDate };
 
@@ -24,6 +24,8 @@ export interface EntryChange {
   after: Answers;
   hasNewAnswers: boolean;
   firstSavedAt: number;
+  /** The stamps of all the day's saves so far, newest first. */
+  stamps: number[];
 }
 
 const selectOtherEntries = prepared(
@@ -77,7 +79,7 @@ export const flagCheckIn = async (
   trx: Db,
   team: Team,
   day: Day,
-  { save, before, after, hasNewAnswers, firstSavedAt }: EntryChange,
+  { save, before, after, hasNewAnswers, firstSavedAt, stamps }: EntryChange,
   now: number,
 ): Promise<{ isPressing: boolean }> => {
   const { date, ...athlete } = day;
@@ -86,6 +88,7 @@ export const flagCheckIn = async (
   const arrival = {
     save: { ...factsOf(save.answers), savedAt: save.savedAt },
     entry: factsOf(after),
+    stamps,
     isWorse: before !== undefined && addsOrWorsens(before, after),
     others,
   };
@@ -111,7 +114,7 @@ export const flagCheckIn = async (
   const placed = placeOnCard(reviewed, now);
   const revision = revisionOf(stored, placed);
   await storeRevision(trx, athlete, revision);
-  if (revision.changesCard || hasNewAnswers) await outdateCard(trx, athlete);
+  if (revision.changesCard || hasNewAnswers) await outdateCardAndMark(trx, athlete);
   return {
     isPressing:
       revision.changed.length > 0 &&

@@ -94,7 +94,9 @@ export const revisionOf = (before: readonly FlagState[], after: readonly FlagSta
     if (flag === stored || (stored && isSameFlag(flag, stored))) continue;
     changed.push(flag);
     changesCard ||=
-      flag.value !== stored?.value || !isDeepStrictEqual(flag.particulars, stored.particulars);
+      flag.value !== stored?.value ||
+      !isDeepStrictEqual(flag.particulars, stored.particulars) ||
+      !isDeepStrictEqual(flag.tracking.beforeEdit, stored.tracking.beforeEdit);
   }
   return { changed, withdrawn: [...left.values()], changesCard: changesCard || left.size > 0 };
 };
@@ -116,17 +118,26 @@ export const storeRevision = async (
   }
 };
 
-const countRevision = prepared((trx, { teamId, athleteId }: AthleteKey) =>
+const countingRevision = (trx: Db, { teamId, athleteId }: AthleteKey) =>
   trx
     .updateTable("memberships")
     .set((eb) => ({ cardRevision: eb("cardRevision", "+", 1) }))
     .where("teamId", "=", teamId)
-    .where("userId", "=", athleteId),
+    .where("userId", "=", athleteId);
+
+const countRevision = prepared(countingRevision);
+const countRevisionAndUnname = prepared((trx, athlete: AthleteKey) =>
+  countingRevision(trx, athlete).set({ markedAt: sql.lit(null), markedBy: sql.lit(null) }),
 );
 
 /** From now on, a mark for the card as it was is refused. */
 export const outdateCard = async (trx: Db, athlete: AthleteKey): Promise<void> => {
   await countRevision(trx, athlete);
+};
+
+/** For answers that have arrived or changed: "Seen by" also leaves the card. */
+export const outdateCardAndMark = async (trx: Db, athlete: AthleteKey): Promise<void> => {
+  await countRevisionAndUnname(trx, athlete);
 };
 
 export const reviseLoadFlags = async (

@@ -136,8 +136,10 @@ const readCards = async (
       !isPast && usesLastNightsRatio(row.acwr, row.eveAcwr, row.ratedLoadId !== null);
     const lastSaid = { ill: row.ill === 1, canTrain: row.canTrain, savedAt: row.updatedAt ?? 0 };
     const isNew = flags.some((flag) => flag.isNew);
+    // A mark of one flag, or of an earlier date's card, says nothing of today's answers.
+    const isAllSeen = !isNew && (entry?.seen ?? true);
     const isMarked =
-      !isNew && !isPast && markedAt !== null && dateIn(team.timezone, markedAt) === today;
+      isAllSeen && !isPast && markedAt !== null && dateIn(team.timezone, markedAt) === today;
     return {
       athleteId,
       displayName: row.displayName,

@@ -77,6 +77,13 @@ export const storeCheckIn = async (
   return {
     entry: describeEntry({ replierName: stored?.replierName ?? null, ...row }),
     isNewest: after.isNewest,
-    change: { save, before: before?.answers, after: after.answers, hasNewAnswers, firstSavedAt },
+    change: {
+      save,
+      before: before?.answers,
+      after: after.answers,
+      hasNewAnswers,
+      firstSavedAt,
+      stamps: after.log.arrived,
+    },
   };
 };

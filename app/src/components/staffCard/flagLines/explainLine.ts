@@ -1,6 +1,9 @@
-import type { Flag, FlagChip } from "@athlete-monitor/domain/api/flags";
+import { allParticulars, type Flag, type FlagChip } from "@athlete-monitor/domain/api/flags";
 import { CAN_TRAIN } from "@athlete-monitor/domain/concerns";
+import { saidOnlyIn } from "@athlete-monitor/domain/flags/edits";
+import type { Said } from "@athlete-monitor/domain/flags/finding";
 import { ruleOf } from "@athlete-monitor/domain/flags/kinds";
+import type { WorseDay } from "@athlete-monitor/domain/flags/worseDays";
 import type { Language } from "@athlete-monitor/domain/languages";
 import { areaName, asPicked, hasPain, painKey } from "@athlete-monitor/domain/pain";
 import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
@@ -10,7 +13,8 @@ import { wordFor } from "../../../locales/wordFor";
 import { describeLoadChange } from "../risk/describeLoadChange";
 
 /** A card's chip, or one day's flag, which knows nothing of its run. */
-export type LineFlag = Flag & Partial<Pick<FlagChip, "days" | "parts" | "isNew" | "earlierCount">>;
+export type LineFlag = Flag &
+  Partial<Pick<FlagChip, "days" | "parts" | "isNew" | "earlierCount" | "worseDays">>;
 
 interface Wording {
   t: TFunction;
@@ -28,7 +32,10 @@ const besideUsual = (t: TFunction, figure: string, usual: number | null) =>
   usual === null ? figure : t("flags.usually", { figure, usual });
 
 /** Each area of pain and each low answer, with the days of its own run. */
-const partsOf = ({ t, formats, language }: Wording, flag: LineFlag): string[] => {
+const partsOf = (
+  { t, formats, language }: Wording,
+  flag: Said & Pick<LineFlag, "parts">,
+): string[] => {
   const withDays = (part: string, words: string) => {
     const run = flag.parts?.find(({ name }) => painKey(name) === painKey(part));
     return joined(", ", [words, dayCount(t, run?.days)]);
@@ -45,6 +52,26 @@ const partsOf = ({ t, formats, language }: Wording, flag: LineFlag): string[] =>
       return withDays(item, besideUsual(t, figure, usual));
     }),
   ];
+};
+
+const abilityOf = (t: TFunction, canTrain: string | null): Words =>
+  canTrain !== null && wordFor(CAN_TRAIN, canTrain, (known) => t(`flags.canTrain.${known}`));
+
+const beforeEditOf = (wording: Wording, said: Said | undefined): Words =>
+  said !== undefined &&
+  wording.t("flags.beforeEdit", {
+    said: joined(", ", [...partsOf(wording, said), abilityOf(wording.t, said.canTrain)]),
+  });
+
+/** What made an earlier day worse, such as "Cannot train, 14 / 25". */
+export const explainWorseDay = (wording: Wording, day: WorseDay): string => {
+  const { canTrain, total, lowAnswers, beforeEdit } = day;
+  const answers = partsOf(wording, allParticulars({ lowAnswers }));
+  const figures = joined(", ", [
+    abilityOf(wording.t, canTrain),
+    total !== null && wording.t("flags.total", { total }),
+  ]);
+  return joined(". ", [figures, ...answers, beforeEditOf(wording, beforeEdit)]);
 };
 
 const causeOf = (wording: Wording, flag: LineFlag): string => {
@@ -80,13 +107,11 @@ export const explainLine = (wording: Wording, line: LineFlag[], above: LineFlag[
     .filter((flag) => flag.total === null || flag === withTotal)
     .map((flag) => joined(", ", [causeOf(wording, flag), editOf(t, flag)]));
 
-  const canTrain = line.find((flag) => flag.canTrain !== null)?.canTrain;
-  const ability =
-    canTrain !== undefined &&
-    canTrain !== null &&
-    !sameDay.some((flag) => flag.canTrain === canTrain) &&
-    wordFor(CAN_TRAIN, canTrain, (known) => t(`flags.canTrain.${known}`));
+  const canTrain = line.find((flag) => flag.canTrain !== null)?.canTrain ?? null;
+  const ability = !sameDay.some((flag) => flag.canTrain === canTrain) && abilityOf(t, canTrain);
+  const editsOf = (flags: LineFlag[]) => flags.flatMap(({ beforeEdit }) => beforeEdit ?? []);
+  const beforeEdit = beforeEditOf(wording, saidOnlyIn(editsOf(line), editsOf(sameDay)));
   const isLate = (flags: LineFlag[]) => flags.some(({ syncedLate }) => syncedLate);
   const late = isLate(line) && !isLate(sameDay) && t("flags.syncedLate");
-  return joined(", ", [joined(". ", [...causes, ability]), late]);
+  return joined(", ", [joined(". ", [...causes, ability, beforeEdit]), late]);
 };

@@ -1,6 +1,7 @@
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { linesOf } from "@athlete-monitor/domain/flags/cards";
 import { FLAG_KINDS, isMissedCheckIn, ruleOf } from "@athlete-monitor/domain/flags/kinds";
+import { worseDaysOnCard, type WorseDay } from "@athlete-monitor/domain/flags/worseDays";
 import { weekOn } from "@athlete-monitor/domain/teamWeek";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,7 +14,7 @@ import { useLanguage } from "../../answers/useLanguage";
 import { RiskWord } from "../risk/riskWord";
 import { toneOfKind } from "../risk/toneOfKind";
 import { Text } from "../../text/text";
-import { explainLine, type LineFlag } from "./explainLine";
+import { explainLine, explainWorseDay, type LineFlag } from "./explainLine";
 import { useFlagLinesStyles } from "./flagLinesStyles";
 
 const stateOf = (first: LineFlag, line: LineFlag[], today: CalendarDate) => {
@@ -49,6 +50,7 @@ export const FlagLines = ({ flags, today, isDense, children }: FlagLinesProps) =
   const wording = { t, formats, language: useLanguage() };
   const lines = linesOf(flags).map((line) => line.sort(byKind));
   const kind = isDense ? "caption" : "quiet";
+  const frame = isDense ? styles.denseLine : [styles.line, isStacked && styles.stacked];
 
   const drawLine = (line: LineFlag[], index: number) => {
     const [first] = line;
@@ -87,7 +89,6 @@ export const FlagLines = ({ flags, today, isDense, children }: FlagLinesProps) =
         {isDense && state !== "new" && stateWord && <> · {stateWord}</>}
       </Text>
     );
-    const frame = isDense ? styles.denseLine : [styles.line, isStacked && styles.stacked];
     return (
       <View
         key={`${first.id} ${first.status}`}
@@ -100,10 +101,19 @@ export const FlagLines = ({ flags, today, isDense, children }: FlagLinesProps) =
     );
   };
 
+  const drawWorseDay = (day: WorseDay) => (
+    <View key={day.date} accessible style={[frame, styles.newLine]}>
+      <Text kind={kind} style={[styles.words, styles.newReason]}>
+        {`${formats.day(day.date)}: ${explainWorseDay(wording, day)}`}
+      </Text>
+    </View>
+  );
+
   if (lines.length === 0 && !children) return null;
   return (
     <View style={isDense ? styles.denseLines : styles.lines}>
       {lines.map(drawLine)}
+      {worseDaysOnCard(flags).map(drawWorseDay)}
       {children}
     </View>
   );
