@@ -7,6 +7,7 @@ import type { Settings } from "../settings/settings";
 import type { Prompt } from "./prompt";
 
 export const MAX_REPLY_TOKENS = 600;
+const THINKING_TOKENS = 4000;
 const MAX_BODY_BYTES = 256 * 1024;
 
 // llama.cpp compiles this to a grammar, and refuses one with 2,000 repetitions or more.
@@ -23,6 +24,15 @@ const REPLY_FORMAT = {
     },
   },
 };
+
+// No one request suits every server, so each of these is sent if the one before it is refused.
+const TUNINGS = [
+  // Ollama's models think unless told not to, which uses up the reply. Others refuse the field.
+  { max_tokens: MAX_REPLY_TOKENS, temperature: 0.2, reasoning_effort: "none" },
+  { max_tokens: MAX_REPLY_TOKENS, temperature: 0.2 },
+  // Reasoning models refuse both `max_tokens` and a temperature, and their limit counts thinking.
+  { max_completion_tokens: MAX_REPLY_TOKENS + THINKING_TOKENS },
+];
 
 // A reply that ran out of tokens is still a 200, with the reason "length".
 const completionSchema = z.object({
@@ -87,19 +97,17 @@ const complete = async (settings: Settings, { system, user }: Prompt, signal: Ab
       { role: "user", content: user },
     ],
     response_format: REPLY_FORMAT,
-    max_tokens: MAX_REPLY_TOKENS,
-    temperature: 0.2,
     stream: false,
   };
-  // Ollama's models think unless told not to, which uses up the reply. Others refuse the field.
-  let response = await post(settings, { ...request, reasoning_effort: "none" }, signal);
-  if (response.statusCode === 400 || response.statusCode === 422) {
+  let status;
+  for (const tuning of TUNINGS) {
+    const response = await post(settings, { ...request, ...tuning }, signal);
+    status = response.statusCode;
+    if (status === 200) return readBody(response);
     response.destroy();
-    response = await post(settings, request, signal);
+    if (status !== 400 && status !== 422) break;
   }
-  if (response.statusCode === 200) return readBody(response);
-  response.destroy();
-  throw new Error(`The model's server answered ${response.statusCode}`);
+  throw new Error(`The model's server answered ${status}`);
 };
 
 /** The text that the server at AI_URL writes. Throws unless it is whole, in time and valid. */
