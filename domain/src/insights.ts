@@ -2,8 +2,8 @@ import type { KnownChip } from "./api/flags";
 import type { Insight, InsightSeverity } from "./api/insights";
 import type { KnownCard } from "./api/monitoring";
 import { daysBetween, type CalendarDate } from "./calendar";
-import { rankOf } from "./flags/cards";
-import { FLAG_KINDS, FLAG_RULES } from "./flags/kinds";
+import { inReadingOrder } from "./flags/cards";
+import { FLAG_RULES } from "./flags/kinds";
 import type { LoadDay, RiskBand } from "./load";
 import {
   SPARKLINE_DAYS,
@@ -23,8 +23,6 @@ export type FlagSummary = Pick<
 > & {
   isResolved: boolean;
   cannotTrain: boolean;
-  /** Lower is more pressing. */
-  rank: number;
 };
 
 /** All that an insight may know of an athlete. No field can hold a name, an id or typed text. */
@@ -65,7 +63,7 @@ const severityOf = (flags: readonly FlagSummary[]): Severity =>
 const summaryOf = (chip: KnownChip): FlagSummary => {
   const { kind, date, days, total, usual, editedTo, lowAnswers, status, canTrain } = chip;
   const state = { isResolved: status === "resolved", cannotTrain: canTrain === "no" };
-  return { kind, date, days, total, usual, editedTo, lowAnswers, ...state, rank: rankOf(chip) };
+  return { kind, date, days, total, usual, editedTo, lowAnswers, ...state };
 };
 
 const fallenItemOf = (latest: ScoredDay, earlier: readonly ScoredDay[]) => {
@@ -104,32 +102,34 @@ const factsOf = (card: KnownCard, entries: readonly ScoredDay[], date: CalendarD
   };
 };
 
-/** Lower is more pressing. The flags decide or, for an athlete with none, the load. */
-const placeOf = ({ flags, riskBand }: Pick<AthleteFacts, "flags" | "riskBand">) =>
-  Math.min(FLAG_KINDS.length + (riskBand === "caution" ? 1 : 2), ...flags.map(({ rank }) => rank));
+export const isLoadUp = ({ riskBand }: Pick<AthleteFacts, "riskBand">): boolean =>
+  riskBand === "caution" || riskBand === "high";
 
-/** Labels athletes A1, A2 and so on, most pressing first. Ties go by id, so order shows no name. */
+/** Whether a team's insight has anything to say of an athlete. */
+export const isNotable = (athlete: Pick<AthleteFacts, "flags" | "riskBand">): boolean =>
+  athlete.flags.length > 0 || isLoadUp(athlete);
+
+/**
+ * The athletes in the order of their cards. Labels (A1, A2 and so on) follow that order, for the
+ * notable first. Ties between labels go by id, so that a label says nothing of a name.
+ */
 export const labelAthletes = (
   cards: readonly KnownCard[],
   entries: ReadonlyMap<string, readonly ScoredDay[]>,
   date: CalendarDate,
-): { athleteId: string; facts: AthleteFacts }[] =>
-  cards
-    .map((card) => ({
-      athleteId: card.athleteId,
-      facts: factsOf(card, entries.get(card.athleteId) ?? [], date),
-    }))
-    .sort(
-      (a, b) =>
-        SEVERITIES.indexOf(a.facts.severity) - SEVERITIES.indexOf(b.facts.severity) ||
-        placeOf(a.facts) - placeOf(b.facts) ||
-        b.facts.flags.length - a.facts.flags.length ||
-        a.athleteId.localeCompare(b.athleteId),
-    )
-    .map(({ athleteId, facts }, index) => ({
-      athleteId,
-      facts: { label: `A${index + 1}`, ...facts },
-    }));
+): { athleteId: string; facts: AthleteFacts }[] => {
+  const known = cards.map((card) => ({
+    ...card,
+    facts: factsOf(card, entries.get(card.athleteId) ?? [], date),
+  }));
+  const byLabel = inReadingOrder(known, (a, b) => a.athleteId.localeCompare(b.athleteId)).sort(
+    (a, b) => Number(isNotable(b.facts)) - Number(isNotable(a.facts)),
+  );
+  return inReadingOrder(known).map((card) => ({
+    athleteId: card.athleteId,
+    facts: { label: `A${byLabel.indexOf(card) + 1}`, ...card.facts },
+  }));
+};
 
 const roundedMean = (values: readonly number[]) =>
   values.length > 0 ? Math.round(values.reduce((a, b) => a + b) / values.length) : null;

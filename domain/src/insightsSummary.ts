@@ -3,6 +3,8 @@ import type { CalendarDate } from "./calendar";
 import { FLAG_RULES, isMissedCheckIn } from "./flags/kinds";
 import { FLAG_WORDS, WELLNESS_PHRASE } from "./flags/words";
 import {
+  isLoadUp,
+  isNotable,
   labelsIn,
   squadWellness,
   type AthleteFacts,
@@ -66,8 +68,9 @@ const flagPhrases = (words: InsightWords, athlete: AthleteFacts) => [
   ...new Set(athlete.flags.flatMap((flag) => flagPhrase(words, flag, athlete))),
 ];
 
-const athleteSummary = (words: InsightWords, athlete: AthleteFacts, today?: LoadDay) => {
-  const { label, severity, latest, usual, fallenItem: fallen, acwr, unrated, flags } = athlete;
+/** All that the rules have to say of an athlete. `today` adds the loads behind the ratio. */
+const athletePhrases = (words: InsightWords, athlete: AthleteFacts, today?: LoadDay) => {
+  const { latest, usual, fallenItem: fallen, acwr, unrated, flags } = athlete;
   const phrases = flagPhrases(words, athlete);
   if (latest && !flags.some(({ date, total }) => date === latest.date && total !== null)) {
     const mention = { total: latest.total, day: dayOf(words, latest.date) };
@@ -83,32 +86,38 @@ const athleteSummary = (words: InsightWords, athlete: AthleteFacts, today?: Load
     phrases.push(words.fallen(words.items[fallen.item], fallen.score, fallen.usual));
 
   const whole = (load: number) => Math.round(load).toLocaleString(words.locale);
+  const loads = today ? words.against(whole(today.acute7), whole(today.chronic28Avg)) : "";
   phrases.push(
-    acwr === null || !today
-      ? words.noRatio
-      : loadChange(words, acwr) +
-          words.against(whole(today.acute7), whole(today.chronic28Avg)) +
-          asOf(words, athlete),
+    acwr === null ? words.noRatio : loadChange(words, acwr) + loads + asOf(words, athlete),
   );
   if (unrated > 0) phrases.push(words.unrated(unrated));
-  return `${words.advice[severity](label)}\n${phrases.map(sentence).join(" ")}`;
+  return phrases;
 };
 
-const isLoadUp = ({ riskBand }: AthleteFacts) => riskBand === "caution" || riskBand === "high";
+const athleteSummary = (words: InsightWords, athlete: AthleteFacts, today?: LoadDay) => {
+  const sentences = athletePhrases(words, athlete, today).map(sentence);
+  return `${words.advice[athlete.severity](athlete.label)}\n${sentences.join(" ")}`;
+};
+
+const bullet = ({ label }: AthleteFacts, phrases: string[]) => `• ${label}: ${phrases.join("; ")}.`;
 
 const lineOn = (words: InsightWords, athlete: AthleteFacts) => {
-  const { label, acwr } = athlete;
+  const { acwr } = athlete;
   const load =
     acwr !== null && isLoadUp(athlete) ? [loadChange(words, acwr) + asOf(words, athlete)] : [];
-  return `• ${label}: ${[...flagPhrases(words, athlete), ...load].join("; ")}.`;
+  return bullet(athlete, [...flagPhrases(words, athlete), ...load]);
 };
 
-const linesOn = (words: InsightWords, named: readonly AthleteFacts[]) =>
-  (["act", "watch"] as const).flatMap((level) => {
-    const group = named.filter(({ severity }) => (severity === "act") === (level === "act"));
-    if (group.length === 0) return [];
-    return ["", words.headings[level], ...group.map((athlete) => lineOn(words, athlete))];
-  });
+/** The headings never change the order: whoever stands above someone to talk to is one as well. */
+const linesOn = (words: InsightWords, named: readonly AthleteFacts[]) => {
+  const toTalkTo = named.map(({ severity }) => severity).lastIndexOf("act") + 1;
+  const under = (heading: string, group: AthleteFacts[]) =>
+    group.length === 0 ? [] : ["", heading, ...group.map((athlete) => lineOn(words, athlete))];
+  return [
+    ...under(words.headings.act, named.slice(0, toTalkTo)),
+    ...under(words.headings.watch, named.slice(toTalkTo)),
+  ];
+};
 
 const fitsWithAnyNames = (text: string) =>
   text.length + labelsIn(text).length * (TEXT_LIMITS.displayName + TAG_LENGTH) <=
@@ -123,7 +132,7 @@ const teamSummary = (words: InsightWords, athletes: AthleteFacts[], date: Calend
       : words.freeDay(dayOf(words, date))) +
       (mean === null ? "" : words.mean(mean) + usually(words, usual)),
   );
-  const notable = athletes.filter((athlete) => athlete.flags.length > 0 || isLoadUp(athlete));
+  const notable = athletes.filter(isNotable);
   if (notable.length === 0) return `${opening} ${words.calm}`;
 
   const naming = (count: number): string => {
@@ -139,3 +148,16 @@ export const summaryByRules = (facts: InsightFacts, language: Language): string 
   facts.about === "team"
     ? teamSummary(INSIGHT_WORDS[language], facts.athletes, facts.date)
     : athleteSummary(INSIGHT_WORDS[language], facts.athlete, facts.loads.at(-1));
+
+/** The rules' figures for the athletes that a model's text is about, in the order of their cards. */
+export const figuresBehind = (text: string, facts: InsightFacts, language: Language): string => {
+  const words = INSIGHT_WORDS[language];
+  if (facts.about === "athlete") {
+    return bullet(facts.athlete, athletePhrases(words, facts.athlete, facts.loads.at(-1)));
+  }
+  const named = labelsIn(text);
+  return facts.athletes
+    .filter(({ label }) => named.includes(label))
+    .map((athlete) => bullet(athlete, athletePhrases(words, athlete)))
+    .join("\n");
+};

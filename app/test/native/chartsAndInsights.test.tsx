@@ -55,10 +55,14 @@ test("a name in an insight is a link to that athlete, unless their page is open"
       { text: " and ", athleteId: null },
       { text: "Bea", athleteId: "bea" },
     ],
+    figures: [
+      { text: "Caio", athleteId: "caio" },
+      { text: ": mood 1 on 9 March.", athleteId: null },
+    ],
     inputsFrom: "2026-02-09",
     inputsTo: TODAY,
     status: "ready",
-    source: "rules",
+    source: "model",
   };
   const Stack = createStackNavigator<{ Shown: undefined; Athlete: { athleteId: string } }>();
   await renderAsync(
@@ -74,7 +78,8 @@ test("a name in an insight is a link to that athlete, unless their page is open"
     </NavigationContainer>,
   );
   expect(screen.getByText("Ana and Bea")).toBeOnTheScreen();
-  expect(screen.getByRole("link")).toHaveTextContent("Bea");
-  await fireEventAsync.press(screen.getByRole("link"));
+  expect(screen.getByText("Caio: mood 1 on 9 March.")).toBeOnTheScreen();
+  expect(screen.getAllByRole("link")).toHaveLength(2);
+  await fireEventAsync.press(screen.getByRole("link", { name: "Bea" }));
   expect(await screen.findByText("Page of bea")).toBeOnTheScreen();
 });

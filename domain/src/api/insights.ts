@@ -18,6 +18,8 @@ export const insightBody = z
     message: "give either athleteId or team: true",
   });
 
+const partsSchema = z.array(z.object({ text: z.string(), athleteId: z.string().nullable() }));
+
 export const insightSchema = z.object({
   id: z.string(),
   /** Null for a team summary. */
@@ -28,7 +30,9 @@ export const insightSchema = z.object({
   /** Empty unless ready. Names stand where the model saw labels. */
   text: z.string(),
   /** The same text in pieces, of which each name is one and has its athlete's id. */
-  parts: z.array(z.object({ text: z.string(), athleteId: z.string().nullable() })),
+  parts: partsSchema,
+  /** To go under a model's text: what the rules say of each athlete that it names, in such pieces. */
+  figures: partsSchema.default([]),
   inputsFrom: z.string(),
   inputsTo: z.string(),
   status: openEnum(INSIGHT_STATUSES),

@@ -28,7 +28,7 @@ export const callsForStaff = (before: readonly FlagChip[], after: readonly FlagC
 export const isMissing = ({ entry, freeDay }: AthleteCard): boolean => !entry && !freeDay;
 
 /** Lower is more pressing. */
-export const rankOf = (chip: FlagChip): number =>
+const rankOf = (chip: FlagChip): number =>
   Math.min(ruleOf(chip.kind)?.rank ?? LAST_RANK, isUrgent(chip) ? URGENT_RANK : LAST_RANK);
 
 /** A card's chips as its lines: those of one day and rank, such as the wellness kinds, share one. */
@@ -61,10 +61,14 @@ const placeOf = ({ flags, entry, freeDay }: AthleteCard): number[] => {
 const comparePlaces = (a: number[], b: number[]) =>
   a.reduce((order, figure, index) => order || figure - (b[index] ?? 0), 0);
 
-const inReadingOrder = <Card extends AthleteCard>(cards: readonly Card[]): Card[] =>
+/** The one order of cards, which a team's insight follows too. */
+export const inReadingOrder = <Card extends AthleteCard>(
+  cards: readonly Card[],
+  breakTie: (a: Card, b: Card) => number = byDisplayName,
+): Card[] =>
   cards
     .map((card) => ({ card, place: placeOf(card) }))
-    .sort((a, b) => comparePlaces(a.place, b.place) || byDisplayName(a.card, b.card))
+    .sort((a, b) => comparePlaces(a.place, b.place) || breakTie(a.card, b.card))
     .map(({ card }) => card);
 
 const withNamesApart = <Card extends AthleteCard>(cards: readonly Card[]): Card[] => {

@@ -49,6 +49,12 @@ const athleteTable = (athletes: readonly AthleteFacts[], today: CalendarDate) =>
   ),
 ];
 
+/** In the order of their labels, which no name has a part in. */
+const mostPressing = (athletes: readonly AthleteFacts[]) =>
+  [...athletes]
+    .sort((a, b) => a.label.localeCompare(b.label, "en", { numeric: true }))
+    .slice(0, MOST_LISTED);
+
 const teamData = ({ date, athletes }: InsightFacts & { about: "team" }) => {
   const { checkedIn, expected, mean } = squadWellness(athletes, date);
   const flagged = FLAG_KINDS.map((kind) => {
@@ -59,7 +65,7 @@ const teamData = ({ date, athletes }: InsightFacts & { about: "team" }) => {
     `Squad: ${athletes.length}. Checked in today: ${checkedIn} of ${expected} expected, mean ${mean ?? "unknown"}.`,
     `Athletes with each flag: ${flagged.join(", ")}.`,
     "Most pressing first:",
-    ...athleteTable(athletes.slice(0, MOST_LISTED), date),
+    ...athleteTable(mostPressing(athletes), date),
   ];
 };
 
@@ -85,7 +91,7 @@ export interface Prompt {
 /** Everything that the model is told. Each value is picked by name: no record is passed whole. */
 export const buildPrompt = (facts: InsightFacts, language: Language): Prompt => {
   const isTeam = facts.about === "team";
-  const listed = isTeam ? facts.athletes.slice(0, MOST_LISTED) : [facts.athlete];
+  const listed = isTeam ? mostPressing(facts.athletes) : [facts.athlete];
   return {
     system: instructions(language),
     user: [`Today: ${facts.date}`, ...(isTeam ? teamData(facts) : athleteData(facts))].join("\n"),

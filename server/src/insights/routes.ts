@@ -1,3 +1,6 @@
+import type { InsightFacts } from "@athlete-monitor/domain/insights";
+import { figuresBehind } from "@athlete-monitor/domain/insightsSummary";
+import type { Language } from "@athlete-monitor/domain/languages";
 import type { Routes } from "../access/serveCalls";
 import type { RouteContext } from "../context/context";
 import { backgroundWork } from "../http/background";
@@ -5,14 +8,20 @@ import type { App } from "../http/route";
 import { findReadableAthlete } from "../teams/memberships";
 import { RENEW_EVERY_MS, renewLease, settleInsight } from "./leases";
 import { askModel } from "./modelClient";
-import { buildPrompt, type Prompt } from "./prompt";
+import { buildPrompt } from "./prompt";
 import { createInsight, listInsights } from "./store";
+import { joinText } from "./storedText";
 
 export const insightRoutes = (context: RouteContext, app: App) => {
   const { db, now, live, settings } = context;
   const inBackground = backgroundWork(app, "insight failed");
 
-  const writeByModel = async (id: string, prompt: Prompt, closing: AbortSignal) => {
+  const writeByModel = async (
+    id: string,
+    facts: InsightFacts,
+    language: Language,
+    closing: AbortSignal,
+  ) => {
     const unwanted = new AbortController();
     const renew = async () => {
       if (!(await renewLease(context.asServer, id)))
@@ -21,7 +30,9 @@ export const insightRoutes = (context: RouteContext, app: App) => {
     const renewal = setInterval(() => inBackground(renew), RENEW_EVERY_MS);
     let text: string | undefined;
     try {
-      text = await askModel(settings, prompt, AbortSignal.any([closing, unwanted.signal]));
+      const signal = AbortSignal.any([closing, unwanted.signal]);
+      const written = await askModel(settings, buildPrompt(facts, language), signal);
+      text = joinText(written, figuresBehind(written, facts, language));
     } finally {
       clearInterval(renewal);
       await settleInsight(context.asServer, id, text);
@@ -41,7 +52,7 @@ export const insightRoutes = (context: RouteContext, app: App) => {
         (made) => made.id,
       );
       if (source === "rules") live.publish({ kind: "changed", teamId: team.id });
-      else inBackground((closing) => writeByModel(id, buildPrompt(facts, language), closing));
+      else inBackground((closing) => writeByModel(id, facts, language, closing));
       return { id, status };
     },
 

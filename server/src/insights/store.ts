@@ -17,6 +17,7 @@ import { Refusal } from "../http/refusal";
 import { readNames } from "../teams/roster";
 import { gatherFacts } from "./facts";
 import { LEASE_MS } from "./leases";
+import { splitText } from "./storedText";
 
 const LISTED = 100;
 
@@ -110,13 +111,16 @@ export const listInsights = async (db: Db, teamId: string, now: number, athleteI
   const nameOf = await readNames(db, teamId);
   const names = await namesByInsight(db, rows, nameOf);
   return rows.map(({ leasedUntil, ...row }): Insight => {
-    const parts = withNames(row.text, names.get(row.id) ?? new Map());
+    const { written, figures } = splitText(row.text);
+    const named = (text: string) => withNames(text, names.get(row.id) ?? new Map());
+    const parts = named(written);
     return {
       ...row,
       athleteName: row.athleteId && nameOf(row.athleteId),
       createdAt: new Date(row.createdAt).toISOString(),
       text: parts.map(({ text }) => text).join(""),
       parts,
+      figures: named(figures),
       // Its server stopped renewing the lease, and so will never write it.
       status: leasedUntil !== null && leasedUntil <= now ? "failed" : row.status,
     };

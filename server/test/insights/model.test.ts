@@ -200,6 +200,39 @@ test.each([400, 422])(
   },
 );
 
+test("a server that refuses max_tokens and a temperature is sent max_completion_tokens", async () => {
+  const { coach } = await server.createTeam("UTC", ["Athlete 01"]);
+  const lastRequest = () => JSON.parse(model.requests.at(-1).text);
+  const refuses = sendsJson(400, { error: { code: "unsupported_parameter" } });
+  model.behave((response) => {
+    const { max_tokens, temperature } = lastRequest();
+    (max_tokens || temperature ? refuses : writes(MODEL_TEXT))(response);
+  });
+  expect((await generate(coach)).status).toBe("ready");
+  expect(lastRequest().max_completion_tokens).toBeGreaterThan(0);
+});
+
+test("under the model's text stand the rules' figures for those it names, as they were", async () => {
+  const { coach, athletes } = await server.createTeam("UTC", ["Fine", "Low", "Sore"]);
+  for (const [index, said] of [{}, { mood: 1 }, { painArea: "Knee" }].entries()) {
+    await athletes[index].ok("PUT", "/wellness/2026-03-09", answers(20, said));
+  }
+  model.behave(writes("A2 is in a great mood.\fAll is well."));
+  await generate(coach);
+  await athletes[1].ok(
+    "PUT",
+    "/wellness/2026-03-09",
+    answers(25, { updatedAt: "2026-03-09T09:01:00Z" }),
+  );
+  const [{ text, figures }] = await insightsOf(coach);
+  expect(text).toBe("Low is in a great mood.\nAll is well.");
+  expect(figures.map((part) => part.text).join("")).toBe(
+    "• Low: mood 1 on 9 March; wellness 17 of 25 on 9 March; " +
+      "too little rated load to compare this week with earlier ones.",
+  );
+  expect(figures[1].athleteId).toBe(athletes[1].id);
+});
+
 test("an AI_TIMEOUT_MS of over 300 seconds holds", async () => {
   const settings = { ...server.context.settings, AI_TIMEOUT_MS: 900_000 };
   const prompt = { system: "", user: "", labels: ["A1"] };

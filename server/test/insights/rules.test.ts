@@ -1,6 +1,6 @@
 import { addDays } from "@athlete-monitor/domain/calendar";
 import { expect, test } from "vitest";
-import { answers, logLoad } from "../support/records";
+import { answers, logLoad, markCard } from "../support/records";
 import { openStream } from "../support/stream";
 import { startTestServer } from "../support/testServer";
 import { useServer } from "../support/useServer";
@@ -68,6 +68,20 @@ test("without a model, rules say what changed, by how much and whom to talk to",
     tired.id,
   ]);
   expect(await insightsOf(coach, `?athleteId=${steady.id}`)).toHaveLength(1);
+});
+
+test("a team summary names athletes in the order of their cards", async () => {
+  const names = Array.from({ length: 8 }, (_, index) => `Athlete 0${index + 1}`);
+  const { coach, athletes } = await server.createTeam("UTC", names);
+  for (const athlete of athletes.slice(0, -1)) {
+    await athlete.ok("PUT", `/wellness/${TODAY}`, answers(20, { painArea: "Knee" }));
+    await markCard(coach, athlete);
+  }
+  await athletes[7].ok("PUT", `/wellness/${TODAY}`, answers(20, { mood: 1 }));
+  const { parts, figures } = await generate(coach);
+  const named = parts.filter(({ athleteId }) => athleteId).map(({ text }) => text);
+  expect(named).toEqual([names[7], ...names.slice(0, 5)]);
+  expect(figures).toEqual([]);
 });
 
 test("a missed check-in is to be watched, until it comes in late", async () => {

@@ -34,7 +34,6 @@ const athlete = (number: number): AthleteFacts => ({
     editedTo: 11,
     isResolved: true,
     cannotTrain: true,
-    rank: index,
     lowAnswers: Object.keys(scores).map((item) => ({ item, score: 1, usual: 5 })),
   })),
 });

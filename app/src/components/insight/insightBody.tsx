@@ -28,7 +28,7 @@ interface InsightBodyProps {
 
 /** An insight in any of its states, for inside a card. */
 export const InsightBody = ({ insight, openAthleteId }: InsightBodyProps) => {
-  const { status, severity, source, parts, createdAt, inputsFrom, inputsTo } = insight;
+  const { status, severity, source, parts, figures, createdAt, inputsFrom, inputsTo } = insight;
   const { t } = useTranslation();
   const styles = useInsightStyles();
   const theme = useTheme();
@@ -38,15 +38,17 @@ export const InsightBody = ({ insight, openAthleteId }: InsightBodyProps) => {
   const urgency = wordFor(INSIGHT_SEVERITIES, severity, (known) =>
     t(`insights.severities.${known}`),
   );
+  const withLinks = (pieces: Insight["parts"]) =>
+    pieces.map(({ text, athleteId }, index) =>
+      athleteId === null || athleteId === openAthleteId ? (
+        text
+      ) : (
+        <AthleteLink key={index} athleteId={athleteId} name={text} />
+      ),
+    );
   const body =
     status === "ready"
-      ? parts.map(({ text, athleteId }, index) =>
-          athleteId === null || athleteId === openAthleteId ? (
-            text
-          ) : (
-            <AthleteLink key={index} athleteId={athleteId} name={text} />
-          ),
-        )
+      ? withLinks(parts)
       : wordFor(UNREADY_STATUSES, status, (known) => t(`insights.${known}`));
   const origin = wordFor(INSIGHT_SOURCES, source, (known) =>
     t(`insights.sources.${known}`, period),
@@ -69,6 +71,14 @@ export const InsightBody = ({ insight, openAthleteId }: InsightBodyProps) => {
         </Text>
       </View>
       {status === "ready" && <Text kind="caption">{`${t("insights.advisory")} ${origin}`}</Text>}
+      {figures.length > 0 && (
+        <View>
+          <Text kind="strong">{t("insights.figures")}</Text>
+          <Text selectable={Platform.OS === "web"} style={styles.roomy}>
+            {withLinks(figures)}
+          </Text>
+        </View>
+      )}
     </>
   );
 };
