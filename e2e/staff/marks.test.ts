@@ -3,7 +3,7 @@ import { answers, cardOf } from "../../server/test/support/records";
 import type { Phone } from "../support/phone";
 import { useClub } from "../support/useClub";
 import { MONDAY } from "../support/world";
-import { card, cardNames, markButton, undoButton } from "./screens";
+import { LAPTOP, card, cardNames, dialogButton, markButton, undoButton } from "./screens";
 
 const openClub = useClub({ serviceWorkers: "block" });
 
@@ -162,4 +162,59 @@ test("a mark whose replies are all lost reads as done, and one that never arrive
   await markButton(phone).tap();
   await card(phone).getByText("Seen by Coach").waitFor();
   await expect.poll(() => card(phone).getByRole("alert").count()).toBe(0);
+});
+
+test("a second Enter does not send a reply to a card that the first has brought up", async () => {
+  const { club, phone, news } = await openMorning({ ...HEAD, canTrain: "no" });
+  await card(phone).getByRole("button", { name: "Reply" }).tap();
+  await phone.field("Your reply").fill("Rest today");
+  await club.athlete.ok("PUT", TODAY, answers(20, { painAreas: ["neck"], wantsToTalk: true }));
+  // Timed in the page, where a busy machine cannot stretch the gap.
+  await phone.page.evaluate(`void (window.pressed = new Promise((resolve) => {
+    const enter = new KeyboardEvent("keydown", { key: "Enter", bubbles: true });
+    new MutationObserver((_, observer) => {
+      if (!document.body.textContent.includes("Not sent")) return;
+      observer.disconnect();
+      setTimeout(() => resolve(document.querySelector("textarea").dispatchEvent(enter)), 150);
+    }).observe(document, { subtree: true, childList: true, characterData: true });
+  }))`);
+  await phone.field("Your reply").press("Enter");
+  await phone.page.evaluate("window.pressed");
+  await dialogButton(phone, "Send reply").waitFor();
+  expect(writes(phone)).toHaveLength(1);
+  expect(await news()).toEqual([true, true, false]);
+  await phone.page.getByRole("dialog").getByText("Before an edit: Head, Cannot train").waitFor();
+
+  await dialogButton(phone, "Send reply").tap();
+  await card(phone).getByText("Seen by Coach").waitFor();
+});
+
+test("a dashboard that hides its first cards has the banner, and Open shows them", async () => {
+  const club = await openClub({ athletes: 8 });
+  const phone = await club.openPhone({
+    as: club.coach,
+    ...LAPTOP,
+    viewport: { width: 1440, height: 360 },
+  });
+  const banner = "A check-in needs you";
+  const openTheCard = async () => {
+    await phone.sees(banner);
+    await phone.button("Open").click();
+    await phone.losesSightOf(banner);
+    await expect
+      .poll(() =>
+        phone.text("Wants to talk").evaluate((line) => {
+          const { x, y, height } = line.getBoundingClientRect();
+          return line.contains(document.elementFromPoint(x + 2, y + height / 2));
+        }),
+      )
+      .toBe(true);
+  };
+  await phone.button("No check-in").click();
+  await club.athletes[7].ok("PUT", TODAY, answers(20, { wantsToTalk: true }));
+  await openTheCard();
+  await phone.button("Day before").click();
+  await openTheCard();
+  await phone.page.getByRole("table").evaluate((table) => (table.scrollTop = 200));
+  await openTheCard();
 });

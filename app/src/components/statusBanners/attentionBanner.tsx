@@ -1,37 +1,49 @@
+import type { AthleteCard } from "@athlete-monitor/domain/api/monitoring";
 import { cannotWait } from "@athlete-monitor/domain/flags/cards";
 import { useNavigation, type Route } from "@react-navigation/native";
+import { useSetAtom } from "jotai";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { freshStartsAtom } from "../../state/dashboard/freshStart";
 import { useLiveDashboard } from "../../state/dashboard/useLiveDashboard";
 import { useToday } from "../../state/team/useToday";
 import { Banner } from "../banner/banner";
 import { useBannerStyles } from "../banner/bannerStyles";
 
-interface AttentionBannerProps {
-  route: Route<string>;
-}
+const needsStaff = ({ flags }: AthleteCard) => flags.some(cannotWait);
 
-/** Tells staff, away from the dashboard, of what cannot wait and nobody has marked. */
-export const AttentionBanner = ({ route: { name, params } }: AttentionBannerProps) => {
+/** Tells staff of what cannot wait and nobody has marked, among cards that may be out of sight. */
+export const AttentionBanner = ({ cards }: { cards: readonly AthleteCard[] }) => {
   const { t } = useTranslation();
-  const styles = useBannerStyles();
   const navigation = useNavigation();
+  const setFreshStarts = useSetAtom(freshStartsAtom);
+  const count = cards.filter(needsStaff).length;
+  if (count === 0) return null;
+
+  const open = () => {
+    setFreshStarts((starts) => starts + 1);
+    navigation.navigate("Tabs", { screen: "Dashboard" }, { pop: true });
+  };
+  return (
+    <Banner
+      icon="notifications-outline"
+      title={t("attention.title", { count })}
+      actions={[{ label: t("attention.open"), icon: "arrow-forward", onPress: open }]}
+    />
+  );
+};
+
+/** For every screen but the dashboard, which knows by itself what it has out of sight. */
+export const AttentionElsewhere = ({ route: { name, params } }: { route: Route<string> }) => {
+  const styles = useBannerStyles();
   const cards = useLiveDashboard(useToday()).data?.dashboard.cards ?? [];
   // An athlete's page already shows their card.
   const shownId = name === "Athlete" && params && "athleteId" in params && params.athleteId;
-  const count = cards.filter(
-    ({ athleteId, flags }) => athleteId !== shownId && flags.some(cannotWait),
-  ).length;
-  if (count === 0) return null;
-
-  const open = () => navigation.navigate("Tabs", { screen: "Dashboard" }, { pop: true });
+  const waiting = cards.filter((card) => card.athleteId !== shownId && needsStaff(card));
+  if (waiting.length === 0) return null;
   return (
     <View style={styles.dock}>
-      <Banner
-        icon="notifications-outline"
-        title={t("attention.title", { count })}
-        actions={[{ label: t("attention.open"), icon: "arrow-forward", onPress: open }]}
-      />
+      <AttentionBanner cards={waiting} />
     </View>
   );
 };

@@ -9,7 +9,7 @@ import { problemAtom } from "../../state/store";
 import { SignedInContext } from "../../state/account/useSignedIn";
 import { Banner } from "../banner/banner";
 import { useBannerStyles } from "../banner/bannerStyles";
-import { AttentionBanner } from "./attentionBanner";
+import { AttentionElsewhere } from "./attentionBanner";
 import { HandOverBanner } from "./handOverBanner";
 import { SyncBanner } from "./syncBanner";
 
@@ -32,7 +32,7 @@ export const StatusBanners = () => {
         </View>
       )}
       {signedIn && isStaff(signedIn.me.role) && route && route.name !== "Dashboard" && (
-        <AttentionBanner route={route} />
+        <AttentionElsewhere route={route} />
       )}
       {signedIn && <HandOverBanner {...signedIn.me} />}
       {signedIn && <SyncBanner signedIn={signedIn} />}

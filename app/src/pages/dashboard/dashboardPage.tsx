@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useAtomValue } from "jotai";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { CardDialog, type CardTask } from "../../components/staffCard/actions/cardDialog";
@@ -6,6 +7,7 @@ import { NoAthletes } from "../../components/noAthletes/noAthletes";
 import { NotLoaded } from "../../components/notLoaded/notLoaded";
 import { Page } from "../../components/page/page";
 import { useTeam } from "../../state/account/useSignedIn";
+import { freshStartsAtom } from "../../state/dashboard/freshStart";
 import { useToday } from "../../state/team/useToday";
 import { useIsWide } from "../../themes/useTheme";
 import { Squad } from "./components/squad";
@@ -18,6 +20,7 @@ const DashboardPage = () => {
   const today = useToday();
   const { query, shown, isCurrent } = useDashboard(today);
   const isTable = useIsWide();
+  const freshStarts = useAtomValue(freshStartsAtom);
   const [task, setTask] = useState<CardTask>();
   const header = { title: useTeam().name, date: today, isWide: true, isFullWidth: isTable };
   const invite = { label: t("invite.title"), onPress: () => navigation.navigate("Invite") };
@@ -28,6 +31,7 @@ const DashboardPage = () => {
       {hasSquad ? (
         <Page {...header} isList action={{ icon: "person-add-outline", ...invite }}>
           <Squad
+            key={freshStarts}
             latest={shown.dashboard}
             isTable={isTable}
             today={today}

@@ -5,7 +5,7 @@ import { useIsSettled } from "../../../helpers/useIsSettled";
 import { PlacesContext } from "./places";
 
 /** Longer than a double tap, and than a thumb that is on its way needs to stop. */
-const SETTLING_MS = 700;
+export const SETTLING_MS = 700;
 
 interface SettlingProps extends ViewProps {
   card: AthleteCard;

@@ -1,6 +1,7 @@
 import type { AthleteCard } from "@athlete-monitor/domain/api/monitoring";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import type { ReactElement } from "react";
+import type { ScrollViewProps } from "react-native";
 import type { CardTask } from "../../../components/staffCard/actions/cardDialog";
 
 /** What every card or row of a list is given alike. */
@@ -25,5 +26,5 @@ export interface ListProps extends SharedProps {
   pinned: string[];
   top: ReactElement;
   empty: ReactElement;
-  onScroll: () => void;
+  onScroll: ScrollViewProps["onScroll"];
 }

@@ -12,6 +12,7 @@ import type { CardTask } from "../../../components/staffCard/actions/cardDialog"
 import { EmptyState } from "../../../components/emptyState/emptyState";
 import { PlacesContext } from "../../../components/staffCard/mark/places";
 import { NotLoaded } from "../../../components/notLoaded/notLoaded";
+import { AttentionBanner } from "../../../components/statusBanners/attentionBanner";
 import { useServerDataOptions } from "../../../state/network/useServerData";
 import { useDashboardStyles } from "../dashboardPageStyles";
 import { placesOf } from "../order/placesOf";
@@ -21,6 +22,7 @@ import { useSteadyOrder } from "../order/useSteadyOrder";
 import { CardList } from "./cards/cardList";
 import { DayStepper } from "./dayStepper";
 import { Filters, NO_FILTER, passes } from "./filters";
+import type { ListProps } from "./listProps";
 import { Summary } from "./summary";
 import { SquadTable } from "./table/squadTable";
 
@@ -42,6 +44,7 @@ export const Squad = ({ latest, today, staleSince, isTable, onStart }: SquadProp
   const [sort, setSort] = useState(READING_ORDER);
   const [pickedDay, pickDay] = useState<CalendarDate | null>(null);
   const [topHeight, setTopHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
   const { isHeld, pinned, hold, pin } = useHold();
   const open = useCallback(
     (athleteId: string) => navigation.navigate("Athlete", { athleteId }),
@@ -63,6 +66,18 @@ export const Squad = ({ latest, today, staleSince, isTable, onStart }: SquadProp
     () => placesOf(cards, pinned, String(topHeight)),
     [cards, pinned, topHeight],
   );
+
+  const onScroll: ListProps["onScroll"] = ({ nativeEvent }) => {
+    hold();
+    // Above the cards, the summary scrolls away first. Above the table, it stays.
+    setIsScrolled(nativeEvent.contentOffset.y > (isTable ? 0 : topHeight));
+  };
+  // What cannot wait stands first among today's cards, and is in sight only while they do.
+  const showsFirstCards =
+    !isScrolled &&
+    earlierDay === null &&
+    cards.length === ordered.length &&
+    (!isTable || (sort.column === READING_ORDER.column && !sort.isDescending));
 
   const top = (
     <View
@@ -96,11 +111,12 @@ export const Squad = ({ latest, today, staleSince, isTable, onStart }: SquadProp
     <NotLoaded key={earlierDay} query={earlier} />
   );
   const days = { date: earlierDay ?? latest.date, today: earlierDay ?? today };
-  const handlers = { onOpen: open, onMark: pin, onStart, onScroll: hold };
+  const handlers = { onOpen: open, onMark: pin, onStart, onScroll };
   const list = { cards, pinned, top, empty, ...days, ...handlers };
 
   return (
     <View style={styles.squad} onTouchStart={hold} onTouchMove={hold} onPointerMove={hold}>
+      {!showsFirstCards && <AttentionBanner cards={latest.cards} />}
       <PlacesContext value={places}>
         {isTable ? (
           // An earlier day is only read: its unmarked news is on today's row, where a mark has Undo.
