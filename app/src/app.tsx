@@ -16,7 +16,7 @@ import { Crash } from "./navigators/crash";
 import { InviteDialog, NewPasswordPrompt } from "./navigators/deferredPages";
 import { linking } from "./navigators/linking";
 import { RootNavigator } from "./navigators/rootNavigator";
-import { SignInLinkDialog } from "./pages/signIn/components/signInLinkDialog";
+import { SignInLinkDialog, openedLinkAtom } from "./pages/signIn/components/signInLinkDialog";
 import { followInviteLinks, invitationViewAtom } from "./state/team/invitation";
 import { queryClient } from "./state/network/queryClient";
 import { restoreSignIn, signedInAtom, type SignedIn } from "./state/account/signedIn";
@@ -87,6 +87,8 @@ const PasswordPrompt = ({ signedIn: { me } }: SignedInProps) => {
 const Screens = () => {
   const signedIn = useAtomValue(signedInAtom);
   const invitationView = useAtomValue(invitationViewAtom);
+  // The password prompt waits for the server, and would then cover the link that was just opened.
+  const hasLinkDialog = useAtomValue(openedLinkAtom) !== null || invitationView === "dialog";
   const theme = useTheme();
   const { t, i18n } = useTranslation();
   const { language } = i18n;
@@ -117,7 +119,7 @@ const Screens = () => {
               <BackgroundTasks signedIn={signedIn} />
             </Contained>
           )}
-          {signedIn && (
+          {signedIn && !hasLinkDialog && (
             <Contained key={signedIn.me.user.id}>
               <PasswordPrompt signedIn={signedIn} />
             </Contained>

@@ -17,7 +17,7 @@ import type { SignInLink } from "../../../device/openedLinks";
 import { signInByLink } from "../../../state/account/signInByLink";
 import { SignedInContext } from "../../../state/account/useSignedIn";
 
-const openedLinkAtom = atom<SignInLink | null>(null);
+export const openedLinkAtom = atom<SignInLink | null>(null);
 
 /** A link is spent only by a tap here: mail scanners open links, and anyone can send one. */
 export const SignInLinkDialog = () => {
