@@ -8,7 +8,7 @@ import type { Db, Tables } from "../db/tables";
 import { Refusal, invalidField } from "../http/refusal";
 import type { LiveEvent } from "../context/liveEvents";
 import { roleStamps } from "../teams/roleStamps";
-import { ATHLETE_TABLES } from "./athleteTables";
+import { ATHLETE_TABLES } from "../db/athleteTables";
 
 // A request's own transaction does all that anyone could see, so no later write can meet a
 // half-finished deletion. What is slow is left to `processDeletions`.

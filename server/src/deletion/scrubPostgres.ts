@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { sql } from "kysely";
 import type { Db } from "../db/tables";
-import { ATHLETE_TABLES } from "./athleteTables";
+import { ATHLETE_TABLES } from "../db/athleteTables";
 
 /** `pg_statistic` can hold samples that were taken before the typed columns were left out of it. */
 const REWRITTEN = [

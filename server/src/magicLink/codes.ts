@@ -9,7 +9,7 @@ import type { TeamCaller } from "../access/caller";
 import { lockActiveAthlete } from "../access/locks";
 import { hashToken, newCode } from "../access/signIns";
 import type { AthleteKey, Db, Tables } from "../db/tables";
-import { ATHLETE_TABLES } from "../deletion/athleteTables";
+import { ATHLETE_TABLES } from "../db/athleteTables";
 import { Refusal } from "../http/refusal";
 
 /** Whether an account holds only what the team's staff can read anyway. */

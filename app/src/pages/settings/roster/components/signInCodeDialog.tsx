@@ -77,6 +77,7 @@ export const SignInCodeDialog = ({ member, onClose }: SignInCodeDialogProps) => 
       <Dialog
         title={name}
         message={t("roster.signInCode.message", { name, minutes: LINK_MINUTES })}
+        closeLabel={t(live ? "roster.signInCode.done" : "common.cancel")}
         onClose={onClose}
       >
         {(hasExpired || hasEnded) && (

@@ -1,4 +1,4 @@
-import type { AthleteKey, Tables } from "../db/tables";
+import type { AthleteKey, Tables } from "./tables";
 
 type AthleteTable = {
   [Name in keyof Tables]: Tables[Name] extends AthleteKey ? Name : never;
