@@ -4,7 +4,7 @@ import { accessFaults } from "../support/axe";
 import type { Phone, PhoneOptions } from "../support/phone";
 import { useClub } from "../support/useClub";
 import { MONDAY } from "../support/world";
-import { LAPTOP, card, checkbox, dialogButton, openAthlete } from "./screens";
+import { LAPTOP, card, checkbox, dialogButton, freeDialogButton, openAthlete } from "./screens";
 
 const openClub = useClub({ serviceWorkers: "block" });
 
@@ -26,7 +26,7 @@ const dialog = ({ page }: Phone) => page.getByRole("dialog");
 const start = (phone: Phone, name: string, athlete?: string) =>
   card(phone, athlete).getByRole("button", { name, exact: true }).click();
 const save = async (phone: Phone, name: string) => {
-  await dialogButton(phone, name).click();
+  await freeDialogButton(phone, name).click();
   await dialog(phone).waitFor({ state: "detached" });
 };
 const day = (phone: Phone, name: string) => dialog(phone).getByLabel(name, { exact: true });
@@ -83,13 +83,13 @@ test("a colleague's reply and a changed check-in are read before a reply replace
   await dialog(phone).getByText("Physio replied · Rest today").waitFor();
 
   await club.athlete.ok("PUT", TODAY, answers(20, { ...KNEE, comment: "It gave way" }));
-  await dialogButton(phone, "Replace reply").click();
+  await freeDialogButton(phone, "Replace reply").click();
   await phone.sees("Not sent: this card has changed");
   expect(await dialog(phone).textContent()).toContain("It gave way");
   expect((await cardOf(physio, club.athlete)).entry.reply.text).toBe("Rest today");
 
   await phone.goOffline();
-  await dialogButton(phone, "Replace reply").click();
+  await freeDialogButton(phone, "Replace reply").click();
   await dialog(phone).getByText("Can't reach the server").waitFor();
   await phone.goOnline();
   await save(phone, "Replace reply");

@@ -3,7 +3,7 @@ import { answers, cardOf } from "../../server/test/support/records";
 import type { Phone } from "../support/phone";
 import { useClub } from "../support/useClub";
 import { MONDAY } from "../support/world";
-import { LAPTOP, card, cardNames, dialogButton, markButton, undoButton } from "./screens";
+import { LAPTOP, card, cardNames, freeDialogButton, markButton, undoButton } from "./screens";
 
 const openClub = useClub({ serviceWorkers: "block" });
 
@@ -180,12 +180,12 @@ test("a second Enter does not send a reply to a card that the first has brought 
   }))`);
   await phone.field("Your reply").press("Enter");
   await phone.page.evaluate("window.pressed");
-  await dialogButton(phone, "Send reply").waitFor();
+  await freeDialogButton(phone, "Send reply").waitFor();
   expect(writes(phone)).toHaveLength(1);
   expect(await news()).toEqual([true, true, false]);
   await phone.page.getByRole("dialog").getByText("Before an edit: Head, Cannot train").waitFor();
 
-  await dialogButton(phone, "Send reply").tap();
+  await freeDialogButton(phone, "Send reply").tap();
   await card(phone).getByText("Seen by Coach").waitFor();
 });
 

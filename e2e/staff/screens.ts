@@ -22,12 +22,12 @@ export const radio = ({ page }: Phone, name: string | RegExp) => page.getByRole(
 
 export const checkbox = ({ page }: Phone, name: string) => page.getByRole("checkbox", { name });
 
-/** A busy button ignores a press, so this finds it only once it is free. */
 export const dialogButton = ({ page }: Phone, name: string) =>
-  page
-    .getByRole("dialog")
-    .getByRole("button", { name, exact: true })
-    .and(page.locator(":not([aria-busy=true])"));
+  page.getByRole("dialog").getByRole("button", { name, exact: true });
+
+/** A dialog whose card has changed stays busy for a moment, and a busy button ignores a press. */
+export const freeDialogButton = (phone: Phone, name: string) =>
+  dialogButton(phone, name).and(phone.page.locator(":not([aria-busy=true])"));
 
 export const choose = async (phone: Phone, select: string, option: string) => {
   await phone.button(new RegExp(`^${select}:`)).click();
