@@ -34,10 +34,12 @@ test("Back and Escape close the top dialog only, and ask first about what was ty
   const phone = await openReply();
   const reply = phone.field("Your reply");
   await reply.fill("Rest");
-  await reply.dispatchEvent("keydown", { key: "Escape", isComposing: true });
-  await reply.dispatchEvent("keydown", { key: "Escape", keyCode: 229 });
-  await reply.pressSequentially(" today");
-  expect(await phone.text("Leave without saving?").count()).toBe(0);
+  // An input method's Escape, as Chromium and as Safari report it.
+  for (const composing of [{ isComposing: true }, { keyCode: 229 }]) {
+    await reply.dispatchEvent("keydown", { key: "Escape", ...composing });
+    await reply.pressSequentially(" now");
+    expect(await phone.text("Leave without saving?").count()).toBe(0);
+  }
 
   // On the first screen, from which Back would leave the app.
   await backIsUndone(phone);
