@@ -76,7 +76,7 @@ const setStatus = async (coach: Phone, name: string, status: string, lastDay: st
   const last = coach.page.getByRole("dialog").getByLabel("Last day", { exact: true });
   if (!(await last.isVisible())) await checkbox(coach, "Set a last day").click();
   await last.fill(lastDay);
-  await save(coach, "Save status");
+  await save(coach, status === "Away" ? "Save absence" : "Save status");
 };
 
 test(
