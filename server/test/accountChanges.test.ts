@@ -99,3 +99,18 @@ test("a former team keeps the name that it knew, until a return or the account's
   await athlete.ok("POST", "/deletion-requests", { scope: "my_data", closeAccount: true });
   expect(await tablesHolding(server, "Third name")).toEqual([]);
 });
+
+test("a former member of staff's notes and replies keep the name that the team knew", async () => {
+  const { people, athleteId, version } = await createScene(server);
+  const { owner, staff } = people;
+  const path = `/athletes/${athleteId}`;
+  await staff.ok("POST", `${path}/notes`, { text: "A note" });
+  await staff.ok("POST", `${path}/seen`, { version, reply: "A reply" });
+  await staff.ok("DELETE", `/members/${staff.id}`);
+  await staff.ok("PATCH", "/me", { displayName: "Another name" });
+  for (const part of ["notes", "card", `metrics?from=${SCENE_DATE}&to=${SCENE_DATE}`]) {
+    const { text } = await owner.call("GET", `${path}/${part}`);
+    expect(text, part).toContain('"Staff"');
+    expect(text, part).not.toContain("Another name");
+  }
+});

@@ -17,6 +17,7 @@ import { flagsOfDate, flagsOnCards } from "../flags/queries";
 import { groupByAthlete } from "../db/groupByAthlete";
 import { countUnrated } from "../load/unrated";
 import { IS_ACTIVE_ATHLETE, type Scope } from "../teams/memberships";
+import { nameInTeam } from "../teams/names";
 import { readStatuses, versionOfStatuses } from "../teams/statuses";
 import { SHOWN_COLUMNS, describeEntry, describeReply, type ShownEntry } from "../wellness/entries";
 
@@ -28,9 +29,6 @@ interface RosterDay {
 
 const readRoster = prepared((db, { scope, date, eve }: RosterDay) => {
   const { teamId } = scope;
-  // For a join, PostgreSQL would read every user of the server.
-  const nameIn = (column: "userId" | "markedBy" | "repliedBy") =>
-    db.selectFrom("users").select("displayName").where("id", "=", sql.ref<string>(column));
   const roster = db
     .selectFrom("memberships")
     .leftJoin("wellnessEntries as entry", (join) =>
@@ -72,9 +70,9 @@ const readRoster = prepared((db, { scope, date, eve }: RosterDay) => {
         .as("ratedLoadId"),
     )
     .select([
-      nameIn("userId").$asScalar().$notNull().as("displayName"),
-      nameIn("markedBy").as("markerName"),
-      nameIn("repliedBy").as("replierName"),
+      nameInTeam(teamId, "memberships.userId").$notNull().as("displayName"),
+      nameInTeam(teamId, "memberships.markedBy").as("markerName"),
+      nameInTeam(teamId, "entry.repliedBy").as("replierName"),
     ])
     .select(SHOWN_COLUMNS.map((column) => `entry.${column}` as const))
     .where("memberships.teamId", "=", teamId)

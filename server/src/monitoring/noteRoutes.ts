@@ -7,12 +7,13 @@ import type { Db } from "../db/tables";
 import { Refusal } from "../http/refusal";
 import { DONE } from "../http/route";
 import { findReadableAthlete } from "../teams/memberships";
+import { nameInTeam } from "../teams/names";
 
 const notesOf = (db: Db, teamId: string) =>
   db
     .selectFrom("notes")
-    .leftJoin("users", "users.id", "authorId")
-    .select(["notes.id", "text", "displayName as authorName", "notes.createdAt"])
+    .select(["notes.id", "text", "notes.createdAt"])
+    .select(nameInTeam(teamId, "notes.authorId").as("authorName"))
     .where("teamId", "=", teamId);
 
 const describeNote = (row: Omit<Note, "createdAt"> & { createdAt: number }): Note => ({

@@ -4,6 +4,7 @@ import { mergedFrom, type SaveLog } from "@athlete-monitor/domain/mergeSaves";
 import { painText } from "@athlete-monitor/domain/pain";
 import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
 import type { AthleteKey, Db, Tables } from "../db/tables";
+import { nameInTeam } from "../teams/names";
 
 export const entriesOf = (db: Db, { teamId, athleteId }: AthleteKey) =>
   db.selectFrom("wellnessEntries").where("teamId", "=", teamId).where("athleteId", "=", athleteId);
@@ -23,9 +24,8 @@ export type ShownEntry = Pick<Tables["wellnessEntries"], (typeof SHOWN_COLUMNS)[
 /** Every column of an athlete's entries, with the name of whoever replied. */
 export const wholeEntriesOf = (db: Db, athlete: AthleteKey) =>
   entriesOf(db, athlete)
-    .leftJoin("users", "users.id", "repliedBy")
     .selectAll("wellnessEntries")
-    .select("displayName as replierName");
+    .select(nameInTeam(athlete.teamId, "wellnessEntries.repliedBy").as("replierName"));
 
 export const describeReply = ({
   reply,

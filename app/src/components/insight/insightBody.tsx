@@ -6,11 +6,13 @@ import {
   type Insight,
   type InsightSeverity,
 } from "@athlete-monitor/domain/api/insights";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, Platform, View } from "react-native";
 import { useFormats } from "../../locales/useFormats";
 import { wordFor } from "../../locales/wordFor";
 import { useTheme } from "../../themes/useTheme";
+import { useSpokenOnIos } from "../banner/useSpokenOnIos";
 import type { Tone } from "../staffCard/risk/riskStyles";
 import { RiskWord } from "../staffCard/risk/riskWord";
 import { Text } from "../text/text";
@@ -38,6 +40,9 @@ export const InsightBody = ({ insight, openAthleteId }: InsightBodyProps) => {
   const urgency = wordFor(INSIGHT_SEVERITIES, severity, (known) =>
     t(`insights.severities.${known}`),
   );
+  // Only an insight that arrives while it is on the screen is announced.
+  const [firstStatus] = useState(status);
+  useSpokenOnIos(status === "ready" && firstStatus !== status ? insight.text : undefined);
   const withLinks = (pieces: Insight["parts"]) =>
     pieces.map(({ text, athleteId }, index) =>
       athleteId === null || athleteId === openAthleteId ? (

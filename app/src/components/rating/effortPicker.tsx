@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View, useWindowDimensions } from "react-native";
+import { allowNextTap } from "../../helpers/secondTap";
 import { useFontScale } from "../../themes/useTheme";
 import { Touchable } from "../button/touchable";
 import { Text } from "../text/text";
@@ -29,7 +30,10 @@ export const EffortPicker = ({ value, skipLabel, onChange }: EffortPickerProps) 
             key={choice}
             role="radio"
             aria-checked={isChosen}
-            onPress={() => onChange(choice)}
+            onPress={() => {
+              allowNextTap();
+              onChange(choice);
+            }}
             style={[styles.option, isNarrow && styles.fullWidth, isChosen && styles.chosen]}
           >
             {choice !== "skipped" && (

@@ -1,6 +1,6 @@
-import { useEffect } from "react";
-import { AccessibilityInfo, Platform, View } from "react-native";
+import { View } from "react-native";
 import { useTheme } from "../../themes/useTheme";
+import { useSpokenOnIos } from "../banner/useSpokenOnIos";
 import { Icon } from "../icon/icon";
 import { Text } from "../text/text";
 import { useTextFieldStyles } from "./textFieldStyles";
@@ -13,10 +13,7 @@ interface FieldErrorProps {
 export const FieldError = ({ message }: FieldErrorProps) => {
   const styles = useTextFieldStyles();
   const theme = useTheme();
-  useEffect(() => {
-    // iOS has no live regions.
-    if (message && Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useSpokenOnIos(message);
   if (!message) return null;
   return (
     <View role="alert" aria-live="assertive" style={styles.errorRow}>

@@ -9,6 +9,7 @@ import { deviceTimeZone } from "../../device/locale";
 import { endPush, onPushOpened, pushAddress } from "../../device/push";
 import { schedulesLocally } from "../../device/reminders";
 import { Refusal } from "../../helpers/failures";
+import { freshStartsAtom } from "../dashboard/freshStart";
 import { permissionAtom } from "./permission";
 import { preferences } from "../preferences";
 import { keepTrying } from "../network/recovery";
@@ -75,6 +76,7 @@ export const usePushRegistration = (): void => {
       onPushOpened((kind) => {
         // A notification can outlast the role that it was sent to.
         if (isAthlete && kind === "rating") return navigation.navigate("RateSession");
+        if (!isAthlete) store.set(freshStartsAtom, (starts) => starts + 1);
         navigation.navigate("Tabs", { screen: isAthlete ? "CheckIn" : "Dashboard" }, { pop: true });
       }),
     [isAthlete, navigation],

@@ -1,5 +1,5 @@
 import type { Entry } from "@athlete-monitor/domain/api/wellness";
-import { answersOf } from "@athlete-monitor/domain/concerns";
+import { answersOf, isLessAbleToTrain } from "@athlete-monitor/domain/concerns";
 import { logOfOne, mergeSave, type MergedEntry } from "@athlete-monitor/domain/mergeSaves";
 import { painText } from "@athlete-monitor/domain/pain";
 import { wellnessTotal } from "@athlete-monitor/domain/wellness";
@@ -55,7 +55,9 @@ const withAnsweredEntry = (records: Records, entry: Entry): Records => {
 };
 
 const noticeFor = ({ id, date, payload }: PendingCheckIn, entry: Entry): SaveNotice | null => {
-  const notKept = answersNotIn(entry, payload);
+  // A stricter "Can you train?" that stays is told as kept, and not as an answer that was lost.
+  const isStricterKept = isLessAbleToTrain(entry.canTrain, payload.canTrain);
+  const notKept = answersNotIn(entry, isStricterKept ? { ...payload, canTrain: null } : payload);
   if (notKept) return { kind: "superseded", id, date, answers: notKept };
   const alsoKept = answersNotIn(payload, entry);
   return alsoKept ? { kind: "merged", id, date, answers: alsoKept } : null;

@@ -5,6 +5,7 @@ import type { TFunction } from "i18next";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useSpokenOnIos } from "../../../components/banner/useSpokenOnIos";
 import { SmallButton } from "../../../components/button/smallButton";
 import { Text } from "../../../components/text/text";
 import { FieldError } from "../../../components/textField/fieldError";
@@ -39,6 +40,10 @@ export const Chasing = ({ missing, canRemind, isDense, children }: ChasingProps)
     mutationFn: () => client.call("remind"),
   });
   const hasMissing = missing.length > 0;
+  const outcome =
+    data &&
+    describeReminder(t, data.missing - data.withoutNotifications, data.withoutNotifications);
+  useSpokenOnIos(outcome);
   const names = () =>
     [...missing]
       .sort(byDisplayName)
@@ -59,13 +64,9 @@ export const Chasing = ({ missing, canRemind, isDense, children }: ChasingProps)
         {children}
       </View>
       <View style={styles.ownLine}>
-        {hasMissing && data && (
+        {hasMissing && outcome && (
           <Text kind="quiet" role="status" aria-live="polite">
-            {describeReminder(
-              t,
-              data.missing - data.withoutNotifications,
-              data.withoutNotifications,
-            )}
+            {outcome}
           </Text>
         )}
         {hasMissing && error && <FieldError message={describeError(t, error)} />}

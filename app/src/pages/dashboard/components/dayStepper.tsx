@@ -1,6 +1,7 @@
 import { addDays, type CalendarDate } from "@athlete-monitor/domain/calendar";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useSpokenOnIos } from "../../../components/banner/useSpokenOnIos";
 import { IconButton } from "../../../components/button/iconButton";
 import { Text } from "../../../components/text/text";
 import { useFormats } from "../../../locales/useFormats";
@@ -17,6 +18,7 @@ export const DayStepper = ({ today, earlierDay, onChange }: DayStepperProps) => 
   const { t } = useTranslation();
   const styles = useDashboardStyles();
   const formats = useFormats();
+  useSpokenOnIos(earlierDay ? formats.day(earlierDay) : undefined);
   const step = (days: number) => {
     const date = addDays(earlierDay ?? today, days);
     onChange(date < today ? date : null);

@@ -3,6 +3,7 @@ import { byDisplayName } from "@athlete-monitor/domain/names";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Text } from "../../../components/text/text";
+import { isolate } from "../../../helpers/direction";
 import { useDashboardStyles } from "../dashboardPageStyles";
 
 /** More than fit the line on any screen. The "No check-in" filter lists them all. */
@@ -22,7 +23,7 @@ export const MissingLine = memo(({ missing }: MissingLineProps) => {
   const names = [...missing]
     .sort(byDisplayName)
     .slice(0, MOST_NAMES)
-    .map(({ displayName }) => displayName);
+    .map(({ displayName }) => isolate(displayName));
   return (
     <Text kind="quiet" numberOfLines={2}>
       <Text kind="quiet" style={styles.missingCount}>

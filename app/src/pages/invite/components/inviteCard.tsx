@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View, useWindowDimensions } from "react-native";
+import { useSpokenOnIos } from "../../../components/banner/useSpokenOnIos";
 import { Card } from "../../../components/card/card";
 import { Fact } from "../../../components/card/fact";
 import { QrCode } from "../../../components/qrCode/qrCode";
@@ -22,6 +23,7 @@ export const InviteCard = ({ invite, link }: InviteCardProps) => {
   const styles = useInviteStyles();
   const formats = useFormats();
   const hasLargeText = useHasLargeText();
+  useSpokenOnIos(`${t("invite.code")} ${invite.code}`);
   const isRoomy = useWindowDimensions().width >= WIDTH_FOR_HERO && !hasLargeText;
   return (
     <Card>
