@@ -1,4 +1,5 @@
 import { hasPain, painKey, painParts, type Pain } from "./pain";
+import { addsWorse, worstChanges, type PainChanges } from "./painChanges";
 import { SCORE_RANGE, WELLNESS_ITEMS, type WellnessScores } from "./wellness";
 
 /** Best first. */
@@ -6,6 +7,8 @@ export const CAN_TRAIN = ["yes", "limited", "no"] as const;
 
 /** What an athlete can say besides their scores. */
 export interface Concerns extends Pain {
+  /** How each pain of the last check-in has changed. Left out when nothing is said of that. */
+  painChanges?: PainChanges;
   ill: boolean;
   wantsToTalk: boolean;
   /** One of `CAN_TRAIN`, or a newer server's value. */
@@ -26,14 +29,19 @@ export const NO_CONCERNS: Concerns = {
   comment: null,
 };
 
-export const concernsOf = ({
-  painAreas,
-  painWords,
-  ill,
-  wantsToTalk,
-  canTrain,
-  comment,
-}: Concerns): Concerns => ({ painAreas, painWords, ill, wantsToTalk, canTrain, comment });
+export const concernsOf = (given: Concerns): Concerns => {
+  const { painAreas, painWords, ill, wantsToTalk, canTrain, comment } = given;
+  const painChanges = given.painChanges && worstChanges(given, [given.painChanges]);
+  return {
+    painAreas,
+    painWords,
+    ill,
+    wantsToTalk,
+    canTrain,
+    comment,
+    ...(painChanges && { painChanges }),
+  };
+};
 
 /** Just the answers of something that holds more. */
 export const answersOf = (given: Answers): Answers => {
@@ -79,6 +87,7 @@ export const addedConcerns = (before: Concerns, after: Concerns) => {
 export const addsOrWorsens = (before: Answers, after: Answers): boolean =>
   [...WELLNESS_ITEMS, "sleepHours" as const].some((field) => after[field] < before[field]) ||
   isLessAbleToTrain(after.canTrain, before.canTrain) ||
+  addsWorse(before.painChanges, after.painChanges) ||
   addedConcerns(before, after).length > 0;
 
 /** After these, the result says whom to contact. */

@@ -5,6 +5,7 @@ import {
   type Answers,
   type Concerns,
 } from "./concerns";
+import { worstChanges } from "./painChanges";
 
 /** Far more than a day has. It only keeps a row from growing without end. */
 const MOST_REMEMBERED = 100;
@@ -40,15 +41,27 @@ const newestFirst = (stamps: number[]) =>
 const saysAnything = (concerns: Concerns) =>
   JSON.stringify(concernsOf(concerns)) !== JSON.stringify(NO_CONCERNS);
 
-/** Picked areas add up, and the strictest "Can you train?" counts. Of typed text, the newest does. */
-const combined = (said: readonly Concerns[]): Concerns => ({
-  painAreas: [...new Set(said.flatMap(({ painAreas }) => painAreas))],
-  painWords: said.find(({ painWords }) => painWords !== null)?.painWords ?? null,
-  ill: said.some(({ ill }) => ill),
-  wantsToTalk: said.some(({ wantsToTalk }) => wantsToTalk),
-  canTrain: strictestCanTrain(said),
-  comment: said.find(({ comment }) => comment !== null)?.comment ?? null,
-});
+/**
+ * Picked areas add up, and the strictest "Can you train?" and the worst change of a pain count.
+ * Of typed text, the newest does.
+ */
+const combined = (said: readonly Concerns[]): Concerns => {
+  const pain = {
+    painAreas: [...new Set(said.flatMap(({ painAreas }) => painAreas))],
+    painWords: said.find(({ painWords }) => painWords !== null)?.painWords ?? null,
+  };
+  return {
+    ...pain,
+    painChanges: worstChanges(
+      pain,
+      said.map(({ painChanges }) => painChanges),
+    ),
+    ill: said.some(({ ill }) => ill),
+    wantsToTalk: said.some(({ wantsToTalk }) => wantsToTalk),
+    canTrain: strictestCanTrain(said),
+    comment: said.find(({ comment }) => comment !== null)?.comment ?? null,
+  };
+};
 
 /** The log of an entry that one save made whole. */
 export const logOfOne = (answers: Answers, savedAt: number): SaveLog => ({

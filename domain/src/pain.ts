@@ -4,8 +4,9 @@ import { PAIN_WORDS } from "./painWords";
 // prettier-ignore
 export const PAIRED_AREAS = [
   "knee", "ankle", "foot", "calf", "hamstring", "thigh", "groin", "hip", "shoulder",
+  "shin", "heel", "arm", "elbow", "wrist", "hand",
 ] as const;
-export const SINGLE_AREAS = ["back", "neck", "head"] as const;
+export const SINGLE_AREAS = ["back", "neck", "head", "chest"] as const;
 export const SIDES = ["left", "right"] as const;
 
 /** A paired area may be named without its side. */

@@ -64,6 +64,8 @@ export const meAnswer = z.object({
   dataDeletedAt: z.string().nullable(),
   /** For staff: when any member's records were last deleted. No copy from before it may be kept. */
   teamErasedAt: z.string().nullable(),
+  /** Everyone who can read the team's check-ins, the owner first. Empty without a team. */
+  staffNames: z.array(z.string()).default([]),
 });
 export type Me = z.infer<typeof meAnswer>;
 

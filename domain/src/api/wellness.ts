@@ -1,6 +1,7 @@
 import * as z from "zod";
 import { CAN_TRAIN, answersOf, type Answers } from "../concerns";
 import { PAIN_AREAS, painText } from "../pain";
+import { PAIN_CHANGES } from "../painChanges";
 import { SLEEP_HOURS, roundSleepHours } from "../sleepHours";
 import { SCORE_RANGE } from "../wellness";
 import {
@@ -31,6 +32,12 @@ export const answersSchema = z.object({
     .nullish()
     .transform((areas) => [...new Set(areas)]),
   painWords: optionalText(TEXT_LIMITS.painArea),
+  /** By area, or under `words` for the athlete's own. A key whose pain is not given is ignored. */
+  painChanges: z
+    .record(z.string().max(40), oneOf(PAIN_CHANGES))
+    .nullish()
+    .transform((changes) => changes ?? undefined)
+    .optional(),
   ill: tick,
   wantsToTalk: tick,
   canTrain: oneOf(CAN_TRAIN)
@@ -67,6 +74,9 @@ export const replySchema = z.object({
 });
 export type Reply = z.infer<typeof replySchema>;
 
+/** `byName` is null once that member of staff has closed their account. */
+export const talkedSchema = z.object({ at: z.string(), byName: z.string().nullable() });
+
 export const entrySchema = z.object({
   date: z.string(),
   ...scores,
@@ -75,6 +85,7 @@ export const entrySchema = z.object({
   painArea: z.string().nullable().default(null),
   painAreas: z.array(openEnum(PAIN_AREAS)).default([]),
   painWords: z.string().nullable().default(null),
+  painChanges: z.record(z.string(), openEnum(PAIN_CHANGES)).optional(),
   ill: z.boolean().default(false),
   wantsToTalk: z.boolean().default(false),
   canTrain: openEnum(CAN_TRAIN).nullable().default(null),
@@ -91,6 +102,8 @@ export const entrySchema = z.object({
   /** Staff have marked these very answers. */
   seen: z.boolean().default(false),
   reply: replySchema.nullable().default(null),
+  /** Only once staff have said that they talked with the athlete, as this check-in asked. */
+  talked: talkedSchema.optional(),
 });
 export type Entry = z.infer<typeof entrySchema>;
 

@@ -39,7 +39,7 @@ export const repeatAnswersOf = ({ db, transact, now, settings }: Context): Repea
     redeemLink: tokens,
     refresh: "runAgain",
     previewInvite: "runAgain",
-    changeName: async ({ caller }) => describeCaller(caller),
+    changeName: ({ caller }) => describeCaller(db, caller),
     createSignInCode: ({ member, params }, expiresAt) =>
       transact((trx) => replaceCode(trx, member.userId, params.userId, expiresAt)),
 

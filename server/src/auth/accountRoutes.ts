@@ -6,9 +6,11 @@ import { heldWrites } from "../access/queuedWrites";
 import type { Routes } from "../access/serveCalls";
 import { endSignInByHash } from "../access/signIns";
 import type { RouteContext } from "../context/context";
+import type { Db } from "../db/tables";
 import { Refusal, invalidField } from "../http/refusal";
 import { DONE } from "../http/route";
 import { renameUser } from "../teams/names";
+import { readStaffNames } from "../teams/roster";
 import { findLastCode, findPasswordReset } from "./passwordReset";
 import { hashPassword, isRightPassword } from "./passwords";
 import { limitEmailChanges, setEmail } from "./setEmail";
@@ -17,13 +19,17 @@ import { setPassword } from "./setPassword";
 const describeInstant = (instant: number | null | undefined) =>
   instant ? new Date(instant).toISOString() : null;
 
-export const describeCaller = ({ user, member, canResetPassword }: Caller): Me => ({
+export const describeCaller = async (
+  db: Db,
+  { user, member, canResetPassword }: Caller,
+): Promise<Me> => ({
   user,
   team: member?.team ?? null,
   role: member?.role ?? null,
   canResetPassword,
   dataDeletedAt: describeInstant(member?.dataDeletedAt),
   teamErasedAt: member && isStaff(member.role) ? describeInstant(member.teamErasedAt) : null,
+  staffNames: member ? await readStaffNames(db, member.team.id) : [],
 });
 
 const passwordRequired = () => invalidField("currentPassword", "is required");
@@ -46,7 +52,7 @@ export const accountRoutes = (context: RouteContext) => {
   };
 
   return {
-    me: async ({ caller }) => describeCaller(caller),
+    me: async ({ caller }) => describeCaller(db, caller),
 
     heldWrites: async ({ member: { team, userId } }) => {
       const held = await heldWrites(db, { teamId: team.id, athleteId: userId });
@@ -57,7 +63,7 @@ export const accountRoutes = (context: RouteContext) => {
       const { user, member } = caller;
       await transact((trx) => renameUser(trx, user.id, displayName));
       if (member) live.publish({ kind: "changed", teamId: member.team.id, athleteId: user.id });
-      return describeCaller({ ...caller, user: { ...user, displayName } });
+      return describeCaller(db, { ...caller, user: { ...user, displayName } });
     },
 
     changeEmail: async ({ transact, caller, body }, { request }) => {

@@ -17,6 +17,7 @@ import { usedKeys } from "./migrations/014UsedKeys";
 import { shownFlags } from "./migrations/015ShownFlags";
 import { accounts } from "./migrations/016Accounts";
 import { absences } from "./migrations/017Absences";
+import { painAndTalk } from "./migrations/018PainAndTalk";
 import type { Db } from "./tables";
 
 const UNKNOWN_MIGRATION = /previously executed migration \S+ is missing/;
@@ -40,6 +41,7 @@ const migratorOf = (db: Db) => {
     "015ShownFlags": shownFlags,
     "016Accounts": accounts(isSqlite(db)),
     "017Absences": absences(isSqlite(db)),
+    "018PainAndTalk": painAndTalk(isSqlite(db)),
   };
   return new Migrator({ db, provider: { getMigrations: async () => migrations } });
 };

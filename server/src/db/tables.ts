@@ -122,9 +122,10 @@ export interface Tables {
     expiresAt: Instant;
   };
   wellnessEntries: AthleteKey &
-    Omit<Answers, "painAreas" | "ill" | "wantsToTalk"> & {
+    Omit<Answers, "painAreas" | "painChanges" | "ill" | "wantsToTalk"> & {
       date: CalendarDate;
       painAreas: Json;
+      painChanges: Json | null;
       ill: Bit;
       wantsToTalk: Bit;
       /** Its `SaveLog`. Null stands for one save that made the entry whole. */
@@ -134,6 +135,9 @@ export interface Tables {
       reply: string | null;
       repliedAt: Instant | null;
       repliedBy: string | null;
+      /** When staff said that they had talked with the athlete, as this check-in asked. */
+      talkedAt: Instant | null;
+      talkedBy: string | null;
       total: number;
       /** The earliest save of the day, which decides whether the deadline was met. */
       firstSavedAt: Instant;

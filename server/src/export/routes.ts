@@ -44,7 +44,10 @@ export const exportRoutes = ({ db, now }: RouteContext) =>
         yield BYTE_ORDER_MARK + stringify([columns.map((key) => words.headers[key])], options);
         for (const { id: athleteId, displayName } of people) {
           const athlete = { teamId, athleteId, displayName };
-          for await (const rows of pages(db, athlete, words, today)) {
+          for await (const rows of pages(db, athlete, words, {
+            today,
+            timezone,
+          })) {
             yield stringify(rows, options);
             // SQLite answers at once, so nothing else here gives other requests a turn.
             await nextTurn();

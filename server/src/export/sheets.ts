@@ -1,10 +1,13 @@
 import { isOneOf } from "@athlete-monitor/domain/api/fields";
+import type { Entry } from "@athlete-monitor/domain/api/wellness";
 import { CAN_TRAIN } from "@athlete-monitor/domain/concerns";
 import { addDays, datesBetween, type CalendarDate } from "@athlete-monitor/domain/calendar";
 import { FLAG_WORDS } from "@athlete-monitor/domain/flags/words";
 import { NO_LOAD, displayRatio } from "@athlete-monitor/domain/load";
-import { painText } from "@athlete-monitor/domain/pain";
+import { areaName, painText } from "@athlete-monitor/domain/pain";
+import { OWN_WORDS, PAIN_CHANGES } from "@athlete-monitor/domain/painChanges";
 import { STATUSES, periodOn } from "@athlete-monitor/domain/statuses";
+import { dateIn } from "@athlete-monitor/domain/teamDay";
 import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
 import type { AthleteKey, Db } from "../db/tables";
 import { readStatuses } from "../teams/statuses";
@@ -24,7 +27,7 @@ interface Sheet {
     db: Db,
     athlete: AthleteKey & { displayName: string },
     words: ExportWords,
-    today: CalendarDate,
+    clock: { today: CalendarDate; timezone: string },
   ) => AsyncGenerator<Cell[][]>;
 }
 
@@ -67,6 +70,15 @@ const firstRecordedDate = async (db: Db, athlete: AthleteKey, from: string, to: 
 const byDate = <Row extends { date: CalendarDate }>(rows: Row[]) =>
   new Map(rows.map((row) => [row.date, row]));
 
+/** "Left knee: worse / since the match: better" */
+const painChangesText = ({ painChanges = {}, painWords }: Entry, words: ExportWords) =>
+  Object.entries(painChanges)
+    .map(([key, change]) => {
+      const pain = key === OWN_WORDS ? painWords : areaName(key, words.language);
+      return `${pain}: ${isOneOf(PAIN_CHANGES, change) ? words.painChanges[change] : change}`;
+    })
+    .join(" / ");
+
 const days: Sheet = {
   columns: [
     "date",
@@ -84,8 +96,11 @@ const days: Sheet = {
     "statusNote",
     "reply",
     "replyAuthor",
+    "painChanges",
+    "talkedAt",
+    "talkedBy",
   ],
-  async *pages(db, athlete, words, today) {
+  async *pages(db, athlete, words, { today, timezone }) {
     const { teamId, athleteId } = athlete;
     const periods = (await readStatuses(db, { teamId, athleteId }, ""))(athleteId);
     const readPage = async (from: CalendarDate, to: CalendarDate) => {
@@ -137,6 +152,9 @@ const days: Sheet = {
           period?.note,
           entry?.reply?.text,
           entry?.reply?.authorName,
+          entry && painChangesText(entry, words),
+          entry?.talked && dateIn(timezone, Date.parse(entry.talked.at)),
+          entry?.talked?.byName,
         ];
       });
     };

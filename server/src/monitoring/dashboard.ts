@@ -73,6 +73,7 @@ const readRoster = prepared((db, { scope, date, eve }: RosterDay) => {
       nameInTeam(teamId, "memberships.userId").$notNull().as("displayName"),
       nameInTeam(teamId, "memberships.markedBy").as("markerName"),
       nameInTeam(teamId, "entry.repliedBy").as("replierName"),
+      nameInTeam(teamId, "entry.talkedBy").as("talkerName"),
     ])
     .select(SHOWN_COLUMNS.map((column) => `entry.${column}` as const))
     .where("memberships.teamId", "=", teamId)

@@ -1,4 +1,5 @@
 import { byDisplayName, tellApart } from "@athlete-monitor/domain/names";
+import { ROLES, isStaff } from "@athlete-monitor/domain/roles";
 import type { Db } from "../db/tables";
 import { nameInTeam } from "./names";
 
@@ -26,4 +27,17 @@ export const readNames = async (db: Db, teamId: string) => {
   const people = await readEveryone(db, teamId);
   const names = new Map(people.map(({ id, displayName }) => [id, displayName]));
   return (userId: string): string => names.get(userId) ?? "";
+};
+
+/** The owner's first, and then in the order in which they joined. */
+export const readStaffNames = async (db: Db, teamId: string): Promise<string[]> => {
+  const staff = await db
+    .selectFrom("memberships")
+    .select(nameInTeam(teamId, "memberships.userId").$notNull().as("displayName"))
+    .where((eb) => eb.and({ teamId, status: "active" }))
+    .where("role", "in", ROLES.filter(isStaff))
+    .orderBy("role")
+    .orderBy("joinedAt")
+    .execute();
+  return staff.map(({ displayName }) => displayName);
 };

@@ -2,6 +2,7 @@ import type { Entry } from "@athlete-monitor/domain/api/wellness";
 import type { Answers } from "@athlete-monitor/domain/concerns";
 import { mergedFrom, type SaveLog } from "@athlete-monitor/domain/mergeSaves";
 import { painText } from "@athlete-monitor/domain/pain";
+import type { PainChanges } from "@athlete-monitor/domain/painChanges";
 import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
 import type { AthleteKey, Db, Tables } from "../db/tables";
 import { nameInTeam } from "../teams/names";
@@ -13,19 +14,21 @@ export const entriesOf = (db: Db, { teamId, athleteId }: AthleteKey) =>
 export const SHOWN_COLUMNS = [
   "date", ...WELLNESS_ITEMS, "sleepHours", "painAreas", "painWords", "ill", "wantsToTalk",
   "canTrain", "comment", "total", "updatedAt", "syncedLate", "seenAt",
-  "reply", "repliedAt",
+  "reply", "repliedAt", "painChanges", "talkedAt",
 ] as const;
 export type ShownEntry = Pick<Tables["wellnessEntries"], (typeof SHOWN_COLUMNS)[number]> & {
   replierName: string | null;
+  talkerName: string | null;
   /** Only the athlete's own form needs it. */
   saves?: string | null;
 };
 
-/** Every column of an athlete's entries, with the name of whoever replied. */
+/** Every column of an athlete's entries, with the names of whoever replied and talked. */
 export const wholeEntriesOf = (db: Db, athlete: AthleteKey) =>
   entriesOf(db, athlete)
     .selectAll("wellnessEntries")
-    .select(nameInTeam(athlete.teamId, "wellnessEntries.repliedBy").as("replierName"));
+    .select(nameInTeam(athlete.teamId, "wellnessEntries.repliedBy").as("replierName"))
+    .select(nameInTeam(athlete.teamId, "wellnessEntries.talkedBy").as("talkerName"));
 
 export const describeReply = ({
   reply,
@@ -50,6 +53,7 @@ export const describeEntry = (row: ShownEntry): Entry => {
     painArea: painText(pain, "en"),
     painAreas: pain.painAreas,
     painWords: pain.painWords,
+    ...(row.painChanges && { painChanges: JSON.parse(row.painChanges) as PainChanges }),
     ill: row.ill === 1,
     wantsToTalk: row.wantsToTalk === 1,
     canTrain: row.canTrain,
@@ -60,12 +64,16 @@ export const describeEntry = (row: ShownEntry): Entry => {
     syncedLate: row.syncedLate === 1,
     seen: row.seenAt !== null,
     reply: describeReply(row),
+    ...(row.talkedAt !== null && {
+      talked: { at: new Date(row.talkedAt).toISOString(), byName: row.talkerName || null },
+    }),
   };
 };
 
 export const answerColumns = (answers: Answers) => ({
   ...answers,
   painAreas: JSON.stringify(answers.painAreas),
+  painChanges: answers.painChanges ? JSON.stringify(answers.painChanges) : null,
   ill: answers.ill ? (1 as const) : (0 as const),
   wantsToTalk: answers.wantsToTalk ? (1 as const) : (0 as const),
 });

@@ -60,6 +60,8 @@ export const storeCheckIn = async (
   const hasNewAnswers = !before || !isSameAnswers(before.answers, after.answers);
   // Even a save that loses to a later edit shows that the athlete met the deadline.
   const firstSavedAt = Math.min(save.savedAt, stored?.firstSavedAt ?? save.savedAt);
+  // A request that is made anew has not been talked about.
+  const talk = after.answers.wantsToTalk && !before?.answers.wantsToTalk ? undefined : stored;
   const row: Tables["wellnessEntries"] = {
     total: wellnessTotal(after.answers),
     firstSavedAt,
@@ -70,12 +72,18 @@ export const storeCheckIn = async (
     reply: stored?.reply ?? null,
     repliedAt: stored?.repliedAt ?? null,
     repliedBy: stored?.repliedBy ?? null,
+    talkedAt: talk?.talkedAt ?? null,
+    talkedBy: talk?.talkedBy ?? null,
     ...day,
     ...answerColumns(after.answers),
   };
   await upsertEntry(trx, row);
   return {
-    entry: describeEntry({ replierName: stored?.replierName ?? null, ...row }),
+    entry: describeEntry({
+      replierName: stored?.replierName ?? null,
+      talkerName: talk?.talkerName ?? null,
+      ...row,
+    }),
     isNewest: after.isNewest,
     change: {
       save,

@@ -30,6 +30,7 @@ const meSchema = z.object({
   canResetPassword: z.boolean(),
   dataDeletedAt: z.string().nullable(),
   teamErasedAt: z.string().nullable(),
+  staffNames: z.array(z.string()).default([]),
 } satisfies FieldsOf<Me>);
 
 const accountSchema = z.object({

@@ -15,6 +15,7 @@ export const answerFields = {
   sleepHours: z.number(),
   painAreas: z.array(z.string()),
   painWords: z.string().nullable(),
+  painChanges: z.record(z.string(), z.string()).optional(),
   ill: z.boolean(),
   wantsToTalk: z.boolean(),
   canTrain: z.string().nullable(),

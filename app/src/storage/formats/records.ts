@@ -24,6 +24,7 @@ const entrySchema = z.object({
   painArea: z.string().nullable(),
   total: z.number(),
   updatedAt: z.string(),
+  talked: z.object({ at: z.string(), byName: z.string().nullable() }).optional(),
   mergedFrom: z.array(z.string()).optional(),
   syncedLate: z.boolean(),
   seen: z.boolean(),
