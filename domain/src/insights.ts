@@ -19,7 +19,7 @@ type Severity = InsightSeverity;
 
 export type FlagSummary = Pick<
   KnownChip,
-  "kind" | "date" | "days" | "total" | "usual" | "editedTo" | "lowAnswers"
+  "kind" | "date" | "days" | "value" | "total" | "usual" | "editedTo" | "lowAnswers"
 > & {
   isResolved: boolean;
   cannotTrain: boolean;
@@ -61,9 +61,9 @@ const severityOf = (flags: readonly FlagSummary[]): Severity =>
   );
 
 const summaryOf = (chip: KnownChip): FlagSummary => {
-  const { kind, date, days, total, usual, editedTo, lowAnswers, status, canTrain } = chip;
+  const { kind, date, days, value, total, usual, editedTo, lowAnswers, status, canTrain } = chip;
   const state = { isResolved: status === "resolved", cannotTrain: canTrain === "no" };
-  return { kind, date, days, total, usual, editedTo, lowAnswers, ...state };
+  return { kind, date, days, value, total, usual, editedTo, lowAnswers, ...state };
 };
 
 const fallenItemOf = (latest: ScoredDay, earlier: readonly ScoredDay[]) => {

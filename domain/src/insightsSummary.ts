@@ -53,10 +53,10 @@ const lowAnswersPhrase = (words: InsightWords, lowAnswers: readonly LowAnswer[])
 
 /** A ratio that is still high gets no phrase, because the change in load says it better. */
 const flagPhrase = (words: InsightWords, flag: FlagSummary, { riskBand }: AthleteFacts) => {
-  const { kind, date, days, total, usual, editedTo, isResolved } = flag;
+  const { kind, date, days, value, total, usual, editedTo, isResolved } = flag;
   if (FLAG_RULES[kind].raisedBy === "ratio" && riskBand === "high") return [];
   const answers = lowAnswersPhrase(words, flag.lowAnswers);
-  const mention = { day: dayOf(words, date), days, total, answers };
+  const mention = { day: dayOf(words, date), days, value, total, answers };
   const phrase =
     FLAG_WORDS[kind].phrase[words.language](mention) + (flag.cannotTrain ? words.cannotTrain : "");
   const edit = editedTo !== null && (total === null ? words.takenBack : words.edited(editedTo));

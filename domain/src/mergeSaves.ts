@@ -77,6 +77,10 @@ export const mergedFrom = ({ arrived, standing }: SaveLog): number[] | undefined
     ? standing.map(({ savedAt }) => savedAt)
     : undefined;
 
+/** How many saves ask to talk that did not have each other's request on their form. */
+export const countRequestsToTalk = ({ standing }: SaveLog): number =>
+  standing.filter(({ wantsToTalk }) => wantsToTalk).length;
+
 /**
  * A day's entry once a save has arrived, or null when its stamp has been received before. The newest
  * stamp gives the scores. Concerns stay until a later save blanks them from a form that showed them.

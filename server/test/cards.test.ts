@@ -34,7 +34,7 @@ describe("what raises a flag", () => {
     ]);
   });
 
-  test("illness ends with a later entry; a request to talk and a comment only with a mark", async () => {
+  test("illness ends with a later entry; a comment with a mark, and a request to talk with neither", async () => {
     await checkIn("01T07:00", 20, { ill: true, wantsToTalk: true, comment: "Exams" });
     await checkIn("20T07:00", 20);
     expect(await chips()).toMatchObject([
@@ -42,8 +42,8 @@ describe("what raises a flag", () => {
       { kind: "comment_left", status: "open", comment: "Exams" },
       { kind: "illness_reported", status: "resolved" },
     ]);
-    expect((await mark()).flags).toEqual([]);
-    expect(await statusesOf(team.athlete, "wants_to_talk")).toEqual(["2026-03-01 resolved"]);
+    expect((await mark()).flags).toMatchObject([{ kind: "wants_to_talk", isNew: false }]);
+    expect(await statusesOf(team.athlete, "wants_to_talk")).toEqual(["2026-03-01 acknowledged"]);
   });
 
   test("taking a comment back withdraws it, but a request to talk stays", async () => {

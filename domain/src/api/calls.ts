@@ -219,6 +219,16 @@ export const CALLS = {
     summary: "Take a mark back",
     params: idParams, body: flags.undoMarkBody, answer: monitoring.cardAnswer,
   },
+  markTalked: {
+    method: "POST", path: "/athletes/:id/talked", access: "staff",
+    summary: "Resolve an athlete's requests to talk, unless they have changed the card since that version",
+    params: idParams, body: flags.talkedBody, answer: monitoring.cardAnswer,
+  },
+  undoTalked: {
+    method: "DELETE", path: "/athletes/:id/talked", access: "staff",
+    summary: "Open again the requests that a talk resolved",
+    params: idParams, body: flags.undoTalkedBody, answer: monitoring.cardAnswer,
+  },
   recentReplies: {
     method: "GET", path: "/replies", access: "staff",
     summary: "The caller's last few different replies",

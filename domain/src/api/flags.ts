@@ -1,6 +1,7 @@
 import * as z from "zod";
 import type { Particulars } from "../flags/finding";
 import { FLAG_KINDS, type FlagKind } from "../flags/kinds";
+import { PAIN_CHANGES } from "../painChanges";
 import { TEXT_LIMITS, instantField, openEnum, optionalText, requiredText } from "./fields";
 
 const particularsSchema = z.object({
@@ -37,7 +38,7 @@ export const flagSchema = z.object({
   id: z.string(),
   date: z.string(),
   kind: openEnum(FLAG_KINDS),
-  /** What raised it: the total, the percent below the mean, the ratio, the number of low answers, 0 for missing, else 1. */
+  /** What raised it: the total, the percent below the mean, the ratio, the number of low answers or low days, 0 for missing, else 1. */
   value: z.number(),
   status: openEnum(["open", "acknowledged", "resolved"]),
   /** Kept when the flag resolves. */
@@ -55,11 +56,20 @@ export const flagSchema = z.object({
 });
 export type Flag = z.infer<typeof flagSchema>;
 
+const partSchema = z.object({
+  name: z.string(),
+  days: z.number(),
+  /** The last few answers on how this pain has changed, oldest first. Left out if there are none. */
+  changes: z.array(openEnum(PAIN_CHANGES)).optional(),
+  /** If this pain came back within 28 days of going: how many days after it had gone. */
+  backAfterDays: z.number().optional(),
+});
+
 /** The newest flag of an unbroken run of one thing, standing for the whole run. */
 export const flagChipSchema = flagSchema.extend({
   days: z.number(),
   /** For pain and low answers: each area, the athlete's words or each item, with its own run's days. */
-  parts: z.array(z.object({ name: z.string(), days: z.number() })).default([]),
+  parts: z.array(partSchema).default([]),
   /** It has something that nobody on the staff has marked. */
   isNew: z.boolean().default(false),
   /**
@@ -95,3 +105,7 @@ export type MarkBody = z.infer<typeof markBody>;
 export const recentRepliesAnswer = z.object({ replies: z.array(z.string()) });
 /** `markedAt` is the `at` of the card's mark, so that no later one is undone. */
 export const undoMarkBody = z.object({ markedAt: instantField });
+
+export const talkedBody = markBody.pick({ version: true });
+/** `talkedAt` is the `at` of the card's `talked`, so that no later talk is undone. */
+export const undoTalkedBody = z.object({ talkedAt: instantField });

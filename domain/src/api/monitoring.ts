@@ -7,7 +7,7 @@ import { TEXT_LIMITS, dateField, openEnum, requiredText } from "./fields";
 import { flagChipSchema, flagSchema, type KnownChip } from "./flags";
 import { sessionsQuery } from "./sessions";
 import { statusPeriodSchema } from "./statuses";
-import { entrySchema, replySchema } from "./wellness";
+import { entrySchema, replySchema, talkedSchema } from "./wellness";
 
 const METRICS_MAX_DAYS = 731;
 
@@ -29,6 +29,14 @@ export const cardSchema = z.object({
   wellnessTotal: z.number().nullable().default(null),
   hasComment: z.boolean().default(false),
   entry: entrySchema.nullable().default(null),
+  /** When this date's check-in was first saved. */
+  checkedInAt: z.string().nullable().default(null),
+  /** The mean total of the 28 days before this date, rounded. Null with fewer than 7 check-ins. */
+  usual: z.number().nullable().default(null),
+  /** The totals of the 7 days that end on this date, oldest first. */
+  week: z.array(z.number().nullable()).default([]),
+  /** How many check-ins running, up to the last, had the same five answers. */
+  sameAnswers: z.number().default(0),
   /** The check-in that a reply goes to: this date's, or else the last one before it. */
   lastCheckIn: z
     .object({ date: z.string(), reply: replySchema.nullable() })
@@ -54,6 +62,8 @@ export const cardSchema = z.object({
   version: z.string(),
   /** Today's last mark, until answers arrive or change, or something is new. `byName` is null for a closed account. */
   mark: z.object({ at: z.string(), byName: z.string().nullable() }).nullable().default(null),
+  /** The last talk, for two days or until there is another request. */
+  talked: talkedSchema.nullable().default(null),
 });
 export type AthleteCard = z.infer<typeof cardSchema>;
 

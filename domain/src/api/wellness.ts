@@ -104,6 +104,8 @@ export const entrySchema = z.object({
   reply: replySchema.nullable().default(null),
   /** Only once staff have said that they talked with the athlete, as this check-in asked. */
   talked: talkedSchema.optional(),
+  /** Only if a slide stands on this day, and not on a card, whose chips tell it. */
+  slide: z.object({ lowDays: z.number(), usual: z.number() }).optional(),
 });
 export type Entry = z.infer<typeof entrySchema>;
 

@@ -1,7 +1,7 @@
 import { allParticulars, type Flag, type KnownChip } from "../api/flags";
 import { painText } from "../pain";
 import type { Particulars, Run } from "./finding";
-import { FLAG_KINDS, isMissedCheckIn, isFromEntry, isResolvedByMark, type FlagKind } from "./kinds";
+import { FLAG_KINDS, isMissedCheckIn, isFromEntry, isMessage, type FlagKind } from "./kinds";
 import { runKey } from "./runs";
 import { asksForMark, oldestFirst, type FlagState } from "./state";
 import { worseDaysOf } from "./worseDays";
@@ -40,7 +40,14 @@ export const describeFlag = (record: FlagRecord) =>
 
 /** A chip that tells only those parts of a flag that `runs` are about. */
 const chipOf = (record: FlagRecord, runs: readonly Run[], hasNews: boolean): KnownChip => {
-  const parts = runs.filter(({ part }) => part).map(({ part, days }) => ({ name: part, days }));
+  const parts = runs
+    .filter(({ part }) => part)
+    .map(({ part, days, changes, backAfterDays }) => ({
+      name: part,
+      days,
+      changes,
+      backAfterDays,
+    }));
   const isNamed = (part: string | null) => parts.some(({ name }) => name === part);
   const told = allParticulars(record.particulars);
   told.painAreas = told.painAreas.filter(isNamed);
@@ -80,7 +87,7 @@ export const chipsOf = (records: readonly FlagRecord[]): KnownChip[] => {
   const chips: KnownChip[] = [];
   for (const record of [...records].sort((a, b) => oldestFirst(b, a))) {
     const { kind, tracking } = record;
-    const stands = record.resolvedAt === null && (!toldKinds.has(kind) || isResolvedByMark(kind));
+    const stands = record.resolvedAt === null && (!toldKinds.has(kind) || isMessage(kind));
     toldKinds.add(kind);
     const untold = tracking.runs.filter((run) => !toldRuns.has(runKey(kind, run)));
     for (const run of untold) toldRuns.add(runKey(kind, run));

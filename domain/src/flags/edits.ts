@@ -1,7 +1,8 @@
 // What a day's saves said before the last one. Stamps put them in order, never their arrival.
 import { isLessAbleToTrain, strictestCanTrain } from "../concerns";
 import { painKey, painParts } from "../pain";
-import type { FlagSave, Said } from "./finding";
+import { OWN_WORDS } from "../painChanges";
+import type { Finding, FlagSave, Said } from "./finding";
 
 /** Far more than a day has. It only keeps a row from growing without end. */
 const MOST_SAVES_KEPT = 20;
@@ -9,6 +10,17 @@ const MOST_SAVES_KEPT = 20;
 /** Newest first. */
 export const withSave = (saves: readonly FlagSave[], save: FlagSave): FlagSave[] =>
   [save, ...saves].sort((a, b) => b.savedAt - a.savedAt).slice(0, MOST_SAVES_KEPT);
+
+/** What is said of how each part of a pain has changed, by the part's `painKey`. */
+export const changesByPart = ({ painChanges = {}, painWords }: Finding["particulars"]) =>
+  Object.entries(painChanges).map(([key, change]) => ({
+    part: painKey(key === OWN_WORDS ? (painWords ?? "") : key),
+    change,
+  }));
+
+/** The `painKey` of each part that any of `said` calls worse. */
+export const partsCalledWorse = (said: readonly Finding["particulars"][]): string[] =>
+  said.flatMap(changesByPart).flatMap(({ part, change }) => (change === "worse" ? part : []));
 
 /** What `earlier` says and `told` does not, or undefined if that is nothing. */
 export const saidOnlyIn = (

@@ -1,4 +1,5 @@
 import type { CalendarDate } from "../calendar";
+import type { PainChanges } from "../painChanges";
 
 /** What explains a flag. Each kind fills the fields that it needs. */
 export interface Particulars {
@@ -17,14 +18,14 @@ export interface Particulars {
 /** A condition that holds, with what explains it. */
 export interface Finding {
   value: number;
-  particulars: Partial<Particulars>;
+  particulars: Partial<Particulars> & { painChanges?: PainChanges };
 }
 
 /** The particulars that an edit can take back while their flag stays. */
 export type Said = Pick<Particulars, "painAreas" | "painWords" | "canTrain" | "lowAnswers">;
 
 /** What one save said of a flag. */
-export type FlagSave = Partial<Said> & { savedAt: number };
+export type FlagSave = Partial<Said> & { savedAt: number; painChanges?: PainChanges };
 
 /** How bad one day of a run was. */
 export interface DayOfRun {
@@ -44,6 +45,10 @@ export interface Run {
   part: string;
   since: CalendarDate;
   days: number;
+  /** The last few answers on how a pain has changed, oldest first. */
+  changes?: string[];
+  /** How many days a pain had been gone when this run began, if that was a short while. */
+  backAfterDays?: number;
   /** An earlier day of the run still asks for a mark. A card learns that without reading that day. */
   hasEarlierNews?: true;
   /** The worst few of the earlier days that nobody has marked since the run had news. */
@@ -75,6 +80,8 @@ export interface Tracking {
   resolvedOn?: CalendarDate;
   /** Its value when it was marked. */
   markedValue?: number;
+  /** A request to talk that a talk resolved. Up to release 0.2.0, a mark resolved them. */
+  isTalkedAbout?: true;
   /** When a run ended of which this is the last day, if the flag itself had not resolved by then. */
   runEndedAt?: number;
   /** On the oldest comment or request that a card shows: how many older ones wait their turn. */

@@ -1,18 +1,20 @@
 import { isLessAbleToTrain, type Concerns } from "../concerns";
 import { hasPain } from "../pain";
+import { slideOn } from "../slide";
 import { baselineBefore, lowAnswersOf, usualTotal, type ScoredDay } from "../wellness";
-import { saidOnlyIn } from "./edits";
+import { partsCalledWorse, saidOnlyIn } from "./edits";
 import type { Finding, Tracking } from "./finding";
 
 const LOW_TOTAL = 12;
 const DROP_PERCENT = 20;
 const RATIO_RISE = 0.25;
+export const SLIDE_NEWS_GAP_DAYS = 14;
 
 export type EntryFacts = ScoredDay & Concerns;
 
 type FlagDay = Finding & { tracking: Tracking };
 
-/** `entries` hold at least the athlete's 28 days before this one. */
+/** `entries` hold at least the athlete's 62 days before this one. */
 type EntryTest = (entry: EntryFacts, entries: readonly ScoredDay[]) => Finding | null;
 
 export interface FlagRule {
@@ -28,18 +30,22 @@ export interface FlagRule {
   raisedBy: EntryTest | "ratio" | "cutOff";
   /** Its test reads the days before, so an entry that comes late can raise it on later days. */
   readsUsual?: true;
+  /** Its value counts days, so an entry that comes late can change the value of later days. */
+  countsDays?: true;
   /** After a same-day edit it tells what was last said, unless this says otherwise. */
   afterEdit?: "keepsFirst" | "withdrawnIfGone";
   /**
    * A later day's entry that does not raise it, or that names none of its parts; a later day whose
-   * ratio is not high; or being marked.
+   * ratio is not high; being marked; or staff saying that they have talked with the athlete.
    */
-  resolvedBy: "laterEntry" | "laterEntryWithoutItsParts" | "calmDay" | "mark";
+  resolvedBy: "laterEntry" | "laterEntryWithoutItsParts" | "calmDay" | "mark" | "talk";
   /** Whether it asks for a mark. `earlier` are the days of its run, newest first. */
   isNews: (flag: FlagDay, earlier: readonly FlagDay[]) => boolean;
+  /** After one was news, no other is for this many days, whatever `isNews` says. */
+  newsGapDays?: number;
 }
 
-/** Where "cannot train" or a new head pain puts a flag, whatever its kind. */
+/** Where "cannot train" or a new head or chest pain puts a flag, whatever its kind. */
 export const URGENT_RANK = 2;
 
 const everyDay = () => true;
@@ -55,7 +61,7 @@ const RULES = {
     cannotWait: true,
     severity: "act",
     raisedBy: ({ wantsToTalk }) => (wantsToTalk ? said() : null),
-    resolvedBy: "mark",
+    resolvedBy: "talk",
     isNews: everyDay,
   },
   illness_reported: {
@@ -69,12 +75,18 @@ const RULES = {
   pain_reported: {
     rank: 4,
     severity: "act",
-    raisedBy: ({ painAreas, painWords, canTrain }) =>
-      hasPain({ painAreas, painWords }) ? said({ painAreas, painWords, canTrain }) : null,
+    raisedBy: ({ painAreas, painWords, canTrain, painChanges }) =>
+      hasPain({ painAreas, painWords })
+        ? said({ painAreas, painWords, canTrain, ...(painChanges && { painChanges }) })
+        : null,
     resolvedBy: "laterEntryWithoutItsParts",
-    isNews: ({ tracking: { runs, hasWorsened, beforeEdit = {} }, particulars }, [previous]) =>
+    isNews: (
+      { tracking: { runs, saves = [], hasWorsened, beforeEdit = {} }, particulars },
+      [previous],
+    ) =>
       runs.some(({ days }) => days === 1) ||
       hasWorsened === true ||
+      partsCalledWorse([particulars, ...saves]).length > 0 ||
       isLessAbleToTrain(particulars.canTrain, previous?.particulars.canTrain) ||
       saidOnlyIn([beforeEdit], [previous?.particulars ?? {}]) !== undefined,
   },
@@ -117,6 +129,19 @@ const RULES = {
     readsUsual: true,
     resolvedBy: "laterEntry",
     isNews: everyDay,
+  },
+  wellness_slide: {
+    rank: 5,
+    severity: "watch",
+    raisedBy: (entry, entries) => {
+      const slide = slideOn(entry, entries);
+      return slide && { value: slide.lowDays, particulars: { usual: slide.usual } };
+    },
+    readsUsual: true,
+    countsDays: true,
+    resolvedBy: "laterEntry",
+    isNews: everyDay,
+    newsGapDays: SLIDE_NEWS_GAP_DAYS,
   },
   comment_left: {
     rank: 6,
@@ -163,7 +188,11 @@ export const ruleOf = (kind: string): FlagRule | undefined =>
 
 export const isFromEntry = (kind: string): boolean => typeof ruleOf(kind)?.raisedBy === "function";
 
-/** A message from the athlete: a comment or a request to talk. Each day's stands by itself. */
 export const isResolvedByMark = (kind: string): boolean => ruleOf(kind)?.resolvedBy === "mark";
+
+export const isRequestToTalk = (kind: string): boolean => ruleOf(kind)?.resolvedBy === "talk";
+
+/** A message from the athlete: a comment or a request to talk. Each day's stands by itself. */
+export const isMessage = (kind: string): boolean => isResolvedByMark(kind) || isRequestToTalk(kind);
 
 export const isMissedCheckIn = (kind: string): boolean => ruleOf(kind)?.raisedBy === "cutOff";

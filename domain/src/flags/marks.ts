@@ -1,4 +1,4 @@
-import { isResolvedByMark } from "./kinds";
+import { FLAG_RULES, isMessage, isResolvedByMark } from "./kinds";
 import { UNMARKED, withTracking, type FlagState } from "./state";
 
 export const marked = (flag: FlagState, userId: string, now: number): FlagState =>
@@ -15,11 +15,27 @@ export const marked = (flag: FlagState, userId: string, now: number): FlagState 
 export const unmarked = (flag: FlagState): FlagState => ({
   ...withTracking(flag, { markedValue: undefined, isReopened: flag.tracking.isNews || undefined }),
   ...UNMARKED,
-  resolvedAt: isResolvedByMark(flag.kind) ? null : flag.resolvedAt,
+  resolvedAt: isMessage(flag.kind) && !flag.tracking.isTalkedAbout ? null : flag.resolvedAt,
 });
+
+/** A request that has been talked about is settled, and a flag in its kind's gap stays quiet. */
+const canBeNewAgain = ({ kind, tracking }: FlagState) =>
+  !tracking.isTalkedAbout && (FLAG_RULES[kind].newsGapDays === undefined || tracking.isNews);
 
 /** New again, because what was marked has got worse. If it has resolved, its time on the card starts anew. */
 export const reopened = (flag: FlagState, now: number): FlagState =>
-  flag.acknowledgedAt === null
+  flag.acknowledgedAt === null || !canBeNewAgain(flag)
     ? flag
     : unmarked({ ...withTracking(flag, { isNews: true }), resolvedAt: flag.resolvedAt && now });
+
+/** A request to talk, once staff have talked with the athlete. Its mark is left as it was. */
+export const talkedAbout = (flag: FlagState, now: number): FlagState => ({
+  ...withTracking(flag, { isTalkedAbout: true }),
+  resolvedAt: now,
+});
+
+/** The request as it was before the talk. */
+export const untalked = (flag: FlagState): FlagState => ({
+  ...withTracking(flag, { isTalkedAbout: undefined }),
+  resolvedAt: null,
+});

@@ -2,7 +2,7 @@
 // flags the card needs and stores that in `shownUntil`. Reading a card then reads only those.
 import { DAY_MS, type CalendarDate } from "../calendar";
 import type { DayOfRun, Run } from "./finding";
-import { FLAG_KINDS, isMissedCheckIn, isResolvedByMark, type FlagKind } from "./kinds";
+import { FLAG_KINDS, isMessage, isMissedCheckIn, type FlagKind } from "./kinds";
 import { runKey } from "./runs";
 import { asksForMark, oldestFirst, withTracking, type FlagState } from "./state";
 import { dayOfRun, isWorseThan, worstDaysWith } from "./worseDays";
@@ -12,6 +12,9 @@ export const LINGER_MS = 14 * DAY_MS;
 
 /** A card shows this many comments, and this many requests to talk. Older ones wait their turn. */
 const MOST_MESSAGES_SHOWN = 3;
+
+/** How long a card says who talked with the athlete, so that colleagues learn of it the next day. */
+const TALK_SHOWN_MS = 2 * DAY_MS;
 
 /** The `shownUntil` of a flag that no passing of time takes off the card. */
 export const WHILE_IT_STANDS = Number.MAX_SAFE_INTEGER;
@@ -48,21 +51,39 @@ export const datesNotShown = (flags: readonly FlagState[], now: number): Calenda
     );
   };
   const isNotShown = (flag: FlagState) =>
-    isResolvedByMark(flag.kind)
-      ? flag.resolvedAt === null
+    isMessage(flag.kind)
+      ? flag.resolvedAt === null && flag.acknowledgedAt === null
       : flag.tracking.runs.some((run) => isHidden(flag, run));
   return flags.filter(isNotShown).map(({ date }) => date);
 };
 
+/** Of requests to talk that are oldest first, the one that stands for the last talk. */
+export const lastTalkedAbout = <Flag extends Pick<FlagState, "tracking" | "resolvedAt">>(
+  flags: readonly Flag[],
+): Flag | undefined =>
+  flags
+    .filter(({ tracking }) => tracking.isTalkedAbout)
+    .sort((a, b) => Number(a.resolvedAt) - Number(b.resolvedAt))
+    .at(-1);
+
+/** A request to talk stays after its mark, in whatever room the unmarked ones leave. */
 const placeMessages = (flags: FlagState[]): FlagState[] => {
-  const unmarked = flags.filter(({ resolvedAt }) => resolvedAt === null);
-  const shown = unmarked.slice(-MOST_MESSAGES_SHOWN);
+  const open = flags.filter(({ resolvedAt }) => resolvedAt === null);
+  const unmarked = open.filter(({ acknowledgedAt }) => acknowledgedAt === null);
+  const ongoing = open.filter(({ acknowledgedAt }) => acknowledgedAt !== null);
+  const shown = [...ongoing, ...unmarked].slice(-MOST_MESSAGES_SHOWN);
+  const talked = lastTalkedAbout(flags);
   // Older ones may have been left out of `flags`. The one that was last shown has their count.
   const leftOut = flags.reduce((sum, { tracking }) => sum + (tracking.earlierCount ?? 0), 0);
-  const waiting = leftOut + unmarked.length - shown.length;
+  const waiting =
+    leftOut + unmarked.length - shown.filter((flag) => unmarked.includes(flag)).length;
   return flags.map((flag) => ({
     ...withTracking(flag, { earlierCount: flag === shown[0] && waiting > 0 ? waiting : undefined }),
-    shownUntil: shown.includes(flag) ? WHILE_IT_STANDS : null,
+    shownUntil: shown.includes(flag)
+      ? WHILE_IT_STANDS
+      : flag === talked
+        ? Number(flag.resolvedAt) + TALK_SHOWN_MS
+        : null,
   }));
 };
 
@@ -116,7 +137,7 @@ export const placeOnCard = (flags: readonly FlagState[], now: number): FlagState
     const ofKind = flags.filter((flag) => flag.kind === kind);
     if (ofKind.length === 0 || isMissedCheckIn(kind)) return ofKind;
     ofKind.sort(oldestFirst);
-    return isResolvedByMark(kind) ? placeMessages(ofKind) : placeRuns(ofKind, now);
+    return isMessage(kind) ? placeMessages(ofKind) : placeRuns(ofKind, now);
   });
 
 /** Before placing flags among which is every unresolved one, so that they are counted afresh. */

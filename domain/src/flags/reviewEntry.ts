@@ -1,11 +1,28 @@
 import { NO_CONCERNS } from "../concerns";
 import type { CalendarDate } from "../calendar";
+import type { Pain } from "../pain";
 import type { ScoredDay } from "../wellness";
-import { hasWorsened, saidOnlyIn, withSave } from "./edits";
-import { FLAG_KINDS, FLAG_RULES, isFromEntry, type EntryFacts, type FlagKind } from "./kinds";
-import { reopened } from "./marks";
+import { hasWorsened, partsCalledWorse, saidOnlyIn, withSave } from "./edits";
+import type { Finding, FlagSave } from "./finding";
+import {
+  FLAG_KINDS,
+  FLAG_RULES,
+  isFromEntry,
+  isRequestToTalk,
+  type EntryFacts,
+  type FlagKind,
+} from "./kinds";
+import { reopened, untalked } from "./marks";
 import { isSamePart, withRuns } from "./runs";
-import { isUnsettled, newFlag, partsOf, resolvedBy, withTracking, type FlagState } from "./state";
+import {
+  isUnsettled,
+  newFlag,
+  oldestFirst,
+  partsOf,
+  resolvedBy,
+  withTracking,
+  type FlagState,
+} from "./state";
 
 export interface Arrival {
   /** The save that has arrived. One that lost to a later edit was still true when it was made. */
@@ -16,8 +33,10 @@ export interface Arrival {
   stamps: readonly number[];
   /** The entry now has a further concern or a lower answer than it had. */
   isWorse: boolean;
-  /** The athlete's other entries from 28 days before it onwards, oldest first. */
-  others: readonly ScoredDay[];
+  /** The save asks to talk again, after staff have talked with the athlete about this day. */
+  asksAgain?: boolean;
+  /** The athlete's other entries from 62 days before it onwards, oldest first. */
+  others: readonly (ScoredDay & Pain)[];
 }
 
 const find = (kind: FlagKind, entry: EntryFacts, entries: readonly ScoredDay[]) => {
@@ -25,11 +44,15 @@ const find = (kind: FlagKind, entry: EntryFacts, entries: readonly ScoredDay[]) 
   return typeof raisedBy === "function" ? raisedBy(entry, entries) : null;
 };
 
+const addsTo = (known: readonly FlagSave[], said: Finding["particulars"]) =>
+  saidOnlyIn([said], known) !== undefined ||
+  partsCalledWorse([said]).some((part) => !partsCalledWorse(known).includes(part));
+
 /** One kind's flag on the day of the save. Stamps decide what it tells, never the order of arrival. */
 const reviewDay = (
   kind: FlagKind,
   stored: FlagState | undefined,
-  { save, entry, stamps, isWorse, others }: Arrival,
+  { save, entry, stamps, isWorse, asksAgain, others }: Arrival,
   now: number,
 ): FlagState | undefined => {
   const { afterEdit } = FLAG_RULES[kind];
@@ -64,7 +87,8 @@ const reviewDay = (
     hasWorsened: hasWorsened(saves, stamps) || undefined,
   });
   // A save that lost to a later edit leaves the entry as it was, and can still add to the card.
-  const addsToCard = inSave && !isTold && saidOnlyIn([inSave.particulars], known);
+  const addsToCard = inSave && !isTold && addsTo(known, inSave.particulars);
+  if (asksAgain && isRequestToTalk(kind)) return reopened(untalked(flag), now);
   return isWorse || addsToCard ? reopened(flag, now) : flag;
 };
 
@@ -80,6 +104,7 @@ const recheck = (
   if (!found) return stored;
   if (!stored) return newFlag(day.date, kind, found, now);
   const flag = withTracking(stored, { isTakenBack: false });
+  if (FLAG_RULES[kind].countsDays) return { ...flag, ...found };
   const addsAPart = partsOf(found).some((part) => !partsOf(flag).includes(part));
   return addsAPart ? reopened({ ...flag, ...found }, now) : flag;
 };
@@ -129,7 +154,7 @@ export const reviewEntry = (
   });
   const fromEntries = settled.filter(({ kind }) => isFromEntry(kind));
   return [
-    ...withRuns(fromEntries, entry.date),
+    ...withRuns(fromEntries, entry.date, [...others, entry].sort(oldestFirst)),
     ...settled.filter(({ kind }) => !isFromEntry(kind)),
   ];
 };

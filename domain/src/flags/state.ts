@@ -46,7 +46,7 @@ export const asksForMark = ({
   tracking,
   acknowledgedAt,
 }: Pick<FlagState, "tracking" | "acknowledgedAt">): boolean =>
-  tracking.isNews === true && acknowledgedAt === null;
+  tracking.isNews === true && acknowledgedAt === null && !tracking.isTalkedAbout;
 
 /** The things that a flag names, each of which has its own run of days. */
 export const partsOf = ({

@@ -1,10 +1,12 @@
 import type { Language } from "../languages";
+import { SLIDE_WEEK_DAYS } from "../slide";
 import type { FlagKind } from "./kinds";
 
 /** What a summary may say of a flag. `day` is its date in words. */
 export interface Mention {
   day: string;
   days: number;
+  value: number;
   total: number | null;
   /** The low answers in words, such as "mood 1". */
   answers: string;
@@ -86,6 +88,15 @@ export const FLAG_WORDS: Record<FlagKind, FlagWords> = {
     phrase: {
       en: ({ answers, day }) => `${answers} on ${day}`,
       pt: ({ answers, day }) => `${answers} em ${day}`,
+    },
+  },
+  wellness_slide: {
+    code: "slide",
+    meaning: "most of a week low",
+    name: { en: "wellness slide", pt: "declínio no bem-estar" },
+    phrase: {
+      en: ({ value, day }) => `wellness low on ${value} of the ${SLIDE_WEEK_DAYS} days to ${day}`,
+      pt: ({ value, day }) => `bem-estar baixo em ${value} dos ${SLIDE_WEEK_DAYS} dias até ${day}`,
     },
   },
   comment_left: {

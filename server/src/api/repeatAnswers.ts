@@ -14,7 +14,7 @@ import { replaceCode } from "../magicLink/codes";
 import { readCard } from "../monitoring/dashboard";
 import { readNote } from "../monitoring/noteRoutes";
 import { findMissing } from "../week/remind";
-import { describeEntry, wholeEntriesOf } from "../wellness/entries";
+import { readEntry } from "../wellness/storeCheckIn";
 
 /** What the first try made has been deleted since, or is in a team that the caller has left. */
 const gone = () => new Refusal("forbidden");
@@ -56,13 +56,14 @@ export const repeatAnswersOf = ({ db, transact, now, settings }: Context): Repea
     },
 
     saveCheckIn: async ({ member: { team, userId }, params }) => {
-      const entry = await wholeEntriesOf(db, { teamId: team.id, athleteId: userId })
-        .where("date", "=", params.date)
-        .executeTakeFirstOrThrow(gone);
-      return { applied: false, entry: describeEntry(entry) };
+      const entry = await readEntry(db, { teamId: team.id, athleteId: userId, date: params.date });
+      if (!entry) throw gone();
+      return { applied: false, entry };
     },
     markCard: card,
     undoMark: card,
+    markTalked: card,
+    undoTalked: card,
     setStatus: card,
     removeAbsence: card,
     acknowledgeFlag: async ({ member, params }) =>

@@ -18,6 +18,7 @@ import { shownFlags } from "./migrations/015ShownFlags";
 import { accounts } from "./migrations/016Accounts";
 import { absences } from "./migrations/017Absences";
 import { painAndTalk } from "./migrations/018PainAndTalk";
+import { sameAnswers } from "./migrations/019SameAnswers";
 import type { Db } from "./tables";
 
 const UNKNOWN_MIGRATION = /previously executed migration \S+ is missing/;
@@ -42,6 +43,7 @@ const migratorOf = (db: Db) => {
     "016Accounts": accounts(isSqlite(db)),
     "017Absences": absences(isSqlite(db)),
     "018PainAndTalk": painAndTalk(isSqlite(db)),
+    "019SameAnswers": sameAnswers,
   };
   return new Migrator({ db, provider: { getMigrations: async () => migrations } });
 };

@@ -139,6 +139,8 @@ export interface Tables {
       talkedAt: Instant | null;
       talkedBy: string | null;
       total: number;
+      /** How many check-ins running, up to this one, have had its five answers. */
+      sameAnswers: number;
       /** The earliest save of the day, which decides whether the deadline was met. */
       firstSavedAt: Instant;
       updatedAt: Instant;

@@ -9,11 +9,19 @@ import { endsAFlag, narrowedPain } from "@athlete-monitor/domain/flags/reach";
 import { reviewEntry } from "@athlete-monitor/domain/flags/reviewEntry";
 import type { FlagState } from "@athlete-monitor/domain/flags/state";
 import type { Save } from "@athlete-monitor/domain/mergeSaves";
-import { BASELINE_DAYS, WELLNESS_ITEMS, wellnessTotal } from "@athlete-monitor/domain/wellness";
+import { SLIDE_REACH_DAYS, slideOn } from "@athlete-monitor/domain/slide";
+import { WELLNESS_ITEMS, wellnessTotal } from "@athlete-monitor/domain/wellness";
 import { sql } from "kysely";
 import { prepared } from "../db/prepared";
 import type { AthleteKey, Db } from "../db/tables";
-import { outdateCardAndMark, readCheckInFlags, revisionOf, storeRevision } from "./store";
+import {
+  keyOf,
+  outdateCardAndMark,
+  readCheckInFlags,
+  readRecentSlides,
+  revisionOf,
+  storeRevision,
+} from "./store";
 
 type Day = AthleteKey & { date: CalendarDate };
 
@@ -23,6 +31,8 @@ export interface EntryChange {
   before: Answers | undefined;
   after: Answers;
   hasNewAnswers: boolean;
+  /** It asks to talk again, after staff have talked with the athlete about this day. */
+  asksAgain: boolean;
   firstSavedAt: number;
   /** The stamps of all the day's saves so far, newest first. */
   stamps: number[];
@@ -32,12 +42,20 @@ const selectOtherEntries = prepared(
   (trx, { date, from, ...athlete }: Day & { from: CalendarDate }) =>
     trx
       .selectFrom("wellnessEntries")
-      .select(["date", "total", "sleepHours", ...WELLNESS_ITEMS])
+      .select(["date", "total", "sleepHours", ...WELLNESS_ITEMS, "painAreas", "painWords"])
       .where((eb) => eb.and(athlete))
       .where("date", ">=", from)
       .where("date", "<>", date)
       .orderBy("date"),
 );
+
+const readOtherEntries = async (trx: Db, day: Day) => {
+  const rows = await selectOtherEntries(trx, {
+    from: addDays(day.date, -SLIDE_REACH_DAYS),
+    ...day,
+  });
+  return rows.map((row) => ({ ...row, painAreas: JSON.parse(row.painAreas) as string[] }));
+};
 
 const selectOldestPain = prepared((trx, athlete: AthleteKey) =>
   trx
@@ -73,27 +91,34 @@ const chipsToNotifyOf = (flags: FlagState[]) =>
 
 /**
  * Raises and resolves the flags that follow from a stored check-in, and says whether staff should
- * be notified. Needs the athlete's lock.
+ * be notified. It also gives the flags that it reviewed, with all of that day's. Needs the athlete's lock.
  */
 export const flagCheckIn = async (
   trx: Db,
   team: Team,
   day: Day,
-  { save, before, after, hasNewAnswers, firstSavedAt, stamps }: EntryChange,
+  { save, before, after, hasNewAnswers, asksAgain, firstSavedAt, stamps }: EntryChange,
   now: number,
-): Promise<{ isPressing: boolean }> => {
+): Promise<{ isPressing: boolean; flags: FlagState[] }> => {
   const { date, ...athlete } = day;
-  const others = await selectOtherEntries(trx, { from: addDays(date, -BASELINE_DAYS), ...day });
+  const others = await readOtherEntries(trx, day);
   const factsOf = (answers: Answers) => ({ date, total: wellnessTotal(answers), ...answers });
   const arrival = {
     save: { ...factsOf(save.answers), savedAt: save.savedAt },
     entry: factsOf(after),
     stamps,
     isWorse: before !== undefined && addsOrWorsens(before, after),
+    asksAgain,
     others,
   };
+  // Whether a slide is new depends on earlier ones, which most check-ins have no need to read.
+  const lastDate = others.at(-1)?.date ?? "";
+  const maySlide =
+    lastDate > date || [arrival.save, arrival.entry].some((one) => slideOn(one, others));
+  const slides = maySlide ? await readRecentSlides(trx, athlete, date) : [];
   const reviewFrom = async (unresolvedFrom?: CalendarDate) => {
     const stored = await readCheckInFlags(trx, athlete, date, unresolvedFrom);
+    stored.push(...slides.filter((slide) => !stored.some((flag) => keyOf(flag) === keyOf(slide))));
     const flags = unresolvedFrom ? stored : stored.map(withoutEarlierCount);
     const reviewed = withoutFalseMiss(reviewEntry(flags, arrival, now), team, {
       date,
@@ -104,7 +129,6 @@ export const flagCheckIn = async (
 
   // Flags can stay unresolved for years. A check-in that only adds a day to them needs just the
   // latest. All are read for one that ends something, or that arrives behind a later day's.
-  const lastDate = others.at(-1)?.date;
   const previousDate = lastDate && lastDate < date ? lastDate : undefined;
   let { stored, reviewed } = await reviewFrom(previousDate);
   if (previousDate && (await reachesOlderFlags(trx, day, stored, reviewed))) {
@@ -116,6 +140,7 @@ export const flagCheckIn = async (
   await storeRevision(trx, athlete, revision);
   if (revision.changesCard || hasNewAnswers) await outdateCardAndMark(trx, athlete);
   return {
+    flags: placed,
     isPressing:
       revision.changed.length > 0 &&
       callsForStaff(chipsToNotifyOf(stored), chipsToNotifyOf(placed)),

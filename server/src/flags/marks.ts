@@ -21,11 +21,11 @@ import { outdateCard, readFlags, revisionOf, storeRevision } from "./store";
 const membershipOf = (trx: Db, { teamId, athleteId }: AthleteKey) =>
   trx.updateTable("memberships").where("teamId", "=", teamId).where("userId", "=", athleteId);
 
-const entriesOf = (trx: Db, athlete: AthleteKey) =>
+export const updateEntriesOf = (trx: Db, athlete: AthleteKey) =>
   trx.updateTable("wellnessEntries").where((eb) => eb.and(athlete));
 
-/** Marks or unmarks flags dated `from` or later, or still on the card. Gives all that it read, as changed. */
-const changeMarks = async (
+/** Changes flags dated `from` or later, or still on the card. Gives all that it read, as changed. */
+export const changeFlags = async (
   trx: Db,
   athlete: AthleteKey,
   { from, now }: { from: CalendarDate; now: number },
@@ -54,7 +54,7 @@ const mark = async (
   { userId, now }: { userId: string; now: number },
 ) => {
   const fresh: FlagState[] = [];
-  const { changed } = await changeMarks(trx, athlete, { from: date, now }, (flag) => {
+  const { changed } = await changeFlags(trx, athlete, { from: date, now }, (flag) => {
     if (flag.acknowledgedAt !== null || !isMeant(flag)) return flag;
     fresh.push(flag);
     return marked(flag, userId, now);
@@ -65,7 +65,7 @@ const mark = async (
   const seen =
     dates.size === 0
       ? []
-      : await entriesOf(trx, athlete)
+      : await updateEntriesOf(trx, athlete)
           .set({ seenAt: now })
           .where("date", "in", [...dates])
           .where("seenAt", "is", null)
@@ -74,6 +74,16 @@ const mark = async (
   // A repeated mark leaves the first one standing, with its author.
   if (fresh.length === 0 && seen.length === 0) return;
   await membershipOf(trx, athlete).set({ markedAt: now, markedBy: userId }).execute();
+};
+
+/** Locks an athlete, and refuses unless their card still says what it did in `version`. */
+export const lockCardAsShown = async (trx: Db, athlete: AthleteKey, version: string) => {
+  const { cardRevision } = await lockAthlete(trx, athlete);
+  const shown = readVersion(version);
+  if (shown?.revision !== cardRevision) {
+    throw new Refusal("card_changed", "The card has changed since this version. Read it again");
+  }
+  return shown;
 };
 
 /** Marks all that one version of a card showed, or nothing. Gives the card's date. */
@@ -85,11 +95,7 @@ export const markCard = async (
   clock: () => number,
 ): Promise<CalendarDate> => {
   const athlete = { teamId: team.id, athleteId };
-  const { cardRevision } = await lockAthlete(trx, athlete);
-  const shown = readVersion(version);
-  if (shown?.revision !== cardRevision) {
-    throw new Refusal("card_changed", "The card has changed since this version. Read it again");
-  }
+  const shown = await lockCardAsShown(trx, athlete, version);
   const now = clock();
   const isMeant = (flag: FlagState) =>
     !isMissedCheckIn(flag.kind) &&
@@ -131,13 +137,16 @@ export const undoMark = async (
     .orderBy("date")
     .executeTakeFirst();
   if (oldest) {
-    const { placed } = await changeMarks(trx, athlete, { from: oldest.date, now }, (flag) =>
+    const { placed } = await changeFlags(trx, athlete, { from: oldest.date, now }, (flag) =>
       flag.acknowledgedAt === markedAt ? unmarked(flag) : flag,
     );
     // A colleague's card may show the older messages that came up after the mark, and not these.
     if (placed.some(({ tracking }) => tracking.earlierCount)) await outdateCard(trx, athlete);
   }
-  await entriesOf(trx, athlete).set({ seenAt: null }).where("seenAt", "=", markedAt).execute();
+  await updateEntriesOf(trx, athlete)
+    .set({ seenAt: null })
+    .where("seenAt", "=", markedAt)
+    .execute();
   await membershipOf(trx, athlete)
     .set({ markedAt: null, markedBy: null })
     .where("markedAt", "=", markedAt)

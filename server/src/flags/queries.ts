@@ -6,6 +6,7 @@ import { prepared } from "../db/prepared";
 import type { AthleteKey, Db } from "../db/tables";
 import { Refusal } from "../http/refusal";
 import { athletesIn, type Scope } from "../teams/memberships";
+import { nameInTeam } from "../teams/names";
 import { parseTracking } from "./rows";
 
 // prettier-ignore
@@ -24,13 +25,21 @@ const records = (db: Db, teamId: string) =>
         .onRef("entry.date", "=", "flags.date"),
     )
     .select(RECORD_COLUMNS)
+    .select(nameInTeam(teamId, "entry.talkedBy").as("talkerName"))
     .where("flags.teamId", "=", teamId);
 
 type Row = InferResult<ReturnType<typeof records>>[number];
 
-const recordOf = (row: Row): FlagRecord & { athleteId: string } => ({
+export interface StoredFlag extends FlagRecord {
+  athleteId: string;
+  /** Who talked with the athlete about the flag's day. */
+  talkerName: string | null;
+}
+
+const recordOf = (row: Row): StoredFlag => ({
   id: row.id,
   athleteId: row.athleteId,
+  talkerName: row.talkerName,
   date: row.date,
   kind: row.kind,
   value: row.value,
@@ -83,6 +92,7 @@ const selectSilences = prepared((db, scope: Scope) => {
           .onRef("late.date", "=", "oldest"),
       )
       .select([...RECORD_COLUMNS, "oldest", "days", "late.date as lateOn"])
+      .select(sql.lit(null).as("talkerName"))
       .where("flags.teamId", "=", scope.teamId)
       .whereRef("flags.athleteId", "=", "silent")
       .whereRef("flags.date", "=", "newest")

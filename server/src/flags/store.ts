@@ -1,6 +1,10 @@
 import { isDeepStrictEqual } from "node:util";
 import { DAY_MS, addDays, type CalendarDate } from "@athlete-monitor/domain/calendar";
-import { FLAG_KINDS, type FlagKind } from "@athlete-monitor/domain/flags/kinds";
+import {
+  FLAG_KINDS,
+  SLIDE_NEWS_GAP_DAYS,
+  type FlagKind,
+} from "@athlete-monitor/domain/flags/kinds";
 import { WHILE_IT_STANDS, placeOnCard } from "@athlete-monitor/domain/flags/onCard";
 import { reviewLoad, type LoadChange } from "@athlete-monitor/domain/flags/reviewLoad";
 import type { FlagState } from "@athlete-monitor/domain/flags/state";
@@ -55,6 +59,19 @@ export const readFlags = readerOf(FLAG_KINDS);
 export const readCheckInFlags = readerOf(FLAG_KINDS.filter((kind) => kind !== "high_acwr"));
 const readLoadFlags = readerOf(["high_acwr"]);
 
+const selectSlides = prepared((trx, { from, ...athlete }: AthleteKey & { from: CalendarDate }) =>
+  trx
+    .selectFrom("flags")
+    .select(STATE_COLUMNS)
+    .where((eb) => eb.and(athlete))
+    .where("date", ">=", from)
+    .where("kind", "=", sql.lit("wellness_slide")),
+);
+
+/** The slides that can keep one of `date` or later from being new, resolved or not. */
+export const readRecentSlides = async (trx: Db, athlete: AthleteKey, date: CalendarDate) =>
+  (await selectSlides(trx, { from: addDays(date, -SLIDE_NEWS_GAP_DAYS), ...athlete })).map(stateOf);
+
 // prettier-ignore
 const REVISED_COLUMNS: (keyof Tables["flags"])[] = [
   "value", "particulars", "tracking", "acknowledgedAt", "acknowledgedBy", "resolvedAt", "shownUntil",
@@ -78,7 +95,7 @@ export const storeFlags = async (trx: Db, rows: Tables["flags"][]): Promise<void
 /** Compared as they would be stored, where a field that is undefined is left out. */
 const isSameFlag = (a: FlagState, b: FlagState) => JSON.stringify(a) === JSON.stringify(b);
 
-const keyOf = ({ date, kind }: FlagState) => date + kind;
+export const keyOf = ({ date, kind }: FlagState) => date + kind;
 
 /**
  * How flags differ after a rule has run. One that the rule left out is withdrawn. `changesCard` is

@@ -1,34 +1,38 @@
 import type { KnownCard } from "@athlete-monitor/domain/api/monitoring";
 import type { Team } from "@athlete-monitor/domain/api/teams";
 import { firstExpectedDay } from "@athlete-monitor/domain/attendance";
-import { addDays, type CalendarDate } from "@athlete-monitor/domain/calendar";
+import { addDays, datesEnding, type CalendarDate } from "@athlete-monitor/domain/calendar";
 import { dashboardOf } from "@athlete-monitor/domain/flags/cards";
 import { chipsOf, chipsOfDate } from "@athlete-monitor/domain/flags/chips";
+import { isRequestToTalk } from "@athlete-monitor/domain/flags/kinds";
+import { lastTalkedAbout } from "@athlete-monitor/domain/flags/onCard";
 import { NO_LOAD, usesLastNightsRatio } from "@athlete-monitor/domain/load";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import { awaitsAssessment, periodOn, periodsFrom } from "@athlete-monitor/domain/statuses";
 import { freeDayOn } from "@athlete-monitor/domain/teamWeek";
+import { SPARKLINE_DAYS } from "@athlete-monitor/domain/wellness";
 import { sql } from "kysely";
 import { inSnapshot } from "../db/dialect";
 import { prepared } from "../db/prepared";
 import type { Db } from "../db/tables";
 import { writeVersion } from "../flags/cardVersion";
-import { flagsOfDate, flagsOnCards } from "../flags/queries";
+import { flagsOfDate, flagsOnCards, type StoredFlag } from "../flags/queries";
 import { groupByAthlete } from "../db/groupByAthlete";
 import { countUnrated } from "../load/unrated";
 import { IS_ACTIVE_ATHLETE, type Scope } from "../teams/memberships";
 import { nameInTeam } from "../teams/names";
 import { readStatuses, versionOfStatuses } from "../teams/statuses";
 import { SHOWN_COLUMNS, describeEntry, describeReply, type ShownEntry } from "../wellness/entries";
+import { recentDays, recentTotals, weekOf, type RecentDays } from "./recentTotals";
 
-interface RosterDay {
+interface RosterDay extends RecentDays {
   scope: Scope;
-  date: CalendarDate;
   eve: CalendarDate;
 }
 
-const readRoster = prepared((db, { scope, date, eve }: RosterDay) => {
+const readRoster = prepared((db, { scope, eve, ...days }: RosterDay) => {
   const { teamId } = scope;
+  const { date } = days;
   const roster = db
     .selectFrom("memberships")
     .leftJoin("wellnessEntries as entry", (join) =>
@@ -76,6 +80,7 @@ const readRoster = prepared((db, { scope, date, eve }: RosterDay) => {
       nameInTeam(teamId, "entry.talkedBy").as("talkerName"),
     ])
     .select(SHOWN_COLUMNS.map((column) => `entry.${column}` as const))
+    .select(["entry.firstSavedAt", "entry.sameAnswers", ...recentTotals(teamId, days)])
     .where("memberships.teamId", "=", teamId)
     .where(IS_ACTIVE_ATHLETE);
   return "athleteId" in scope ? roster.where("userId", "=", scope.athleteId) : roster;
@@ -94,6 +99,14 @@ const readExpected = async (db: Db, team: Team, date: CalendarDate) => {
   return new Set(expected.map(({ userId }) => userId));
 };
 
+/** A talk says nothing of a request that is open, so the card then leaves it out. */
+const lastTalkOf = (records: readonly StoredFlag[]): KnownCard["talked"] => {
+  const last = lastTalkedAbout(records);
+  if (!last?.resolvedAt) return null;
+  if (records.some(({ kind, resolvedAt }) => isRequestToTalk(kind) && !resolvedAt)) return null;
+  return { at: new Date(last.resolvedAt).toISOString(), byName: last.talkerName || null };
+};
+
 /** Today's cards carry every flag that still stands; an earlier date's carry that date's flags. */
 const readCards = async (
   db: Db,
@@ -110,7 +123,7 @@ const readCards = async (
   const { roster, unrated, records, statusesOf, expected } = await inSnapshot(
     db,
     async (snapshot) => ({
-      roster: await readRoster(snapshot, { scope, date, eve }),
+      roster: await readRoster(snapshot, { scope, eve, ...recentDays(date) }),
       unrated: await countUnrated(snapshot, scope, {
         date: isPast ? date : today,
         timezone: team.timezone,
@@ -124,10 +137,12 @@ const readCards = async (
     }),
   );
   const recordsByAthlete = groupByAthlete(records);
+  const weekDates = datesEnding(date, SPARKLINE_DAYS);
 
   const cards = roster.map((row): KnownCard => {
     const { userId: athleteId, markedAt } = row;
-    const flags = (isPast ? chipsOfDate : chipsOf)(recordsByAthlete.get(athleteId) ?? []);
+    const stored = recordsByAthlete.get(athleteId) ?? [];
+    const flags = (isPast ? chipsOfDate : chipsOf)(stored);
     // The join gives all of an entry's columns, or none.
     const entry = row.date === date ? describeEntry(row as ShownEntry) : null;
     const periods = statusesOf(athleteId);
@@ -145,6 +160,10 @@ const readCards = async (
       wellnessTotal: entry?.total ?? null,
       hasComment: Boolean(entry?.comment),
       entry,
+      checkedInAt: entry && new Date(Number(row.firstSavedAt)).toISOString(),
+      usual: row.meanTotal && Math.round(row.meanTotal),
+      week: weekOf(row.weekTotals, weekDates),
+      sameAnswers: row.sameAnswers ?? 0,
       lastCheckIn: row.date === null ? null : { date: row.date, reply: describeReply(row) },
       freeDay:
         freeDayOn(team, date, periods) ??
@@ -164,6 +183,7 @@ const readCards = async (
       mark: isMarked
         ? { at: new Date(markedAt).toISOString(), byName: row.markerName || null }
         : null,
+      talked: lastTalkOf(stored),
     };
   });
   return { date, cards };

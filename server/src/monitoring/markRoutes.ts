@@ -3,6 +3,7 @@ import type { TeamCaller } from "../access/caller";
 import type { Routes } from "../access/serveCalls";
 import type { RouteContext } from "../context/context";
 import { acknowledgeFlag, markCard, undoMark } from "../flags/marks";
+import { markTalked, undoTalked } from "../flags/talks";
 import { recentReplies, saveReply } from "../wellness/replies";
 import { readCard } from "./dashboard";
 
@@ -26,6 +27,17 @@ export const markRoutes = ({ db, now, live }: RouteContext) => {
     undoMark: async ({ transact, member, params: { id }, body }) => {
       const athlete = { teamId: member.team.id, athleteId: id };
       await transact((trx) => undoMark(trx, athlete, Date.parse(body.markedAt), now()));
+      return tellAndShow(member, id);
+    },
+
+    markTalked: async ({ transact, member, params: { id }, body }) => {
+      await transact((trx) => markTalked(trx, member, id, body.version, now));
+      return tellAndShow(member, id);
+    },
+
+    undoTalked: async ({ transact, member, params: { id }, body }) => {
+      const athlete = { teamId: member.team.id, athleteId: id };
+      await transact((trx) => undoTalked(trx, athlete, Date.parse(body.talkedAt), now()));
       return tellAndShow(member, id);
     },
 

@@ -5,7 +5,7 @@ import { NO_LOAD } from "@athlete-monitor/domain/load";
 import type { AthleteKey, Db } from "../db/tables";
 import { flagsBetween } from "../flags/queries";
 import { readStatuses } from "../teams/statuses";
-import { describeEntry, wholeEntriesOf } from "../wellness/entries";
+import { describeEntry, wholeEntriesOf, withSlide } from "../wellness/entries";
 
 /** An athlete's days, oldest first, and flags, newest first. `to` must not be after today. */
 export const readHistory = async (
@@ -25,7 +25,8 @@ export const readHistory = async (
     .execute();
   const flags = await flagsBetween(db, { teamId, athleteId }, from, to);
   const statusesOf = await readStatuses(db, { teamId, athleteId }, from);
-  const entryOn = new Map(entries.map((row) => [row.date, describeEntry(row)]));
+  const slides = flags.filter(({ kind }) => kind === "wellness_slide");
+  const entryOn = new Map(entries.map((row) => [row.date, withSlide(describeEntry(row), slides)]));
   const loadOn = new Map(metrics.map((row) => [row.date, row]));
   const days = datesBetween(from, to).map((date) => {
     const entry = entryOn.get(date) ?? null;

@@ -1,5 +1,6 @@
 import type { Entry } from "@athlete-monitor/domain/api/wellness";
 import type { Answers } from "@athlete-monitor/domain/concerns";
+import type { FlagState } from "@athlete-monitor/domain/flags/state";
 import { mergedFrom, type SaveLog } from "@athlete-monitor/domain/mergeSaves";
 import { painText } from "@athlete-monitor/domain/pain";
 import type { PainChanges } from "@athlete-monitor/domain/painChanges";
@@ -68,6 +69,18 @@ export const describeEntry = (row: ShownEntry): Entry => {
       talked: { at: new Date(row.talkedAt).toISOString(), byName: row.talkerName || null },
     }),
   };
+};
+
+/** The entry with the slide that stands on its day, if `flags` hold one. */
+export const withSlide = (
+  entry: Entry,
+  flags: readonly Pick<FlagState, "date" | "kind" | "value" | "particulars" | "tracking">[],
+): Entry => {
+  const flag = flags.find(({ date, kind }) => kind === "wellness_slide" && date === entry.date);
+  const usual = flag?.particulars.usual;
+  return usual && !flag.tracking.isTakenBack
+    ? { ...entry, slide: { lowDays: flag.value, usual } }
+    : entry;
 };
 
 export const answerColumns = (answers: Answers) => ({

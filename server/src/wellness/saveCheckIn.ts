@@ -9,6 +9,7 @@ import type { Db } from "../db/tables";
 import { flagCheckIn } from "../flags/flagCheckIn";
 import { Refusal, invalidField } from "../http/refusal";
 import { planNotices } from "../push/notices";
+import { withSlide } from "./entries";
 import { readEntry, storeCheckIn } from "./storeCheckIn";
 
 const CLOSED = "date: a check-in must be saved on its own day, and arrive within 28 days";
@@ -45,7 +46,7 @@ export const saveCheckIn = async (
   const save = { answers: answersIn(body), savedAt, shownVersions: stampsShown(body) };
   const stored = await storeCheckIn(trx, day, save, { isLate: dateIn(team.timezone, now) > date });
   if (!stored) return answerUnchanged();
-  const { isPressing } = await flagCheckIn(trx, team, day, stored.change, now);
+  const { isPressing, flags } = await flagCheckIn(trx, team, day, stored.change, now);
   if (isPressing) await planNotices(trx, team.id, [userId], "attention", now);
-  return { applied: stored.isNewest, entry: stored.entry };
+  return { applied: stored.isNewest, entry: withSlide(stored.entry, flags) };
 };

@@ -1,6 +1,7 @@
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { answersOf, isSameAnswers } from "@athlete-monitor/domain/concerns";
 import {
+  countRequestsToTalk,
   logOfOne,
   mergeSave,
   type MergedEntry,
@@ -11,7 +12,15 @@ import { wellnessTotal } from "@athlete-monitor/domain/wellness";
 import { asInserted } from "../db/asInserted";
 import { prepared } from "../db/prepared";
 import type { AthleteKey, Db, Tables } from "../db/tables";
-import { answerColumns, describeEntry, wholeEntriesOf, type ShownEntry } from "./entries";
+import { flagsOfDate } from "../flags/queries";
+import {
+  answerColumns,
+  describeEntry,
+  wholeEntriesOf,
+  withSlide,
+  type ShownEntry,
+} from "./entries";
+import { recountSameAnswers } from "./sameAnswers";
 
 type Day = AthleteKey & { date: CalendarDate };
 
@@ -37,9 +46,17 @@ const mergedOf = (row: ShownEntry & { saves: string | null }): MergedEntry => {
   return { answers, updatedAt: row.updatedAt, log };
 };
 
-export const readEntry = async (trx: Db, day: Day) => {
-  const [stored] = await selectEntry(trx, day);
-  return stored && describeEntry(stored);
+/**
+ * Whether a save asks to talk anew. An edit that leaves the request ticked does not, and nor does
+ * another device's request from before the talk.
+ */
+const asksAfterTalk = (before: MergedEntry, after: MergedEntry, save: Save, talkedAt: number) =>
+  countRequestsToTalk(after.log) > countRequestsToTalk(before.log) &&
+  (!before.answers.wantsToTalk || save.savedAt > talkedAt);
+
+export const readEntry = async (db: Db, { date, ...athlete }: Day) => {
+  const [stored] = await selectEntry(db, { date, ...athlete });
+  return stored && withSlide(describeEntry(stored), await flagsOfDate(db, athlete, date));
 };
 
 /**
@@ -60,10 +77,13 @@ export const storeCheckIn = async (
   const hasNewAnswers = !before || !isSameAnswers(before.answers, after.answers);
   // Even a save that loses to a later edit shows that the athlete met the deadline.
   const firstSavedAt = Math.min(save.savedAt, stored?.firstSavedAt ?? save.savedAt);
-  // A request that is made anew has not been talked about.
-  const talk = after.answers.wantsToTalk && !before?.answers.wantsToTalk ? undefined : stored;
+  const asksAgain = Boolean(
+    before && stored.talkedAt && asksAfterTalk(before, after, save, stored.talkedAt),
+  );
+  const talk = asksAgain ? undefined : stored;
   const row: Tables["wellnessEntries"] = {
     total: wellnessTotal(after.answers),
+    sameAnswers: await recountSameAnswers(trx, day, after.answers),
     firstSavedAt,
     updatedAt: after.updatedAt,
     syncedLate: stored && !hasNewAnswers ? stored.syncedLate : isLate ? 1 : 0,
@@ -90,6 +110,7 @@ export const storeCheckIn = async (
       before: before?.answers,
       after: after.answers,
       hasNewAnswers,
+      asksAgain,
       firstSavedAt,
       stamps: after.log.arrived,
     },

@@ -25,6 +25,7 @@ const entrySchema = z.object({
   total: z.number(),
   updatedAt: z.string(),
   talked: z.object({ at: z.string(), byName: z.string().nullable() }).optional(),
+  slide: z.object({ lowDays: z.number(), usual: z.number() }).optional(),
   mergedFrom: z.array(z.string()).optional(),
   syncedLate: z.boolean(),
   seen: z.boolean(),

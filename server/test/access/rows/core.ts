@@ -199,6 +199,22 @@ export const rows: Row[] = [
       body: { markedAt: SCENE_TIME },
     }),
   },
+  {
+    route: "POST /athletes/:id/talked",
+    allowed: STAFF,
+    request: ({ athleteId, version }) => ({
+      url: `/athletes/${athleteId}/talked`,
+      body: { version },
+    }),
+  },
+  {
+    route: "DELETE /athletes/:id/talked",
+    allowed: STAFF,
+    request: ({ athleteId }) => ({
+      url: `/athletes/${athleteId}/talked`,
+      body: { talkedAt: SCENE_TIME },
+    }),
+  },
   { route: "GET /stream", allowed: MEMBERS },
   { route: "GET /athletes/:id/notes", allowed: STAFF, request: notes },
   {
