@@ -68,6 +68,6 @@ export const painText = ({ painAreas, painWords }: Pain, language: Language): st
   return painWords ? `${areas}; ${painWords}` : areas;
 };
 
-/** Also "headache" and "dor de cabeça" in the athlete's own words. */
-export const isOfTheHead = (areaOrWords: string): boolean =>
-  /\bhead|cabe[cç]a/.test(painKey(areaOrWords));
+/** Also "headache" or "dor no peito" in the athlete's own words. "Peito do pé" is the instep. */
+export const isOfHeadOrChest = (areaOrWords: string): boolean =>
+  /\bhead|cabe[cç]a|\bchest|t[oó]rax|\bpeito\b(?! do p[eé])/.test(painKey(areaOrWords));

@@ -1,6 +1,7 @@
 import { FLAG_KINDS } from "@athlete-monitor/domain/flags/kinds";
 import type { Dashboard } from "@athlete-monitor/domain/api/monitoring";
 import { RISK_BANDS } from "@athlete-monitor/domain/load";
+import { SAME_ANSWERS_SHOWN_FROM } from "@athlete-monitor/domain/sameAnswers";
 import { STATUSES } from "@athlete-monitor/domain/statuses";
 import { expect, onTestFinished, test } from "vitest";
 import { DEMO_PASSWORD } from "../src/demo/demoUser";
@@ -34,6 +35,19 @@ test.each([
       new Set(FLAG_KINDS),
     );
     expect(unseen.length).toBeGreaterThanOrEqual(4);
+    const chips = cards.flatMap(({ flags }) => flags);
+    expect(chips.filter(({ kind }) => kind === "wellness_slide")).toMatchObject([{ isNew: true }]);
+    expect(chips.filter(({ kind }) => kind === "wants_to_talk")).toMatchObject([
+      { isNew: true },
+      { isNew: false },
+    ]);
+    expect(chips.flatMap(({ parts }) => parts).filter(({ changes }) => changes)).toMatchObject([
+      { changes: ["same", "worse"] },
+      { changes: ["same", "better", "better"], backAfterDays: 10 },
+    ]);
+    expect(cards.filter(({ sameAnswers }) => sameAnswers >= SAME_ANSWERS_SHOWN_FROM)).toHaveLength(
+      1,
+    );
     expect(new Set(cards.map(({ riskBand }) => riskBand))).toEqual(new Set(RISK_BANDS));
     expect(cards.find(({ athleteId }) => athleteId === athlete!.id)).toMatchObject({
       wellnessTotal: null,

@@ -7,7 +7,8 @@ import { useServer } from "./support/useServer";
 const server = useServer("2026-03-09T09:00:00Z");
 
 /** The tables that gain rows every day, under each name that a query gives them. */
-const GROWING = /^(SCAN|SEARCH) (flags|wellnessEntries|entry|earlier|late|day|eve|sessionLoads) /;
+const GROWING =
+  /^(SCAN|SEARCH) (flags|wellnessEntries|entry|earlier|recent|late|day|eve|sessionLoads) /;
 
 test.skipIf(POSTGRES_URL)(
   "no busy query reads all of a team's or an athlete's history",

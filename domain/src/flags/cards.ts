@@ -2,18 +2,22 @@ import type { FlagChip } from "../api/flags";
 import type { AthleteCard } from "../api/monitoring";
 import type { CalendarDate } from "../calendar";
 import { byDisplayName, tellApart } from "../names";
-import { isOfTheHead } from "../pain";
-import { URGENT_RANK, isMissedCheckIn, ruleOf } from "./kinds";
+import { isOfHeadOrChest } from "../pain";
+import { SCORE_RANGE } from "../wellness";
+import { URGENT_RANK, isMissedCheckIn, isRequestToTalk, ruleOf } from "./kinds";
 
 /** The rank of a newer server's kind, which comes after every known one. */
 const LAST_RANK = 99;
 
+/** In the order of cards, it stands for the usual of an athlete who has too few check-ins for one. */
+const COMMON_USUAL = 18;
+
 const isUrgent = ({ kind, canTrain, parts, isNew, editedTo }: FlagChip) =>
   editedTo === null &&
   (canTrain === "no" ||
-    (kind === "pain_reported" && isNew && parts.some(({ name }) => isOfTheHead(name))));
+    (kind === "pain_reported" && isNew && parts.some(({ name }) => isOfHeadOrChest(name))));
 
-/** A request to talk, illness, "cannot train" or a new head pain that nobody has marked. */
+/** A request to talk, illness, "cannot train" or a new head or chest pain that nobody has marked. */
 export const cannotWait = (chip: FlagChip): boolean =>
   chip.isNew && chip.status !== "resolved" && (ruleOf(chip.kind)?.cannotWait ?? isUrgent(chip));
 
@@ -43,19 +47,48 @@ export const linesOf = <Chip extends Pick<FlagChip, "kind" | "date" | "status">>
   return [...lines.values()];
 };
 
-/**
- * Compared figure by figure, lower first. The first is the tier: news that stands, news that has
- * resolved, the rest of those who answered, those who are missing, and those who were not expected.
- */
-const placeOf = ({ flags, entry, freeDay }: AthleteCard): number[] => {
+/** The parts of a dashboard, from the top. */
+const TIERS = [
+  "standingNews",
+  "resolvedNews",
+  "openRequest",
+  "answered",
+  "missing",
+  "free",
+] as const;
+
+/** The part that a card is in, and the chips that place it there. */
+const tierOf = ({ flags, entry, freeDay }: AthleteCard): [(typeof TIERS)[number], FlagChip[]] => {
   const news = flags.filter(({ isNew }) => isNew);
   const standing = news.filter(({ status }) => status !== "resolved");
+  if (standing.length > 0) return ["standingNews", standing];
+  if (news.length > 0) return ["resolvedNews", news];
   const ongoing = flags.filter(({ kind }) => !isMissedCheckIn(kind));
-  const tier = standing.length > 0 ? 0 : news.length > 0 ? 1 : entry ? 2 : freeDay ? 4 : 3;
-  const counted = [standing, news][tier] ?? ongoing;
-  const newest = Math.max(0, ...counted.map(({ date }) => Date.parse(date)));
-  const total = counted.length > 0 && entry ? entry.total : Number.MAX_SAFE_INTEGER;
-  return [tier, Math.min(LAST_RANK + 1, ...counted.map(rankOf)), -newest, total];
+  if (ongoing.some(({ kind, status }) => isRequestToTalk(kind) && status !== "resolved")) {
+    return ["openRequest", ongoing];
+  }
+  return [entry ? "answered" : freeDay ? "free" : "missing", ongoing];
+};
+
+const hasWorstMoodOrStress = ({ lowAnswers }: FlagChip) =>
+  lowAnswers.some(
+    ({ item, score }) => ["mood", "stress"].includes(item) && score === SCORE_RANGE.min,
+  );
+
+/** Compared figure by figure, lower first. */
+const placeOf = (card: AthleteCard): number[] => {
+  const [tier, chips] = tierOf(card);
+  if (chips.length === 0) return [TIERS.indexOf(tier), LAST_RANK + 1];
+  const usual = card.usual ?? COMMON_USUAL;
+  const total = card.entry?.total ?? chips.find((chip) => chip.total)?.total ?? usual;
+  return [
+    TIERS.indexOf(tier),
+    Math.min(...chips.map(rankOf)),
+    -Math.max(...chips.map(({ date }) => Date.parse(date))),
+    chips.some(hasWorstMoodOrStress) ? 0 : 1,
+    total - usual,
+    total,
+  ];
 };
 
 const comparePlaces = (a: number[], b: number[]) =>

@@ -113,8 +113,7 @@ export const flagCheckIn = async (
   };
   // Whether a slide is new depends on earlier ones, which most check-ins have no need to read.
   const lastDate = others.at(-1)?.date ?? "";
-  const maySlide =
-    lastDate > date || [arrival.save, arrival.entry].some((one) => slideOn(one, others));
+  const maySlide = before || lastDate > date || slideOn(arrival.entry, others);
   const slides = maySlide ? await readRecentSlides(trx, athlete, date) : [];
   const reviewFrom = async (unresolvedFrom?: CalendarDate) => {
     const stored = await readCheckInFlags(trx, athlete, date, unresolvedFrom);
@@ -138,7 +137,7 @@ export const flagCheckIn = async (
   const placed = placeOnCard(reviewed, now);
   const revision = revisionOf(stored, placed);
   await storeRevision(trx, athlete, revision);
-  if (revision.changesCard || hasNewAnswers) await outdateCardAndMark(trx, athlete);
+  if (revision.changesCard || hasNewAnswers || asksAgain) await outdateCardAndMark(trx, athlete);
   return {
     flags: placed,
     isPressing:

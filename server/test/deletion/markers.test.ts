@@ -36,6 +36,7 @@ test("no marker reaches the model, and none of the athlete's outlives their acco
     answers(11, {
       painArea: "marker-own-pain",
       painAreas: ["hamstring_left"],
+      painChanges: { hamstring_left: "worse", words: "better" },
       ill: true,
       wantsToTalk: true,
       comment: "marker-own-comment",
@@ -49,6 +50,7 @@ test("no marker reaches the model, and none of the athlete's outlives their acco
   });
   const { version } = await cardOf(coach, athlete);
   await coach.ok("POST", `/athletes/${athlete.id}/seen`, { version, reply: "marker-own-reply" });
+  await coach.ok("POST", `/athletes/${athlete.id}/talked`, { version });
 
   for (const about of [athlete, undefined]) {
     expect((await generate(coach, about)).text).toContain("marker-own-name");
@@ -56,7 +58,7 @@ test("no marker reaches the model, and none of the athlete's outlives their acco
   expect(model.requests).toHaveLength(2);
   const sent = JSON.stringify(model.requests);
   expect(sent).toContain("ill1 pain1");
-  for (const hidden of ["marker", "hamstring", "modified", athlete.id, coach.id, team.id])
+  for (const hidden of ["marker", "hamstring", "worse", "modified", athlete.id, coach.id, team.id])
     expect(sent).not.toContain(hidden);
 
   const exported = async () => {
@@ -64,6 +66,9 @@ test("no marker reaches the model, and none of the athlete's outlives their acco
     return (await Promise.all(files)).map(({ text }) => text).join();
   };
   expect(await exported()).toContain("marker-own-comment");
+  expect(await exported()).toContain(
+    `Left hamstring: worse / marker-own-pain: better,${TODAY},marker-coach`,
+  );
   expect(await tablesHolding(server, "marker-own")).toEqual([
     "flags",
     "notes",
@@ -78,12 +83,13 @@ test("no marker reaches the model, and none of the athlete's outlives their acco
 
   await athlete.ok("POST", "/deletion-requests", { scope: "my_data", closeAccount: true });
   await allDone(server);
-  for (const gone of ["marker-own", athlete.id]) {
+  for (const gone of ["marker-own", "hamstring_left", athlete.id]) {
     expect(await tablesHolding(server, gone)).toEqual([]);
     expect(await exported()).not.toContain(gone);
     expect(bytesOnDisk(server).includes(gone)).toBe(false);
   }
   expect(await filesHold(server, "marker-own")).toBe(false);
+  expect(await filesHold(server, "hamstring_left")).toBe(false);
   expect(await filesHold(server, "marker-team")).toBe(true);
 });
 

@@ -29,11 +29,13 @@ const athlete = (number: number): AthleteFacts => ({
     kind,
     date,
     days: 28,
+    value: 7,
     total: 10 + index,
     usual: 22,
     editedTo: 11,
     isResolved: true,
-    cannotTrain: true,
+    // No other kind carries the answer to "Can you train?".
+    cannotTrain: kind === "pain_reported" || kind === "illness_reported",
     lowAnswers: Object.keys(scores).map((item) => ({ item, score: 1, usual: 5 })),
   })),
 });

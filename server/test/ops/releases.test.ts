@@ -1,5 +1,6 @@
 import { copyFileSync, mkdirSync, readdirSync, readFileSync } from "node:fs";
 import { fileURLToPath } from "node:url";
+import { datesEnding } from "@athlete-monitor/domain/calendar";
 import Sqlite from "better-sqlite3";
 import { sql } from "kysely";
 import { describe, expect, test } from "vitest";
@@ -73,6 +74,42 @@ test("the statuses of 0.2.0 arrive as fitness and absences, and a leaver's end",
   });
   const { statuses } = await read(`${leaver}/metrics?from=2026-03-01&to=2026-03-09`);
   expect(statuses).toMatchObject([{ status: "out", until: "2026-03-09" }]);
+});
+
+test("0.2.0's days get their runs of same answers and no slide, and its marked requests stay resolved", async () => {
+  const { at, users } = JSON.parse(readFileSync(`${FOLDER}0.2.0.json`, "utf8"));
+  const DATA_DIR = dataDirOf("0.2.0");
+  const { userId } = users[0].read["/members"].members.find(
+    ({ displayName }) => displayName === "Athlete 01",
+  );
+  const today = at.slice(0, 10);
+  const stored = new Sqlite(sqliteFile(DATA_DIR));
+  stored.exec("delete from flags; delete from wellnessEntries");
+  const insert = stored.prepare(`insert into wellnessEntries (teamId, athleteId, date, sleep,
+    fatigue, soreness, stress, mood, total, sleepHours, firstSavedAt, updatedAt, syncedLate)
+    select id, @userId, @date, @score, @score, @score, @score, @score, 5 * @score, 8, 0, 0, 0 from teams`);
+  const scores = [3, ...Array(20).fill(4), ...Array(5).fill(3)];
+  datesEnding(today, scores.length).forEach((date, day) =>
+    insert.run({ userId, date, score: scores[day] }),
+  );
+  stored.exec(`insert into flags (id, teamId, athleteId, date, kind, value, course, raisedAt,
+    acknowledgedAt, resolvedAt) select 'request', id, '${userId}', '${today}', 'wants_to_talk', 1,
+    '{"isNews":true}', 0, ${Date.parse(at)}, ${Date.parse(at)} from teams`);
+  stored.close();
+  const env = { ...(await emptyDatabase()), DATA_DIR };
+  if (POSTGRES_URL) expect(await runCommand(env, "move-to-postgres")).toMatchObject({ code: 0 });
+  const { inject } = await serve(env, at);
+
+  const { email, password } = users[0];
+  const token = (await inject("POST", "/auth/login", { body: { email, password } })).body
+    .accessToken;
+  const path = `/athletes/${userId}`;
+  const { card } = (await inject("GET", `${path}/card`, { token })).body;
+  expect(card).toMatchObject({ sameAnswers: 5, flags: [], talked: null });
+  for (const action of ["seen", "talked"]) {
+    const { body } = await inject("POST", `${path}/${action}`, { token, body: card });
+    expect(body.card).toMatchObject({ flags: [], talked: null });
+  }
 });
 
 describe.runIf(POSTGRES_URL)("move-to-postgres", () => {

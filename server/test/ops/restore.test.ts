@@ -1,7 +1,7 @@
 import { writeFileSync } from "node:fs";
 import { describe, expect, test } from "vitest";
 import { sqliteFile } from "../../src/db/dataDir";
-import { answers } from "../support/records";
+import { answers, cardOf } from "../support/records";
 import { POSTGRES_URL } from "../support/testDatabase";
 import { waitUntil } from "../support/waitUntil";
 import { emptyDatabase, foundTeam, runCommand } from "./command";
@@ -58,6 +58,26 @@ test("a restore into an empty database says that it reapplies no deletion, unles
   expect(await restoreWith(scratchPath("not a database"))).toMatchObject({ code: 1 });
   expect(await restoreWith(later)).toMatchObject({ code: 0, stderr: "" });
   await expectReapplied(await serve(elsewhere));
+});
+
+test("a talk and a pain's change come back with a backup, and the talk can still be undone", async () => {
+  const server = await serve(await emptyDatabase());
+  const { coach, athletes, today } = await foundTeam(server, 1);
+  const [athlete] = athletes;
+  const said = { wantsToTalk: true, painAreas: ["shin_left"], painChanges: { shin_left: "worse" } };
+  await athlete.ok("PUT", `/wellness/${today}`, answers(20, said));
+  const path = `/athletes/${athlete.id}/talked`;
+  const { card } = await coach.ok("POST", path, await cardOf(coach, athlete));
+  expect(card).toMatchObject({ entry: said, talked: { at: card.entry.talked.at } });
+
+  const elsewhere = await emptyDatabase();
+  await restoreInto(elsewhere, await backUp(server));
+  const restored = (await serve(elsewhere)).as(coach);
+  expect(await cardOf(restored, athlete)).toEqual(card);
+  expect((await restored.ok("DELETE", path, { talkedAt: card.talked.at })).card).toMatchObject({
+    talked: null,
+    flags: [{ kind: "wants_to_talk" }, { parts: [{ changes: ["worse"] }] }],
+  });
 });
 
 describe.skipIf(POSTGRES_URL)("on SQLite", () => {
