@@ -106,7 +106,7 @@ test("a talk that is sent twice, or after a colleague's, leaves the first standi
 });
 
 test("a stale card resolves nothing, and nor does a repeat after a lost reply", async () => {
-  await checkIn("01T07:00", 20, ASKS);
+  await checkIn("01T06:10", 20, ASKS);
   const body = { version: (await card()).version };
   const options = {
     token: team.coach.accessToken,
@@ -114,8 +114,8 @@ test("a stale card resolves nothing, and nor does a repeat after a lost reply", 
     headers: { "idempotency-key": randomUUID() },
   };
   expect((await server.inject("POST", path(), options)).status).toBe(200);
-  await checkIn("01T07:01", 20);
-  await checkIn("01T07:02", 20, ASKS);
+  await checkIn("01T06:20", 20);
+  await checkIn("01T06:30", 20, ASKS);
   expect((await server.inject("POST", path(), options)).status).toBe(200);
   const stale = await team.coach.call("POST", path(), body);
   expect(stale.body.error.code).toBe("card_changed");

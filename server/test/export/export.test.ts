@@ -39,15 +39,15 @@ test("days open in Excel in English and in Portuguese", async () => {
   const rows = await rowsOf(coach);
   expect(rows).toHaveLength(22);
   expect(rows[0]).toBe(
-    `2026-02-16,Athlete 01,,,,,,,,,,1000,1000,250,,insufficient,,${athlete.id},,,,,,,`,
+    `2026-02-16,Athlete 01,,,,,,,,,,1000,1000,250,,insufficient,,${athlete.id},,,,,,,,,,`,
   );
   expect(rows[21]).toBe(
-    `${TODAY},Athlete 01,2,2,2,2,3,11,7.5,"Head; Pé",Slept 7.5,630,630,407.5,1.55,high,pain / low wellness / illness / high load / comment,${athlete.id},yes,no,with limits,,,,`,
+    `${TODAY},Athlete 01,2,2,2,2,3,11,7.5,"Head; Pé",Slept 7.5,630,630,407.5,1.55,high,pain / low wellness / illness / high load / comment,${athlete.id},yes,no,with limits,,,,,,,`,
   );
 
   expect(await download(coach, "?language=pt")).toMatch(/^\uFEFFData;Atleta;Qualidade do sono;/);
   expect((await rowsOf(coach, "?language=pt"))[21]).toBe(
-    `${TODAY};Athlete 01;2;2;2;2;3;11;7,5;"Cabeça; Pé";Slept 7.5;630;630;407,5;1,55;alta;dor / bem-estar baixo / doença / carga alta / comentário;${athlete.id};sim;não;com limites;;;;`,
+    `${TODAY};Athlete 01;2;2;2;2;3;11;7,5;"Cabeça; Pé";Slept 7.5;630;630;407,5;1,55;alta;dor / bem-estar baixo / doença / carga alta / comentário;${athlete.id};sim;não;com limites;;;;;;;`,
   );
 });
 
