@@ -25,8 +25,7 @@ test("a link by e-mail signs in once, and only after a tap", async () => {
   await phone.button("Not now").click();
   expect(await sliderScores(phone)).toHaveLength(5);
 
-  const other = await club.openPhone();
-  other.page = await other.openTab(pathname + hash);
+  const other = await club.openPhone({ path: pathname + hash });
   await other.button("Sign in here").click();
   await other.sees("This link has expired or was already used");
 });

@@ -4,7 +4,7 @@ import { checkIn } from "../support/checkIn";
 import { readDisk } from "../support/disk";
 import { useClub } from "../support/useClub";
 
-const openClub = useClub();
+const openClub = useClub({ serviceWorkers: "block" });
 
 /** An athlete with an unsent check-in asks to close the account, and then the signal goes. */
 const askInVain = async (request: "loseReply" | "cut") => {
@@ -12,11 +12,11 @@ const askInVain = async (request: "loseReply" | "cut") => {
   const phone = await club.openPhone({ as: club.athlete });
   let hasAsked = false;
   phone.network.fate = (call) => {
+    if (call.startsWith("GET /app/")) return "pass";
     if (hasAsked || call.startsWith("PUT")) return "cut";
     hasAsked = call === "POST /deletion-requests";
     return hasAsked ? request : "pass";
   };
-  await phone.page.waitForFunction(() => navigator.serviceWorker.controller);
   await checkIn(phone, [3, 3, 3, 3, 3]);
   await openSetting(phone, "Request deletion of my data");
   await checkbox(phone, "Close my account too").click();
@@ -33,6 +33,7 @@ test.for(["stays open", "is restarted"])(
     const { phone, stored } = await askInVain("loseReply");
     if (app === "is restarted") await phone.restart();
     phone.network.become("pass");
+    await phone.wake();
     await phone.sees("your account closed");
     expect(await phone.text("Anything not yet sent").count()).toBe(0);
     await expect.poll(stored).not.toMatch(/sleepHours|Athlete 01|accessToken/);
@@ -47,6 +48,7 @@ test("a request that never arrived closes nothing, when the sign-in then ends fo
     newPassword: `${password}!`,
   });
   phone.network.become("pass");
+  await phone.wake();
   await phone.sees("Please sign in again");
   expect(await phone.text("Deletion request received").count()).toBe(0);
   expect(await stored()).toContain("sleepHours");

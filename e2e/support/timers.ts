@@ -5,14 +5,8 @@ import type { Club } from "./world";
 const STEP_MS = 1_000;
 
 /** A phone whose timers run in real time, and which a test can also wind forward. */
-export const openWindablePhone = async (club: Club, { as, ...options }: PhoneOptions = {}) => {
-  const phone = await club.openPhone(options);
-  await phone.page.waitForFunction(() => navigator.serviceWorker.controller !== null);
-  await phone.context.clock.install();
-  await phone.page.reload();
-  if (as) await phone.signIn(as);
-  return phone;
-};
+export const openWindablePhone = (club: Club, options: PhoneOptions = {}) =>
+  club.openPhone({ ...options, prepare: (context) => context.clock.install() });
 
 /** Winds the phone's timers forward, a second at a time, until the condition holds. */
 export const windUntil = ({ context }: Phone, holds: () => boolean | Promise<boolean>) =>
