@@ -1,19 +1,24 @@
 import type { Me } from "@athlete-monitor/domain/api/accounts";
 import { allParticulars, type FlagChip } from "@athlete-monitor/domain/api/flags";
+import { datesEnding } from "@athlete-monitor/domain/calendar";
 import { NO_CONCERNS } from "@athlete-monitor/domain/concerns";
 import { USUAL_WEEK } from "@athlete-monitor/domain/teamWeek";
 import { NavigationContainer } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { act, fireEventAsync, renderAsync, screen } from "@testing-library/react-native";
-import { Dimensions } from "react-native";
+import { Dimensions, StyleSheet } from "react-native";
 import DateTimePickerModal from "react-native-modal-datetime-picker";
 import Share from "react-native-share";
+import { Path } from "react-native-svg";
+import { Ratio } from "../../src/components/staffCard/risk/ratio";
 import { FlagLines } from "../../src/components/staffCard/flagLines/flagLines";
 import { RatingForm } from "../../src/components/rating/ratingForm";
 import { OverlayHost } from "../../src/device/overlay";
-import { DiskFailure, Refusal } from "../../src/helpers/failures";
+import { DiskFailure, Refusal, Unreachable } from "../../src/helpers/failures";
 import "../../src/locales/i18n";
+import { EarlierFlags } from "../../src/pages/athlete/components/earlierFlags";
+import { flagsByDay } from "../../src/pages/athlete/saidOnce";
 import DashboardPage from "../../src/pages/dashboard/dashboardPage";
 import InvitePage from "../../src/pages/invite/invitePage";
 import SessionFormPage from "../../src/pages/sessions/sessionForm/sessionFormPage";
@@ -77,6 +82,11 @@ const card = {
   isNew: true,
   version: "shown",
   mark: null,
+  talked: null,
+  usual: 18,
+  week: [18, 19, null, 17, 18, 18, 11],
+  sameAnswers: 1,
+  checkedInAt: "2026-03-09T06:42:00Z",
 };
 const dashboard = { date: "2026-03-09", checkedIn: 1, expected: 1, rosterSize: 1, cards: [card] };
 
@@ -146,6 +156,87 @@ test("a tablet has the table, whose figures name their column for a screen reade
   await act(() => Dimensions.set({ window: phone }));
 });
 
+const showCard = async (change: object, answer = jest.fn()) => {
+  const server = { card: { ...card, ...change } };
+  const { call } = await show(DashboardPage, (name, request) => {
+    if (name === "dashboard") return { ...dashboard, cards: [server.card] };
+    return name === "card" ? { date: dashboard.date, card: server.card } : answer(name, request);
+  });
+  await screen.findByText("Athlete 01");
+  return { call, server };
+};
+
+test("a card has the time, the week and the difference from the usual, and repeats no figure", async () => {
+  const lowAnswers = [{ item: "soreness", score: 1, usual: 4 }];
+  const lowAnswer = { ...lowWellness, id: "answer", kind: "low_answer", total: null, lowAnswers };
+  await showCard({ flags: [lowWellness, lowAnswer], sameAnswers: 12 });
+  expect(screen.getByText("06:42 · Same answers 12 times")).toBeOnTheScreen();
+  expect(screen.getByText("−7 vs usual")).toBeOnTheScreen();
+  const week = "Last 7 days: Tue 18, Wed 19, Thu none, Fri 17, Sat 18, Sun 18, Mon 11";
+  const [, line] = screen.getByLabelText(week).findAllByType(Path);
+  expect(line.props.d.match(/[ML]/g).join("")).toBe("MLMLLL");
+  expect(screen.getByText("Low wellness")).toBeOnTheScreen();
+  expect(screen.queryByText(/usually/)).toBeNull();
+});
+
+test("only a ratio that warns has a colour", async () => {
+  const bands = ["low", "optimal", "caution"];
+  await show(() =>
+    bands.map((band) => <Ratio key={band} acwr={null} riskBand={band} unrated={0} />),
+  );
+  const colourOf = (band) => StyleSheet.flatten(screen.getByText(band).props.style).color;
+  expect(colourOf("optimal")).toBe(colourOf("low"));
+  expect(colourOf("caution")).not.toBe(colourOf("low"));
+});
+
+test("We talked waits for a settled card, says when it fails, and reads as done after a lost reply", async () => {
+  const request = { ...lowWellness, kind: "wants_to_talk", total: null, isNew: false };
+  const answer = jest.fn().mockRejectedValue(new Unreachable("no answer"));
+  const { server } = await showCard({ flags: [request], isNew: false }, answer);
+  const settle = () => act(() => jest.advanceTimersByTimeAsync(1000));
+  expect(screen.getByText("Wants to talk · Ongoing")).toBeOnTheScreen();
+  await press("button", "We talked");
+  expect(answer).not.toHaveBeenCalled();
+
+  await settle();
+  await press("button", "We talked");
+  await screen.findByText(/^Can.t reach the server/);
+  const params = { id: ATHLETE_ID };
+  expect(answer.mock.calls).toEqual([["markTalked", { params, body: { version: "shown" } }]]);
+
+  const talked = { at: "2026-03-09T07:05:00Z", byName: "Physio" };
+  server.card = { ...server.card, flags: [], talked };
+  await act(() => queryClient.invalidateQueries());
+  await screen.findByText("Physio talked with them · 07:05");
+  expect(screen.queryByText(/^Can.t reach the server/)).toBeNull();
+  await press("button", "Undo We talked");
+  expect(answer).toHaveBeenCalledTimes(1);
+
+  await settle();
+  await press("button", "Undo We talked");
+  expect(answer).toHaveBeenLastCalledWith("undoTalked", { params, body: { talkedAt: talked.at } });
+});
+
+test("on the athlete's page eleven days of one pain are one line, beside a day that was worse", async () => {
+  const dates = datesEnding("2026-03-08", 13).filter((date) => date !== "2026-03-01");
+  const flags = dates.slice(0, 11).map((date) => ({
+    ...allParticulars({ painAreas: date === "2026-03-03" ? ["knee_left", "neck"] : ["knee_left"] }),
+    ...{ id: date, date, kind: "pain_reported", status: "resolved", editedTo: null },
+    canTrain: date === dates[0] ? "no" : "yes",
+  }));
+  const entries = dates.map((date) => ({ ...card.entry, date }));
+  const days = flagsByDay([...dates].reverse(), { flags, entries, card: null });
+  await show(() => <EarlierFlags days={days} />);
+  expect(screen.getAllByText(/^Pain · /)).toHaveLength(3);
+  for (const words of [
+    "Left knee, 11 days. Can train",
+    "Neck. Can train",
+    "Left knee. Cannot train",
+  ]) {
+    expect(screen.getByText(`Pain · ${words}`)).toBeOnTheScreen();
+  }
+});
+
 const other = (kind: string, said: object = {}) => ({ kind, total: null, ...said });
 const knee = { painAreas: ["knee_left"], parts: [{ name: "knee_left", days: 3 }] };
 
@@ -166,6 +257,21 @@ test.each([
     other("low_answer", { lowAnswers: [{ item: "sleepHours", score: 4.5, usual: 8 }] }),
     "Poor answer · Slept 4.5 h, usually 8",
   ],
+  [
+    other("pain_reported", {
+      ...knee,
+      parts: [{ name: "knee_left", days: 4, changes: ["same", "better", "worse"] }],
+    }),
+    "Pain · Left knee, 4 days: same, better, worse",
+  ],
+  [
+    other("pain_reported", { ...knee, parts: [{ name: "knee_left", days: 1, backAfterDays: 12 }] }),
+    "Pain · Left knee, back after 12 days",
+  ],
+  [
+    other("wellness_slide", { value: 5, usual: 20, days: 3 }),
+    "Wellness slide · Low on 5 of 7 days, usually 20",
+  ],
   [other("high_acwr", { value: 1.6 }), "High load · 60% above the 4-week average"],
   [other("missing_checkin", { days: 4 }), "No check-in by 12:00 · 4 days"],
   [
@@ -178,21 +284,27 @@ test.each([
   expect(screen.getByText(words)).toBeOnTheScreen();
 });
 
-test("an invite opens the share sheet with a link to the address signed in to", async () => {
-  await show(InvitePage, (name) =>
-    name === "config"
-      ? { magicLinks: false, publicUrl: null }
-      : name === "invites"
-        ? { invites: [] }
-        : { code: "K7M2QX", role: "staff", maxUses: 1, expiresAt: "2026-03-16T07:00:00Z" },
-  );
-  await press("radio", /One staff member/);
-  await press("button", "Create code");
-  await press("button", "Share");
-  expect(jest.mocked(Share.open).mock.lastCall?.[0].message).toMatch(
-    /U18 Squad.*https:\/\/monitor\.example\.test\/app\/join#code=K7M2QX/s,
-  );
-});
+test.each([
+  [null, "https://monitor.example.test"],
+  ["https://public.example.test", "https://public.example.test"],
+])(
+  "with the public address %s, an invite's share sheet links to %s",
+  async (publicUrl, address) => {
+    await show(InvitePage, (name) =>
+      name === "config"
+        ? { magicLinks: false, publicUrl }
+        : name === "invites"
+          ? { invites: [] }
+          : { code: "K7M2QX", role: "staff", maxUses: 1, expiresAt: "2026-03-16T07:00:00Z" },
+    );
+    await press("radio", /One staff member/);
+    await press("button", "Create code");
+    await press("button", "Share");
+    expect(jest.mocked(Share.open).mock.lastCall?.[0].message).toMatch(
+      new RegExp(`U18 Squad.*${address}/app/join#code=K7M2QX`, "s"),
+    );
+  },
+);
 
 test("a new session takes its date from the phone's picker, and its start from the keypad", async () => {
   const members = [{ userId: ATHLETE_ID, displayName: "Athlete 01", role: "athlete" }];

@@ -21,6 +21,8 @@ export const useAthleteStyles = themedStyles((theme) => ({
     justifyContent: "space-between",
     columnGap: SIZES.gap,
   },
+  totalRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8 },
+  beforeTotal: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
   heading: { flexShrink: 1 },
   flagDay: { gap: 4, paddingTop: SIZES.gap, borderTopWidth: 1, borderColor: theme.line },
   byline: {

@@ -33,7 +33,7 @@ export const useAthlete = (athleteId: string, leftOn?: string) => {
   const entries = metrics.data.days.flatMap(({ entry }) => entry ?? []);
   const days = metrics.data.days.slice(-SHOWN_DAYS);
   const earlier = days.flatMap(({ date }) => (date < today ? date : [])).reverse();
-  const flagDays = flagsByDay(earlier, { flags, entries, onCard: card?.flags ?? [] });
+  const flagDays = flagsByDay(earlier, { flags, entries, card });
   const freeOn = (date: CalendarDate) => freeDayOn(team, date, statuses);
   return {
     athlete: { displayName, unrated, today, lastShown, card, entries, days, flagDays, freeOn },

@@ -1,4 +1,5 @@
 import { allParticulars, type Flag, type FlagChip } from "@athlete-monitor/domain/api/flags";
+import type { Entry } from "@athlete-monitor/domain/api/wellness";
 import { CAN_TRAIN } from "@athlete-monitor/domain/concerns";
 import { saidOnlyIn } from "@athlete-monitor/domain/flags/edits";
 import type { Said } from "@athlete-monitor/domain/flags/finding";
@@ -6,6 +7,7 @@ import { ruleOf } from "@athlete-monitor/domain/flags/kinds";
 import type { WorseDay } from "@athlete-monitor/domain/flags/worseDays";
 import type { Language } from "@athlete-monitor/domain/languages";
 import { areaName, asPicked, hasPain, painKey } from "@athlete-monitor/domain/pain";
+import { PAIN_CHANGES } from "@athlete-monitor/domain/painChanges";
 import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
 import type { TFunction } from "i18next";
 import type { Formats } from "../../../locales/useFormats";
@@ -20,7 +22,13 @@ interface Wording {
   t: TFunction;
   formats: Formats;
   language: Language;
+  /** The check-in whose figures stand beside the lines, and so are not said again. */
+  beside?: Entry | null;
 }
+
+type Part = FlagChip["parts"][number];
+
+const ANSWERS = [...WELLNESS_ITEMS, "sleepHours"] as const;
 
 type Words = string | false | null;
 
@@ -31,24 +39,35 @@ const dayCount = (t: TFunction, days = 1) => days > 1 && t("flags.days", { days 
 const besideUsual = (t: TFunction, figure: string, usual: number | null) =>
   usual === null ? figure : t("flags.usually", { figure, usual });
 
-/** Each area of pain and each low answer, with the days of its own run. */
+/** "Left knee, 4 days: same, better, worse" */
+const withCourse = (t: TFunction, words: string, part: Part | undefined) => {
+  const { days, changes = [], backAfterDays } = part ?? {};
+  const back = backAfterDays ? t("flags.back", { count: backAfterDays }) : null;
+  const course = changes
+    .map((change) => wordFor(PAIN_CHANGES, change, (known) => t(`flags.changes.${known}`)))
+    .join(", ");
+  return joined(": ", [joined(", ", [words, back, dayCount(t, days)]), course]);
+};
+
+/** Each area of pain and each low answer, with its own run. */
 const partsOf = (
-  { t, formats, language }: Wording,
-  flag: Said & Pick<LineFlag, "parts">,
+  { t, formats, language, beside }: Wording,
+  flag: Said & Partial<Pick<LineFlag, "parts" | "date">>,
 ): string[] => {
-  const withDays = (part: string, words: string) => {
-    const run = flag.parts?.find(({ name }) => painKey(name) === painKey(part));
-    return joined(", ", [words, dayCount(t, run?.days)]);
-  };
+  const runOf = (part: string) => flag.parts?.find(({ name }) => painKey(name) === painKey(part));
+  const withDays = (part: string, words: string) => withCourse(t, words, runOf(part));
+  const shown: Record<string, unknown> = beside && beside.date === flag.date ? beside : {};
   const { painAreas, painWords } = asPicked(flag);
   return [
     ...painAreas.map((area) => withDays(area, areaName(area, language))),
     ...(painWords === null ? [] : [withDays(painWords, `“${painWords}”`)]),
-    ...flag.lowAnswers.map(({ item, score, usual }) => {
+    ...flag.lowAnswers.flatMap(({ item, score, usual }) => {
+      const name = wordFor(ANSWERS, item, (known) => t(`flags.answers.${known}`));
+      if (shown[item] === score) return (runOf(item)?.days ?? 1) > 1 ? withDays(item, name) : [];
       const figure =
         item === "sleepHours"
           ? t("flags.slept", { hours: formats.number(score) })
-          : `${wordFor(WELLNESS_ITEMS, item, (known) => t(`flags.answers.${known}`))} ${score}`;
+          : `${name} ${score}`;
       return withDays(item, besideUsual(t, figure, usual));
     }),
   ];
@@ -75,14 +94,16 @@ export const explainWorseDay = (wording: Wording, day: WorseDay): string => {
 };
 
 const causeOf = (wording: Wording, flag: LineFlag): string => {
-  const { t } = wording;
+  const { t, beside } = wording;
   const { kind, value, total, usual, comment, days, earlierCount = 0 } = flag;
   const parts = partsOf(wording, flag);
-  if (parts.length > 0) return parts.join(". ");
+  if (parts.length > 0 || flag.lowAnswers.length > 0) return parts.join(". ");
+  if (kind === "wellness_slide") return besideUsual(t, t("flags.slide", { days: value }), usual);
+  const isBeside = beside?.date === flag.date && beside.total === total;
   if (flag.checkedInLate) return t("flags.checkedInLate");
   return joined(", ", [
     ruleOf(kind)?.raisedBy === "ratio" && describeLoadChange(t, value),
-    total !== null && besideUsual(t, String(total), usual),
+    total !== null && !isBeside && besideUsual(t, String(total), usual),
     comment !== null && `“${comment}”`,
     dayCount(t, days),
     earlierCount > 0 && t("flags.earlier", { count: earlierCount }),
@@ -96,8 +117,8 @@ const editOf = (t: TFunction, flag: LineFlag): Words => {
 };
 
 /**
- * Why a line stands, such as "11, usually 20. Soreness 1, usually 4". It leaves out what the lines
- * `above` have said of the same day.
+ * Why a line stands, such as "11, usually 20. Soreness 1, usually 4". It leaves out the figures
+ * that stand beside it, and what the lines `above` have said of the same day.
  */
 export const explainLine = (wording: Wording, line: LineFlag[], above: LineFlag[]): string => {
   const { t } = wording;

@@ -1,6 +1,12 @@
+import type { Entry } from "@athlete-monitor/domain/api/wellness";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { linesOf } from "@athlete-monitor/domain/flags/cards";
-import { FLAG_KINDS, isMissedCheckIn, ruleOf } from "@athlete-monitor/domain/flags/kinds";
+import {
+  FLAG_KINDS,
+  isMissedCheckIn,
+  isRequestToTalk,
+  ruleOf,
+} from "@athlete-monitor/domain/flags/kinds";
 import { worseDaysOnCard, type WorseDay } from "@athlete-monitor/domain/flags/worseDays";
 import { weekOn } from "@athlete-monitor/domain/teamWeek";
 import type { ReactNode } from "react";
@@ -23,6 +29,7 @@ const stateOf = (first: LineFlag, line: LineFlag[], today: CalendarDate) => {
   if (line.some(({ isNew }) => isNew)) return "new";
   // A card says once, below its lines, that it has been seen. A day's flags say it themselves.
   if (first.isNew === undefined) return first.acknowledgedAt === null ? null : "seen";
+  if (isRequestToTalk(first.kind)) return "ongoing";
   return first.date < today || line.some(({ days = 1 }) => days > 1) ? "ongoing" : null;
 };
 
@@ -34,20 +41,25 @@ interface FlagLinesProps {
   flags: readonly LineFlag[];
   /** A flag of any other day says which. */
   today: CalendarDate;
+  /** The check-in whose figures stand beside the lines, and so are not said again. */
+  beside?: Entry | null;
   /** For a table's row: small, and side by side where they fit. */
   isDense?: boolean;
+  /** A button stands at the right, so the state follows the words, and the fill is not drawn here. */
+  hasButton?: boolean;
   /** More lines, to be laid out with these. */
   children?: ReactNode;
 }
 
 /** Flags in words, each thing once. */
-export const FlagLines = ({ flags, today, isDense, children }: FlagLinesProps) => {
+export const FlagLines = (props: FlagLinesProps) => {
+  const { flags, today, beside, isDense, hasButton, children } = props;
   const { t } = useTranslation();
   const styles = useFlagLinesStyles();
   const formats = useFormats();
   const isStacked = useHasLargeText();
   const team = useTeam();
-  const wording = { t, formats, language: useLanguage() };
+  const wording = { t, formats, language: useLanguage(), beside };
   const lines = linesOf(flags).map((line) => line.sort(byKind));
   const kind = isDense ? "caption" : "quiet";
   const frame = isDense ? styles.denseLine : [styles.line, isStacked && styles.stacked];
@@ -86,17 +98,17 @@ export const FlagLines = ({ flags, today, isDense, children }: FlagLinesProps) =
           <Text kind={kind} style={state === "new" && styles.newReason}>{` · ${reason}`}</Text>
         )}
         {/* In a row, the lines that are new are the filled ones, and need no word. */}
-        {isDense && state !== "new" && stateWord && <> · {stateWord}</>}
+        {(isDense ? state !== "new" : hasButton) && stateWord && <> · {stateWord}</>}
       </Text>
     );
     return (
       <View
         key={`${first.id} ${first.status}`}
         accessible
-        style={[frame, state === "new" && styles.newLine]}
+        style={[frame, hasButton ? styles.besideButton : state === "new" && styles.newLine]}
       >
         {words}
-        {!isDense && stateWord}
+        {!isDense && !hasButton && stateWord}
       </View>
     );
   };

@@ -2,10 +2,10 @@ import { SIZES } from "../../../themes/theme";
 import { themedStyles } from "../../../themes/useTheme";
 
 export const useMarkCardStyles = themedStyles((theme) => ({
-  block: { gap: 4 },
+  block: { maxWidth: "100%", gap: 4 },
   row: { flexDirection: "row", alignItems: "center", gap: 6 },
   marked: { paddingLeft: 6 },
-  author: { flex: 1 },
+  wide: { flex: 1 },
   button: {
     flexDirection: "row",
     alignItems: "center",
@@ -13,8 +13,9 @@ export const useMarkCardStyles = themedStyles((theme) => ({
     gap: 8,
     paddingHorizontal: 8,
   },
-  outlined: { flex: 1, borderRadius: SIZES.radius, borderWidth: 2, borderColor: theme.accent },
+  outlined: { borderRadius: SIZES.radius, borderWidth: 2, borderColor: theme.accent },
   dense: { minHeight: SIZES.pointerTarget, paddingHorizontal: 4, borderRadius: 6 },
   thin: { borderWidth: 1 },
+  waiting: { opacity: 0.55 },
   label: { flexShrink: 1, textAlign: "center", color: theme.highlight, fontWeight: "700" },
 }));

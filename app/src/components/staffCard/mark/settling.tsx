@@ -15,10 +15,10 @@ interface SettlingProps extends ViewProps {
 
 /** Goes around a button. It is apart from it so that a move redraws one view of each card below. */
 export const Settling = ({ card, settledRef, ...view }: SettlingProps) => {
-  const { athleteId, version, mark, flags } = card;
+  const { athleteId, version, mark, talked, flags } = card;
   const place = useContext(PlacesContext).get(athleteId);
   const news = flags.map(({ id, isNew }) => isNew && id);
-  const subject = [athleteId, version, mark?.at, news, place].join(" ");
+  const subject = [athleteId, version, mark?.at, talked?.at, news, place].join(" ");
   const isSettled = useIsSettled(subject, SETTLING_MS);
   useLayoutEffect(() => {
     settledRef.current = isSettled ? subject : null;

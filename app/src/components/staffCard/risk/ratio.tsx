@@ -9,10 +9,11 @@ import { Text } from "../../text/text";
 import { useRiskStyles, type Tone } from "./riskStyles";
 import { RiskWord } from "./riskWord";
 
+/** Only a warning has a colour. A green ratio beside a bad morning would read as "all is well". */
 const TONES: Record<RiskBand, Tone> = {
   insufficient: "neutral",
   low: "neutral",
-  optimal: "green",
+  optimal: "neutral",
   caution: "amber",
   high: "red",
 };
@@ -23,6 +24,7 @@ interface RatioProps {
   unrated: number;
   /** Today's training is not in yet, so this is the ratio of the day before. */
   isLastNights?: boolean;
+  kind?: "quiet" | "caption";
   /** For a table, whose column has the name. */
   isDense?: boolean;
 }
@@ -38,14 +40,14 @@ export const ratioOf = (
 });
 
 /** "ACWR 1.60 high, 2 unrated" */
-export const Ratio = ({ acwr, riskBand, unrated, isLastNights, isDense }: RatioProps) => {
+export const Ratio = (props: RatioProps) => {
+  const { acwr, riskBand, unrated, isLastNights, isDense, kind = "quiet" } = props;
   const { t } = useTranslation();
   const styles = useRiskStyles();
   const formats = useFormats();
   const figure = acwr === null ? "" : `${formats.number(displayRatio(acwr), 2)} `;
   const tone = isOneOf(RISK_BANDS, riskBand) ? TONES[riskBand] : "neutral";
   const word = wordFor(RISK_BANDS, riskBand, (known) => t(`workload.bands.${known}`));
-  const kind = isDense ? "caption" : "quiet";
   return (
     <Text kind={kind} style={styles.ratio}>
       {!isDense && `${t("workload.ratio")} `}

@@ -1,10 +1,9 @@
 import { themedStyles } from "../../../themes/useTheme";
 
-export type Tone = "neutral" | "green" | "amber" | "red";
+export type Tone = "neutral" | "amber" | "red";
 
 export const useRiskStyles = themedStyles((theme) => ({
   neutral: { color: theme.quiet },
-  green: { color: theme.riskGreen },
   amber: { color: theme.riskAmber },
   red: { color: theme.riskRed },
   ratio: { flexShrink: 1 },

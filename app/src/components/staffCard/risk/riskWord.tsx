@@ -7,7 +7,7 @@ interface RiskWordProps {
   children: string;
 }
 
-/** The only place where green, amber and red are drawn, so a colour never comes without its word. */
+/** The only place where amber and red are drawn, so a colour never comes without its word. */
 export const RiskWord = ({ tone, kind = "quiet", children }: RiskWordProps) => {
   const styles = useRiskStyles();
   return (

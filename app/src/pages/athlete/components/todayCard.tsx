@@ -14,9 +14,14 @@ import { freeDayWord } from "../../../components/staffCard/actions/statusWords";
 import { FlagLines } from "../../../components/staffCard/flagLines/flagLines";
 import { MarkCard } from "../../../components/staffCard/mark/markCard";
 import { Total } from "../../../components/staffCard/risk/total";
+import { TalkLine, besideTalk } from "../../../components/staffCard/talk/talkLine";
+import { CheckInFacts } from "../../../components/staffCard/trend/checkInFacts";
+import { WeekLine } from "../../../components/staffCard/trend/weekLine";
 import { Heading, Text } from "../../../components/text/text";
 import { useAthleteStyles } from "../athletePageStyles";
 import { answersBesideFlags } from "../saidOnce";
+
+const WEEK_HEIGHT = 32;
 
 interface TodayCardProps {
   /** Null for someone who is no longer an athlete of the team. */
@@ -38,13 +43,19 @@ export const TodayCard = ({ card, entries, today, onStart }: TodayCardProps) => 
   const lows = lowsOf({ entry: entry ?? null, flags });
   return (
     <Card role="region" aria-label={t("athlete.checkIn")}>
-      <View style={styles.headingRow}>
-        <Heading style={styles.heading}>{t("athlete.checkIn")}</Heading>
-        {entry && (
-          <Text kind="quiet">
-            <Total total={entry.total} lows={lows} kind="large" />
-          </Text>
-        )}
+      <View>
+        <View style={styles.totalRow}>
+          <Heading style={styles.beforeTotal}>{t("athlete.checkIn")}</Heading>
+          {card && (
+            <WeekLine week={card.week} usual={card.usual} date={today} height={WEEK_HEIGHT} />
+          )}
+          {entry && (
+            <Text kind="quiet">
+              <Total total={entry.total} lows={lows} kind="large" />
+            </Text>
+          )}
+        </View>
+        {card && <CheckInFacts card={card} />}
       </View>
       {!entry && card?.freeDay && (
         <Text kind="quiet">{t("athlete.freeDay", { reason: freeDayWord(t, card.freeDay) })}</Text>
@@ -52,7 +63,8 @@ export const TodayCard = ({ card, entries, today, onStart }: TodayCardProps) => 
       {!entry && !isFlaggedMissing && !card?.freeDay && (
         <Text kind="quiet">{t("athlete.noCheckIn")}</Text>
       )}
-      <FlagLines flags={flags} today={today} />
+      {card && <TalkLine card={card} today={today} />}
+      {card && <FlagLines flags={besideTalk(card)} today={today} beside={entry} />}
       {card && <StaffLines card={card} date={today} />}
       {card && (
         <CardFooter card={card} onStart={onStart}>

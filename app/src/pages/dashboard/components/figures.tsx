@@ -33,12 +33,13 @@ interface AnswerFigureProps {
   entry: Entry;
   answer: Answer;
   lows: Lows;
-  /** In a table the word stands beside the figure. A card has no room, and puts it below. */
   isDense?: boolean;
+  /** The word goes below the figure, where there is no room beside it. */
+  isStacked?: boolean;
 }
 
 /** "4" or "1 poor". Not "low", which would read as good news beside fatigue or stress. */
-export const AnswerFigure = ({ entry, answer, lows, isDense }: AnswerFigureProps) => {
+export const AnswerFigure = ({ entry, answer, lows, isDense, isStacked }: AnswerFigureProps) => {
   const { t } = useTranslation();
   const styles = useDashboardStyles();
   const kind = isDense ? "quiet" : "strong";
@@ -52,7 +53,7 @@ export const AnswerFigure = ({ entry, answer, lows, isDense }: AnswerFigureProps
   }
   const tone = toneOfKind("low_answer");
   return (
-    <View style={isDense && styles.beside}>
+    <View style={!isStacked && styles.beside}>
       <RiskWord kind={kind} tone={tone}>
         {figure}
       </RiskWord>

@@ -7,6 +7,8 @@ const shapeOf = (card: AthleteCard) =>
     card.displayName,
     card.version,
     card.mark?.at,
+    card.talked?.at,
+    card.sameAnswers,
     card.riskBand,
     card.ratioDate,
     card.unrated,
@@ -25,7 +27,7 @@ export const placesOf = (cards: AthleteCard[], pinned: string[], top: string) =>
   let above = top;
   for (const card of cards) {
     // A pinned card keeps its height through the mark, and shrinks when it is let go.
-    const mayShrink = card.mark !== null && pinned.includes(card.athleteId);
+    const mayShrink = (card.mark ?? card.talked) !== null && pinned.includes(card.athleteId);
     above += `${shapeOf(card)} ${mayShrink};`;
     places.set(card.athleteId, above);
   }

@@ -1,11 +1,12 @@
 import type { AthleteCard } from "@athlete-monitor/domain/api/monitoring";
 import { byDisplayName } from "@athlete-monitor/domain/names";
 import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
+import { fromUsual } from "../../../components/staffCard/trend/fromUsual";
 
 export const ANSWERS = [...WELLNESS_ITEMS, "sleepHours"] as const;
 export type Answer = (typeof ANSWERS)[number];
 
-type Figure = Answer | "total" | "yesterdayLoad" | "acwr";
+type Figure = Answer | "total" | "fromUsual" | "yesterdayLoad" | "acwr";
 export type Column = Figure | "name" | "flags";
 
 export interface Sort {
@@ -23,8 +24,10 @@ export const afterPressing = (column: Column, sort: Sort): Sort => ({
   isDescending: column === sort.column ? !sort.isDescending : isOfLoad(column),
 });
 
-const figureOf = (card: AthleteCard, column: Figure) =>
-  isOfLoad(column) ? card[column] : (card.entry?.[column] ?? null);
+const figureOf = (card: AthleteCard, column: Figure) => {
+  if (column === "fromUsual") return fromUsual(card);
+  return isOfLoad(column) ? card[column] : (card.entry?.[column] ?? null);
+};
 
 /** `cards` come in reading order, which settles ties. Those without the figure are always last. */
 export const sortedBy = ({ column, isDescending }: Sort, cards: AthleteCard[]): AthleteCard[] => {

@@ -2,13 +2,14 @@ import type { AthleteCard, Dashboard } from "@athlete-monitor/domain/api/monitor
 import { dashboardOf } from "@athlete-monitor/domain/flags/cards";
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useMemo, useState } from "react";
+import { awaitsTalk } from "../../../components/staffCard/talk/talkLine";
 import { sortedBy, type Sort } from "./sort";
 
 const byAthlete = (cards: AthleteCard[]) => new Map(cards.map((card) => [card.athleteId, card]));
 
 /**
- * The copies of the cards that decide their order. A marked card is ranked as it was when it was
- * new, so that it and its Undo stay put, until there is news that must get above it.
+ * The copies of the cards that decide their order. A card that staff have marked, or talked about,
+ * is ranked as it was before, so that it and its Undo stay put, until news must get above it.
  */
 const rankAgain = (ranked: AthleteCard[], { date, cards }: Dashboard): AthleteCard[] => {
   const earlier = byAthlete(ranked);
@@ -16,12 +17,16 @@ const rankAgain = (ranked: AthleteCard[], { date, cards }: Dashboard): AthleteCa
     const copy = earlier.get(athleteId);
     return copy?.isNew && copy.version === version ? copy : undefined;
   };
-  const hasNews = cards.some((card) => card.isNew && !whenNew(card));
-  const hasMarked = cards.some((card) => !card.isNew && whenNew(card));
-  if (hasNews || !hasMarked) return cards;
+  const beforeTalk = (card: AthleteCard) => {
+    const copy = earlier.get(card.athleteId);
+    return copy && awaitsTalk(copy) && card.talked && !awaitsTalk(card) ? copy : undefined;
+  };
+  const hasNews = cards.some((card) => card.isNew && !whenNew(card) && !beforeTalk(card)?.isNew);
+  const hasActed = cards.some((card) => (!card.isNew && whenNew(card)) || beforeTalk(card));
+  if (hasNews || !hasActed) return cards;
   return dashboardOf(
     date,
-    cards.map((card) => whenNew(card) ?? card),
+    cards.map((card) => whenNew(card) ?? beforeTalk(card) ?? card),
   ).cards;
 };
 

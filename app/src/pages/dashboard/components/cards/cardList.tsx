@@ -8,7 +8,7 @@ import { AthleteTile } from "./athleteTile";
 import { useCardListStyles } from "./cardListStyles";
 
 const NARROWEST_CARD = 340;
-const PLAIN_CARD_HEIGHT = 148;
+const PLAIN_CARD_HEIGHT = 146;
 
 const useColumns = () => {
   const room = Math.min(useWindowDimensions().width, SIZES.wideColumn) - 2 * SIZES.pageMargin;

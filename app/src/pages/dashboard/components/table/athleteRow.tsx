@@ -8,16 +8,25 @@ import { StaffLines } from "../../../../components/staffCard/actions/staffLines"
 import { FlagLines } from "../../../../components/staffCard/flagLines/flagLines";
 import { MarkCard } from "../../../../components/staffCard/mark/markCard";
 import { Ratio, ratioOf } from "../../../../components/staffCard/risk/ratio";
+import { TalkLine, besideTalk } from "../../../../components/staffCard/talk/talkLine";
+import {
+  describeSameAnswers,
+  useCheckInTime,
+} from "../../../../components/staffCard/trend/checkInFacts";
+import { fromUsual, signed } from "../../../../components/staffCard/trend/fromUsual";
+import { WeekLine } from "../../../../components/staffCard/trend/weekLine";
 import { Text } from "../../../../components/text/text";
 import { useFormats } from "../../../../locales/useFormats";
-import { ANSWERS, type Column } from "../../order/sort";
+import { ANSWERS } from "../../order/sort";
 import { usePinnedHeight } from "../../order/usePinnedHeight";
 import { CommentSign } from "../commentSign";
 import { AnswerFigure, DayTotal } from "../figures";
 import type { AthleteProps } from "../listProps";
 import { columnName } from "./columnName";
 import { useTableStyles } from "./tableStyles";
-import type { TableLayout } from "./useTableLayout";
+import type { AnyColumn, TableLayout } from "./useTableLayout";
+
+const WEEK_HEIGHT = 20;
 
 interface AthleteRowProps extends AthleteProps {
   layout: TableLayout;
@@ -33,9 +42,12 @@ export const AthleteRow = memo((props: AthleteRowProps) => {
   const formats = useFormats();
   const { onLayout, pin, pinnedStyle } = usePinnedHeight(props);
   const lows = lowsOf(card);
+  const points = fromUsual(card);
+  const time = useCheckInTime(card);
+  const sameAnswers = describeSameAnswers(t, card);
 
   // A phone's screen reader knows no tables, so there each figure says its column.
-  const drawFigure = (column: Column, figure: ReactNode) => (
+  const drawFigure = (column: AnyColumn, figure: ReactNode) => (
     <View
       key={column}
       role="cell"
@@ -71,6 +83,12 @@ export const AthleteRow = memo((props: AthleteRowProps) => {
             <DayTotal card={card} lows={lows} isDense />
           </Text>,
         )}
+        {drawFigure("fromUsual", points !== null && <Text kind="quiet">{signed(points)}</Text>)}
+        {drawFigure(
+          "week",
+          <WeekLine week={card.week} usual={card.usual} date={date} height={WEEK_HEIGHT} />,
+        )}
+        {drawFigure("time", time && <Text kind="caption">{time}</Text>)}
         {ANSWERS.map((answer) =>
           drawFigure(
             answer,
@@ -81,12 +99,25 @@ export const AthleteRow = memo((props: AthleteRowProps) => {
           "yesterdayLoad",
           <Text kind="quiet">{formats.number(card.yesterdayLoad)}</Text>,
         )}
-        {drawFigure("acwr", <Ratio {...ratioOf(card, date)} isDense />)}
+        {drawFigure("acwr", <Ratio {...ratioOf(card, date)} kind="caption" isDense />)}
       </View>
       <View style={[styles.cells, layout.isOneLine && styles.rest]}>
         <View role="cell" style={[layout.cell("flags"), styles.flags]}>
-          <FlagLines flags={card.flags} today={today} isDense>
+          <TalkLine
+            card={card}
+            today={today}
+            isInRow
+            isDense={layout.isDense}
+            isReadOnly={!canMark}
+            onAct={pin}
+          />
+          <FlagLines flags={besideTalk(card)} today={today} beside={entry} isDense>
             <StaffLines card={card} date={date} isDense />
+            {sameAnswers && (
+              <Text kind="caption" style={styles.inset}>
+                {sameAnswers}
+              </Text>
+            )}
           </FlagLines>
         </View>
         <View role="cell" style={layout.cell("actions")}>

@@ -7,9 +7,11 @@ import { Text } from "../../../../components/text/text";
 import { ANSWERS, afterPressing, type Column, type Sort } from "../../order/sort";
 import { columnName } from "./columnName";
 import { useTableStyles } from "./tableStyles";
-import type { TableLayout } from "./useTableLayout";
+import type { AnyColumn, TableLayout } from "./useTableLayout";
 
-const FIGURE_COLUMNS = ["name", "total", ...ANSWERS, "yesterdayLoad", "acwr"] as const;
+const TOTAL_COLUMNS = ["name", "total", "fromUsual"] as const;
+const DAY_COLUMNS = ["week", "time"] as const;
+const FIGURE_COLUMNS = [...ANSWERS, "yesterdayLoad", "acwr"] as const;
 const BUTTON_COLUMNS = ["actions", "mark"] as const;
 
 interface HeaderRowProps {
@@ -47,22 +49,28 @@ export const HeaderRow = memo(({ layout, sort, onSort }: HeaderRowProps) => {
     );
   };
 
+  const drawUnsorted = (column: AnyColumn) => (
+    <View key={column} role="columnheader" style={layout.cell(column)}>
+      <Text kind="caption" style={styles.columnName}>
+        {columnName(t, column)}
+      </Text>
+    </View>
+  );
+
   return (
     <View
       role="row"
       {...{ "aria-rowindex": 1 }}
       style={[styles.row, styles.header, layout.isOneLine && styles.oneLine]}
     >
-      <View style={styles.cells}>{FIGURE_COLUMNS.map(drawHeader)}</View>
+      <View style={styles.cells}>
+        {TOTAL_COLUMNS.map(drawHeader)}
+        {DAY_COLUMNS.map(drawUnsorted)}
+        {FIGURE_COLUMNS.map(drawHeader)}
+      </View>
       <View style={[styles.cells, layout.isOneLine && styles.rest]}>
         {drawHeader("flags")}
-        {BUTTON_COLUMNS.map((column) => (
-          <View key={column} role="columnheader" style={layout.cell(column)}>
-            <Text kind="caption" style={styles.columnName}>
-              {columnName(t, column)}
-            </Text>
-          </View>
-        ))}
+        {BUTTON_COLUMNS.map(drawUnsorted)}
       </View>
     </View>
   );

@@ -25,5 +25,11 @@ export const useTableStyles = themedStyles((theme) => ({
   columnName: { flexShrink: 1, fontWeight: "700" },
   sorted: { color: theme.highlight },
   name: { flexShrink: 1, marginRight: 4, color: theme.text, fontWeight: "700" },
-  flags: { paddingRight: 6 },
+  flags: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: 4,
+    paddingRight: 6,
+  },
 }));

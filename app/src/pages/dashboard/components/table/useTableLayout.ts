@@ -6,9 +6,9 @@ import { useFontScale } from "../../../../themes/useTheme";
 import type { Column } from "../../order/sort";
 
 /** Below this, a row's flags go under its figures. */
-const ONE_LINE_FROM = 1260;
+const ONE_LINE_FROM = 1340;
 
-export type AnyColumn = Column | "actions" | "mark";
+export type AnyColumn = Column | "week" | "time" | "actions" | "mark";
 
 export interface TableLayout {
   /** A mouse needs less room than a thumb. */
@@ -18,17 +18,20 @@ export interface TableLayout {
   cell: (column: AnyColumn) => ViewStyle;
 }
 
-const ANSWER_WIDTH = 54;
+const ANSWER_WIDTH = 50;
 /** Room for who marked a row beside a full-sized Undo. */
 const ROOMY_MARK_WIDTH = 200;
 const WIDTHS: Partial<Record<AnyColumn, number>> = {
-  name: 136,
-  total: 70,
-  soreness: 68,
-  fatigue: 58,
-  stress: 64,
-  sleepHours: 62,
-  yesterdayLoad: 66,
+  name: 116,
+  total: 66,
+  fromUsual: 62,
+  week: 62,
+  time: 46,
+  soreness: 66,
+  fatigue: 56,
+  stress: 62,
+  sleepHours: 60,
+  yesterdayLoad: 62,
   acwr: 134,
   mark: 118,
 };
@@ -49,7 +52,7 @@ export const useTableLayout = (): TableLayout => {
         if (column === "mark" && !isDense) return { width: ROOMY_MARK_WIDTH * scale };
         const width = (WIDTHS[column] ?? ANSWER_WIDTH) * scale;
         if (column === "mark" || isOneLine) return { width };
-        return { flexBasis: width, flexGrow: width };
+        return { flexBasis: width, flexGrow: width, flexShrink: 1 };
       },
     }),
     [scale, isOneLine, isDense, target],
