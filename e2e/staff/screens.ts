@@ -11,7 +11,7 @@ export const markButton = (phone: Phone, name?: string) =>
   card(phone, name).getByRole("button", { name: "Mark seen" });
 
 export const undoButton = (phone: Phone, name?: string) =>
-  card(phone, name).getByRole("button", { name: "Undo" });
+  card(phone, name).getByRole("button", { name: "Undo", exact: true });
 
 export const openAthlete = async (phone: Phone, name = "Athlete 01") => {
   await card(phone, name).getByRole("button").first().click();
