@@ -55,6 +55,23 @@ test.skipIf(POSTGRES_URL).each([
   expect(await costOn(50)).toEqual(early);
 });
 
+test.skipIf(POSTGRES_URL)(
+  "a slide that goes on reads no more flags as the days go by",
+  async () => {
+    const costOn = async (day: number) => {
+      server.setClock(`${dateOf(day)}T07:00:00Z`);
+      await card();
+      return [await rowsReadBy(() => checkInOn(day, 15)), await rowsReadBy(card)];
+    };
+    await live(0, 29, 18, () => ({}));
+    await live(30, 49, 15, () => ({}));
+    const early = await costOn(50);
+    await live(51, 55, 15, () => ({}));
+    expect(await costOn(56)).toEqual(early);
+    expect(await chips()).toMatchObject([{ kind: "wellness_slide", days: 24, isNew: true }]);
+  },
+);
+
 describe("a long run", () => {
   test("is new until its first day is marked, and again when that is undone", async () => {
     await live(0, 19, 20, () => KNEE);

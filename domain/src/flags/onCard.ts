@@ -73,17 +73,14 @@ const placeMessages = (flags: FlagState[]): FlagState[] => {
   const ongoing = open.filter(({ acknowledgedAt }) => acknowledgedAt !== null);
   const shown = [...ongoing, ...unmarked].slice(-MOST_MESSAGES_SHOWN);
   const talked = lastTalkedAbout(flags);
+  const talkShownUntil = (flag: FlagState) =>
+    flag === talked ? Number(flag.resolvedAt) + TALK_SHOWN_MS : null;
   // Older ones may have been left out of `flags`. The one that was last shown has their count.
   const leftOut = flags.reduce((sum, { tracking }) => sum + (tracking.earlierCount ?? 0), 0);
-  const waiting =
-    leftOut + unmarked.length - shown.filter((flag) => unmarked.includes(flag)).length;
+  const waiting = leftOut + unmarked.filter((flag) => !shown.includes(flag)).length;
   return flags.map((flag) => ({
     ...withTracking(flag, { earlierCount: flag === shown[0] && waiting > 0 ? waiting : undefined }),
-    shownUntil: shown.includes(flag)
-      ? WHILE_IT_STANDS
-      : flag === talked
-        ? Number(flag.resolvedAt) + TALK_SHOWN_MS
-        : null,
+    shownUntil: shown.includes(flag) ? WHILE_IT_STANDS : talkShownUntil(flag),
   }));
 };
 

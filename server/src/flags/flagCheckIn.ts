@@ -111,10 +111,11 @@ export const flagCheckIn = async (
     asksAgain,
     others,
   };
-  // Whether a slide is new depends on earlier ones, which most check-ins have no need to read.
   const lastDate = others.at(-1)?.date ?? "";
-  const maySlide = before || lastDate > date || slideOn(arrival.entry, others);
-  const slides = maySlide ? await readRecentSlides(trx, athlete, date) : [];
+  // Whether a slide is new depends on earlier ones. Only an edit, a late entry or a first save that
+  // raises a slide can touch one, so most check-ins do not read them.
+  const canTouchSlide = before || lastDate > date || slideOn(arrival.entry, others);
+  const slides = canTouchSlide ? await readRecentSlides(trx, athlete, date) : [];
   const reviewFrom = async (unresolvedFrom?: CalendarDate) => {
     const stored = await readCheckInFlags(trx, athlete, date, unresolvedFrom);
     stored.push(...slides.filter((slide) => !stored.some((flag) => keyOf(flag) === keyOf(slide))));
