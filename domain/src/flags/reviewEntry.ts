@@ -1,6 +1,5 @@
 import { NO_CONCERNS } from "../concerns";
 import type { CalendarDate } from "../calendar";
-import type { Pain } from "../pain";
 import type { ScoredDay } from "../wellness";
 import { hasWorsened, partsCalledWorse, saidOnlyIn, withSave } from "./edits";
 import type { Finding, FlagSave } from "./finding";
@@ -13,6 +12,7 @@ import {
   type FlagKind,
 } from "./kinds";
 import { reopened, untalked } from "./marks";
+import type { PainDay } from "./painCourse";
 import { isSamePart, withRuns } from "./runs";
 import {
   isUnsettled,
@@ -36,7 +36,9 @@ export interface Arrival {
   /** The save asks to talk again, after staff have talked with the athlete about this day. */
   asksAgain?: boolean;
   /** The athlete's other entries from 62 days before it onwards, oldest first. */
-  others: readonly (ScoredDay & Pain)[];
+  others: readonly ScoredDay[];
+  /** The same days' pain, which tells whether one has come back. */
+  otherPains?: readonly PainDay[];
 }
 
 const find = (kind: FlagKind, entry: EntryFacts, entries: readonly ScoredDay[]) => {
@@ -124,7 +126,7 @@ export const reviewEntry = (
   arrival: Arrival,
   now: number,
 ): FlagState[] => {
-  const { entry, others } = arrival;
+  const { entry, others, otherPains = [] } = arrival;
   const laterDays = others.filter(({ date }) => date > entry.date);
   const flags = new Map(stored.map((flag) => [flag.date + flag.kind, flag]));
   const revise = (
@@ -154,7 +156,7 @@ export const reviewEntry = (
   });
   const fromEntries = settled.filter(({ kind }) => isFromEntry(kind));
   return [
-    ...withRuns(fromEntries, entry.date, [...others, entry].sort(oldestFirst)),
+    ...withRuns(fromEntries, entry.date, [...otherPains, entry].sort(oldestFirst)),
     ...settled.filter(({ kind }) => !isFromEntry(kind)),
   ];
 };

@@ -9,6 +9,7 @@ import { endsAFlag, narrowedPain } from "@athlete-monitor/domain/flags/reach";
 import { reviewEntry } from "@athlete-monitor/domain/flags/reviewEntry";
 import type { FlagState } from "@athlete-monitor/domain/flags/state";
 import type { Save } from "@athlete-monitor/domain/mergeSaves";
+import { hasPain } from "@athlete-monitor/domain/pain";
 import { SLIDE_REACH_DAYS, slideOn } from "@athlete-monitor/domain/slide";
 import { WELLNESS_ITEMS, wellnessTotal } from "@athlete-monitor/domain/wellness";
 import { sql } from "kysely";
@@ -38,24 +39,29 @@ export interface EntryChange {
   stamps: number[];
 }
 
-const selectOtherEntries = prepared(
-  (trx, { date, from, ...athlete }: Day & { from: CalendarDate }) =>
-    trx
-      .selectFrom("wellnessEntries")
-      .select(["date", "total", "sleepHours", ...WELLNESS_ITEMS, "painAreas", "painWords"])
-      .where((eb) => eb.and(athlete))
-      .where("date", ">=", from)
-      .where("date", "<>", date)
-      .orderBy("date"),
+type Reach = Day & { from: CalendarDate };
+
+const otherEntries = (trx: Db, { date, from, ...athlete }: Reach) =>
+  trx
+    .selectFrom("wellnessEntries")
+    .where((eb) => eb.and(athlete))
+    .where("date", ">=", from)
+    .where("date", "<>", date)
+    .orderBy("date");
+
+const selectOtherScores = prepared((trx, reach: Reach) =>
+  otherEntries(trx, reach).select(["date", "total", "sleepHours", ...WELLNESS_ITEMS]),
 );
 
-const readOtherEntries = async (trx: Db, day: Day) => {
-  const rows = await selectOtherEntries(trx, {
-    from: addDays(day.date, -SLIDE_REACH_DAYS),
-    ...day,
-  });
-  return rows.map((row) => ({ ...row, painAreas: JSON.parse(row.painAreas) as string[] }));
-};
+const selectOtherPains = prepared((trx, reach: Reach) =>
+  otherEntries(trx, reach).select(["date", "painAreas", "painWords"]),
+);
+
+const readOtherPains = async (trx: Db, reach: Reach) =>
+  (await selectOtherPains(trx, reach)).map((row) => ({
+    ...row,
+    painAreas: JSON.parse(row.painAreas) as string[],
+  }));
 
 const selectOldestPain = prepared((trx, athlete: AthleteKey) =>
   trx
@@ -101,7 +107,11 @@ export const flagCheckIn = async (
   now: number,
 ): Promise<{ isPressing: boolean; flags: FlagState[] }> => {
   const { date, ...athlete } = day;
-  const others = await readOtherEntries(trx, day);
+  const reach = { from: addDays(date, -SLIDE_REACH_DAYS), ...day };
+  const others = await selectOtherScores(trx, reach);
+  const lastDate = others.at(-1)?.date ?? "";
+  // A first save of the latest day that has no pain cannot touch the course of one.
+  const canTouchPain = before || lastDate > date || hasPain(after);
   const factsOf = (answers: Answers) => ({ date, total: wellnessTotal(answers), ...answers });
   const arrival = {
     save: { ...factsOf(save.answers), savedAt: save.savedAt },
@@ -110,8 +120,8 @@ export const flagCheckIn = async (
     isWorse: before !== undefined && addsOrWorsens(before, after),
     asksAgain,
     others,
+    otherPains: canTouchPain ? await readOtherPains(trx, reach) : [],
   };
-  const lastDate = others.at(-1)?.date ?? "";
   // Whether a slide is new depends on earlier ones. Only an edit, a late entry or a first save that
   // raises a slide can touch one, so most check-ins do not read them.
   const canTouchSlide = before || lastDate > date || slideOn(arrival.entry, others);
