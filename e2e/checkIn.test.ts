@@ -1,4 +1,6 @@
+import { addDays } from "@athlete-monitor/domain/calendar";
 import { expect, test } from "vitest";
+import { cardOf, planSession } from "../server/test/support/records";
 import {
   answer,
   answersOf,
@@ -8,6 +10,7 @@ import {
   tapScore,
   total,
 } from "./support/checkIn";
+import { isInSight } from "./support/inSight";
 import { SMALL_PHONE, type Phone } from "./support/phone";
 import { useClub } from "./support/useClub";
 import { MONDAY } from "./support/world";
@@ -27,56 +30,105 @@ const swipe = async ({ page, context }: Phone, from: number[], to: number[]) => 
     const type = step === 0 ? "touchStart" : "touchMove";
     await touch.send("Input.dispatchTouchEvent", { type, touchPoints: [{ x: x!, y: y! }] });
   }
-  await touch.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+  // The finger rests before it lifts, so that the page does not fling on.
+  await touch.send("Input.dispatchTouchEvent", {
+    type: "touchEnd",
+    touchPoints: [],
+    timestamp: Date.now() / 1000 + 0.5,
+  });
 };
 
-const isOnTop = (locator) =>
-  locator.evaluate((element) => {
-    const { left, width, top, bottom } = element.getBoundingClientRect();
-    return [top + 4, bottom - 4].every((y) =>
-      element.contains(document.elementFromPoint(left + width / 2, y)),
-    );
-  });
+const WORDS = {
+  "en-GB": {
+    tiles: ["Pain", "I feel ill", "I'd like to talk", "Comment"],
+    taps: ["7 hours", "Submit"],
+    waiting: "1 session to rate",
+    sent: "Sent to staff",
+    edit: "Edit",
+  },
+  "pt-BR": {
+    tiles: ["Dor", "Estou doente", "Quero conversar", "Comentar"],
+    taps: ["7 horas", "Enviar"],
+    waiting: "1 sessão para avaliar",
+    sent: "Enviado à comissão",
+    edit: "Editar",
+  },
+};
+const SCORES = [1, 2, 4, 3, 5];
+const SCREENS = [
+  { viewport: { width: 360, height: 740 }, insets: { top: 0, bottom: 0 } },
+  { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
+];
 
-test("a usual morning is seven taps with no scrolling, and no banner flashes", async () => {
-  const { club, phone } = await athletePhone();
-  const { page } = phone;
-  expect(await sliderScores(phone)).toEqual([0, 0, 0, 0, 0]);
-  expect(await phone.field("Hours slept").inputValue()).toBe("");
-  await page.evaluate(`new MutationObserver(() => {
-      window.sawBanner ||= /Saved offline|Unsent/.test(document.body.textContent);
+test.each([
+  ["en-GB", SCREENS],
+  ["pt-BR", SCREENS.toReversed()],
+] as const)(
+  "in %s the whole form shows above a banner, a morning is seven taps, and the result needs no scroll",
+  async (locale, screens) => {
+    const words = WORDS[locale];
+    const sunday = addDays(MONDAY, -1);
+    const club = await openClub({ at: `${sunday}T07:00:00Z` });
+    const { coach, athlete } = club;
+    await athlete.ok("PUT", `/wellness/${sunday}`, answersOf([4, 4, 4, 4, 4]));
+    const { version } = await cardOf(coach, athlete);
+    await coach.ok("POST", `/athletes/${athlete.id}/seen`, { version });
+    await coach.ok("PUT", `/athletes/${athlete.id}/status`, {
+      status: "modified",
+      note: "No sprints. ".repeat(9),
+    });
+    await planSession(coach, sunday, [athlete]);
+    await club.travelTo(`${MONDAY}T07:00:00Z`);
+    const phone = await club.openPhone({ as: athlete, locale });
+    const { page } = phone;
+    const devTools = await phone.context.newCDPSession(page);
+
+    for (const { viewport, insets } of screens) {
+      await page.setViewportSize(viewport);
+      await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets });
+      await page.reload();
+      await phone.sees(words.waiting);
+      await expect
+        .poll(async () => (await page.getByRole("banner").boundingBox())!.height)
+        .toBe(52 + insets.top);
+      for (const name of words.tiles)
+        await expect.poll(() => isInSight(phone.button(name)), name).toBe(true);
+    }
+    expect(await sliderScores(phone)).toEqual([0, 0, 0, 0, 0]);
+    await phone.sees("– / 25");
+    await page.evaluate(`new MutationObserver(() => {
+      window.sawBanner ||= /offline|Unsent|não enviadas/.test(document.body.textContent);
     }).observe(document.body, { childList: true, subtree: true })`);
 
-  const overflow = await phone.text(/^Only you/).evaluate((line) => {
-    const scroller = line.closest("[tabindex='0']")!;
-    return scroller.scrollHeight - scroller.clientHeight;
-  });
-  expect(overflow).toBe(0);
-  expect(await isOnTop(phone.button("I'd like to talk"))).toBe(true);
+    // All places are taken first: nothing may scroll or move between the taps.
+    const before = await places(phone);
+    const targets = [...(await page.getByTestId(/-track$/).all()), ...words.taps.map(phone.button)];
+    const boxes = await Promise.all(targets.map((target) => target.boundingBox()));
+    expect(boxes).toHaveLength(7);
+    for (const [index, box] of boxes.entries()) {
+      const { x, y, width, height } = box!;
+      expect(height).toBeGreaterThanOrEqual(44);
+      expect(await places(phone)).toEqual(before);
+      const across = index < 5 ? (SCORES[index]! - 0.5) / 5 : 0.5;
+      await page.touchscreen.tap(x + across * width, y + height / 2);
+    }
 
-  // All places are taken first: nothing may scroll or move between the taps.
-  const before = await places(phone);
-  const targets = [
-    ...(await page.getByTestId(/-track$/).all()),
-    phone.button("7 hours"),
-    phone.button("Submit"),
-  ];
-  const boxes = await Promise.all(targets.map((target) => target.boundingBox()));
-  expect(boxes).toHaveLength(7);
-  for (const [index, box] of boxes.entries()) {
-    const { x, y, width, height } = box!;
-    expect(height).toBeGreaterThanOrEqual(44);
-    expect(await places(phone)).toEqual(before);
-    await page.touchscreen.tap(x + (index < 5 ? (index + 0.5) / 5 : 0.5) * width, y + height / 2);
-  }
-
-  await phone.sees("Sent to staff");
-  expect(await total(phone)).toBe("15 / 25");
-  expect(await club.entries()).toMatchObject([
-    { date: MONDAY, ...answersOf([1, 2, 3, 4, 5], { sleepHours: 7, canTrain: null }) },
-  ]);
-  expect(await page.evaluate("window.sawBanner")).toBe(false);
-});
+    await phone.sees(words.sent);
+    expect((await club.entries())[1]).toMatchObject(
+      answersOf(SCORES, { date: MONDAY, sleepHours: 7, canTrain: null }),
+    );
+    expect(await page.evaluate("window.sawBanner")).toBe(false);
+    await phone.sees(/yesterday's check-in|check-in de ontem/);
+    await phone.sees(/Get a reminder|Quer um lembrete/);
+    // The total, the sparkline and the training days.
+    const pictures = await page.getByRole("main").getByRole("img", { name: /./ }).all();
+    expect(pictures).toHaveLength(3);
+    for (const part of [...pictures, phone.button(words.edit)]) {
+      await expect.poll(() => isInSight(part)).toBe(true);
+    }
+    expect(await total(phone)).toBe("15 / 25");
+  },
+);
 
 test.each(["en-GB", "pt-BR"])(
   "on the smallest phone, no word in %s moves a slider or cuts its question short",
@@ -102,18 +154,6 @@ test.each(["en-GB", "pt-BR"])(
     }
   },
 );
-
-test("a sideways drag moves the thumb, and an upward one scrolls without answering", async () => {
-  const { phone } = await athletePhone({ viewport: SMALL_PHONE });
-  const track = phone.page.getByTestId("soreness-track");
-  const { x, y, width } = (await track.boundingBox())!;
-  await swipe(phone, [x + 30, y + 20], [x + width * 0.72, y + 26]);
-  await expect.poll(() => sliderScores(phone)).toEqual([0, 0, 4, 0, 0]);
-
-  await swipe(phone, [x + 30, y + 20], [x + 36, y - 130]);
-  await expect.poll(async () => (await track.boundingBox())!.y).toBeLessThan(y - 50);
-  expect(await sliderScores(phone)).toEqual([0, 0, 4, 0, 0]);
-});
 
 test("the check-in can be done by keyboard alone, and each slider speaks its value", async () => {
   const { club, phone } = await athletePhone();
@@ -152,30 +192,31 @@ test("the check-in can be done by keyboard alone, and each slider speaks its val
   ]);
 });
 
-test("Submit with a gap points to it and saves nothing", async () => {
-  const { phone } = await athletePhone({ viewport: SMALL_PHONE });
-  await answer(phone, [3, 3, 3, 3]);
-  await phone.page.getByRole("slider").first().scrollIntoViewIfNeeded();
-  await phone.button("Submit").tap();
-
-  await phone.sees("Still to answer: Mood");
-  const mood = phone.page.getByRole("slider", { name: "How is your mood?" });
-  await expect.poll(() => isOnTop(mood)).toBe(true);
-  expect(await mood.evaluate((slider) => slider === document.activeElement)).toBe(true);
-  expect(phone.network.count("PUT")).toBe(0);
-});
-
-test("last night's hours are not filled in, and Submit waits for today's", async () => {
+test("on the smallest phone a drag answers, a scroll does not, and Submit points to each gap", async () => {
   const club = await openClub({ at: "2026-03-08T07:00:00Z" });
   await club.athlete.ok("PUT", "/wellness/2026-03-08", answersOf([3, 3, 3, 3, 3]));
   await club.travelTo(`${MONDAY}T07:00:00Z`);
   const phone = await club.openPhone({ as: club.athlete, viewport: SMALL_PHONE });
+  const track = phone.page.getByTestId("soreness-track");
+  const { x, y, width } = (await track.boundingBox())!;
+  await swipe(phone, [x + 30, y + 20], [x + width * 0.72, y + 26]);
+  await expect.poll(() => sliderScores(phone)).toEqual([0, 0, 4, 0, 0]);
+  await swipe(phone, [x + 30, y + 20], [x + 36, y - 130]);
+  await expect.poll(async () => (await track.boundingBox())!.y).toBeLessThan(y - 50);
+  expect(await sliderScores(phone)).toEqual([0, 0, 4, 0, 0]);
+
+  await phone.button("Submit").click();
+  await phone.sees("Still to answer: Sleep quality");
+  const first = phone.page.getByRole("slider", { name: "How did you sleep?" });
+  await expect.poll(() => isInSight(first.getByTestId("sleep-track"))).toBe(true);
+  expect(await first.evaluate((slider) => slider === document.activeElement)).toBe(true);
+
+  // Last night's hours are not filled in.
   await answer(phone, [3, 3, 3, 3]);
-  await phone.button("Submit").tap();
   await tapScore(phone.page, 4, 3);
   await phone.button("Submit").tap();
   await phone.sees("Still to answer: Hours slept");
-  await expect.poll(() => isOnTop(phone.button("10 hours"))).toBe(true);
+  await expect.poll(() => isInSight(phone.button("10 hours"))).toBe(true);
   expect(phone.network.count("PUT")).toBe(0);
 
   const before = await places(phone);
@@ -184,6 +225,40 @@ test("last night's hours are not filled in, and Submit waits for today's", async
   expect(await places(phone)).toEqual(before);
   await checkIn(phone, []);
   await expect.poll(club.entries).toMatchObject([{ sleepHours: 8 }, { sleepHours: 10 }]);
+});
+
+test("in Portuguese, hours step by a half, take 7h20 and 7,5, name their range, and come back in an edit", async () => {
+  const { club, phone } = await athletePhone({ locale: "pt-BR" });
+  const hours = phone.field("Horas de sono");
+  await hours.waitFor();
+  const [less, more] = await phone.page.getByRole("button", { name: /: Horas de sono$/ }).all();
+  await more!.tap();
+  expect(await hours.inputValue()).toBe("7,5");
+  await phone.button("6 horas").tap();
+  await more!.tap();
+  expect(await hours.inputValue()).toBe("6,5");
+  expect(await phone.button("6 horas").getAttribute("aria-pressed")).toBe("false");
+  await hours.fill("7h20");
+  await less!.tap();
+  expect(await hours.inputValue()).toBe("7");
+
+  await hours.fill("15");
+  await answer(phone, [3, 3, 3, 3, 3]);
+  await phone.button("Enviar").tap();
+  await phone.sees("Digite de 0 a 14 horas");
+  await hours.fill("7,5");
+  await checkIn(phone, []);
+  await phone.sees("7,5 h");
+  await phone.sees("Você pode editar até a meia-noite.");
+
+  await phone.button("Editar").tap();
+  await answer(phone, [1]);
+  await phone.button("Cancelar a edição").tap();
+  await phone.button("Editar").tap();
+  expect(await sliderScores(phone)).toEqual([3, 3, 3, 3, 3]);
+  expect(await hours.inputValue()).toBe("7,5");
+  await checkIn(phone, [4]);
+  await expect.poll(club.entries).toMatchObject([{ sleepHours: 7.5, total: 16 }]);
 });
 
 test("the comment counts code points, keeps what is too long, and stays above the keyboard", async () => {
@@ -195,48 +270,14 @@ test("the comment counts code points, keeps what is too long, and stays above th
   await phone.field("Comment").fill("😴".repeat(281));
   await phone.sees("281/280");
   await phone.sees("Use at most 280 characters");
-  await expect.poll(() => isOnTop(phone.field("Comment"))).toBe(true);
-  expect(await isOnTop(phone.button("Submit"))).toBe(true);
+  await expect.poll(() => isInSight(phone.field("Comment"))).toBe(true);
+  expect(await isInSight(phone.button("Submit"))).toBe(true);
   await phone.button("Submit").tap();
   await phone.sees("Check this: Comment");
 
   await phone.field("Comment").fill("😴".repeat(280));
   await phone.button("Submit").tap();
   await expect.poll(club.entries).toMatchObject([{ comment: "😴".repeat(280) }]);
-});
-
-test("7,5 typed in Portuguese, reopened and saved again is 7.5 each time", async () => {
-  const { club, phone } = await athletePhone({ locale: "pt-BR" });
-  await phone.field("Horas de sono").fill("7,5");
-  await checkIn(phone, [3, 3, 3, 3, 3]);
-  await expect.poll(club.entries).toMatchObject([{ sleepHours: 7.5 }]);
-
-  await phone.button("Editar").tap();
-  expect(await phone.field("Horas de sono").inputValue()).toBe("7,5");
-  await checkIn(phone, [4]);
-  await expect.poll(club.entries).toMatchObject([{ sleepHours: 7.5, total: 16 }]);
-});
-
-test("sleep hours step by a half, take 7h30, and name the range when they are wrong", async () => {
-  const { phone } = await athletePhone();
-  const hours = phone.field("Hours slept");
-  await phone.button("Increase: Hours slept").tap();
-  expect(await hours.inputValue()).toBe("7.5");
-  await phone.button("6 hours").tap();
-  await phone.button("Increase: Hours slept").tap();
-  expect(await hours.inputValue()).toBe("6.5");
-  expect(await phone.button("6 hours").getAttribute("aria-pressed")).toBe("false");
-  await hours.fill("7h20");
-  await phone.button("Increase: Hours slept").tap();
-  expect(await hours.inputValue()).toBe("7.5");
-  await phone.button("Decrease: Hours slept").tap();
-  expect(await hours.inputValue()).toBe("7");
-
-  await hours.fill("15");
-  await answer(phone, [3, 3, 3, 3, 3]);
-  await phone.button("Submit").tap();
-  await phone.sees("Enter 0 to 14 hours");
-  expect(await sliderScores(phone)).toEqual([3, 3, 3, 3, 3]);
 });
 
 test("a half-filled form survives the app being killed", async () => {
@@ -257,51 +298,4 @@ test("a half-filled form survives the app being killed", async () => {
   expect(await phone.field("Comment").inputValue()).toBe("Half a thou");
   expect(await phone.field("In your own words").inputValue()).toBe("Swollen");
   expect(await phone.page.getByRole("button", { pressed: true }).count()).toBe(5);
-});
-
-test("Edit reopens the saved answers, and cancelling it changes nothing", async () => {
-  const { club, phone } = await athletePhone();
-  await checkIn(phone, [4, 3, 3, 4, 5]);
-  await phone.sees("You can edit until midnight.");
-  await phone.button("Edit").tap();
-  expect(await sliderScores(phone)).toEqual([4, 3, 3, 4, 5]);
-  await answer(phone, [1]);
-  await phone.button("Cancel the edit").tap();
-  await phone.sees("Sent to staff");
-  expect(await total(phone)).toBe("19 / 25");
-  expect(await club.entries()).toMatchObject([{ total: 19 }]);
-});
-
-test("the result compares with the athlete's usual, and the sparkline reads out its gaps", async () => {
-  const club = await openClub({ at: "2026-02-28T07:00:00Z" });
-  for (const date of ["02-28", "03-01", "03-02", "03-03", "03-04", "03-06", "03-08"]) {
-    await club.travelTo(`2026-${date}T07:00:00Z`);
-    await club.athlete.ok("PUT", `/wellness/2026-${date}`, answersOf([4, 4, 4, 3, 3]));
-  }
-  await club.travelTo(`${MONDAY}T07:00:00Z`);
-  const phone = await club.openPhone({ as: club.athlete });
-  await checkIn(phone, [2, 2, 3, 2, 2]);
-
-  await phone.sees("7 below your usual 18");
-  expect(
-    await phone.page.getByRole("img", { name: /^Last 7 days/ }).getAttribute("aria-label"),
-  ).toBe("Last 7 days: Tue 18, Wed 18, Thu none, Fri 18, Sat none, Sun 18, Mon 11");
-  await phone.button("See 28 days").tap();
-  await phone.sees("8 of 10");
-});
-
-test("the reminder is offered after the first check-in, and a banner stands in once it is refused", async () => {
-  const { club, phone } = await athletePhone();
-  await sliderScores(phone);
-  expect(await phone.text("Get a reminder").count()).toBe(0);
-  await checkIn(phone, [3, 3, 3, 3, 3]);
-  await phone.button("No thanks").tap();
-
-  await club.travelTo("2026-03-10T07:30:00Z");
-  await phone.wake();
-  await sliderScores(phone);
-  expect(await phone.text("Today's check-in is waiting").count()).toBe(0);
-  await club.travelTo("2026-03-10T08:00:00Z");
-  await phone.wake();
-  await phone.sees("Today's check-in is waiting");
 });

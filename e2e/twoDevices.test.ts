@@ -4,7 +4,7 @@ import type { Phone } from "./support/phone";
 import { useClub } from "./support/useClub";
 import { MONDAY } from "./support/world";
 
-const openClub = useClub();
+const openClub = useClub({ serviceWorkers: "block" });
 const HURT = { painAreas: ["head"], ill: true, canTrain: "no", comment: "Dizzy" };
 
 const setUp = async () => {

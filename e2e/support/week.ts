@@ -40,6 +40,9 @@ export const liveAWeek = async (
   await at("empty history", /No check-ins yet|Ainda sem/);
   await openTab(/Check-in/);
   await at("blank", FORM);
+  await tap(/All staff can read|Toda a comissão pode ler/);
+  await at("readers", /For anything private|assuntos particulares/);
+  await tap(/^(Got it|Entendi)$/);
   await answer(phone, [1, 4, 3]);
   await tap(/^(Submit|Enviar)$/);
   await at("gap", /Still to answer|Falta responder/);
@@ -47,8 +50,8 @@ export const liveAWeek = async (
   await tap(/^(I feel ill|Estou doente)$/);
   await at("ill", /Can you train|Consegue treinar/);
   await tap(/^(Pain|Dor)$/);
-  await tap(/^(Left knee|Joelho, lado esquerdo)$/);
-  await tap(/^(Right hamstring|Posterior, lado direito)$/);
+  await tap(/^(Left knee|Joelho esquerdo)$/);
+  await tap(/^(Right hamstring|Posterior direito)$/);
   await phone.field(/own words|suas palavras/).fill("Since the match");
   await at("pain", /Where does it hurt|Onde dói/);
   await tap(/^(With limits|Com limites)$/);
@@ -70,9 +73,9 @@ export const liveAWeek = async (
   await tap(/^(Discard|Descartar)$/);
   await at("second morning", /Hurt on|Doía em/);
   await answer(phone, [2, 3]);
-  await tap(/^(Still: Left knee|Ainda: Joelho esquerdo)$/);
+  await tap(/^(Worse: Left knee|Pior: Joelho esquerdo)$/);
   await tap(/^(Gone: Right|Passou: Posterior)/);
-  await at("still and gone", /Hurt on|Doía em/);
+  await at("worse and gone", /Hurt on|Doía em/);
   await saveElsewhere(1, [4, 4, 3, 3, 4]);
   await at("gave way", /on this device|neste aparelho/);
   await tap(/^(Discard|Descartar)$/);

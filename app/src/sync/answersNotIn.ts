@@ -1,5 +1,6 @@
 import { addedConcerns, type Answers, type Concerns } from "@athlete-monitor/domain/concerns";
-import { painKey, painParts } from "@athlete-monitor/domain/pain";
+import { hasPain, painKey, painParts } from "@athlete-monitor/domain/pain";
+import { OWN_WORDS, worstChanges } from "@athlete-monitor/domain/painChanges";
 import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
 
 /** What `said` says that `other` does not, as answers to list. Undefined when there is nothing. */
@@ -12,12 +13,20 @@ export const answersNotIn = (
     if (said[field] !== undefined && said[field] !== other[field]) missing[field] = said[field];
   }
   const added = addedConcerns(other, said);
-  if (added.includes("pain")) {
-    const known = painParts(other).map(painKey);
-    const isMissing = (part: string) => !known.includes(painKey(part));
-    missing.painAreas = said.painAreas.filter(isMissing);
-    if (said.painWords !== null && isMissing(said.painWords)) missing.painWords = said.painWords;
-  }
+  const known = painParts(other).map(painKey);
+  const isMissing = (part: string, key = part) => {
+    const change = said.painChanges?.[key];
+    return !known.includes(painKey(part)) || (change && change !== other.painChanges?.[key]);
+  };
+  const pain = {
+    painAreas: said.painAreas.filter((area) => isMissing(area)),
+    painWords:
+      said.painWords !== null && isMissing(said.painWords, OWN_WORDS) ? said.painWords : null,
+  };
+  const painChanges = worstChanges(pain, [said.painChanges]);
+  if (hasPain(pain)) missing.painAreas = pain.painAreas;
+  if (pain.painWords !== null) missing.painWords = pain.painWords;
+  if (painChanges) missing.painChanges = painChanges;
   if (added.includes("ill")) missing.ill = true;
   if (added.includes("wantsToTalk")) missing.wantsToTalk = true;
   if (added.includes("comment")) missing.comment = said.comment;

@@ -2,13 +2,24 @@ import type { Entry, Reply } from "@athlete-monitor/domain/api/wellness";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import type { Records } from "../storage/formats/records";
 
-/** A reply, with the date of the check-in that it answers. */
-export interface DatedReply extends Reply {
+/** A reply, with the date of the check-in that it answers. With no text, it is a talk that staff noted. */
+export interface DatedReply extends Omit<Reply, "text"> {
   date: CalendarDate;
+  text: string | null;
 }
 
-const repliesIn = (entries: Entry[]): DatedReply[] =>
-  entries.flatMap(({ date, reply }) => (reply ? { ...reply, date } : []));
+// One talk can answer several days' requests, and is told once, for the last of them.
+const talksIn = (entries: Entry[]): DatedReply[] =>
+  entries.flatMap(({ date, talked }, index) =>
+    talked && !entries.slice(index + 1).some((later) => later.talked?.at === talked.at)
+      ? { date, at: talked.at, authorName: talked.byName, text: null }
+      : [],
+  );
+
+const repliesIn = (entries: Entry[]): DatedReply[] => [
+  ...entries.flatMap(({ date, reply }) => (reply ? { ...reply, date } : [])),
+  ...talksIn(entries),
+];
 
 // A changed reply has a new `at`, and so is unread again.
 const isSame = (a: Pick<DatedReply, "date" | "at">) => (b: typeof a) =>

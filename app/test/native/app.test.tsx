@@ -1,4 +1,5 @@
 // The whole app on the native preset, for an athlete who is signed in.
+import { PAIN_AREAS, PAIRED_AREAS, areaName } from "@athlete-monitor/domain/pain";
 import { NO_CONCERNS } from "@athlete-monitor/domain/concerns";
 import { TOKENS, launch } from "./launch";
 
@@ -61,6 +62,12 @@ test("pain, illness and a request to talk are spoken as selected, and Submit wai
   for (const slider of await screen.findAllByRole("adjustable")) await step(slider, "increment");
   const answers = ["6 hours", "I feel ill", "I'd like to talk", "Left knee", "Head"];
   await press("Pain");
+  const sideless: string[] = [...PAIRED_AREAS];
+  const offered = PAIN_AREAS.filter((area) => !sideless.includes(area));
+  for (const area of offered) {
+    const name = areaName(area, "en");
+    expect(screen.queryByLabelText(name) ?? screen.getByText(name)).toBeOnTheScreen();
+  }
   for (const name of answers) await press(name);
   await fire.changeText(screen.getByLabelText("In your own words"), "Since the match");
   for (const name of answers) expect(screen.getByRole("button", { name })).toBeSelected();

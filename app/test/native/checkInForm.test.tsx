@@ -30,12 +30,12 @@ const morningAfterPain = async (words: string) => {
 };
 
 test("the answer about yesterday's words and what is typed today never change each other", async () => {
-  const { screen, press, type, button, checkIn, saved } = await morningAfterPain("arm");
-  const today = "shin hurts in the warm-up";
-  await press("Gone: “arm”", "Pain");
+  const { screen, press, type, button, checkIn, saved } = await morningAfterPain("rib");
+  const today = "a shin that I cannot describe";
+  await press("Gone: “rib”", "Pain");
   await type("In your own words", today);
-  expect(await button("Gone: “arm”")).toBeSelected();
-  await press("Gone: “arm”", "Still: “arm”");
+  expect(await button("Gone: “rib”")).toBeSelected();
+  await press("Gone: “rib”", "Worse: “rib”");
   expect(screen.getByLabelText("In your own words")).toHaveDisplayValue(today);
 
   await type("In your own words", "x".repeat(TEXT_LIMITS.painArea));
@@ -43,7 +43,18 @@ test("the answer about yesterday's words and what is typed today never change ea
   await type("In your own words", today);
   await press("Yes");
   await checkIn();
-  expect(await saved()).toMatchObject({ painWords: `arm; ${today}` });
+  expect(await saved()).toMatchObject({
+    painWords: `rib; ${today}`,
+    painChanges: { words: "worse" },
+  });
+  expect(screen.getByText(`rib; ${today} (worse)`)).toBeOnTheScreen();
+
+  await press("Edit");
+  expect(await button("Worse: “rib”")).toBeSelected();
+  expect(screen.getByLabelText("In your own words")).toHaveDisplayValue(today);
+  await press("Gone: “rib”", "Save changes");
+  expect(await screen.findByText("Pain gone")).toBeOnTheScreen();
+  expect(await saved()).not.toHaveProperty("painChanges");
 });
 
 test("after midnight, an edit offers only what it had not sent", async () => {
@@ -60,8 +71,8 @@ test("after midnight, an edit offers only what it had not sent", async () => {
     await fire.press(offer);
     expect(offer).not.toBeOnTheScreen();
   });
-  expect(screen.getByLabelText("Total 0 of 25")).toBeOnTheScreen();
-  expect(await button("Still: Left knee")).not.toBeSelected();
+  expect(screen.getByLabelText("No total yet")).toBeOnTheScreen();
+  expect(await button("Same: Left knee")).not.toBeSelected();
   await press("Gone: Left knee");
   await checkIn();
   expect(await saved()).toMatchObject({

@@ -6,6 +6,7 @@ import { draftFormat } from "../../src/storage/formats/draft";
 import { outboxFormat } from "../../src/storage/formats/outbox";
 import { recordsFormat } from "../../src/storage/formats/records";
 import { EMPTY_OUTBOX } from "../../src/sync/outbox";
+import { NO_RECORDS } from "../../src/sync/records";
 
 const SCORES = { sleep: 4, fatigue: 3, soreness: 3, stress: 4, mood: 5 };
 const OLD = { ...SCORES, sleepHours: 7.5, painArea: "Wrist", comment: "Fell" };
@@ -158,6 +159,27 @@ test("a version 1 account has the usual week, or still no team", () => {
     },
   });
   expect(read(null)).toMatchObject({ value: { me: { team: null } } });
+});
+
+test("a version 2 account has no staff names yet, and version 2 records open as they are", () => {
+  const user = { id: "1", email: "a@example.test", displayName: "Ana" };
+  const never = { dataDeletedAt: null, teamErasedAt: null };
+  const me = { user, team: null, role: null, canResetPassword: false, ...never };
+  expect(readFormat(accountFormat, { version: 2, data: { serverUrl: "", me } })).toEqual({
+    kind: "whole",
+    value: { serverUrl: "", me: { ...me, staffNames: [] } },
+  });
+  const entry = {
+    ...DAY,
+    ...NEW,
+    painArea: "Wrist",
+    total: 19,
+    syncedLate: false,
+    seen: true,
+    reply: null,
+  };
+  const data = { ...NO_RECORDS, entries: [entry] };
+  expect(readFormat(recordsFormat, { version: 2, data })).toEqual({ kind: "whole", value: data });
 });
 
 test("version 1 records keep their entries, and call none seen", () => {

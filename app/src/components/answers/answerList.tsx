@@ -1,8 +1,8 @@
 import { CAN_TRAIN, type Answers } from "@athlete-monitor/domain/concerns";
+import type { Pain } from "@athlete-monitor/domain/pain";
 import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useFormats } from "../../locales/useFormats";
 import { wordFor } from "../../locales/wordFor";
 import { Fact } from "../card/fact";
 import { toneOfKind } from "../staffCard/risk/toneOfKind";
@@ -14,15 +14,17 @@ import { usePainText } from "./usePainText";
 interface AnswerListProps {
   /** Whatever is left out, or says nothing, gets no row. */
   answers: Partial<Answers>;
+  /** The earlier pain that these answers no longer have. */
+  gone?: Pain;
   /** For staff: the answers that stand out. */
   poor?: readonly string[];
 }
 
-export const AnswerList = ({ answers, poor = [] }: AnswerListProps) => {
+export const AnswerList = ({ answers, gone, poor = [] }: AnswerListProps) => {
   const { t } = useTranslation();
-  const formats = useFormats();
   const styles = useAnswerListStyles();
-  const pain = usePainText()(answers);
+  const painText = usePainText();
+  const [pain, painGone] = [painText(answers), gone && painText(gone)];
   const { sleepHours, ill, canTrain, wantsToTalk, comment } = answers;
   const shown = (answer: string, value: string) =>
     poor.includes(answer)
@@ -39,10 +41,14 @@ export const AnswerList = ({ answers, poor = [] }: AnswerListProps) => {
       {sleepHours !== undefined && (
         <Fact
           label={t("checkIn.sleepHours")}
-          {...shown("sleepHours", t("result.hours", { hours: formats.number(sleepHours) }))}
+          {...shown(
+            "sleepHours",
+            t("result.hours", { hours: String(sleepHours).replace(".", t("common.decimalMark")) }),
+          )}
         />
       )}
       {pain && <Fact label={t("pain.label")} value={pain} />}
+      {painGone && <Fact label={t("pain.hasGone")} value={painGone} />}
       {ill && <Fact label={t("checkIn.ill")} value={t("result.yes")} />}
       {canTrain && (
         <Fact

@@ -25,21 +25,35 @@ export interface Notice {
   text: string;
 }
 
-export const replyTitle = (t: TFunction, { authorName }: Reply): string =>
+export const replyTitle = (t: TFunction, { authorName }: Pick<Reply, "authorName">): string =>
   authorName ? t("notices.reply", { name: authorName }) : t("notices.replyFromStaff");
+
+export const talkTitle = (t: TFunction, name: string | null): string =>
+  name ? t("notices.talked", { name }) : t("notices.talkedWithStaff");
 
 export const useReplyNotice = () => {
   const { t } = useTranslation();
   const formats = useFormats();
   const today = useToday();
-  return (reply: DatedReply): Notice => ({
-    key: `reply ${reply.date}`,
-    icon: "chatbubble-outline",
-    title: replyTitle(t, reply),
-    detail:
-      reply.date === today ? undefined : t("notices.replyTo", { day: formats.day(reply.date) }),
-    text: reply.text,
-  });
+  return ({ date, at, authorName, text }: DatedReply): Notice => {
+    const about = (key: "askedOn" | "replyTo") =>
+      date === today ? undefined : t(`notices.${key}`, { day: formats.day(date) });
+    return text === null
+      ? {
+          key: `talk ${date}`,
+          icon: "people-outline",
+          title: talkTitle(t, authorName),
+          detail: about("askedOn"),
+          text: formats.moment(at),
+        }
+      : {
+          key: `reply ${date}`,
+          icon: "chatbubble-outline",
+          title: replyTitle(t, { authorName }),
+          detail: about("replyTo"),
+          text,
+        };
+  };
 };
 
 /** The fitness and the absence in force, and what staff have planned. */

@@ -1,7 +1,7 @@
 import { SIZES } from "../../themes/theme";
 import { themedStyles } from "../../themes/useTheme";
 
-export const useDayChartStyles = themedStyles(() => ({
+export const useDayChartStyles = themedStyles((theme) => ({
   stack: { gap: 4 },
   readout: {
     flexDirection: "row",
@@ -15,5 +15,8 @@ export const useDayChartStyles = themedStyles(() => ({
   keyed: { flexDirection: "row", alignItems: "center", gap: 6 },
   seriesName: { flex: 1 },
   seriesValue: { textAlign: "right" },
-  atEnd: { alignSelf: "flex-end" },
+  keys: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", columnGap: 16 },
+  trainingDays: { flexDirection: "row", alignItems: "flex-end" },
+  trainingDay: { flex: 1, alignItems: "center" },
+  bar: { width: 20, borderRadius: 2, backgroundColor: theme.outline },
 }));

@@ -10,6 +10,7 @@ import { useTheme } from "../../themes/useTheme";
 import type { Series } from "./chartMarks";
 import { DayChart } from "./dayChart";
 import { Sparkline } from "./sparkline";
+import type { Training } from "./trainingDays";
 
 export interface FigureChartProps<Day> {
   label: string;
@@ -21,6 +22,8 @@ export interface FigureChartProps<Day> {
   today: CalendarDate;
   days: number;
   height?: number;
+  /** Only a week shows it. */
+  training?: Training[];
   freeDayOn?: (date: CalendarDate) => FreeDay | null;
 }
 
@@ -39,7 +42,7 @@ export const valuesByDay = <Day extends DatedTotal>(
 
 /** One figure of the check-in by day, against the same usual that today's flags speak of. */
 export const FigureChart = <Day extends DatedTotal>(props: FigureChartProps<Day>) => {
-  const { label, entries, figure, range, today, days, height = 130, freeDayOn } = props;
+  const { label, entries, figure, range, today, days, height = 130, freeDayOn, training } = props;
   const theme = useTheme();
   const dates = datesEnding(today, days);
   const series: Series = {
@@ -51,7 +54,7 @@ export const FigureChart = <Day extends DatedTotal>(props: FigureChartProps<Day>
   const usual = baseline && usualTotal(baseline);
 
   if (days <= SPARKLINE_DAYS)
-    return <Sparkline {...{ label, dates, series, range, usual, height }} />;
+    return <Sparkline {...{ label, dates, series, range, usual, height, training }} />;
   const ticks = [range.min, (range.min + range.max) / 2, range.max];
   return <DayChart {...{ label, dates, usual }} bands={[{ series: [series], ticks, height }]} />;
 };

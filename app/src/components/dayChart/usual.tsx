@@ -8,7 +8,7 @@ import { useDayChartStyles } from "./dayChartStyles";
 
 interface UsualLineProps {
   from: number;
-  to: number;
+  to: number | string;
   y: number;
 }
 

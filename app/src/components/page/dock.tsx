@@ -1,5 +1,5 @@
-import { useAtomValue } from "jotai";
-import { Fragment, useEffect, useRef, useState } from "react";
+import { useAtomValue, type Atom } from "jotai";
+import { Fragment, useEffect, useRef, useState, type ReactNode } from "react";
 import { Platform, ScrollView, View } from "react-native";
 import { useIsSettled } from "../../helpers/useIsSettled";
 import type { NoticesAtom } from "../banner/docking";
@@ -23,8 +23,32 @@ interface DockProps {
   /** Called before the dock gives room back, in the same frame. */
   onShrink: (by: number) => void;
   /** Beyond this, the banners of the content scroll. */
-  maxHeight: number | undefined;
+  maxHeight: Atom<number | undefined>;
 }
+
+interface NoticesProps extends Pick<DockProps, "maxHeight"> {
+  /** Each new one is scrolled into view. */
+  newest: string | undefined;
+  children: ReactNode;
+}
+
+const Notices = ({ newest, maxHeight, children }: NoticesProps) => {
+  const styles = usePageStyles();
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => scroller.current?.scrollTo({ y: 0, animated: false }), [newest]);
+  return (
+    <ScrollView
+      ref={scroller}
+      tabIndex={Platform.OS === "web" ? 0 : undefined}
+      keyboardShouldPersistTaps="handled"
+      persistentScrollbar
+      style={[styles.notices, { maxHeight: useAtomValue(maxHeight) }]}
+      contentContainerStyle={styles.noticeStack}
+    >
+      {children}
+    </ScrollView>
+  );
+};
 
 /** A page's banners, below its content. It takes no touch while one may be meant for what it covered. */
 export const Dock = ({ notices, onShrink, maxHeight }: DockProps) => {
@@ -33,9 +57,6 @@ export const Dock = ({ notices, onShrink, maxHeight }: DockProps) => {
   const stack = useStacked([...banners.keys()]);
   const [height, setHeight] = useState(0);
   const isSettled = useIsSettled([height, ...stack].join(" "), SETTLING_MS);
-  const scroller = useRef<ScrollView>(null);
-  const [newest] = stack;
-  useEffect(() => scroller.current?.scrollTo({ y: 0, animated: false }), [newest]);
 
   return (
     <View style={[styles.dock, { minHeight: height }, !isSettled && styles.untouchable]}>
@@ -46,18 +67,12 @@ export const Dock = ({ notices, onShrink, maxHeight }: DockProps) => {
         }}
       >
         {stack.length > 0 && (
-          <ScrollView
-            ref={scroller}
-            tabIndex={Platform.OS === "web" ? 0 : undefined}
-            keyboardShouldPersistTaps="handled"
-            persistentScrollbar
-            style={[styles.notices, { maxHeight }]}
-            contentContainerStyle={styles.noticeStack}
-          >
+          <Notices newest={stack[0]} maxHeight={maxHeight}>
+            {" "}
             {stack.map((id) => (
               <Fragment key={id}>{banners.get(id)}</Fragment>
             ))}
-          </ScrollView>
+          </Notices>
         )}
         <StatusBanners />
       </View>

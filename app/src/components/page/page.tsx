@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { atom } from "jotai";
+import { atom, useSetAtom } from "jotai";
 import { useContext, useRef, useState, type ReactNode } from "react";
 import { KeyboardAvoidingView, Platform, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -31,7 +31,9 @@ export const Page = ({ children, footer, isList, isWide, ...header }: PageProps)
   const scroller = useRef<ScrollView>(null);
   const { contentRef, hold, scrollProps, keepPlace, minHeight } = useRevealer(scroller);
   const [notices] = useState<NoticesAtom>(() => atom<ReadonlyMap<string, ReactNode>>(new Map()));
-  const [noticesHeight, setNoticesHeight] = useState<number>();
+  // An atom, so that measuring the page redraws only the banners, and nothing while there are none.
+  const [noticesHeight] = useState(() => atom<number>());
+  const setNoticesHeight = useSetAtom(noticesHeight);
   const whileTyping = useIsCramped() && styles.hidden;
   const column = [
     isWide ? styles.wideColumn : styles.column,

@@ -1,10 +1,9 @@
 import { answersSchema } from "@athlete-monitor/domain/api/wellness";
 import { asksCanTrain, type Answers } from "@athlete-monitor/domain/concerns";
-import type { Pain } from "@athlete-monitor/domain/pain";
+import { painParts, type Pain } from "@athlete-monitor/domain/pain";
 import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
 import { answersIn } from "../../state/athlete/draft";
 import type { Draft } from "../../storage/formats/draft";
-import { isAnswered } from "./earlierPain";
 
 /** What can stop Submit, from the top of the form. */
 const QUESTIONS = [
@@ -18,7 +17,10 @@ const QUESTIONS = [
 export type QuestionName = (typeof QUESTIONS)[number];
 
 // What is only ever picked needs no check, and may be a newer server's value that goes back as it came.
-const checkedSchema = answersSchema.omit({ painAreas: true, canTrain: true });
+const checkedSchema = answersSchema.omit({ painAreas: true, painChanges: true, canTrain: true });
+
+const isAnswered = (draft: Draft, earlier: Pain) =>
+  painParts(earlier).every((part) => Object.hasOwn(draft.earlierPain, part));
 
 type Reading =
   { answers: Answers; blocker?: undefined } | { answers?: undefined; blocker?: QuestionName };
@@ -33,5 +35,5 @@ export const readDraft = (draft: Draft, earlier: Pain | undefined): Reading => {
 
   const blocker = QUESTIONS.find((question) => open.has(question));
   if (blocker || !data) return { blocker };
-  return { answers: { ...data, painAreas: said.painAreas, canTrain: said.canTrain } };
+  return { answers: { ...said, ...data } };
 };

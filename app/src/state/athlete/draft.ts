@@ -7,10 +7,12 @@ import {
   type Answers,
 } from "@athlete-monitor/domain/concerns";
 import { asPicked } from "@athlete-monitor/domain/pain";
+import { OWN_WORDS, worstChanges } from "@athlete-monitor/domain/painChanges";
 import { parseSleepHours } from "@athlete-monitor/domain/sleepHours";
 import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
 import type { ShownVersions } from "../../storage/formats/answers";
 import type { Draft, Fields } from "../../storage/formats/draft";
+import { painBefore, withLastingPain, withPainAsAnswered, type Said } from "./earlierPain";
 
 export const BLANK_FIELDS: Fields = {
   scores: {},
@@ -30,13 +32,17 @@ export const draftFor = (date: CalendarDate, stored: Draft | null): Draft => {
   return { ...BLANK_FIELDS, date, earlierPain: {}, openedOn: "blank", leftOver };
 };
 
-export const fieldsOf = (answers: Answers): Fields => {
+export const fieldsOf = (answers: Answers): Said => {
   const { painAreas, painWords } = asPicked(answers);
+  // Words that have become an area take their answer with them.
+  const named = painAreas.find((area) => !answers.painAreas.includes(area));
+  const ofWords = answers.painChanges?.[OWN_WORDS];
   return {
     scores: Object.fromEntries(WELLNESS_ITEMS.map((item) => [item, answers[item]])),
     sleepHours: answers.sleepHours,
     painAreas,
     painWords: painWords ?? "",
+    painChanges: { ...answers.painChanges, ...(named && ofWords && { [named]: ofWords }) },
     ill: answers.ill,
     wantsToTalk: answers.wantsToTalk,
     canTrain: answers.canTrain,
@@ -45,10 +51,9 @@ export const fieldsOf = (answers: Answers): Fields => {
 };
 
 /** The form that edits an entry. */
-export const draftOf = (entry: Entry, shown: ShownVersions): Draft => ({
-  ...fieldsOf(entry),
+export const draftOf = (entry: Entry, shown: ShownVersions, entries: Entry[]): Draft => ({
+  ...withPainAsAnswered(fieldsOf(entry), painBefore(entries, entry.date)),
   date: entry.date,
-  earlierPain: {},
   openedOn: { answers: answersOf(entry), shown },
 });
 
@@ -62,39 +67,17 @@ export const isEditOf = (entry: Entry, draft: Draft | null): boolean => {
 export const readSleepHours = (typed: Fields["sleepHours"]): number | null =>
   typeof typed === "string" ? parseSleepHours(typed) : typed;
 
-const wordsOf = (text: string) => ` ${text.replace(/[\s.,;:!?]+/g, " ").trim()} `;
-
-/** Both texts, unless one already holds the other as whole words: "warm-up" does not hold "arm". */
-export const joinWords = (first: string, second: string): string => {
-  if (second.trim() === "") return first;
-  if (first.trim() === "" || wordsOf(second).includes(wordsOf(first))) return second;
-  return wordsOf(first).includes(wordsOf(second)) ? first : `${first.trim()}; ${second}`;
-};
-
-/** The form's fields, with the earlier pain that has not gone put before what was added today. */
-export const withLastingPain = ({ earlierPain, ...draft }: Draft): Fields => {
-  const lasting = Object.entries(earlierPain).filter(([, { answer }]) => answer !== "gone");
-  const words = lasting.filter(([, { isWords }]) => isWords).map(([part]) => part);
-  // An area that had no side is the same pain once it is given one.
-  const isPicked = (part: string) =>
-    draft.painAreas.some((area) => area === part || area.startsWith(`${part}_`));
-  const areas = lasting.filter(([part, { isWords }]) => !isWords && !isPicked(part));
-  return {
-    ...draft,
-    painAreas: [...areas.map(([part]) => part), ...draft.painAreas],
-    painWords: [...words, draft.painWords].reduce(joinWords),
-  };
-};
-
 /** What a form says so far, unchecked. */
-export const answersIn = (form: Draft | Fields) => {
+export const answersIn = (form: Draft | Said) => {
   const fields = "earlierPain" in form ? withLastingPain(form) : form;
   const { scores, painAreas, ill, wantsToTalk } = fields;
   const pain = { painAreas, painWords: fields.painWords.trim() || null };
+  const painChanges = worstChanges(pain, [fields.painChanges]);
   return {
     ...scores,
     sleepHours: readSleepHours(fields.sleepHours) ?? undefined,
     ...pain,
+    ...(painChanges && { painChanges }),
     ill,
     wantsToTalk,
     // The form holds on to the answer, in case the pain or illness is put back.

@@ -1,18 +1,13 @@
 import type { Entry } from "@athlete-monitor/domain/api/wellness";
 import type { Answers } from "@athlete-monitor/domain/concerns";
 import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
-import {
-  BLANK_FIELDS,
-  fieldsOf,
-  readSleepHours,
-  answersIn,
-  joinWords,
-  withLastingPain,
-} from "./draft";
+import { BLANK_FIELDS, fieldsOf, readSleepHours, answersIn } from "./draft";
+import { withLastingPain, type Said } from "./earlierPain";
+import { joinWords } from "./joinWords";
 import type { Draft, Fields } from "../../storage/formats/draft";
 
-const saysTheSame = (a: Fields, b: Fields) => {
-  const plain = (fields: Fields) => {
+const saysTheSame = (a: Said, b: Said) => {
+  const plain = (fields: Said) => {
     const scores = WELLNESS_ITEMS.map((item) => fields.scores[item]);
     const said = answersIn({ ...fields, scores: {}, painAreas: [...fields.painAreas].sort() });
     return JSON.stringify([scores, said]);
@@ -20,11 +15,11 @@ const saysTheSame = (a: Fields, b: Fields) => {
   return plain(a) === plain(b);
 };
 
-const fieldsAtOpening = ({ openedOn }: Draft) =>
+const fieldsAtOpening = ({ openedOn }: Draft): Said =>
   typeof openedOn === "string" ? BLANK_FIELDS : fieldsOf(openedOn.answers);
 
 /** Applies to `current` only what the athlete changed in a stale form, and keeps the texts of both. */
-export const withChangesOf = (form: Draft, current: Fields): Fields => {
+export const withChangesOf = (form: Draft, current: Said): Said => {
   const stale = withLastingPain(form);
   const before = fieldsAtOpening(form);
   const choice = <Field extends "ill" | "wantsToTalk" | "canTrain">(field: Field) =>
@@ -37,7 +32,11 @@ export const withChangesOf = (form: Draft, current: Fields): Fields => {
   };
   const moved = WELLNESS_ITEMS.filter((item) => stale.scores[item] !== before.scores[item]);
   const hours = readSleepHours(stale.sleepHours);
+  const changedAnswers = Object.entries(stale.painChanges ?? {}).filter(
+    ([part, change]) => change !== before.painChanges?.[part],
+  );
   const wasShown = (area: string) => before.painAreas.includes(area);
+  const isAnsweredAnew = (area: string) => changedAnswers.some(([part]) => part === area);
   return {
     scores: {
       ...current.scores,
@@ -47,10 +46,11 @@ export const withChangesOf = (form: Draft, current: Fields): Fields => {
     painAreas: [
       ...new Set([
         ...current.painAreas.filter((area) => !wasShown(area) || stale.painAreas.includes(area)),
-        ...stale.painAreas.filter((area) => !wasShown(area)),
+        ...stale.painAreas.filter((area) => !wasShown(area) || isAnsweredAnew(area)),
       ]),
     ],
     painWords: text("painWords"),
+    painChanges: { ...current.painChanges, ...Object.fromEntries(changedAnswers) },
     ill: choice("ill"),
     wantsToTalk: choice("wantsToTalk"),
     canTrain: choice("canTrain"),

@@ -30,7 +30,7 @@ const meSchema = z.object({
   canResetPassword: z.boolean(),
   dataDeletedAt: z.string().nullable(),
   teamErasedAt: z.string().nullable(),
-  staffNames: z.array(z.string()).default([]),
+  staffNames: z.array(z.string()),
 } satisfies FieldsOf<Me>);
 
 const accountSchema = z.object({
@@ -49,10 +49,13 @@ const meFromVersion1 = z
   .looseObject({ team: teamFromVersion1.nullable() })
   .transform((me) => ({ ...me, dataDeletedAt: null, teamErasedAt: null }));
 
+const meFromVersion2 = z.looseObject({}).transform((me) => ({ ...me, staffNames: [] }));
+
 export const accountFormat: Format<Account | null> = {
-  version: 2,
+  version: 3,
   migrations: {
     1: z.looseObject({ me: meFromVersion1 }).nullable(),
+    2: z.looseObject({ me: meFromVersion2 }).nullable(),
   },
   schema: accountSchema.nullable(),
   isRefetchable: false,

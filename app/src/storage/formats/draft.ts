@@ -20,11 +20,12 @@ const fieldsSchema = z.object({
 export type Fields = z.infer<typeof fieldsSchema>;
 
 const painAnswerSchema = z.object({
-  answer: z.enum(["better", "same", "worse", "gone"]),
+  /** "gone", one of `PAIN_CHANGES`, or a newer server's value that an edit sends back as it came. */
+  answer: z.string(),
   /** The part is the athlete's own words, and not an area. */
   isWords: z.boolean(),
 });
-export type PainAnswer = z.infer<typeof painAnswerSchema>;
+type PainAnswer = z.infer<typeof painAnswerSchema>;
 
 const formSchema = fieldsSchema.extend({
   date: z.string(),

@@ -77,7 +77,7 @@ const recordsSchema = z.object({
 export type Records = z.infer<typeof recordsSchema>;
 
 export const recordsFormat: Format<Records> = {
-  version: 2,
+  version: 3,
   // Refetchable, but migrated all the same: offline, an answered day must not get a blank form.
   migrations: {
     1: z
@@ -95,6 +95,8 @@ export const recordsFormat: Format<Records> = {
         readReplies: [],
         overruledRead: [],
       })),
+    // Version 3 only adds fields that an entry may lack.
+    2: z.unknown(),
   },
   schema: recordsSchema,
   isRefetchable: true,

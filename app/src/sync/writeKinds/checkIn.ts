@@ -2,6 +2,7 @@ import type { Entry } from "@athlete-monitor/domain/api/wellness";
 import { answersOf, isLessAbleToTrain } from "@athlete-monitor/domain/concerns";
 import { logOfOne, mergeSave, type MergedEntry } from "@athlete-monitor/domain/mergeSaves";
 import { painText } from "@athlete-monitor/domain/pain";
+import { worstChanges } from "@athlete-monitor/domain/painChanges";
 import { wellnessTotal } from "@athlete-monitor/domain/wellness";
 import type { ShownVersions } from "../../storage/formats/answers";
 import type { PendingCheckIn, SaveNotice } from "../../storage/formats/outbox";
@@ -45,6 +46,7 @@ const withQueuedDay = (records: Records, date: string, saves: PendingCheckIn[]):
     syncedLate: false,
     seen: false,
     reply: stored?.reply ?? null,
+    talked: stored?.talked,
   });
 };
 
@@ -55,9 +57,12 @@ const withAnsweredEntry = (records: Records, entry: Entry): Records => {
 };
 
 const noticeFor = ({ id, date, payload }: PendingCheckIn, entry: Entry): SaveNotice | null => {
-  // A stricter "Can you train?" that stays is told as kept, and not as an answer that was lost.
-  const isStricterKept = isLessAbleToTrain(entry.canTrain, payload.canTrain);
-  const notKept = answersNotIn(entry, isStricterKept ? { ...payload, canTrain: null } : payload);
+  // A stricter "Can you train?" or a worse pain that stays is told as kept, and not as a lost answer.
+  const notKept = answersNotIn(entry, {
+    ...payload,
+    canTrain: isLessAbleToTrain(entry.canTrain, payload.canTrain) ? null : payload.canTrain,
+    painChanges: worstChanges(payload, [payload.painChanges, entry.painChanges]),
+  });
   if (notKept) return { kind: "superseded", id, date, answers: notKept };
   const alsoKept = answersNotIn(payload, entry);
   return alsoKept ? { kind: "merged", id, date, answers: alsoKept } : null;

@@ -16,6 +16,7 @@ export const outcomes = {
   seen: 0,
   keptUnshown: 0,
   takenBack: 0,
+  painChanged: 0,
   diskFailed: 0,
 };
 
@@ -85,6 +86,7 @@ export const expectServerToBeRight = async (run: Run) => {
     expect(mayBeThere, `deleted save ${order} is back`).toContain(saves[order - 1]);
   }
   for (const entry of entries) {
+    if (entry.painChanges) outcomes.painChanged += 1;
     const said = mayBeThere.flatMap(({ row, said }) => (row === entry.date ? thingsIn(said!) : []));
     expect(said, "no deleted concern is back").toEqual(expect.arrayContaining(thingsIn(entry)));
   }

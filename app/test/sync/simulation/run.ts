@@ -98,7 +98,7 @@ export const startRun = async ({ server, team, coach, athlete }, phones: Simulat
     twoTabs: ({ phone }) => {
       const form = openForm(phones[phone]!);
       openForms.set(phone, form);
-      return submit(phone, form, { score: 3, adds: ["area", "comment"] });
+      return submit(phone, form, { score: 3, adds: ["area", "change", "comment"] });
     },
     rate: ({ phone, rpe }) => {
       const { date, loads } = sessions.at(-1);

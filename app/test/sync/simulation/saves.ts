@@ -1,5 +1,6 @@
 import { CAN_TRAIN, asksCanTrain, type Concerns } from "@athlete-monitor/domain/concerns";
 import { PAIN_AREAS } from "@athlete-monitor/domain/pain";
+import { OWN_WORDS, PAIN_CHANGES, worstChanges } from "@athlete-monitor/domain/painChanges";
 
 export interface Save {
   /** A check-in's date, or a rating's load. */
@@ -33,13 +34,35 @@ export const withAdded = (before: Concerns, adds: string[], order: number): Conc
     wantsToTalk: before.wantsToTalk || adds.includes("talk"),
     comment: adds.includes("comment") ? `Comment ${order}` : before.comment,
   };
-  return { ...said, canTrain: asksCanTrain(said) ? CAN_TRAIN[order % CAN_TRAIN.length]! : null };
+  const answered = [...said.painAreas, OWN_WORDS].map((part, index) => [
+    part,
+    PAIN_CHANGES[(order + index) % PAIN_CHANGES.length],
+  ]);
+  const changes = adds.includes("change") ? Object.fromEntries(answered) : before.painChanges;
+  return {
+    ...said,
+    painChanges: worstChanges(said, [changes]),
+    canTrain: asksCanTrain(said) ? CAN_TRAIN[order % CAN_TRAIN.length]! : null,
+  };
 };
 
 /** Each thing that is said. A text counts as one, since the newest text stands for the older. */
-export const thingsIn = ({ painAreas, painWords, ill, wantsToTalk, comment }: Concerns) =>
+export const thingsIn = ({
+  painAreas,
+  painWords,
+  painChanges = {},
+  ill,
+  wantsToTalk,
+  comment,
+}: Concerns) =>
   [
     ...painAreas,
+    // A worse answer says all that a better one does, since the worst of two saves counts.
+    ...Object.entries(painChanges).flatMap(([part, change]) =>
+      PAIN_CHANGES.slice(0, PAIN_CHANGES.indexOf(change) + 1).map(
+        (least) => `${part} is ${least} at best`,
+      ),
+    ),
     painWords && "words",
     ill && "ill",
     wantsToTalk && "talk",

@@ -10,7 +10,9 @@ const pass = (weight: number, span: string) => ({ weight, arbitrary: fc.constant
 const checkIn = {
   score: fc.integer({ min: 1, max: 5 }),
   /** What the athlete adds to what the form shows, or to nothing once they have cleared it. */
-  adds: fc.subarray(["area", "words", "ill", "talk", "comment"] as const, { maxLength: 2 }),
+  adds: fc.subarray(["area", "words", "change", "ill", "talk", "comment"] as const, {
+    maxLength: 3,
+  }),
   clears: fc.constantFrom(false, false, true),
 };
 

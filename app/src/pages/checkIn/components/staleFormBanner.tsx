@@ -4,6 +4,12 @@ import { useTranslation } from "react-i18next";
 import { AnswerList } from "../../../components/answers/answerList";
 import { Banner } from "../../../components/banner/banner";
 import { draftOf, fieldsOf, isEditOf, answersIn } from "../../../state/athlete/draft";
+import {
+  painBefore,
+  withLastingPain,
+  withPainAsAnswered,
+} from "../../../state/athlete/earlierPain";
+import { useRecords } from "../../../state/athlete/useRecords";
 import { hasUnsentAnswers, withChangesOf } from "../../../state/athlete/unsentAnswers";
 import { useSignedIn } from "../../../state/account/useSignedIn";
 import { answersNotIn } from "../../../sync/answersNotIn";
@@ -16,6 +22,7 @@ interface StaleFormBannerProps {
 export const StaleFormBanner = ({ entry }: StaleFormBannerProps) => {
   const { t } = useTranslation();
   const { draft, sync } = useSignedIn();
+  const { entries } = useRecords();
   const stored = useAtomValue(draft.atom);
   const edit = isEditOf(entry, stored) ? stored : null;
   const stale = edit ? edit.leftOver : stored;
@@ -24,8 +31,13 @@ export const StaleFormBanner = ({ entry }: StaleFormBannerProps) => {
 
   const unsent = answersNotIn(entry, answersIn(withChangesOf(stale, fieldsOf(entry))));
   const add = () => {
-    const form = edit ?? draftOf(entry, sync.shownVersionsOn(entry.date));
-    draft.set({ ...form, ...withChangesOf(stale, form), leftOver: undefined });
+    const form = edit ?? draftOf(entry, sync.shownVersionsOn(entry.date), entries);
+    const said = withChangesOf(stale, withLastingPain(form));
+    draft.set({
+      ...form,
+      ...withPainAsAnswered(said, painBefore(entries, entry.date)),
+      leftOver: undefined,
+    });
   };
   return (
     <Banner

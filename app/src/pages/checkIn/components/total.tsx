@@ -4,7 +4,8 @@ import { View } from "react-native";
 import { Text } from "../../../components/text/text";
 
 interface TotalProps {
-  total: number;
+  /** Undefined on a blank form. */
+  total: number | undefined;
   kind: "hero" | "large";
 }
 
@@ -12,10 +13,12 @@ interface TotalProps {
 export const Total = ({ total, kind }: TotalProps) => {
   const { t } = useTranslation();
   const { max } = TOTAL_RANGE;
+  const spoken =
+    total === undefined ? t("checkIn.noTotal") : t("checkIn.spokenTotal", { total, max });
   return (
-    <View accessible role="img" aria-label={t("checkIn.spokenTotal", { total, max })}>
+    <View accessible role="img" aria-label={spoken}>
       <Text kind={kind} maxFontSizeMultiplier={1.5}>
-        {total}
+        {total ?? "–"}
         <Text kind="quiet">{` / ${max}`}</Text>
       </Text>
     </View>

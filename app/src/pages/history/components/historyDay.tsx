@@ -4,9 +4,9 @@ import { useAtomValue } from "jotai";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { AnswerList } from "../../../components/answers/answerList";
+import { EntryAnswers } from "../../../components/answers/entryAnswers";
 import { usePainText } from "../../../components/answers/usePainText";
-import { replyTitle } from "../../../components/athletePrompts/notices";
+import { replyTitle, talkTitle } from "../../../components/athletePrompts/notices";
 import { Touchable } from "../../../components/button/touchable";
 import { Card } from "../../../components/card/card";
 import { Fact } from "../../../components/card/fact";
@@ -70,9 +70,15 @@ export const HistoryDay = ({ date, outcome }: HistoryDayProps) => {
           <Text selectable>{entry.reply.text}</Text>
         </View>
       )}
+      {entry?.talked && (
+        <View style={styles.reply}>
+          <Text kind="value">{talkTitle(t, entry.talked.byName)}</Text>
+          <Text>{formats.moment(entry.talked.at)}</Text>
+        </View>
+      )}
       {isOpen && (
         <View style={styles.details}>
-          {entry && <AnswerList answers={entry} />}
+          {entry && <EntryAnswers entry={entry} />}
           {loads.map((load) => (
             <Fact key={load.id} label={sessionTitle(t, load)} value={standingWords(t, load)} />
           ))}

@@ -7,10 +7,13 @@ import { Text } from "../../../../components/text/text";
 import { answersIn } from "../../../../state/athlete/draft";
 import type { Draft } from "../../../../storage/formats/draft";
 import { useDraft, useDraftEditor } from "../../useDraft";
+import { useRoom } from "../../useRoom";
 import { Question } from "../form/question";
 import { cueFor, type Refusals } from "../form/useSubmit";
 import { useConcernStyles } from "./concernStyles";
-import { useIsRoomy } from "./useIsRoomy";
+
+/** The least room for the question beside its answers, in either language. */
+const ONE_ROW_WIDTH = 360;
 
 export const isCanTrainAsked = (draft: Draft) => asksCanTrain(answersIn(draft));
 const answerOf = (draft: Draft) => answersIn(draft).canTrain;
@@ -24,7 +27,7 @@ export const CanTrain = ({ refusals }: CanTrainProps) => {
   const { t } = useTranslation();
   const styles = useConcernStyles();
   const chipStyles = useChipStyles();
-  const isRoomy = useIsRoomy();
+  const isRoomy = useRoom() >= ONE_ROW_WIDTH;
   const isAsked = useDraft(isCanTrainAsked);
   const answer = useDraft(answerOf);
   const { change } = useDraftEditor();
@@ -46,7 +49,7 @@ export const CanTrain = ({ refusals }: CanTrainProps) => {
             staysPut
             isSelected={canTrain === answer}
             disabled={!isAsked}
-            style={isRoomy ? styles.snugAnswer : styles.oneOfThree}
+            style={isRoomy ? styles.snugAnswer : styles.oneOfFour}
             onPress={() => change({ canTrain })}
           />
         ))}

@@ -5,7 +5,6 @@ import { Icon, type IconName } from "../../../../components/icon/icon";
 import { Text } from "../../../../components/text/text";
 import { useTheme } from "../../../../themes/useTheme";
 import { useConcernStyles } from "./concernStyles";
-import { useIsRoomy } from "./useIsRoomy";
 
 interface ConcernTileProps {
   icon: IconName;
@@ -14,21 +13,29 @@ interface ConcernTileProps {
   isOn: boolean;
   /** Given for a tile that unfolds a field, and left out for one that is the answer itself. */
   isUnfolded?: boolean;
+  /** It takes half of a row, and not a quarter. */
+  isHalf: boolean;
   onPress: () => void;
 }
 
-export const ConcernTile = ({ icon, label, isOn, isUnfolded, onPress }: ConcernTileProps) => {
+export const ConcernTile = ({
+  icon,
+  label,
+  isOn,
+  isUnfolded,
+  isHalf,
+  onPress,
+}: ConcernTileProps) => {
   const styles = useConcernStyles();
   const chipStyles = useChipStyles();
   const theme = useTheme();
-  const isRoomy = useIsRoomy();
   return (
     <Touchable
       {...(isUnfolded === undefined ? switchedOn(isOn) : { "aria-expanded": isUnfolded })}
       onPress={onPress}
-      style={[styles.tile, !isRoomy && styles.halfTile, isOn && chipStyles.selected]}
+      style={[styles.tile, isHalf && styles.halfTile, isOn && chipStyles.selected]}
     >
-      <Icon name={isOn ? "checkmark" : icon} size={20} color={isOn ? theme.onAccent : undefined} />
+      <Icon name={isOn ? "checkmark" : icon} size={19} color={isOn ? theme.onAccent : undefined} />
       <Text style={[styles.tileLabel, isOn && chipStyles.selectedLabel]}>{label}</Text>
     </Touchable>
   );

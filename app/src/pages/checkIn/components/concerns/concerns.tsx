@@ -1,11 +1,14 @@
 import { hasPain } from "@athlete-monitor/domain/pain";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useTeam } from "../../../../state/account/useSignedIn";
+import type { EarlierPain } from "../../../../state/athlete/earlierPain";
 import { answersIn } from "../../../../state/athlete/draft";
 import type { Draft } from "../../../../storage/formats/draft";
-import type { EarlierPain } from "../../earlierPain";
 import { useDraft, useDraftEditor } from "../../useDraft";
+import { useRoom } from "../../useRoom";
+import { useWhoReads } from "../../useWhoReads";
 import { cueFor, type Refusals } from "../form/useSubmit";
 import { CanTrain, isCanTrainAsked } from "./canTrain";
 import { useConcernStyles } from "./concernStyles";
@@ -14,8 +17,11 @@ import { DraftTextField } from "./draftTextField";
 import { EarlierPainQuestion } from "./earlierPainQuestion";
 import { PainPicker } from "./painPicker";
 
+/** The least room for the four tiles in one row, with labels of two lines. */
+const ONE_ROW_WIDTH = 310;
+
 const saysPain = (draft: Draft) => hasPain(answersIn(draft));
-// "Still" is a whole answer, so only pain that is added today unfolds the picker.
+// "Same" is a whole answer, so only pain that is added today unfolds the picker.
 const addsPain = (draft: Draft) => draft.painAreas.length > 0 || draft.painWords.trim() !== "";
 const answersEarlierPain = (draft: Draft) => Object.keys(draft.earlierPain).length > 0;
 const saysIll = (draft: Draft) => draft.ill;
@@ -29,16 +35,25 @@ const useOnceTrue = (isTrue: boolean) => {
   return isTrue || wasTrue;
 };
 
+/** Under the comment: who reads it, and where to take what they should not all read. */
+const useCommentHint = () => {
+  const { t } = useTranslation();
+  const contact = useTeam().contact ?? t("result.talkToAnAdult");
+  return `${useWhoReads()} ${t("readers.privateTo", { contact })}`;
+};
+
 interface ConcernsProps {
   earlierPain: EarlierPain | undefined;
   refusals: Refusals;
 }
 
-/** All that an athlete can say besides the numbers. What unfolds does so below the four tiles. */
-export const Concerns = ({ earlierPain, refusals }: ConcernsProps) => {
+/** All that an athlete can say besides the numbers. The four tiles come first, so they always show. */
+export const Concerns = memo(({ earlierPain, refusals }: ConcernsProps) => {
   const { t } = useTranslation();
   const styles = useConcernStyles();
   const { latest, change } = useDraftEditor();
+  const isHalf = useRoom() < ONE_ROW_WIDTH;
+  const commentHint = useCommentHint();
   const [painTaps, setPainTaps] = useState(0);
   const [commentTaps, setCommentTaps] = useState(0);
 
@@ -46,55 +61,53 @@ export const Concerns = ({ earlierPain, refusals }: ConcernsProps) => {
   const hasOtherPain = useDraft(addsPain);
   const isCommented = useDraft(hasComment);
   const showsPicker = useOnceTrue(painTaps > 0 || hasOtherPain);
-  const showsCanTrain = useOnceTrue(useDraft(isCanTrainAsked) || showsPicker);
+  const showsCanTrain = useOnceTrue(useDraft(isCanTrainAsked) || showsPicker || asksOfEarlierPain);
   const showsComment = useOnceTrue(commentTaps > 0 || isCommented);
 
   return (
     <>
-      <View style={styles.stack}>
-        {asksOfEarlierPain && (
-          <>
-            <EarlierPainQuestion pain={earlierPain} refusals={refusals} />
-            <CanTrain refusals={refusals} />
-          </>
-        )}
-        <View style={styles.tiles}>
-          <ConcernTile
-            icon="bandage-outline"
-            label={t("pain.add")}
-            isOn={useDraft(saysPain)}
-            isUnfolded={showsPicker}
-            onPress={() => setPainTaps(painTaps + 1)}
-          />
-          <ConcernTile
-            icon="thermometer-outline"
-            label={t("checkIn.ill")}
-            isOn={useDraft(saysIll)}
-            onPress={() => change({ ill: !latest().ill })}
-          />
-          <ConcernTile
-            icon="people-outline"
-            label={t("checkIn.wantsToTalk")}
-            isOn={useDraft(asksToTalk)}
-            onPress={() => change({ wantsToTalk: !latest().wantsToTalk })}
-          />
-          <ConcernTile
-            icon="chatbubble-outline"
-            label={t("checkIn.addComment")}
-            isOn={isCommented}
-            isUnfolded={showsComment}
-            onPress={() => setCommentTaps(commentTaps + 1)}
-          />
-        </View>
-        {showsPicker && (
-          <PainPicker openedAt={painTaps} wordsPointedAt={cueFor(refusals, "painWords")} />
-        )}
-        {showsCanTrain && !asksOfEarlierPain && <CanTrain refusals={refusals} />}
+      <View style={[styles.tiles, isHalf && styles.twoByTwo]}>
+        <ConcernTile
+          isHalf={isHalf}
+          icon="bandage-outline"
+          label={t("pain.add")}
+          isOn={useDraft(saysPain)}
+          isUnfolded={showsPicker}
+          onPress={() => setPainTaps(painTaps + 1)}
+        />
+        <ConcernTile
+          isHalf={isHalf}
+          icon="thermometer-outline"
+          label={t("checkIn.ill")}
+          isOn={useDraft(saysIll)}
+          onPress={() => change({ ill: !latest().ill })}
+        />
+        <ConcernTile
+          isHalf={isHalf}
+          icon="people-outline"
+          label={t("checkIn.wantsToTalk")}
+          isOn={useDraft(asksToTalk)}
+          onPress={() => change({ wantsToTalk: !latest().wantsToTalk })}
+        />
+        <ConcernTile
+          isHalf={isHalf}
+          icon="chatbubble-outline"
+          label={t("checkIn.addComment")}
+          isOn={isCommented}
+          isUnfolded={showsComment}
+          onPress={() => setCommentTaps(commentTaps + 1)}
+        />
       </View>
+      {asksOfEarlierPain && <EarlierPainQuestion pain={earlierPain} refusals={refusals} />}
+      {showsPicker && (
+        <PainPicker openedAt={painTaps} wordsPointedAt={cueFor(refusals, "painWords")} />
+      )}
+      {showsCanTrain && <CanTrain refusals={refusals} />}
       {showsComment && (
         <DraftTextField
           field="comment"
           multiline
+          hint={commentHint}
           label={t("checkIn.comment")}
           openedAt={commentTaps}
           pointedAt={cueFor(refusals, "comment")}
@@ -102,4 +115,4 @@ export const Concerns = ({ earlierPain, refusals }: ConcernsProps) => {
       )}
     </>
   );
-};
+});

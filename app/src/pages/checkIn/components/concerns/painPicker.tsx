@@ -5,22 +5,36 @@ import { View, type StyleProp, type ViewStyle } from "react-native";
 import { useLanguage } from "../../../../components/answers/useLanguage";
 import { Chip } from "../../../../components/chip/chip";
 import { useChipStyles } from "../../../../components/chip/chipStyles";
-import { Text } from "../../../../components/text/text";
+import { Heading, Text } from "../../../../components/text/text";
 import type { Draft } from "../../../../storage/formats/draft";
 import { useDraft, useDraftEditor } from "../../useDraft";
+import { useRoom } from "../../useRoom";
 import { Question } from "../form/question";
-import { AnswerRow } from "./answerRow";
 import { useConcernStyles } from "./concernStyles";
 import { DraftTextField } from "./draftTextField";
 
+// From head to foot, as one looks for a place on the body.
+const TRUNK = ["head", "neck", "chest", "back"] satisfies (typeof SINGLE_AREAS)[number][];
+// prettier-ignore
+const LIMBS = {
+  arms: ["shoulder", "arm", "elbow", "wrist", "hand"],
+  legs: ["hip", "groin", "thigh", "hamstring", "knee", "shin", "calf", "ankle", "heel", "foot"],
+} satisfies Record<string, (typeof PAIRED_AREAS)[number][]>;
+
+/** The room that an area needs for its two sides, with its share of the margins. */
+const PAIR_WIDTH = 120;
+const MOST_COLUMNS = 3;
+
 const OFFERED: string[] = [
-  ...SINGLE_AREAS,
-  ...PAIRED_AREAS.flatMap((area) => SIDES.map((side) => `${area}_${side}`)),
+  ...TRUNK,
+  ...Object.values(LIMBS)
+    .flat()
+    .flatMap((area) => SIDES.map((side) => `${area}_${side}`)),
 ];
 
 interface AreaChipProps {
   area: string;
-  /** Shown in place of the whole name, in a row that names the area. */
+  /** Shown in place of the whole name, under a label that names the area. */
   side?: (typeof SIDES)[number];
   style?: StyleProp<ViewStyle>;
 }
@@ -31,10 +45,6 @@ const AreaChip = ({ area: bareArea, side, style }: AreaChipProps) => {
   const area = side ? `${bareArea}_${side}` : bareArea;
   const name = areaName(area, language);
   const label = side ? t(`pain.${side}`) : name;
-  // It has to hold the word on the chip, which in Portuguese does not agree with every area.
-  const spokenLabel =
-    side &&
-    t("pain.spokenSide", { name, area: areaName(bareArea, language), side: label.toLowerCase() });
   const isPicked = useDraft(useCallback((draft: Draft) => draft.painAreas.includes(area), [area]));
   const { latest, change } = useDraftEditor();
   const toggle = () => {
@@ -46,7 +56,7 @@ const AreaChip = ({ area: bareArea, side, style }: AreaChipProps) => {
   return (
     <Chip
       label={label}
-      spokenLabel={spokenLabel}
+      spokenLabel={side && name}
       staysPut
       isSelected={isPicked}
       style={style}
@@ -85,23 +95,44 @@ export const PainPicker = memo(({ openedAt, wordsPointedAt }: PainPickerProps) =
   const language = useLanguage();
   const styles = useConcernStyles();
   const chipStyles = useChipStyles();
+  const columns = Math.max(1, Math.min(MOST_COLUMNS, Math.floor(useRoom() / PAIR_WIDTH)));
+  const width = `${100 / columns}%` as const;
   return (
     <Question label={t("pain.title")} pointedAt={openedAt || undefined} style={styles.picker}>
       <Text kind="strong">{t("pain.title")}</Text>
-      <View style={chipStyles.row}>
-        {SINGLE_AREAS.map((area) => (
-          <AreaChip key={area} area={area} style={styles.oneOfThree} />
-        ))}
+      <View style={styles.group}>
+        <Heading>{t("pain.trunk")}</Heading>
+        <View style={chipStyles.row}>
+          {TRUNK.map((area) => (
+            <AreaChip
+              key={area}
+              area={area}
+              style={columns < MOST_COLUMNS ? styles.halfTile : styles.oneOfFour}
+            />
+          ))}
+        </View>
       </View>
-      {PAIRED_AREAS.map((area) => (
-        <AnswerRow
-          key={area}
-          answers={(style) =>
-            SIDES.map((side) => <AreaChip key={side} area={area} side={side} style={style} />)
-          }
-        >
-          <Text>{areaName(area, language)}</Text>
-        </AnswerRow>
+      {(["arms", "legs"] as const).map((limbs) => (
+        <View key={limbs} style={styles.group}>
+          <Heading>{t(`pain.${limbs}`)}</Heading>
+          <View style={styles.pairs}>
+            {LIMBS[limbs].map((area) => (
+              <View key={area} style={[styles.pair, { width }]}>
+                <Text style={styles.pairName}>{areaName(area, language)}</Text>
+                <View style={styles.sides}>
+                  {SIDES.map((side) => (
+                    <AreaChip
+                      key={side}
+                      area={area}
+                      side={side}
+                      style={[styles.side, styles[side]]}
+                    />
+                  ))}
+                </View>
+              </View>
+            ))}
+          </View>
+        </View>
       ))}
       <OtherAreas />
       <DraftTextField

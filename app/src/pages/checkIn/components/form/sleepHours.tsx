@@ -5,6 +5,7 @@ import {
   inHoursAndMinutes,
   writeSleepHours,
 } from "@athlete-monitor/domain/sleepHours";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, View, useWindowDimensions } from "react-native";
 import { Stepper } from "../../../../components/stepper/stepper";
@@ -29,7 +30,7 @@ interface SleepHoursProps {
   pointedAt: number | undefined;
 }
 
-export const SleepHours = ({ showsFault, pointedAt }: SleepHoursProps) => {
+export const SleepHours = memo(({ showsFault, pointedAt }: SleepHoursProps) => {
   const { t } = useTranslation();
   const styles = useFormStyles();
   const isInset = useWindowDimensions().width >= INSET_HOURS_WIDTH;
@@ -69,4 +70,4 @@ export const SleepHours = ({ showsFault, pointedAt }: SleepHoursProps) => {
       <FieldError message={isFaulty && hours !== null ? t("checkIn.sleepHoursError") : undefined} />
     </Question>
   );
-};
+});

@@ -6,7 +6,7 @@ import { useDraft } from "../../useDraft";
 import { Total } from "../total";
 import { useFormStyles } from "./formStyles";
 
-const totalOf = (draft: Draft) => wellnessTotal(draft.scores);
+const totalOf = (draft: Draft) => wellnessTotal(draft.scores) || undefined;
 
 const RunningTotal = () => <Total kind="large" total={useDraft(totalOf)} />;
 

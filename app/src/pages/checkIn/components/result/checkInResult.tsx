@@ -1,4 +1,5 @@
 import type { Entry } from "@athlete-monitor/domain/api/wellness";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { RatingsBanner } from "../../../../components/athletePrompts/ratingsBanner";
 import { ReminderOffer } from "../../../../components/athletePrompts/reminderBanners";
@@ -13,7 +14,7 @@ interface CheckInResultProps {
   entry: Entry;
 }
 
-export const CheckInResult = ({ entry }: CheckInResultProps) => {
+export const CheckInResult = memo(({ entry }: CheckInResultProps) => {
   const { t } = useTranslation();
 
   return (
@@ -27,4 +28,4 @@ export const CheckInResult = ({ entry }: CheckInResultProps) => {
       <ResultDetails entry={entry} />
     </Page>
   );
-};
+});

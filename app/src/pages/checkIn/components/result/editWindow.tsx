@@ -17,10 +17,11 @@ export const EditWindow = ({ date }: EditWindowProps) => {
   const styles = useResultStyles();
   const { timezone } = useTeam();
   const closesAt = endOfDay(timezone, date);
+  const ownZone = deviceTimeZone();
   const city = timezone.replace(/.*\//, "").replaceAll("_", " ");
   return (
     <Text kind="quiet" style={styles.editWindow}>
-      {isSameWallClock(timezone, deviceTimeZone(), closesAt)
+      {ownZone === timezone || isSameWallClock(timezone, ownZone, closesAt)
         ? t("result.editUntil")
         : t("result.editUntilTeam", { city, time: formats.time(closesAt) })}
     </Text>

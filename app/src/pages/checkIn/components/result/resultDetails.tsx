@@ -3,29 +3,33 @@ import { SPARKLINE_DAYS } from "@athlete-monitor/domain/wellness";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { AnswerList } from "../../../../components/answers/answerList";
+import { EntryAnswers } from "../../../../components/answers/entryAnswers";
 import { Button } from "../../../../components/button/button";
 import { Card } from "../../../../components/card/card";
 import { TotalsChart } from "../../../../components/dayChart/totalsChart";
 import { Heading } from "../../../../components/text/text";
 import { useFreeDay } from "../../../../state/athlete/useFreeDay";
+import { useIsRatingDue } from "../../../../state/athlete/useIsRatingDue";
 import { useRecords } from "../../../../state/athlete/useRecords";
-import { useEntryEditor } from "../../useEntryEditor";
 import { EditWindow } from "./editWindow";
 import { useResultStyles } from "./resultStyles";
+import { StatusNotices } from "./teamNotices";
 import { Trends } from "./trends";
 
 interface ResultDetailsProps {
   entry: Entry;
 }
 
-/** The week's sparkline and the day's answers. */
+/** The week's sparkline, the athlete's status and the day's answers. */
 export const ResultDetails = ({ entry }: ResultDetailsProps) => {
   const { t } = useTranslation();
   const styles = useResultStyles();
   const navigation = useNavigation();
-  const editor = useEntryEditor();
-  const { entries } = useRecords();
+  const { entries, loads } = useRecords();
+  const isOver = useIsRatingDue();
+  const training = loads.filter((load) =>
+    load.status === "pending" ? isOver(load) : load.status !== "skipped",
+  );
   const freeDayOn = useFreeDay();
   return (
     <>
@@ -39,27 +43,21 @@ export const ResultDetails = ({ entry }: ResultDetailsProps) => {
             onPress={() => navigation.navigate("Tabs", { screen: "History" })}
           />
         </View>
-        <Trends entry={entry} />
         <TotalsChart
           label={t("result.week")}
           entries={entries}
           today={entry.date}
           days={SPARKLINE_DAYS}
           freeDayOn={freeDayOn}
-          height={116}
+          training={training}
+          height={104}
         />
+        <Trends entry={entry} />
       </Card>
-      <Card style={styles.section}>
-        <View style={styles.sectionHead}>
-          <Heading>{t("result.answers")}</Heading>
-          <Button
-            kind="plain"
-            icon="create-outline"
-            label={t("result.edit")}
-            onPress={() => editor.open(entry)}
-          />
-        </View>
-        <AnswerList answers={entry} />
+      <StatusNotices />
+      <Card style={styles.answers}>
+        <Heading>{t("result.answers")}</Heading>
+        <EntryAnswers entry={entry} />
         <EditWindow date={entry.date} />
       </Card>
     </>

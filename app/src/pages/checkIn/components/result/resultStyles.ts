@@ -1,11 +1,20 @@
 import { themedStyles } from "../../../../themes/useTheme";
 
 export const useResultStyles = themedStyles(() => ({
-  scoreCard: { alignItems: "center", gap: 0 },
-  centred: { textAlign: "center", flexShrink: 1 },
-  status: { marginTop: 8, gap: 2, maxWidth: "100%" },
-  statusLine: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: 6 },
-  section: { paddingTop: 4, paddingBottom: 12, gap: 0 },
+  scoreCard: { paddingVertical: 12, gap: 0 },
+  scoreHead: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: 10,
+  },
+  edit: { minHeight: 44 },
+  status: { marginTop: 4, gap: 2 },
+  statusLine: { flexDirection: "row", alignItems: "center", gap: 6 },
+  statusText: { flexShrink: 1 },
+  answers: { paddingVertical: 12, gap: 6 },
+  section: { paddingTop: 0, paddingBottom: 12, gap: 0 },
   sectionHead: {
     flexDirection: "row",
     flexWrap: "wrap",
@@ -13,7 +22,7 @@ export const useResultStyles = themedStyles(() => ({
     justifyContent: "space-between",
     marginRight: -8,
   },
-  trends: { marginBottom: 8 },
+  trends: { marginTop: 8 },
   contact: { gap: 6 },
-  editWindow: { marginTop: 10 },
+  editWindow: { marginTop: 4 },
 }));

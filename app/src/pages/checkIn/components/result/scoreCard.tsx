@@ -11,13 +11,14 @@ import { useAtomValue } from "jotai";
 import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, View } from "react-native";
+import { Button } from "../../../../components/button/button";
 import { Card } from "../../../../components/card/card";
 import { Icon, type IconName } from "../../../../components/icon/icon";
 import { Heading, Text } from "../../../../components/text/text";
-import { useFormats } from "../../../../locales/useFormats";
 import { useRecords } from "../../../../state/athlete/useRecords";
 import { useSignedIn } from "../../../../state/account/useSignedIn";
 import { pendingCheckInsOn } from "../../../../sync/shownVersions";
+import { useEntryEditor } from "../../useEntryEditor";
 import { Total } from "../total";
 import { useResultStyles } from "./resultStyles";
 
@@ -44,7 +45,7 @@ const StatusLine = ({ icon, text }: StatusLineProps) => {
   return (
     <View style={styles.statusLine}>
       <Icon name={icon} size={18} />
-      <Text kind="quiet" style={styles.centred}>
+      <Text kind="quiet" style={styles.statusText}>
         {text}
       </Text>
     </View>
@@ -57,7 +58,7 @@ interface ScoreCardProps {
 
 export const ScoreCard = ({ entry }: ScoreCardProps) => {
   const { t } = useTranslation();
-  const formats = useFormats();
+  const editor = useEntryEditor();
   const styles = useResultStyles();
   const records = useRecords();
   const outbox = useAtomValue(useSignedIn().sync.outboxAtom);
@@ -71,20 +72,26 @@ export const ScoreCard = ({ entry }: ScoreCardProps) => {
 
   return (
     <Card style={styles.scoreCard}>
-      <Heading kind="quiet">{t("result.title")}</Heading>
-      <Total kind="hero" total={entry.total} />
-      {records.isDownloaded && (
-        <Text style={styles.centred}>{compareWithUsual(t, entry, records.entries)}</Text>
-      )}
+      <View style={styles.scoreHead}>
+        <View>
+          <Heading kind="quiet">{t("result.title")}</Heading>
+          <Total kind="hero" total={entry.total} />
+        </View>
+        <Button
+          kind="outlined"
+          icon="create-outline"
+          label={t("result.edit")}
+          onPress={() => editor.open(entry)}
+          style={styles.edit}
+        />
+      </View>
+      {records.isDownloaded && <Text>{compareWithUsual(t, entry, records.entries)}</Text>}
       <View role="status" style={styles.status}>
         {isQueued && <StatusLine icon="phone-portrait-outline" text={t("result.saved")} />}
         {!isQueued && !entry.seen && <StatusLine icon="checkmark" text={t("result.sent")} />}
         {entry.seen && <StatusLine icon="checkmark-done" text={t("result.seen")} />}
         {!entry.seen && yesterday?.seen && (
-          <StatusLine
-            icon="checkmark-done"
-            text={t("result.seenOn", { day: formats.day(yesterday.date) })}
-          />
+          <StatusLine icon="time-outline" text={t("result.seenYesterday")} />
         )}
       </View>
     </Card>

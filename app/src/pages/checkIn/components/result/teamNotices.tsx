@@ -28,24 +28,25 @@ interface TeamNoticesProps {
   entry: Entry;
 }
 
-/** What the athlete hears back: whom to contact, staff's replies, and their status. */
+/** What the athlete hears back: whom to contact, staff's replies, and who talked with them. */
 export const TeamNotices = ({ entry }: TeamNoticesProps) => {
   const { replies, unread, markRead } = useReplies();
   const noticeOf = useReplyNotice();
-  const { current, planned } = useStatusNotices();
   return (
     <>
       {needsSomeoneToTalkTo(entry) && <SomeoneToTalkTo />}
       {replies.map((reply) => (
         <NoticeCard
-          key={reply.date}
+          key={noticeOf(reply).key}
           notice={noticeOf(reply)}
           onRead={unread.includes(reply) ? () => markRead([reply]) : undefined}
         />
       ))}
-      {[...current, ...planned].map((notice) => (
-        <NoticeCard key={notice.key} notice={notice} />
-      ))}
     </>
   );
+};
+
+export const StatusNotices = () => {
+  const { current, planned } = useStatusNotices();
+  return [...current, ...planned].map((notice) => <NoticeCard key={notice.key} notice={notice} />);
 };

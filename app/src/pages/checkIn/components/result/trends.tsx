@@ -20,6 +20,7 @@ export const Trends = ({ entry }: TrendsProps) => {
   const moved = movedAnswerOf(entry, entries);
   const sleep = sleepChangeOf(entry.date, entries);
   const sentences = [
+    entry.slide && t("result.slide", { count: entry.slide.lowDays, usual: entry.slide.usual }),
     moved &&
       t("result.moved", {
         item: t(`items.${moved.item}.name`),

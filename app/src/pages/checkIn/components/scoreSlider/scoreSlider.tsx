@@ -1,7 +1,7 @@
 import type { WellnessItem } from "@athlete-monitor/domain/wellness";
-import { useCallback, useEffect } from "react";
+import { memo, useCallback, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { View, useWindowDimensions } from "react-native";
+import { View } from "react-native";
 import { scoreWord } from "../../../../components/answers/scoreWord";
 import { useScrolledIntoView } from "../../../../components/page/reveal";
 import { Text } from "../../../../components/text/text";
@@ -10,6 +10,7 @@ import { TouchTrack } from "../../../../device/touchTrack";
 import type { Draft } from "../../../../storage/formats/draft";
 import { useFontScale } from "../../../../themes/useTheme";
 import { useDraft, useDraftEditor } from "../../useDraft";
+import { useRoom } from "../../useRoom";
 import { TRACK_INSET, useScoreSliderStyles } from "./scoreSliderStyles";
 import { scoreAfter, scoreAt, type SliderAction } from "./scoreSteps";
 import { Track } from "./track";
@@ -17,6 +18,8 @@ import { Track } from "./track";
 const SLOP = 10;
 /** The least room, at the usual text size, for the longest question beside the longest word. */
 const SIDE_BY_SIDE_WIDTH = 320;
+/** The track keeps its height, so it holds two lines of end words up to this text size. */
+const LARGEST_TEXT_IN_TRACK = 1.15;
 const SCREEN_READER_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 /** Unless its double tap is handled, VoiceOver touches the middle of the slider, which is a 3. */
 const keepScore = () => undefined;
@@ -29,11 +32,12 @@ interface ScoreSliderProps {
   pointedAt: number | undefined;
 }
 
-export const ScoreSlider = ({ item, showsGap, pointedAt }: ScoreSliderProps) => {
+export const ScoreSlider = memo(({ item, showsGap, pointedAt }: ScoreSliderProps) => {
   const { t } = useTranslation();
   const styles = useScoreSliderStyles();
   const slider = useScrolledIntoView(pointedAt);
-  const isStacked = useWindowDimensions().width / useFontScale() < SIDE_BY_SIDE_WIDTH;
+  const isStacked = useRoom() < SIDE_BY_SIDE_WIDTH;
+  const hasWordsBelow = useFontScale() > LARGEST_TEXT_IN_TRACK || isStacked;
   const score = useDraft(useCallback((draft: Draft) => draft.scores[item], [item]));
   const draft = useDraftEditor();
 
@@ -89,8 +93,8 @@ export const ScoreSlider = ({ item, showsGap, pointedAt }: ScoreSliderProps) => 
         style={styles.touchArea}
         onTouch={(x, width) => act(scoreAt((x - TRACK_INSET) / (width - 2 * TRACK_INSET)))}
       >
-        <Track item={item} score={score} />
+        <Track item={item} score={score} hasWordsBelow={hasWordsBelow} />
       </TouchTrack>
     </View>
   );
-};
+});

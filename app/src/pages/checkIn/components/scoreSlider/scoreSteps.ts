@@ -8,9 +8,9 @@ export const STOPS = Array.from({ length: max - min + 1 }, (_, index) => min + i
 /** A step from a key or a screen reader, or a score typed outright. */
 export type SliderAction = "increment" | "decrement" | number;
 
-/** The nearest stop to a place on the track, from 0 at its left end to 1 at its right. */
+/** The stop at a place on the track, from 0 at its left end to 1 at its right. */
 export const scoreAt = (fraction: number): number =>
-  clamp(min + Math.round(fraction * (max - min)));
+  clamp(min + Math.floor(fraction * STOPS.length));
 
 /** The first step on an unanswered slider lands in the middle, which leans neither way. */
 export const scoreAfter = (score: number | undefined, action: SliderAction): number => {
