@@ -217,6 +217,20 @@ test("We talked waits for a settled card, says when it fails, and reads as done 
   expect(answer).toHaveBeenLastCalledWith("undoTalked", { params, body: { talkedAt: talked.at } });
 });
 
+test("a card stays in its place after a talk, so that its Undo does not move away", async () => {
+  const request = { ...lowWellness, kind: "wants_to_talk", total: null, isNew: false };
+  const calm = { ...card, flags: [], isNew: false };
+  const asking = { ...calm, athleteId: "asking", displayName: "Athlete 02", flags: [request] };
+  let cards = [asking, calm];
+  await show(DashboardPage, () => ({ ...dashboard, cards }));
+  await screen.findByText("We talked");
+
+  cards = [calm, { ...asking, flags: [], talked: { at: "2026-03-09T07:05:00Z", byName: "Coach" } }];
+  await act(() => queryClient.invalidateQueries());
+  await screen.findByText("Undo");
+  expect(screen.getAllByText(/^Athlete 0/)[0]).toHaveTextContent("Athlete 02");
+});
+
 test("on the athlete's page eleven days of one pain are one line, beside a day that was worse", async () => {
   const dates = datesEnding("2026-03-08", 13).filter((date) => date !== "2026-03-01");
   const flags = dates.slice(0, 11).map((date) => ({
@@ -266,11 +280,11 @@ test.each([
   ],
   [
     other("pain_reported", { ...knee, parts: [{ name: "knee_left", days: 1, backAfterDays: 12 }] }),
-    "Pain · Left knee, back after 12 days",
+    "Pain · Left knee (back after 12 days)",
   ],
   [
     other("wellness_slide", { value: 5, usual: 20, days: 3 }),
-    "Wellness slide · Low on 5 of 7 days, usually 20",
+    "Sliding · Low on 5 of 7 days, usually 20",
   ],
   [other("high_acwr", { value: 1.6 }), "High load · 60% above the 4-week average"],
   [other("missing_checkin", { days: 4 }), "No check-in by 12:00 · 4 days"],

@@ -42,11 +42,11 @@ const besideUsual = (t: TFunction, figure: string, usual: number | null) =>
 /** "Left knee, 4 days: same, better, worse" */
 const withCourse = (t: TFunction, words: string, part: Part | undefined) => {
   const { days, changes = [], backAfterDays } = part ?? {};
-  const back = backAfterDays ? t("flags.back", { count: backAfterDays }) : null;
+  const back = backAfterDays ? ` (${t("flags.back", { count: backAfterDays })})` : "";
   const course = changes
     .map((change) => wordFor(PAIN_CHANGES, change, (known) => t(`flags.changes.${known}`)))
     .join(", ");
-  return joined(": ", [joined(", ", [words, back, dayCount(t, days)]), course]);
+  return joined(": ", [joined(", ", [words + back, dayCount(t, days)]), course]);
 };
 
 /** Each area of pain and each low answer, with its own run. */

@@ -30,6 +30,6 @@ export const useTableStyles = themedStyles((theme) => ({
     flexWrap: "wrap",
     alignItems: "center",
     columnGap: 4,
-    paddingRight: 6,
+    paddingRight: 2,
   },
 }));

@@ -24,16 +24,16 @@ const ROOMY_MARK_WIDTH = 200;
 const WIDTHS: Partial<Record<AnyColumn, number>> = {
   name: 116,
   total: 66,
-  fromUsual: 62,
-  week: 62,
-  time: 46,
+  fromUsual: 60,
+  week: 58,
+  time: 42,
   soreness: 66,
   fatigue: 56,
   stress: 62,
   sleepHours: 60,
-  yesterdayLoad: 62,
+  yesterdayLoad: 58,
   acwr: 134,
-  mark: 118,
+  mark: 102,
 };
 
 export const useTableLayout = (): TableLayout => {
