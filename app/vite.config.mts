@@ -90,8 +90,15 @@ export default defineConfig(({ mode }) => ({
     modulePreload: false,
     chunkSizeWarningLimit: 1700,
     rolldownOptions: {
-      // One script, so that an open page never asks for a part that an update has removed.
-      output: { format: "iife", strict: true, codeSplitting: false },
+      output: {
+        format: "iife",
+        strict: true,
+        // One script, so that an open page never asks for a part that an update has removed.
+        codeSplitting: false,
+        // One character such as "…" makes a browser hold the whole script at two bytes each, and
+        // the launch then takes a tenth longer.
+        charset: "ascii",
+      },
       // A classic script has none, and Vite's loader of parts has no parts to load.
       transform: { define: { "import.meta": "{}" } },
       // The stack navigator checks for an API that react-native-web has dropped.

@@ -95,13 +95,14 @@ test("a new release waits for as long as a field holds typed text", async () => 
   await reachesNextRelease(app.page);
 });
 
-test("the script holds only some years of each time zone", () => {
+test("the script is plain ASCII, and holds only some years of each time zone", () => {
   const [, entry] = /src="\/app\/(assets.*?\.js)"/.exec(
     readFileSync(join(WEB, "index.html"), "utf8"),
   );
   const script = readFileSync(join(WEB, entry), "utf8");
   expect(script).toMatch(/\d{4}[a-z] until \d{4}/);
   expect(script).not.toContain("|LMT ");
+  expect(script.match(/\P{ASCII}/gu)).toBeNull();
 });
 
 test("a first visit is under 600 kB, even if it fetches every file", () => {
