@@ -26,7 +26,7 @@ import { usePushRegistration } from "./state/notifications/usePushRegistration";
 import { useRecords } from "./state/athlete/useRecords";
 import { useReminders } from "./state/notifications/useReminders";
 import { SignedInContext } from "./state/account/useSignedIn";
-import { useTheme } from "./themes/useTheme";
+import { ThemeContext, themeAtom, useTheme } from "./themes/useTheme";
 
 // At load, so that the disk is being read while React starts.
 followInviteLinks();
@@ -137,16 +137,21 @@ const Screens = () => {
   );
 };
 
-const App = () => (
-  <GestureRoot style={{ flex: 1, backgroundColor: useTheme().page }}>
-    <SecondTapGate>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <ErrorBoundary FallbackComponent={Crash}>
-          <Screens />
-        </ErrorBoundary>
-      </SafeAreaProvider>
-    </SecondTapGate>
-  </GestureRoot>
-);
+const App = () => {
+  const theme = useAtomValue(themeAtom);
+  return (
+    <ThemeContext value={theme}>
+      <GestureRoot style={{ flex: 1, backgroundColor: theme.page }}>
+        <SecondTapGate>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <ErrorBoundary FallbackComponent={Crash}>
+              <Screens />
+            </ErrorBoundary>
+          </SafeAreaProvider>
+        </SecondTapGate>
+      </GestureRoot>
+    </ThemeContext>
+  );
+};
 
 export default App;

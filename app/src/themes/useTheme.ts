@@ -1,4 +1,5 @@
-import { atom, useAtomValue } from "jotai";
+import { atom } from "jotai";
+import { createContext, useContext } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { textScale } from "../device/host";
 import { preferences } from "../state/preferences";
@@ -7,9 +8,12 @@ import { light } from "./light";
 import { SIZES, type Theme } from "./theme";
 
 const themes = { dark, light };
-const themeAtom = atom((get) => themes[get(preferences.atom).theme]);
+export const themeAtom = atom((get) => themes[get(preferences.atom).theme]);
 
-export const useTheme = (): Theme => useAtomValue(themeAtom);
+/** Nearly every component reads the theme, and one that reads an atom is drawn twice as it mounts. */
+export const ThemeContext = createContext<Theme>(dark);
+
+export const useTheme = (): Theme => useContext(ThemeContext);
 
 /** Turns styles written as a function of the theme into a hook. Each theme's sheet is built once. */
 export const themedStyles = <Styles extends StyleSheet.NamedStyles<Styles>>(
