@@ -96,7 +96,7 @@ test("a right-to-left name turns no sentence, and a refused Copy shows its text"
   expect(await phone.text(/Copied|permission denied/).count()).toBe(0);
 });
 
-test("sideways with the keyboard up, nothing covers the comment", async () => {
+test("no keyboard covers the comment, a failed duty leaves the screens working, and a failed start says so", async () => {
   const club = await openClub();
   const phone = await club.openPhone({ as: club.athlete, viewport: { width: 844, height: 390 } });
   await phone.button(/comment/i).click();
@@ -113,11 +113,7 @@ test("sideways with the keyboard up, nothing covers the comment", async () => {
   await phone.page.setViewportSize({ width: 844, height: 390 });
   await phone.button("Submit").waitFor();
   await phone.tab("History").waitFor();
-});
 
-test("a duty that fails leaves the screens working, and an app that cannot start says so", async () => {
-  const club = await openClub();
-  const phone = await club.openPhone({ as: club.athlete });
   await phone.context.addInitScript(`window.BroadcastChannel = new Proxy(BroadcastChannel, {
     construct(target, [name]) {
       if (name === "reminder-opened") throw new Error("No channel here");

@@ -71,6 +71,8 @@ test("two tabs do not overwrite each other's queue", async () => {
   await checkIn(phone, [4, 3, 3, 4, 5]);
   await expect.poll(() => total(otherTab)).toBe("19 / 25");
   await club.travelTo("2026-03-10T07:00:00Z");
+  await otherTab.page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+  await phone.wake();
   await checkIn(otherTab, [2, 2, 2, 2, 2]);
   await phone.sees("2 will be sent");
 
