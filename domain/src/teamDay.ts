@@ -33,3 +33,7 @@ export const endOfDay = (timeZone: string, date: CalendarDate): number =>
 /** Whether two zones' clocks read the same at an instant, as Lisbon's and London's do. */
 export const isSameWallClock = (zone: string, otherZone: string, instant: number): boolean =>
   moment.tz(instant, zone).utcOffset() === moment.tz(instant, otherZone).utcOffset();
+
+/** What a zone's clocks read at an instant, as `HH:mm`. */
+export const timeOfDayIn = (timeZone: string, instant: number): string =>
+  moment.tz(instant, timeZone).format("HH:mm");

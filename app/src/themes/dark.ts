@@ -13,7 +13,6 @@ export const dark: Theme = {
   accent: "#38B2AC",
   onAccent: "#171923",
   scrim: "#000000B3",
-  riskGreen: "#9AE6B4",
   riskAmber: "#F6C65B",
   riskRed: "#FC9C9C",
 };

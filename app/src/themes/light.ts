@@ -13,7 +13,6 @@ export const light: Theme = {
   accent: "#2C7A7B",
   onAccent: "#FFFFFF",
   scrim: "#171923A6",
-  riskGreen: "#22633F",
   riskAmber: "#7B4A00",
   riskRed: "#A82222",
 };

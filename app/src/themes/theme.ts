@@ -19,7 +19,6 @@ export interface Theme {
   onAccent: string;
   scrim: string;
   /** These three mean risk and nothing else, and always stand beside a word. */
-  riskGreen: string;
   riskAmber: string;
   riskRed: string;
 }

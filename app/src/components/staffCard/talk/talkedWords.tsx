@@ -1,7 +1,6 @@
 import type { AthleteCard } from "@athlete-monitor/domain/api/monitoring";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
-import { dateIn } from "@athlete-monitor/domain/teamDay";
-import { timeOfDayIn } from "@athlete-monitor/domain/timeOfDay";
+import { dateIn, timeOfDayIn } from "@athlete-monitor/domain/teamDay";
 import { useTranslation } from "react-i18next";
 import { useFormats } from "../../../locales/useFormats";
 import { useTeam } from "../../../state/account/useSignedIn";

@@ -1,6 +1,6 @@
 import type { AthleteCard } from "@athlete-monitor/domain/api/monitoring";
 import { SAME_ANSWERS_SHOWN_FROM } from "@athlete-monitor/domain/sameAnswers";
-import { timeOfDayIn } from "@athlete-monitor/domain/timeOfDay";
+import { timeOfDayIn } from "@athlete-monitor/domain/teamDay";
 import type { TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
