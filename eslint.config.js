@@ -70,6 +70,19 @@ export default defineConfig(
       "@typescript-eslint/require-await": "off",
     },
   },
+  {
+    files: ["app/src/**/*.tsx"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "JSXElement:not([openingElement.name.name=/^(Text|Words)$/]) > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type='Literal'])",
+          message: "A phone draws no text outside <Text>, not even a space, though a browser does.",
+        },
+      ],
+    },
+  },
   oneWay("server/src", SERVER_LAYERS),
   oneWay("app/src", APP_LAYERS),
   {

@@ -2,7 +2,6 @@ import type { Pain } from "./pain";
 
 /** What an athlete can say of a pain that has not gone since their last check-in. Best first. */
 export const PAIN_CHANGES = ["better", "same", "worse"] as const;
-export type PainChange = (typeof PAIN_CHANGES)[number];
 
 /** The key of the pain that the athlete put in their own words. Every other key is an area. */
 export const OWN_WORDS = "words";

@@ -68,7 +68,6 @@ export const Dock = ({ notices, onShrink, maxHeight }: DockProps) => {
       >
         {stack.length > 0 && (
           <Notices newest={stack[0]} maxHeight={maxHeight}>
-            {" "}
             {stack.map((id) => (
               <Fragment key={id}>{banners.get(id)}</Fragment>
             ))}
