@@ -15,6 +15,9 @@ import { MONDAY, launchOptions, openClub as openClubIn } from "../support/world"
 
 const openClub = useClub({ serviceWorkers: "block" });
 
+const hasDownloaded = (phone: Phone) =>
+  expect.poll(async () => JSON.stringify(await readDisk(phone))).toMatch(/isDownloaded.":true/);
+
 const NOTE_CONNECTIONS = `{
   const { transaction } = IDBDatabase.prototype;
   window.connections = new Set();
@@ -52,6 +55,10 @@ test("the browser closes or loses the database connection: nothing is lost", asy
 test("a full disk keeps the form and sends nothing, and its message stays until the save", async () => {
   const club = await openClub();
   const phone = await openWindablePhone(club, { as: club.athlete });
+  // Any other write that the disk took would end the message too, so the app must be at rest.
+  await hasDownloaded(phone);
+  await expect.poll(() => phone.network.heartbeats).toBeGreaterThan(0);
+  phone.network.fate = () => "hang";
   await phone.page.evaluate(`window.put = IDBObjectStore.prototype.put;
     IDBObjectStore.prototype.put = () => { throw new DOMException("Full", "QuotaExceededError"); }; 0`);
   await answer(phone, [4, 3, 3, 4, 5]);
@@ -65,6 +72,7 @@ test("a full disk keeps the form and sends nothing, and its message stays until 
   expect(await sliderScores(phone)).toEqual([4, 3, 3, 4, 5]);
   expect(phone.network.count("PUT")).toBe(0);
 
+  phone.network.become("pass");
   await phone.button("Submit").tap();
   await phone.sees("Sent to staff");
   await windUntilGone(phone, "Free some space");
@@ -218,9 +226,7 @@ test("a proxy that wants a login, by a redirect or by its page: the app opens, k
 
   phone.network.become("pass");
   await phone.signIn(club.athlete);
-  await expect
-    .poll(async () => JSON.stringify(await readDisk(phone)))
-    .toMatch(/isDownloaded.":true/);
+  await hasDownloaded(phone);
   phone.network.become("portal");
   await phone.wake();
   await phone.sees("The network wants a login");
