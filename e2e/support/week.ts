@@ -50,8 +50,8 @@ export const liveAWeek = async (
   await tap(/^(I feel ill|Estou doente)$/);
   await at("ill", /Can you train|Consegue treinar/);
   await tap(/^(Pain|Dor)$/);
-  await tap(/^(Left knee|Joelho esquerdo)$/);
-  await tap(/^(Right hamstring|Posterior direito)$/);
+  await tap(/^(Left knee|Joelho esquerdo \(Esq\.\))$/);
+  await tap(/^(Right hamstring|Posterior da coxa direita \(Dir\.\))$/);
   await phone.field(/own words|suas palavras/).fill("Since the match");
   await at("pain", /Where does it hurt|Onde dói/);
   await tap(/^(With limits|Com limites)$/);

@@ -7,7 +7,6 @@ export const useConcernStyles = themedStyles((theme) => ({
   twoByTwo: { flexWrap: "wrap" },
   tile: {
     flexGrow: 1,
-    flexShrink: 1,
     alignItems: "center",
     justifyContent: "center",
     paddingHorizontal: 4,

@@ -29,11 +29,17 @@ export const ConcernTile = ({
   const styles = useConcernStyles();
   const chipStyles = useChipStyles();
   const theme = useTheme();
+  const canWrap = label.includes(" ");
   return (
     <Touchable
       {...(isUnfolded === undefined ? switchedOn(isOn) : { "aria-expanded": isUnfolded })}
       onPress={onPress}
-      style={[styles.tile, isHalf && styles.halfTile, isOn && chipStyles.selected]}
+      style={[
+        styles.tile,
+        canWrap && styles.shrinks,
+        isHalf && styles.halfTile,
+        isOn && chipStyles.selected,
+      ]}
     >
       <Icon name={isOn ? "checkmark" : icon} size={19} color={isOn ? theme.onAccent : undefined} />
       <Text style={[styles.tileLabel, isOn && chipStyles.selectedLabel]}>{label}</Text>

@@ -45,6 +45,8 @@ const AreaChip = ({ area: bareArea, side, style }: AreaChipProps) => {
   const area = side ? `${bareArea}_${side}` : bareArea;
   const name = areaName(area, language);
   const label = side ? t(`pain.${side}`) : name;
+  // It has to hold the word on the chip, which in Portuguese is a short form.
+  const spokenLabel = side && t("pain.spokenSide", { name, side: label });
   const isPicked = useDraft(useCallback((draft: Draft) => draft.painAreas.includes(area), [area]));
   const { latest, change } = useDraftEditor();
   const toggle = () => {
@@ -56,7 +58,7 @@ const AreaChip = ({ area: bareArea, side, style }: AreaChipProps) => {
   return (
     <Chip
       label={label}
-      spokenLabel={side && name}
+      spokenLabel={spokenLabel}
       staysPut
       isSelected={isPicked}
       style={style}

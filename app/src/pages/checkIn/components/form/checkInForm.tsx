@@ -26,12 +26,14 @@ import { cueFor, useSubmit } from "./useSubmit";
 
 /** Between the safe areas, this height is just enough for the form and one banner. */
 const TIGHT_HEIGHT = 740;
-const WIDEST_GAP = 8;
+const WIDEST_GAP = 10;
+/** What an earlier pain and "Can you train?" need besides. */
+const PAIN_HEIGHT = 90;
 
 /** A taller screen spreads the sliders. It is read once, because a keyboard shrinks a browser's window. */
-const useSliderGap = () => {
+const useSliderGap = (asksOfPain: boolean) => {
   const { top, bottom } = useSafeAreaInsets();
-  const [height] = useState(() => Dimensions.get("window").height);
+  const [height] = useState(() => Dimensions.get("window").height - (asksOfPain ? PAIN_HEIGHT : 0));
   const spare = height - top - bottom - TIGHT_HEIGHT;
   return Math.min(WIDEST_GAP, Math.max(0, Math.floor(spare / WELLNESS_ITEMS.length)));
 };
@@ -47,12 +49,12 @@ export const CheckInForm = memo(({ entry }: CheckInFormProps) => {
   const styles = useFormStyles();
   const today = useToday();
   const { entries } = useRecords();
-  const gap = useSliderGap();
   // An edit opens with its answers about the earlier pain, so nothing is left to ask.
   const earlierPain = useMemo(
     () => (entry ? undefined : painBefore(entries, today)),
     [entry, entries, today],
   );
+  const gap = useSliderGap(earlierPain !== undefined);
   const { cancel } = useEntryEditor();
   const { refusals, failure, submit } = useSubmit(earlierPain);
   const showsFaults = refusals.tries > 0;

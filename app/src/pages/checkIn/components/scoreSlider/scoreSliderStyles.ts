@@ -41,8 +41,13 @@ export const useScoreSliderStyles = themedStyles((theme) => ({
   stop: { flex: 1, alignItems: "center", justifyContent: "center" },
   dot: { ...circle(8), backgroundColor: theme.quiet },
   // On the narrowest phone one long word may pass its stop's edges, while two words take two lines.
-  endWord: { ...font(11, theme.quiet), textAlign: "center", marginHorizontal: -6 },
-  wraps: { marginHorizontal: 5 },
+  endWord: {
+    ...font(11, theme.quiet),
+    textAlign: "center",
+    marginHorizontal: -6,
+    letterSpacing: -0.3,
+  },
+  wraps: { marginHorizontal: 5, letterSpacing: 0 },
   thumb: {
     alignSelf: "stretch",
     flex: 1,
