@@ -95,8 +95,8 @@ export default defineConfig(({ mode }) => ({
         strict: true,
         // One script, so that an open page never asks for a part that an update has removed.
         codeSplitting: false,
-        // One character such as "…" makes a browser hold the whole script at two bytes each, and
-        // the launch then takes a tenth longer.
+        // One character such as "…" makes a browser hold the whole script at two bytes each,
+        // which takes half as long again to read.
         charset: "ascii",
       },
       // A classic script has none, and Vite's loader of parts has no parts to load.
