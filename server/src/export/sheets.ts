@@ -15,7 +15,7 @@ import { describeEntry, wholeEntriesOf } from "../wellness/entries";
 import type { ExportWords } from "./words";
 
 // With small pages and plain arrays, rows are freed soon after they are sent, so memory stays flat.
-const PAGE_DAYS = 120;
+const PAGE_DAYS = 60;
 const PAGE_RATINGS = 120;
 
 type Cell = string | number | null | undefined;
