@@ -3,7 +3,7 @@ import { addDays, datesEnding } from "@athlete-monitor/domain/calendar";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { SHEETS } from "../../src/export/sheets";
 import type { Person } from "../support/person";
-import { answers, logLoad, planSession } from "../support/records";
+import { answers, cardOf, logLoad, planSession } from "../support/records";
 import { useServer } from "../support/useServer";
 
 const TODAY = "2026-03-09";
@@ -49,6 +49,26 @@ test("days open in Excel in English and in Portuguese", async () => {
   expect((await rowsOf(coach, "?language=pt"))[21]).toBe(
     `${TODAY};Athlete 01;2;2;2;2;3;11;7,5;"Cabeça; Pé";Slept 7.5;630;630;407,5;1,55;alta;dor / bem-estar baixo / doença / carga alta / comentário;${athlete.id};sim;não;com limites;;;;;;;`,
   );
+});
+
+test("a day's row tells how each pain changed, and who talked with the athlete", async () => {
+  const { coach, athletes } = await server.createTeam("UTC", ["Athlete 01"]);
+  const [athlete] = athletes;
+  const pain = { painAreas: ["shin_left"], painWords: "toe" };
+  const painChanges = { shin_left: "worse", words: "better" };
+  await athlete.ok(
+    "PUT",
+    `/wellness/${TODAY}`,
+    answers(20, { ...pain, painChanges, wantsToTalk: true }),
+  );
+  const { version } = await cardOf(coach, athlete);
+  await coach.ok("POST", `/athletes/${athlete.id}/talked`, { version });
+
+  const [header, row] = (await download(coach))
+    .split("\r\n")
+    .map((line) => line.split(",").slice(-3));
+  expect(header).toEqual(["Pain change", "Talked on", "Talked with"]);
+  expect(row).toEqual(["Left shin: worse / toe: better", TODAY, "Coach"]);
 });
 
 test.each([
