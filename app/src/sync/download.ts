@@ -11,7 +11,10 @@ import type { SyncContext } from "./syncContext";
 /** How far back the last entry is looked for. */
 const LONGEST_BREAK_DAYS = 365;
 
-/** Fetches 28 days, or after a longer break the last entry, since the form asks about its pain. */
+/**
+ * Fetches 28 days. After a longer break it adds the last entry before today, since today's form
+ * asks about its pain, and so does an edit.
+ */
 const downloadDays = async (
   client: Client,
   athleteId: string,
@@ -28,11 +31,12 @@ const downloadDays = async (
   };
   const first = addDays(today, -BASELINE_DAYS);
   const recent = await daysFrom(first);
-  if (recent.entries.length > 0) return recent;
+  if (recent.entries.some(({ date }) => date < today)) return recent;
   const earliest = addDays(today, -LONGEST_BREAK_DAYS);
   const isInReach = lastKnown !== undefined && lastKnown > earliest && lastKnown < first;
   const { entries } = await daysFrom(isInReach ? lastKnown : earliest);
-  return { ...recent, entries: entries.slice(-1) };
+  const beforeBreak = entries.filter(({ date }) => date < first).slice(-1);
+  return { ...recent, entries: [...beforeBreak, ...recent.entries] };
 };
 
 /** Replaces the phone's copy with the server's, so that deletions reach the phone too. */
@@ -45,8 +49,9 @@ export const downloadRecords = async (
   const today = () => dateIn(zone(), now());
   const { revision, entries: known } = await records.load();
   const date = today();
+  const lastKnown = known.filter((entry) => entry.date < date).at(-1)?.date;
   const [days, { loads }] = await Promise.all([
-    downloadDays(client, owner.userId, date, known.at(-1)?.date),
+    downloadDays(client, owner.userId, date, lastKnown),
     client.call("ownLoads"),
   ]);
   // Lost writes are queued before these records are shown, so that they never leave the screen.

@@ -78,3 +78,20 @@ test("another device's Worse stays under Better and is told as kept, until a for
   expect(phone.app.records().entries).toMatchObject([{ painChanges: { knee_left: "better" } }]);
   expect(phone.app.outbox().notices).toHaveLength(1);
 });
+
+test("after a long break, an edit still has the answers on the last pain, on any device", async () => {
+  const { server, athlete, phone, addPhone, drained } = await setUp();
+  await athlete.ok("PUT", `/wellness/${MONDAY}`, { ...answers(3), painAreas: ["knee_left"] });
+  server.setClock("2026-04-20T07:00:00Z");
+  await phone.app.download();
+  await phone.app.save(knee("worse"));
+  await drained();
+
+  for (const { app } of [phone, await addPhone()]) {
+    await app.download();
+    const { entries } = app.records();
+    expect(entries.map(({ date }) => date)).toEqual([MONDAY, "2026-04-20"]);
+    const edit = draftOf(entries[1], NOTHING_SHOWN, entries);
+    expect(edit.earlierPain).toEqual({ knee_left: area("worse") });
+  }
+});
