@@ -8,6 +8,7 @@ import { answers, cardOf, logLoad, markCard } from "../../server/test/support/re
 import { WAIT_LIMIT_MS } from "../../server/test/support/waitLimit";
 import { accessFaults } from "../support/axe";
 import { SMALL_PHONE, type Phone } from "../support/phone";
+import { openWindablePhone, windUntilShown } from "../support/timers";
 import { useClub } from "../support/useClub";
 import { MONDAY, type Club } from "../support/world";
 import { card, dialogButton, openAthlete } from "./screens";
@@ -53,26 +54,10 @@ test("acceptance check 9: AI unavailable", async () => {
   await phone.button("Generate insight").waitFor();
 });
 
-test("an insight whose server died shows as failed, with no event and no tap", async () => {
-  const club = await openClub();
-  const { context, now, setClock } = club.server;
-  const { team } = await club.coach.ok("GET", "/me");
-  // Ahead of the clock, so that its lease outlasts a slow launch.
-  const askedAt = now() + 5 * WAIT_LIMIT_MS;
-  await context.transact((trx) =>
-    createInsight(trx, { team, language: "en", source: "model" }, () => askedAt),
-  );
-  const phone = await club.openPhone({ as: club.coach });
-  await phone.tab("Insights").click();
-  await phone.sees("Being written");
-  setClock(new Date(askedAt + LEASE_MS).toISOString());
-  await phone.sees("Insight unavailable, try again later");
-});
-
-test("a team summary by rules says so and links each name, and the 21st is refused", async () => {
+test("a summary by rules says so and links each name, one whose server died fails, and the 21st is refused", async () => {
   const club = await openClub({ athletes: 2 });
   for (const athlete of club.athletes) await athlete.ok("PUT", `/wellness/${MONDAY}`, answers(11));
-  const phone = await club.openPhone({ as: club.coach });
+  const phone = await openWindablePhone(club, { as: club.coach });
   const link = (name: string) => phone.page.getByRole("link", { name });
   const pageOf = (name: string) => phone.page.getByRole("heading", { level: 1, name });
   await phone.tab("Insights").click();
@@ -91,9 +76,21 @@ test("a team summary by rules says so and links each name, and the 21st is refus
   await pageOf("Athlete 01").waitFor();
 
   await phone.button("Back").click();
-  for (let asked = 1; asked < 20; asked += 1) {
+  // An insight whose server dies shows as failed, with no event and no tap.
+  const { context, now, setClock } = club.server;
+  const { team } = await club.coach.ok("GET", "/me");
+  // Ahead of the clock, so that its lease outlasts a slow machine.
+  const askedAt = now() + 5 * WAIT_LIMIT_MS;
+  await context.transact((trx) =>
+    createInsight(trx, { team, language: "en", source: "model" }, () => askedAt),
+  );
+  for (let asked = 2; asked < 20; asked += 1) {
     await club.coach.ok("POST", "/insights", { athleteId: club.athlete.id });
   }
+  await phone.sees("Being written");
+  setClock(new Date(askedAt + LEASE_MS).toISOString());
+  await windUntilShown(phone, "Insight unavailable, try again later");
+
   await phone.button("Team summary").click();
   await phone.sees("The team has used its 20 insights for today");
 });
@@ -152,32 +149,17 @@ test("the charts show the usual, and a day's value for a tap or a key but not fo
   await phone.sees("The ratio needs 21 days");
 });
 
-test("unresolved pain older than 28 days is on the athlete's page, and is marked there", async () => {
-  const club = await openClub({ at: `${addDays(MONDAY, -35)}T07:00:00Z` });
-  await checkInOn(club, 35, answers(20, { painAreas: ["knee_left"] }));
-  await club.travelTo(`${MONDAY}T07:00:00Z`);
-  const phone = await club.openPhone({ as: club.coach });
-  await openAthlete(phone);
-  const today = section(phone, "Today's check-in");
-  await today.getByText(/Mon 2 Feb.*Left knee/).waitFor();
-  await today.getByRole("button", { name: "Mark seen" }).click();
-  await today.getByText("Seen by Coach").waitFor();
-  expect(await cardOf(club.coach, club.athlete)).toMatchObject({ isNew: false });
-  await today.getByText("Left knee").waitFor();
-  // The silent weeks are one line of the card, and not a line a day below it.
-  await today.getByText(/No check-in.*34 days/).waitFor();
-  await section(phone, "Earlier flags").getByText("None.").waitFor();
-});
-
-test("the page says each thing once, before a mark and after it", async () => {
-  const club = await openClub({ at: `${addDays(MONDAY, -2)}T07:00:00Z` });
+test("the page says each thing once, before a mark and after it, and has pain older than 28 days", async () => {
+  const club = await openClub({ athletes: 2, at: "2026-02-02T07:00:00Z" });
+  const [, longHurt] = club.athletes;
+  await longHurt.ok("PUT", "/wellness/2026-02-02", answers(20, { painAreas: ["knee_left"] }));
   await checkInOn(club, 2, answers(9, { comment: "Exam week" }));
   await markCard(club.coach, club.athlete);
   await checkInOn(club, 1, answers(20, { painAreas: ["head"] }));
   const concerns = { ill: true, canTrain: "no", wantsToTalk: true, comment: "Sore throat" };
   await checkInOn(club, 0, answers(20, concerns));
   const phone = await club.openPhone({ as: club.coach, viewport: LAPTOP });
-  await phone.page.goto(`${phone.network.url}/app/athletes/${club.athlete.id}`);
+  await phone.button("Athlete 01").click();
   const [today, earlier] = [section(phone, "Today's check-in"), section(phone, "Earlier flags")];
   const expectEachOnce = async () => {
     const text = `${await today.innerText()}\n${await earlier.innerText()}`;
@@ -199,6 +181,17 @@ test("the page says each thing once, before a mark and after it", async () => {
   await today.getByText("Seen by Coach").waitFor();
   await earlier.getByText("Head").waitFor();
   await expectEachOnce();
+
+  await phone.button("Back").click();
+  await phone.button("Athlete 02").click();
+  await today.getByText(/Mon 2 Feb.*Left knee/).waitFor();
+  await today.getByRole("button", { name: "Mark seen" }).click();
+  await today.getByText("Seen by Coach").waitFor();
+  expect(await cardOf(club.coach, longHurt)).toMatchObject({ isNew: false });
+  await today.getByText("Left knee").waitFor();
+  // The silent weeks are one line of the card, and not a line a day below it.
+  await today.getByText(/No check-in.*34 days/).waitFor();
+  await earlier.getByText("None.").waitFor();
 });
 
 test("a laptop shows every view side by side, and a note survives resizing, Back and a failed save", async () => {
@@ -230,9 +223,15 @@ test("a laptop shows every view side by side, and a note survives resizing, Back
   phone.network.fate = (call) => (call.startsWith("POST") ? { status: 502 } : "pass");
   await phone.button("Save note").click();
   await phone.sees("Check your connection");
-  phone.network.become("pass");
+  // The next try arrives but its reply is lost, so the app repeats it by itself.
+  const save = `POST /athletes/${club.athlete.id}/notes`;
+  const nextTry = phone.network.count(save) + 1;
+  phone.network.fate = (call) =>
+    call === save && phone.network.count(save) === nextTry ? "loseReply" : "pass";
   await phone.button("Save note").click();
   await expect.poll(() => phone.field("New note").inputValue()).toBe("");
+  expect(phone.network.count(save)).toBeGreaterThan(nextTry);
+  await phone.losesSightOf("Check your connection");
   const { notes } = await club.coach.ok("GET", `/athletes/${club.athlete.id}/notes`);
   expect(notes).toMatchObject([{ text: "Bike only" }]);
 

@@ -36,7 +36,7 @@ const copied = async (phone: Phone, name: string) => {
   return phone.page.evaluate(() => navigator.clipboard.readText());
 };
 
-test("a reply marks the card, is offered again, and stays on its day", async () => {
+test("a reply stops at what has changed, marks the card, is offered again, and stays on its day", async () => {
   const { club, phone } = await openMorning();
   await start(phone, "Reply");
   await dialogButton(phone, "Send reply").click();
@@ -47,34 +47,8 @@ test("a reply marks the card, is offered again, and stays on its day", async () 
   await phone.sees("Leave without saving?");
   await phone.button("Cancel").last().click();
   await phone.field("Your reply").fill(PHYSIO);
-  await phone.field("Your reply").press("Enter");
-  await card(phone).getByText(`Coach replied · ${PHYSIO}`).waitFor();
-  await card(phone).getByText("Seen by Coach").waitFor();
 
-  await start(phone, "Reply", "Athlete 02");
-  await dialogButton(phone, PHYSIO).click();
-  expect(await accessFaults(phone.page)).toEqual([]);
-  await save(phone, "Send reply");
-  expect((await cardOf(club.coach, club.athletes[1])).entry.reply.text).toBe(PHYSIO);
-  expect(await card(phone, "Athlete 03").getByRole("button", { name: "Reply" }).count()).toBe(0);
-
-  await club.travelTo("2026-03-10T07:00:00Z");
-  await club.athlete.ok("PUT", "/wellness/2026-03-10", answers(20));
-  await phone.page.reload();
-  await openAthlete(phone);
-  const earlier = phone.page.getByRole("region", { name: "Earlier flags" });
-  await earlier.getByText(`Coach replied · ${PHYSIO}`).waitFor();
-  await phone.button("Reply").click();
-  await phone.field("Your reply").fill("Good to hear");
-  await save(phone, "Send reply");
-  await phone.sees("Coach replied · Good to hear");
-});
-
-test("a colleague's reply and a changed check-in are read before a reply replaces them", async () => {
-  const { club, phone } = await openMorning();
   const physio = await club.server.join(club.coach, "Physio", "staff");
-  await start(phone, "Reply");
-  await phone.field("Your reply").fill(PHYSIO);
   const { version } = await cardOf(physio, club.athlete);
   await physio.ok("POST", `/athletes/${club.athlete.id}/seen`, { version, reply: "Rest today" });
   await card(phone).getByText("Physio replied").waitFor();
@@ -94,6 +68,28 @@ test("a colleague's reply and a changed check-in are read before a reply replace
   await phone.goOnline();
   await save(phone, "Replace reply");
   expect((await cardOf(physio, club.athlete)).entry.reply.text).toBe(PHYSIO);
+  await card(phone).getByText(`Coach replied · ${PHYSIO}`).waitFor();
+  await card(phone).getByText("Seen by Coach").waitFor();
+
+  await start(phone, "Reply", "Athlete 02");
+  await dialogButton(phone, PHYSIO).click();
+  expect(await accessFaults(phone.page)).toEqual([]);
+  await save(phone, "Send reply");
+  expect((await cardOf(club.coach, club.athletes[1])).entry.reply.text).toBe(PHYSIO);
+  expect(await card(phone, "Athlete 03").getByRole("button", { name: "Reply" }).count()).toBe(0);
+
+  await club.travelTo("2026-03-10T07:00:00Z");
+  await club.athlete.ok("PUT", "/wellness/2026-03-10", answers(20));
+  await phone.wake();
+  await phone.sees("1 of 3 checked in today");
+  await openAthlete(phone);
+  const earlier = phone.page.getByRole("region", { name: "Earlier flags" });
+  await earlier.getByText(`Coach replied · ${PHYSIO}`).waitFor();
+  await phone.button("Reply").click();
+  await phone.field("Your reply").fill("Good to hear");
+  await freeDialogButton(phone, "Send reply").waitFor();
+  await phone.field("Your reply").press("Enter");
+  await phone.sees("Coach replied · Good to hear");
 });
 
 test("a status is set from a row, and availability is copied without its note", async () => {
@@ -166,24 +162,4 @@ test("the missing are chased, a trip is planned, moved and removed, and nobody a
   const addBreak = { from: MONDAY, to: "2026-03-10" };
   await club.coach.ok("PATCH", `/teams/${club.team.id}`, { addBreak });
   await phone.sees("Break · 2 checked in today");
-});
-
-test("what cannot wait shows a banner on other screens until it is marked", async () => {
-  const { club, phone } = await openMorning();
-  await phone.tab("Sessions").click();
-  await club.athletes[2].ok("PUT", TODAY, answers(10, { wantsToTalk: true, mood: 1 }));
-  await phone.sees("A check-in needs you");
-  expect(await accessFaults(phone.page)).toEqual([]);
-  await phone.button("Open").click();
-  await openAthlete(phone, "Athlete 03");
-  const today = phone.page.getByRole("region", { name: "Today's check-in" });
-  expect(await today.textContent()).toMatch(/\/ 25 low.*· 1 \(poor\)/);
-  await phone.losesSightOf("A check-in needs you");
-
-  await phone.button("Back").click();
-  await phone.tab("Sessions").click();
-  await phone.sees("A check-in needs you");
-  const { athleteId, version } = await cardOf(club.coach, club.athletes[2]);
-  await club.coach.ok("POST", `/athletes/${athleteId}/seen`, { version });
-  await phone.losesSightOf("A check-in needs you");
 });

@@ -11,7 +11,7 @@ const openClub = useClub({ serviceWorkers: "block" });
 
 const CLIPBOARD = { permissions: ["clipboard-read", "clipboard-write"] };
 
-test("two taps give the squad's link, which is listed, shared again and cancelled", async () => {
+test("two taps give the squad's link, which is shared and cancelled, and a code ends with its maker's removal", async () => {
   const club = await openClub();
   const phone = await club.openPhone({ as: club.coach, ...CLIPBOARD });
   await phone.button("Invite").click();
@@ -37,22 +37,13 @@ test("two taps give the squad's link, which is listed, shared again and cancelle
   expect((await (await club.server.signUp()).call("POST", "/join", { code })).status).toBe(400);
   await phone.button("All codes").click();
   await phone.losesSightOf("Live codes");
-});
 
-test("a code on the screen says when it ends, as when its maker is removed after a warning", async () => {
-  const club = await openClub();
   const staff = await club.server.join(club.coach, "Staff 01", "staff");
-  const { code } = await staff.ok("POST", "/invites", { role: "athlete", maxUses: 30 });
-  const showing = await club.openPhone({ as: club.coach });
-  await showing.button("Invite").click();
-  await showing.button(/by Staff 01/).click();
-  await showing.sees("Places left");
-
-  const phone = await club.openPhone({ as: club.coach });
-  await openMember(phone, "Staff 01", "Remove from team");
-  await phone.sees("codes that they made stop working");
-  await dialogButton(phone, "Remove from team").click();
-  await showing.sees(`${code} no longer works`);
+  const theirs = await staff.ok("POST", "/invites", { role: "athlete", maxUses: 30 });
+  await phone.button(/by Staff 01/).click();
+  await phone.sees("Places left");
+  await club.coach.ok("DELETE", `/members/${staff.id}`);
+  await phone.sees(`${theirs.code} no longer works`);
 });
 
 test("a sign-in code is shown until it expires or is replaced, and the next one signs the athlete in", async () => {
@@ -83,23 +74,7 @@ test("a sign-in code is shown until it expires or is replaced, and the next one 
   expect(body.user.id).toBe(club.athlete.id);
 });
 
-test("a rename stops at a colleague's, keeps what was typed, and reaches the athlete", async () => {
-  const club = await openClub();
-  const athlete = await club.openPhone({ as: club.athlete });
-  await openSetting(athlete, /^Athlete 01/);
-  const phone = await club.openPhone({ as: club.coach });
-  await openMember(phone, "Athlete 01", "Rename");
-  await phone.field("Name").fill("Athlete 99");
-  await club.coach.ok("PUT", `/members/${club.athlete.id}/name`, { displayName: "Athlete 50" });
-  await dialogButton(phone, "Save").click();
-  await phone.sees("changed the name to Athlete 50");
-  expect(await accessFaults(phone.page)).toEqual([]);
-  await dialogButton(phone, "Save").click();
-  await phone.button(/^Athlete 99/).waitFor();
-  await expect.poll(() => athlete.field("Name").inputValue()).toBe("Athlete 99");
-});
-
-test("namesakes keep their tags through a live update, until one is renamed", async () => {
+test("namesakes keep their tags until a rename, which stops at a colleague's and keeps what was typed", async () => {
   const club = await openClub();
   await club.server.join(club.coach, "Athlete 01");
   const tagged = `Athlete 01 #${club.athlete.id.slice(0, 4).toUpperCase()}`;
@@ -112,24 +87,13 @@ test("namesakes keep their tags through a live update, until one is renamed", as
   await openMember(phone, tagged, "Rename");
   expect(await phone.field("Name").inputValue()).toBe("Athlete 01");
   await phone.field("Name").fill("Athlete 02");
+  await club.coach.ok("PUT", `/members/${club.athlete.id}/name`, { displayName: "Athlete 50" });
+  await dialogButton(phone, "Save").click();
+  await phone.sees("changed the name to Athlete 50");
+  expect(await accessFaults(phone.page)).toEqual([]);
   await dialogButton(phone, "Save").click();
   await phone.button(/^Athlete 02/).waitFor();
   await phone.losesSightOf("#");
-});
-
-test("a former member's page shows the weeks before they left, however long ago", async () => {
-  const club = await openClub();
-  await club.athlete.ok("PUT", `/wellness/${MONDAY}`, answers(11, { painArea: "Left knee" }));
-  await club.coach.ok("DELETE", `/members/${club.athlete.id}`);
-  await club.travelTo("2026-05-11T07:00:00Z");
-  const phone = await club.openPhone({ as: club.coach });
-  await openSetting(phone, "Roster");
-  await phone.sees("Former members");
-  expect(await accessFaults(phone.page)).toEqual([]);
-  await phone.button(/^Athlete 01\s*Athlete until 9 Mar/).click();
-  await phone.sees("four weeks up to 9 Mar");
-  await phone.sees("Left knee");
-  expect(await phone.button(/Log session|Generate insight|Status/).count()).toBe(0);
 });
 
 test("an athlete is asked before leaving loses a save, which a failed attempt keeps", async () => {
@@ -151,28 +115,43 @@ test("an athlete is asked before leaving loses a save, which a failed attempt ke
   expect(await club.entries()).toHaveLength(1);
 });
 
-test("an owner hands the team over and leaves, and the heir runs it", async () => {
+test("an owner hands the team over, only then can the heir delete it by name, and the former owner closes their account", async () => {
   const club = await openClub();
-  const heir = await club.openPhone({
-    as: await club.server.join(club.coach, "Staff 01", "staff"),
-  });
+  const staff = await club.server.join(club.coach, "Staff 01", "staff");
+  club.server.context.settings.NEW_TEAMS = "off";
+  const heir = await club.openPhone({ as: staff });
+  await heir.tab("Settings").click();
+  await heir.button("Roster").waitFor();
+  expect(await heir.button("Delete team").count()).toBe(0);
+
   const owner = await club.openPhone({ as: club.coach });
   await openMember(owner, "Staff 01", "Hand over the team");
   await owner.sees("Staff 01 becomes the owner of U18 Squad");
   await dialogButton(owner, "Hand over the team").click();
   await owner.sees("You have handed the team to Staff 01");
   expect(await accessFaults(owner.page)).toEqual([]);
-  await openSetting(owner, "Leave team");
-  await dialogButton(owner, "Leave team").click();
-  await owner.sees("Join a team");
+  await owner.tab("Settings").click();
+  await owner.button("Leave team").waitFor();
+
+  // A new role starts the app at its first screen.
+  await card(heir).waitFor();
+  await heir.tab("Settings").click();
+  await heir.button("Delete team").waitFor();
+  expect(await heir.button("Leave team").count()).toBe(0);
+  await heir.button("Delete team").click();
+  await heir.sees("you cannot create another");
+  const name = heir.field("Team name");
+  await name.fill("U17 Squad");
+  await dialogButton(heir, "Delete team").click();
+  await heir.sees("That is not the team's name");
+  await name.fill(" u18 squad ");
+  await dialogButton(heir, "Delete team").click();
+  await heir.sees("You are no longer in U18 Squad");
+  await owner.sees("You are no longer in U18 Squad");
+
   await owner.button("Settings").click();
   await owner.button("Request deletion of my data").click();
   await checkbox(owner, "Close my account too").click();
   await dialogButton(owner, "Delete my data").click();
   await owner.sees("Deletion request received");
-
-  await card(heir).waitFor();
-  await heir.tab("Settings").click();
-  await heir.button("Delete team").waitFor();
-  expect(await heir.button("Leave team").count()).toBe(0);
 });

@@ -62,8 +62,8 @@ test("a form left open undoes no colleague's change, heard of or not", async () 
   await save(coach);
   await coach.sees("Futsal · Africa/Accra");
 
-  await coach.page.route("**/stream*", (route) => route.abort());
-  await coach.page.reload();
+  await expect.poll(() => coach.network.heartbeats).toBeGreaterThan(0);
+  coach.network.silenceStreams();
   await coach.button(/Days off/).click();
   await checkbox(coach, "Sunday").click();
   await changeElsewhere(club, { daysOff: [3] });

@@ -71,11 +71,16 @@ test("an open form follows a colleague's changes, and keeps those that the phone
   });
 });
 
-test("staff's 4 stops at the athlete's new 9, and then she is told", async () => {
-  const { club, loadPath, stored, openSession } = await withTraining();
+test("staff's dialog stays open with the reason when the session is postponed, or the athlete rates or is taken out", async () => {
+  const { club, sessionPath, loadPath, stored, openSession } = await withTraining();
   const coach = await openSession();
   await coach.button(/^Athlete 01.*Not rated/).click();
   await radio(coach, /^4/).click();
+  await club.coach.ok("PATCH", sessionPath, { date: "2026-03-10" });
+  await dialogButton(coach, "Save rating").click();
+  await coach.sees("This session has not taken place yet");
+
+  await club.coach.ok("PATCH", sessionPath, { date: MONDAY });
   await club.athlete.ok("PUT", loadPath, { rpe: 9, minutes: 90 });
   await coach.sees("Load 810");
 
@@ -89,19 +94,18 @@ test("staff's 4 stops at the athlete's new 9, and then she is told", async () =>
   await coach.sees("The athlete gave: Effort 9, 90 min");
   expect((await stored()).loads).toMatchObject([{ rpe: 4 }]);
 
-  const athlete = await club.openPhone({ as: club.athlete });
-  await athlete.sees(/Staff replaced your rating\s*Training, Mon/);
-  await athlete.sees("Theirs: Effort 4, 90 min Yours, which they can see: Effort 9, 90 min");
-  await athlete.button("OK").click();
-  await athlete.losesSightOf("Staff replaced");
-  await athlete.restart();
-  await openSetting(athlete, "My session ratings");
-  await athlete.sees("You gave: Effort 9, 90 min");
-  expect(await athlete.text("Staff replaced").count()).toBe(0);
+  await coach.button(/^Athlete 01/).click();
+  await radio(coach, /^5/).click();
+  const swap = { addAthleteIds: [club.athletes[1]!.id], removeAthleteIds: [club.athlete.id] };
+  await club.coach.ok("PATCH", sessionPath, swap);
+  await coach.sees("Athlete 02");
+  await dialogButton(coach, "Save rating").click();
+  await coach.sees("You no longer have access to this");
+  expect(await radio(coach, /^5/).isChecked()).toBe(true);
 });
 
-test("an athlete's open form stops at an entry that staff have made since", async () => {
-  const { club, loadPath, stored } = await withTraining();
+test("an athlete's open form stops at staff's newer entry, and she is told once when they replace hers", async () => {
+  const { club, loadPath, stored, later } = await withTraining();
   const phone = await club.openPhone({ as: club.athlete });
   await phone.button("Rate").click();
   await radio(phone, /^7/).click();
@@ -113,9 +117,21 @@ test("an athlete's open form stops at an entry that staff have made since", asyn
   expect(phone.network.count("PUT /session-loads")).toBe(0);
   await phone.button("Save rating").click();
   await expect.poll(stored).toMatchObject({ loads: [{ rpe: 7, isByStaff: false }] });
+
+  await phone.button("Back").click();
+  await later("10");
+  await club.coach.ok("PUT", loadPath, { rpe: 4, minutes: 90 });
+  await phone.sees(/Staff replaced your rating\s*Training, Mon/);
+  await phone.sees("Theirs: Effort 4, 90 min Yours, which they can see: Effort 7, 90 min");
+  await phone.button("OK").click();
+  await phone.losesSightOf("Staff replaced");
+  await phone.restart();
+  await openSetting(phone, "My session ratings");
+  await phone.sees("You gave: Effort 7, 90 min");
+  expect(await phone.text("Staff replaced").count()).toBe(0);
 });
 
-test("a rating that syncs after staff's 'did not take part' reaches them, and they settle it", async () => {
+test("a rating that syncs after staff's 'did not take part' is settled by them, but never over a colleague", async () => {
   const { club, loadPath, stored, later } = await withTraining();
   const athlete = await club.openPhone({ as: club.athlete });
   await rateOffline(athlete, /^7/);
@@ -135,63 +151,40 @@ test("a rating that syncs after staff's 'did not take part' reaches them, and th
   await coach.losesSightOf("Athlete 01 sent");
   expect((await stored()).loads).toMatchObject([{ rpe: 7, overruled: null, isDisputed: false }]);
   await athlete.losesSightOf("Staff's entry stands");
-});
 
-test("settling what a colleague has just settled changes nothing, and says so", async () => {
-  const { club, loadPath, stored, later, openSession } = await withTraining();
+  // A colleague settles the next dispute first, and this phone does not hear of it.
+  // Only the server's clock moves, because a jump of the phone's would make it reconnect.
+  club.server.setClock(`${MONDAY}T07:20:00Z`);
   await club.coach.ok("PUT", loadPath, { skipped: true });
-  await club.athlete.ok("PUT", loadPath, { rpe: 7, minutes: 90, updatedAt: `${MONDAY}T06:00:00Z` });
-  // First, because a jump of the phone's clock would make it reconnect.
-  await later("01");
-  const phone = await openSession();
-  await phone.sees("Athlete 01 sent");
-  await deafen(phone);
+  await club.athlete.ok("PUT", loadPath, { rpe: 8, minutes: 90, updatedAt: `${MONDAY}T07:15:00Z` });
+  await coach.sees("Athlete 01 sent: Effort 8");
+  await deafen(coach);
   await club.coach.ok("PUT", loadPath, { rpe: 5, minutes: 30 });
-  await phone.button("Keep staff's").click();
-  await phone.sees("It is now: Effort 5, 30 min (entered by staff).");
+  await coach.button("Keep staff's").click();
+  await coach.sees("It is now: Effort 5, 30 min (entered by staff).");
   expect((await stored()).loads).toMatchObject([{ rpe: 5 }]);
 });
 
-type Training = Awaited<ReturnType<typeof withTraining>>;
-
-test.each<[string, (training: Training) => Promise<unknown>, string | RegExp]>([
-  [
-    "refused",
-    ({ club, sessionPath }) => club.coach.ok("PATCH", sessionPath, { date: "2026-03-10" }),
-    "This session has not taken place yet",
-  ],
-  [
-    "outdated by a postponement",
-    async ({ club, loadPath, sessionPath }) => {
-      await club.coach.ok("PUT", loadPath, { skipped: true });
-      await club.coach.ok("PATCH", sessionPath, { date: "2026-03-10" });
-    },
-    /The session of .* was postponed/,
-  ],
-])("Rate session takes back 'Saved' for a rating that is %s", async (_, meanwhile, reason) => {
-  const training = await withTraining();
-  const phone = await training.club.openPhone({ as: training.club.athlete });
+test("Rate session takes back 'Saved' for a rating that is refused, or outdated by a postponement", async () => {
+  const { club, sessionPath, loadPath, later } = await withTraining();
+  const phone = await club.openPhone({ as: club.athlete });
+  const moveTo = (date: string) => club.coach.ok("PATCH", sessionPath, { date });
+  const expectTakenBack = async (reason: string | RegExp) => {
+    await phone.goOnline();
+    await phone.sees(reason);
+    expect(await phone.text("Saved:").count()).toBe(0);
+  };
   await rateOffline(phone, /^7/);
-  await training.later("10");
-  await meanwhile(training);
-  await phone.goOnline();
-  await phone.sees(reason);
-  expect(await phone.text("Saved:").count()).toBe(0);
-});
+  await later("10");
+  await moveTo("2026-03-10");
+  await expectTakenBack("This session has not taken place yet");
 
-test("staff's dialog stays open with the reason when the rating is refused or dropped", async () => {
-  const { club, sessionPath, openSession } = await withTraining();
-  const phone = await openSession();
-  await phone.button(/^Athlete 01/).click();
-  await radio(phone, /^4/).click();
-  await club.coach.ok("PATCH", sessionPath, { date: "2026-03-10" });
-  await dialogButton(phone, "Save rating").click();
-  await phone.sees("This session has not taken place yet");
-
-  const swap = { addAthleteIds: [club.athletes[1]!.id], removeAthleteIds: [club.athlete.id] };
-  await club.coach.ok("PATCH", sessionPath, swap);
-  await phone.sees("Athlete 02");
-  await dialogButton(phone, "Save rating").click();
-  await phone.sees("You no longer have access to this");
-  expect(await radio(phone, /^4/).isChecked()).toBe(true);
+  await phone.button("Back").click();
+  await moveTo(MONDAY);
+  await later("15");
+  await rateOffline(phone, /^7/);
+  await later("20");
+  await club.coach.ok("PUT", loadPath, { skipped: true });
+  await moveTo("2026-03-10");
+  await expectTakenBack(/The session of .* was postponed/);
 });
