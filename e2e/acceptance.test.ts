@@ -13,37 +13,23 @@ const signUp = async (phone: Phone, name: string, email: string) => {
   await phone.button("Create account").click();
 };
 
-const cardOf = (coach: Phone) => coach.page.getByRole("group", { name: "Athlete 01" });
-
-const coachAndAthlete = async () => {
-  const club = await openClub();
-  const coach = await club.openPhone({ as: club.coach });
-  const athlete = await club.openPhone({ as: club.athlete });
-  await coach.sees("0 of 1 checked in");
-  return { club, coach, athlete };
-};
-
-test("acceptance check 1: create a team", async () => {
+test("acceptance checks 1 and 2: create a team, and join as athlete", async () => {
   const club = await openClub({ athletes: 0 });
-  const phone = await club.openPhone({ timezoneId: "America/Sao_Paulo" });
-  await signUp(phone, "Coach 02", "coach02@example.test");
-  await phone.tab("Create a team").click();
-  await phone.field("Team name").fill("U18 Squad");
-  await phone.field("Sport").fill("Football");
-  await phone.button("Time zone: America/Sao Paulo").click();
-  await phone.field("Search").fill("los angeles");
-  await phone.text("America/Los Angeles").click();
-  await phone.button("Create team").click();
+  const coach = await club.openPhone({ timezoneId: "America/Sao_Paulo" });
+  await signUp(coach, "Coach 02", "coach02@example.test");
+  await coach.tab("Create a team").click();
+  await coach.field("Team name").fill("U18 Squad");
+  await coach.field("Sport").fill("Football");
+  await coach.button("Time zone: America/Sao Paulo").click();
+  await coach.field("Search").fill("los angeles");
+  await coach.text("America/Los Angeles").click();
+  await coach.button("Create team").click();
 
-  await phone.sees("No athletes yet");
-  expect(await phone.button("Invite").count()).toBeGreaterThan(0);
+  await coach.sees("No athletes yet");
+  expect(await coach.button("Invite").count()).toBeGreaterThan(0);
   const teams = await club.server.context.db.selectFrom("teams").select("timezone").execute();
   expect(teams).toContainEqual({ timezone: "America/Los_Angeles" });
-});
 
-test("acceptance check 2: join as athlete", async () => {
-  const club = await openClub({ athletes: 0 });
-  const coach = await club.openPhone({ as: club.coach });
   await coach.button("Invite").first().click();
   await coach.button("Create code").click();
   const code = (await coach.page.getByTestId("invite-code").textContent())!;
@@ -60,40 +46,38 @@ test("acceptance check 2: join as athlete", async () => {
   expect(await athlete.tab("Dashboard").count()).toBe(0);
 });
 
-test("acceptance check 3: wellness total", async () => {
-  const { coach, athlete } = await coachAndAthlete();
-  await checkIn(athlete, [4, 3, 3, 4, 5]);
-  expect(await total(athlete)).toBe("19 / 25");
-  await cardOf(coach).getByText("19 / 25").waitFor({ timeout: 5_000 });
-  await coach.sees("1 of 1 checked in");
-});
+test("acceptance checks 3, 4 and 8: wellness total, low wellness flag, and offline check-in", async () => {
+  const club = await openClub({ athletes: 3 });
+  const coach = await club.openPhone({ as: club.coach });
+  const cardOf = (name: string) => coach.page.getByRole("group", { name });
+  await coach.sees("0 of 3 checked in");
 
-test("acceptance check 4: low wellness flag", async () => {
-  const { coach, athlete } = await coachAndAthlete();
-  await checkIn(athlete, [2, 2, 3, 2, 2]);
-  expect(await total(athlete)).toBe("11 / 25");
-  const flag = cardOf(coach).getByText("Low wellness");
-  await flag.waitFor({ timeout: 5_000 });
+  const well = await club.openPhone({ as: club.athletes[0] });
+  await checkIn(well, [4, 3, 3, 4, 5]);
+  expect(await total(well)).toBe("19 / 25");
+  await cardOf("Athlete 01").getByText("19 / 25").waitFor({ timeout: 5_000 });
+  await coach.sees("1 of 3 checked in");
 
-  await cardOf(coach).getByRole("button", { name: "Mark seen" }).click();
-  await athlete.sees("Seen by staff");
-  await athlete.button("Edit").tap();
-  await checkIn(athlete, [3]);
-  await athlete.sees("Sent to staff");
-});
+  const low = await club.openPhone({ as: club.athletes[1] });
+  await checkIn(low, [2, 2, 3, 2, 2]);
+  expect(await total(low)).toBe("11 / 25");
+  await cardOf("Athlete 02").getByText("Low wellness").waitFor({ timeout: 5_000 });
+  await cardOf("Athlete 02").getByRole("button", { name: "Mark seen" }).click();
+  await low.sees("Seen by staff");
+  await low.button("Edit").tap();
+  await checkIn(low, [3]);
+  await low.sees("Sent to staff");
 
-test("acceptance check 8: offline check-in", async () => {
-  const { club, coach, athlete } = await coachAndAthlete();
-  await athlete.goOffline();
-  await checkIn(athlete, [4, 3, 3, 4, 5]);
-  await athlete.sees("Saved offline");
+  const offline = await club.openPhone({ as: club.athletes[2] });
+  await offline.goOffline();
+  await checkIn(offline, [4, 3, 3, 4, 5]);
+  await offline.sees("Saved offline");
   for (const tab of ["History", "Settings"]) {
-    await athlete.tab(tab).click();
-    await athlete.sees("Saved offline");
+    await offline.tab(tab).click();
+    await offline.sees("Saved offline");
   }
-  expect(await club.entries()).toEqual([]);
-
-  await athlete.goOnline();
-  await cardOf(coach).getByText("19 / 25").waitFor();
-  await athlete.losesSightOf("Saved offline");
+  expect(await club.entries(club.athletes[2].id)).toEqual([]);
+  await offline.goOnline();
+  await cardOf("Athlete 03").getByText("19 / 25").waitFor();
+  await offline.losesSightOf("Saved offline");
 });

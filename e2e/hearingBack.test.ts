@@ -27,9 +27,14 @@ const setStatus = ({ coach, athlete }: Club, status: object) =>
 const changeTeam = ({ coach, team }: Club, change: object) =>
   coach.ok("PATCH", `/teams/${team.id}`, change);
 
-const reopenOffline = async (phone: Phone) => {
-  await phone.goOffline();
-  await phone.restart();
+const wakeOn = async (club: Club, phone: Phone, days: number, time?: string) => {
+  await morningOf(club, days, time);
+  await phone.wake();
+  await phone.page
+    .getByRole("banner")
+    .getByText(`${9 + days} Mar`)
+    .waitFor();
+  await sliderScores(phone);
 };
 const openOn = async (club: Club, phone: Phone, days: number, time?: string) => {
   await phone.kill();
@@ -55,7 +60,7 @@ test("a reply shows live on the result, on the next form while unread, and in Hi
   await phone.sees(/To your check-in of Mon,? 9 Mar/);
   await phone.button("Got it").waitFor({ state: "hidden" });
 
-  await openOn(club, phone, 2);
+  await wakeOn(club, phone, 2);
   expect(await phone.text(PHYSIO).count()).toBe(0);
   await phone.tab("History").tap();
   await phone.sees("Reply from Coach");
@@ -82,21 +87,7 @@ test("a reply that was read stays through an edit and is not shown again, unless
   await phone.sees("Make that 09:00");
 });
 
-test("a reply to yesterday reaches an athlete who has already answered today", async () => {
-  const club = await openClub();
-  await save(club, 0);
-  await morningOf(club, 1);
-  const phone = await club.openPhone({ as: club.athlete });
-  await sliderScores(phone);
-  await phone.goOffline();
-  await checkIn(phone, USUAL);
-  await reply(club, PHYSIO);
-  await phone.goOnline();
-  await phone.sees(/To your check-in of Mon,? 9 Mar/);
-  await phone.button("Got it").waitFor();
-});
-
-test("a new sign-in is not shown the replies that earlier forms showed", async () => {
+test("a new sign-in is shown only the last reply, and a late one reaches an athlete who has answered today", async () => {
   const club = await openClub();
   for (const days of [0, 1]) {
     await morningOf(club, days);
@@ -107,6 +98,17 @@ test("a new sign-in is not shown the replies that earlier forms showed", async (
   const phone = await club.openPhone({ as: club.athlete });
   await phone.button(/Reply 1/).tap();
   expect(await phone.page.getByRole("dialog").textContent()).not.toContain("Reply 0");
+  await phone.button("Got it").tap();
+
+  await save(club, 2);
+  await phone.sees("Today's total");
+  await wakeOn(club, phone, 3);
+  await phone.goOffline();
+  await checkIn(phone, USUAL);
+  await reply(club, PHYSIO);
+  await phone.goOnline();
+  await phone.sees(/To your check-in of Wed,? 11 Mar/);
+  await phone.button("Got it").waitFor();
 });
 
 test("a reply, a status and a break that arrive move no slider, and open in full at 200% text", async () => {
@@ -133,47 +135,41 @@ test("a reply, a status and a break that arrive move no slider, and open in full
   expect(await sliderScores(phone)).toEqual([2, 0, 0, 0, 0]);
 });
 
-test("the status, its last day and its note show offline, and end by themselves", async () => {
+test("offline too, a status ends by itself, the reminder follows the team's time, and a free day asks for nothing", async () => {
   const club = await openClub({ serviceWorkers: "allow" });
+  await setStatus(club, { status: "away", from: day(4), until: day(5) });
   const phone = await club.openPhone({ as: club.athlete });
-  await setStatus(club, { status: "away", from: day(7), until: day(8) });
   await setStatus(club, { status: "modified", until: day(1), note: "No sprints" });
   await phone.sees(/Modified training until Tue,? 10 Mar/);
-  await reopenOffline(phone);
-  await checkIn(phone, USUAL);
-  await phone.sees("No sprints");
-  await phone.sees(/Away from Mon,? 16 Mar until Tue,? 17 Mar/);
-  await openOn(club, phone, 2);
-  expect(await phone.text("Modified").count()).toBe(0);
-});
-
-test("the offer and the banner follow the team's time, and a free day asks for nothing", async () => {
-  const club = await openClub();
-  const phone = await club.openPhone({ as: club.athlete });
-  await sliderScores(phone);
   expect(await phone.text("Get a reminder").count()).toBe(0);
   await checkIn(phone, USUAL);
-  await changeTeam(club, { reminderTime: "06:45", daysOff: [3] });
-  await setStatus(club, { status: "away", from: day(3), until: day(3) });
+  await changeTeam(club, { reminderTime: "06:45", daysOff: [4] });
   await phone.sees("Get a reminder at 06:45?");
-  await phone.sees("Away from");
   await phone.button("No thanks").tap();
   await phone.losesSightOf("Get a reminder");
 
-  await openOn(club, phone, 1, "06:50");
+  await phone.goOffline();
+  await openOn(club, phone, 1);
+  await phone.sees(/Modified training until Tue,? 10 Mar/);
+  await checkIn(phone, USUAL);
+  await phone.sees("No sprints");
+  await phone.sees(/Away from Fri,? 13 Mar until Sat,? 14 Mar/);
+  await wakeOn(club, phone, 2, "06:50");
   await phone.sees("Today's check-in is waiting");
+  expect(await phone.text("Modified").count()).toBe(0);
   for (const [days, why] of [
-    [2, "Day off"],
-    [3, "Away until"],
+    [3, "Day off"],
+    [4, "Away until"],
   ] as const) {
-    await openOn(club, phone, days, "09:00");
+    await wakeOn(club, phone, days, "09:00");
     await phone.sees(why);
     await phone.sees("Check in only if you feel like it.");
     await phone.tab("History").tap();
     await phone.sees("Last 28 days");
     expect(await phone.text("check-in is waiting").count()).toBe(0);
+    await phone.tab("Check-in").tap();
   }
-  await phone.tab("Check-in").tap();
+  await phone.goOnline();
   await checkIn(phone, USUAL);
   await phone.sees("Sent to staff");
 });
@@ -224,7 +220,7 @@ test("the form names all staff, and a request to talk ends with who talked, offl
   await phone.sees(contact);
 
   await phone.goOffline();
-  await openOn(club, phone, 1);
+  await wakeOn(club, phone, 1);
   await phone.button("Comment").tap();
   await phone.sees(`Coach, Staff 02 and 10 more. For anything private: ${contact}`);
   await phone.button("I'd like to talk").tap();
@@ -232,9 +228,9 @@ test("the form names all staff, and a request to talk ends with who talked, offl
   await phone.sees(contact);
   await phone.sees("Staff may not see your check-in at once. This app is not for emergencies.");
 
+  await morningOf(club, 1, "16:30");
   await phone.goOnline();
   await phone.sees("Sent to staff");
-  await morningOf(club, 1, "16:30");
   const { version } = await cardOf(coach, athlete);
   await coach.ok("POST", `/athletes/${athlete.id}/talked`, { version });
   await phone.sees("Coach talked with you");
@@ -256,7 +252,7 @@ test("the form names all staff, and a request to talk ends with who talked, offl
     .waitFor();
 });
 
-test("the result describes a slide, and draws a rating that is still queued under the sparkline", async () => {
+test("the result describes a slide, and draws a queued rating whose minutes are in any script's digits", async () => {
   const club = await openClub();
   for (let days = 0; days <= 20; days += 1) {
     await morningOf(club, days);
@@ -271,7 +267,15 @@ test("the result describes a slide, and draws a rating that is still queued unde
   await phone.goOffline();
   await phone.button("Rate").tap();
   await phone.page.getByRole("radio", { name: /^5/ }).tap();
-  await phone.field("Minutes").fill("60");
+  for (const [typed, fault] of [
+    ["1,000", "Must be 600 or less"],
+    ["0x10", "Enter a whole number"],
+  ]) {
+    await phone.field("Minutes").fill(typed);
+    await phone.button("Save rating").tap();
+    await phone.sees(fault);
+  }
+  await phone.field("Minutes").fill("٦٠");
   await phone.button("Save rating").tap();
   await phone.button("Back").tap();
   await training("Training load: Sat 300");

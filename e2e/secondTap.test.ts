@@ -2,7 +2,7 @@ import type { Locator } from "playwright-core";
 import { expect, test } from "vitest";
 import { answers, planSession } from "../server/test/support/records";
 import { checkbox, dialogButton, markButton, openSetting, undoButton } from "./staff/screens";
-import { checkIn, sliderScores } from "./support/checkIn";
+import { sliderScores } from "./support/checkIn";
 import type { Phone } from "./support/phone";
 import { centreOf, thumbOn, type Point } from "./support/thumb";
 import { useClub } from "./support/useClub";
@@ -33,7 +33,7 @@ const bringUnder = async (thumb: Point, control: Locator) => {
   );
 };
 
-test("a quick athlete loses no tap, on a stepper or a slider either", async () => {
+test("a quick athlete loses no tap, but a slider that takes Edit's place ignores a double tap's second", async () => {
   const { club, phone } = await athletePhone();
   await sliderScores(phone);
   const tracks = await phone.page.getByTestId(/-track$/).all();
@@ -58,11 +58,7 @@ test("a quick athlete loses no tap, on a stepper or a slider either", async () =
   await expect
     .poll(club.entries)
     .toMatchObject([{ sleep: 3, stress: 3, mood: 4, sleepHours: 8.5 }]);
-});
 
-test("a slider that takes Edit's place ignores the second tap, and takes a later one", async () => {
-  const { phone } = await athletePhone();
-  await checkIn(phone, [2, 2, 2, 2, 2]);
   await phone.sees("Sent to staff");
   const thumb = await thumbOn(phone);
   const edit = await centreOf(phone.button("Edit"));
@@ -70,48 +66,45 @@ test("a slider that takes Edit's place ignores the second tap, and takes a later
   await bringUnder(edit, phone.page.getByTestId("mood-track"));
 
   await thumb.tapAgain(edit, 300);
-  expect(await sliderScores(phone)).toEqual([2, 2, 2, 2, 2]);
+  expect(await sliderScores(phone)).toEqual([3, 3, 3, 3, 4]);
   await thumb.tapAgain(edit, 450);
-  await expect.poll(async () => (await sliderScores(phone))[4]).toBeGreaterThan(2);
+  await expect.poll(async () => (await sliderScores(phone))[4]).toBe(3);
 });
 
-test("the second tap does not confirm in a dialog, and a later one does", async () => {
-  const club = await openClub({ athletes: 3 });
+test("a double tap presses neither the Undo nor the confirmation that takes its button's place", async () => {
+  const club = await openClub();
+  await club.athlete.ok("PUT", `/wellness/${MONDAY}`, answers(20, { painAreas: ["head"] }));
   await planSession(club.coach, MONDAY, club.athletes);
   const phone = await club.openPhone({ as: club.coach });
+  const thumb = await thumbOn(phone);
+  const countPresses = (control: Locator) =>
+    control.evaluate((button) => {
+      window.presses = 0;
+      button.addEventListener("click", () => window.presses++);
+    });
+
+  const mark = await centreOf(markButton(phone));
+  await thumb.tap(mark);
+  const undo = undoButton(phone);
+  await expect.poll(() => undo.isEnabled()).toBe(true);
+  await undo.hover();
+  await bringUnder(mark, undo);
+  await countPresses(undo);
+  await thumb.tapAgain({ ...mark, y: mark.y - 5 }, 300);
+  await thumb.tapAgain(mark, 450);
+  await markButton(phone).waitFor();
+  expect(await phone.page.evaluate("window.presses")).toBe(1);
+
   await phone.tab("Sessions").click();
   await phone.button(/^Training/).click();
-  const thumb = await thumbOn(phone);
   const place = await centreOf(phone.button("Delete session"));
   await thumb.tap(place);
   const confirm = dialogButton(phone, "Delete session");
   await bringUnder(place, confirm);
-  await confirm.evaluate((button) => button.addEventListener("click", () => window.presses++));
-  await phone.page.evaluate("window.presses = 0");
-
+  await countPresses(confirm);
   await thumb.tapAgain(place, 150);
   await thumb.tapAgain(place, 450);
   await confirm.waitFor({ state: "detached" });
-  expect(await phone.page.evaluate("window.presses")).toBe(1);
-});
-
-test("a double tap on Mark seen does not press the Undo that takes its place", async () => {
-  const club = await openClub();
-  await club.athlete.ok("PUT", `/wellness/${MONDAY}`, answers(20, { painAreas: ["head"] }));
-  const phone = await club.openPhone({ as: club.coach });
-  const thumb = await thumbOn(phone);
-  const place = await centreOf(markButton(phone));
-  await thumb.tap(place);
-  const undo = undoButton(phone);
-  await expect.poll(() => undo.isEnabled()).toBe(true);
-  await undo.hover();
-  await bringUnder(place, undo);
-  await undo.evaluate((button) => button.addEventListener("click", () => window.presses++));
-  await phone.page.evaluate("window.presses = 0");
-
-  await thumb.tapAgain({ ...place, y: place.y - 5 }, 300);
-  await thumb.tapAgain(place, 450);
-  await markButton(phone).waitFor();
   expect(await phone.page.evaluate("window.presses")).toBe(1);
 });
 

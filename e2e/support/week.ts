@@ -80,14 +80,15 @@ export const liveAWeek = async (
   await at("gave way", /on this device|neste aparelho/);
   await tap(/^(Discard|Descartar)$/);
 
-  for (const day of [2, 3, 4, 5, 6]) {
+  const scoresOf = (day: number) => [3 + (day % 3), 4, 3, 2 + (day % 4), 4];
+  // These three days only fill the charts, so the phone is not woken for them.
+  for (const day of [2, 3, 4]) {
+    club.server.setClock(`${addDays(MONDAY, day)}T08:10:00Z`);
+    await saveElsewhere(day, scoresOf(day));
+  }
+  for (const day of [5, 6]) {
     await morningOf(day);
-    const scores = [3 + (day % 3), 4, 3, 2 + (day % 4), 4];
-    if (day < 5) {
-      await saveElsewhere(day, scores);
-      await phone.sees(/Today's total|Total de hoje/);
-      continue;
-    }
+    const scores = scoresOf(day);
     // Two saves that know nothing of each other: first the phone's is the newer, then the other.
     // A reply during the jump in time sets the phone's clock wrong, until the next one.
     const date = String(Number(addDays(MONDAY, day).slice(-2)));
