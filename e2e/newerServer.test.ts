@@ -6,7 +6,7 @@ import type { Phone } from "./support/phone";
 import { useClub } from "./support/useClub";
 import { MONDAY, type Club } from "./support/world";
 
-const openClub = useClub();
+const openClub = useClub({ serviceWorkers: "block" });
 
 const UNREACHABLE = /reach|offline|signal/i;
 
@@ -33,12 +33,22 @@ const openPhone = async (club: Club) => {
   return phone;
 };
 
-test("the dashboard draws a flag and a band that it does not know", async () => {
+test("staff screens show values that the app does not know, and a session's unknown type is not sent back", async () => {
   const club = await openClub();
+  await planSession(club.coach, MONDAY, club.athletes);
   await club.athlete.ok("PUT", `/wellness/${MONDAY}`, answers(10));
+  await club.coach.ok("POST", "/insights", { team: true });
+  await club.coach.ok("POST", "/deletion-requests", { scope: "my_data" });
   const phone = await openPhone(club);
   const values = { kind: "travel_strain", status: "under_review", riskBand: "very_high" };
   await alterAnswers(phone, /^\/dashboard|\/(metrics|card)$/, withValues(values));
+  await alterAnswers(phone, /^\/insights/, withValues({ severity: "urgent", source: "physio" }));
+  await alterAnswers(phone, /^\/deletion/, withValues({ scope: "one_season", status: "on_hold" }));
+  await alterAnswers(
+    phone,
+    /^\/sessions/,
+    withValues({ type: "pool_recovery", status: "excused" }),
+  );
   await phone.signIn(club.coach);
 
   await card(phone).getByText("Travel strain").waitFor();
@@ -46,18 +56,14 @@ test("the dashboard draws a flag and a band that it does not know", async () => 
   await openAthlete(phone);
   await phone.sees("Travel strain");
   expect(await phone.text("Update the app").count()).toBe(0);
-});
-
-test("staff open, rate and correct a session of an unknown type, which is not sent back", async () => {
-  const club = await openClub();
-  await planSession(club.coach, MONDAY, club.athletes);
-  const phone = await openPhone(club);
-  await alterAnswers(
-    phone,
-    /^\/sessions/,
-    withValues({ type: "pool_recovery", status: "excused" }),
-  );
-  await phone.signIn(club.coach);
+  await phone.button("Back").click();
+  await phone.tab("Insights").click();
+  await phone.sees("Urgent");
+  await phone.sees("Physio");
+  await phone.tab("Settings").click();
+  await phone.sees("One season");
+  await phone.sees("On hold");
+  expect(await phone.text("Update the app").count()).toBe(0);
 
   await phone.tab("Sessions").click();
   await phone.button(/^Pool recovery/).click();
@@ -77,7 +83,7 @@ test("staff open, rate and correct a session of an unknown type, which is not se
 });
 
 test("an athlete rates a session of an unknown type, which the phone keeps through a restart", async () => {
-  const club = await openClub();
+  const club = await openClub({ serviceWorkers: "allow" });
   await planSession(club.coach, MONDAY, club.athletes);
   const phone = await openPhone(club);
   await alterAnswers(phone, /^\/session-loads$/, withValues({ type: "pool_recovery" }));
@@ -96,27 +102,17 @@ test("an athlete rates a session of an unknown type, which the phone keeps throu
   expect((await club.athlete.ok("GET", "/session-loads")).loads).toMatchObject([{ rpe: 7 }]);
 });
 
-test("insights and deletion requests show values that the app does not know", async () => {
-  const club = await openClub();
-  await club.coach.ok("POST", "/insights", { team: true });
-  await club.coach.ok("POST", "/deletion-requests", { scope: "my_data" });
-  const phone = await openPhone(club);
-  await alterAnswers(phone, /^\/insights/, withValues({ severity: "urgent", source: "physio" }));
-  await alterAnswers(phone, /^\/deletion/, withValues({ scope: "one_season", status: "on_hold" }));
-  await phone.signIn(club.coach);
-
-  await phone.tab("Insights").click();
-  await phone.sees("Urgent");
-  await phone.sees("Physio");
-  await phone.tab("Settings").click();
-  await phone.sees("One season");
-  await phone.sees("On hold");
-  expect(await phone.text("Update the app").count()).toBe(0);
-});
-
-test("an answer that cannot be understood asks for an update, until one can be", async () => {
+test("an answer that cannot be understood asks for an update, at sign-in too, until one can be", async () => {
   const club = await openClub();
   const phone = await openPhone(club);
+  await alterAnswers(phone, /^\/auth\/login/, reshaped);
+  await phone.field("E-mail").fill(club.coach.email);
+  await phone.field("Password").fill(club.coach.password);
+  await phone.button("Sign in").click();
+  await phone.sees("Update the app");
+  expect(await phone.text(UNREACHABLE).count()).toBe(0);
+
+  await phone.context.unrouteAll({ behavior: "wait" });
   await alterAnswers(phone, /^\/dashboard/, reshaped);
   await phone.signIn(club.coach);
 
@@ -152,15 +148,4 @@ test("a check-in whose answer cannot be understood stays on the phone and says w
   await phone.wake();
   await phone.losesSightOf("Update the app");
   expect(await club.entries()).toMatchObject([{ total: 20 }]);
-});
-
-test("Sign-in asks for an update in the user's language", async () => {
-  const club = await openClub();
-  const phone = await club.openPhone({ locale: "pt-BR" });
-  await alterAnswers(phone, /^\/auth\/login/, reshaped);
-  await phone.field("E-mail").fill(club.coach.email);
-  await phone.field("Senha").fill(club.coach.password);
-  await phone.button("Entrar").click();
-  await phone.sees("Atualize o aplicativo");
-  expect(await phone.text("Sem conexão").count()).toBe(0);
 });

@@ -5,6 +5,7 @@ import { startWebPushService } from "../server/test/push/standIns";
 import { answers, cardOf, planSession } from "../server/test/support/records";
 import { checkIn } from "./support/checkIn";
 import type { Fate } from "./support/network";
+import { windUntil } from "./support/timers";
 import { useClub } from "./support/useClub";
 import { MONDAY } from "./support/world";
 
@@ -26,6 +27,7 @@ const FALSE_PUSH_MANAGER = `{
 const start = async ({
   hasPushService = true,
   asStaff = false,
+  isWindable = false,
   at = `${MONDAY}T07:00:00Z`,
   fate = (() => "pass") as (call: string) => Fate,
 } = {}) => {
@@ -40,6 +42,7 @@ const start = async ({
     });
     await context.exposeFunction("unsubscribeLocally", () => void subscriptions.pop());
     await context.addInitScript(FALSE_PUSH_MANAGER);
+    if (isWindable) await context.clock.install();
   };
   const phone = await club.openPhone({ permissions: ["notifications"], prepare });
   await phone.page.waitForFunction(() => navigator.serviceWorker.controller);
@@ -91,11 +94,11 @@ const watchPushes = async ({ phone, subscriptions, jobs }: Awaited<ReturnType<ty
   return { worker, receive, receiveAndTap, shown };
 };
 
-test("pushes are shown, a check-in clears only the reminder, and a tap opens the rating", async () => {
+test("pushes are shown, a check-in clears only the reminder, and a tap opens the rating, at a launch too", async () => {
   const started = await start();
   const { club, phone, devices } = started;
   await expect.poll(devices).toEqual([{ timezone: "Europe/London", language: "en" }]);
-  const { receive, receiveAndTap, shown } = await watchPushes(started);
+  const { worker, receive, receiveAndTap, shown } = await watchPushes(started);
   await club.travelTo(`${MONDAY}T08:00:00Z`);
   await receive("Time to check in");
   await planSession(club.coach, MONDAY, [club.athlete]);
@@ -107,13 +110,8 @@ test("pushes are shown, a check-in clears only the reminder, and a tap opens the
   await planSession(club.coach, MONDAY, [club.athlete]);
   await receiveAndTap("Rate today's session");
   await phone.page.waitForURL("**/app/rate");
-});
 
-test("a tap that launches the app at its start address, as iOS does, still opens the rating", async () => {
-  const started = await start();
-  const { club, phone, devices } = started;
-  await expect.poll(devices).toHaveLength(1);
-  const { worker, receiveAndTap } = await watchPushes(started);
+  // iOS launches a closed app at its start address, whatever was tapped.
   const tapWhileClosed = async (minutesAgo: number) => {
     await phone.page.goto("about:blank");
     await worker.evaluate(`Date.now = () => ${club.server.now() - minutesAgo * 60_000}; null`);
@@ -151,7 +149,7 @@ test("Remind reaches a missing athlete once an hour, and it or a reply opens the
   const { club, phone, devices } = started;
   await expect.poll(devices).toHaveLength(1);
   const { receiveAndTap } = await watchPushes(started);
-  const coach = await club.openPhone({ as: club.coach });
+  const coach = await club.openPhone({ as: club.coach, serviceWorkers: "block" });
   await coach.button("Remind").click();
   await coach.sees("Trying to notify 1 athlete.");
   await phone.tab("History").click();
@@ -176,14 +174,16 @@ test("a browser with permission but no push service shows the banner instead", a
 
 test("a registration that fails is made again in silence, and a sign-out with no signal unsubscribes", async () => {
   const { phone, subscriptions, devices } = await start({
+    isWindable: true,
     fate: (call) => (call.includes("/devices") ? "serverError" : "pass"),
   });
-  await expect
-    .poll(() => phone.network.calls.filter((call) => call.includes("/devices")).length)
-    .toBeGreaterThan(1);
+  await windUntil(
+    phone,
+    () => phone.network.calls.filter((call) => call.includes("/devices")).length > 1,
+  );
   expect(await phone.text("The server has a problem").count()).toBe(0);
   phone.network.become("pass");
-  await expect.poll(devices).toHaveLength(1);
+  await windUntil(phone, async () => (await devices()).length === 1);
 
   await phone.goOffline();
   await phone.tab("Settings").click();

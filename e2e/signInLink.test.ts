@@ -1,6 +1,7 @@
 import { expect, onTestFinished, test } from "vitest";
 import { startMailServer } from "../server/test/support/mailServer";
 import { sliderScores } from "./support/checkIn";
+import { followInOpenTab } from "./support/joining";
 import { useClub } from "./support/useClub";
 
 const openClub = useClub({ serviceWorkers: "block" });
@@ -25,9 +26,9 @@ test("a link by e-mail signs in once, and only after a tap", async () => {
   await phone.button("Not now").click();
   expect(await sliderScores(phone)).toHaveLength(5);
 
-  const other = await club.openPhone({ path: pathname + hash });
-  await other.button("Sign in here").click();
-  await other.sees("This link has expired or was already used");
+  await followInOpenTab(phone, hash);
+  await phone.button("Sign in here").click();
+  await phone.sees("This link has expired or was already used");
 });
 
 test("without a mail server the app says to ask the coach, and takes the coach's code", async () => {

@@ -7,7 +7,7 @@ const openClub = useClub({ serviceWorkers: "block" });
 
 const END = "POST /auth/end-sign-in";
 
-const signOutOffline = async () => {
+test("a sign-out with no signal ends on the server through a failure, a launch and a lost reply, and leaves the next user signed in", async () => {
   const club = await openClub({ athletes: 2 });
   const phone = await club.openPhone({ as: club.athlete });
   const { accessToken, refreshToken } = JSON.parse((await readDisk(phone)).tokens);
@@ -24,29 +24,24 @@ const signOutOffline = async () => {
     (await signIns.where("userId", "=", club.athlete.id).execute()).length === 1;
   expect(await isEnded()).toBe(false);
   const untold = async () => JSON.parse((await readDisk(phone)).signOuts).data;
-  return { club, phone, isEnded, untold };
-};
 
-test("a sign-out with no signal ends on the server at a later launch, when the access token has expired", async () => {
-  const { club, phone, isEnded } = await signOutOffline();
-  await phone.kill();
-  await club.travelTo(`${MONDAY}T19:00:00Z`);
-  await phone.goOnline();
-  await phone.launch();
-  await expect.poll(isEnded).toBe(true);
-});
-
-test("it outlasts a failure and a lost reply, and leaves the next user signed in", async () => {
-  const { club, phone, isEnded, untold } = await signOutOffline();
-  const fates = ["serverError", "loseReply"] as const;
-  let tries = 0;
-  phone.network.fate = (call) => (call === END ? (fates[tries++] ?? "pass") : "pass");
+  phone.network.fate = (call) => (call === END ? "serverError" : "pass");
+  const triesOffline = phone.network.count(END);
   await phone.context.setOffline(false);
   // The signal's return alone makes the first try.
-  await expect.poll(() => tries).toBeGreaterThan(0);
+  await expect.poll(() => phone.network.count(END)).toBeGreaterThan(triesOffline);
+  await phone.kill();
+  expect(await isEnded()).toBe(false);
+
+  // By now the access token has expired.
+  await club.travelTo(`${MONDAY}T19:00:00Z`);
+  phone.network.fate = (call) => (call === END ? "loseReply" : "pass");
+  await phone.launch();
+  await expect.poll(isEnded).toBe(true);
+
   await phone.signIn(club.athletes[1]);
+  phone.network.become("pass");
   await expect.poll(() => phone.wake().then(untold)).toEqual([]);
-  expect(await isEnded()).toBe(true);
   await phone.restart();
   await phone.sees("How did you sleep?");
 });

@@ -95,10 +95,11 @@ test("an installed app that starts without the invite takes it pasted, and a sig
 
   const { code } = await club.coach.ok("POST", `/members/${club.athlete.id}/sign-in-code`);
   await follow(tab, signInLink("", code));
-  const other = await openIphone(club, "installed");
-  await paste(other, await copied(tab, "Copy the link"));
-  await other.button("Sign in here").click();
-  await other.sees("How did you sleep?");
+  await installed.tab("Settings").tap();
+  await installed.button("Sign out").tap();
+  await paste(installed, await copied(tab, "Copy the link"));
+  await installed.button("Sign in here").click();
+  await installed.sees("How did you sleep?");
 });
 
 test("someone who will not install joins in the tab, whose Settings say how to get reminders", async () => {

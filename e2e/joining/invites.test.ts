@@ -12,13 +12,18 @@ const CHECK_IN = "How did you sleep?";
 
 const invited = (club: Club, code: string) => club.openPhone({ path: inviteLink("", code) });
 
-test("someone whose address is taken signs in from the invite, and joins with one more tap", async () => {
-  const club = await openClub();
+test("the form is there with no signal, and someone whose address is taken signs in from it and joins with one more tap", async () => {
+  const club = await openClub({ serviceWorkers: "allow" });
   const user = await club.server.signUp();
   const phone = await invited(club, await inviteCode(club));
   await phone.sees(club.team.name);
+  await phone.goOffline();
   await phone.page.reload();
+  await phone.sees("Can't reach the server");
   await fillJoinForm(phone, user.email);
+  await phone.goOnline();
+  await phone.sees(club.team.name);
+  await phone.losesSightOf("Can't reach the server");
   await phone.button("Join").click();
   await phone.sees("already has an account");
   expect(await accessFaults(phone.page)).toEqual([]);
@@ -34,7 +39,7 @@ test("someone whose address is taken signs in from the invite, and joins with on
   expect(await phone.page.getByRole("dialog").count()).toBe(0);
 });
 
-test("a member's own link opens the check-in, another team's says why not, and neither is used", async () => {
+test("a member's links are not used and say why, and after a removal only a new link joins again", async () => {
   const club = await openClub();
   const own = await inviteCode(club);
   const phone = await club.openPhone({ as: club.athlete });
@@ -57,12 +62,7 @@ test("a member's own link opens the check-in, another team's says why not, and n
   await follow(phone, inviteLink("", "WRONG1"));
   await phone.sees("This invite no longer works");
   expect(phone.network.calls).not.toContain("POST /join");
-});
 
-test("someone who was removed while the app was closed joins again by a new link", async () => {
-  const club = await openClub();
-  const phone = await club.openPhone({ as: club.athlete });
-  await phone.sees(CHECK_IN);
   await phone.kill();
   const older = await inviteCode(club);
   await club.coach.ok("DELETE", `/members/${club.athlete.id}`);
@@ -92,20 +92,6 @@ test("a code that dies under the form makes no account, and a dead one shows no 
   await phone.button("Go to sign-in").click();
   await phone.sees("Daily check-ins");
   expect(phone.page.url()).not.toContain(code);
-});
-
-test("with no signal the form is there, and the team's name follows with no tap", async () => {
-  const club = await openClub({ serviceWorkers: "allow" });
-  const phone = await club.openPhone();
-  await phone.goOffline();
-  await follow(phone, inviteLink("", await inviteCode(club)));
-  await phone.sees("Can't reach the server");
-  await fillJoinForm(phone);
-  await phone.goOnline();
-  await phone.sees(club.team.name);
-  await phone.losesSightOf("Can't reach the server");
-  await phone.button("Join").click();
-  await phone.sees(CHECK_IN);
 });
 
 test("a mistyped code can be put right, the phone app gets it with its server, and an address goes as typed", async () => {

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 import { PASSWORD } from "../../server/test/support/person";
 import { checkIn } from "../support/checkIn";
-import { NEWCOMER, follow, scan } from "../support/joining";
+import { NEWCOMER, scan } from "../support/joining";
 import { useClub } from "../support/useClub";
 
 const openClub = useClub({ serviceWorkers: "block" });
@@ -15,17 +15,21 @@ const COUNT_EFFORT = `{
 test("from the coach's QR code, 3 fields and 2 taps join, and 7 more send a check-in", async () => {
   const club = await openClub({ athletes: 0 });
   const coach = await club.openPhone({ as: club.coach });
-  coach.page = await coach.openTab("/app/invite");
+  await coach.button(/^Invite/).click();
   await coach.button("Create code").click();
   const link = (await scan(coach.page.getByRole("img", { name: /QR/ })))!;
   const [, code] = /\/app\/join#code=(\w{6})$/.exec(link)!;
   expect(new URL(link).origin).toBe(coach.network.url);
 
-  const phone = await club.openPhone();
-  await phone.context.addInitScript(COUNT_EFFORT);
   const seenByLogs: string[] = [];
-  phone.context.on("request", (request) => seenByLogs.push(`${request.headers().referer}`));
-  await follow(phone, link);
+  const { pathname, hash } = new URL(link);
+  const phone = await club.openPhone({
+    path: pathname + hash,
+    prepare: (context) => {
+      context.on("request", (request) => seenByLogs.push(`${request.headers().referer}`));
+      return context.addInitScript(COUNT_EFFORT);
+    },
+  });
   await phone.page.getByRole("heading", { name: club.team.name }).waitFor();
   expect(await phone.page.getByRole("textbox").count()).toBe(3);
 

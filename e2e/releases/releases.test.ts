@@ -33,9 +33,11 @@ const upgrade = async (release: string, who: "athlete" | "coach") => {
   server.setClock(fixture.at);
 
   await phone.field("E-mail").waitFor();
-  await phone.goOffline();
-  await phone.restart();
-  await phone.field("E-mail").waitFor();
+  await phone.page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+  // The disk is filled from a page without the app, which could write over it.
+  await phone.page.goto(`${phone.network.url}/health`);
+  phone.network.become("cut");
+  await phone.context.setOffline(true);
   const texts = Object.entries(disk).map(([key, value]) => [key, JSON.stringify(value)]);
   await writeDisk(phone, Object.fromEntries(texts));
   await phone.setClock(clock);
@@ -49,7 +51,7 @@ const upgrade = async (release: string, who: "athlete" | "coach") => {
 };
 
 describe.each(releases)("what release %s stored", (release) => {
-  test("on an athlete's phone opens whole with no signal, and its queue is then sent", async () => {
+  test("on an athlete's phone opens whole with no signal, its queue is then sent, and its draft can be finished", async () => {
     const { phone, disk, setAside, coach } = await upgrade(release, "athlete");
     await phone.sees("Tue 10 Mar");
     await phone.sees("2 will be sent");
@@ -68,15 +70,11 @@ describe.each(releases)("what release %s stored", (release) => {
       { entry: { total: 19, comment: "Dormi mal 😴" }, dailyLoad: 630 },
     ]);
     expect(await setAside()).toEqual([]);
-  });
 
-  test("on an athlete's phone has a draft that can be finished, on top of its queue", async () => {
-    const { phone, disk, coach } = await upgrade(release, "athlete");
+    await phone.tab("Check-in").tap();
     await phone.button("I'd like to talk").tap();
     await checkIn(phone, []);
-    await phone.goOnline();
     await phone.sees("Sent to staff");
-    const path = `/athletes/${disk.tokens.userId}/metrics?from=2026-03-10&to=2026-03-10`;
     expect((await coach.ok("GET", path)).days).toMatchObject([
       { entry: { total: 17, sleepHours: 8, wantsToTalk: true, comment: "Half a thought" } },
     ]);

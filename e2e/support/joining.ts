@@ -29,3 +29,7 @@ export const fillJoinForm = async (phone: Phone, email = NEWCOMER.email) => {
   await phone.field("E-mail").fill(email);
   await phone.field("Password").fill(PASSWORD);
 };
+
+/** Opens a sign-in link in the tab that the app is running in, which loads nothing. */
+export const followInOpenTab = (phone: Phone, link: string) =>
+  phone.page.evaluate((hash) => void (location.hash = hash), new URL(link, phone.network.url).hash);
