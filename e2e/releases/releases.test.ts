@@ -6,16 +6,16 @@ import { distDir } from "../../scripts/lib/build.js";
 import { Person } from "../../server/test/support/person";
 import { checkIn, sliderScores } from "../support/checkIn";
 import { readDisk, writeDisk } from "../support/disk";
+import { launchLeanBrowser } from "../support/leanBrowser";
 import { openPhone } from "../support/phone";
-import { launchBrowser } from "../support/world";
 import { FIXTURE_ADDRESS, moveServer, serveRelease } from "./release";
 
 const releases = readdirSync(import.meta.dirname).flatMap(
   (name) => /^(.+)\.json$/.exec(name)?.[1] ?? [],
 );
 
-let browser: Awaited<ReturnType<typeof launchBrowser>>;
-beforeAll(async () => void (browser = await launchBrowser()));
+let browser: Awaited<ReturnType<typeof launchLeanBrowser>>;
+beforeAll(async () => void (browser = await launchLeanBrowser()));
 afterAll(() => browser.close());
 
 /** Today's app, launched with no signal on all that a release had stored. */

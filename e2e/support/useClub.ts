@@ -1,33 +1,7 @@
-import { chromium, type Browser } from "playwright-core";
+import type { Browser } from "playwright-core";
 import { afterAll, beforeAll, expect, onTestFinished } from "vitest";
-import { launchOptions, openClub, type ClubOptions } from "./world";
-
-const DISABLED_FEATURES = [
-  // For each new profile Chromium prepares its address bar and a spare process, which no test uses.
-  "WebUIOmniboxPopup",
-  "WebUIOmniboxAimPopup",
-  "SpareRendererForSitePerProcess",
-  // This list replaces Playwright's, so it repeats those that keep Chromium steady and off the internet.
-  "AimEnabled",
-  "AvoidUnnecessaryBeforeUnloadCheckSync",
-  "DestroyProfileOnBrowserClose",
-  "HttpsFirstBalancedModeAutoEnable",
-  "HttpsUpgrades",
-  "LensOverlay",
-  "MediaRouter",
-  "NetworkTimeServiceQuerying",
-  "OptimizationHints",
-  "PaintHolding",
-  "PreconnectToSearch",
-];
-
-const launchLeanBrowser = () => {
-  const { executablePath, args } = launchOptions();
-  return chromium.launch({
-    executablePath,
-    args: [...args, "--disable-gpu", `--disable-features=${DISABLED_FEATURES.join()}`],
-  });
-};
+import { launchLeanBrowser } from "./leanBrowser";
+import { openClub, type ClubOptions } from "./world";
 
 /**
  * Call at the top of a test file. Each test then opens its own club, which closes after it.

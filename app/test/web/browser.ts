@@ -1,15 +1,14 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
-import { chromium } from "playwright-core";
 import { afterAll, beforeAll, onTestFinished } from "vitest";
-import { chromiumPath } from "../../../scripts/lib/chromium.js";
+import { launchLeanBrowser } from "../../../e2e/support/leanBrowser";
 import { WAIT_LIMIT_MS } from "../../../server/test/support/waitLimit";
 
 /** Gives a function that opens an empty Chromium profile beside a server for one test. */
 export const withBrowser = () => {
   let browser;
   beforeAll(async () => {
-    browser = await chromium.launch({ executablePath: chromiumPath() });
+    browser = await launchLeanBrowser();
   });
   afterAll(() => browser.close());
 
