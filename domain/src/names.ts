@@ -3,8 +3,11 @@ import { comparableText } from "./typed";
 // Made on first use, because it would otherwise add to every launch of the app.
 let names: Intl.Collator | undefined;
 
+export const compareNames = (a: string, b: string): number =>
+  (names ??= new Intl.Collator("en", { numeric: true })).compare(a, b);
+
 export const byDisplayName = (a: { displayName: string }, b: { displayName: string }): number =>
-  (names ??= new Intl.Collator("en", { numeric: true })).compare(a.displayName, b.displayName);
+  compareNames(a.displayName, b.displayName);
 
 interface Person {
   id: string;

@@ -10,6 +10,10 @@ import enRefusals from "./en/refusals.json";
 import enSessions from "./en/sessions.json";
 import enStaff from "./en/staff.json";
 import enTeam from "./en/team.json";
+import enExports from "./en/exports.json";
+import enGroups from "./en/groups.json";
+import enSeason from "./en/season.json";
+import enWeeks from "./en/weeks.json";
 import ptAccount from "./pt/account.json";
 import ptCheckIn from "./pt/checkIn.json";
 import ptCommon from "./pt/common.json";
@@ -17,6 +21,10 @@ import ptRefusals from "./pt/refusals.json";
 import ptSessions from "./pt/sessions.json";
 import ptStaff from "./pt/staff.json";
 import ptTeam from "./pt/team.json";
+import ptExports from "./pt/exports.json";
+import ptGroups from "./pt/groups.json";
+import ptSeason from "./pt/season.json";
+import ptWeeks from "./pt/weeks.json";
 
 const en = {
   ...enAccount,
@@ -26,6 +34,10 @@ const en = {
   ...enSessions,
   ...enStaff,
   ...enTeam,
+  ...enExports,
+  ...enGroups,
+  ...enSeason,
+  ...enWeeks,
 };
 // Its type makes a missing translation a compile error.
 const pt: typeof en = {
@@ -36,6 +48,10 @@ const pt: typeof en = {
   ...ptSessions,
   ...ptStaff,
   ...ptTeam,
+  ...ptExports,
+  ...ptGroups,
+  ...ptSeason,
+  ...ptWeeks,
 };
 
 declare module "i18next" {

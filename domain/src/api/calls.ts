@@ -4,6 +4,7 @@ import * as accounts from "./accounts";
 import * as devices from "./devices";
 import { doneAnswer, idParams } from "./fields";
 import * as flags from "./flags";
+import * as groups from "./groups";
 import * as insights from "./insights";
 import * as monitoring from "./monitoring";
 import * as privacy from "./privacy";
@@ -189,6 +190,27 @@ export const CALLS = {
     params: teams.memberParams, answer: doneAnswer,
   },
 
+  groups: {
+    method: "GET", path: "/groups", access: "staff",
+    summary: "The team's groups and their athletes, by name",
+    answer: groups.groupsAnswer,
+  },
+  createGroup: {
+    method: "POST", path: "/groups", access: "staff",
+    summary: "Make a group",
+    body: groups.groupBody, answer: groups.groupSchema,
+  },
+  changeGroup: {
+    method: "PATCH", path: "/groups/:id", access: "staff",
+    summary: "Rename a group, or add and remove athletes",
+    params: idParams, body: groups.groupChangeBody, answer: groups.groupSchema,
+  },
+  deleteGroup: {
+    method: "DELETE", path: "/groups/:id", access: "staff",
+    summary: "Delete a group. Its athletes and their records stay",
+    params: idParams, answer: doneAnswer,
+  },
+
   saveCheckIn: {
     method: "PUT", path: "/wellness/:date", access: "athlete",
     summary: "Save or edit the caller's check-in for a team date",
@@ -246,8 +268,8 @@ export const CALLS = {
   },
   remind: {
     method: "POST", path: "/reminders", access: "staff",
-    summary: "Notify today's missing athletes, at most once an hour",
-    answer: monitoring.remindAnswer,
+    summary: "Notify today's missing athletes, at most once an hour each",
+    query: groups.groupQuery, answer: monitoring.remindAnswer,
   },
   acknowledgeFlag: {
     method: "POST", path: "/flags/:id/acknowledge", access: "staff",

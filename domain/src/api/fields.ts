@@ -8,6 +8,7 @@ export const TEXT_LIMITS = {
   password: 200,
   displayName: 60,
   teamName: 60,
+  groupName: 40,
   sport: 60,
   painArea: 120,
   comment: 280,

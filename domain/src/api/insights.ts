@@ -12,10 +12,19 @@ export const INSIGHT_SOURCES = ["model", "rules"] as const;
 export type InsightSource = (typeof INSIGHT_SOURCES)[number];
 
 export const insightBody = z
-  .object({ athleteId: idField.optional(), team: z.literal(true).optional() })
+  .object({
+    athleteId: idField.optional(),
+    team: z.literal(true).optional(),
+    /** Limits a team summary to one group. */
+    groupId: idField.optional(),
+  })
   .refine(({ athleteId, team }) => (athleteId === undefined) !== (team === undefined), {
     path: ["athleteId"],
     message: "give either athleteId or team: true",
+  })
+  .refine(({ athleteId, groupId }) => !(athleteId && groupId), {
+    path: ["groupId"],
+    message: "goes only with team: true",
   });
 
 const partsSchema = z.array(z.object({ text: z.string(), athleteId: z.string().nullable() }));
@@ -25,6 +34,8 @@ export const insightSchema = z.object({
   /** Null for a team summary. */
   athleteId: z.string().nullable(),
   athleteName: z.string().nullable(),
+  /** The group that a team summary covers, if it is not the whole team. */
+  groupName: z.string().nullable().default(null),
   createdAt: z.string(),
   severity: openEnum(INSIGHT_SEVERITIES),
   /** Empty unless ready. Names stand where the model saw labels. */

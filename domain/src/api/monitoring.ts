@@ -5,6 +5,7 @@ import { STATUSES } from "../statuses";
 import { FREE_DAYS } from "../teamWeek";
 import { TEXT_LIMITS, dateField, openEnum, requiredText } from "./fields";
 import { flagChipSchema, flagSchema, type KnownChip } from "./flags";
+import { groupQuery, namedGroupSchema } from "./groups";
 import { sessionsQuery } from "./sessions";
 import { statusPeriodSchema } from "./statuses";
 import { entrySchema, replySchema, talkedSchema } from "./wellness";
@@ -16,7 +17,7 @@ export const CARD_FREE_DAYS = [...FREE_DAYS, "notExpected"] as const;
 
 const ratio = { acwr: z.number().nullable().default(null), riskBand: openEnum(RISK_BANDS) };
 
-export const dashboardQuery = z.object({
+export const dashboardQuery = groupQuery.extend({
   date: dateField.optional(),
   /** With `omit`, a card, its entry and its flags leave out each null, false and empty list. */
   empty: z.enum(["omit"]).optional(),
@@ -26,6 +27,7 @@ export const dashboardQuery = z.object({
 export const cardSchema = z.object({
   athleteId: z.string(),
   displayName: z.string(),
+  groupIds: z.array(z.string()).default([]),
   wellnessTotal: z.number().nullable().default(null),
   hasComment: z.boolean().default(false),
   entry: entrySchema.nullable().default(null),
@@ -84,6 +86,8 @@ export const dashboardAnswer = z.object({
   expected: z.number(),
   rosterSize: z.number(),
   cards: z.array(cardSchema),
+  /** All of the team's groups, by name. */
+  groups: z.array(namedGroupSchema).default([]),
 });
 export type Dashboard = z.infer<typeof dashboardAnswer>;
 

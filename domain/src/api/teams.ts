@@ -78,10 +78,16 @@ export const inviteBody = z
   .object({
     role: grantedRole,
     maxUses: wholeNumber({ min: 1, max: SQUAD_CODE_MAX_USES }).default(1),
+    /** The group that those who join by it are put in. */
+    groupId: idField.optional(),
   })
   .refine(({ role, maxUses }) => role === "athlete" || maxUses === 1, {
     path: ["maxUses"],
     message: "a staff code admits one person",
+  })
+  .refine(({ role, groupId }) => role === "athlete" || !groupId, {
+    path: ["groupId"],
+    message: "only athletes are in groups",
   });
 
 export const inviteAnswer = z.object({
@@ -94,7 +100,11 @@ export type Invite = z.infer<typeof inviteAnswer>;
 
 const liveInviteSchema = inviteAnswer
   .omit({ maxUses: true })
-  .extend({ usesLeft: z.number(), authorName: z.string() });
+  .extend({
+    usesLeft: z.number(),
+    authorName: z.string(),
+    groupName: z.string().nullable().default(null),
+  });
 export type LiveInvite = z.infer<typeof liveInviteSchema>;
 export const invitesAnswer = z.object({ invites: z.array(liveInviteSchema) });
 

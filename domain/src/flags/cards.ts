@@ -112,14 +112,23 @@ const withNamesApart = <Card extends AthleteCard>(cards: readonly Card[]): Card[
   });
 };
 
+const countsOf = (cards: readonly AthleteCard[]) => ({
+  checkedIn: cards.filter(({ entry }) => entry).length,
+  expected: cards.filter(({ entry, freeDay }) => entry || !freeDay).length,
+  rosterSize: cards.length,
+});
+
 /** The server makes a dashboard with this, and so does an app that has fetched one card again. */
 export const dashboardOf = <Card extends AthleteCard>(
   date: CalendarDate,
   cards: readonly Card[],
-) => ({
-  date,
-  checkedIn: cards.filter(({ entry }) => entry).length,
-  expected: cards.filter(({ entry, freeDay }) => entry || !freeDay).length,
-  rosterSize: cards.length,
-  cards: inReadingOrder(withNamesApart(cards)),
-});
+) => ({ date, ...countsOf(cards), cards: inReadingOrder(withNamesApart(cards)) });
+
+/** One group's part of a dashboard. Its names and its order stay those of the whole team. */
+export const ofGroup = <Whole extends { cards: AthleteCard[] }>(
+  dashboard: Whole,
+  groupId: string,
+): Whole => {
+  const cards = dashboard.cards.filter(({ groupIds }) => groupIds.includes(groupId));
+  return { ...dashboard, ...countsOf(cards), cards };
+};

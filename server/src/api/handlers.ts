@@ -5,6 +5,7 @@ import { signInRoutes } from "../auth/signInRoutes";
 import { deletionRoutes } from "../deletion/routes";
 import { exportRoutes } from "../export/routes";
 import type { App } from "../http/route";
+import { groupRoutes } from "../teams/groupRoutes";
 import { serviceRoutes } from "./serviceRoutes";
 import { insightRoutes } from "../insights/routes";
 import { streamRoutes } from "../live/routes";
@@ -30,6 +31,7 @@ const handlersIn = (context: RouteContext, app: App): Handlers => ({
   ...teamRoutes(context),
   ...inviteRoutes(context),
   ...memberRoutes(context),
+  ...groupRoutes(context),
   ...weekRoutes(context),
   ...wellnessRoutes(context),
   ...sessionRoutes(context),

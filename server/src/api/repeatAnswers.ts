@@ -13,6 +13,7 @@ import { readSession } from "../load/sessionQueries";
 import { replaceCode } from "../magicLink/codes";
 import { readCard } from "../monitoring/dashboard";
 import { readNote } from "../monitoring/noteRoutes";
+import { readGroup } from "../teams/groups";
 import { findMissing } from "../week/remind";
 import { readEntry } from "../wellness/storeCheckIn";
 
@@ -54,6 +55,8 @@ export const repeatAnswersOf = ({ db, transact, now, settings }: Context): Repea
         .executeTakeFirstOrThrow(gone);
       return { ...body, code, expiresAt: new Date(expiresAt).toISOString() };
     },
+    createGroup: ({ member }, id) => readGroup(db, member.team.id, id),
+    changeGroup: ({ member, params }) => readGroup(db, member.team.id, params.id),
 
     saveCheckIn: async ({ member: { team, userId }, params }) => {
       const entry = await readEntry(db, { teamId: team.id, athleteId: userId, date: params.date });
@@ -68,7 +71,8 @@ export const repeatAnswersOf = ({ db, transact, now, settings }: Context): Repea
     removeAbsence: card,
     acknowledgeFlag: async ({ member, params }) =>
       describeFlag(await findFlag(db, member.team.id, params.id)),
-    remind: async ({ member }) => (await findMissing(db, settings, member.team, now())).counts,
+    remind: async ({ member, query }) =>
+      (await findMissing(db, settings, member.team, now(), query.group)).counts,
     addNote: ({ member }, id) => readNote(db, member.team.id, id),
 
     createSession: session,

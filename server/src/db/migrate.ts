@@ -19,6 +19,7 @@ import { accounts } from "./migrations/016Accounts";
 import { absences } from "./migrations/017Absences";
 import { painAndTalk } from "./migrations/018PainAndTalk";
 import { sameAnswers } from "./migrations/019SameAnswers";
+import { groups } from "./migrations/020Groups";
 import type { Db } from "./tables";
 
 const UNKNOWN_MIGRATION = /previously executed migration \S+ is missing/;
@@ -44,6 +45,7 @@ const migratorOf = (db: Db) => {
     "017Absences": absences(isSqlite(db)),
     "018PainAndTalk": painAndTalk(isSqlite(db)),
     "019SameAnswers": sameAnswers,
+    "020Groups": groups,
   };
   return new Migrator({ db, provider: { getMigrations: async () => migrations } });
 };

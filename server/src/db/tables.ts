@@ -112,9 +112,14 @@ export interface Tables {
     /** The name under which a former member left, once they have taken another. */
     knownAs: string | null;
   };
+  groups: { id: string; teamId: string; name: string };
+  /** Part of the roster, so an athlete who deletes their records stays in their groups. */
+  groupMembers: { teamId: string; userId: string; groupId: string };
   invites: {
     code: string;
     teamId: string;
+    /** The group of those who join by it, which may since have been deleted. */
+    groupId: string | null;
     role: "staff" | "athlete";
     usesLeft: number;
     createdBy: string;
@@ -192,6 +197,8 @@ export interface Tables {
     source: InsightSource;
     teamId: string;
     athleteId: string | null;
+    /** The group that a team summary was limited to, as it was then named. */
+    groupName: string | null;
     inputsFrom: CalendarDate;
     inputsTo: CalendarDate;
     /** Renewed by the server that waits for the model. Once past, a pending insight has failed. */

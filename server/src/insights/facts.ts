@@ -8,9 +8,14 @@ import { Refusal } from "../http/refusal";
 import { readDashboard } from "../monitoring/dashboard";
 import { everyoneIn } from "../teams/memberships";
 
-/** The numbers behind an insight on one active athlete or, without one, on all of them. */
-export const gatherFacts = async (db: Db, team: Team, now: number, athleteId?: string) => {
-  const { date, cards } = await readDashboard(db, team, now);
+/** The numbers behind an insight on one active athlete or, without one, on a group or the team. */
+export const gatherFacts = async (
+  db: Db,
+  team: Team,
+  now: number,
+  { athleteId, groupId }: { athleteId?: string; groupId?: string } = {},
+) => {
+  const { date, cards } = await readDashboard(db, team, now, { group: groupId });
   const from = addDays(date, -BASELINE_DAYS);
   const entries = await db
     .selectFrom("wellnessEntries")

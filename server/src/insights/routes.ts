@@ -44,11 +44,11 @@ export const insightRoutes = (context: RouteContext, app: App) => {
       transact,
       member: { team },
       query: { language },
-      body: { athleteId },
+      body: { athleteId, groupId },
     }) => {
       const source = settings.AI_URL ? "model" : "rules";
       const { id, status, facts } = await transact(
-        (trx) => createInsight(trx, { team, athleteId, language, source }, now),
+        (trx) => createInsight(trx, { team, athleteId, groupId, language, source }, now),
         (made) => made.id,
       );
       if (source === "rules") live.publish({ kind: "changed", teamId: team.id });

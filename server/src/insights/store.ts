@@ -14,6 +14,7 @@ import { inBatches } from "../db/batches";
 import { lockTeam } from "../access/locks";
 import type { Db } from "../db/tables";
 import { Refusal } from "../http/refusal";
+import { readGroup } from "../teams/groups";
 import { readNames } from "../teams/roster";
 import { gatherFacts } from "./facts";
 import { LEASE_MS } from "./leases";
@@ -24,6 +25,7 @@ const LISTED = 100;
 interface Request {
   team: Team;
   athleteId?: string;
+  groupId?: string;
   language: Language;
   source: InsightSource;
 }
@@ -34,12 +36,12 @@ interface Request {
  */
 export const createInsight = async (
   trx: Db,
-  { team, athleteId, language, source }: Request,
+  { team, athleteId, groupId, language, source }: Request,
   clock: () => number,
 ) => {
   if (!(await lockTeam(trx, team.id)).team) throw new Refusal("forbidden");
   const now = clock();
-  const { from, covered, facts } = await gatherFacts(trx, team, now, athleteId);
+  const { from, covered, facts } = await gatherFacts(trx, team, now, { athleteId, groupId });
   // Counted apart from the insights themselves, which a deletion removes.
   const dayEnd = endOfDay(team.timezone, facts.date);
   const { count } = await countUse(trx, `insights ${team.id}`, now, dayEnd);
@@ -54,6 +56,7 @@ export const createInsight = async (
       id: randomUUID(),
       teamId: team.id,
       athleteId,
+      groupName: groupId && (await readGroup(trx, team.id, groupId)).name,
       severity: worstSeverity(covered.map((athlete) => athlete.facts)),
       inputsFrom: from,
       inputsTo: facts.date,
@@ -102,7 +105,7 @@ const namesByInsight = async (
 export const listInsights = async (db: Db, teamId: string, now: number, athleteId?: string) => {
   const rows = await db
     .selectFrom("insights")
-    .select(["id", "athleteId", "createdAt"])
+    .select(["id", "athleteId", "groupName", "createdAt"])
     .select(["severity", "text", "inputsFrom", "inputsTo", "status", "source", "leasedUntil"])
     .where((eb) => eb.and({ teamId, athleteId }))
     .orderBy("createdAt", "desc")

@@ -2,7 +2,7 @@ import type { KnownCard } from "@athlete-monitor/domain/api/monitoring";
 import type { Team } from "@athlete-monitor/domain/api/teams";
 import { firstExpectedDay } from "@athlete-monitor/domain/attendance";
 import { addDays, datesEnding, type CalendarDate } from "@athlete-monitor/domain/calendar";
-import { dashboardOf } from "@athlete-monitor/domain/flags/cards";
+import { dashboardOf, ofGroup } from "@athlete-monitor/domain/flags/cards";
 import { chipsOf, chipsOfDate } from "@athlete-monitor/domain/flags/chips";
 import { isRequestToTalk } from "@athlete-monitor/domain/flags/kinds";
 import { lastTalkedAbout } from "@athlete-monitor/domain/flags/onCard";
@@ -19,6 +19,7 @@ import { writeVersion } from "../flags/cardVersion";
 import { flagsOfDate, flagsOnCards, type StoredFlag } from "../flags/queries";
 import { groupByAthlete } from "../db/groupByAthlete";
 import { countUnrated } from "../load/unrated";
+import { readGroup, readGroupNames } from "../teams/groups";
 import { IS_ACTIVE_ATHLETE, type Scope } from "../teams/memberships";
 import { nameInTeam } from "../teams/names";
 import { readStatuses, versionOfStatuses } from "../teams/statuses";
@@ -72,6 +73,14 @@ const readRoster = prepared((db, { scope, eve, ...days }: RosterDay) => {
         .where("loads.status", "=", sql.lit("rated"))
         .limit(sql.lit(1))
         .as("ratedLoadId"),
+    )
+    .select((eb) =>
+      eb
+        .selectFrom("groupMembers")
+        .select(sql<string | null>`string_agg("groupId", ',')`.as("ids"))
+        .where("groupMembers.teamId", "=", teamId)
+        .whereRef("groupMembers.userId", "=", "memberships.userId")
+        .as("groupIds"),
     )
     .select([
       nameInTeam(teamId, "memberships.userId").$notNull().as("displayName"),
@@ -157,6 +166,7 @@ const readCards = async (
     return {
       athleteId,
       displayName: row.displayName,
+      groupIds: row.groupIds?.split(",").sort() ?? [],
       wellnessTotal: entry?.total ?? null,
       hasComment: Boolean(entry?.comment),
       entry,
@@ -189,9 +199,16 @@ const readCards = async (
   return { date, cards };
 };
 
-export const readDashboard = async (db: Db, team: Team, now: number, askedDate?: CalendarDate) => {
+export const readDashboard = async (
+  db: Db,
+  team: Team,
+  now: number,
+  { date: askedDate, group }: { date?: CalendarDate; group?: string } = {},
+) => {
+  if (group) await readGroup(db, team.id, group);
   const { date, cards } = await readCards(db, team, { teamId: team.id }, now, askedDate);
-  return dashboardOf(date, cards);
+  const dashboard = { ...dashboardOf(date, cards), groups: await readGroupNames(db, team.id) };
+  return group ? ofGroup(dashboard, group) : dashboard;
 };
 
 export const readCard = async (db: Db, team: Team, athleteId: string, now: number) => {

@@ -13,7 +13,7 @@ import { omitEmpty } from "./omitEmpty";
 export const monitoringRoutes = ({ db, now }: RouteContext) =>
   ({
     dashboard: async ({ member, query }, reply) => {
-      const dashboard = await readDashboard(db, member.team, now(), query.date);
+      const dashboard = await readDashboard(db, member.team, now(), query);
       if (query.empty) reply.type("application/json; charset=utf-8").serializer(omitEmpty);
       return dashboard;
     },

@@ -13,7 +13,7 @@ import { RETRY_MS, worthRetrying, type Sender } from "./sender";
 
 type Notice = Tables["notices"];
 
-/** How long each kind is worth showing. */
+/** How long each kind is worth showing. Staff cannot remind an athlete again in that time. */
 const LIFE_MS: Record<Notice["kind"], number> = {
   reminder: HOUR_MS,
   reply: 24 * HOUR_MS,

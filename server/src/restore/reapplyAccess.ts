@@ -1,6 +1,5 @@
 import type { Db, Tables } from "../db/tables";
-import { leaveComingSessions } from "../teams/comingSessions";
-import { endStatuses } from "../teams/statuses";
+import { stopBeingAthlete } from "../teams/stopBeingAthlete";
 import type { LaterAccess, Standing } from "./laterDatabase";
 
 const keyOf = ({ teamId, userId }: Standing) => `${teamId} ${userId}`;
@@ -34,8 +33,7 @@ export const reapplyStandings = async (trx: Db, before: Standing[], later: Later
       )
       .execute();
     if (status === "removed" || role !== "athlete") {
-      await leaveComingSessions(trx, { teamId, athleteId: userId }, team.timezone, roleSince);
-      await endStatuses(trx, { teamId, athleteId: userId }, team.timezone, roleSince);
+      await stopBeingAthlete(trx, { teamId, athleteId: userId }, team.timezone, roleSince);
     }
     count += 1;
   }

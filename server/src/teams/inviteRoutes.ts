@@ -9,8 +9,10 @@ export const inviteRoutes = ({ db, now, live }: RouteContext) =>
       const rows = await db
         .selectFrom("invites")
         .innerJoin("users", "users.id", "createdBy")
+        .leftJoin("groups", "groups.id", "invites.groupId")
         .select(["code", "role", "usesLeft", "expiresAt", "displayName as authorName"])
-        .where("teamId", "=", member.team.id)
+        .select("groups.name as groupName")
+        .where("invites.teamId", "=", member.team.id)
         .where("usesLeft", ">", 0)
         .where("expiresAt", ">", now())
         .orderBy("invites.createdAt", "desc")

@@ -1,22 +1,32 @@
-import { INVITE_CODE_LENGTH, INVITE_DAYS, type Invite } from "@athlete-monitor/domain/api/teams";
+import {
+  INVITE_CODE_LENGTH,
+  INVITE_DAYS,
+  type Invite,
+  type inviteBody,
+} from "@athlete-monitor/domain/api/teams";
 import { DAY_MS } from "@athlete-monitor/domain/calendar";
 import { CLOCK_TOLERANCE_MS } from "@athlete-monitor/domain/stamps";
+import type * as z from "zod";
 import type { TeamCaller } from "../access/caller";
 import { newCode } from "../access/signIns";
 import type { Db } from "../db/tables";
 import { TEAM_COLUMNS, describeTeam } from "../db/teamRows";
+import { addToGroup } from "./groupWrites";
+import { readGroup } from "./groups";
 import { admit, requireNoTeam } from "./memberships";
 
 export const createInvite = async (
   trx: Db,
   { team, userId }: TeamCaller,
-  { role, maxUses }: Pick<Invite, "role" | "maxUses">,
+  { role, maxUses, groupId }: z.infer<typeof inviteBody>,
   now: number,
 ): Promise<Invite> => {
+  if (groupId) await readGroup(trx, team.id, groupId);
   const expiresAt = now + INVITE_DAYS * DAY_MS;
   const invite = {
     teamId: team.id,
     role,
+    groupId,
     usesLeft: maxUses,
     createdBy: userId,
     createdAt: now,
@@ -62,10 +72,11 @@ export const redeemInvite = async (trx: Db, userId: string, code: string, now: n
         ),
       ),
     )
-    .returning(["teamId", "role"])
+    .returning(["teamId", "role", "groupId"])
     .executeTakeFirst();
   if (!invite) return undefined;
   await admit(trx, invite.teamId, userId, invite.role, now);
+  if (invite.groupId) await addToGroup(trx, invite.teamId, invite.groupId, [userId]);
   const team = await trx
     .selectFrom("teams")
     .select(["id", ...TEAM_COLUMNS])

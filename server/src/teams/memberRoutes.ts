@@ -5,13 +5,12 @@ import type { Routes } from "../access/serveCalls";
 import type { Context, RouteContext } from "../context/context";
 import { Refusal } from "../http/refusal";
 import { DONE } from "../http/route";
-import { leaveComingSessions } from "./comingSessions";
 import { rememberAsStaff } from "./memberships";
 import { renameUser } from "./names";
 import { passTeam } from "./ownership";
 import { roleStamps } from "./roleStamps";
 import { readEveryone } from "./roster";
-import { endStatuses } from "./statuses";
+import { stopBeingAthlete } from "./stopBeingAthlete";
 
 type Change = { role: "staff" | "athlete" } | { status: "removed" };
 
@@ -42,9 +41,7 @@ export const memberRoutes = ({ db, now, live }: RouteContext) => {
         .execute();
       // A change of role is either to staff or from it.
       if ("role" in change) await rememberAsStaff(trx, userId);
-      // They are no longer an athlete here, so nothing still to come waits for their rating.
-      await leaveComingSessions(trx, { teamId, athleteId: userId }, timezone, now());
-      await endStatuses(trx, { teamId, athleteId: userId }, timezone, now());
+      await stopBeingAthlete(trx, { teamId, athleteId: userId }, timezone, now());
       // Or someone who has lost their rights could let another account of theirs back in.
       await trx
         .deleteFrom("invites")

@@ -28,6 +28,7 @@ export const weekRoutes = (context: RouteContext) => {
       return readCard(db, team, params.id, now());
     },
 
-    remind: ({ transact, member }) => remindMissing({ ...context, transact }, member.team),
+    remind: ({ transact, member, query }) =>
+      remindMissing({ ...context, transact }, member.team, query.group),
   } satisfies Routes;
 };

@@ -54,6 +54,8 @@ export const createScene = async (server: TestServer) => {
   const plan = { date: SCENE_DATE, type: "gym", plannedMinutes: 60, athleteIds: [athlete.id] };
   const session = await owner.ok("POST", "/sessions", plan);
   const note = await owner.ok("POST", `/athletes/${athlete.id}/notes`, { text: SECRET });
+  const group = await owner.ok("POST", "/groups", { name: SECRET });
+  await owner.ok("PATCH", `/groups/${group.id}`, { addAthleteIds: [athlete.id] });
   const { cards } = await owner.ok("GET", "/dashboard");
   const { code } = await owner.ok("POST", "/invites", { role: "athlete", maxUses: 5 });
 
@@ -67,6 +69,7 @@ export const createScene = async (server: TestServer) => {
     loadId: session.loads[0].id as string,
     flagId: cards[0].flags[0].id as string,
     version: cards[0].version as string,
+    groupId: group.id as string,
     noteId: note.id as string,
     code: code as string,
   };

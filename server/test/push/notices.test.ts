@@ -1,6 +1,6 @@
 import { datesBetween } from "@athlete-monitor/domain/calendar";
 import { expect, test } from "vitest";
-import { answers, cardOf, markCard } from "../support/records";
+import { answers, makeGroup, cardOf, markCard } from "../support/records";
 import { startClub } from "./club";
 
 const TODAY = "2026-03-09";
@@ -66,6 +66,21 @@ test("Remind reaches only the missing, says who cannot be reached, and works onc
   await coach.ok("POST", "/reminders");
   await server.pushAt(`${TODAY}T07:02:00Z`);
   expect(browsers.map(kindsIn)).toEqual([["reminder", "reminder"], [], []]);
+});
+
+test("Remind's hour is each athlete's own, so one group blocks no other", async () => {
+  const { server, coach, athlete, teammate, subscribe } = await startClub();
+  const inBoth = await server.join(coach);
+  const browsers = [await subscribe(athlete), await subscribe(teammate), await subscribe(inBoth)];
+  const older = await makeGroup(coach, "Under 18", [athlete, inBoth]);
+  const younger = await makeGroup(coach, "Under 16", [teammate, inBoth]);
+  expect((await coach.ok("POST", `/reminders?group=${older}`)).missing).toBe(2);
+  await server.pushAt(`${TODAY}T06:10:00Z`);
+  expect(browsers.map(kindsIn)).toEqual([["reminder"], [], ["reminder"]]);
+  await coach.ok("POST", `/reminders?group=${younger}`);
+  await server.pushAt(`${TODAY}T06:20:00Z`);
+  expect(browsers.map(kindsIn)).toEqual([["reminder"], ["reminder"], ["reminder"]]);
+  expect((await coach.call("POST", "/reminders")).body.error.code).toBe("reminded_recently");
 });
 
 test("reminders follow a new time from tomorrow, and skip every free day", async () => {

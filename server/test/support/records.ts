@@ -51,3 +51,10 @@ export const markCard = async (coach: Person, athlete: Person): Promise<AthleteC
   const { version } = await cardOf(coach, athlete);
   return (await coach.ok("POST", `/athletes/${athlete.id}/seen`, { version })).card;
 };
+
+/** Gives the new group's id. */
+export const makeGroup = async (coach: Person, name: string, athletes: { id: string }[] = []) => {
+  const { id } = await coach.ok("POST", "/groups", { name });
+  await coach.ok("PATCH", `/groups/${id}`, { addAthleteIds: athletes.map((one) => one.id) });
+  return id as string;
+};

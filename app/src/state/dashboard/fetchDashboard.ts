@@ -18,7 +18,8 @@ export interface LiveDashboard {
 export const liveDashboardKey = (folder: string) => [folder, "liveDashboard"];
 
 /** The earlier dashboard with these athletes' cards read again, or null where that will not do. */
-const withCardsOf = async (client: Client, { date, cards }: Dashboard, athleteIds: string[]) => {
+const withCardsOf = async (client: Client, earlier: Dashboard, athleteIds: string[]) => {
+  const { date, cards, groups } = earlier;
   if (athleteIds.length === 0 || athleteIds.length > MOST_SINGLE_CARDS) return null;
   try {
     const answers = await Promise.all(
@@ -26,7 +27,8 @@ const withCardsOf = async (client: Client, { date, cards }: Dashboard, athleteId
     );
     if (answers.some((answer) => answer.date !== date)) return null;
     const others = cards.filter(({ athleteId }) => !athleteIds.includes(athleteId));
-    return dashboardOf(date, [...others, ...answers.flatMap(({ card }) => card ?? [])]);
+    const fetched = answers.flatMap(({ card }) => card ?? []);
+    return { ...dashboardOf(date, [...others, ...fetched]), groups };
   } catch (error) {
     // Either that athlete or this user has left the team. The whole dashboard tells which.
     if (isForbidden(error)) return null;

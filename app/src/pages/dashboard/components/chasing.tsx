@@ -37,7 +37,7 @@ export const Chasing = ({ missing, canRemind, isDense, children }: ChasingProps)
   const styles = useDashboardStyles();
   const { client } = useSignedIn();
   const { mutate, data, error, isPending } = useMutation({
-    mutationFn: () => client.call("remind"),
+    mutationFn: () => client.call("remind", { query: {} }),
   });
   const hasMissing = missing.length > 0;
   const outcome =
