@@ -30,9 +30,6 @@ export interface TeamCalendar {
   breaks: Break[];
 }
 
-/** Longer than History reaches back, or a check-in can be late. */
-const REMEMBERED_DAYS = 60;
-
 export const weekOn = ({ weeks }: Pick<TeamCalendar, "weeks">, date: CalendarDate): Week =>
   weeks.findLast(({ from }) => from <= date) ?? USUAL_WEEK;
 
@@ -49,10 +46,8 @@ export const withWeek = (
   today: CalendarDate,
 ): TeamCalendar["weeks"] => {
   const inForce = weeks.filter(({ from }) => from <= today);
-  const forgotten = addDays(today, -REMEMBERED_DAYS);
-  const needed = inForce.filter((_, index) => (inForce[index + 1]?.from ?? today) > forgotten);
   const isSame = JSON.stringify(latestWeek({ weeks: inForce })) === JSON.stringify(week);
-  return isSame ? needed : [...needed, { from: addDays(today, 1), ...week }];
+  return isSame ? inForce : [...inForce, { from: addDays(today, 1), ...week }];
 };
 
 export const FREE_DAYS = ["away", "break", "dayOff"] as const;

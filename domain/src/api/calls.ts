@@ -12,6 +12,7 @@ import * as roster from "./roster";
 import * as sessions from "./sessions";
 import * as statuses from "./statuses";
 import * as teams from "./teams";
+import * as weeks from "./weeks";
 import * as wellness from "./wellness";
 
 export interface Call {
@@ -220,6 +221,11 @@ export const CALLS = {
     method: "GET", path: "/dashboard", access: "staff",
     summary: "A card for each active athlete",
     query: monitoring.dashboardQuery, answer: monitoring.dashboardAnswer,
+  },
+  weeks: {
+    method: "GET", path: "/weeks", access: "staff",
+    summary: "Each active athlete's load, wellness, check-ins and days out, week by week",
+    query: weeks.weeksQuery, answer: weeks.weeksAnswer,
   },
   metrics: {
     method: "GET", path: "/athletes/:id/metrics", access: "member",

@@ -6,6 +6,7 @@ import {
   SPARKLINE_DAYS,
 } from "@athlete-monitor/domain/wellness";
 import { sql } from "kysely";
+import { figuresByDate, figuresIn } from "./figuresByDate";
 
 export const recentDays = (date: CalendarDate) => ({
   date,
@@ -14,24 +15,21 @@ export const recentDays = (date: CalendarDate) => ({
 });
 export type RecentDays = ReturnType<typeof recentDays>;
 
-/** Columns for a query of memberships. `weekTotals` is such as "2026-03-08=19,2026-03-09=7". */
-export const recentTotals = (teamId: string, { date, usualFrom, weekFrom }: RecentDays) => {
-  const entries = sql`"wellnessEntries" as recent
-    where recent."teamId" = ${teamId} and recent."athleteId" = memberships."userId"`;
-  return [
+/** Columns for a query of memberships. */
+export const recentTotals = (teamId: string, { date, usualFrom, weekFrom }: RecentDays) =>
+  [
     sql<number | null>`(
-      select cast(avg(recent.total) as double precision) from ${entries}
+      select cast(avg(recent.total) as double precision) from "wellnessEntries" as recent
+      where recent."teamId" = ${teamId} and recent."athleteId" = memberships."userId"
         and recent.date >= ${usualFrom} and recent.date < ${date}
       having count(*) >= ${sql.lit(BASELINE_MIN_ENTRIES)})`.as("meanTotal"),
-    sql<string | null>`(
-      select string_agg(recent.date || '=' || recent.total, ',') from ${entries}
-        and recent.date >= ${weekFrom} and recent.date <= ${date})`.as("weekTotals"),
+    figuresByDate("wellnessEntries", "total", teamId, { from: weekFrom, to: date }).as(
+      "weekTotals",
+    ),
   ] as const;
-};
 
 /** The total of each of `dates`, or null for a day without a check-in. */
-export const weekOf = (weekTotals: string | null, dates: readonly CalendarDate[]) =>
-  dates.map((date) => {
-    const at = weekTotals?.indexOf(date) ?? -1;
-    return weekTotals && at >= 0 ? parseInt(weekTotals.slice(at + date.length + 1)) : null;
-  });
+export const weekOf = (weekTotals: string | null, dates: readonly CalendarDate[]) => {
+  const totals = figuresIn(weekTotals);
+  return dates.map((date) => totals.get(date) ?? null);
+};

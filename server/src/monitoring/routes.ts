@@ -9,6 +9,7 @@ import { readNames } from "../teams/roster";
 import { readCard, readDashboard } from "./dashboard";
 import { readHistory } from "./metrics";
 import { omitEmpty } from "./omitEmpty";
+import { readWeeks } from "./weeks";
 
 export const monitoringRoutes = ({ db, now }: RouteContext) =>
   ({
@@ -17,6 +18,8 @@ export const monitoringRoutes = ({ db, now }: RouteContext) =>
       if (query.empty) reply.type("application/json; charset=utf-8").serializer(omitEmpty);
       return dashboard;
     },
+
+    weeks: ({ member, query }) => readWeeks(db, member.team, now(), query),
 
     card: async ({ member, params }) => {
       await findReadableAthlete(db, member, params.id);

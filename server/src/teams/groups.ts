@@ -34,3 +34,7 @@ export const readGroup = async (db: Db, teamId: string, id: string): Promise<Gro
     throw new Refusal("group_gone", "The team has no such group. It may have been deleted");
   return group;
 };
+
+/** Their ids, for use within another query. */
+export const athletesOfGroup = (db: Db, groupId: string) =>
+  db.selectFrom("groupMembers").select("userId").where("groupId", "=", groupId);

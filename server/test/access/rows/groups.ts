@@ -1,6 +1,11 @@
 import { ANY_STAFF, STAFF, type Row } from "../table";
 
 export const rows: Row[] = [
+  {
+    route: "GET /weeks",
+    allowed: STAFF,
+    request: ({ groupId }) => ({ url: `/weeks?group=${groupId}&count=2` }),
+  },
   { route: "GET /groups", allowed: ANY_STAFF },
   { route: "POST /groups", allowed: ANY_STAFF, request: () => ({ body: { name: "Under 16" } }) },
   {
