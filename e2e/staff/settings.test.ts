@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 import { expect, test } from "vitest";
-import { answers, logLoad } from "../../server/test/support/records";
+import { answers, logLoad, makeGroup } from "../../server/test/support/records";
 import { accessFaults } from "../support/axe";
 import type { Phone } from "../support/phone";
 import { useClub } from "../support/useClub";
@@ -63,10 +63,44 @@ test("a former member's records are on their page, and in an export in the app's
   await phone.losesSightOf("four weeks up to 9 Mar");
   await phone.button("Back").click();
   await club.travelTo("2026-05-11T09:00:00Z");
+  await phone.button("Export records").click();
+  expect(await phone.button("Staff notes").count()).toBe(0);
   expect(await download(phone, "Check-ins, load and flags")).toMatch(/Athlete 01.*,7\.5,/);
   expect(await download(phone, "Session ratings")).toMatch(/Athlete 01.*,630/);
+  await dialogButton(phone, "Close").click();
   await radio(phone, "Português").click();
+  await phone.button("Exportar registros").click();
   expect(await download(phone, "Check-ins, carga e alertas")).toMatch(/Athlete 01.*;7,5;/);
+});
+
+test("an export is limited to a group or an athlete, and to two dates", async () => {
+  const club = await openClub({ athletes: 2 });
+  for (const one of club.athletes) await one.ok("PUT", `/wellness/${MONDAY}`, answers(15));
+  await makeGroup(club.coach, "Sub-17 / Avançado", [club.athletes[1]]);
+  await club.coach.ok("POST", `/athletes/${club.athlete.id}/notes`, { text: "Rang home" });
+  const phone = await club.openPhone({ as: club.coach });
+  const { page } = phone;
+  const fileNames: string[] = [];
+  page.on("download", (file) => fileNames.push(file.suggestedFilename()));
+  const choose = async (whose: string) => {
+    await phone.button(/^Whose records/).click();
+    await page.getByLabel("Whose records", { exact: true }).getByText(whose).click();
+  };
+  await openSetting(phone, "Export records");
+  await choose("Sub-17");
+  const ofGroup = await download(phone, "Check-ins, load and flags");
+  expect(ofGroup.match(/Athlete \d+/g)).toEqual(["Athlete 02"]);
+
+  await choose("Athlete 01");
+  await page.getByRole("checkbox", { name: "Only between two dates" }).click();
+  await page.getByLabel("First day").fill("2026-03-10");
+  await page.getByRole("dialog").getByRole("alert").waitFor();
+  await page.getByLabel("First day").fill("2026-03-02");
+  expect(await download(phone, "Staff notes")).toContain("Rang home");
+  expect(fileNames).toEqual([
+    `athlete-monitor-days-sub-17-avancado-${MONDAY}.csv`,
+    `athlete-monitor-notes-athlete-01-from-2026-03-02-to-${MONDAY}.csv`,
+  ]);
 });
 
 test("the roster changes a role and removes a member, who loses access at once", async () => {

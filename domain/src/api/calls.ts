@@ -353,7 +353,7 @@ export const CALLS = {
 
   exportCsv: {
     method: "GET", path: "/export.csv", access: "staff",
-    summary: "The team's records as CSV: a row an athlete and day, or a row a rating",
+    summary: "The records of the team, a group or an athlete as CSV, with a row for each day, rating or note",
     query: privacy.exportQuery, answer: "text/csv",
   },
   requestDeletion: {

@@ -1,13 +1,14 @@
 import { Readable } from "node:stream";
 import { setImmediate as nextTurn } from "node:timers/promises";
+import { exportFileName } from "@athlete-monitor/domain/exportFileName";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import { stringify, type Options } from "csv-stringify/sync";
 import { isStillMember } from "../access/caller";
 import type { Routes } from "../access/serveCalls";
 import type { RouteContext } from "../context/context";
 import { Refusal } from "../http/refusal";
-import { readEveryone } from "../teams/roster";
 import { SHEETS } from "./sheets";
+import { readWhose } from "./whose";
 import { EXPORT_WORDS, type ExportWords } from "./words";
 
 /** Without it Excel reads the file in the region's old code page. */
@@ -27,27 +28,20 @@ const forExcel = ({ delimiter, decimalMark }: ExportWords): Options => ({
 
 export const exportRoutes = ({ db, now }: RouteContext) =>
   ({
-    exportCsv: async (
-      { caller: { signInId }, member: reader, query: { kind, language } },
-      reply,
-    ) => {
+    exportCsv: async ({ caller: { signInId }, member: reader, query }, reply) => {
+      const { kind, language, from, to } = query;
       const { id: teamId, timezone } = reader.team;
       const { columns, pages } = SHEETS[kind];
       const words = EXPORT_WORDS[language];
       const options = forExcel(words);
       const today = dateIn(timezone, now());
-      // Everyone who is or was in the team, since today's staff may once have been athletes.
-      const people = await readEveryone(db, teamId);
+      const { athletes, name } = await readWhose(db, teamId, query);
 
       // An error here cuts the connection before the last chunk, so no client takes it for whole.
       const chunks = async function* () {
         yield BYTE_ORDER_MARK + stringify([columns.map((key) => words.headers[key])], options);
-        for (const { id: athleteId, displayName } of people) {
-          const athlete = { teamId, athleteId, displayName };
-          for await (const rows of pages(db, athlete, words, {
-            today,
-            timezone,
-          })) {
+        for (const athlete of athletes) {
+          for await (const rows of pages(db, athlete, words, { from, to, today, timezone })) {
             yield stringify(rows, options);
             // SQLite answers at once, so nothing else here gives other requests a turn.
             await nextTurn();
@@ -58,7 +52,10 @@ export const exportRoutes = ({ db, now }: RouteContext) =>
 
       return reply
         .type("text/csv; charset=utf-8")
-        .header("content-disposition", `attachment; filename="${kind}-${today}.csv"`)
+        .header(
+          "content-disposition",
+          `attachment; filename="${exportFileName(query, name, today)}"`,
+        )
         .send(Readable.from(chunks(), { objectMode: false }));
     },
   }) satisfies Routes;

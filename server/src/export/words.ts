@@ -40,6 +40,9 @@ const en = {
     minutes: "Minutes",
     load: "Load",
     sessionId: "Session ID",
+    groups: "Groups",
+    note: "Note",
+    noteAuthor: "Written by",
   },
   painChanges: { better: "better", same: "same", worse: "worse" },
   bands: {
@@ -98,6 +101,9 @@ const pt: ExportWords = {
     minutes: "Minutos",
     load: "Carga",
     sessionId: "ID da sessão",
+    groups: "Grupos",
+    note: "Anotação",
+    noteAuthor: "Escrita por",
   },
   painChanges: { better: "melhor", same: "igual", worse: "pior" },
   bands: {

@@ -1,18 +1,21 @@
-import type { exportQuery } from "@athlete-monitor/domain/api/privacy";
+import type { ExportQuery } from "@athlete-monitor/domain/api/privacy";
 import { pathOf } from "@athlete-monitor/domain/api/request";
+import { exportFileName } from "@athlete-monitor/domain/exportFileName";
 import { useFocusEffect } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import { useCallback, useRef } from "react";
-import type * as z from "zod";
 import { saveDownload } from "../../device/files";
 import { isTransient } from "../../helpers/failures";
-import { preferences } from "../../state/preferences";
 import { RETRY_MS } from "../../state/network/recovery";
 import { refreshMe } from "../../state/account/signedIn";
 import { useSignedIn } from "../../state/account/useSignedIn";
 import { useToday } from "../../state/team/useToday";
 
-type Request = Pick<z.output<typeof exportQuery>, "kind">;
+interface Request {
+  query: ExportQuery;
+  /** Of the athlete or group that the file is limited to. */
+  name: string | undefined;
+}
 
 /** The latest file asked for is tried again until it comes, or the user cancels or leaves. */
 export const useExport = () => {
@@ -24,12 +27,11 @@ export const useExport = () => {
       if (request !== wanted.current) return;
       // A download cannot renew its token, and any call does.
       await refreshMe();
-      const { kind } = request;
-      const { language } = preferences.get();
+      const { query, name } = request;
       await saveDownload({
-        url: serverUrl + pathOf("exportCsv", { query: { kind, language } }),
+        url: serverUrl + pathOf("exportCsv", { query }),
         accessToken: await client.accessToken(),
-        fileName: `athlete-monitor-${kind}-${today}.csv`,
+        fileName: `athlete-monitor-${exportFileName(query, name, today)}`,
       });
     },
     retry: (_, failure) => isTransient(failure),
@@ -43,9 +45,9 @@ export const useExport = () => {
   useFocusEffect(useCallback(() => cancel, [cancel]));
 
   return {
-    start: (kind: Request["kind"]) => mutate((wanted.current = { kind })),
+    start: (request: Request) => mutate((wanted.current = request)),
     cancel,
-    busyKind: isPending && !failureReason ? variables.kind : undefined,
+    busyKind: isPending && !failureReason ? variables.query.kind : undefined,
     /** Why the file has not come yet, while it is still being tried. */
     delay: isPending ? failureReason : null,
     error,
