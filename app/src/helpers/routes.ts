@@ -25,6 +25,8 @@ export type StackRoutes = {
   /** New, unless it has a `sessionId`. `athleteId` preselects one athlete. */
   SessionForm: { sessionId?: string; athleteId?: string } | undefined;
   Roster: undefined;
+  /** New, unless it has a `groupId`. */
+  Group: { groupId?: string } | undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = StackScreenProps<StackRoutes, Name>;

@@ -30,3 +30,4 @@ export const InsightsPage = deferred(() => import("../pages/insights/insightsPag
 export const SettingsPage = deferred(() => import("../pages/settings/settingsPage"));
 export const NewPasswordPrompt = deferred(() => import("../pages/settings/newPasswordPrompt"));
 export const RosterPage = deferred(() => import("../pages/settings/roster/rosterPage"));
+export const GroupPage = deferred(() => import("../pages/settings/roster/group/groupPage"));

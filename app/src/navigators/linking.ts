@@ -30,6 +30,7 @@ export const linking: LinkingOptions<StackRoutes> = {
       Session: "sessions/:sessionId",
       SessionForm: "session-form",
       Roster: "roster",
+      Group: "group",
     },
   },
 };

@@ -9,6 +9,7 @@ import { SignedInContext } from "../state/account/useSignedIn";
 import { clockAtom } from "../state/team/useToday";
 import {
   AthletePage,
+  GroupPage,
   InvitePage,
   JoinPage,
   RateSessionPage,
@@ -63,6 +64,7 @@ export const RootNavigator = () => {
               <Stack.Screen name="Session" component={SessionPage} />
               <Stack.Screen name="SessionForm" component={SessionFormPage} />
               <Stack.Screen name="Roster" component={RosterPage} />
+              <Stack.Screen name="Group" component={GroupPage} />
             </>
           )}
         </Stack.Group>

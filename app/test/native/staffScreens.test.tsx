@@ -325,7 +325,7 @@ test("a new session takes its date from the phone's picker, and its start from t
   const { call } = await show(SessionFormPage, (name, request) =>
     name === "createSession"
       ? { ...request.body, loads: [{ athleteId: ATHLETE_ID }] }
-      : { members },
+      : { members, cards: [], groups: [] },
   );
   await press("button", /^Date/);
   const picker = screen.UNSAFE_getByType(DateTimePickerModal);

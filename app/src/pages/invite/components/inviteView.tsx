@@ -48,6 +48,7 @@ export const InviteView = ({ invite, liveInvites, publicAddress, onClose }: Invi
   }
 
   const audience = audienceOf(invite);
+  const { groupName } = listed ?? invite;
   const link = publicAddress.address && inviteLink(publicAddress.address, code);
   const until = formats.moment(invite.expiresAt);
   const footer = link && (
@@ -64,6 +65,7 @@ export const InviteView = ({ invite, liveInvites, publicAddress, onClose }: Invi
   return (
     <Page {...header} footer={footer}>
       <Heading>{t(`invite.audiences.${audience}.name`)}</Heading>
+      {groupName && <Text kind="strong">{t("invite.intoGroup", { name: groupName })}</Text>}
       {audience === "staff" && <Text kind="quiet">{t("invite.audiences.staff.detail")}</Text>}
       {link ? (
         <InviteCard invite={listed ?? invite} link={link} />

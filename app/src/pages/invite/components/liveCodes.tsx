@@ -22,7 +22,9 @@ export const LiveCodes = ({ invites, error, onOpen }: LiveCodesProps) => {
       {invites.map((invite) => (
         <Row
           key={invite.code}
-          title={t(`invite.audiences.${audienceOf(invite)}.name`)}
+          title={[t(`invite.audiences.${audienceOf(invite)}.name`), invite.groupName]
+            .filter(Boolean)
+            .join(" · ")}
           detail={t("invite.liveDetail", {
             code: invite.code,
             name: invite.authorName,

@@ -13,6 +13,7 @@ import type { ScreenProps } from "../../../helpers/routes";
 import { useFormats } from "../../../locales/useFormats";
 import { useServerData } from "../../../state/network/useServerData";
 import { useSignedIn, useTeam } from "../../../state/account/useSignedIn";
+import { GroupList } from "./components/groupList";
 import { MemberDialog } from "./components/memberDialog";
 
 const RosterPage = ({ navigation }: ScreenProps<"Roster">) => {
@@ -23,8 +24,11 @@ const RosterPage = ({ navigation }: ScreenProps<"Roster">) => {
   const query = useServerData("members");
   const former = useServerData("formerMembers").data?.members ?? [];
   const codes = useServerData("signInCodes").data?.codes;
+  const groupsQuery = useServerData("groups");
+  const groups = groupsQuery.data?.groups;
   const [chosen, setChosen] = useState<Member>();
-  const members = query.data?.members;
+  // The groups stand above the members, who would jump if they were shown first.
+  const members = groupsQuery.isFetched ? query.data?.members : undefined;
   // What the dialog offers depends on the role, so it closes when that changes or they leave.
   const inDialog = members?.find(
     ({ userId, role }) => userId === chosen?.userId && role === chosen.role,
@@ -50,6 +54,12 @@ const RosterPage = ({ navigation }: ScreenProps<"Roster">) => {
       : t("roster.joined", { role: t(`roles.${role}`), when: formats.moment(joinedAt) });
   };
 
+  const groupNamesOf = ({ userId }: Member) =>
+    groups
+      ?.filter(({ athleteIds }) => athleteIds.includes(userId))
+      .map(({ name }) => name)
+      .join(", ");
+
   const formerRow = ({ userId, displayName, role, leftAt }: FormerMember) => {
     const lastDay = dateIn(timezone, Date.parse(leftAt));
     return (
@@ -67,6 +77,15 @@ const RosterPage = ({ navigation }: ScreenProps<"Roster">) => {
       <PageList
         data={members}
         keyExtractor={({ userId }) => userId}
+        ListHeaderComponent={
+          members &&
+          groups && (
+            <GroupList
+              groups={groups}
+              onOpen={(groupId) => navigation.navigate("Group", groupId ? { groupId } : undefined)}
+            />
+          )
+        }
         ListEmptyComponent={<NotLoaded query={query} />}
         ListFooterComponent={
           <>
@@ -84,7 +103,7 @@ const RosterPage = ({ navigation }: ScreenProps<"Roster">) => {
                 ? t("roster.you", { name: item.displayName })
                 : item.displayName
             }
-            detail={detailOf(item)}
+            detail={[detailOf(item), groupNamesOf(item)].filter(Boolean).join(" · ")}
             icon="ellipsis-vertical"
             onPress={item.role === "owner" ? undefined : () => setChosen(item)}
           />

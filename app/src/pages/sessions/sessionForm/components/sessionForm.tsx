@@ -7,13 +7,16 @@ import { ErrorBanner } from "../../../../components/banner/errorBanner";
 import { Button } from "../../../../components/button/button";
 import { Card } from "../../../../components/card/card";
 import { DiscardGuard } from "../../../../components/confirm/discardGuard";
+import { Loading } from "../../../../components/emptyState/loading";
 import { TimeField } from "../../../../components/form/timeField";
 import { Page } from "../../../../components/page/page";
 import { MinutesField } from "../../../../components/rating/minutesField";
 import { Select } from "../../../../components/select/select";
+import { Text } from "../../../../components/text/text";
 import { FieldError } from "../../../../components/textField/fieldError";
 import { sessionTypeWord } from "../../../../locales/wordFor";
 import { usePlanForm } from "../usePlanForm";
+import { useSquadOn } from "../useSquadOn";
 import { AthletePicker, type Candidate } from "./athletePicker";
 import { DateField } from "../../../../components/form/dateField";
 import { FarDateDialog } from "./farDateDialog";
@@ -46,6 +49,7 @@ export const SessionForm = ({
   const type = useController({ control, name: "type" }).field;
   const minutes = useController({ control, name: "plannedMinutes" }).field;
   const athletes = useController({ control, name: "athleteIds" }).field;
+  const squad = useSquadOn(date.value, candidates);
   const { errors } = formState;
   const types = [...new Set([...SESSION_TYPES, session?.type ?? type.value])];
 
@@ -107,7 +111,18 @@ export const SessionForm = ({
           onChange={minutes.onChange}
         />
       </Card>
-      <AthletePicker candidates={candidates} chosen={plan.chosen} onChange={athletes.onChange} />
+      {squad.hasFailed && <Text kind="quiet">{t("sessions.statusesUnknown")}</Text>}
+      {squad.isLoading ? (
+        <Loading />
+      ) : (
+        <AthletePicker
+          athletes={squad.athletes}
+          groups={squad.groups}
+          date={squad.date}
+          chosen={plan.chosen}
+          onChange={athletes.onChange}
+        />
+      )}
       {plan.farDate && (
         <FarDateDialog
           date={plan.farDate}
