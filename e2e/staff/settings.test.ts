@@ -84,7 +84,7 @@ test("an export is limited to a group or an athlete, and to two dates", async ()
   page.on("download", (file) => fileNames.push(file.suggestedFilename()));
   const choose = async (whose: string) => {
     await phone.button(/^Whose records/).click();
-    await page.getByLabel("Whose records", { exact: true }).getByText(whose).click();
+    await page.getByRole("dialog").getByText(whose).click();
   };
   await openSetting(phone, "Export records");
   await choose("Sub-17");

@@ -2,6 +2,7 @@ import {
   BottomTabBar,
   createBottomTabNavigator,
   type BottomTabBarProps,
+  type BottomTabNavigationOptions,
 } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
@@ -11,7 +12,8 @@ import { useIsCramped } from "../components/page/cramped";
 import type { TabRoutes } from "../helpers/routes";
 import CheckInPage from "../pages/checkIn/checkInPage";
 import { useSignedIn } from "../state/account/useSignedIn";
-import { useTheme } from "../themes/useTheme";
+import { SIZES } from "../themes/theme";
+import { useIsWide, useTheme } from "../themes/useTheme";
 import {
   DashboardPage,
   HistoryPage,
@@ -33,14 +35,42 @@ const TABS = {
 } as const;
 
 const BAR_HEIGHT = 56;
+const SIDE_PADDING = 2;
+
+const usePlacement = (): BottomTabNavigationOptions => {
+  const { bottom, left } = useSafeAreaInsets();
+  if (!useIsWide()) {
+    return {
+      tabBarHideOnKeyboard: true,
+      tabBarStyle: { height: BAR_HEIGHT + bottom, borderTopWidth: 0, elevation: 0 },
+    };
+  }
+  return {
+    tabBarPosition: "left",
+    // Only this variant puts labels under the icons at the side, which keeps the bar narrow.
+    tabBarVariant: "material",
+    tabBarLabelPosition: "below-icon",
+    tabBarActiveBackgroundColor: "transparent",
+    tabBarStyle: {
+      width: SIZES.sideTabs + left,
+      paddingStart: SIDE_PADDING + left,
+      paddingEnd: SIDE_PADDING,
+      borderRightWidth: 0,
+    },
+  };
+};
 
 const TabBar = (props: BottomTabBarProps) => {
   const isCramped = useIsCramped();
+  const isAtSide = useIsWide();
   const bar = <BottomTabBar {...props} />;
   // On a phone the bar makes way for any keyboard by itself.
   if (Platform.OS !== "web") return bar;
   return (
-    <View role="navigation" style={isCramped && { display: "none" }}>
+    <View
+      role="navigation"
+      style={isAtSide ? { flexDirection: "row" } : isCramped && { display: "none" }}
+    >
       {bar}
     </View>
   );
@@ -49,7 +79,7 @@ const TabBar = (props: BottomTabBarProps) => {
 export const TabNavigator = () => {
   const { t } = useTranslation();
   const theme = useTheme();
-  const { bottom } = useSafeAreaInsets();
+  const placement = usePlacement();
   const isAthlete = useSignedIn().me.role === "athlete";
   return (
     <Tabs.Navigator
@@ -60,13 +90,12 @@ export const TabNavigator = () => {
         return {
           title: t(label),
           headerShown: false,
-          tabBarHideOnKeyboard: true,
+          ...placement,
           // As in the system's own tab bars; large text gets the long-press viewer on iOS.
           tabBarAllowFontScaling: false,
           tabBarActiveTintColor: theme.name === "dark" ? theme.accent : theme.highlight,
           tabBarInactiveTintColor: theme.quiet,
           tabBarLabelStyle: { fontFamily: "System", fontSize: 12, lineHeight: 16 },
-          tabBarStyle: { height: BAR_HEIGHT + bottom, borderTopWidth: 0, elevation: 0 },
           tabBarIcon: ({ focused, color }) => (
             <Icon name={focused ? icon : `${icon}-outline`} size={24} color={String(color)} />
           ),

@@ -30,10 +30,14 @@ export const SIZES = {
   touchTarget: 44,
   /** Enough for a mouse, in a table. */
   pointerTarget: 24,
+  /** Between the buttons of a table's row. */
+  buttonGap: 6,
   row: 56,
   /** A laptop shows a phone's column, except on screens that ask for more. */
   column: 560,
   wideColumn: 1200,
   fullColumn: 1680,
   wideFrom: 900,
+  /** The width of the tabs, where they stand at the side. */
+  sideTabs: 90,
 } as const;

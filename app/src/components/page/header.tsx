@@ -2,10 +2,10 @@ import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useFormats } from "../../locales/useFormats";
 import { IconButton, type IconButtonProps } from "../button/iconButton";
 import { Text } from "../text/text";
+import { usePageInsets } from "./pageRoom";
 import { usePageStyles } from "./pageStyles";
 
 export interface HeaderProps {
@@ -24,7 +24,7 @@ export const Header = ({ title, date, hasBack, action, isWide, isFullWidth }: He
   const formats = useFormats();
   const styles = usePageStyles();
   const navigation = useNavigation();
-  const { top, left, right } = useSafeAreaInsets();
+  const { top, left, right } = usePageInsets();
   return (
     <View
       role="banner"

@@ -1,12 +1,11 @@
-import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { atom, useSetAtom } from "jotai";
-import { useContext, useRef, useState, type ReactNode } from "react";
+import { useRef, useState, type ReactNode } from "react";
 import { KeyboardAvoidingView, Platform, ScrollView, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { DockContext, type NoticesAtom } from "../banner/docking";
 import { useIsCramped } from "./cramped";
 import { Dock } from "./dock";
 import { Header, type HeaderProps } from "./header";
+import { usePageInsets } from "./pageRoom";
 import { usePageStyles } from "./pageStyles";
 import { RevealContext, useRevealer } from "./reveal";
 
@@ -26,8 +25,7 @@ interface PageProps extends HeaderProps {
 /** The frame of every screen. Banners dock at the bottom, so they never move what a thumb aims at. */
 export const Page = ({ children, footer, isList, isWide, ...header }: PageProps) => {
   const styles = usePageStyles();
-  const insets = useSafeAreaInsets();
-  const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const insets = usePageInsets();
   const scroller = useRef<ScrollView>(null);
   const { contentRef, hold, scrollProps, keepPlace, minHeight } = useRevealer(scroller);
   const [notices] = useState<NoticesAtom>(() => atom<ReadonlyMap<string, ReactNode>>(new Map()));
@@ -42,7 +40,7 @@ export const Page = ({ children, footer, isList, isWide, ...header }: PageProps)
   const safeArea = {
     paddingLeft: insets.left,
     paddingRight: insets.right,
-    paddingBottom: isInTab ? 0 : insets.bottom,
+    paddingBottom: insets.bottom,
   };
 
   return (

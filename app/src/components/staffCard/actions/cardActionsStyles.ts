@@ -1,8 +1,10 @@
+import { SIZES } from "../../../themes/theme";
 import { themedStyles } from "../../../themes/useTheme";
 
 export const useCardActionsStyles = themedStyles((theme) => ({
   footer: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6 },
   buttons: { flexDirection: "row" },
+  apart: { gap: SIZES.buttonGap },
   mark: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
   line: { paddingHorizontal: 8 },
   denseLine: { maxWidth: "100%", paddingHorizontal: 6 },

@@ -19,7 +19,7 @@ export const CardButtons = ({ card, onStart, asIcons, isDense }: CardButtonsProp
   const { t } = useTranslation();
   const styles = useCardActionsStyles();
   return (
-    <View style={styles.buttons}>
+    <View style={[styles.buttons, asIcons && styles.apart]}>
       <SmallButton
         label={t("availability.action")}
         icon={asIcons ? "shirt-outline" : undefined}

@@ -28,11 +28,7 @@ export const MarkCard = (props: TapProps) => {
       style={mark && !isDense && styles.marked}
     >
       {mark && (
-        <Text
-          kind={isDense ? "caption" : "quiet"}
-          numberOfLines={isDense ? 1 : 2}
-          style={styles.wide}
-        >
+        <Text kind={isDense ? "caption" : "quiet"} numberOfLines={2} style={styles.wide}>
           {/* A table's column already says "Seen by". */}
           {(isDense && mark.byName) || author}
         </Text>

@@ -1,5 +1,5 @@
-import { useWindowDimensions } from "react-native";
 import { PageList } from "../../../../components/list/pageList";
+import { usePageWidth } from "../../../../components/page/pageRoom";
 import { SIZES } from "../../../../themes/theme";
 import { useFontScale } from "../../../../themes/useTheme";
 import { useRowLayout } from "../../order/useRowLayout";
@@ -11,7 +11,7 @@ const NARROWEST_CARD = 340;
 const PLAIN_CARD_HEIGHT = 146;
 
 const useColumns = () => {
-  const room = Math.min(useWindowDimensions().width, SIZES.wideColumn) - 2 * SIZES.pageMargin;
+  const room = Math.min(usePageWidth(), SIZES.wideColumn) - 2 * SIZES.pageMargin;
   const count = Math.max(1, Math.floor(room / (NARROWEST_CARD * useFontScale())));
   return { count, cardWidth: count > 1 ? (room - (count - 1) * SIZES.gap) / count : undefined };
 };

@@ -23,6 +23,7 @@ import { CommentSign } from "../commentSign";
 import { AnswerFigure, DayTotal } from "../figures";
 import type { AthleteProps } from "../listProps";
 import { columnName } from "./columnName";
+import { RowParts } from "./rowParts";
 import { useTableStyles } from "./tableStyles";
 import type { AnyColumn, TableLayout } from "./useTableLayout";
 
@@ -58,77 +59,75 @@ export const AthleteRow = memo((props: AthleteRowProps) => {
     </View>
   );
 
+  const figures = (
+    <>
+      <View role="rowheader" style={layout.cell("name")}>
+        <Touchable onPress={() => onOpen(athleteId)} style={[styles.pressed, layout.target]}>
+          <Text kind="quiet" style={styles.name}>
+            {displayName}
+          </Text>
+          <CommentSign card={card} />
+        </Touchable>
+      </View>
+      {drawFigure(
+        "total",
+        <Text kind="quiet">
+          <DayTotal card={card} lows={lows} isDense />
+        </Text>,
+      )}
+      {drawFigure("fromUsual", points !== null && <Text kind="quiet">{signed(points)}</Text>)}
+      {drawFigure(
+        "week",
+        <WeekLine week={card.week} usual={card.usual} date={date} height={WEEK_HEIGHT} />,
+      )}
+      {drawFigure("time", time && <Text kind="caption">{time}</Text>)}
+      {ANSWERS.map((answer) =>
+        drawFigure(
+          answer,
+          entry && <AnswerFigure entry={entry} answer={answer} lows={lows} isDense />,
+        ),
+      )}
+      {drawFigure("yesterdayLoad", <Text kind="quiet">{formats.number(card.yesterdayLoad)}</Text>)}
+      {drawFigure("acwr", <Ratio {...ratioOf(card, date)} kind="caption" isDense />)}
+    </>
+  );
+
+  const flags = (
+    <View role="cell" style={[layout.cell("flags"), styles.flags]}>
+      <TalkLine
+        card={card}
+        today={today}
+        isInRow
+        isDense={layout.isDense}
+        isReadOnly={!canMark}
+        onAct={pin}
+      />
+      <FlagLines flags={besideTalk(card)} today={today} beside={entry} isDense>
+        <StaffLines card={card} date={date} isDense />
+        {sameAnswers && (
+          <Text kind="caption" style={styles.inset}>
+            {sameAnswers}
+          </Text>
+        )}
+      </FlagLines>
+    </View>
+  );
+
+  const buttons = (
+    <>
+      <View role="cell" style={layout.cell("actions")}>
+        {canMark && <CardButtons card={card} onStart={onStart} asIcons isDense={layout.isDense} />}
+      </View>
+      <View role="cell" style={layout.cell("mark")}>
+        {canMark && <MarkCard card={card} isDense={layout.isDense} onAct={pin} />}
+      </View>
+    </>
+  );
+
+  const padding = layout.isDense && layout.shape === "oneLine" ? styles.dense : styles.roomy;
   return (
-    <View
-      onLayout={onLayout}
-      style={[
-        styles.row,
-        layout.isOneLine && styles.oneLine,
-        layout.isDense ? styles.dense : styles.roomy,
-        pinnedStyle,
-      ]}
-    >
-      <View style={styles.cells}>
-        <View role="rowheader" style={layout.cell("name")}>
-          <Touchable onPress={() => onOpen(athleteId)} style={[styles.pressed, layout.target]}>
-            <Text kind="quiet" style={styles.name}>
-              {displayName}
-            </Text>
-            <CommentSign card={card} />
-          </Touchable>
-        </View>
-        {drawFigure(
-          "total",
-          <Text kind="quiet">
-            <DayTotal card={card} lows={lows} isDense />
-          </Text>,
-        )}
-        {drawFigure("fromUsual", points !== null && <Text kind="quiet">{signed(points)}</Text>)}
-        {drawFigure(
-          "week",
-          <WeekLine week={card.week} usual={card.usual} date={date} height={WEEK_HEIGHT} />,
-        )}
-        {drawFigure("time", time && <Text kind="caption">{time}</Text>)}
-        {ANSWERS.map((answer) =>
-          drawFigure(
-            answer,
-            entry && <AnswerFigure entry={entry} answer={answer} lows={lows} isDense />,
-          ),
-        )}
-        {drawFigure(
-          "yesterdayLoad",
-          <Text kind="quiet">{formats.number(card.yesterdayLoad)}</Text>,
-        )}
-        {drawFigure("acwr", <Ratio {...ratioOf(card, date)} kind="caption" isDense />)}
-      </View>
-      <View style={[styles.cells, layout.isOneLine && styles.rest]}>
-        <View role="cell" style={[layout.cell("flags"), styles.flags]}>
-          <TalkLine
-            card={card}
-            today={today}
-            isInRow
-            isDense={layout.isDense}
-            isReadOnly={!canMark}
-            onAct={pin}
-          />
-          <FlagLines flags={besideTalk(card)} today={today} beside={entry} isDense>
-            <StaffLines card={card} date={date} isDense />
-            {sameAnswers && (
-              <Text kind="caption" style={styles.inset}>
-                {sameAnswers}
-              </Text>
-            )}
-          </FlagLines>
-        </View>
-        <View role="cell" style={layout.cell("actions")}>
-          {canMark && (
-            <CardButtons card={card} onStart={onStart} asIcons isDense={layout.isDense} />
-          )}
-        </View>
-        <View role="cell" style={layout.cell("mark")}>
-          {canMark && <MarkCard card={card} isDense={layout.isDense} onAct={pin} />}
-        </View>
-      </View>
+    <View onLayout={onLayout} style={[styles.row, padding, pinnedStyle]}>
+      <RowParts layout={layout} figures={figures} flags={flags} buttons={buttons} />
     </View>
   );
 });

@@ -6,6 +6,7 @@ import { Icon } from "../../../../components/icon/icon";
 import { Text } from "../../../../components/text/text";
 import { ANSWERS, afterPressing, type Column, type Sort } from "../../order/sort";
 import { columnName } from "./columnName";
+import { RowParts } from "./rowParts";
 import { useTableStyles } from "./tableStyles";
 import type { AnyColumn, TableLayout } from "./useTableLayout";
 
@@ -58,20 +59,19 @@ export const HeaderRow = memo(({ layout, sort, onSort }: HeaderRowProps) => {
   );
 
   return (
-    <View
-      role="row"
-      {...{ "aria-rowindex": 1 }}
-      style={[styles.row, styles.header, layout.isOneLine && styles.oneLine]}
-    >
-      <View style={styles.cells}>
-        {TOTAL_COLUMNS.map(drawHeader)}
-        {DAY_COLUMNS.map(drawUnsorted)}
-        {FIGURE_COLUMNS.map(drawHeader)}
-      </View>
-      <View style={[styles.cells, layout.isOneLine && styles.rest]}>
-        {drawHeader("flags")}
-        {BUTTON_COLUMNS.map(drawUnsorted)}
-      </View>
+    <View role="row" {...{ "aria-rowindex": 1 }} style={[styles.row, styles.header]}>
+      <RowParts
+        layout={layout}
+        figures={
+          <>
+            {TOTAL_COLUMNS.map(drawHeader)}
+            {DAY_COLUMNS.map(drawUnsorted)}
+            {FIGURE_COLUMNS.map(drawHeader)}
+          </>
+        }
+        flags={drawHeader("flags")}
+        buttons={BUTTON_COLUMNS.map(drawUnsorted)}
+      />
     </View>
   );
 });

@@ -6,11 +6,13 @@ import { useRowLayout } from "../../order/useRowLayout";
 import type { ListProps } from "../listProps";
 import { AthleteRow } from "./athleteRow";
 import { HeaderRow } from "./headerRow";
-import { DENSE_GAP, useTableStyles } from "./tableStyles";
+import { useTableStyles } from "./tableStyles";
 import { useTableLayout } from "./useTableLayout";
 
 const STICKY_HEADER = [0];
 const SCREENFUL = 30;
+/** A row's padding and divider. */
+const ROW_EDGES = 5;
 
 interface SquadTableProps extends ListProps {
   sort: Sort;
@@ -24,8 +26,7 @@ export const SquadTable = (props: SquadTableProps) => {
   const styles = useTableStyles();
   const layout = useTableLayout();
   const { onMeasure, getItemLayout } = useRowLayout(cards, {
-    estimate: layout.target.minHeight,
-    gap: layout.isDense ? DENSE_GAP : 0,
+    estimate: layout.target.minHeight + ROW_EDGES,
   });
   return (
     <View style={styles.frame}>

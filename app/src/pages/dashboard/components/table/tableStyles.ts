@@ -1,9 +1,6 @@
 import { SIZES } from "../../../../themes/theme";
 import { themedStyles } from "../../../../themes/useTheme";
 
-/** Under a mouse the divider takes no height of its own, which over a squad is one more row. */
-export const DENSE_GAP = -1;
-
 export const useTableStyles = themedStyles((theme) => ({
   frame: { flex: 1, gap: 4, paddingHorizontal: SIZES.pageMargin, paddingTop: 2 },
   rows: { flexGrow: 0, gap: 0, paddingHorizontal: 0, paddingVertical: 0 },
@@ -14,11 +11,11 @@ export const useTableStyles = themedStyles((theme) => ({
     borderTopWidth: 1,
     borderColor: theme.raised,
   },
-  header: { borderTopWidth: 0, backgroundColor: theme.raised },
-  dense: { marginTop: DENSE_GAP },
+  header: { paddingVertical: 2, borderTopWidth: 0, backgroundColor: theme.raised },
+  dense: { paddingVertical: 2 },
   roomy: { paddingVertical: 4 },
-  oneLine: { flexDirection: "row" },
   cells: { flexDirection: "row", alignItems: "center" },
+  tall: { flexGrow: 1 },
   rest: { flex: 1 },
   pressed: { flexDirection: "row", alignItems: "center", gap: 2 },
   inset: { paddingLeft: 6 },
@@ -30,6 +27,6 @@ export const useTableStyles = themedStyles((theme) => ({
     flexWrap: "wrap",
     alignItems: "center",
     columnGap: 4,
-    paddingRight: 2,
+    paddingRight: SIZES.buttonGap,
   },
 }));
