@@ -94,3 +94,15 @@ test.each([
   expect(status).toBe(400);
   expect(text).toContain(`"field":"${field}"`);
 });
+
+test("another team's athlete and group are refused, as is an athlete who asks for their notes", async () => {
+  const { coach, athletes } = await server.createTeam("UTC", ["Ana"]);
+  const other = await server.createTeam("UTC", []);
+  const notes = `kind=notes&athlete=${athletes[0].id}`;
+  const group = `group=${await makeGroup(coach, "U17", athletes)}`;
+  for (const query of [notes, `athlete=${athletes[0].id}`, group]) {
+    for (const reader of [other.coach, athletes[0]]) {
+      expect((await reader.call("GET", `/export.csv?${query}`)).status, query).toBe(403);
+    }
+  }
+});

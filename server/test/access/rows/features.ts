@@ -1,5 +1,4 @@
 import { issueLink } from "../../../src/magicLink/links";
-import { makeGroup } from "../../support/records";
 import { ANY_STAFF, EVERYONE, SIGNED_IN, STAFF, type Row } from "../table";
 
 export const rows: Row[] = [
@@ -20,18 +19,6 @@ export const rows: Row[] = [
     route: "GET /export.csv",
     allowed: ANY_STAFF,
     request: () => ({ url: "/export.csv?kind=days&language=pt" }),
-  },
-  {
-    route: "GET /export.csv",
-    allowed: STAFF,
-    request: ({ athleteId }) => ({ url: `/export.csv?kind=notes&athlete=${athleteId}` }),
-  },
-  {
-    route: "GET /export.csv",
-    allowed: STAFF,
-    request: async ({ people }) => ({
-      url: `/export.csv?group=${await makeGroup(people.owner, "Exported")}`,
-    }),
   },
 
   {
