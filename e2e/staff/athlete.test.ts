@@ -144,9 +144,28 @@ test("the charts show the usual, and a day's value for a tap or a key but not fo
   await expect
     .poll(() => reading(load))
     .toBe("Sun 8 Mar: Acute, last 7 days 3,000; Chronic, weekly average 750; Daily load 500");
-  const sundaysBar = await load.locator("rect").nth(-2).boundingBox();
-  expect(sundaysBar?.height).toBeGreaterThan(60);
+  const bars = await load.locator("path[d*=V]").last().boundingBox();
+  expect(bars?.height).toBeGreaterThan(60);
   await phone.sees("The ratio needs 21 days");
+
+  // A spell is listed from its true first day, and read out with each of its days.
+  const out = { status: "out", from: "2026-02-05", until: "2026-02-20", note: "Scan" };
+  await club.coach.ok("PUT", `/athletes/${club.athlete.id}/status`, out);
+  await section(phone, "Pain, illness").getByText("5 Feb to 20 Feb · 16 days").waitFor();
+  await section(phone, "Pain, illness").getByText("Scan").waitFor();
+  await load.press("Home");
+  await expect.poll(() => reading(load)).toMatch(/^Tue 10 Feb: .*; Out$/);
+
+  // A range that fails to load leaves the last one on screen, under its own name.
+  phone.network.fate = (call) => (call.includes("/metrics") ? { status: 502 } : "pass");
+  await phone.page.getByText("1 year").click();
+  await phone.sees("Not loaded. Still showing 4 weeks.");
+  await section(phone, "Pain, illness and status, 4 weeks").waitFor();
+  phone.network.fate = () => "pass";
+  await phone.sees("10 Mar 2025 to 9 Mar");
+  await load.press("Home");
+  await expect.poll(() => reading(load)).toMatch(/^Mon,? 10 Mar 2025: /);
+  expect(await load.locator("svg *").count()).toBeLessThan(60);
 });
 
 test("the page says each thing once, before a mark and after it, and has pain older than 28 days", async () => {
@@ -161,26 +180,23 @@ test("the page says each thing once, before a mark and after it, and has pain ol
   const phone = await club.openPhone({ as: club.coach, viewport: LAPTOP });
   await phone.button("Athlete 01").click();
   const [today, earlier] = [section(phone, "Today's check-in"), section(phone, "Earlier flags")];
-  const expectEachOnce = async () => {
+  const things = [/to talk/gi, /\bill/gi, /train/gi, /Sore throat/g, /Exam week/g];
+  const expectEachOnce = async (...more: RegExp[]) => {
     const text = `${await today.innerText()}\n${await earlier.innerText()}`;
-    for (const thing of [
-      /to talk/gi,
-      /\bill/gi,
-      /train/gi,
-      /Sore throat/g,
-      /Head/g,
-      /Exam week/g,
-    ]) {
+    for (const thing of [...things, ...more]) {
       expect(text.match(thing), `${thing} in ${text}`).toHaveLength(1);
     }
   };
-  await expectEachOnce();
+  await expectEachOnce(/Head/g);
   expect(await earlier.innerText()).toMatch(/Sat 7 Mar\sLow wellness · 9.*Exam week/s);
 
   await today.getByRole("button", { name: "Mark seen" }).click();
   await today.getByText("Seen by Coach").waitFor();
-  await earlier.getByText("Head").waitFor();
+  await today.getByText("Head").waitFor({ state: "hidden" });
   await expectEachOnce();
+  // Pain that has gone is a spell, and no earlier flag as well.
+  await section(phone, "Pain, illness").getByText("Pain · Head").waitFor();
+  expect(await earlier.innerText()).not.toContain("Head");
 
   await phone.button("Back").click();
   await phone.button("Athlete 02").click();

@@ -2,6 +2,7 @@ import * as z from "zod";
 import { daysBetween } from "../calendar";
 import { RISK_BANDS, type RiskBand } from "../load";
 import { STATUSES } from "../statuses";
+import { SPELL_KINDS } from "../spells";
 import { FREE_DAYS } from "../teamWeek";
 import { TEXT_LIMITS, dateField, openEnum, requiredText } from "./fields";
 import { flagChipSchema, flagSchema, type KnownChip } from "./flags";
@@ -110,6 +111,14 @@ export const metricsDaySchema = z.object({
 });
 export type MetricsDay = z.infer<typeof metricsDaySchema>;
 
+const spellSchema = z.object({
+  kind: openEnum(SPELL_KINDS),
+  part: z.string().nullable(),
+  from: z.string(),
+  to: z.string(),
+  notes: z.array(z.string()),
+});
+
 /** Days oldest first, flags newest first. */
 export const metricsAnswer = z.object({
   displayName: z.string(),
@@ -118,6 +127,8 @@ export const metricsAnswer = z.object({
   flags: z.array(flagSchema),
   /** Every period that reaches `from` or later, planned ones too. */
   statuses: z.array(statusPeriodSchema),
+  /** Those that touch the dates, the latest to end first. One may start before `from`. */
+  spells: z.array(spellSchema).default([]),
   /** The first day that can count as missed since they last joined, or had their data deleted. */
   since: z.string(),
 });

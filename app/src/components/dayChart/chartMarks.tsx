@@ -1,6 +1,10 @@
-import { Circle, Path, Rect } from "react-native-svg";
+import { Path } from "react-native-svg";
 
 export const KEY_SIZE = { width: 16, height: 12 };
+
+/** Days that are narrower than these have no room for a dot each, or for a thick line. */
+const ROOM_FOR_DOTS = 6;
+const ROOM_FOR_THICK_LINE = 2;
 
 export interface Series {
   /** Needed where a chart has more than one. */
@@ -12,7 +16,7 @@ export interface Series {
   /** The fewest that a value is read out with. */
   decimals?: number;
   color: string;
-  /** `dots` is a line with a dot on each day; a plain line has one only where a day stands alone. */
+  /** `dots` is a line with a dot on each day that has room; a plain line has one only where a day stands alone. */
   shape: "dots" | "line" | "dashed" | "bars";
 }
 
@@ -23,6 +27,7 @@ interface ChartMarksProps extends Series {
   baseline: number;
 }
 
+/** A series as one or two paths, however many days it has. */
 export const ChartMarks = (props: ChartMarksProps) => {
   const { values, isFree, color, shape, x, y, dayWidth, baseline } = props;
   const hasValue = (index: number) => typeof values[index] === "number";
@@ -32,39 +37,37 @@ export const ChartMarks = (props: ChartMarksProps) => {
     value === null ? [] : { index, left: x(index), top: y(value) },
   );
 
+  const isCrowded = dayWidth < ROOM_FOR_THICK_LINE;
+
   if (shape === "bars") {
-    const width = dayWidth * 0.7;
-    return points.map(({ index, left, top }) => (
-      <Rect
-        key={index}
-        x={left - width / 2}
-        y={top}
-        width={width}
-        height={baseline - top}
-        fill={color}
-      />
-    ));
+    const bars = points.map(({ left, top }) => `M${left} ${baseline}V${top}`);
+    return <Path d={bars.join("")} stroke={color} strokeWidth={dayWidth * (isCrowded ? 1 : 0.7)} />;
   }
 
-  const path = points.map(
+  const line = points.map(
     ({ index, left, top }) => `${isReached(index) ? "L" : "M"}${left} ${top}`,
   );
-  const radius = Math.min(4.5, Math.max(2.5, dayWidth / 4));
+  const hasRoom = dayWidth >= ROOM_FOR_DOTS;
+  // A dot is the round end of a line of almost no length.
+  const dots = points
+    .filter(
+      ({ index }) => (shape === "dots" && hasRoom) || !(hasValue(index - 1) || hasValue(index + 1)),
+    )
+    .map(({ left, top }) => `M${left} ${top}h0.01`);
+  const dotWidth = hasRoom ? Math.min(9, Math.max(5, dayWidth / 2)) : 2.5;
   return (
     <>
       <Path
-        d={path.join("")}
+        d={line.join("")}
         fill="none"
         stroke={color}
-        strokeWidth={2}
+        strokeWidth={isCrowded ? 1 : 2}
         strokeLinejoin="round"
         strokeDasharray={shape === "dashed" ? "5 4" : undefined}
       />
-      {points
-        .filter(({ index }) => shape === "dots" || !(hasValue(index - 1) || hasValue(index + 1)))
-        .map(({ index, left, top }) => (
-          <Circle key={index} cx={left} cy={top} r={radius} fill={color} />
-        ))}
+      {dots.length > 0 && (
+        <Path d={dots.join("")} stroke={color} strokeWidth={dotWidth} strokeLinecap="round" />
+      )}
     </>
   );
 };

@@ -1,14 +1,18 @@
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { Fragment } from "react";
 import Svg, { Circle, Line, Text as SvgText } from "react-native-svg";
-import { useFormats } from "../../locales/useFormats";
+import { useFormats, type Formats } from "../../locales/useFormats";
 import { useTheme } from "../../themes/useTheme";
 import { ChartMarks, type Series } from "./chartMarks";
 import { shortened, useChartText } from "./chartText";
 import { UsualLine } from "./usual";
 
 const WEEK = 7;
+/** The room that a date under the axis needs, in font sizes. */
+const DATE_WIDTH = 5.5;
 export const TICK_GAP = 6;
+/** The radius of the dot on the day that is read out. The days end this far from the right edge. */
+export const CHOSEN_DOT = 4;
 
 /** Series that share a scale. */
 export interface Band {
@@ -19,6 +23,16 @@ export interface Band {
   /** It leaves the dates to a band below it. */
   isUndated?: boolean;
 }
+
+/** A value beyond the scale is drawn at its end, whose label then says so. */
+export const tickLabels = ({ series, ticks }: Band, formats: Formats): string[] => {
+  const values = series.flatMap((one) => one.values).filter((value) => value !== null);
+  return ticks.map((tick, index) => {
+    const label = formats.number(tick);
+    if (index === 0 && values.some((value) => value < tick)) return `≤${label}`;
+    return index === ticks.length - 1 && values.some((value) => value > tick) ? `≥${label}` : label;
+  });
+};
 
 interface DayBandProps extends Band {
   dates: CalendarDate[];
@@ -41,20 +55,22 @@ export const DayBand = (props: DayBandProps) => {
   const [min = 0, max = 1] = [ticks[0], ticks.at(-1)];
   const top = fontSize / 2 + 2;
   const baseline = isUndated ? height - top : height - fontSize - 10;
-  const dayWidth = (width - left) / dates.length;
+  const dayWidth = (width - CHOSEN_DOT - left) / dates.length;
   const x = (index: number) => left + (index + 0.5) * dayWidth;
-  const y = (value: number) => baseline - ((value - min) / (max - min)) * (baseline - top);
+  const y = (value: number) =>
+    baseline - Math.min(1, Math.max(0, (value - min) / (max - min))) * (baseline - top);
   const last = dates.length - 1;
-  const labelEvery = dayWidth * WEEK < fontSize * 5.5 ? 2 * WEEK : WEEK;
+  const labelEvery = WEEK * Math.ceil((fontSize * DATE_WIDTH) / (dayWidth * WEEK));
+  const labels = tickLabels(props, formats);
 
   return (
     <Svg width={width} height={height}>
       <Line x1={x(chosen)} x2={x(chosen)} y1={0} y2={baseline + 5} stroke={theme.outline} />
-      {ticks.map((tick) => (
+      {ticks.map((tick, index) => (
         <Fragment key={tick}>
           <Line x1={left} x2={width} y1={y(tick)} y2={y(tick)} stroke={theme.line} />
           <SvgText {...text} x={left - TICK_GAP} y={y(tick) + fontSize / 3} textAnchor="end">
-            {formats.number(tick)}
+            {labels[index]}
           </SvgText>
         </Fragment>
       ))}
@@ -65,7 +81,7 @@ export const DayBand = (props: DayBandProps) => {
           <Fragment key={index}>
             <ChartMarks {...one} {...{ x, y, dayWidth, baseline }} />
             {value !== null && one.shape !== "bars" && (
-              <Circle cx={x(chosen)} cy={y(value)} r={4} fill={one.color} />
+              <Circle cx={x(chosen)} cy={y(value)} r={CHOSEN_DOT} fill={one.color} />
             )}
           </Fragment>
         );

@@ -1,4 +1,5 @@
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
+import type { Spell } from "@athlete-monitor/domain/spells";
 import { Fragment, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -8,9 +9,10 @@ import { useFormats } from "../../locales/useFormats";
 import type { Series } from "./chartMarks";
 import { GAP_SIGN, labelWidth, useChartText } from "./chartText";
 import { useChosenDay } from "./chosenDay";
-import { DayBand, TICK_GAP, type Band } from "./dayBand";
+import { CHOSEN_DOT, DayBand, TICK_GAP, tickLabels, type Band } from "./dayBand";
 import { useDayChartStyles } from "./dayChartStyles";
 import { DayReadout, SeriesReadout } from "./readout";
+import { SpellLanes, kindsOf, lanesHeight } from "./spellLanes";
 
 const SLOP = 10;
 const SCREEN_READER_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
@@ -21,13 +23,15 @@ interface DayChartProps {
   /** One above the other, each on its own scale, over the same days. */
   bands: Band[];
   usual?: number | null;
+  /** Marked under the days, and read out with each of them. */
+  spells?: readonly Spell[];
 }
 
 /**
  * Values over days, with one day's written out: the last, until another is tapped. To a keyboard
  * and a screen reader it is a slider over the days.
  */
-export const DayChart = ({ label, dates, bands, usual = null }: DayChartProps) => {
+export const DayChart = ({ label, dates, bands, usual = null, spells = [] }: DayChartProps) => {
   const { t } = useTranslation();
   const styles = useDayChartStyles();
   const formats = useFormats();
@@ -43,8 +47,9 @@ export const DayChart = ({ label, dates, bands, usual = null }: DayChartProps) =
   const step = (action: string | number) =>
     goTo(typeof action === "number" ? action : chosen + (action === "increment" ? 1 : -1));
 
-  const tickLabels = bands.flatMap(({ ticks }) => ticks.map((tick) => formats.number(tick)));
-  const left = Math.max(...tickLabels.map((tick) => labelWidth(tick, fontSize))) + TICK_GAP;
+  const labels = bands.flatMap((band) => tickLabels(band, formats));
+  const widest = Math.max(fontSize, ...labels.map((tick) => labelWidth(tick, fontSize)));
+  const left = widest + TICK_GAP;
   const valueOf = ({ values, isFree, decimals }: Series, gap = GAP_SIGN) => {
     const value = values[chosen] ?? null;
     if (value !== null) return formats.number(value, decimals);
@@ -55,6 +60,8 @@ export const DayChart = ({ label, dates, bands, usual = null }: DayChartProps) =
   const spoken = allSeries.map((one) =>
     [one.name, valueOf(one, t("chart.noValue"))].filter(Boolean).join(" "),
   );
+  const spellsOfDay = spells.filter(({ from, to }) => from <= date && date <= to);
+  spoken.push(...kindsOf(spellsOfDay).map((kind) => t(`season.kinds.${kind}`)));
 
   return (
     <View
@@ -72,7 +79,9 @@ export const DayChart = ({ label, dates, bands, usual = null }: DayChartProps) =
         testID="days-track"
         slop={SLOP}
         style={styles.stack}
-        onTouch={(x, full) => goTo(Math.floor(((x - left) / (full - left)) * dates.length))}
+        onTouch={(x, full) =>
+          goTo(Math.floor(((x - left) / (full - CHOSEN_DOT - left)) * dates.length))
+        }
       >
         <DayReadout day={formats.day(date)} value={unnamed && valueOf(unnamed)} usual={usual} />
         {bands.map((band, index) => (
@@ -82,10 +91,24 @@ export const DayChart = ({ label, dates, bands, usual = null }: DayChartProps) =
                 one.name && <SeriesReadout key={one.name} series={one} value={valueOf(one)} />,
             )}
             <View style={{ height: band.height }}>
-              {width > left && <DayBand {...band} {...{ dates, usual, chosen, width, left }} />}
+              {width > left + CHOSEN_DOT && (
+                <DayBand {...band} {...{ dates, usual, chosen, width, left }} />
+              )}
             </View>
           </Fragment>
         ))}
+        {spells.length > 0 && (
+          <View style={{ height: lanesHeight(spells) }}>
+            {width > left + CHOSEN_DOT && (
+              <SpellLanes
+                firstDate={dates[0] ?? date}
+                days={dates.length}
+                width={width - CHOSEN_DOT}
+                {...{ spells, chosen, left }}
+              />
+            )}
+          </View>
+        )}
       </TouchTrack>
     </View>
   );

@@ -16,6 +16,7 @@ export const useDayChartStyles = themedStyles((theme) => ({
   seriesName: { flex: 1 },
   seriesValue: { textAlign: "right" },
   keys: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", columnGap: 16 },
+  spellKey: { flexDirection: "row", flexWrap: "wrap", columnGap: 12 },
   trainingDays: { flexDirection: "row", alignItems: "flex-end" },
   trainingDay: { flex: 1, alignItems: "center" },
   bar: { width: 20, borderRadius: 2, backgroundColor: theme.outline },

@@ -1,4 +1,5 @@
 import { datesEnding, type CalendarDate } from "@athlete-monitor/domain/calendar";
+import type { Spell } from "@athlete-monitor/domain/spells";
 import type { FreeDay } from "@athlete-monitor/domain/teamWeek";
 import {
   SPARKLINE_DAYS,
@@ -17,7 +18,7 @@ export interface FigureChartProps<Day> {
   /** The usual needs those of the 28 days before `today`, however few days are drawn. */
   entries: Day[];
   figure: (entry: Day) => number;
-  /** The whole scale, so that a change of one point looks as small as it is. */
+  /** A scale that does not shrink to its values, so that a change of one point looks as small as it is. */
   range: { min: number; max: number };
   today: CalendarDate;
   days: number;
@@ -25,6 +26,8 @@ export interface FigureChartProps<Day> {
   /** Only a week shows it. */
   training?: Training[];
   freeDayOn?: (date: CalendarDate) => FreeDay | null;
+  /** A week does not show them. */
+  spells?: readonly Spell[];
 }
 
 export const valuesByDay = <Day extends DatedTotal>(
@@ -32,13 +35,13 @@ export const valuesByDay = <Day extends DatedTotal>(
   entries: Day[],
   figure: (entry: Day) => number,
   freeDayOn: FigureChartProps<Day>["freeDayOn"],
-): Pick<Series, "values" | "isFree"> => ({
-  values: dates.map((date) => {
-    const entry = entries.find((one) => one.date === date);
-    return entry ? figure(entry) : null;
-  }),
-  isFree: dates.map((date) => Boolean(freeDayOn?.(date))),
-});
+): Pick<Series, "values" | "isFree"> => {
+  const figureOn = new Map(entries.map((entry) => [entry.date, figure(entry)]));
+  return {
+    values: dates.map((date) => figureOn.get(date) ?? null),
+    isFree: dates.map((date) => Boolean(freeDayOn?.(date))),
+  };
+};
 
 /** One figure of the check-in by day, against the same usual that today's flags speak of. */
 export const FigureChart = <Day extends DatedTotal>(props: FigureChartProps<Day>) => {
@@ -56,5 +59,11 @@ export const FigureChart = <Day extends DatedTotal>(props: FigureChartProps<Day>
   if (days <= SPARKLINE_DAYS)
     return <Sparkline {...{ label, dates, series, range, usual, height, training }} />;
   const ticks = [range.min, (range.min + range.max) / 2, range.max];
-  return <DayChart {...{ label, dates, usual }} bands={[{ series: [series], ticks, height }]} />;
+  return (
+    <DayChart
+      {...{ label, dates, usual }}
+      spells={props.spells}
+      bands={[{ series: [series], ticks, height }]}
+    />
+  );
 };

@@ -24,7 +24,10 @@ export const useAthleteStyles = themedStyles((theme) => ({
   totalRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8 },
   beforeTotal: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
   heading: { flexShrink: 1 },
-  flagDay: { gap: 4, paddingTop: SIZES.gap, borderTopWidth: 1, borderColor: theme.line },
+  rangeLine: { flexDirection: "row", alignItems: "center", gap: SIZES.gap },
+  rangeDates: { flex: 1 },
+  spellName: { flexDirection: "row", alignItems: "center", gap: 6 },
+  listRow: { gap: 4, paddingTop: SIZES.gap, borderTopWidth: 1, borderColor: theme.line },
   byline: {
     flexDirection: "row",
     alignItems: "center",

@@ -5,8 +5,10 @@ import { isSamePart } from "@athlete-monitor/domain/flags/runs";
 import { hasPain, painParts } from "@athlete-monitor/domain/pain";
 import type { LineFlag } from "../../components/staffCard/flagLines/explainLine";
 
+/** The list of spells tells when these began and ended. */
+const KINDS_WITH_SPELLS = ["pain_reported", "illness_reported"];
 /** These say much the same on each of their days, where a total or a ratio varies. */
-const LASTING_KINDS = ["pain_reported", "illness_reported", "wellness_slide"];
+const LASTING_KINDS = [...KINDS_WITH_SPELLS, "wellness_slide"];
 
 export const isLasting = ({ kind }: Flag): boolean => LASTING_KINDS.includes(kind);
 
@@ -17,9 +19,9 @@ const goesOnIn = (flag: Flag | undefined, part: string) =>
   flag?.editedTo === null && partsOf(flag).some((other) => isSamePart(other, part));
 
 /**
- * A lasting flag as the last day of its runs, with their length, or nothing if a later day or the
- * card tells it all. A day that was worse than the next keeps its line. `checkIns` are the dates
- * that have one, oldest first, since a day without one breaks no run.
+ * A lasting flag as the last day of its runs, with their length, or nothing if a later day, the
+ * card or a spell tells it all. A day that was edited, or worse than the next, keeps its line.
+ * `checkIns` are the dates that have one, oldest first, since a day without one breaks no run.
  */
 export const asEndOfRuns = (
   flag: Flag,
@@ -34,13 +36,15 @@ export const asEndOfRuns = (
     flag.beforeEdit !== undefined ||
     flag.editedTo !== null ||
     isLessAbleToTrain(flag.canTrain, next?.canTrain);
+  const hasSpell = KINDS_WITH_SPELLS.includes(flag.kind);
+  if (hasSpell && !wasWorse) return null;
   const toldByCard = onCard.filter(({ id }) => id === flag.id).flatMap(partsOf);
 
   const parts = partsOf(flag)
     .filter((part) => !toldByCard.includes(part) && (wasWorse || !goesOnIn(next, part)))
     .map((name) => {
       let days = 1;
-      while (goesOnIn(flagAfter(-days), name)) days += 1;
+      while (!hasSpell && goesOnIn(flagAfter(-days), name)) days += 1;
       return { name, days };
     });
   if (parts.length === 0) return null;

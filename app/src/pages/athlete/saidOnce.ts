@@ -27,12 +27,13 @@ const tellsAllOf = (chip: Flag, flag: Flag) =>
 
 /** "No check-in, 3 days" leaves nothing to say of those days, where pain or a ratio can vary. */
 const countsAbsence = (chip: FlagChip, flag: Flag, flags: Flag[]) => {
+  if (!isMissedCheckIn(chip.kind) || !isMissedCheckIn(flag.kind)) return false;
   // By its flags and not by the calendar, since a run passes over free days.
   const run = flags.filter(
     ({ kind, date, checkedInLate }) =>
       isMissedCheckIn(kind) && !checkedInLate && date >= flag.date && date <= chip.date,
   );
-  return isMissedCheckIn(chip.kind) && run.includes(flag) && run.length <= chip.days;
+  return run.includes(flag) && run.length <= chip.days;
 };
 
 /** A comment that was stored before comments raised flags is listed as though it had one. */

@@ -1,9 +1,11 @@
 import type { MetricsDay } from "@athlete-monitor/domain/api/monitoring";
 import { BAND_EDGES, RATIO_HISTORY_DAYS, displayRatio } from "@athlete-monitor/domain/load";
+import type { Spell } from "@athlete-monitor/domain/spells";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Card } from "../../../components/card/card";
 import { DayChart } from "../../../components/dayChart/dayChart";
+import { SpellKey } from "../../../components/dayChart/spellLanes";
 import { Heading, Text } from "../../../components/text/text";
 import { useFormats } from "../../../locales/useFormats";
 import { useTheme } from "../../../themes/useTheme";
@@ -23,9 +25,10 @@ const loadTicks = (loads: number[], step: number) => {
 
 interface LoadViewProps {
   days: MetricsDay[];
+  spells: Spell[];
 }
 
-export const LoadView = ({ days }: LoadViewProps) => {
+export const LoadView = ({ days, spells }: LoadViewProps) => {
   const { t } = useTranslation();
   const styles = useAthleteStyles();
   const theme = useTheme();
@@ -46,6 +49,7 @@ export const LoadView = ({ days }: LoadViewProps) => {
         <DayChart
           label={t("athlete.loadTrend")}
           dates={dates}
+          spells={spells}
           bands={[
             {
               height: 130,
@@ -64,21 +68,26 @@ export const LoadView = ({ days }: LoadViewProps) => {
             },
           ]}
         />
+        <SpellKey spells={spells} />
       </Card>
       <Card style={styles.cell}>
         <Heading>{t("athlete.ratioTrend")}</Heading>
         {ratios.some((ratio) => ratio !== null) ? (
-          <DayChart
-            label={t("athlete.ratioTrend")}
-            dates={dates}
-            bands={[
-              {
-                height: 190,
-                ticks: [0, ...edges, topRatio],
-                series: [{ values: ratios, decimals: 2, color: theme.highlight, shape: "dots" }],
-              },
-            ]}
-          />
+          <>
+            <DayChart
+              label={t("athlete.ratioTrend")}
+              dates={dates}
+              spells={spells}
+              bands={[
+                {
+                  height: 190,
+                  ticks: [0, ...edges, topRatio],
+                  series: [{ values: ratios, decimals: 2, color: theme.highlight, shape: "dots" }],
+                },
+              ]}
+            />
+            <SpellKey spells={spells} />
+          </>
         ) : (
           <Text>{t("athlete.noRatio", { days: RATIO_HISTORY_DAYS })}</Text>
         )}

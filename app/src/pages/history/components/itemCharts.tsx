@@ -1,5 +1,5 @@
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
-import { SLEEP_HOURS } from "@athlete-monitor/domain/sleepHours";
+import { sleepAxis } from "@athlete-monitor/domain/sleepAxis";
 import { SCORE_RANGE, WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
 import { useTranslation } from "react-i18next";
 import { Card } from "../../../components/card/card";
@@ -12,7 +12,7 @@ import { useRecords } from "../../../state/athlete/useRecords";
 import { useTheme } from "../../../themes/useTheme";
 
 const ITEM_HEIGHT = 44;
-const HOURS_HEIGHT = 72;
+const HOURS_HEIGHT = 100;
 
 interface ItemChartsProps {
   dates: CalendarDate[];
@@ -27,12 +27,12 @@ export const ItemCharts = ({ dates }: ItemChartsProps) => {
 
   const bands = [...WELLNESS_ITEMS, "sleepHours" as const].map((field): Band => {
     const isHours = field === "sleepHours";
-    const { min, max } = isHours ? SLEEP_HOURS : SCORE_RANGE;
     const name = isHours ? t("checkIn.sleepHours") : t(`items.${field}.name`);
     const values = valuesByDay(dates, entries, (entry) => entry[field], freeDayOn);
+    const { min, max } = isHours ? sleepAxis(values.values) : SCORE_RANGE;
     return {
       series: [{ ...values, name, color, shape: "line" }],
-      ticks: [min, max],
+      ticks: isHours ? [min, (min + max) / 2, max] : [min, max],
       height: isHours ? HOURS_HEIGHT : ITEM_HEIGHT,
       isUndated: !isHours,
     };
