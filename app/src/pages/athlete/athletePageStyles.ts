@@ -24,6 +24,8 @@ export const useAthleteStyles = themedStyles((theme) => ({
   totalRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8 },
   beforeTotal: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
   heading: { flexShrink: 1 },
+  // Narrower than other chips, so that the three fit one row of a small phone in Portuguese.
+  rangeChip: { minWidth: SIZES.touchTarget },
   rangeLine: { flexDirection: "row", alignItems: "center", gap: SIZES.gap },
   rangeDates: { flex: 1 },
   spellName: { flexDirection: "row", alignItems: "center", gap: 6 },

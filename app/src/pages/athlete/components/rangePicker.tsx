@@ -31,6 +31,7 @@ export const RangePicker = ({ chosen, season, onChoose, onExport }: RangePickerP
           <Chip
             key={range}
             staysPut
+            style={styles.rangeChip}
             label={t(`season.ranges.${range}`)}
             isSelected={range === chosen}
             onPress={() => onChoose(range)}
