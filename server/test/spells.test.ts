@@ -16,7 +16,10 @@ test("a spell that began long before the dates asked for has its true first day"
       await coach.ok("PUT", `${path}/status`, { status: "out", note: date });
   }
 
-  const metrics = await coach.ok("GET", `${path}/metrics?from=2026-04-08&to=2026-04-30`);
+  const metrics = await coach.ok(
+    "GET",
+    `${path}/metrics?include=spells&from=2026-04-08&to=2026-04-30`,
+  );
   const notes = ["2026-03-05", "2026-04-05"];
   expect(metrics.spells).toEqual([
     { kind: "out", part: null, from: "2026-03-05", to: "2026-04-10", notes },

@@ -93,7 +93,7 @@ export const dashboardAnswer = z.object({
 export type Dashboard = z.infer<typeof dashboardAnswer>;
 
 export const metricsQuery = z
-  .object({ from: dateField, to: dateField })
+  .object({ from: dateField, to: dateField, include: z.enum(["spells"]).optional() })
   .refine(({ from, to }) => from <= to, { path: ["to"], message: "must not be before from" })
   .refine(({ from, to }) => daysBetween(from, to) < METRICS_MAX_DAYS, {
     path: ["from"],
@@ -127,8 +127,8 @@ export const metricsAnswer = z.object({
   flags: z.array(flagSchema),
   /** Every period that reaches `from` or later, planned ones too. */
   statuses: z.array(statusPeriodSchema),
-  /** Those that touch the dates, the latest to end first. One may start before `from`. */
-  spells: z.array(spellSchema).default([]),
+  /** With `include=spells`: those that touch the dates, the latest to end first. One may start before `from`. */
+  spells: z.array(spellSchema).optional(),
   /** The first day that can count as missed since they last joined, or had their data deleted. */
   since: z.string(),
 });

@@ -9,6 +9,7 @@ import { readNames } from "../teams/roster";
 import { readCard, readDashboard } from "./dashboard";
 import { readHistory } from "./metrics";
 import { omitEmpty } from "./omitEmpty";
+import { readSpells } from "./spells";
 import { readWeeks } from "./weeks";
 
 export const monitoringRoutes = ({ db, now }: RouteContext) =>
@@ -26,7 +27,7 @@ export const monitoringRoutes = ({ db, now }: RouteContext) =>
       return readCard(db, member.team, params.id, now());
     },
 
-    metrics: async ({ member, params, query: { from, to } }) => {
+    metrics: async ({ member, params, query: { from, to, include } }) => {
       const {
         displayName: ownName,
         roleSince,
@@ -43,6 +44,14 @@ export const monitoringRoutes = ({ db, now }: RouteContext) =>
       const displayName = isStaff(member.role)
         ? (await readNames(db, athlete.teamId))(params.id)
         : ownName;
-      return { displayName, since, unrated: unrated.get(athlete.athleteId) ?? 0, ...history };
+      const entries = history.days.flatMap(({ entry }) => entry ?? []);
+      const spells = include && (await readSpells(db, athlete, entries, { from, to: last }));
+      return {
+        displayName,
+        since,
+        unrated: unrated.get(athlete.athleteId) ?? 0,
+        ...history,
+        spells,
+      };
     },
   }) satisfies Routes;

@@ -41,7 +41,7 @@ export const useAthlete = (athleteId: string, chosen: Range, leftOn?: string) =>
     days,
     entries: entriesOf(metrics),
     flags: metrics.flags,
-    spells: metrics.spells.filter((spell) => spell.to >= from),
+    spells: metrics.spells?.filter((spell) => spell.to >= from) ?? [],
     freeDayOn: (date: CalendarDate) => freeDays.get(date) ?? null,
     hasFailed: error !== null,
   };

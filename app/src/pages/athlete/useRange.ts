@@ -10,7 +10,10 @@ export const DAYS_IN: Record<Range, number> = { fourWeeks: 28, twelveWeeks: 84, 
 
 /** It reads one day more than the range, which the usual of four weeks needs. */
 export const useMetrics = (id: string, range: Range, to: CalendarDate) =>
-  useServerData("metrics", { params: { id }, query: { from: addDays(to, -DAYS_IN[range]), to } });
+  useServerData("metrics", {
+    params: { id },
+    query: { from: addDays(to, -DAYS_IN[range]), to, include: "spells" },
+  });
 
 /** The records of the chosen range. Until they come, or if they fail to, those of the range before. */
 export const useRange = (athleteId: string, chosen: Range, lastDay: CalendarDate) => {
