@@ -12,6 +12,7 @@
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="/icon-180.png" />
     <link rel="stylesheet" href="./page.css" />
+    <link rel="stylesheet" href="./print.css" />
     <script type="module" src="./main.ts"></script>
   </head>
   <body>

@@ -86,3 +86,32 @@ export const plainCode = (typed: string): string =>
 /** False for text made only of spaces, controls, lone marks, and the letters that are drawn blank. */
 export const isVisible = (text: string): boolean =>
   /[^\s\p{Cc}\p{M}\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/u.test(text);
+
+/** Letters that Unicode does not take apart, as they are typed on a keyboard that lacks them. */
+const PLAIN_LETTERS: Record<string, string> = {
+  æ: "ae",
+  đ: "d",
+  ð: "d",
+  ı: "i",
+  ł: "l",
+  ø: "o",
+  œ: "oe",
+  ß: "ss",
+  ς: "σ",
+};
+
+/** For finding a name however it is typed: "João" and "JOAO" fold alike. */
+export const foldedText = (typed: string): string =>
+  comparableText(typed)
+    .normalize("NFD")
+    .replace(/[\u0300-\u036F]/g, "")
+    .replace(/[^ -~]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
+
+/** Whether a name holds every word of a search, in any order. An empty search finds everyone. */
+export const matchesSearch = (name: string, search: string): boolean => {
+  if (search === "") return true;
+  const folded = foldedText(name);
+  return foldedText(search)
+    .split(" ")
+    .every((word) => folded.includes(word));
+};

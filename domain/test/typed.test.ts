@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 import { confirmsTeamName } from "../src/api/teams";
 import { ratingPromptWindow } from "../src/sessionTimes";
 import { parseSleepHours } from "../src/sleepHours";
-import { parseMinutes, parseTimeOfDay } from "../src/typed";
+import { matchesSearch, parseMinutes, parseTimeOfDay } from "../src/typed";
 
 test.each([
   ["٧", 7],
@@ -62,4 +62,17 @@ test.each([
     dueAt: at(due),
     expiresAt: at(expires),
   });
+});
+
+test.each([
+  ["João Conceição", "JOAO", true],
+  ["Joao Conceicao", " conceição  joão ", true],
+  ["Łukasz Søren Weiß", "lukasz soren weiss", true],
+  ["İpek Yıldız", "ipek yildiz", true],
+  ["Seán O’Neill", "o'n", true],
+  ["李明", "明", true],
+  ["João", "joana", false],
+  ["João", ".*", false],
+])("%s is found by %j: %s", (name, search, isFound) => {
+  expect(matchesSearch(name, search)).toBe(isFound);
 });

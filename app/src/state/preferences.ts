@@ -12,6 +12,7 @@ export const preferences = createStored<Preferences>(storage, "preferences", pre
   language: LANGUAGES.find((language) => deviceLanguage().startsWith(language)) ?? "en",
   serverUrl: "",
   hasDeclinedReminder: false,
+  groupId: null,
 });
 
 export const changePreferences = (change: Partial<Preferences>): void =>

@@ -1,3 +1,4 @@
+import type { Query } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { followLiveUpdates } from "../api/liveUpdates";
 import { onWake } from "../device/connectivity";
@@ -5,20 +6,26 @@ import { isInBackground } from "../device/foreground";
 import { coalesce } from "../helpers/coalesce";
 import { isForbidden } from "../helpers/failures";
 import { changeLog } from "./dashboard/changeLog";
+import { isCostly } from "./dashboard/useWeeks";
 import { isReachableAtom } from "../api/connectionStatus";
 import { queryClient } from "./network/queryClient";
 import { RETRY_MS, keepTrying, retryFailures } from "./network/recovery";
 import { refreshMe, type SignedIn } from "./account/signedIn";
 import { inBackground, report, store } from "./store";
 
+/** How long a costly query gathers athletes' changes before it is fetched again. */
+const GATHER_MS = 10_000;
+
 // Never cancels a fetch: under a burst of check-ins, none would otherwise finish.
-const refetchScreens = coalesce(async () => {
-  const wasFetching = queryClient.isFetching() > 0;
-  const refetch = () => queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+const refetcherOf = (predicate: (query: Query) => boolean) => coalesce(async () => {
+  const wasFetching = queryClient.isFetching({ predicate }) > 0;
+  const refetch = () => queryClient.invalidateQueries({ predicate }, { cancelRefetch: false });
   await refetch();
   // A fetch that was already under way may have left before the change.
   if (wasFetching) await refetch();
 });
+const refetchCheap = refetcherOf((query) => !isCostly(query));
+const refetchCostly = refetcherOf(isCostly);
 
 const download = async ({ downloadRecords }: Pick<SignedIn, "downloadRecords">) => {
   try {
@@ -37,7 +44,8 @@ export const syncNow = (signedIn: SignedIn): Promise<unknown> => {
     signedIn.sync.startRound(),
     retryFailures(),
     refreshMe(),
-    refetchScreens(),
+    refetchCheap(),
+    refetchCostly(),
     download(signedIn),
   ]).catch(report);
 };
@@ -52,9 +60,17 @@ export const useKeepInSync = ({ me, serverUrl, client, sync, downloadRecords }: 
     const account = keepTrying(refreshMe, { isOnScreen: true });
     const records = keepTrying(() => download({ downloadRecords }), { isOnScreen: true });
     const sendQueue = () => void sync.startRound();
+    let gathering: ReturnType<typeof setTimeout> | undefined;
+    const endGathering = () => {
+      clearTimeout(gathering);
+      gathering = undefined;
+      inBackground(refetchCostly());
+    };
     const onChanged = (athleteIds?: string[]) => {
       changeLog.note(athleteIds);
-      inBackground(refetchScreens());
+      inBackground(refetchCheap());
+      if (athleteIds) gathering ??= setTimeout(endGathering, GATHER_MS);
+      else endGathering();
       records.run();
     };
     const onAnythingChanged = () => {
@@ -90,6 +106,7 @@ export const useKeepInSync = ({ me, serverUrl, client, sync, downloadRecords }: 
     }, RETRY_MS);
     return () => {
       clearInterval(retrying);
+      clearTimeout(gathering);
       stopWaking();
       live?.stop();
       account.stop();

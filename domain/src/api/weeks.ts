@@ -3,7 +3,7 @@ import { dateField } from "./fields";
 import { groupQuery } from "./groups";
 
 /** This week and the four before. */
-const WEEKS_SHOWN = 5;
+export const WEEKS_SHOWN = 5;
 const MOST_WEEKS = 53;
 
 export const weeksQuery = groupQuery.extend({

@@ -1,9 +1,10 @@
 import type { AthleteCard } from "@athlete-monitor/domain/api/monitoring";
 import { cannotWait } from "@athlete-monitor/domain/flags/cards";
 import { useNavigation, type Route } from "@react-navigation/native";
-import { useSetAtom } from "jotai";
+import { useAtom, useSetAtom } from "jotai";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { chosenGroupIdAtom } from "../../state/dashboard/chosenGroup";
 import { freshStartsAtom } from "../../state/dashboard/freshStart";
 import { useLiveDashboard } from "../../state/dashboard/useLiveDashboard";
 import { useToday } from "../../state/team/useToday";
@@ -17,11 +18,15 @@ export const AttentionBanner = ({ cards }: { cards: readonly AthleteCard[] }) =>
   const { t } = useTranslation();
   const navigation = useNavigation();
   const setFreshStarts = useSetAtom(freshStartsAtom);
-  const count = cards.filter(needsStaff).length;
+  const [groupId, chooseGroup] = useAtom(chosenGroupIdAtom);
+  const waiting = cards.filter(needsStaff);
+  const count = waiting.length;
   if (count === 0) return null;
 
   const open = () => {
     setFreshStarts((starts) => starts + 1);
+    // A fresh start sets the group aside, which is needless if it hides none of them.
+    if (groupId && waiting.every(({ groupIds }) => groupIds.includes(groupId))) chooseGroup(groupId);
     navigation.navigate("Tabs", { screen: "Dashboard" }, { pop: true });
   };
   return (

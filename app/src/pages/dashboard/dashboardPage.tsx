@@ -10,7 +10,7 @@ import { useTeam } from "../../state/account/useSignedIn";
 import { freshStartsAtom } from "../../state/dashboard/freshStart";
 import { useToday } from "../../state/team/useToday";
 import { useIsWide } from "../../themes/useTheme";
-import { Squad } from "./components/squad";
+import { Views } from "./components/views";
 import { useDashboard } from "./useDashboard";
 
 const DashboardPage = () => {
@@ -30,7 +30,7 @@ const DashboardPage = () => {
     <>
       {hasSquad ? (
         <Page {...header} isList action={{ icon: "person-add-outline", ...invite }}>
-          <Squad
+          <Views
             key={freshStarts}
             latest={shown.dashboard}
             isTable={isTable}

@@ -15,6 +15,7 @@ import { useDashboardStyles } from "../dashboardPageStyles";
 import { CopyButton } from "./copyButton";
 
 interface ChasingProps {
+  groupId: string | undefined;
   missing: AthleteCard[];
   /** A reminder is only for today's check-in. */
   canRemind: boolean;
@@ -32,12 +33,12 @@ const describeReminder = (t: TFunction, reached: number, unreached: number) =>
     .join(" ");
 
 /** "Remind" and "Copy names" while anyone is missing, and what came of the reminder. */
-export const Chasing = ({ missing, canRemind, isDense, children }: ChasingProps) => {
+export const Chasing = ({ groupId, missing, canRemind, isDense, children }: ChasingProps) => {
   const { t } = useTranslation();
   const styles = useDashboardStyles();
   const { client } = useSignedIn();
   const { mutate, data, error, isPending } = useMutation({
-    mutationFn: () => client.call("remind", { query: {} }),
+    mutationFn: () => client.call("remind", { query: { group: groupId } }),
   });
   const hasMissing = missing.length > 0;
   const outcome =

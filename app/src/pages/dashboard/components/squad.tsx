@@ -1,5 +1,8 @@
+import type { NamedGroup } from "@athlete-monitor/domain/api/groups";
 import type { Dashboard } from "@athlete-monitor/domain/api/monitoring";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
+import { ofGroup } from "@athlete-monitor/domain/flags/cards";
+import { matchesSearch } from "@athlete-monitor/domain/typed";
 import { useNavigation } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 import { useCallback, useMemo, useState } from "react";
@@ -7,9 +10,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { SaveNotices } from "../../../components/athletePrompts/saveNotices";
 import { Banner } from "../../../components/banner/banner";
-import { Button } from "../../../components/button/button";
 import type { CardTask } from "../../../components/staffCard/actions/cardDialog";
-import { EmptyState } from "../../../components/emptyState/emptyState";
 import { PlacesContext } from "../../../components/staffCard/mark/places";
 import { NotLoaded } from "../../../components/notLoaded/notLoaded";
 import { AttentionBanner } from "../../../components/statusBanners/attentionBanner";
@@ -23,20 +24,25 @@ import { CardList } from "./cards/cardList";
 import { DayStepper } from "./dayStepper";
 import { Filters, NO_FILTER, passes } from "./filters";
 import type { ListProps } from "./listProps";
+import { Nobody } from "./nobody";
 import { Summary } from "./summary";
 import { SquadTable } from "./table/squadTable";
 
-interface SquadProps {
+export interface SquadProps {
   /** Today's, or offline the last that was fetched. */
   latest: Dashboard;
   today: CalendarDate;
   /** When the server last answered, if `latest` may be out of date. */
   staleSince: number | null;
   isTable: boolean;
+  group: NamedGroup | undefined;
+  search: string;
+  onSearch: (search: string) => void;
   onStart: (task: CardTask) => void;
 }
 
-export const Squad = ({ latest, today, staleSince, isTable, onStart }: SquadProps) => {
+export const Squad = (props: SquadProps) => {
+  const { latest, today, staleSince, isTable, group, search, onSearch, onStart } = props;
   const { t } = useTranslation();
   const styles = useDashboardStyles();
   const navigation = useNavigation();
@@ -56,12 +62,16 @@ export const Squad = ({ latest, today, staleSince, isTable, onStart }: SquadProp
     ...useServerDataOptions("dashboard", { query: { date: earlierDay ?? undefined } }),
     enabled: earlierDay !== null,
   });
-  const dashboard = earlierDay ? earlier.data : latest;
-  const ordered = useSteadyOrder(dashboard ?? latest, isTable ? sort : READING_ORDER, isHeld);
-  const cards = useMemo(
-    () => (dashboard ? ordered.filter((card) => passes(filter, card)) : []),
-    [dashboard, ordered, filter],
-  );
+  const whole = earlierDay ? earlier.data : latest;
+  const groupId = group?.id;
+  const dashboard = useMemo(() => (whole && groupId ? ofGroup(whole, groupId) : whole), [whole, groupId]);
+  const ordered = useSteadyOrder(whole ?? latest, isTable ? sort : READING_ORDER, isHeld);
+  const cards = useMemo(() => {
+    const inGroup = new Set(dashboard?.cards);
+    return ordered.filter(
+      (card) => inGroup.has(card) && passes(filter, card) && matchesSearch(card.displayName, search),
+    );
+  }, [dashboard, ordered, filter, search]);
   const places = useMemo(
     () => placesOf(cards, pinned, String(topHeight)),
     [cards, pinned, topHeight],
@@ -76,8 +86,12 @@ export const Squad = ({ latest, today, staleSince, isTable, onStart }: SquadProp
   const showsFirstCards =
     !isScrolled &&
     earlierDay === null &&
-    cards.length === ordered.length &&
     (!isTable || (sort.column === READING_ORDER.column && !sort.isDescending));
+  const inSight = new Set(showsFirstCards ? cards : []);
+  const clearFilters = () => {
+    setFilter(NO_FILTER);
+    onSearch("");
+  };
 
   const top = (
     <View
@@ -92,6 +106,7 @@ export const Squad = ({ latest, today, staleSince, isTable, onStart }: SquadProp
           {dashboard && (
             <Summary
               dashboard={dashboard}
+              group={group}
               today={today}
               staleSince={earlierDay ? null : staleSince}
               isTable={isTable}
@@ -104,9 +119,7 @@ export const Squad = ({ latest, today, staleSince, isTable, onStart }: SquadProp
     </View>
   );
   const empty = dashboard ? (
-    <EmptyState title={t("dashboard.noMatch")}>
-      <Button kind="outlined" label={t("dashboard.showAll")} onPress={() => setFilter(NO_FILTER)} />
-    </EmptyState>
+    <Nobody group={group} isFiltered={dashboard.cards.length > 0} onClear={clearFilters} />
   ) : (
     <NotLoaded key={earlierDay} query={earlier} />
   );
@@ -116,7 +129,7 @@ export const Squad = ({ latest, today, staleSince, isTable, onStart }: SquadProp
 
   return (
     <View style={styles.squad} onTouchStart={hold} onTouchMove={hold} onPointerMove={hold}>
-      {!showsFirstCards && <AttentionBanner cards={latest.cards} />}
+      <AttentionBanner cards={latest.cards.filter((card) => !inSight.has(card))} />
       <PlacesContext value={places}>
         {isTable ? (
           // An earlier day is only read: its unmarked news is on today's row, where a mark has Undo.

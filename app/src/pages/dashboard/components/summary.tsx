@@ -1,3 +1,4 @@
+import type { NamedGroup } from "@athlete-monitor/domain/api/groups";
 import type { Dashboard } from "@athlete-monitor/domain/api/monitoring";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { isMissing } from "@athlete-monitor/domain/flags/cards";
@@ -13,13 +14,15 @@ import { CopyButton } from "./copyButton";
 import { MissingLine } from "./missingLine";
 
 interface SummaryProps {
+  /** Only the cards of `group`, if there is one. */
   dashboard: Dashboard;
+  group: NamedGroup | undefined;
   today: CalendarDate;
   staleSince: number | null;
   isTable: boolean;
 }
 
-export const Summary = ({ dashboard, today, staleSince, isTable }: SummaryProps) => {
+export const Summary = ({ dashboard, group, today, staleSince, isTable }: SummaryProps) => {
   const { date, checkedIn, expected, cards } = dashboard;
   const { t } = useTranslation();
   const styles = useDashboardStyles();
@@ -52,10 +55,10 @@ export const Summary = ({ dashboard, today, staleSince, isTable }: SummaryProps)
         )}
         <MissingLine missing={missing} />
       </View>
-      <Chasing key={date} missing={missing} canRemind={date === today} isDense={isDense}>
+      <Chasing key={`${date} ${group?.id}`} groupId={group?.id} missing={missing} canRemind={date === today} isDense={isDense}>
         <CopyButton
           label={t("availability.copy")}
-          text={() => availabilityText({ t, formats }, date, cards)}
+          text={() => (group ? `${group.name}\n` : "") + availabilityText({ t, formats }, date, cards)}
           isDense={isDense}
         />
       </Chasing>

@@ -1,3 +1,4 @@
+import type { NamedGroup } from "@athlete-monitor/domain/api/groups";
 import type { Insight } from "@athlete-monitor/domain/api/insights";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
@@ -13,17 +14,20 @@ import { useInsightsStyles } from "../insightsPageStyles";
 
 interface InsightCardProps {
   insight: Insight;
+  groups: NamedGroup[];
   /** No newer insight has the same subject. Only then is a failure worth another try. */
   isLatest: boolean;
   onAsked: () => void;
 }
 
-export const InsightCard = ({ insight, isLatest, onAsked }: InsightCardProps) => {
-  const { athleteId, athleteName, status } = insight;
+export const InsightCard = ({ insight, groups, isLatest, onAsked }: InsightCardProps) => {
+  const { athleteId, athleteName, groupName, status } = insight;
   const { t } = useTranslation();
   const styles = useInsightsStyles();
   const navigation = useNavigation();
   const ask = useAskForInsight();
+  const groupId = groups.find(({ name }) => name === groupName)?.id;
+  const hasSubject = groupName === null || groupId !== undefined;
   return (
     <Card>
       {athleteId ? (
@@ -37,16 +41,16 @@ export const InsightCard = ({ insight, isLatest, onAsked }: InsightCardProps) =>
           <Icon name="chevron-forward" />
         </Touchable>
       ) : (
-        <Text kind="title">{t("insights.wholeTeam")}</Text>
+        <Text kind="title">{groupName ?? t("insights.wholeTeam")}</Text>
       )}
       <InsightBody insight={insight} />
       <ErrorBanner error={ask.error} />
-      {status === "failed" && isLatest && (
+      {status === "failed" && isLatest && hasSubject && (
         <Button
           kind="outlined"
           label={t("common.retry")}
           isBusy={ask.isPending}
-          onPress={() => ask.mutate(athleteId, { onSuccess: onAsked })}
+          onPress={() => ask.mutate(athleteId ?? { groupId }, { onSuccess: onAsked })}
         />
       )}
     </Card>

@@ -31,6 +31,7 @@ export const CardList = ({ cards, pinned, top, empty, onScroll, ...shared }: Lis
       keyExtractor={(card) => card.athleteId}
       getItemLayout={getItemLayout}
       windowSize={5}
+      keyboardShouldPersistTaps="handled"
       onScroll={onScroll}
       ListHeaderComponent={top}
       ListEmptyComponent={empty}

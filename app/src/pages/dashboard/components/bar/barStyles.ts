@@ -1,0 +1,26 @@
+import { SIZES } from "../../../../themes/theme";
+import { themedStyles } from "../../../../themes/useTheme";
+
+/** Under a mouse the bar is lower, which over a squad is most of a row. */
+const DENSE_HEIGHT = 28;
+
+export const useBarStyles = themedStyles((theme) => ({
+  bar: { gap: 4, paddingTop: 4, paddingHorizontal: SIZES.pageMargin },
+  line: { flexDirection: "row", alignItems: "center", columnGap: SIZES.gap, rowGap: 4 },
+  wrapped: { flexWrap: "wrap" },
+  tabs: { flexDirection: "row" },
+  tab: {
+    justifyContent: "center",
+    paddingHorizontal: 8,
+    borderBottomWidth: 3,
+    borderColor: theme.raised,
+  },
+  activeTab: { borderColor: theme.accent },
+  control: { minHeight: SIZES.touchTarget, paddingHorizontal: SIZES.gap, paddingVertical: 0 },
+  dense: { minHeight: DENSE_HEIGHT },
+  picker: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: 2, maxWidth: 280 },
+  groupName: { flexShrink: 1 },
+  searchBeside: { flexShrink: 1, width: 240, minWidth: 0 },
+  searchButton: { marginLeft: "auto", marginRight: -SIZES.gap },
+  tight: { columnGap: 6 },
+}));
