@@ -28,7 +28,7 @@
     width: 100%;
     border-collapse: collapse;
     color: #000;
-    font: 8.5pt system-ui;
+    font: 7.5pt system-ui;
     font-variant-numeric: tabular-nums;
     print-color-adjust: exact;
   }
@@ -62,8 +62,12 @@
     white-space: nowrap;
   }
 
+  .printout tbody td:nth-child(2) {
+    white-space: normal;
+  }
+
   .printout th:first-child {
-    width: 22%;
+    width: 16%;
     text-align: left;
     overflow-wrap: anywhere;
   }

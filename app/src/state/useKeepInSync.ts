@@ -17,13 +17,14 @@ import { inBackground, report, store } from "./store";
 const GATHER_MS = 10_000;
 
 // Never cancels a fetch: under a burst of check-ins, none would otherwise finish.
-const refetcherOf = (predicate: (query: Query) => boolean) => coalesce(async () => {
-  const wasFetching = queryClient.isFetching({ predicate }) > 0;
-  const refetch = () => queryClient.invalidateQueries({ predicate }, { cancelRefetch: false });
-  await refetch();
-  // A fetch that was already under way may have left before the change.
-  if (wasFetching) await refetch();
-});
+const refetcherOf = (predicate: (query: Query) => boolean) =>
+  coalesce(async () => {
+    const wasFetching = queryClient.isFetching({ predicate }) > 0;
+    const refetch = () => queryClient.invalidateQueries({ predicate }, { cancelRefetch: false });
+    await refetch();
+    // A fetch that was already under way may have left before the change.
+    if (wasFetching) await refetch();
+  });
 const refetchCheap = refetcherOf((query) => !isCostly(query));
 const refetchCostly = refetcherOf(isCostly);
 

@@ -26,7 +26,8 @@ export const AttentionBanner = ({ cards }: { cards: readonly AthleteCard[] }) =>
   const open = () => {
     setFreshStarts((starts) => starts + 1);
     // A fresh start sets the group aside, which is needless if it hides none of them.
-    if (groupId && waiting.every(({ groupIds }) => groupIds.includes(groupId))) chooseGroup(groupId);
+    if (groupId && waiting.every(({ groupIds }) => groupIds.includes(groupId)))
+      chooseGroup(groupId);
     navigation.navigate("Tabs", { screen: "Dashboard" }, { pop: true });
   };
   return (

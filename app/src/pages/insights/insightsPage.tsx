@@ -62,7 +62,7 @@ const InsightsPage = () => {
         renderItem={({ item }) => (
           <InsightCard
             insight={item}
- groups={groups}
+            groups={groups}
             isLatest={item === latestOn(item.athleteId, item.groupName)}
             onAsked={showNewest}
           />

@@ -64,12 +64,16 @@ export const Squad = (props: SquadProps) => {
   });
   const whole = earlierDay ? earlier.data : latest;
   const groupId = group?.id;
-  const dashboard = useMemo(() => (whole && groupId ? ofGroup(whole, groupId) : whole), [whole, groupId]);
+  const dashboard = useMemo(
+    () => (whole && groupId ? ofGroup(whole, groupId) : whole),
+    [whole, groupId],
+  );
   const ordered = useSteadyOrder(whole ?? latest, isTable ? sort : READING_ORDER, isHeld);
   const cards = useMemo(() => {
     const inGroup = new Set(dashboard?.cards);
     return ordered.filter(
-      (card) => inGroup.has(card) && passes(filter, card) && matchesSearch(card.displayName, search),
+      (card) =>
+        inGroup.has(card) && passes(filter, card) && matchesSearch(card.displayName, search),
     );
   }, [dashboard, ordered, filter, search]);
   const places = useMemo(

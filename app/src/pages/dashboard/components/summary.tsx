@@ -55,10 +55,18 @@ export const Summary = ({ dashboard, group, today, staleSince, isTable }: Summar
         )}
         <MissingLine missing={missing} />
       </View>
-      <Chasing key={`${date} ${group?.id}`} groupId={group?.id} missing={missing} canRemind={date === today} isDense={isDense}>
+      <Chasing
+        key={`${date} ${group?.id}`}
+        groupId={group?.id}
+        missing={missing}
+        canRemind={date === today}
+        isDense={isDense}
+      >
         <CopyButton
           label={t("availability.copy")}
-          text={() => (group ? `${group.name}\n` : "") + availabilityText({ t, formats }, date, cards)}
+          text={() =>
+            (group ? `${group.name}\n` : "") + availabilityText({ t, formats }, date, cards)
+          }
           isDense={isDense}
         />
       </Chasing>

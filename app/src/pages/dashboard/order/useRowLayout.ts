@@ -11,7 +11,10 @@ interface Rows {
  * Tells a list where its rows are, from their measured heights. Left to itself it finds holes
  * between them, after a reorder or in a gap, and then draws the whole squad.
  */
-export const useRowLayout = (cards: readonly { athleteId: string | null }[], { estimate, gap = 0, columns = 1 }: Rows) => {
+export const useRowLayout = (
+  cards: readonly { athleteId: string | null }[],
+  { estimate, gap = 0, columns = 1 }: Rows,
+) => {
   const heights = useRef(new Map<string, number>());
   const onMeasure = useCallback((athleteId: string, height: number) => {
     // A screen that is not in front measures nothing.

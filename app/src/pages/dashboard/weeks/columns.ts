@@ -108,7 +108,13 @@ export const columnsOf = (
     figureOf: (line) => (line.expected > 0 ? line.checkIns / line.expected : null),
     textOf: (line) => (line.expected > 0 ? `${line.checkIns}/${line.expected}` : BLANK),
   };
-  return [...series("load"), ...series("wellness"), checkIns, days("daysOut"), days("daysModified")];
+  return [
+    ...series("load"),
+    ...series("wellness"),
+    checkIns,
+    days("daysOut"),
+    days("daysModified"),
+  ];
 };
 
 export const startsMeasure = (columns: Column[], index: number): boolean =>

@@ -33,10 +33,13 @@ export const useLines = (
     const mondays = answer.rows[0]?.weeks.map(({ from }) => from) ?? [];
     const groupLine: Line = {
       athleteId: null,
-      displayName: t("weeks.groupLine", { name }),
+      displayName: name,
       ...compareWeeks(weeksOfGroup(rows), today),
     };
-    const lines = rows.map(({ weeks, ...who }): Line => ({ ...who, ...compareWeeks(weeks, today) }));
+    const lines = rows.map(({ weeks, ...who }): Line => ({
+      ...who,
+      ...compareWeeks(weeks, today),
+    }));
     return { today, mondays, columns: columnsOf(t, formats, mondays, today), groupLine, lines };
   }, [answer, members, name, t, formats]);
 };

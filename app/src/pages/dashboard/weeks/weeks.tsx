@@ -11,6 +11,7 @@ import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { isReachableAtom } from "../../../api/connectionStatus";
+import { SmallButton } from "../../../components/button/smallButton";
 import { NotLoaded } from "../../../components/notLoaded/notLoaded";
 import { AttentionBanner } from "../../../components/statusBanners/attentionBanner";
 import { Text } from "../../../components/text/text";
@@ -19,7 +20,7 @@ import { useFormats } from "../../../locales/useFormats";
 import { useTeam } from "../../../state/account/useSignedIn";
 import { useWeeks } from "../../../state/dashboard/useWeeks";
 import { Nobody } from "../components/nobody";
-import { FIRST_SORTS, sortedLines, type Measure } from "./columns";
+import { BY_NAME, FIRST_SORTS, sortedLines, type Measure } from "./columns";
 import { printedTable } from "./printout";
 import { useLines } from "./useLines";
 import { useWeeksLayout } from "./useWeeksLayout";
@@ -50,7 +51,9 @@ export const Weeks = ({ cards, today, group, search, onSearch }: WeeksProps) => 
 
   const to = addDays(today, -weeksBack * WEEK_DAYS);
   const query = useWeeks(to);
-  const table = useLines(query.data, cards, group);
+  // After a step that failed, each new try would bring the earlier weeks back for a moment.
+  const hasFailedStep = query.isPlaceholderData && query.errorUpdateCount > 0;
+  const table = useLines(hasFailedStep ? undefined : query.data, cards, group);
   const lines = useMemo(() => {
     if (!table) return [];
     const found = table.lines.filter(({ displayName }) => matchesSearch(displayName, search));
@@ -79,7 +82,11 @@ export const Weeks = ({ cards, today, group, search, onSearch }: WeeksProps) => 
 
   const printout = (): Printout => {
     const withYear = (date: CalendarDate) => `${formats.tick(date)} ${date.slice(0, 4)}`;
-    const about = [dates(withYear), search && t("weeks.onlyNames", { search }), !query.isPlaceholderData && updated];
+    const about = [
+      dates(withYear),
+      search && t("weeks.onlyNames", { search }),
+      !query.isPlaceholderData && updated,
+    ];
     return {
       title: `${team.name} · ${group?.name ?? t("insights.wholeTeam")}`,
       lines: [about.filter(Boolean).join(" · "), t("weeks.legend", compared)],
@@ -90,7 +97,7 @@ export const Weeks = ({ cards, today, group, search, onSearch }: WeeksProps) => 
 
   const shortLegend = measure === "days" ? "weeks.daysLegend" : "weeks.shortLegend";
   const top = (
-    <View style={styles.top}>
+    <ScrollView style={styles.topFrame} contentContainerStyle={styles.top}>
       <WeeksControls
         dates={dates(formats.dayAndMonth)}
         weeksBack={weeksBack}
@@ -104,10 +111,14 @@ export const Weeks = ({ cards, today, group, search, onSearch }: WeeksProps) => 
         }}
       />
       {lines.length > 0 && (
-        <Text kind="caption">{t(layout.isOneLine ? "weeks.legend" : shortLegend, compared)}</Text>
+        <View style={styles.legend}>
+<Text kind="caption" style={styles.shrinking}>{t(layout.isOneLine ? "weeks.legend" : shortLegend, compared)}</Text>
+{/* Names that stand above their figures have no column title to press. */}
+{!layout.isOneLine && <SmallButton label={t("weeks.byName")} onPress={() => setSort({ key: BY_NAME, isDescending: sort.key === BY_NAME && !sort.isDescending })} />}
+</View>
       )}
       {isStale && table && !query.isPlaceholderData && <Text kind="quiet">{updated}</Text>}
-    </View>
+    </ScrollView>
   );
 
   return (
@@ -115,17 +126,15 @@ export const Weeks = ({ cards, today, group, search, onSearch }: WeeksProps) => 
       <AttentionBanner cards={cards} />
       {top}
       {lines.length > 0 ? (
-        <WeeksTable
-          lines={lines}
-          columns={columns}
-          layout={layout}
-          sort={sort}
-          onSort={setSort}
-        />
+        <WeeksTable lines={lines} columns={columns} layout={layout} sort={sort} onSort={setSort} />
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled">
           {table ? (
-            <Nobody group={group} isFiltered={table.lines.length > 0} onClear={() => onSearch("")} />
+            <Nobody
+              group={group}
+              isFiltered={table.lines.length > 0}
+              onClear={() => onSearch("")}
+            />
           ) : (
             <NotLoaded key={to} query={query} />
           )}

@@ -3,9 +3,12 @@ import { SIZES } from "../../../themes/theme";
 import { themedStyles } from "../../../themes/useTheme";
 
 export const useWeeksStyles = themedStyles((theme) => ({
-  top: { gap: 4, paddingHorizontal: SIZES.pageMargin, paddingVertical: 6 },
+  // Large text or a low screen must still leave room for the table.
+  topFrame: { flexGrow: 0, flexShrink: 0, maxHeight: "45%" },
+  legend: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+  top: { gap: 2, paddingHorizontal: SIZES.pageMargin, paddingVertical: 4 },
   controls: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 6 },
-  stepper: { flexDirection: "row", alignItems: "center", flexGrow: 1, maxWidth: 320 },
+  stepper: { flexDirection: "row", alignItems: "center", flexGrow: 1, flexBasis: 220, maxWidth: 320 },
   dates: { flex: 1, minWidth: 120, textAlign: "center" },
   measures: { flexDirection: "row", flexWrap: "wrap", flexGrow: 1, flexBasis: 270, gap: 6 },
   print: { marginLeft: "auto" },

@@ -1,3 +1,4 @@
+import { font } from "../../../../components/text/textStyles";
 import { SIZES } from "../../../../themes/theme";
 import { themedStyles } from "../../../../themes/useTheme";
 
@@ -11,15 +12,16 @@ export const useBarStyles = themedStyles((theme) => ({
   tabs: { flexDirection: "row" },
   tab: {
     justifyContent: "center",
-    paddingHorizontal: 8,
+    paddingHorizontal: 6,
     borderBottomWidth: 3,
     borderColor: theme.raised,
   },
   activeTab: { borderColor: theme.accent },
-  control: { minHeight: SIZES.touchTarget, paddingHorizontal: SIZES.gap, paddingVertical: 0 },
+  control: { minHeight: SIZES.touchTarget, paddingHorizontal: 8, paddingVertical: 0 },
   dense: { minHeight: DENSE_HEIGHT },
   picker: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: 2, maxWidth: 280 },
-  groupName: { flexShrink: 1 },
+  groupName: { ...font(14, theme.text), flexShrink: 1 },
+ chosen: { color: theme.highlight, fontWeight: "700" },
   searchBeside: { flexShrink: 1, width: 240, minWidth: 0 },
   searchButton: { marginLeft: "auto", marginRight: -SIZES.gap },
   tight: { columnGap: 6 },

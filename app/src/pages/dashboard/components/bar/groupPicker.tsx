@@ -2,7 +2,6 @@ import type { NamedGroup } from "@athlete-monitor/domain/api/groups";
 import { useSetAtom } from "jotai";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button } from "../../../../components/button/button";
 import { Touchable } from "../../../../components/button/touchable";
 import { Dialog } from "../../../../components/dialog/dialog";
 import { Icon } from "../../../../components/icon/icon";
@@ -38,10 +37,10 @@ export const GroupPicker = ({ groups, group, isDense }: GroupPickerProps) => {
         onPress={() => setIsOpen(true)}
         style={[fieldStyles.box, styles.control, styles.picker, isDense && styles.dense]}
       >
-        <Text kind={group ? "value" : "body"} numberOfLines={1} style={styles.groupName}>
+        <Text numberOfLines={1} style={[styles.groupName, group && styles.chosen]}>
           {group?.name ?? t("dashboard.everyone")}
         </Text>
-        <Icon name="chevron-down" size={16} />
+        <Icon name="chevron-down" size={14} />
       </Touchable>
       {isOpen && (
         <Dialog title={t("dashboard.group")} onClose={close}>
@@ -55,7 +54,6 @@ export const GroupPicker = ({ groups, group, isDense }: GroupPickerProps) => {
               close();
             }}
           />
-          <Button kind="outlined" label={t("common.cancel")} onPress={close} />
         </Dialog>
       )}
     </>
