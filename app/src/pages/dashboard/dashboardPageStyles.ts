@@ -21,6 +21,7 @@ export const useDashboardStyles = themedStyles((theme) => ({
   stepper: { flexDirection: "row", alignItems: "center", minHeight: 50 },
   day: { minWidth: 132, textAlign: "center" },
   filters: { flexGrow: 1, flexShrink: 1, flexBasis: 350, flexDirection: "row", gap: SIZES.gap },
+  raised: { marginTop: -22 },
   stacked: { flexDirection: "column" },
   band: { flexGrow: 1, flexBasis: 0 },
   missing: { flexDirection: "row", alignSelf: "flex-end", minWidth: 124, minHeight: 50 },

@@ -3,10 +3,10 @@ import { isMissing } from "@athlete-monitor/domain/flags/cards";
 import { RISK_BANDS, type RiskBand } from "@athlete-monitor/domain/load";
 import { memo, useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { View, useWindowDimensions } from "react-native";
 import { Chip } from "../../../components/chip/chip";
 import { Select } from "../../../components/select/select";
-import { useHasLargeText } from "../../../themes/useTheme";
+import { useFontScale, useHasLargeText } from "../../../themes/useTheme";
 import { useDashboardStyles } from "../dashboardPageStyles";
 
 interface Filter {
@@ -19,6 +19,9 @@ export const NO_FILTER: Filter = { band: "all", onlyMissing: false };
 export const passes = ({ band, onlyMissing }: Filter, card: AthleteCard): boolean =>
   (band === "all" || card.riskBand === band) && (!onlyMissing || isMissing(card));
 
+/** From this width, the label of the risk band has room beside the bar, which saves a row. */
+const RAISED_FROM = 1340;
+
 interface FiltersProps {
   filter: Filter;
   onChange: (filter: Filter) => void;
@@ -28,6 +31,7 @@ export const Filters = memo(({ filter, onChange }: FiltersProps) => {
   const { t } = useTranslation();
   const styles = useDashboardStyles();
   const isStacked = useHasLargeText();
+  const isRaised = useWindowDimensions().width / useFontScale() >= RAISED_FROM;
   const options = useMemo(
     () =>
       (["all", ...[...RISK_BANDS].reverse()] as const).map((value) => ({
@@ -37,7 +41,7 @@ export const Filters = memo(({ filter, onChange }: FiltersProps) => {
     [t],
   );
   return (
-    <View style={[styles.filters, isStacked && styles.stacked]}>
+    <View style={[styles.filters, isStacked && styles.stacked, isRaised && styles.raised]}>
       <View style={!isStacked && styles.band}>
         <Select
           label={t("dashboard.band")}

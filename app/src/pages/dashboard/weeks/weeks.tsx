@@ -112,10 +112,19 @@ export const Weeks = ({ cards, today, group, search, onSearch }: WeeksProps) => 
       />
       {lines.length > 0 && (
         <View style={styles.legend}>
-<Text kind="caption" style={styles.shrinking}>{t(layout.isOneLine ? "weeks.legend" : shortLegend, compared)}</Text>
-{/* Names that stand above their figures have no column title to press. */}
-{!layout.isOneLine && <SmallButton label={t("weeks.byName")} onPress={() => setSort({ key: BY_NAME, isDescending: sort.key === BY_NAME && !sort.isDescending })} />}
-</View>
+          <Text kind="caption" style={styles.shrinking}>
+            {t(layout.isOneLine ? "weeks.legend" : shortLegend, compared)}
+          </Text>
+          {/* Names that stand above their figures have no column title to press. */}
+          {!layout.isOneLine && (
+            <SmallButton
+              label={t("weeks.byName")}
+              onPress={() =>
+                setSort({ key: BY_NAME, isDescending: sort.key === BY_NAME && !sort.isDescending })
+              }
+            />
+          )}
+        </View>
       )}
       {isStale && table && !query.isPlaceholderData && <Text kind="quiet">{updated}</Text>}
     </ScrollView>

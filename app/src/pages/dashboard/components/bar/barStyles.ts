@@ -21,7 +21,7 @@ export const useBarStyles = themedStyles((theme) => ({
   dense: { minHeight: DENSE_HEIGHT },
   picker: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: 2, maxWidth: 280 },
   groupName: { ...font(14, theme.text), flexShrink: 1 },
- chosen: { color: theme.highlight, fontWeight: "700" },
+  chosen: { color: theme.highlight, fontWeight: "700" },
   searchBeside: { flexShrink: 1, width: 240, minWidth: 0 },
   searchButton: { marginLeft: "auto", marginRight: -SIZES.gap },
   tight: { columnGap: 6 },
