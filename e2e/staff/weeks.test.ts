@@ -70,7 +70,7 @@ test("on a Monday, a coach finds who in their group is overloaded and who slid",
   await expect.poll(() => cardNames(phone)).toEqual(["João <b>"]);
   await phone.sees("1 of 3 checked in today");
 
-  // Another group's illness is shown through the filter, from Weeks too, and the group is not lost.
+  // Another group's request to talk is shown through the filter, from Weeks too, and the group is not lost.
   await phone.tab("Weeks").click();
   await expect.poll(() => names(phone)).toEqual(["U17", "João <b>Load down"]);
   await athletes[43].ok("PUT", `/wellness/${MONDAY}`, answers(15, { wantsToTalk: true }));
@@ -109,7 +109,9 @@ test("on a Monday, a coach finds who in their group is overloaded and who slid",
   // With its group deleted, the device shows the whole team. Paper has the rows out of sight too.
   await coach.ok("DELETE", `/groups/${under17}`);
   await phone.page.getByRole("rowheader", { name: "Whole team" }).waitFor();
-  await phone.page.pdf();
+  await phone.page.evaluate("addEventListener('beforeprint', () => (window.wasPrinted = true))");
+  await phone.button("Print").click();
+  await phone.page.waitForFunction("window.wasPrinted");
   await phone.page.emulateMedia({ media: "print" });
   expect(await names(phone)).toEqual(expect.arrayContaining(["João <b>", "Athlete 44"]));
   expect(await phone.page.locator("tbody tr").count()).toBe(45);

@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
 import { BLANK_FIELDS, answersIn } from "../../src/state/athlete/draft";
+import { preferencesFormat } from "../../src/storage/formats/preferences";
 import { readFormat } from "../../src/storage/format";
 import { accountFormat } from "../../src/storage/formats/account";
 import { draftFormat } from "../../src/storage/formats/draft";
@@ -197,5 +198,18 @@ test("version 1 records keep their entries, and call none seen", () => {
       readReplies: [],
       overruledRead: [],
     },
+  });
+});
+
+test("version 1 preferences are kept, with no group chosen", () => {
+  const data = {
+    theme: "light",
+    language: "pt",
+    serverUrl: "https://a.example",
+    hasDeclinedReminder: true,
+  };
+  expect(readFormat(preferencesFormat, { version: 1, data })).toEqual({
+    kind: "whole",
+    value: { ...data, groupId: null },
   });
 });

@@ -3,8 +3,9 @@ import { isMissing } from "@athlete-monitor/domain/flags/cards";
 import { RISK_BANDS, type RiskBand } from "@athlete-monitor/domain/load";
 import { memo, useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { View, useWindowDimensions } from "react-native";
+import { View } from "react-native";
 import { Chip } from "../../../components/chip/chip";
+import { usePageWidth } from "../../../components/page/pageRoom";
 import { Select } from "../../../components/select/select";
 import { useFontScale, useHasLargeText } from "../../../themes/useTheme";
 import { useDashboardStyles } from "../dashboardPageStyles";
@@ -20,7 +21,7 @@ export const passes = ({ band, onlyMissing }: Filter, card: AthleteCard): boolea
   (band === "all" || card.riskBand === band) && (!onlyMissing || isMissing(card));
 
 /** From this width, the label of the risk band has room beside the bar, which saves a row. */
-const RAISED_FROM = 1340;
+const RAISED_FROM = 1200;
 
 interface FiltersProps {
   filter: Filter;
@@ -31,7 +32,7 @@ export const Filters = memo(({ filter, onChange }: FiltersProps) => {
   const { t } = useTranslation();
   const styles = useDashboardStyles();
   const isStacked = useHasLargeText();
-  const isRaised = useWindowDimensions().width / useFontScale() >= RAISED_FROM;
+  const isRaised = usePageWidth() / useFontScale() >= RAISED_FROM;
   const options = useMemo(
     () =>
       (["all", ...[...RISK_BANDS].reverse()] as const).map((value) => ({

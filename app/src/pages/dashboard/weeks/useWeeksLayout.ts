@@ -1,11 +1,12 @@
 import { useMemo } from "react";
-import { useWindowDimensions, type ViewStyle } from "react-native";
+import type { ViewStyle } from "react-native";
+import { usePageWidth } from "../../../components/page/pageRoom";
 import { hasFinePointer } from "../../../device/pointer";
 import { SIZES } from "../../../themes/theme";
 import { useFontScale, useIsWide } from "../../../themes/useTheme";
 
 /** The widths from which all measures fit, a name fits beside its figures, and six figures fit. */
-const ALL_MEASURES_FROM = 1240;
+const ALL_MEASURES_FROM = 1140;
 const ONE_LINE_FROM = 640;
 const SIX_ACROSS_FROM = 300;
 const DENSE_ROW = 30;
@@ -21,7 +22,7 @@ export interface WeeksLayout {
 }
 
 export const useWeeksLayout = (): WeeksLayout => {
-  const room = useWindowDimensions().width / useFontScale();
+  const room = usePageWidth() / useFontScale();
   const hasAllMeasures = room >= ALL_MEASURES_FROM;
   const isOneLine = room >= ONE_LINE_FROM;
   const wraps = room < SIX_ACROSS_FROM;

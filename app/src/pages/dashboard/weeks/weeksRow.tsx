@@ -7,6 +7,9 @@ import { ARROWS, findingsOf, startsMeasure, type Column, type Line } from "./col
 import type { WeeksLayout } from "./useWeeksLayout";
 import { useWeeksStyles } from "./weeksStyles";
 
+/** A longer one, such as a large group's check-ins, is drawn smaller. */
+const LONGEST_FIGURE = 7;
+
 interface WeeksRowProps {
   line: Line;
   index: number;
@@ -49,7 +52,7 @@ export const WeeksRow = memo((props: WeeksRowProps) => {
         <Text
           style={[
             styles.figure,
-            !isOneLine && styles.smallFigure,
+            (!isOneLine || text.length > LONGEST_FIGURE) && styles.smallFigure,
             note !== undefined && styles.unfinished,
             standing && styles[standing],
             measure === "wellness" && standing === "above" && styles.unshaded,
