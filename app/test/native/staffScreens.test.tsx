@@ -88,7 +88,14 @@ const card = {
   sameAnswers: 1,
   checkedInAt: "2026-03-09T06:42:00Z",
 };
-const dashboard = { date: "2026-03-09", checkedIn: 1, expected: 1, rosterSize: 1, cards: [card] };
+const dashboard = {
+  date: "2026-03-09",
+  checkedIn: 1,
+  expected: 1,
+  rosterSize: 1,
+  cards: [card],
+  groups: [],
+};
 
 const Stack = createStackNavigator();
 
@@ -154,6 +161,24 @@ test("a tablet has the table, whose figures name their column for a screen reade
   await press("button", "Mood");
   expect(screen.getByHintText("Sorted, ascending")).toHaveTextContent(/^Mood/);
   await act(() => Dimensions.set({ window: phone }));
+});
+
+test("Weeks names each figure's column for a screen reader, and offers no printing", async () => {
+  const counts = { wellnessMean: 20, checkIns: 7, expected: 7, daysOut: 0, daysModified: 0 };
+  const weeks = ["02-09", "02-16", "02-23", "03-02", "03-09"].map((day) => ({
+    ...counts,
+    from: `2026-${day}`,
+    load: day === "03-02" ? 900 : 500,
+  }));
+  const rows = [{ athleteId: ATHLETE_ID, displayName: "Athlete 01", weeks }];
+  await show(DashboardPage, (name) =>
+    name === "weeks" ? { today: "2026-03-09", rows } : dashboard,
+  );
+  await press("tab", "Weeks");
+  expect(await screen.findAllByLabelText(/^Load 2 Mar.*900, above their usual week/)).toHaveLength(
+    2,
+  );
+  expect(screen.queryByRole("button", { name: "Print" })).toBeNull();
 });
 
 const showCard = async (change: object, answer = jest.fn()) => {
