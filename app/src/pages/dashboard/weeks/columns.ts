@@ -38,7 +38,7 @@ export interface WeeksSort {
 
 export const BY_NAME = "name";
 export const ARROWS = { above: "▲", below: "▼" } as const;
-export const BLANK = "–";
+const BLANK = "–";
 
 /** Each measure opens with those on top whom a meeting would talk about. */
 export const FIRST_SORTS: Record<Measure, WeeksSort> = {
