@@ -35,7 +35,15 @@ const FIGURE_WIDTHS: Record<FigureColumn, number> = {
 };
 const ALL_FIGURES = Object.values(FIGURE_WIDTHS).reduce((sum, width) => sum + width);
 /** How readily a column gives way in a narrow window. The ratio's words can wrap, so it gives most. */
-const SHRINKS: Partial<Record<FigureColumn, number>> = { week: 0, time: 0, sleepHours: 0, acwr: 2 };
+const SHRINKS: Partial<Record<FigureColumn, number>> = {
+  week: 0,
+  time: 0,
+  sleepHours: 0,
+  fromUsual: 0.6,
+  soreness: 0.6,
+  stress: 0.6,
+  acwr: 2.5,
+};
 const NARROWEST_FLAGS = 200;
 /** Room for who marked a row, beside Undo. */
 const MARK_WIDTHS = { dense: 132, roomy: 200 };
