@@ -189,6 +189,7 @@ test("an export that fails says why in Portuguese, and comes by itself unless it
   const files: string[] = [];
   phone.page.on("download", (file) => files.push(file.suggestedFilename()));
   await phone.tab("Ajustes").click();
+  await phone.button("Exportar registros").click();
   failCalls(phone, "serverError", /export/);
   await phone.button("Check-ins, carga e alertas").click();
   await phone.button("Cancelar").click();

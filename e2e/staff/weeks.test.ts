@@ -1,3 +1,4 @@
+import { readFile } from "node:fs/promises";
 import { addDays } from "@athlete-monitor/domain/calendar";
 import { expect, test } from "vitest";
 import { answers, logLoad, makeGroup } from "../../server/test/support/records";
@@ -40,7 +41,7 @@ const WEEKS = [
 
 const names = ({ page }: Phone) => page.getByRole("rowheader").allTextContents();
 
-test("on a Monday, a coach finds who in their group is overloaded and who slid", async () => {
+test("on a Monday, a coach finds who in their group is overloaded and who slid, and exports 12 weeks", async () => {
   const club = await openClub({ athletes: 44, at: `${FIRST_MONDAY}T07:00:00Z` });
   const { coach, athletes } = club;
   for (const week of [0, 1, 2, 3]) {
@@ -63,6 +64,11 @@ test("on a Monday, a coach finds who in their group is overloaded and who slid",
   await phone.sees("1 of 44 checked in today");
   await choose(phone, "Group", "U17");
   await phone.sees("2 missing: Athlete 02, João <b>");
+  await phone.context.grantPermissions(["clipboard-read", "clipboard-write"]);
+  await phone.button("Copy names").click();
+  await expect
+    .poll(() => phone.page.evaluate("navigator.clipboard.readText()"))
+    .toBe("Athlete 02, João <b>");
   await phone.button("Remind").click();
   await phone.sees("2 have no notifications.");
   await phone.button("Search names").click();
@@ -124,4 +130,16 @@ test("on a Monday, a coach finds who in their group is overloaded and who slid",
   await phone.page.getByRole("cell", { name: "+100%" }).click();
   await phone.button("Log session").waitFor();
   await phone.page.getByRole("heading", { name: "Athlete 02" }).waitFor();
+  await phone.button("12 weeks").click();
+  await phone.sees("Pain, illness and status, 12 weeks");
+  await phone.button("Export").click();
+  const [file] = await Promise.all([
+    phone.page.waitForEvent("download"),
+    phone.button("Session ratings").click(),
+  ]);
+  expect(file.suggestedFilename()).toContain(`athlete-02-from-2025-12-16-to-${MONDAY}`);
+  const [, ...rows] = (await readFile(await file.path(), "utf8")).trim().split("\n");
+  expect(rows.map((row) => row.split(",").filter((_, column) => [1, 7].includes(column)))).toEqual(
+    ["400", "400", "400", "800"].map((load) => ["Athlete 02", load]),
+  );
 });

@@ -1,5 +1,4 @@
 import type { Browser, BrowserContext, BrowserContextOptions } from "playwright-core";
-import type { Person } from "../../server/test/support/person";
 import { WAIT_LIMIT_MS } from "../../server/test/support/waitLimit";
 import { startNetwork } from "./network";
 
@@ -8,7 +7,7 @@ export const SMALL_PHONE = { width: 320, height: 568 };
 
 export interface PhoneOptions extends BrowserContextOptions {
   /** Signs in through the screen. */
-  as?: Pick<Person, "email" | "password">;
+  as?: { email: string; password: string };
   /** The ISO instant on the phone's clock. The default is the server's time. */
   clock?: string;
   /** 2 is a browser whose text size is set to 200%. */
