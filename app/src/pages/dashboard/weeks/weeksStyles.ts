@@ -41,7 +41,7 @@ export const useWeeksStyles = themedStyles((theme) => ({
   name: { ...font(14, theme.text, "700"), flexShrink: 1 },
   groupName: { color: theme.highlight },
   cells: { flexDirection: "row", flexWrap: "wrap" },
-  cellsBeside: { flex: 1 },
+  cellsBeside: { flex: 1, alignContent: "stretch" },
   cell: { justifyContent: "center", paddingHorizontal: 1, paddingVertical: 2 },
   startsMeasure: { borderLeftWidth: 1, borderColor: theme.line },
   figure: {
