@@ -1,6 +1,9 @@
 /** A calendar date as YYYY-MM-DD. It has no zone, and sorts as text. */
 export type CalendarDate = string;
 
+/** After every date that can be stored, for a range with no end. */
+export const LAST_DATE = "9999-12-31";
+
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;

@@ -226,7 +226,13 @@ test("cards come with unseen flags first, then by name; an earlier date shows th
   );
   goTo("05T13:00");
   const { cards, ...header } = await coach.ok("GET", "/dashboard?date=2026-03-01");
-  expect(header).toEqual({ date: "2026-03-01", checkedIn: 1, expected: 4, rosterSize: 4 });
+  expect(header).toEqual({
+    date: "2026-03-01",
+    checkedIn: 1,
+    expected: 4,
+    rosterSize: 4,
+    groups: [],
+  });
   expect(cards[0]).toMatchObject({
     wellnessTotal: 19,
     hasComment: true,

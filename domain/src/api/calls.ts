@@ -7,6 +7,7 @@ import * as flags from "./flags";
 import * as groups from "./groups";
 import * as insights from "./insights";
 import * as monitoring from "./monitoring";
+import * as ownSessions from "./ownSessions";
 import * as privacy from "./privacy";
 import * as roster from "./roster";
 import * as sessions from "./sessions";
@@ -100,8 +101,8 @@ export const CALLS = {
     answer: accounts.meAnswer,
   },
   heldWrites: {
-    method: "GET", path: "/me/writes", access: "athlete",
-    summary: "The ids of the caller's check-ins and ratings that the server holds",
+    method: "GET", path: "/me/writes", access: "member",
+    summary: "The ids of the caller's queued writes that the server holds",
     answer: accounts.heldWritesAnswer,
   },
   changeName: {
@@ -301,7 +302,12 @@ export const CALLS = {
   sessions: {
     method: "GET", path: "/sessions", access: "staff",
     summary: "The team's sessions, newest date first",
-    query: sessions.sessionsQuery, answer: sessions.sessionsAnswer,
+    query: sessions.sessionListQuery, answer: sessions.sessionsAnswer,
+  },
+  pitchSide: {
+    method: "GET", path: "/pitch-side", access: "staff",
+    summary: "The athletes, the groups and the sessions of a week each way, for use with no signal",
+    answer: sessions.pitchSideAnswer,
   },
   createSession: {
     method: "POST", path: "/sessions", access: "staff",
@@ -331,12 +337,38 @@ export const CALLS = {
   ownLoads: {
     method: "GET", path: "/session-loads", access: "athlete",
     summary: "The caller's recent and coming sessions, newest first",
-    answer: sessions.ownLoadsAnswer,
+    answer: ownSessions.ownLoadsAnswer,
   },
   saveRating: {
     method: "PUT", path: "/session-loads/:id", access: "member",
     summary: "Rate or skip a session: an athlete's own, or anyone's for staff",
     params: idParams, body: sessions.ratingBody, answer: sessions.ratingAnswer,
+  },
+  saveOwnSession: {
+    method: "PUT", path: "/me/sessions/:id", access: "athlete",
+    summary: "Add or correct a session of the caller's own",
+    params: idParams, body: ownSessions.ownSessionBody, answer: ownSessions.ownSessionAnswer,
+  },
+  removeOwnSession: {
+    method: "DELETE", path: "/me/sessions/:id", access: "athlete",
+    summary: "Remove a session of the caller's own, for good",
+    params: idParams, body: ownSessions.removeOwnSessionBody, answer: doneAnswer,
+  },
+  athleteSessions: {
+    method: "GET", path: "/athletes/:id/sessions", access: "staff",
+    summary: "An athlete's own sessions between two dates, newest first",
+    params: idParams, query: ownSessions.ownSessionsQuery, answer: ownSessions.ownSessionsAnswer,
+  },
+  correctAthleteSession: {
+    method: "PATCH", path: "/athletes/:id/sessions/:sessionId", access: "staff",
+    summary: "Correct some of an athlete's own session",
+    params: ownSessions.athleteSessionParams, body: ownSessions.ownSessionChangeBody,
+    answer: ownSessions.ownSessionSchema,
+  },
+  deleteAthleteSession: {
+    method: "DELETE", path: "/athletes/:id/sessions/:sessionId", access: "staff",
+    summary: "Remove an athlete's own session, if it is there",
+    params: ownSessions.athleteSessionParams, answer: doneAnswer,
   },
 
   askForInsight: {

@@ -23,6 +23,7 @@ export const ERROR_STATUS = {
   magic_links_off: 409,
   card_changed: 409,
   rating_changed: 409,
+  session_answered: 409,
   name_changed: 409,
   heir_not_staff: 409,
   no_code_for_account: 409,

@@ -23,14 +23,15 @@ const rememberIfNew = prepared((trx, write: Tables["receivedWrites"]) =>
 );
 
 /**
- * The first step of a check-in and of a rating, either of which a phone may send late or twice.
- * It locks the athlete, and remembers the write's id unless the transaction then fails.
+ * The first step of a write that a phone may send late or twice. It locks the athlete whose records
+ * change, and remembers the write's id under its author, unless the transaction then fails.
  */
 export const beginQueuedWrite = async (
   trx: Db,
   athlete: AthleteKey,
   { updatedAt, writeId, teamId }: QueuedWrite,
   clock: () => number,
+  authorId = athlete.athleteId,
 ) => {
   if (teamId && teamId !== athlete.teamId) throw new Refusal("forbidden");
   const { dataDeletedAt } = await lockAthlete(trx, athlete);
@@ -39,12 +40,17 @@ export const beginQueuedWrite = async (
   const savedAt = trustedStamp(updatedAt, now);
   if (dataDeletedAt !== null && savedAt <= dataDeletedAt) throw new Refusal("data_deleted");
   const remembered = writeId
-    ? await rememberIfNew(trx, { writeId, receivedAt: now, ...athlete })
+    ? await rememberIfNew(trx, {
+        writeId,
+        receivedAt: now,
+        teamId: athlete.teamId,
+        athleteId: authorId,
+      })
     : undefined;
   return { now, savedAt, isRepeat: remembered?.length === 0 };
 };
 
-/** The ids of the athlete's writes that have arrived. One that is missing was lost, or deleted. */
+/** The ids of a member's writes that have arrived. One that is missing was lost, or deleted. */
 export const heldWrites = async (db: Db, athlete: AthleteKey) => {
   const writes = await db
     .selectFrom("receivedWrites")

@@ -5,6 +5,7 @@ import { signInRoutes } from "../auth/signInRoutes";
 import { deletionRoutes } from "../deletion/routes";
 import { exportRoutes } from "../export/routes";
 import type { App } from "../http/route";
+import { ownSessionRoutes } from "../load/ownSessionRoutes";
 import { groupRoutes } from "../teams/groupRoutes";
 import { serviceRoutes } from "./serviceRoutes";
 import { insightRoutes } from "../insights/routes";
@@ -36,6 +37,7 @@ const handlersIn = (context: RouteContext, app: App): Handlers => ({
   ...wellnessRoutes(context),
   ...sessionRoutes(context),
   ...ratingRoutes(context),
+  ...ownSessionRoutes(context),
   ...markRoutes(context),
   ...monitoringRoutes(context),
   ...noteRoutes(context),

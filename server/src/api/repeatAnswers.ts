@@ -8,6 +8,8 @@ import type { Context } from "../context/context";
 import { describeRequest } from "../deletion/routes";
 import { findFlag } from "../flags/queries";
 import { Refusal } from "../http/refusal";
+import { keyOfAthletes, keyOfOwn } from "../load/ownSessionRoutes";
+import { readOwnSession } from "../load/ownSessions";
 import { describeLoad } from "../load/ratings";
 import { readSession } from "../load/sessionQueries";
 import { replaceCode } from "../magicLink/codes";
@@ -87,6 +89,15 @@ export const repeatAnswersOf = ({ db, transact, now, settings }: Context): Repea
         )
         .executeTakeFirstOrThrow(gone);
       return { applied: false, sessionLoad: describeLoad(load) };
+    },
+    saveOwnSession: async ({ member, params }) => ({
+      applied: false,
+      session: await readOwnSession(db, keyOfOwn(member, params)),
+    }),
+    correctAthleteSession: async ({ member, params }) => {
+      const session = await readOwnSession(db, keyOfAthletes(member, params));
+      if (!session) throw gone();
+      return session;
     },
 
     askForInsight: ({ member }, id) =>

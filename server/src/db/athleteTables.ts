@@ -9,6 +9,8 @@ const ERASED: Record<AthleteTable, true> = {
   wellnessEntries: true,
   receivedWrites: true,
   sessionLoads: true,
+  ownSessions: true,
+  removedSessions: true,
   dailyMetrics: true,
   flags: true,
   notes: true,

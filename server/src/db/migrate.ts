@@ -20,6 +20,7 @@ import { absences } from "./migrations/017Absences";
 import { painAndTalk } from "./migrations/018PainAndTalk";
 import { sameAnswers } from "./migrations/019SameAnswers";
 import { groups } from "./migrations/020Groups";
+import { ownSessions } from "./migrations/021OwnSessions";
 import type { Db } from "./tables";
 
 const UNKNOWN_MIGRATION = /previously executed migration \S+ is missing/;
@@ -46,6 +47,7 @@ const migratorOf = (db: Db) => {
     "018PainAndTalk": painAndTalk(isSqlite(db)),
     "019SameAnswers": sameAnswers,
     "020Groups": groups,
+    "021OwnSessions": ownSessions,
   };
   return new Migrator({ db, provider: { getMigrations: async () => migrations } });
 };

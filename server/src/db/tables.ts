@@ -153,7 +153,7 @@ export interface Tables {
     };
   /** Periods of fitness, and absences. `date` is the first day. */
   statuses: AthleteKey & Omit<StatusPeriod, "from"> & { date: CalendarDate };
-  /** The id of each queued write that has arrived. */
+  /** The id of each queued write that has arrived. `athleteId` is its author, who may be staff. */
   receivedWrites: AthleteKey & { writeId: string; receivedAt: Instant };
   sessions: {
     id: string;
@@ -162,6 +162,8 @@ export interface Tables {
     type: SessionType;
     startTime: string | null;
     plannedMinutes: number;
+    /** The latest day from which it was postponed. */
+    postponedFrom: CalendarDate | null;
     createdBy: string | null;
     createdAt: Instant;
   };
@@ -175,12 +177,25 @@ export interface Tables {
     load: number;
     status: LoadStatus;
     enteredBy: string | null;
-    /** The athlete's own rating, while staff's differing one stands. */
+    /** The athlete's own rating and its stamp, while staff's stands. */
     overruled: Json | null;
-    /** Theirs came after staff's, so staff have yet to weigh it. */
+    /** Staff have yet to weigh it. */
     isDisputed: Bit;
     updatedAt: Instant | null;
   };
+  /** What an athlete did apart from the team. */
+  ownSessions: AthleteKey & {
+    id: string;
+    date: CalendarDate;
+    type: SessionType;
+    rpe: number;
+    minutes: number;
+    load: number;
+    isByStaff: Bit;
+    updatedAt: Instant;
+  };
+  /** The ids of own sessions that were removed. */
+  removedSessions: AthleteKey & { id: string };
   /**
    * A rating writes every day that it reaches, coming days too, so midnight has nothing to compute.
    * A day without a row has `NO_LOAD`.

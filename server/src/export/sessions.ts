@@ -1,9 +1,9 @@
-import type { CalendarDate } from "@athlete-monitor/domain/calendar";
+import type { LoadStatus } from "@athlete-monitor/domain/api/sessions";
+import { LAST_DATE, type CalendarDate } from "@athlete-monitor/domain/calendar";
+import { sql } from "kysely";
 import type { Sheet } from "./sheet";
 
 const PAGE_RATINGS = 120;
-/** With no last day, the file also holds the sessions that are planned. */
-const LAST_DATE = "9999-12-31";
 
 export const sessions: Sheet = {
   columns: [
@@ -18,6 +18,7 @@ export const sessions: Sheet = {
     "athleteId",
     "sessionId",
     "groups",
+    "isOwn",
   ],
   async *pages(
     db,
@@ -25,19 +26,29 @@ export const sessions: Sheet = {
     words,
     { from = "", to = LAST_DATE },
   ) {
+    // An own session has no plan, and is rated as it is added.
+    const own = db
+      .selectFrom("ownSessions")
+      .select(["teamId", "athleteId", "id", "date", "id as sessionId", "type"])
+      .select(sql<null>`cast(null as integer)`.as("plannedMinutes"))
+      .select(sql.lit<LoadStatus>("rated").as("status"))
+      .select(["rpe", "minutes", "load"]);
+    const all = db
+      .selectFrom("sessionLoads as rating")
+      .innerJoin("sessions", "sessions.id", "sessionId")
+      .select(["rating.teamId", "athleteId", "rating.id", "rating.date", "sessionId", "type"])
+      .select((eb) => eb.ref("plannedMinutes").$castTo<number | null>().as("plannedMinutes"))
+      .select(["status", "rpe", "minutes", "load"])
+      .unionAll(own);
     const pageAfter = ({ date, id }: { date: CalendarDate; id: string }) =>
       db
-        .selectFrom("sessionLoads as rating")
-        .innerJoin("sessions", "sessions.id", "sessionId")
-        .select(["rating.id", "rating.date", "sessionId", "type", "plannedMinutes"])
-        .select(["status", "rpe", "minutes", "load"])
-        .where("rating.teamId", "=", teamId)
-        .where("athleteId", "=", athleteId)
-        .where("rating.date", ">=", date)
-        .where("rating.date", "<=", to)
-        .where((eb) => eb("rating.date", ">", date).or("rating.id", ">", id))
-        .orderBy("rating.date")
-        .orderBy("rating.id")
+        .selectFrom(all.as("rating"))
+        .selectAll()
+        .where((eb) => eb.and({ teamId, athleteId }))
+        .where((eb) => eb.between("date", date, to))
+        .where((eb) => eb("date", ">", date).or("id", ">", id))
+        .orderBy("date")
+        .orderBy("id")
         .limit(PAGE_RATINGS)
         .execute();
     let rows = await pageAfter({ date: from, id: "" });
@@ -53,6 +64,7 @@ export const sessions: Sheet = {
         athleteId,
         sessionId,
         groups,
+        words.answers[plannedMinutes === null ? "yes" : "no"],
       ]);
       const last = rows[PAGE_RATINGS - 1];
       rows = last ? await pageAfter(last) : [];

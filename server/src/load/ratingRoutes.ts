@@ -3,8 +3,9 @@ import { chronicWindowStart } from "@athlete-monitor/domain/load";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import type { Routes } from "../access/serveCalls";
 import type { RouteContext } from "../context/context";
+import { listOwnSessions } from "./ownSessions";
 import { describeLoad, saveRating } from "./ratings";
-import { LATEST_START_FIRST } from "./sessionQueries";
+import { START_TIME } from "./sessionQueries";
 
 /** Coming sessions are listed so that a phone can prompt for them while it is offline. */
 const DAYS_AHEAD = 7;
@@ -24,7 +25,7 @@ export const ratingRoutes = ({ db, now, live }: RouteContext) =>
           eb.between("sessionLoads.date", chronicWindowStart(today), addDays(today, DAYS_AHEAD)),
         )
         .orderBy("sessionLoads.date", "desc")
-        .orderBy(LATEST_START_FIRST)
+        .orderBy(START_TIME, "desc")
         .orderBy("createdAt", "desc")
         .execute();
       return {
@@ -32,6 +33,11 @@ export const ratingRoutes = ({ db, now, live }: RouteContext) =>
           const { date, type, startTime, plannedMinutes } = row;
           return { ...describeLoad(row), date, type, startTime, plannedMinutes };
         }),
+        ownSessions: await listOwnSessions(
+          db,
+          { teamId: team.id, athleteId: userId },
+          { from: chronicWindowStart(today), to: today },
+        ),
       };
     },
 

@@ -1,6 +1,7 @@
 import type { SessionLoad, ratingBody } from "@athlete-monitor/domain/api/sessions";
 import { sessionLoad } from "@athlete-monitor/domain/load";
 import { isStaff } from "@athlete-monitor/domain/roles";
+import { isForEarlierDay } from "@athlete-monitor/domain/sessionAnswers";
 import { nextStamp, supersedes } from "@athlete-monitor/domain/stamps";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import type * as z from "zod";
@@ -12,25 +13,29 @@ import { recomputeLoad } from "./recompute";
 
 type Load = Tables["sessionLoads"];
 type Given = Pick<Load, "rpe" | "minutes">;
+/** One that an earlier release kept under staff's has no stamp. */
+type Stamped = Given & { updatedAt?: number | null };
 
 /** An author whose account is closed was staff, since an athlete's loads go with their account. */
 const isByStaff = ({ status, enteredBy, athleteId }: Load) =>
   status !== "pending" && enteredBy !== athleteId;
 
 /** The athlete's own rating. It is kept under staff's even when they agree, as staff's may change. */
-const ownRating = (load: Load): Given | null => {
+const ownRating = (load: Load): Stamped | null => {
   if (isByStaff(load))
-    return load.overruled === null ? null : (JSON.parse(load.overruled) as Given);
+    return load.overruled === null ? null : (JSON.parse(load.overruled) as Stamped);
   return load.status === "pending" ? null : load;
 };
 
-const asKept = (own: Given | null) => own && JSON.stringify({ rpe: own.rpe, minutes: own.minutes });
+const asKept = (own: Stamped | null) =>
+  own && JSON.stringify({ rpe: own.rpe, minutes: own.minutes, updatedAt: own.updatedAt });
+
+const agree = (a: Given, b: Given) =>
+  a.rpe === b.rpe && (a.rpe === null || a.minutes === b.minutes);
 
 /** `own`, unless it agrees with what stands. */
 const overruledBy = (standing: Given, own: Given | null) =>
-  own && (own.rpe !== standing.rpe || (own.rpe !== null && own.minutes !== standing.minutes))
-    ? own
-    : null;
+  own && !agree(own, standing) ? { rpe: own.rpe, minutes: own.minutes } : null;
 
 export const describeLoad = (row: Tables["sessionLoads"]): SessionLoad => ({
   id: row.id,
@@ -62,7 +67,7 @@ export const saveRating = async (
   const { athleteId } = await find();
   if (!isStaff(role) && athleteId !== userId) throw new Refusal("forbidden");
   const athlete = { teamId: team.id, athleteId };
-  const { now, savedAt, isRepeat } = await beginQueuedWrite(trx, athlete, rating, clock);
+  const { now, savedAt, isRepeat } = await beginQueuedWrite(trx, athlete, rating, clock, userId);
 
   // Again, now that no other write can come between.
   const stored = await find();
@@ -71,20 +76,34 @@ export const saveRating = async (
     return describeLoad({ ...stored, ...values });
   };
   const current = describeLoad(stored);
-  if (isRepeat) return { applied: false, sessionLoad: current };
+  const unchanged = { applied: false, sessionLoad: current };
+  const session = await trx
+    .selectFrom("sessions")
+    .select(["date", "postponedFrom"])
+    .where("id", "=", stored.sessionId)
+    .executeTakeFirstOrThrow();
+  if (isRepeat || isForEarlierDay(rating.sessionDate, session)) return unchanged;
+  const { rpe = null, minutes = stored.minutes } = rating;
+  const isOwn = athleteId === userId;
   if (
     rating.basedOn !== undefined &&
     (rating.basedOn && Date.parse(rating.basedOn)) !== stored.updatedAt
   ) {
+    // The change may be this very save, made again after its reply was lost.
+    if (
+      stored.enteredBy === userId &&
+      stored.status !== "pending" &&
+      agree(stored, { rpe, minutes })
+    )
+      return unchanged;
     throw new Refusal("rating_changed", "The rating has changed since this version. Read it again");
   }
-  const { rpe = null, minutes = stored.minutes } = rating;
-  const isOwn = athleteId === userId;
+  const ownBefore = ownRating(stored);
   // A save that saw the stored version comes after it, whatever the clocks say.
   const stamp = rating.basedOn ? Date.parse(nextStamp(savedAt, rating.basedOn)) : savedAt;
   if (!supersedes(stamp, stored.updatedAt)) {
-    if (!isOwn || !current.isByStaff) return { applied: false, sessionLoad: current };
-    const own = { rpe, minutes };
+    if (!isOwn || !current.isByStaff || !supersedes(stamp, ownBefore?.updatedAt)) return unchanged;
+    const own = { rpe, minutes, updatedAt: stamp };
     return {
       applied: false,
       sessionLoad: await store({
@@ -96,6 +115,12 @@ export const saveRating = async (
   if (stored.date > dateIn(team.timezone, now)) {
     throw new Refusal("session_in_future", "A session cannot be rated before its day");
   }
+  // Staff with no signal may not have known of the athlete's own, and so have yet to weigh it.
+  const hasMissedOwn =
+    !isOwn &&
+    rating.ownShown !== undefined &&
+    ownBefore !== null &&
+    !(rating.ownShown && agree(rating.ownShown, ownBefore));
   const saved = await store({
     rpe,
     minutes,
@@ -103,8 +128,8 @@ export const saveRating = async (
     status: rpe === null ? "skipped" : "rated",
     enteredBy: userId,
     updatedAt: stamp,
-    overruled: isOwn ? null : asKept(ownRating(stored)),
-    isDisputed: 0,
+    overruled: isOwn ? null : asKept(ownBefore),
+    isDisputed: hasMissedOwn && overruledBy({ rpe, minutes }, ownBefore) ? 1 : 0,
   });
   await recomputeLoad(trx, team, athleteId, [stored.date], now);
   return { applied: true, sessionLoad: saved };

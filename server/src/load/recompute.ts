@@ -11,23 +11,23 @@ import { sql } from "kysely";
 import { prepared } from "../db/prepared";
 import type { AthleteKey, Db } from "../db/tables";
 import { reviseLoadFlags } from "../flags/store";
+import { ratedLoads } from "./ratedLoads";
 
 type Span = { athlete: AthleteKey; from: CalendarDate; to: CalendarDate };
 
-const ratedLoads = (trx: Db, athlete: AthleteKey) =>
-  trx
-    .selectFrom("sessionLoads")
-    .select(["date", "load"])
+const loadsOf = (trx: Db, athlete: AthleteKey) =>
+  ratedLoads(trx)
     .where((eb) => eb.and(athlete))
-    .where("status", "=", sql.lit("rated"))
     .orderBy("date");
 
 const selectLoads = prepared((trx, { athlete, from, to }: Span) =>
-  ratedLoads(trx, athlete).where((eb) => eb.between("date", from, to)),
+  loadsOf(trx, athlete)
+    .select(["date", "load"])
+    .where((eb) => eb.between("date", from, to)),
 );
 
 const selectNextLoad = prepared((trx, { athlete, from }: Omit<Span, "to">) =>
-  ratedLoads(trx, athlete).where("date", ">", from).limit(sql.lit(1)),
+  loadsOf(trx, athlete).select("date").where("date", ">", from).limit(sql.lit(1)),
 );
 
 const deleteDays = prepared((trx, { athlete, from, to }: Span) =>

@@ -5,6 +5,7 @@ import type { RouteContext } from "../context/context";
 import type { Db } from "../db/tables";
 import { DONE } from "../http/route";
 import { planRatingPrompts } from "../push/ratingPrompts";
+import { readPitchSide } from "./pitchSide";
 import { listSessions, readSession } from "./sessionQueries";
 import {
   correctSession,
@@ -37,7 +38,9 @@ export const sessionRoutes = ({ db, now, live }: RouteContext) => {
   };
 
   return {
-    sessions: ({ member, query }) => listSessions(db, member.team.id, query.offset),
+    sessions: ({ member, query }) => listSessions(db, member.team.id, query),
+
+    pitchSide: ({ member }) => readPitchSide(db, member.team, now()),
 
     session: ({ member, params }) => readSession(db, member.team.id, params.id),
 

@@ -3,17 +3,21 @@ import {
   SESSION_MAX_ATHLETES,
   type Session,
   type SessionType,
+  type newSessionBody,
   type sessionBody,
   type sessionChangeBody,
 } from "@athlete-monitor/domain/api/sessions";
 import { isActiveAthlete } from "@athlete-monitor/domain/roles";
+import { loadIdIn } from "@athlete-monitor/domain/sessionAnswers";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import type * as z from "zod";
 import type { TeamCaller } from "../access/caller";
+import { beginQueuedWrite } from "../access/queuedWrites";
 import { inBatches } from "../db/batches";
 import { lockTeam } from "../access/locks";
 import type { Db, Tables } from "../db/tables";
 import { Refusal, invalidField } from "../http/refusal";
+import { isPostponement, postpone } from "./postponing";
 import { recomputeLoad } from "./recompute";
 import { readSession } from "./sessionQueries";
 
@@ -43,7 +47,11 @@ const addAthletes = async (
     isDisputed: 0,
   } as const;
   for (const batch of inBatches([...new Set(athleteIds)])) {
-    const rows = batch.map((athleteId) => ({ id: randomUUID(), athleteId, ...pending }));
+    const rows = batch.map((athleteId) => ({
+      id: loadIdIn(session.sessionId, athleteId),
+      athleteId,
+      ...pending,
+    }));
     await trx.insertInto("sessionLoads").values(rows).execute();
   }
 };
@@ -51,15 +59,30 @@ const addAthletes = async (
 const ratedIn = ({ loads }: Session) =>
   loads.filter(({ status }) => status === "rated").map(({ athleteId }) => athleteId);
 
-/** An id that the team has used before gives that session back, unchanged. */
+/**
+ * An id that the team has used before gives that session back, unchanged. A queued write passes over
+ * athletes who have left or deleted their records since it was saved, so that the others can be rated.
+ */
 export const createSession = async (
   trx: Db,
   { team, userId }: Author,
-  { id = randomUUID(), ...plan }: Plan & { id?: string },
+  { id = randomUUID(), writeId, teamId, updatedAt, ...plan }: z.infer<typeof newSessionBody>,
   clock: () => number,
 ) => {
   const { members } = await lockTeam(trx, team.id);
   if (members.length === 0) throw new Refusal("forbidden");
+  if (writeId) {
+    const author = { teamId: team.id, athleteId: userId };
+    const write = { writeId, teamId, updatedAt };
+    const { savedAt, isRepeat } = await beginQueuedWrite(trx, author, write, clock);
+    if (isRepeat) return { after: await readSession(trx, team.id, id) };
+    const present = members.filter(
+      (one) => isActiveAthlete(one) && (one.dataDeletedAt ?? 0) < savedAt,
+    );
+    plan.athleteIds = plan.athleteIds.filter((athleteId) =>
+      present.some((one) => one.userId === athleteId),
+    );
+  }
   const { date, type, startTime, plannedMinutes } = plan;
   const isNew = await trx
     .insertInto("sessions")
@@ -97,7 +120,7 @@ export const planAfter = (
   return { date, type: type as SessionType, plannedMinutes, ...change, athleteIds };
 };
 
-/** Ratings move with the session. Those of athletes who are taken out of it are removed. */
+/** Answers move with the session, unless it is postponed. Those of athletes who are taken out are removed. */
 export const correctSession = async (
   trx: Db,
   { team }: Author,
@@ -111,14 +134,7 @@ export const correctSession = async (
   const plan = planFor(before);
   const { date, type, startTime = before.startTime, plannedMinutes } = plan;
   const staying = new Set(plan.athleteIds);
-  const today = dateIn(team.timezone, now);
-  if (date > today && ratedIn(before).some((rated) => staying.has(rated))) {
-    throw new Refusal(
-      "session_in_future",
-      "date: a rated session cannot move to a coming day",
-      "date",
-    );
-  }
+  const isPostponed = isPostponement(before, plan, dateIn(team.timezone, now));
 
   await trx
     .updateTable("sessions")
@@ -131,18 +147,14 @@ export const correctSession = async (
   }
   const loads = trx.updateTable("sessionLoads").where("sessionId", "=", id);
   await loads.set({ date }).execute();
-  if (date > before.date && date >= today) {
-    // Whoever could not come on the old day is asked about the new one. The stamp outdates their skip.
-    const asked = { status: "pending", updatedAt: now, overruled: null, isDisputed: 0 } as const;
-    await loads.set(asked).where("status", "=", "skipped").execute();
-  }
+  if (isPostponed) await postpone(trx, before, now);
   await loads.set({ minutes: plannedMinutes }).where("status", "<>", "rated").execute();
   const present = new Set(before.loads.map(({ athleteId }) => athleteId));
   const athleteIds = plan.athleteIds.filter((athleteId) => !present.has(athleteId));
   await addAthletes(trx, { teamId: team.id, sessionId: id }, { ...plan, athleteIds }, members);
 
   for (const athleteId of ratedIn(before)) {
-    if (date === before.date && staying.has(athleteId)) continue;
+    if (date === before.date && !isPostponed && staying.has(athleteId)) continue;
     await recomputeLoad(trx, team, athleteId, [before.date, date], now);
   }
   return { before, after: await readSession(trx, team.id, id) };

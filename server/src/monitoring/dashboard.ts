@@ -18,6 +18,7 @@ import type { Db } from "../db/tables";
 import { writeVersion } from "../flags/cardVersion";
 import { flagsOfDate, flagsOnCards, type StoredFlag } from "../flags/queries";
 import { groupByAthlete } from "../db/groupByAthlete";
+import { ratedLoads } from "../load/ratedLoads";
 import { countUnrated } from "../load/unrated";
 import { readGroup, readGroupNames } from "../teams/groups";
 import { IS_ACTIVE_ATHLETE, type Scope } from "../teams/memberships";
@@ -63,16 +64,14 @@ const readRoster = prepared((db, { scope, eve, ...days }: RosterDay) => {
     )
     .select(["userId", "day.acwr", "day.riskBand", "eve.dailyLoad", "cardRevision", "markedAt"])
     .select(["eve.acwr as eveAcwr", "eve.riskBand as eveRiskBand", "fitnessSetAt"])
-    .select((eb) =>
-      eb
-        .selectFrom("sessionLoads as loads")
-        .select("loads.id")
+    .select(
+      ratedLoads(db)
+        .select("loads.load")
         .where("loads.teamId", "=", teamId)
-        .whereRef("loads.athleteId", "=", "memberships.userId")
+        .where("loads.athleteId", "=", sql.ref<string>("memberships.userId"))
         .where("loads.date", "=", date)
-        .where("loads.status", "=", sql.lit("rated"))
         .limit(sql.lit(1))
-        .as("ratedLoadId"),
+        .as("someLoadToday"),
     )
     .select((eb) =>
       eb
@@ -156,7 +155,7 @@ const readCards = async (
     const entry = row.date === date ? describeEntry(row as ShownEntry) : null;
     const periods = statusesOf(athleteId);
     const isLastNights =
-      !isPast && usesLastNightsRatio(row.acwr, row.eveAcwr, row.ratedLoadId !== null);
+      !isPast && usesLastNightsRatio(row.acwr, row.eveAcwr, row.someLoadToday !== null);
     const lastSaid = { ill: row.ill === 1, canTrain: row.canTrain, savedAt: row.updatedAt ?? 0 };
     const isNew = flags.some((flag) => flag.isNew);
     // A mark of one flag, or of an earlier date's card, says nothing of today's answers.

@@ -9,7 +9,7 @@ import type { Db } from "../db/tables";
 import { athletesDevices } from "./devices";
 import { PUSH_BATCH, RETRY_MS, worthRetrying, type Sender } from "./sender";
 
-/** Call it in the transaction that saves a session. A prompt that has gone is sent again only for a new date. */
+/** Call it in the transaction that saves a session. A prompt that has gone is sent again only for a new date, or an end that is still to come. */
 export const planRatingPrompts = async (
   trx: Db,
   teamZone: string,
@@ -34,8 +34,9 @@ export const planRatingPrompts = async (
                   const isOtherDay = eb.not(
                     eb.between("ratingPrompts.expiresAt", dayEnd, dayEnd + DAY_MS / 2),
                   );
-                  return session.startTime === null
-                    ? isOtherDay
+                  if (session.startTime === null) return isOtherDay;
+                  return window.dueAt > now
+                    ? eb.lit(true)
                     : isOtherDay.or("ratingPrompts.dueAt", ">", now);
                 }),
             )

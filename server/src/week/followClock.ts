@@ -10,6 +10,7 @@ import type { Context } from "../context/context";
 import type { Db, Tables } from "../db/tables";
 import { describeTeam } from "../db/teamRows";
 import { catchUpTeam } from "../flags/catchUp";
+import { ratedLoads } from "../load/ratedLoads";
 import { planRemindersAgain } from "../push/reminders";
 
 const hasSteppedBack = (caughtUpAt: number, now: number) => caughtUpAt > now + CLOCK_TOLERANCE_MS;
@@ -18,11 +19,7 @@ const countDatedAhead = async (trx: Db, teamId: string, today: string, now: numb
   const count = trx.fn.countAll<number>().as("count");
   const [checkIns, ratings, deletions] = [
     trx.selectFrom("wellnessEntries").select(count).where("date", ">", today),
-    trx
-      .selectFrom("sessionLoads")
-      .select(count)
-      .where("date", ">", today)
-      .where("status", "=", "rated"),
+    ratedLoads(trx).select(count).where("date", ">", today),
     trx.selectFrom("memberships").select(count).where("dataDeletedAt", ">", now),
   ];
   return {

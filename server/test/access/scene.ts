@@ -53,6 +53,9 @@ export const createScene = async (server: TestServer) => {
   );
   const plan = { date: SCENE_DATE, type: "gym", plannedMinutes: 60, athleteIds: [athlete.id] };
   const session = await owner.ok("POST", "/sessions", plan);
+  const ownSessionId = randomUUID();
+  const own = { date: SCENE_DATE, type: "gym", rpe: 5, minutes: 40 };
+  await athlete.ok("PUT", `/me/sessions/${ownSessionId}`, own);
   const note = await owner.ok("POST", `/athletes/${athlete.id}/notes`, { text: SECRET });
   const group = await owner.ok("POST", "/groups", { name: SECRET });
   await owner.ok("PATCH", `/groups/${group.id}`, { addAthleteIds: [athlete.id] });
@@ -66,6 +69,7 @@ export const createScene = async (server: TestServer) => {
     athleteId: athlete.id,
     plan,
     sessionId: session.id as string,
+    ownSessionId,
     loadId: session.loads[0].id as string,
     flagId: cards[0].flags[0].id as string,
     version: cards[0].version as string,

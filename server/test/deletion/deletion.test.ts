@@ -24,6 +24,9 @@ const createSquad = async () => {
       answers(11, { painArea: "Knee", writeId: randomUUID() }),
     );
     await logLoad(coach, athlete, TODAY, 600);
+    const own = { date: TODAY, type: "gym", rpe: 5, minutes: 40 };
+    await athlete.ok("PUT", `/me/sessions/${randomUUID()}`, own);
+    await athlete.ok("DELETE", `/me/sessions/${randomUUID()}`);
     await coach.ok("POST", `/athletes/${athlete.id}/notes`, { text: "Rest" });
     await coach.ok("PUT", `/athletes/${athlete.id}/status`, { status: "out", note: "Knee" });
     const { version } = await cardOf(coach, athlete);

@@ -43,6 +43,19 @@ test("a planned session prompts at 20:00 on its day, and follows a change of dat
   expect(inbox.map(({ ttl }) => ttl)).toEqual([expect.closeTo(4 * 3600, -2)]);
 });
 
+test("a session that moves to the afternoon after its prompt asks again at its real end", async () => {
+  const { server, coach, athlete, subscribe } = await startClub();
+  const { inbox } = await subscribe(athlete, OWN_REMINDER);
+  const morning = { ...plan("2026-03-09", athlete), startTime: "09:00" };
+  const { id } = await coach.ok("POST", "/sessions", morning);
+  await server.pushAt("2026-03-09T09:50:00Z");
+  await coach.ok("PATCH", `/sessions/${id}`, { startTime: "14:00" });
+  await server.pushAt("2026-03-09T14:40:00Z");
+  expect(inbox).toHaveLength(1);
+  await server.pushAt("2026-03-09T14:45:00Z");
+  expect(inbox).toHaveLength(2);
+});
+
 test("a session that is past, rated, deleted or moved to the past prompts nobody", async () => {
   const { server, coach, athlete, subscribe } = await startClub();
   const { inbox } = await subscribe(athlete, OWN_REMINDER);
