@@ -107,9 +107,9 @@ test("sessions have a row a rating, and no load until they are rated", async () 
   await coach.ok("PUT", `/session-loads/${loads[0].id}`, { rpe: 0, minutes: 80 });
   await coach.ok("PUT", `/session-loads/${loads[1].id}`, { skipped: true });
   expect(await rowsOf(coach, "?kind=sessions")).toEqual([
-    `${TODAY},Athlete 9,training,90,rated,0,80,0,${athletes[1].id},${id},`,
-    `${TODAY},Athlete 10,training,90,skipped,,,,${athletes[0].id},${id},`,
-    `${TODAY},Athlete 11,training,90,pending,,,,${athletes[2].id},${id},`,
+    `${TODAY},Athlete 9,training,90,rated,0,80,0,${athletes[1].id},${id},,no`,
+    `${TODAY},Athlete 10,training,90,skipped,,,,${athletes[0].id},${id},,no`,
+    `${TODAY},Athlete 11,training,90,pending,,,,${athletes[2].id},${id},,no`,
   ]);
 });
 
@@ -150,7 +150,7 @@ test("no row is lost or doubled between pages", async () => {
     }
   });
   expect((await rowsOf(coach)).map((row) => row.slice(0, 10))).toEqual(dates);
-  expect((await rowsOf(coach, "?kind=sessions")).map((row) => row.slice(-37, -1)).sort()).toEqual(
+  expect((await rowsOf(coach, "?kind=sessions")).map((row) => row.split(",")[9]).sort()).toEqual(
     sessionIds.sort(),
   );
 });

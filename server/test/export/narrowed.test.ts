@@ -22,8 +22,8 @@ test.each(["days", "sessions"])("%s are limited to a group, an athlete and dates
   await makeGroup(coach, "=First team", [ana]);
   const column = (query: string, index: number) => columnOf(coach, `kind=${kind}&${query}`, index);
 
-  expect((await linesOf(coach, `kind=${kind}`))[0]).toMatch(/,Groups$/);
-  expect(await column(`from=${TODAY}`, -1)).toEqual(["'=First team / U17", "U17", ""]);
+  const groups = (await linesOf(coach, `kind=${kind}`))[0].split(",").indexOf("Groups");
+  expect(await column(`from=${TODAY}`, groups)).toEqual(["'=First team / U17", "U17", ""]);
   expect(await column(`group=${group}&to=${dates[0]}`, 1)).toEqual(["Ana", "Bia"]);
   const between = `athlete=${bia.id}&from=${dates[1]}&to=${dates[2]}`;
   expect(await column(between, 0)).toEqual(dates.slice(1, 3));
