@@ -1,3 +1,4 @@
+import { isStaff } from "@athlete-monitor/domain/roles";
 import type { Query } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { followLiveUpdates } from "../api/liveUpdates";
@@ -13,7 +14,7 @@ import { RETRY_MS, keepTrying, retryFailures } from "./network/recovery";
 import { refreshMe, type SignedIn } from "./account/signedIn";
 import { inBackground, report, store } from "./store";
 
-/** How long a costly query gathers athletes' changes before it is fetched again. */
+/** How long a costly query, or staff's copy of the team, gathers athletes' changes before it is fetched again. */
 const GATHER_MS = 10_000;
 
 // Never cancels a fetch: under a burst of check-ins, none would otherwise finish.
@@ -54,6 +55,14 @@ export const syncNow = (signedIn: SignedIn): Promise<unknown> => {
 /** Keeps the phone and the server in step for as long as a user is signed in. */
 export const useKeepInSync = ({ me, serverUrl, client, sync, downloadRecords }: SignedIn): void => {
   const zone = me.team?.timezone;
+  const { teamErasedAt } = me;
+  const isCopyCostly = isStaff(me.role);
+
+  useEffect(() => {
+    const forgetting = keepTrying(() => sync.forgetErased(teamErasedAt), { isOnScreen: false });
+    forgetting.run();
+    return forgetting.stop;
+  }, [sync, teamErasedAt]);
 
   // A new zone can be on another date, so it starts all this again and everything is fetched.
   useEffect(() => {
@@ -66,13 +75,14 @@ export const useKeepInSync = ({ me, serverUrl, client, sync, downloadRecords }: 
       clearTimeout(gathering);
       gathering = undefined;
       inBackground(refetchCostly());
+      if (isCopyCostly) records.run();
     };
     const onChanged = (athleteIds?: string[]) => {
       changeLog.note(athleteIds);
       inBackground(refetchCheap());
       if (athleteIds) gathering ??= setTimeout(endGathering, GATHER_MS);
       else endGathering();
-      records.run();
+      if (!isCopyCostly) records.run();
     };
     const onAnythingChanged = () => {
       account.run();
@@ -113,5 +123,5 @@ export const useKeepInSync = ({ me, serverUrl, client, sync, downloadRecords }: 
       account.stop();
       records.stop();
     };
-  }, [zone, serverUrl, client, sync, downloadRecords]);
+  }, [zone, serverUrl, client, sync, downloadRecords, isCopyCostly]);
 };

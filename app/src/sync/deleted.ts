@@ -21,6 +21,7 @@ const outboxAfterDeletion = (outbox: Outbox, deletedAt: string): Outbox => {
       : notice.kind === "dropped" || delivered.some(({ write }) => write.id === notice.id);
   const neverSent = outbox.pending.filter((write) => !isLater(write) && !write.isResend);
   return {
+    ...outbox,
     pending: outbox.pending.filter(isLater),
     notices: [
       ...outbox.notices.filter(stays),
@@ -35,8 +36,12 @@ const outboxAfterDeletion = (outbox: Outbox, deletedAt: string): Outbox => {
 const isFromBefore = (deletedAt: string, { updatedAt }: { updatedAt: string | null }) =>
   updatedAt !== null && updatedAt <= deletedAt;
 
-export const holdsDeleted = ({ entries, loads }: Records, deletedAt: string | null): boolean =>
-  deletedAt !== null && [...entries, ...loads].some((row) => isFromBefore(deletedAt, row));
+export const holdsDeleted = (
+  { entries, loads, ownSessions }: Records,
+  deletedAt: string | null,
+): boolean =>
+  deletedAt !== null &&
+  [...entries, ...loads, ...ownSessions].some((row) => isFromBefore(deletedAt, row));
 
 /** The revision goes up, so that a download from before the deletion cannot bring anything back. */
 const recordsAfterDeletion = (records: Records, deletedAt: string): Records => ({
@@ -44,6 +49,7 @@ const recordsAfterDeletion = (records: Records, deletedAt: string): Records => (
   revision: records.revision + 1,
   entries: records.entries.filter((entry) => !isFromBefore(deletedAt, entry)),
   loads: records.loads.filter((load) => !isFromBefore(deletedAt, load)),
+  ownSessions: records.ownSessions.filter((session) => !isFromBefore(deletedAt, session)),
   statuses: [],
 });
 

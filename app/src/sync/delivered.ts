@@ -5,6 +5,8 @@ import { replaces } from "./writeKinds/writeKinds";
 
 /** A delivered write is kept as long as the server would accept it. The server counts whole days. */
 const KEPT_MS = (LATE_SYNC_DAYS + 1) * DAY_MS;
+/** Each save rewrites the outbox, so a device that rates a large squad keeps only the latest. */
+const MOST_KEPT = 2_000;
 
 export const isTooOldToSend = (savedAt: string, now: number): boolean =>
   now - Date.parse(savedAt) > KEPT_MS;
@@ -20,7 +22,10 @@ export const withDelivered = (outbox: Outbox, sent: PendingWrite, now: number): 
   // The server caps a stamp that is ahead. Uncapped, a resend of it would count as a newer save.
   const write = { ...sent, updatedAt: new Date(trustedStamp(sent.updatedAt, now)).toISOString() };
   const others = outbox.delivered.filter((kept) => !outdates(write, kept.write));
-  return { ...outbox, delivered: [...others, { write, at: new Date(now).toISOString() }] };
+  return {
+    ...outbox,
+    delivered: [...others, { write, at: new Date(now).toISOString() }].slice(-MOST_KEPT),
+  };
 };
 
 const without = (outbox: Outbox, isGone: (kept: Delivered) => boolean): Outbox =>

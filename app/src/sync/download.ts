@@ -50,7 +50,7 @@ export const downloadRecords = async (
   const { revision, entries: known } = await records.load();
   const date = today();
   const lastKnown = known.filter((entry) => entry.date < date).at(-1)?.date;
-  const [days, { loads }] = await Promise.all([
+  const [days, { loads, ownSessions }] = await Promise.all([
     downloadDays(client, owner.userId, date, lastKnown),
     client.call("ownLoads"),
   ]);
@@ -60,7 +60,7 @@ export const downloadRecords = async (
   const isCurrent = (current: Records) => current.revision === revision && today() === date;
   const stored = await records.update((current) => {
     if (!isCurrent(current)) return current;
-    const downloaded = { ...current, ...days, loads, isDownloaded: true };
+    const downloaded = { ...current, ...days, loads, ownSessions, isDownloaded: true };
     return current.isDownloaded ? downloaded : withOldRepliesRead(downloaded, date);
   });
   if (!isCurrent(stored)) await downloadRecords(context, sender, zone);

@@ -1,4 +1,5 @@
 import type { Outbox, PendingWrite, SaveNotice } from "../storage/formats/outbox";
+import { withoutErased } from "./staff/sessionNotices";
 import { kindOf, replaces } from "./writeKinds/writeKinds";
 
 export const EMPTY_OUTBOX: Outbox = {
@@ -7,6 +8,7 @@ export const EMPTY_OUTBOX: Outbox = {
   delivered: [],
   resentDates: [],
   dataDeletedAt: null,
+  teamErasedAt: null,
 };
 
 /**
@@ -25,9 +27,15 @@ export const withFailedAttempt = (outbox: Outbox, id: string): Outbox => ({
   ),
 });
 
+/** An athlete whom the server no longer has in a session may be the one who deleted their data. */
+const asKept = (notice: SaveNotice, { teamErasedAt }: Outbox): SaveNotice =>
+  notice.kind === "session" && (notice.reason === "athleteGone" || notice.reason === "sessionGone")
+    ? withoutErased(notice, teamErasedAt)
+    : notice;
+
 const withNotice = (outbox: Outbox, notice: SaveNotice): Outbox => ({
   ...outbox,
-  notices: [...withoutNotice(outbox, notice.id).notices, notice],
+  notices: [...withoutNotices(outbox, [notice.id]).notices, asKept(notice, outbox)],
 });
 
 /** If a later save won, the athlete was told when the write first arrived. Only a refusal is news. */
@@ -54,9 +62,10 @@ export const withAnswer = (outbox: Outbox, id: string, notice: SaveNotice | null
 
 /** How many saves the server has not taken: those that wait, and those that it refused. */
 export const countUnsent = ({ pending, notices }: Outbox): number =>
-  pending.length + notices.filter(({ kind }) => kind === "refused").length;
+  pending.length +
+  notices.filter((notice) => notice.kind === "refused" || "refusal" in notice).length;
 
-export const withoutNotice = (outbox: Outbox, id: string): Outbox => ({
+export const withoutNotices = (outbox: Outbox, ids: string[]): Outbox => ({
   ...outbox,
-  notices: outbox.notices.filter((notice) => notice.id !== id),
+  notices: outbox.notices.filter(({ id }) => !ids.includes(id)),
 });

@@ -1,13 +1,14 @@
 import { atom } from "jotai/vanilla";
-import { Refusal, SignedOut, isTransient } from "../helpers/failures";
+import { Refusal, SignedOut, isForbidden, isTransient } from "../helpers/failures";
 import type { Outbox, PendingWrite, SaveNotice } from "../storage/formats/outbox";
 import { outboxKey } from "../storage/keys";
 import { PARKED_MS, RETRIES_PER_ROUND } from "./backoff";
 import { isDeletedUpTo } from "./deleted";
 import { withDelivered } from "./delivered";
 import { withAnswer, withFailedAttempt } from "./outbox";
+import { requeueLost } from "./resend";
 import type { SyncContext } from "./syncContext";
-import { kindOf } from "./writeKinds/writeKinds";
+import { kindOf, needsAny } from "./writeKinds/writeKinds";
 
 const noticeOfRefusal = (write: PendingWrite, { status, code, message }: Refusal): SaveNotice =>
   status === 403
@@ -17,7 +18,7 @@ const noticeOfRefusal = (write: PendingWrite, { status, code, message }: Refusal
 /**
  * Sends the outbox in order, one write at a time. A write leaves the queue only when the server
  * itself has answered it. A round is a first try and its retries. A write that fails a whole round
- * is parked for a while, so that later writes can go past it.
+ * is parked for a while, so that later writes can go past it, except those that need it.
  */
 export const createSender = (context: SyncContext, retryDelay: (failures: number) => number) => {
   const { storage, client, owner, outbox, records, now } = context;
@@ -63,20 +64,39 @@ export const createSender = (context: SyncContext, retryDelay: (failures: number
     return notice;
   };
 
-  /** Resolves with whether the server has answered the write for good. */
-  const attempt = async (write: PendingWrite) => {
-    let notice: SaveNotice | null;
+  /** A restore may have lost a write that this one needs. If so, that one is queued again first. */
+  const waitsForResend = async (write: PendingWrite) => {
+    const delivered = outbox.get().delivered.map((kept) => kept.write);
+    if (needsAny(write, delivered)) {
+      await requeueLost(context).catch((error: unknown) => {
+        if (!isForbidden(error)) throw error;
+      });
+    }
+    return needsAny(write, outbox.get().pending);
+  };
+
+  const answerTo = async (write: PendingWrite): Promise<SaveNotice | null | "heldBack"> => {
     try {
-      notice = await deliver(write);
+      return await deliver(write);
     } catch (error) {
-      if (isTransient(error)) {
-        storage.store.set(failureAtom, error);
-        return false;
-      }
-      if (!(error instanceof Refusal)) throw error;
-      notice = noticeOfRefusal(write, error);
+      if (!(error instanceof Refusal) || isTransient(error)) throw error;
+      if (isForbidden(error) && (await waitsForResend(write))) return "heldBack";
+      return kindOf(write).explainRefusal?.(client, write, error) ?? noticeOfRefusal(write, error);
+    }
+  };
+
+  /** Resolves with whether the server has answered, so that the queue can go on at once. */
+  const attempt = async (write: PendingWrite) => {
+    let notice: Awaited<ReturnType<typeof answerTo>>;
+    try {
+      notice = await answerTo(write);
+    } catch (error) {
+      if (!isTransient(error)) throw error;
+      storage.store.set(failureAtom, error);
+      return false;
     }
     storage.store.set(failureAtom, null);
+    if (notice === "heldBack") return true;
     await outbox.update((current) => withAnswer(current, write.id, notice));
     return true;
   };
@@ -89,7 +109,8 @@ export const createSender = (context: SyncContext, retryDelay: (failures: number
     waitingPass = undefined;
     clearTimeout(retryTimer);
     while (!isStopped) {
-      const write = (await readOutbox()).pending.find((waiting) => !isParked(waiting));
+      const { pending } = await readOutbox();
+      const write = pending.find((waiting) => !isParked(waiting) && !needsAny(waiting, pending));
       if (!write || isStopped) return;
       if (await attempt(write)) continue;
       const count = (failures.get(write.id) ?? 0) + 1;

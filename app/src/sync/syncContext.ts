@@ -1,3 +1,4 @@
+import type { PitchSide } from "@athlete-monitor/domain/api/sessions";
 import type { Client } from "../api/client";
 import type { Draft } from "../storage/formats/draft";
 import type { Outbox } from "../storage/formats/outbox";
@@ -14,6 +15,8 @@ export interface SyncContext {
   teamId: string | null;
   outbox: Stored<Outbox>;
   records: Stored<Records>;
+  /** Null for an athlete, and for staff until the first download. */
+  pitchSide: Stored<PitchSide | null>;
   draft: Stored<Draft | null>;
   /** The server's time. */
   now: () => number;

@@ -17,7 +17,7 @@ import type { Vault } from "../../src/device/vault";
 import { DiskFailure } from "../../src/helpers/failures";
 import type { Disk } from "../../src/storage/disk";
 import { createNamedLocks } from "../../src/storage/namedLocks";
-import { createAthleteSync } from "../../src/sync/athleteSync";
+import { createSync } from "../../src/sync/createSync";
 import { createServerClock } from "../../src/api/serverClock";
 
 export const FATES = [
@@ -42,6 +42,7 @@ export const createPhone = async (
   team: Team,
   person: Person,
   clockError = 0,
+  isStaff = false,
 ) => {
   const folder = mkdtempSync(join(tmpdir(), "athlete-phone-"));
   const owner = { serverUrl: server.url, userId: person.id };
@@ -142,11 +143,12 @@ export const createPhone = async (
       exclusive: disk.exclusive,
       onSignedOut,
     });
-    const sync = createAthleteSync({
+    const sync = createSync({
       storage,
       client,
       owner,
       teamId: team.id,
+      isStaff: phone.isStaff,
       cacheFolder: "cache/",
       now: clock.now,
       retryDelay: () => phone.retryDelayMs,
@@ -158,10 +160,11 @@ export const createPhone = async (
       /** Saves from a form that has just opened on what the phone shows for today. */
       save: (given: Answers) =>
         sync.saveCheckIn(team, given, sync.shownVersionsOn(dateIn(team.timezone, clock.now()))),
-      download: sync.downloader(team),
+      download: phone.isStaff ? sync.downloadPitchSide : sync.downloader(team),
       askWhoIAm: () => client.call("me"),
       outbox: () => store.get(sync.outboxAtom),
       records: () => store.get(sync.recordsAtom),
+      pitchSide: () => store.get(sync.pitchSideAtom),
       kill: async () => {
         isAlive = false;
         await Promise.allSettled(writing);
@@ -182,6 +185,7 @@ export const createPhone = async (
     /** Those of the reports that the app has taken back. */
     recovered: [] as string[],
     clockError,
+    isStaff,
     retryDelayMs: 1,
     isDiskFull: false,
     /** Asked before each use of the disk. */

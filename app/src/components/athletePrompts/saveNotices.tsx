@@ -2,9 +2,10 @@ import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { describeRefusal } from "../../helpers/describeError";
 import { useFormats } from "../../locales/useFormats";
+import { sessionTypeWord } from "../../locales/wordFor";
 import { inBackground } from "../../state/store";
 import { useSignedIn } from "../../state/account/useSignedIn";
-import type { SaveNotice } from "../../storage/formats/outbox";
+import type { SaveNotice, SessionNotice } from "../../storage/formats/outbox";
 import type { Listed } from "../../sync/writeKinds/writeKind";
 import { kindOf } from "../../sync/writeKinds/writeKinds";
 import { AnswerList } from "../answers/answerList";
@@ -13,9 +14,13 @@ import { OverruledNotices } from "../rating/overruledNotices";
 import { Text } from "../text/text";
 import { RestoreNotices } from "./restoreNotices";
 
-const SavedContent = ({ answers, rating }: Listed) => {
+const SavedContent = ({ answers, rating, ownSession, isRemoval }: Listed) => {
   const { t } = useTranslation();
   if (answers) return <AnswerList answers={answers} />;
+  if (ownSession) {
+    const words = { ...ownSession, type: sessionTypeWord(t, ownSession.type) };
+    return <Text>{t(isRemoval ? "saveNotices.ownRemoval" : "saveNotices.ownSession", words)}</Text>;
+  }
   if (!rating) return null;
   return (
     <Text>{"skipped" in rating ? t("saveNotices.skipped") : t("saveNotices.rating", rating)}</Text>
@@ -23,7 +28,7 @@ const SavedContent = ({ answers, rating }: Listed) => {
 };
 
 interface NoticeBannerProps {
-  notice: SaveNotice;
+  notice: Exclude<SaveNotice, SessionNotice>;
 }
 
 const NoticeBanner = ({ notice }: NoticeBannerProps) => {
@@ -41,15 +46,29 @@ const NoticeBanner = ({ notice }: NoticeBannerProps) => {
         detail={describeRefusal(t, notice)}
         actions={[{ label: t("common.dismiss"), onPress: dismiss }]}
       >
-        <SavedContent {...kindOf(write).listed(write)} />
+        <SavedContent {...kindOf(write).listed?.(write)} />
       </Banner>
+    );
+  }
+
+  if (notice.kind === "noLongerStaff") {
+    return (
+      <Banner
+        icon="information-circle-outline"
+        title={t("saveNotices.noLongerStaff", { count: notice.count })}
+        detail={t("saveNotices.noLongerStaffDetail")}
+        actions={[{ label: t("common.ok"), onPress: dismiss }]}
+      />
     );
   }
 
   const { kind, date } = notice;
   const answers = "answers" in notice ? notice.answers : undefined;
   const rating = "rating" in notice ? notice.rating : undefined;
-  const listed = (answers ?? rating) && <SavedContent answers={answers} rating={rating} />;
+  const ownSession = "ownSession" in notice ? notice.ownSession : undefined;
+  const listed = (answers ?? rating ?? ownSession) && (
+    <SavedContent {...{ answers, rating, ownSession }} />
+  );
   const detail = t(`saveNotices.${kind}Detail`);
   return (
     <Banner
@@ -67,9 +86,9 @@ const NoticeBanner = ({ notice }: NoticeBannerProps) => {
 export const SaveNotices = () => (
   <>
     <RestoreNotices />
-    {useAtomValue(useSignedIn().sync.outboxAtom).notices.map((notice) => (
-      <NoticeBanner key={notice.id} notice={notice} />
-    ))}
+    {useAtomValue(useSignedIn().sync.outboxAtom).notices.map(
+      (notice) => notice.kind !== "session" && <NoticeBanner key={notice.id} notice={notice} />,
+    )}
     <OverruledNotices />
   </>
 );

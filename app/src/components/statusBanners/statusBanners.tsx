@@ -11,6 +11,7 @@ import { Banner } from "../banner/banner";
 import { useBannerStyles } from "../banner/bannerStyles";
 import { AttentionElsewhere } from "./attentionBanner";
 import { HandOverBanner } from "./handOverBanner";
+import { SessionNotices } from "./sessionNotices";
 import { SyncBanner } from "./syncBanner";
 
 /** What every screen has to say about the queue, the connection, storage and urgent check-ins. */
@@ -34,6 +35,7 @@ export const StatusBanners = () => {
       {signedIn && isStaff(signedIn.me.role) && route && route.name !== "Dashboard" && (
         <AttentionElsewhere route={route} />
       )}
+      {signedIn && isStaff(signedIn.me.role) && <SessionNotices sync={signedIn.sync} />}
       {signedIn && <HandOverBanner {...signedIn.me} />}
       {signedIn && <SyncBanner signedIn={signedIn} />}
     </>

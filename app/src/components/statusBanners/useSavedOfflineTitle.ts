@@ -19,7 +19,12 @@ export const useSavedOfflineTitle = ({ sync, me }: Pick<SignedIn, "sync" | "me">
   if (!last || (today && pendingCheckInsOn(outbox, today).length > 0)) {
     return t("sync.savedOffline");
   }
-  const save = t(`sync.saves.${last.table}`, { day: formats.day(last.date) });
-  const others = pending.length - 1;
+  // A coach's queue is mostly the ratings of one session, so those are counted.
+  const named =
+    last.table === "staffRating"
+      ? pending.filter(({ table, date }) => table === last.table && date === last.date)
+      : [last];
+  const save = t(`sync.saves.${last.table}`, { day: formats.day(last.date), count: named.length });
+  const others = pending.length - named.length;
   return t(others > 0 ? "sync.savedOfflineAndMore" : "sync.savedOfflineOne", { save, others });
 };

@@ -41,8 +41,8 @@ export const tidyDisk = async (account: Account | null): Promise<void> => {
   const owner = account && { serverUrl: account.serverUrl, userId: account.me.user.id };
   const folder = account && folderOf(account.serverUrl, account.me);
   await removeWhere(disk, (key) => isOthersCache(key, folder) && !isOthersDraft(key, owner));
-  // An athlete's own expire at a download, when the clock is known to be right.
-  const inUse = owner && account.me.role === "athlete" && outboxKey(owner);
+  // A member's own expire at a download, when the clock is known to be right.
+  const inUse = owner && account.me.team && outboxKey(owner);
   for (const key of await disk.keys()) {
     if (isOthersDraft(key, owner)) await removeSpentDraft(key);
     else if (key.startsWith(OUTBOX_PREFIX) && key !== inUse) await removeExpiredCopies(key);

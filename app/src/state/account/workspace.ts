@@ -1,11 +1,12 @@
 import type { Me } from "@athlete-monitor/domain/api/accounts";
+import { isStaff } from "@athlete-monitor/domain/roles";
 import { createClient } from "../../api/client";
 import { vault } from "../../device/vault";
 import { closureKeyFormat } from "../../storage/formats/closureKey";
 import { lastDashboardFormat } from "../../storage/formats/lastDashboard";
 import { cacheFolder } from "../../storage/keys";
 import { createStored } from "../../storage/stored";
-import { createAthleteSync } from "../../sync/athleteSync";
+import { createSync } from "../../sync/createSync";
 import { retryDelay } from "../../sync/backoff";
 import { countUnsent } from "../../sync/outbox";
 import { clock, transportTo } from "../network/connection";
@@ -29,11 +30,12 @@ export const openWorkspace = async (serverUrl: string, me: Me, onSignedOut: () =
   const transport = transportTo(serverUrl);
   const { exclusive } = storage.disk;
   const client = createClient({ owner, transport, vault, exclusive, onSignedOut });
-  const sync = createAthleteSync({
+  const sync = createSync({
     storage,
     client,
     owner,
     teamId: me.team?.id ?? null,
+    isStaff: isStaff(me.role),
     cacheFolder: folder,
     now: clock.now,
     retryDelay,
@@ -60,7 +62,8 @@ export const openWorkspace = async (serverUrl: string, me: Me, onSignedOut: () =
     closureKey,
     unsent,
     discardUnsent: () => Promise.all([sync.discardQueue(), draft.update(() => null)]),
-    downloadRecords: me.team && me.role === "athlete" ? sync.downloader(me.team) : null,
+    downloadRecords:
+      me.team && (isStaff(me.role) ? sync.downloadPitchSide : sync.downloader(me.team)),
     close: () => Promise.all([sync.close(), lastDashboard.close(), closureKey.close()]),
   };
 };

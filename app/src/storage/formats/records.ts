@@ -4,6 +4,7 @@ import type { StatusPeriod } from "@athlete-monitor/domain/statuses";
 import * as z from "zod";
 import type { FieldsOf, Format } from "../format";
 import { answerFields, answersFromVersion1 } from "./answers";
+import { loadSchema, ownSessionSchema, sessionFacts, sessionSchema } from "./sessions";
 
 const replySchema = z.object({
   text: z.string(),
@@ -11,7 +12,7 @@ const replySchema = z.object({
   at: z.string(),
 } satisfies FieldsOf<Reply>);
 
-const statusSchema = z.object({
+export const statusSchema = z.object({
   status: z.string(),
   from: z.string(),
   until: z.string().nullable(),
@@ -32,21 +33,9 @@ const entrySchema = z.object({
   reply: replySchema.nullable(),
 } satisfies FieldsOf<Entry>);
 
-const loadSchema = z.object({
-  id: z.string(),
-  athleteId: z.string(),
-  date: z.string(),
-  type: z.string(),
-  startTime: z.string().nullable(),
-  plannedMinutes: z.number(),
-  rpe: z.number().nullable(),
-  minutes: z.number(),
-  load: z.number(),
-  status: z.string(),
-  updatedAt: z.string().nullable(),
-  isByStaff: z.boolean(),
-  isDisputed: z.boolean(),
-  overruled: z.object({ rpe: z.number().nullable(), minutes: z.number() }).nullable(),
+const ownLoadSchema = z.object({
+  ...loadSchema.shape,
+  ...sessionFacts,
 } satisfies FieldsOf<OwnLoad>);
 
 const loadFromVersion1 = z.looseObject({}).transform((load) => ({
@@ -57,13 +46,20 @@ const loadFromVersion1 = z.looseObject({}).transform((load) => ({
   overruled: null,
 }));
 
-/** The phone's copy of what the server holds about its athlete. */
+/** The phone's copy of what the server holds about its user. */
 const recordsSchema = z.object({
   /** Counts delivered writes, so that a download which one of them overtook can be noticed. */
   revision: z.number(),
   /** Oldest first. */
   entries: z.array(entrySchema),
-  loads: z.array(loadSchema),
+  loads: z.array(ownLoadSchema),
+  /** Newest date first. */
+  ownSessions: z.array(ownSessionSchema),
+  /** For staff: what the server has said since the team's copy was downloaded. A null session has gone. */
+  heardSessions: z.array(
+    z.object({ revision: z.number(), id: z.string(), session: sessionSchema.nullable() }),
+  ),
+  heardLoads: z.array(z.object({ revision: z.number(), load: loadSchema })),
   statuses: z.array(statusSchema),
   /** The day from which their check-ins count. Null until a download has told. */
   since: z.string().nullable(),
@@ -77,7 +73,7 @@ const recordsSchema = z.object({
 export type Records = z.infer<typeof recordsSchema>;
 
 export const recordsFormat: Format<Records> = {
-  version: 3,
+  version: 4,
   // Refetchable, but migrated all the same: offline, an answered day must not get a blank form.
   migrations: {
     1: z
@@ -97,6 +93,9 @@ export const recordsFormat: Format<Records> = {
       })),
     // Version 3 only adds fields that an entry may lack.
     2: z.unknown(),
+    3: z
+      .looseObject({})
+      .transform((records) => ({ ...records, ownSessions: [], heardSessions: [], heardLoads: [] })),
   },
   schema: recordsSchema,
   isRefetchable: true,

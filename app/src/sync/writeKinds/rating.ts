@@ -41,7 +41,7 @@ export const ratingKind: WriteKind<PendingRating> = {
   send: async (client, write) => {
     const { sessionLoad: load } = await client.call("saveRating", {
       params: { id: write.loadId },
-      body: { ...write.payload, ...queueFields(write) },
+      body: { ...write.payload, sessionDate: write.date, ...queueFields(write) },
     });
     return {
       notice: noticeFor(write, load),

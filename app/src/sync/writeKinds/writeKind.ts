@@ -1,6 +1,12 @@
 import type { Client } from "../../api/client";
 import type { Answers } from "@athlete-monitor/domain/concerns";
-import type { PendingWrite, RatingPayload, SaveNotice } from "../../storage/formats/outbox";
+import type { Refusal } from "../../helpers/failures";
+import type {
+  OwnSessionPayload,
+  PendingWrite,
+  RatingPayload,
+  SaveNotice,
+} from "../../storage/formats/outbox";
 import type { Records } from "../../storage/formats/records";
 
 /** What the server's answer to a write means for the phone. */
@@ -18,6 +24,8 @@ export interface Receipt {
 export interface Listed {
   answers?: Partial<Answers>;
   rating?: RatingPayload;
+  ownSession?: OwnSessionPayload;
+  isRemoval?: boolean;
 }
 
 /** What a screen gives of a write. The queue adds the id, the team and the stamp. */
@@ -28,19 +36,24 @@ export type NewWrite<Write extends PendingWrite = PendingWrite> = Write extends 
 /** All that the queue needs to know about one kind of write. */
 export interface WriteKind<Write extends PendingWrite> {
   /** The stamp of the record that a new write changes, which its own stamp must follow. */
-  editedStamp: (records: Records, write: NewWrite<Write>) => string | null | undefined;
+  editedStamp?: (records: Records, write: NewWrite<Write>) => string | null | undefined;
   /** Whether a new write makes it needless to send an earlier one that still waits. */
   replacesPending: (write: Write, earlier: Write) => boolean;
   /** Whether a delivered write makes it needless to keep another for a resend. */
   replacesDelivered: (write: Write, other: Write) => boolean;
-  /** The records as they will be once these writes have arrived, in this order. */
-  applyPending: (records: Records, writes: Write[]) => Records;
+  /** Whether the server must have `other` before it can take this write. */
+  needs?: (write: Write, other: PendingWrite) => boolean;
+  /** The user's own records as they will be once these writes have arrived, in this order. */
+  applyPending?: (records: Records, writes: Write[]) => Records;
   /** What changes on the screen while a refused write has not been dismissed. */
   applyRefused?: (records: Records, write: Write) => Records;
   send: (client: Client, write: Write) => Promise<Receipt>;
   /** What to say, in place of the usual notice, when the server forbids a resend. */
   forbiddenResendNotice?: (write: Write) => SaveNotice;
-  listed: (write: Write) => Listed;
+  /** What to say, in place of the usual notice, when the server refuses the write. */
+  explainRefusal?: (client: Client, write: Write, refusal: Refusal) => Promise<SaveNotice>;
+  /** What the usual notice of a refusal lists. */
+  listed?: (write: Write) => Listed;
 }
 
 /** The fields that the body of every queued write has. */

@@ -1,7 +1,10 @@
 import type { Outbox, PendingWrite } from "../../storage/formats/outbox";
 import type { Records } from "../../storage/formats/records";
 import { checkInKind } from "./checkIn";
+import { ownSessionKind } from "./ownSession";
 import { ratingKind } from "./rating";
+import { sessionKind } from "./session";
+import { staffRatingKind } from "./staffRating";
 import type { WriteKind } from "./writeKind";
 
 type WriteByTable = { [Write in PendingWrite as Write["table"]]: Write };
@@ -11,6 +14,9 @@ type Table = keyof WriteByTable;
 const WRITE_KINDS: { [Name in Table]: WriteKind<WriteByTable[Name]> } = {
   wellness: checkInKind,
   rating: ratingKind,
+  ownSession: ownSessionKind,
+  session: sessionKind,
+  staffRating: staffRatingKind,
 };
 
 export const kindOf = <Name extends Table>(write: { table: Name }): WriteKind<WriteByTable[Name]> =>
@@ -23,13 +29,17 @@ export const replaces = (
   other: PendingWrite,
 ): boolean => write.table === other.table && kindOf(write)[rule](write, other);
 
+/** Whether the server must have one of `others` before it can take the write. */
+export const needsAny = (write: PendingWrite, others: PendingWrite[]): boolean =>
+  others.some((other) => kindOf(write).needs?.(write, other));
+
 /** The records as they will be once the queue has been sent. This is what the screens show. */
 export const withPending = (records: Records, outbox: Outbox, teamId: string | null): Records => {
   const isOwn = (write: PendingWrite) => write.teamId === teamId;
   let shown = records;
   for (const table of Object.keys(WRITE_KINDS) as Table[]) {
     const writes = outbox.pending.filter((write) => isOwn(write) && write.table === table);
-    shown = kindOf({ table }).applyPending(shown, writes);
+    shown = kindOf({ table }).applyPending?.(shown, writes) ?? shown;
   }
   for (const notice of outbox.notices) {
     if (notice.kind !== "refused" || !isOwn(notice.write)) continue;
