@@ -60,7 +60,7 @@ test("a version 2 queue keeps every write, what its form showed, and every notic
   const data = outbox("sight", "setbacks", "putBack");
   expect(readFormat(outboxFormat, { version: 2, data })).toEqual({
     kind: "whole",
-    value: outbox("shown", "notices", "resentDates"),
+    value: { ...outbox("shown", "notices", "resentDates"), teamErasedAt: null },
   });
 });
 
@@ -191,13 +191,39 @@ test("version 1 records keep their entries, and call none seen", () => {
   expect(readFormat(recordsFormat, { version: 1, data })).toEqual({
     kind: "whole",
     value: {
+      ...NO_RECORDS,
       ...rest,
       entries: [{ ...entry, ...NEW, painArea: "Wrist", seen: false, reply: null }],
-      statuses: [],
-      since: null,
-      readReplies: [],
-      overruledRead: [],
     },
+  });
+});
+
+test("a version 3 queue and version 3 records keep all that they held", () => {
+  const rating = { ...WRITE, table: "rating", loadId: "3", payload: { rpe: 5, minutes: 60 } };
+  const outbox = {
+    pending: [rating],
+    notices: [{ kind: "postponed", id: "5", date: DAY.date }],
+    delivered: [{ write: rating, at: DAY.updatedAt }],
+    resentDates: [DAY.date],
+    dataDeletedAt: DAY.updatedAt,
+  };
+  expect(readFormat(outboxFormat, { version: 3, data: outbox })).toEqual({
+    kind: "whole",
+    value: { ...outbox, teamErasedAt: null },
+  });
+  const records = {
+    revision: 3,
+    entries: [],
+    loads: [],
+    statuses: [{ status: "injured", from: DAY.date, until: null, note: null }],
+    since: DAY.date,
+    readReplies: [],
+    overruledRead: ["1"],
+    isDownloaded: true,
+  };
+  expect(readFormat(recordsFormat, { version: 3, data: records })).toEqual({
+    kind: "whole",
+    value: { ...records, ownSessions: [], heardSessions: [], heardLoads: [] },
   });
 });
 

@@ -41,8 +41,7 @@ export const createPhone = async (
   server: TestServer,
   team: Team,
   person: Person,
-  clockError = 0,
-  isStaff = false,
+  { clockError = 0, isStaff = false } = {},
 ) => {
   const folder = mkdtempSync(join(tmpdir(), "athlete-phone-"));
   const owner = { serverUrl: server.url, userId: person.id };

@@ -1,9 +1,6 @@
-import { DAY_MS } from "@athlete-monitor/domain/calendar";
-import fc from "fast-check";
-import { expect, onTestFinished, test } from "vitest";
-import { takeSnapshot } from "../../../server/test/support/snapshot";
-import { startTestServer } from "../../../server/test/support/testServer";
-import { createPhone } from "./simulatedPhone";
+import { expect, test } from "vitest";
+import { expectLoadsToBeRight, loadOutcomes } from "./simulation/loadPromises";
+import { startLoadRun } from "./simulation/loadRun";
 import {
   expectPhonesToBeAtRest,
   expectSeenToBeTrue,
@@ -11,57 +8,45 @@ import {
   outcomes,
 } from "./simulation/promises";
 import { startRun } from "./simulation/run";
-import { plan } from "./simulation/steps";
-
-const RUNS = Number(process.env.SIMULATION_RUNS ?? 100);
-const SEED = Number(process.env.SIMULATION_SEED ?? 1);
-// 6 September starts at 01:00 there, and the runs begin on the days around it.
-const ZONE = "America/Santiago";
-const START = "2026-09-04T11:00:00Z";
+import { RUNS, simulate } from "./simulation/simulate";
+import { checkInPlan, loadPlan } from "./simulation/steps";
 
 test(
   `no answer is lost, revived or falsely seen in ${RUNS} runs of saves, failures, restores and deletions on two phones`,
   { timeout: RUNS * 5_000 },
   async ({ annotate }) => {
-    const server = await startTestServer({ at: START });
-    onTestFinished(server.close);
-    const { coach, team, athletes } = await server.createTeam(ZONE, ["Athlete 01"]);
-    const athlete = athletes[0]!;
-    const signIns = [coach, athlete].map((person) => ({ person, tokens: { ...person } }));
-    // Every run starts from the same database, so none depends on those before it.
-    const reset = await takeSnapshot(server);
-
-    const simulate = async ({ steps, clockErrors, daysLater }) => {
-      await reset({ forgetsDeletions: true });
-      for (const { person, tokens } of signIns) Object.assign(person, tokens);
-      server.setClock(new Date(Date.parse(START) + daysLater * DAY_MS + 60_000).toISOString());
-      const phones = await Promise.all(
-        clockErrors.map((clockError) => createPhone(server, team, athlete, clockError)),
-      );
-      try {
-        const run = await startRun({ server, team, coach, athlete }, phones);
-        await Promise.all(phones.map(({ app }) => app.download()));
-        for (const step of steps) {
-          await run.take(step);
-          expectSeenToBeTrue(run);
-        }
-        await run.heal();
+    await simulate(checkInPlan, "athlete", ["Athlete 01"], async (club, phones, steps) => {
+      const run = await startRun(club, phones);
+      await Promise.all(phones.map(({ app }) => app.download()));
+      for (const step of steps) {
+        await run.take(step);
         expectSeenToBeTrue(run);
-        await expectServerToBeRight(run);
-        await expectPhonesToBeAtRest(run);
-      } finally {
-        for (const phone of phones) await phone.close();
       }
-    };
-
-    await fc.assert(fc.asyncProperty(plan, simulate), {
-      numRuns: RUNS,
-      seed: SEED,
-      // A failure prints its path, from which the runs can start again.
-      path: process.env.SIMULATION_PATH,
-      endOnFailure: true,
+      await run.heal();
+      expectSeenToBeTrue(run);
+      await expectServerToBeRight(run);
+      await expectPhonesToBeAtRest(run);
     });
     await annotate(JSON.stringify(outcomes));
     expect(Math.min(...Object.values(outcomes)), "every outcome was reached").toBeGreaterThan(0);
+  },
+);
+
+test(
+  `no load is lost or counted twice in ${RUNS} runs of staff's sessions and ratings, and an athlete's own`,
+  { timeout: RUNS * 5_000 },
+  async ({ annotate }) => {
+    const names = ["Athlete 01", "Athlete 02", "Athlete 03"];
+    await simulate(loadPlan, "coach", names, async (club, phones, steps) => {
+      await Promise.all(phones.map(({ app }) => app.download()));
+      const run = await startLoadRun(club, phones);
+      for (const step of steps) await run.take(step);
+      await run.heal();
+      await expectLoadsToBeRight(run);
+    });
+    await annotate(JSON.stringify(loadOutcomes));
+    expect(Math.min(...Object.values(loadOutcomes)), "every outcome was reached").toBeGreaterThan(
+      0,
+    );
   },
 );

@@ -1,29 +1,23 @@
-import { setTimeout as sleep } from "node:timers/promises";
-import { DAY_MS, HOUR_MS, addDays } from "@athlete-monitor/domain/calendar";
+import { DAY_MS, addDays } from "@athlete-monitor/domain/calendar";
 import { NO_CONCERNS, answersOf, concernsOf } from "@athlete-monitor/domain/concerns";
 import { LATE_SYNC_DAYS } from "@athlete-monitor/domain/stamps";
-import { dateIn, endOfDay } from "@athlete-monitor/domain/teamDay";
 import { expect } from "vitest";
 import { startSignIn } from "../../../../server/src/access/signIns";
 import { cardOf, planSession } from "../../../../server/test/support/records";
 import { takeSnapshot } from "../../../../server/test/support/snapshot";
-import { DiskFailure, isTransient } from "../../../src/helpers/failures";
+import { DiskFailure } from "../../../src/helpers/failures";
 import { answers, type SimulatedPhone } from "../simulatedPhone";
+import { createConditions } from "./conditions";
 import { hoursFor, withAdded, type Save } from "./saves";
-
-/** Longer than the half second of error that a phone's idea of the time may have. */
-const STEP_MS = 2_000;
 
 /** The club during one run: what each kind of step does, and the record of what was really done. */
 export const startRun = async ({ server, team, coach, athlete }, phones: SimulatedPhone[]) => {
-  const zone = team.timezone;
-  const today = () => dateIn(zone, server.now());
+  const { today, download, wake, moveTo, commonSteps, tick, heal } = createConditions(
+    server,
+    team,
+    phones,
+  );
   const firstDay = today();
-  const moveTo = (instant: number) => {
-    // Within a phone's error of midnight, either date would be right.
-    const isAtMidnight = dateIn(zone, instant - STEP_MS) !== dateIn(zone, instant + STEP_MS);
-    server.setClock(new Date(instant + (isAtMidnight ? 3 * STEP_MS : 0)).toISOString());
-  };
 
   const saves: Save[] = [];
   const marked: object[] = [];
@@ -37,17 +31,6 @@ export const startRun = async ({ server, team, coach, athlete }, phones: Simulat
   const readEntries = async () => {
     const path = `/athletes/${athlete.id}/metrics?from=${firstDay}&to=${today()}`;
     return (await coach.ok("GET", path)).days.flatMap(({ entry }) => entry ?? []);
-  };
-
-  const download = (phone: SimulatedPhone) =>
-    phone.app.download().catch((error) => isTransient(error) || phone.reports.push(String(error)));
-  const wake = async (phone: SimulatedPhone) => {
-    if (phone.isSignedOut()) {
-      phone.isDiskClosed = () => false;
-      await phone.signInAgain();
-    }
-    void phone.app.sync.startRound();
-    void download(phone);
   };
 
   /** A save counts only if the app said that it was saved. */
@@ -119,19 +102,7 @@ export const startRun = async ({ server, team, coach, athlete }, phones: Simulat
       await download(phones[phone]!);
     },
 
-    network: ({ phone, fate, script }) => phones[phone]!.setNetwork(fate, [...script]),
-    closeDisk: ({ phone, after, fails }) => {
-      let uses = 0;
-      phones[phone]!.isDiskClosed = () => ++uses > after && uses <= after + fails;
-    },
-    wake: ({ phone }) => wake(phones[phone]!),
-    restart: async ({ phone: index }) => {
-      const phone = phones[index]!;
-      phone.isDiskClosed = () => false;
-      await phone.restart();
-      await wake(phone);
-    },
-
+    ...commonSteps,
     backUp: async () => void (backup = await backUp()),
     restore: async ({ phone, forgetsDeletions }) => {
       for (const { leavesServerIdle } of phones) await leavesServerIdle();
@@ -163,10 +134,6 @@ export const startRun = async ({ server, team, coach, athlete }, phones: Simulat
       await logSession();
     },
 
-    moment: () => sleep(6),
-    tokensExpire: () => moveTo(server.now() + 2 * HOUR_MS),
-    midnight: () => moveTo(endOfDay(zone, today()) + 60_000),
-    toLastMinute: () => moveTo(Math.max(server.now(), endOfDay(zone, today()) - 9_000)),
     month: async () => {
       // A second month would outlast the sign-in, which has a test of its own.
       if (today() >= addDays(firstDay, LATE_SYNC_DAYS)) return;
@@ -187,25 +154,10 @@ export const startRun = async ({ server, team, coach, athlete }, phones: Simulat
     readEntries,
     readLoads,
     take: (step) => {
-      moveTo(server.now() + STEP_MS);
+      tick();
       return steps[step.kind](step);
     },
-    /** The network and the disks work again, and each athlete opens the app and signs in if asked. */
-    heal: async () => {
-      for (const phone of phones) {
-        phone.setNetwork("pass");
-        phone.isDiskClosed = () => false;
-      }
-      // Twice: the first round can meet a request that had already met its fate.
-      for (const phone of [...phones, ...phones]) {
-        await download(phone);
-        if (phone.isSignedOut()) {
-          await phone.signInAgain();
-          await download(phone);
-        }
-        await phone.app.sync.startRound();
-      }
-    },
+    heal,
   };
 };
 
