@@ -51,7 +51,12 @@ export const forgetErased = async (
       const { write } = kept;
       if (!isStaffWrite(write) || !judgedIds.has(write.id) || write.updatedAt > erasedAt)
         return kept;
-      return deliveredAfter(kept, write.session.id, sessions.get(write.session.id) ?? null);
+      const session = sessions.get(write.session.id);
+      if (session !== undefined) return deliveredAfter(kept, write.session.id, session);
+      if (write.table === "staffRating") return [];
+      // A session holds no rating, so it can still be resent. Only the names must go.
+      const athletes = write.athletes.map(({ athleteId }) => ({ athleteId, displayName: "" }));
+      return { ...kept, write: { ...write, athletes } };
     }),
     notices: current.notices.map((notice) => {
       if (notice.kind !== "session") return notice;

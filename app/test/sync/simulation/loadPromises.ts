@@ -34,7 +34,7 @@ const expectStaffWritesKept = ({ device, done, leaver }: LoadRun, sessions) => {
     const load = loads.find(({ id }) => id === save.row);
     if (load?.status === "rated" && load.minutes === save.minutes) loadOutcomes.ratingStored += 1;
     else if (notices.some(({ id }) => id === save.writeId)) loadOutcomes.told += 1;
-    else {
+    else if (!save.mayBeLost) {
       // It arrived, and then someone took it away on purpose.
       const wasTakenAway =
         (load?.status === "rated" && load.minutes > save.minutes) ||

@@ -14,6 +14,8 @@ export interface LoadSave {
   sessionId?: string;
   athleteId?: string;
   isRemoval?: boolean;
+  /** Its device heard of a deletion, could not ask whose, and so kept no copy for a resend. */
+  mayBeLost?: boolean;
 }
 
 /** The club during one run with a coach's device and an athlete's phone, and what was really done. */
@@ -121,7 +123,14 @@ export const startLoadRun = async ({ server, team, coach, athletes }, phones: Si
       done.erasedAt = (
         await leaver.ok("POST", "/deletion-requests", { scope: "my_data" })
       ).createdAt;
-      if (on === 1) await hearOfErasure().catch((error) => device.reports.push(String(error)));
+      if (on === 0) return;
+      const fates = [...device.script, device.fate("")];
+      if (fates.some((fate) => fate !== "pass" && fate !== "slow")) {
+        for (const rating of done.ratings) rating.mayBeLost = true;
+      }
+      await hearOfErasure().catch((error) => device.reports.push(String(error)));
+      const waiting = device.app.outbox().pending.map(({ id }) => id);
+      for (const rating of done.ratings) rating.mayBeLost &&= !waiting.includes(rating.writeId);
     },
 
     addOwn: (step) => saveOwn(undefined, step),
