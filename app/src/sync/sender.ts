@@ -80,8 +80,10 @@ export const createSender = (context: SyncContext, retryDelay: (failures: number
       return await deliver(write);
     } catch (error) {
       if (!(error instanceof Refusal) || isTransient(error)) throw error;
+      const explained = await kindOf(write).explainRefusal?.(client, write, error);
+      // This is asked last, so that a restore cannot come between it and the explanation.
       if (isForbidden(error) && (await waitsForResend(write))) return "heldBack";
-      return kindOf(write).explainRefusal?.(client, write, error) ?? noticeOfRefusal(write, error);
+      return explained ?? noticeOfRefusal(write, error);
     }
   };
 

@@ -88,11 +88,6 @@ export const SessionNotices = ({ sync }: Pick<SignedIn, "sync">) => {
             <Text kind="quiet">{t("saveNotices.session.erased")}</Text>
           )}
           <Button label={t("common.dismiss")} onPress={dismiss} />
-          <Button
-            kind="outlined"
-            label={t("saveNotices.session.later")}
-            onPress={() => setIsOpen(false)}
-          />
         </Dialog>
       )}
     </View>
