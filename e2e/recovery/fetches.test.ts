@@ -86,10 +86,7 @@ test("every staff screen that opens on a failing server says so while it is open
   await phone.sees(/No notes/);
   await back();
   await opensAndFills(() => phone.tab("Sessions").click(), /Training/);
-  await opensAndFills(() => phone.button(/Training/).click(), "Athlete 01");
-  await back();
-  await opensAndFills(() => phone.button("New session").click(), "Athlete 01");
-  await back();
+  await opensAndFills(() => phone.tab("Planned").click(), "Nothing planned");
   failCalls(phone, "serverError", /^GET \/insights/);
   await phone.tab("Insights").click();
   await phone.sees("This screen may be out of date");

@@ -22,8 +22,9 @@ export type StackRoutes = {
   /** `lastDay` is when a former member left, which is where their charts end. */
   Athlete: { athleteId: string; lastDay?: string };
   Session: { sessionId: string };
-  /** New, unless it has a `sessionId`. `athleteId` preselects one athlete. */
-  SessionForm: { sessionId?: string; athleteId?: string } | undefined;
+  RateEveryone: { sessionId: string };
+  /** New, unless it has a `sessionId`. `athleteId` preselects one athlete, and `copyOf` a session's plan. */
+  SessionForm: { sessionId?: string; athleteId?: string; copyOf?: string } | undefined;
   Roster: undefined;
   /** New, unless it has a `groupId`. */
   Group: { groupId?: string } | undefined;

@@ -23,6 +23,9 @@ export const InvitePage = deferred(() => import("../pages/invite/invitePage"));
 export const AthletePage = deferred(() => import("../pages/athlete/athletePage"));
 export const SessionsPage = deferred(() => import("../pages/sessions/sessionsPage"));
 export const SessionPage = deferred(() => import("../pages/sessions/session/sessionPage"));
+export const RateEveryonePage = deferred(
+  () => import("../pages/sessions/rateEveryone/rateEveryonePage"),
+);
 export const SessionFormPage = deferred(
   () => import("../pages/sessions/sessionForm/sessionFormPage"),
 );

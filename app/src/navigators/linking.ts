@@ -28,6 +28,7 @@ export const linking: LinkingOptions<StackRoutes> = {
       Invite: "invite",
       Athlete: "athletes/:athleteId",
       Session: "sessions/:sessionId",
+      RateEveryone: "sessions/:sessionId/rate",
       SessionForm: "session-form",
       Roster: "roster",
       Group: "group",

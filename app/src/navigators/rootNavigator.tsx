@@ -12,6 +12,7 @@ import {
   GroupPage,
   InvitePage,
   JoinPage,
+  RateEveryonePage,
   RateSessionPage,
   SessionPage,
   SessionFormPage,
@@ -62,6 +63,7 @@ export const RootNavigator = () => {
               <Stack.Screen name="Invite" component={InvitePage} />
               <Stack.Screen name="Athlete" component={AthletePage} />
               <Stack.Screen name="Session" component={SessionPage} />
+              <Stack.Screen name="RateEveryone" component={RateEveryonePage} />
               <Stack.Screen name="SessionForm" component={SessionFormPage} />
               <Stack.Screen name="Roster" component={RosterPage} />
               <Stack.Screen name="Group" component={GroupPage} />

@@ -8,6 +8,7 @@ import { createStackNavigator } from "@react-navigation/stack";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { act, fireEventAsync, renderAsync, screen } from "@testing-library/react-native";
 import { Dimensions, StyleSheet } from "react-native";
+import { atom } from "jotai";
 import DateTimePickerModal from "react-native-modal-datetime-picker";
 import Share from "react-native-share";
 import { Path } from "react-native-svg";
@@ -99,13 +100,14 @@ const dashboard = {
 const Stack = createStackNavigator();
 
 /** Draws a screen as a phone would. The browser tests cover the calls against the real server. */
-const show = async (Screen, answerTo = jest.fn()) => {
+const show = async (Screen, answerTo = jest.fn(), ownSync = {}) => {
   const workspace = await openWorkspace("https://monitor.example.test", me, jest.fn());
   // Every other screen reads the dashboard too, for its banner.
   const call = jest.fn(async (name, request) =>
     name === "dashboard" && Screen !== DashboardPage ? dashboard : answerTo(name, request),
   );
-  const signedIn = { ...workspace, me, client: { ...workspace.client, call } };
+  const sync = { ...workspace.sync, ...ownSync };
+  const signedIn = { ...workspace, me, sync, client: { ...workspace.client, call } };
   await renderAsync(
     <QueryClientProvider client={queryClient}>
       <SignedInContext value={signedIn}>
@@ -338,12 +340,10 @@ test.each([
 );
 
 test("a new session takes its date from the phone's picker, and its start from the keypad", async () => {
-  const members = [{ userId: ATHLETE_ID, displayName: "Athlete 01", role: "athlete" }];
-  const { call } = await show(SessionFormPage, (name, request) =>
-    name === "createSession"
-      ? { ...request.body, loads: [{ athleteId: ATHLETE_ID }] }
-      : { members, cards: [], groups: [] },
-  );
+  const athletes = [{ athleteId: ATHLETE_ID, displayName: "Athlete 01", statuses: [] }];
+  const copy = { from: "2026-03-02", to: "2026-03-16", athletes, groups: [], sessions: [] };
+  const saveSession = jest.fn().mockResolvedValue("session");
+  await show(SessionFormPage, undefined, { pitchSideAtom: atom(copy), saveSession });
   await press("button", /^Date/);
   const picker = screen.UNSAFE_getByType(DateTimePickerModal);
   await fireEventAsync(picker, "confirm", new Date("2026-03-08T12:00:00Z"));
@@ -354,13 +354,12 @@ test("a new session takes its date from the phone's picker, and its start from t
   await fireEventAsync(start, "blur");
   expect(start).toHaveDisplayValue("07:30");
   await press("button", "Save session");
-  expect(call.mock.calls.find(([name]) => name === "createSession")?.[1].body).toMatchObject({
+  expect(saveSession.mock.lastCall[1]).toMatchObject({
     date: "2026-03-08",
     startTime: "07:30",
     plannedMinutes: 65,
     athleteIds: [ATHLETE_ID],
   });
-  expect(call).not.toHaveBeenCalledWith("changeSession", expect.anything());
 });
 
 test("a rating that cannot be stored says so and keeps the form", async () => {

@@ -8,11 +8,13 @@ import { givenWords, standingWords } from "./ratingWords";
 interface LoadRowProps {
   title: string;
   load: SessionLoad;
+  /** A last line, such as that the rating has yet to reach the server. */
+  note?: string;
   onPress?: () => void;
 }
 
 /** One athlete's rating of one session, with their own beside it where staff's differs. */
-export const LoadRow = ({ load, ...row }: LoadRowProps) => {
+export const LoadRow = ({ load, note, ...row }: LoadRowProps) => {
   const { t } = useTranslation();
   const formats = useFormats();
   const isOwn = useSignedIn().me.user.id === load.athleteId;
@@ -22,7 +24,7 @@ export const LoadRow = ({ load, ...row }: LoadRowProps) => {
   return (
     <Row
       {...row}
-      detail={[standingWords(t, load), overruled].filter(Boolean).join("\n")}
+      detail={[standingWords(t, load), overruled, note].filter(Boolean).join("\n")}
       value={
         load.status === "rated"
           ? t("rating.loadValue", { load: formats.number(load.load) })

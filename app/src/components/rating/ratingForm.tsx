@@ -24,30 +24,29 @@ import { standingWords } from "./ratingWords";
 const ratedSchema = z.object({ rpe: z.number(), minutes: typedMinutes });
 
 interface RatingFormProps {
-  /** As it now stands. The form starts from it: until it is rated, its minutes are the plan's. */
+  /** As it now stands. The minutes follow it until they are touched: with no rating, they are the plan's. */
   load: SessionLoad;
   skipLabel: string;
-  /**
-   * `basedOn` is the version that the user has been shown. Resolves with a newer one if that stopped
-   * the save. If it rejects, the form stays and says why.
-   */
-  onSave: (rating: RatingPayload, basedOn: string | null) => Promise<SessionLoad | void>;
+  /** Why nothing can be saved just now. */
+  obstacle?: string;
+  /** If it rejects, the form stays and says why. */
+  onSave: (rating: RatingPayload) => Promise<unknown>;
   /** Tells whether the form holds something unsaved. */
   onUnsaved?: (hasChanges: boolean) => void;
 }
 
 /** Never saves over a rating that it has not shown: it stops, shows it, and keeps what was chosen. */
-export const RatingForm = ({ load, skipLabel, onSave, onUnsaved }: RatingFormProps) => {
+export const RatingForm = ({ load, skipLabel, obstacle, onSave, onUnsaved }: RatingFormProps) => {
   const { t } = useTranslation();
   const formats = useFormats();
   const styles = useRatingStyles();
   const [start] = useState({
     effort: load.status === "skipped" ? ("skipped" as const) : load.rpe,
-    minutes: String(load.minutes),
     updatedAt: load.updatedAt,
   });
   const [effort, setEffort] = useState(start.effort);
-  const [minutes, setMinutes] = useState(start.minutes);
+  const [ownMinutes, setMinutes] = useState<string>();
+  const minutes = ownMinutes ?? String(load.minutes);
   const [hasTried, setHasTried] = useState(false);
   const [newer, setNewer] = useState<SessionLoad>();
   const basedOn = (newer ?? start).updatedAt;
@@ -55,12 +54,12 @@ export const RatingForm = ({ load, skipLabel, onSave, onUnsaved }: RatingFormPro
   const save = useMutation({
     mutationFn: async (rating: RatingPayload) => {
       const isOvertaken = (load.updatedAt ?? "") > (basedOn ?? "");
-      const stoppedBy = isOvertaken ? load : await onSave(rating, basedOn);
-      if (stoppedBy) setNewer(stoppedBy);
+      if (isOvertaken) setNewer(load);
+      else await onSave(rating);
     },
   });
 
-  const hasChanges = effort !== start.effort || minutes !== start.minutes;
+  const hasChanges = effort !== start.effort || minutes !== String(load.minutes);
   useEffect(() => {
     onUnsaved?.(hasChanges);
     return () => onUnsaved?.(false);
@@ -104,8 +103,14 @@ export const RatingForm = ({ load, skipLabel, onSave, onUnsaved }: RatingFormPro
             detail={`${t("rating.isNow", { rating: standingWords(t, newer) })} ${t("rating.saveAgain")}`}
           />
         )}
+        {obstacle && <Banner icon="alert-circle-outline" title={obstacle} />}
         <ErrorBanner error={save.error} />
-        <Button label={t("rating.save")} isBusy={save.isPending} onPress={submit} />
+        <Button
+          disabled={obstacle !== undefined}
+          label={t("rating.save")}
+          isBusy={save.isPending}
+          onPress={submit}
+        />
       </View>
     </>
   );

@@ -1,21 +1,26 @@
-import type { Session } from "@athlete-monitor/domain/api/sessions";
+import { useAtomValue } from "jotai";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { isReachableAtom } from "../../../api/connectionStatus";
 import { Button } from "../../../components/button/button";
 import { Card } from "../../../components/card/card";
 import { Fact } from "../../../components/card/fact";
 import { ConfirmDialog } from "../../../components/confirm/confirmDialog";
+import { Dialog } from "../../../components/dialog/dialog";
 import { Section } from "../../../components/list/section";
-import { NotLoaded } from "../../../components/notLoaded/notLoaded";
 import { Page } from "../../../components/page/page";
-import { LoadRow } from "../../../components/rating/loadRow";
 import { useSessionName } from "../../../components/rating/useSessionName";
+import { Text } from "../../../components/text/text";
 import { isForbidden } from "../../../helpers/failures";
 import type { ScreenProps } from "../../../helpers/routes";
 import { useFormats } from "../../../locales/useFormats";
 import { sessionTypeWord } from "../../../locales/wordFor";
+import { useSignedIn } from "../../../state/account/useSignedIn";
 import { useToday } from "../../../state/team/useToday";
-import { useLoggedSession } from "../useSessions";
+import { useTeamSession } from "../../../state/team/useTeamSession";
+import type { ShownLoad } from "../../../sync/staff/shownSessions";
+import { LoadRows } from "../components/loadRows";
+import { NoSession } from "../components/noSession";
 import { Disputes } from "./components/disputes";
 import { RatingDialog } from "./components/ratingDialog";
 
@@ -25,70 +30,91 @@ const SessionPage = ({ navigation, route }: ScreenProps<"Session">) => {
   const nameOf = useSessionName();
   const formats = useFormats();
   const today = useToday();
-  const query = useLoggedSession(sessionId);
-  const [tapped, setTapped] = useState<Session["loads"][number]>();
-  const [isDeleting, setIsDeleting] = useState(false);
+  const found = useTeamSession(sessionId);
+  const { sync } = useSignedIn();
+  const isReachable = useAtomValue(isReachableAtom);
+  const [tapped, setTapped] = useState<ShownLoad>();
+  const [opened, setOpened] = useState<"delete" | "needsConnection">();
 
-  const session = query.data;
-  if (!session || (isForbidden(query.error) && !isDeleting)) {
-    return (
-      <Page title={t("sessions.title")} hasBack>
-        <NotLoaded query={query} />
-      </Page>
-    );
-  }
+  const { session } = found;
+  if (!session) return <NoSession title={t("sessions.title")} found={found} />;
 
   const { loads } = session;
   const canRate = session.date <= today;
-  // If the athlete is taken out meanwhile the dialog stays, since closing would read as saved.
-  const rating = loads.find(({ id }) => id === tapped?.id) ?? tapped;
   const ratings = loads.filter(({ status }) => status === "rated").length;
-  const correct = () => navigation.navigate("SessionForm", { sessionId });
+  const canChange = isReachable && !session.isWaiting;
+  if (canChange && opened === "needsConnection") setOpened(undefined);
+  const withConnection = (act: () => void) => (canChange ? act() : setOpened("needsConnection"));
+  const correct = () => withConnection(() => navigation.navigate("SessionForm", { sessionId }));
+  const close = () => setOpened(undefined);
+  const rateEveryone = (
+    <Button
+      label={t("rateEveryone.title")}
+      onPress={() => navigation.navigate("RateEveryone", { sessionId })}
+    />
+  );
 
   return (
     <Page
       title={sessionTypeWord(t, session.type)}
       hasBack
       action={{ icon: "create-outline", label: t("sessions.edit"), onPress: correct }}
+      footer={canRate && loads.some(({ status }) => status === "pending") && rateEveryone}
     >
       <Disputes session={session} />
       <Card>
         <Fact label={t("sessions.date")} value={formats.day(session.date)} />
         {session.startTime && <Fact label={t("sessions.start")} value={session.startTime} />}
         <Fact label={t("sessions.plannedMinutes")} value={String(session.plannedMinutes)} />
+        {session.isWaiting && <Text kind="quiet">{t("sync.savedOffline")}</Text>}
       </Card>
       <Section
         title={t("sessions.ratings")}
         footnote={t(canRate ? "sessions.tapToRate" : "sessions.notYet")}
       >
-        {loads.map((load) => (
-          <LoadRow
-            key={load.id}
-            title={load.displayName}
-            load={load}
-            onPress={canRate ? () => setTapped(load) : undefined}
-          />
-        ))}
+        <LoadRows loads={loads} onPress={canRate ? setTapped : undefined} />
       </Section>
+      <Button
+        kind="plain"
+        icon="copy-outline"
+        label={t("sessions.copy")}
+        onPress={() => navigation.navigate("SessionForm", { copyOf: sessionId })}
+      />
       <Button
         kind="plain"
         icon="trash-outline"
         label={t("sessions.delete")}
-        onPress={() => setIsDeleting(true)}
+        onPress={() => withConnection(() => setOpened("delete"))}
       />
-      {rating && (
-        <RatingDialog sessionId={sessionId} load={rating} onClose={() => setTapped(undefined)} />
+      {tapped && (
+        <RatingDialog session={session} tapped={tapped} onClose={() => setTapped(undefined)} />
       )}
-      {isDeleting && (
+      {opened === "needsConnection" && (
+        <Dialog
+          title={t("sessions.needsConnection")}
+          message={t(
+            session.isWaiting ? "sessions.stillWaiting" : "sessions.needsConnectionDetail",
+          )}
+          closeLabel={t("common.ok")}
+          onClose={close}
+        />
+      )}
+      {opened === "delete" && (
         <ConfirmDialog
           title={t("sessions.deleteTitle")}
           message={t("sessions.deleteMessage", { session: nameOf(session), ratings })}
           label={t("sessions.delete")}
           action={async (client) => {
-            await client.call("deleteSession", { params: { id: session.id } });
+            await client
+              .call("deleteSession", { params: { id: sessionId } })
+              .catch(async (error) => {
+                // A colleague may have deleted it first.
+                if (!isForbidden(error) || (await sync.downloadSession(sessionId))) throw error;
+              });
+            await sync.sessionDeleted(sessionId);
             navigation.goBack();
           }}
-          onClose={() => setIsDeleting(false)}
+          onClose={close}
         />
       )}
     </Page>

@@ -1,4 +1,5 @@
-import type { Session } from "@athlete-monitor/domain/api/sessions";
+import { SESSION_TYPES, type Session } from "@athlete-monitor/domain/api/sessions";
+import { addDays, type CalendarDate } from "@athlete-monitor/domain/calendar";
 
 /** What staff decide about a session. The server has the minutes as a number, and a form as text. */
 export interface Plan<Minutes = number, Time = string | null> {
@@ -18,6 +19,21 @@ export const planOf = ({ date, type, startTime, plannedMinutes, loads }: Session
   startTime,
   plannedMinutes,
   athleteIds: loads.map(({ athleteId }) => athleteId),
+});
+
+export const usualPlan = (today: CalendarDate, athleteId: string | undefined): Plan => ({
+  date: today,
+  type: "training",
+  startTime: null,
+  plannedMinutes: 60,
+  athleteIds: athleteId ? [athleteId] : [],
+});
+
+/** The same session today, or on the day after if it is not an earlier one. */
+export const copiedPlan = (session: Session, today: CalendarDate): Plan => ({
+  ...planOf(session),
+  date: session.date < today ? today : addDays(session.date, 1),
+  type: SESSION_TYPES.find((type) => type === session.type) ?? "other",
 });
 
 export const asTyped = (plan: Plan): TypedPlan => ({

@@ -1,58 +1,71 @@
-import { byDisplayName } from "@athlete-monitor/domain/names";
+import type { Session } from "@athlete-monitor/domain/api/sessions";
+import { useAtomValue } from "jotai";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { NoAthletes } from "../../../components/noAthletes/noAthletes";
-import { NotLoaded } from "../../../components/notLoaded/notLoaded";
+import { NotDownloaded } from "../../../components/notLoaded/notDownloaded";
 import { Page } from "../../../components/page/page";
 import type { ScreenProps } from "../../../helpers/routes";
-import { useServerData } from "../../../state/network/useServerData";
-import { useLoggedSession } from "../useSessions";
+import { useSignedIn } from "../../../state/account/useSignedIn";
+import { useTeamSession } from "../../../state/team/useTeamSession";
+import { useToday } from "../../../state/team/useToday";
+import { NoSession } from "../components/noSession";
 import { SessionForm } from "./components/sessionForm";
+import { copiedPlan, usualPlan } from "./plan";
+import { candidatesOf } from "./squadOn";
 
-const SessionFormPage = ({ navigation, route }: ScreenProps<"SessionForm">) => {
+interface FormProps extends ScreenProps<"SessionForm"> {
+  title: string;
+  /** The session that is corrected or copied. */
+  source?: Session;
+}
+
+const FormWithSquad = ({ navigation, route, title, source }: FormProps) => {
   const { sessionId, athleteId } = route.params ?? {};
   const { t } = useTranslation();
-  const members = useServerData("members");
-  const existing = useLoggedSession(sessionId);
-  const title = t(sessionId ? "sessions.edit" : "sessions.new");
+  const today = useToday();
+  const copy = useAtomValue(useSignedIn().sync.pitchSideAtom);
   const showSaved = useCallback(
     (savedId: string) =>
       sessionId ? navigation.goBack() : navigation.replace("Session", { sessionId: savedId }),
     [navigation, sessionId],
   );
 
-  if (!members.data || (sessionId && !existing.data)) {
+  const session = sessionId ? source : undefined;
+  const candidates = copy ? candidatesOf(copy, session?.loads ?? []) : [];
+  if (!copy || candidates.length === 0) {
+    const offline = { title: t("lists.offline"), detail: t("lists.offlineDetail") };
     return (
       <Page title={title} hasBack>
-        <NotLoaded query={members.data ? existing : members} />
-      </Page>
-    );
-  }
-
-  // Former members stay in the sessions that they took part in.
-  const present = existing.data?.loads ?? [];
-  const presentIds = present.map((load) => load.athleteId);
-  const others = members.data.members
-    .filter(({ role, userId }) => role === "athlete" && !presentIds.includes(userId))
-    .map(({ userId, displayName }) => ({ athleteId: userId, displayName }));
-  const candidates = [...present, ...others].sort(byDisplayName);
-
-  if (candidates.length === 0) {
-    return (
-      <Page title={title} hasBack>
-        <NoAthletes />
+        {copy ? <NoAthletes /> : <NotDownloaded offline={offline} />}
       </Page>
     );
   }
   return (
     <SessionForm
       title={title}
-      session={existing.data}
+      session={session}
+      newPlan={source ? copiedPlan(source, today) : usualPlan(today, athleteId)}
+      copy={copy}
       candidates={candidates}
-      athleteId={athleteId}
       onSaved={showSaved}
     />
   );
+};
+
+const FormFromSession = ({ sourceId, ...form }: FormProps & { sourceId: string }) => {
+  const found = useTeamSession(sourceId);
+  if (!found.session) return <NoSession title={form.title} found={found} />;
+  return <FormWithSquad {...form} source={found.session} />;
+};
+
+const SessionFormPage = (screen: ScreenProps<"SessionForm">) => {
+  const { sessionId, copyOf } = screen.route.params ?? {};
+  const { t } = useTranslation();
+  const sourceId = sessionId ?? copyOf;
+  if (!sourceId) return <FormWithSquad {...screen} title={t("sessions.new")} />;
+  const title = t(sessionId ? "sessions.edit" : "sessions.copy");
+  return <FormFromSession {...screen} title={title} sourceId={sourceId} />;
 };
 
 export default SessionFormPage;

@@ -1,22 +1,44 @@
-import type { Session, SessionLoad } from "@athlete-monitor/domain/api/sessions";
-import { useState } from "react";
+import type { SessionLoad } from "@athlete-monitor/domain/api/sessions";
+import { useMutation } from "@tanstack/react-query";
+import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
+import { isReachableAtom } from "../../../../api/connectionStatus";
 import { Banner } from "../../../../components/banner/banner";
 import { ErrorBanner } from "../../../../components/banner/errorBanner";
 import { givenWords, standingWords } from "../../../../components/rating/ratingWords";
-import { useStaffRating } from "../useStaffRating";
+import { isTransient } from "../../../../helpers/failures";
+import { useSignedIn } from "../../../../state/account/useSignedIn";
+import type { ShownLoad, ShownSession } from "../../../../sync/staff/shownSessions";
+import { useStaffRating } from "../../useStaffRating";
 
-type Side = "keepStaffs" | "useAthletes";
+type Given = Pick<SessionLoad, "rpe" | "minutes">;
+type Choice = Given & { side: "keepStaffs" | "useAthletes"; shown: ShownLoad };
 
 interface DisputesProps {
-  session: Session;
+  session: ShownSession;
 }
 
 /** Ratings that arrived after staff's entry, one at a time. Saving either of the two settles one. */
 export const Disputes = ({ session }: DisputesProps) => {
   const { t } = useTranslation();
-  const settle = useStaffRating(session.id);
-  const [chosen, setChosen] = useState<Side>();
+  const saveRating = useStaffRating(session);
+  const { sync } = useSignedIn();
+  const isReachable = useAtomValue(isReachableAtom);
+  /** Resolves with the newer rating, if one has stopped it. */
+  const settle = useMutation({
+    mutationFn: async ({ shown, rpe, minutes }: Choice) => {
+      // A queued entry would replace a colleague's unseen, so the server is asked first where it can be.
+      const current = isReachable
+        ? await sync.downloadSession(session.id).catch((error) => {
+            if (!isTransient(error)) throw error;
+          })
+        : undefined;
+      const standing = current?.loads.find(({ id }) => id === shown.id);
+      if (standing && (standing.updatedAt ?? "") > (shown.updatedAt ?? "")) return standing;
+      await saveRating(shown, rpe === null ? { skipped: true } : { rpe, minutes });
+      return undefined;
+    },
+  });
 
   if (settle.data) {
     return (
@@ -31,14 +53,10 @@ export const Disputes = ({ session }: DisputesProps) => {
 
   const load = session.loads.find(({ isDisputed }) => isDisputed);
   if (!load?.overruled) return null;
-  const choice = (side: Side, { rpe, minutes }: Pick<SessionLoad, "rpe" | "minutes">) => ({
+  const choice = (side: Choice["side"], { rpe, minutes }: Given) => ({
     label: t(`sessions.${side}`),
-    isBusy: settle.isPending && chosen === side,
-    onPress: () => {
-      setChosen(side);
-      const rating = rpe === null ? ({ skipped: true } as const) : { rpe, minutes };
-      settle.mutate({ ...rating, loadId: load.id, basedOn: load.updatedAt });
-    },
+    isBusy: settle.isPending && settle.variables.side === side,
+    onPress: () => settle.mutate({ side, shown: load, rpe, minutes }),
   });
   return (
     <>

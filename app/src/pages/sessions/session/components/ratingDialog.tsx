@@ -1,27 +1,32 @@
-import type { Session } from "@athlete-monitor/domain/api/sessions";
 import { useTranslation } from "react-i18next";
 import { Dialog } from "../../../../components/dialog/dialog";
 import { RatingForm } from "../../../../components/rating/ratingForm";
-import { useStaffRating } from "../useStaffRating";
+import { useToday } from "../../../../state/team/useToday";
+import type { ShownLoad, ShownSession } from "../../../../sync/staff/shownSessions";
+import { useStaffRating } from "../../useStaffRating";
 
 interface RatingDialogProps {
-  sessionId: string;
-  load: Session["loads"][number];
+  session: ShownSession;
+  /** As it stood when the dialog opened. */
+  tapped: ShownLoad;
   onClose: () => void;
 }
 
-/** Closes by itself only once staff's entry is the one that counts. */
-export const RatingDialog = ({ sessionId, load, onClose }: RatingDialogProps) => {
+/** If the athlete is taken out or the session postponed, it stays and says so, since closing would read as saved. */
+export const RatingDialog = ({ session, tapped, onClose }: RatingDialogProps) => {
   const { t } = useTranslation();
-  const rate = useStaffRating(sessionId);
+  const saveRating = useStaffRating(session);
+  const isAhead = session.date > useToday();
+  const standing = session.loads.find(({ id }) => id === tapped.id);
+  const load = standing ?? tapped;
+  const tooEarly = isAhead ? t("refusals.session_in_future") : undefined;
   return (
     <Dialog title={load.displayName} onClose={onClose}>
       <RatingForm
         load={load}
         skipLabel={t("rating.skipped")}
-        onSave={async (rating, basedOn) =>
-          (await rate.mutateAsync({ ...rating, loadId: load.id, basedOn })) ?? onClose()
-        }
+        obstacle={standing ? tooEarly : t("sessions.takenOut")}
+        onSave={(rating) => saveRating(load, rating).then(onClose)}
       />
     </Dialog>
   );

@@ -1,4 +1,4 @@
-import { SESSION_TYPES, type Session } from "@athlete-monitor/domain/api/sessions";
+import { SESSION_TYPES, type PitchSide, type Session } from "@athlete-monitor/domain/api/sessions";
 import { useEffect } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -7,49 +7,55 @@ import { ErrorBanner } from "../../../../components/banner/errorBanner";
 import { Button } from "../../../../components/button/button";
 import { Card } from "../../../../components/card/card";
 import { DiscardGuard } from "../../../../components/confirm/discardGuard";
-import { Loading } from "../../../../components/emptyState/loading";
+import { DateField } from "../../../../components/form/dateField";
 import { TimeField } from "../../../../components/form/timeField";
 import { Page } from "../../../../components/page/page";
 import { MinutesField } from "../../../../components/rating/minutesField";
 import { Select } from "../../../../components/select/select";
 import { Text } from "../../../../components/text/text";
 import { FieldError } from "../../../../components/textField/fieldError";
+import { useFormats } from "../../../../locales/useFormats";
 import { sessionTypeWord } from "../../../../locales/wordFor";
+import { useToday } from "../../../../state/team/useToday";
+import { someNames } from "../../someNames";
+import type { Plan } from "../plan";
+import { squadOn } from "../squadOn";
 import { usePlanForm } from "../usePlanForm";
-import { useSquadOn } from "../useSquadOn";
 import { AthletePicker, type Candidate } from "./athletePicker";
-import { DateField } from "../../../../components/form/dateField";
 import { FarDateDialog } from "./farDateDialog";
+import { MoveDialog } from "./moveDialog";
 
-const NAMES_SHOWN = 3;
 const NAMED_FAULTS = ["date", "startTime", "plannedMinutes"] as const;
 
 interface SessionFormProps {
   title: string;
   /** The session to correct. */
   session: Session | undefined;
+  /** What a new session starts from. */
+  newPlan: Plan;
+  copy: PitchSide;
   candidates: Candidate[];
-  /** Who is ticked in a new session. */
-  athleteId: string | undefined;
   onSaved: (sessionId: string) => void;
 }
 
 export const SessionForm = ({
   title,
   session,
+  newPlan,
+  copy,
   candidates,
-  athleteId,
   onSaved,
 }: SessionFormProps) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const candidateIds = candidates.map((candidate) => candidate.athleteId);
-  const plan = usePlanForm({ session, athleteId, candidateIds });
+  const plan = usePlanForm({ session, newPlan, candidateIds });
   const { control, formState, submit, failure, isBusy } = plan.form;
   const date = useController({ control, name: "date" }).field;
   const type = useController({ control, name: "type" }).field;
   const minutes = useController({ control, name: "plannedMinutes" }).field;
   const athletes = useController({ control, name: "athleteIds" }).field;
-  const squad = useSquadOn(date.value, candidates);
+  const squad = squadOn(copy, candidates, date.value, useToday());
   const { errors } = formState;
   const types = [...new Set([...SESSION_TYPES, session?.type ?? type.value])];
 
@@ -59,11 +65,9 @@ export const SessionForm = ({
     if (savedId) onSaved(savedId);
   }, [savedId, onSaved]);
 
-  const dropped = (session?.loads ?? [])
-    .filter((load) => load.status === "rated" && !plan.chosen.includes(load.athleteId))
-    .map(({ displayName }) => displayName);
-  const unnamed = dropped.length - NAMES_SHOWN;
-  const names = dropped.slice(0, NAMES_SHOWN).join(", ") + (unnamed > 0 ? ` +${unnamed}` : "");
+  const dropped = (session?.loads ?? []).filter(
+    (load) => load.status === "rated" && !plan.chosen.includes(load.athleteId),
+  );
   const athletesError = errors.athleteIds?.message;
   // Save is pinned, so the field at fault may be far out of view.
   const faults = NAMED_FAULTS.filter((name) => errors[name]).map((name) => t(`sessions.${name}`));
@@ -71,7 +75,10 @@ export const SessionForm = ({
   const footer = (
     <>
       {dropped.length > 0 && (
-        <Banner icon="trash-outline" title={t("sessions.dropsRatings", { names })} />
+        <Banner
+          icon="trash-outline"
+          title={t("sessions.dropsRatings", { names: someNames(dropped) })}
+        />
       )}
       <ErrorBanner error={failure} />
       {faults.length > 0 && (
@@ -111,16 +118,21 @@ export const SessionForm = ({
           onChange={minutes.onChange}
         />
       </Card>
-      {squad.hasFailed && <Text kind="quiet">{t("sessions.statusesUnknown")}</Text>}
-      {squad.isLoading ? (
-        <Loading />
-      ) : (
-        <AthletePicker
-          athletes={squad.athletes}
-          groups={squad.groups}
-          date={squad.date}
-          chosen={plan.chosen}
-          onChange={athletes.onChange}
+      {!squad.areStatusesKnown && (
+        <Text kind="quiet">{t("sessions.statusesUnknown", { day: formats.day(copy.from) })}</Text>
+      )}
+      <AthletePicker
+        athletes={squad.athletes}
+        groups={copy.groups}
+        date={squad.date}
+        chosen={plan.chosen}
+        onChange={athletes.onChange}
+      />
+      {plan.moveQuestion && (
+        <MoveDialog
+          question={plan.moveQuestion}
+          onChoose={plan.answerMove}
+          onClose={plan.rejectMove}
         />
       )}
       {plan.farDate && (
