@@ -71,6 +71,7 @@ test.each([
     expect(lastWholeWeekAgainstTheOneBefore("Athlete 08", "load")).toBeLessThan(0.9);
     expect(lastWholeWeekAgainstTheOneBefore("Athlete 21", "wellnessMean")).toBeLessThan(0.95);
     expect(weeksOf("Athlete 22").some(({ daysOut }) => daysOut >= 3)).toBe(true);
+    expect((await athlete!.ok("GET", "/session-loads")).ownSessions).toHaveLength(2);
     expect((await coach!.ok("GET", "/me")).team).toMatchObject({
       daysOff: [expect.any(Number)],
       breaks: [expect.anything()],
