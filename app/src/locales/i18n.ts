@@ -6,6 +6,7 @@ import { inBackground, store } from "../state/store";
 import enAccount from "./en/account.json";
 import enCheckIn from "./en/checkIn.json";
 import enCommon from "./en/common.json";
+import enOwnSessions from "./en/ownSessions.json";
 import enRefusals from "./en/refusals.json";
 import enSessions from "./en/sessions.json";
 import enStaff from "./en/staff.json";
@@ -17,6 +18,7 @@ import enWeeks from "./en/weeks.json";
 import ptAccount from "./pt/account.json";
 import ptCheckIn from "./pt/checkIn.json";
 import ptCommon from "./pt/common.json";
+import ptOwnSessions from "./pt/ownSessions.json";
 import ptRefusals from "./pt/refusals.json";
 import ptSessions from "./pt/sessions.json";
 import ptStaff from "./pt/staff.json";
@@ -30,6 +32,7 @@ const en = {
   ...enAccount,
   ...enCheckIn,
   ...enCommon,
+  ...enOwnSessions,
   ...enRefusals,
   ...enSessions,
   ...enStaff,
@@ -44,6 +47,7 @@ const pt: typeof en = {
   ...ptAccount,
   ...ptCheckIn,
   ...ptCommon,
+  ...ptOwnSessions,
   ...ptRefusals,
   ...ptSessions,
   ...ptStaff,

@@ -17,6 +17,7 @@ import { EarlierFlags } from "./components/earlierFlags";
 import { LatestInsight } from "./components/latestInsight";
 import { LoadView } from "./components/loadView";
 import { NotesView } from "./components/notesView";
+import { OwnSessionList } from "./components/ownSessionList";
 import { RangePicker } from "./components/rangePicker";
 import { SpellList } from "./components/spellList";
 import { TodayCard } from "./components/todayCard";
@@ -128,6 +129,14 @@ const AthletePage = ({ navigation, route }: ScreenProps<"Athlete">) => {
               <LoadView days={athlete.season.days} spells={athlete.season.spells} />
             )}
           </OnOneDay>
+          {athlete && (
+            <OwnSessionList
+              athleteId={athleteId}
+              season={athlete.season}
+              canCorrect={!hasLeft}
+              isShown={shows("load")}
+            />
+          )}
           {isOnlyCharts && spellList}
         </View>
       </View>
