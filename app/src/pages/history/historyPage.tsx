@@ -3,6 +3,7 @@ import { addDays, datesEnding } from "@athlete-monitor/domain/calendar";
 import { BASELINE_DAYS } from "@athlete-monitor/domain/wellness";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { AddSessionButton } from "../../components/athletePrompts/addSessionButton";
 import { RatingsBanner } from "../../components/athletePrompts/ratingsBanner";
 import { DueBanner } from "../../components/athletePrompts/reminderBanners";
 import { SaveNotices } from "../../components/athletePrompts/saveNotices";
@@ -32,16 +33,16 @@ const HistoryPage = () => {
   const team = useTeam();
   const freeDayOn = useFreeDay();
   const records = useRecords();
-  const { entries, loads, statuses, isDownloaded } = records;
+  const { entries, loads, ownSessions, statuses, isDownloaded } = records;
 
   const dates = datesEnding(today, BASELINE_DAYS);
   const checkedIn = entries.map(({ date }) => date);
   const since = records.since ?? checkedIn[0] ?? today;
-  const answeredLoads = loads.filter(({ status }) => status !== "pending");
+  const sessions = [...loads.filter(({ status }) => status !== "pending"), ...ownSessions];
   const days = dates.map((date) => ({
     date,
     outcome: outcomeOn({ team, statuses, checkedIn, since }, date, today),
-    hasRecords: checkedIn.includes(date) || answeredLoads.some((load) => load.date === date),
+    hasRecords: checkedIn.includes(date) || sessions.some((session) => session.date === date),
   }));
   const attendance = attendanceOf(days.map(({ outcome }) => outcome));
   const firstCounted = days.find(({ outcome }) => outcome !== null)?.date;
@@ -68,7 +69,7 @@ const HistoryPage = () => {
   };
 
   return (
-    <Page title={t("tabs.history")}>
+    <Page title={t("tabs.history")} footer={<AddSessionButton />}>
       <SaveNotices />
       {!isEmpty && <DueBanner onOpen={openCheckIn} />}
       <RatingsBanner />
@@ -109,7 +110,7 @@ const HistoryPage = () => {
             )}
         </OnOneDay>
       )}
-      {answeredLoads.length > 0 && (
+      {sessions.length > 0 && (
         <Button
           kind="plain"
           label={t("history.correctRating")}

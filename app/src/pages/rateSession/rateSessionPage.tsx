@@ -1,6 +1,8 @@
 import type { OwnLoad } from "@athlete-monitor/domain/api/sessions";
+import { OWN_SESSION_DAYS } from "@athlete-monitor/domain/ownSessions";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { AddSessionButton } from "../../components/athletePrompts/addSessionButton";
 import { SaveNotices } from "../../components/athletePrompts/saveNotices";
 import { Banner } from "../../components/banner/banner";
 import { Card } from "../../components/card/card";
@@ -8,24 +10,26 @@ import { DiscardDialog } from "../../components/confirm/discardDialog";
 import { EmptyState } from "../../components/emptyState/emptyState";
 import { Section } from "../../components/list/section";
 import { NotDownloaded } from "../../components/notLoaded/notDownloaded";
+import { OwnSessionRow } from "../../components/ownSession/ownSessionRow";
 import { Page } from "../../components/page/page";
 import { LoadRow } from "../../components/rating/loadRow";
 import { RatingForm } from "../../components/rating/ratingForm";
 import { useSessionName } from "../../components/rating/useSessionName";
 import { Heading } from "../../components/text/text";
+import type { ScreenProps } from "../../helpers/routes";
 import { useRecords, useWaitingRatings } from "../../state/athlete/useRecords";
 import { useSignedIn, useTeam } from "../../state/account/useSignedIn";
 import { useToday } from "../../state/team/useToday";
 import type { RatingPayload } from "../../storage/formats/outbox";
 import { holdsRating } from "../../sync/holdsRating";
 
-const RateSessionPage = () => {
+const RateSessionPage = ({ navigation }: ScreenProps<"RateSession">) => {
   const { t } = useTranslation();
   const { sync } = useSignedIn();
   const team = useTeam();
   const today = useToday();
   const nameOf = useSessionName();
-  const { loads, isDownloaded } = useRecords();
+  const { loads, ownSessions, isDownloaded } = useRecords();
   const waiting = useWaitingRatings();
   const [openId, setOpenId] = useState<string>();
   const [lastSave, setLastSave] = useState<{ loadId: string; rating: RatingPayload }>();
@@ -35,6 +39,10 @@ const RateSessionPage = () => {
   // The choice is kept, so that a session which arrives meanwhile does not replace the form.
   const open = loads.find(({ id }) => id === openId);
   if (!open && waiting[0]) setOpenId(waiting[0].id);
+
+  // A form that holds nothing of the athlete's starts again from a rating that arrives meanwhile.
+  const [startedFrom, setStartedFrom] = useState(open?.updatedAt);
+  if (!hasUnsaved && open?.updatedAt !== startedFrom) setStartedFrom(open?.updatedAt);
 
   const save = async (load: OwnLoad, rating: RatingPayload) => {
     await sync.saveRating(team, load, rating);
@@ -75,6 +83,7 @@ const RateSessionPage = () => {
         <Card>
           <Heading kind="title">{nameOf(open)}</Heading>
           <RatingForm
+            key={startedFrom}
             load={open}
             skipLabel={t("rating.ownSkip")}
             onSave={(rating) => save(open, rating)}
@@ -92,6 +101,21 @@ const RateSessionPage = () => {
       {laterRows.length > 0 && (
         <Section title={t("rating.notOver")} footnote={t("rating.tapIfOver")}>
           {laterRows}
+        </Section>
+      )}
+      <AddSessionButton />
+      {ownSessions.length > 0 && (
+        <Section
+          title={t("ownSessions.yours")}
+          footnote={t("ownSessions.yoursNote", { days: OWN_SESSION_DAYS })}
+        >
+          {ownSessions.map((session) => (
+            <OwnSessionRow
+              key={session.id}
+              session={session}
+              onPress={() => navigation.navigate("OwnSession", { id: session.id })}
+            />
+          ))}
         </Section>
       )}
       {recentRows.length > 0 && (

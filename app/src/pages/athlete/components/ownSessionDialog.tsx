@@ -24,11 +24,14 @@ interface OwnSessionDialogProps {
   athleteId: string;
   /** As it was last read. */
   session: OwnSession;
+  /** One that is no longer listed has gone, or has only moved out of the range. */
+  isListed: boolean;
   onClose: () => void;
 }
 
 /** Staff's correction sends only the fields that they touched. */
-export const OwnSessionDialog = ({ athleteId, session, onClose }: OwnSessionDialogProps) => {
+export const OwnSessionDialog = (props: OwnSessionDialogProps) => {
+  const { athleteId, session, isListed, onClose } = props;
   const { t } = useTranslation();
   const name = useOwnSessionName()(session);
   const form = useOwnSessionForm(session);
@@ -49,7 +52,7 @@ export const OwnSessionDialog = ({ athleteId, session, onClose }: OwnSessionDial
     });
   };
 
-  if (isForbidden(correct.error)) {
+  if (isForbidden(correct.error) && !isListed) {
     return (
       <DialogFrame
         title={t("ownSessions.gone")}

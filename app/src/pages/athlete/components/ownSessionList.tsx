@@ -28,6 +28,7 @@ export const OwnSessionList = (props: OwnSessionListProps) => {
   });
   const [opened, setOpened] = useState<OwnSession>();
   const sessions = data?.sessions ?? [];
+  const listed = sessions.find(({ id }) => id === opened?.id);
   return (
     <>
       {isShown && error && !data && <Text kind="quiet">{t("ownSessions.notLoaded")}</Text>}
@@ -49,7 +50,8 @@ export const OwnSessionList = (props: OwnSessionListProps) => {
       {opened && (
         <OwnSessionDialog
           athleteId={athleteId}
-          session={sessions.find(({ id }) => id === opened.id) ?? opened}
+          session={listed ?? opened}
+          isListed={listed !== undefined}
           onClose={() => setOpened(undefined)}
         />
       )}

@@ -1,5 +1,6 @@
 import type { DayOutcome } from "@athlete-monitor/domain/attendance";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
+import { useNavigation } from "@react-navigation/native";
 import { useAtomValue } from "jotai";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,10 +12,13 @@ import { Touchable } from "../../../components/button/touchable";
 import { Card } from "../../../components/card/card";
 import { Fact } from "../../../components/card/fact";
 import { Icon } from "../../../components/icon/icon";
+import { Row } from "../../../components/list/row";
+import { ownWords } from "../../../components/ownSession/ownSessionRow";
 import { standingWords } from "../../../components/rating/ratingWords";
 import { sessionTitle } from "../../../components/rating/sessionTitle";
 import { Text } from "../../../components/text/text";
 import { useFormats } from "../../../locales/useFormats";
+import { sessionTypeWord } from "../../../locales/wordFor";
 import { useRecords } from "../../../state/athlete/useRecords";
 import { useSignedIn } from "../../../state/account/useSignedIn";
 import { useIsBeingEdited } from "../../checkIn/useDraft";
@@ -26,9 +30,10 @@ interface HistoryDayProps {
   outcome: DayOutcome | null;
 }
 
-/** A day's total, which opens to its answers and ratings. */
+/** A day's total, which opens to its answers and ratings, and the athlete's own sessions. */
 export const HistoryDay = ({ date, outcome }: HistoryDayProps) => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const formats = useFormats();
   const styles = useHistoryStyles();
   const painText = usePainText();
@@ -39,6 +44,7 @@ export const HistoryDay = ({ date, outcome }: HistoryDayProps) => {
   const entry = records.entries.find((other) => other.date === date);
   const isBeingEdited = useIsBeingEdited(entry);
   const loads = records.loads.filter((load) => load.date === date && load.status !== "pending");
+  const ownSessions = records.ownSessions.filter((session) => session.date === date);
   const notes = [
     !entry && whyNoEntry(t, outcome),
     entry && painText(entry),
@@ -48,22 +54,35 @@ export const HistoryDay = ({ date, outcome }: HistoryDayProps) => {
     pending.some((write) => write.date === date) && t("history.waiting"),
   ].filter(Boolean);
 
+  const canOpen = entry !== undefined || loads.length > 0;
+  const head = (
+    <>
+      <View style={styles.dayHead}>
+        <Text kind="strong" style={styles.dayName}>
+          {formats.day(date)}
+        </Text>
+        {entry && (
+          <Text kind="large" maxFontSizeMultiplier={1.5}>
+            {entry.total}
+          </Text>
+        )}
+        {canOpen && <Icon name={isOpen ? "chevron-up" : "chevron-down"} size={18} />}
+      </View>
+      {notes.length > 0 && <Text kind="quiet">{notes.join(" · ")}</Text>}
+    </>
+  );
+
   return (
     <Card style={styles.day}>
-      <Touchable aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)} style={styles.dayRow}>
-        <View style={styles.dayHead}>
-          <Text kind="strong" style={styles.dayName}>
-            {formats.day(date)}
-          </Text>
-          {entry && (
-            <Text kind="large" maxFontSizeMultiplier={1.5}>
-              {entry.total}
-            </Text>
-          )}
-          <Icon name={isOpen ? "chevron-up" : "chevron-down"} size={18} />
+      {canOpen ? (
+        <Touchable aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)} style={styles.dayRow}>
+          {head}
+        </Touchable>
+      ) : (
+        <View accessible style={styles.dayRow}>
+          {head}
         </View>
-        {notes.length > 0 && <Text kind="quiet">{notes.join(" · ")}</Text>}
-      </Touchable>
+      )}
       {entry?.reply && (
         <View style={styles.reply}>
           <Text kind="value">{replyTitle(t, entry.reply)}</Text>
@@ -84,6 +103,14 @@ export const HistoryDay = ({ date, outcome }: HistoryDayProps) => {
           ))}
         </View>
       )}
+      {ownSessions.map((session) => (
+        <Row
+          key={session.id}
+          title={t("ownSessions.ownOfType", { type: sessionTypeWord(t, session.type) })}
+          detail={ownWords(t, session)}
+          onPress={() => navigation.navigate("OwnSession", { id: session.id })}
+        />
+      ))}
     </Card>
   );
 };

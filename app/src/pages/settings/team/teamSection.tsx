@@ -40,6 +40,7 @@ export const TeamSection = ({ role }: TeamSectionProps) => {
             <Row {...team} />
             {contact && <Row title={t("contactLine.title")} detail={contact} />}
             <Row title={t("settings.ratings")} onPress={() => navigation.navigate("RateSession")} />
+            <Row title={t("ownSessions.add")} onPress={() => navigation.navigate("OwnSession")} />
           </>
         )}
         {role !== "owner" && <Row title={t("leaving.action")} onPress={() => setDialog("leave")} />}

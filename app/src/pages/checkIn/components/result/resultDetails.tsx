@@ -4,6 +4,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { EntryAnswers } from "../../../../components/answers/entryAnswers";
+import { AddSessionButton } from "../../../../components/athletePrompts/addSessionButton";
 import { Button } from "../../../../components/button/button";
 import { Card } from "../../../../components/card/card";
 import { TotalsChart } from "../../../../components/dayChart/totalsChart";
@@ -25,11 +26,15 @@ export const ResultDetails = ({ entry }: ResultDetailsProps) => {
   const { t } = useTranslation();
   const styles = useResultStyles();
   const navigation = useNavigation();
-  const { entries, loads } = useRecords();
+  const { entries, loads, ownSessions } = useRecords();
   const isOver = useIsRatingDue();
-  const training = loads.filter((load) =>
+  const teamSessions = loads.filter((load) =>
     load.status === "pending" ? isOver(load) : load.status !== "skipped",
   );
+  const training = [
+    ...teamSessions,
+    ...ownSessions.map(({ date, load }) => ({ date, load, status: "rated" })),
+  ];
   const freeDayOn = useFreeDay();
   return (
     <>
@@ -55,6 +60,7 @@ export const ResultDetails = ({ entry }: ResultDetailsProps) => {
         <Trends entry={entry} />
       </Card>
       <StatusNotices />
+      <AddSessionButton />
       <Card style={styles.answers}>
         <Heading>{t("result.answers")}</Heading>
         <EntryAnswers entry={entry} />
