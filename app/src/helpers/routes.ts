@@ -18,6 +18,8 @@ export type StackRoutes = {
   Account: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   RateSession: undefined;
+  /** An athlete's own session. It is new, unless it has an `id`. */
+  OwnSession: { id?: string } | undefined;
   Invite: undefined;
   /** `lastDay` is when a former member left, which is where their charts end. */
   Athlete: { athleteId: string; lastDay?: string };

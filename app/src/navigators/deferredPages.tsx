@@ -18,6 +18,7 @@ export const InviteDialog = deferred(() => import("../pages/join/inviteDialog"))
 export const TeamSetupPage = deferred(() => import("../pages/teamSetup/teamSetupPage"));
 export const HistoryPage = deferred(() => import("../pages/history/historyPage"));
 export const RateSessionPage = deferred(() => import("../pages/rateSession/rateSessionPage"));
+export const OwnSessionPage = deferred(() => import("../pages/ownSession/ownSessionPage"));
 export const DashboardPage = deferred(() => import("../pages/dashboard/dashboardPage"));
 export const InvitePage = deferred(() => import("../pages/invite/invitePage"));
 export const AthletePage = deferred(() => import("../pages/athlete/athletePage"));

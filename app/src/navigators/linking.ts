@@ -25,6 +25,7 @@ export const linking: LinkingOptions<StackRoutes> = {
         },
       },
       RateSession: "rate",
+      OwnSession: "own-session",
       Invite: "invite",
       Athlete: "athletes/:athleteId",
       Session: "sessions/:sessionId",

@@ -12,6 +12,7 @@ import {
   GroupPage,
   InvitePage,
   JoinPage,
+  OwnSessionPage,
   RateEveryonePage,
   RateSessionPage,
   SessionPage,
@@ -58,6 +59,7 @@ export const RootNavigator = () => {
             </>
           )}
           {role === "athlete" && <Stack.Screen name="RateSession" component={RateSessionPage} />}
+          {role === "athlete" && <Stack.Screen name="OwnSession" component={OwnSessionPage} />}
           {isStaff(role) && (
             <>
               <Stack.Screen name="Invite" component={InvitePage} />
