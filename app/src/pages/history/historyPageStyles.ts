@@ -2,7 +2,7 @@ import { SIZES } from "../../themes/theme";
 import { themedStyles } from "../../themes/useTheme";
 
 export const useHistoryStyles = themedStyles(() => ({
-  day: { padding: 0, gap: 0 },
+  day: { padding: 0, gap: 0, overflow: "hidden" },
   dayRow: {
     justifyContent: "center",
     minHeight: SIZES.row,
