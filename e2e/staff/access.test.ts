@@ -68,9 +68,9 @@ test("axe finds nothing on the staff screens in the light theme", async () => {
   await step(/3 athletes/, "Not rated");
   await step(/^Athlete 01/, "How hard");
   await press("Cancel");
-  await step("Correct session", "Everyone");
+  await step("Correct session", "Start time");
   await press("Back");
-  await phone.losesSightOf("Everyone");
+  await phone.losesSightOf("Start time");
   await press("Back");
 
   await phone.tab("Dashboard").click();
