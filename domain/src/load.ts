@@ -2,7 +2,7 @@ import { addDays, datesBetween, daysBetween, type CalendarDate } from "./calenda
 
 export const RPE_RANGE = { min: 0, max: 10 } as const;
 export const MINUTES_RANGE = { min: 1, max: 600 } as const;
-export const ACUTE_DAYS = 7;
+const ACUTE_DAYS = 7;
 export const CHRONIC_DAYS = 28;
 /** Days from the first rated load until a ratio exists. */
 export const RATIO_HISTORY_DAYS = 21;

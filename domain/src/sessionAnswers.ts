@@ -18,3 +18,13 @@ export const isForEarlierDay = (
   postponedFrom !== null &&
   shownDate !== date &&
   shownDate <= postponedFrom;
+
+/** An answer as someone gave it. A null `rpe` is "did not take part". */
+export interface Given {
+  rpe: number | null;
+  minutes: number;
+}
+
+/** Two who say "did not take part" agree, whatever the minutes. */
+export const agree = (a: Given, b: Given | null | undefined): boolean =>
+  a.rpe === b?.rpe && (a.rpe === null || a.minutes === b.minutes);

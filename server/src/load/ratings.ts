@@ -1,7 +1,7 @@
 import type { SessionLoad, ratingBody } from "@athlete-monitor/domain/api/sessions";
 import { sessionLoad } from "@athlete-monitor/domain/load";
 import { isStaff } from "@athlete-monitor/domain/roles";
-import { isForEarlierDay } from "@athlete-monitor/domain/sessionAnswers";
+import { agree, isForEarlierDay, type Given } from "@athlete-monitor/domain/sessionAnswers";
 import { nextStamp, supersedes } from "@athlete-monitor/domain/stamps";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import type * as z from "zod";
@@ -12,7 +12,6 @@ import { beginQueuedWrite } from "../access/queuedWrites";
 import { recomputeLoad } from "./recompute";
 
 type Load = Tables["sessionLoads"];
-type Given = Pick<Load, "rpe" | "minutes">;
 /** One that an earlier release kept under staff's has no stamp. */
 type Stamped = Given & { updatedAt?: number | null };
 
@@ -29,9 +28,6 @@ const ownRating = (load: Load): Stamped | null => {
 
 const asKept = (own: Stamped | null) =>
   own && JSON.stringify({ rpe: own.rpe, minutes: own.minutes, updatedAt: own.updatedAt });
-
-const agree = (a: Given, b: Given) =>
-  a.rpe === b.rpe && (a.rpe === null || a.minutes === b.minutes);
 
 /** `own`, unless it agrees with what stands. */
 const overruledBy = (standing: Given, own: Given | null) =>
@@ -120,7 +116,7 @@ export const saveRating = async (
     !isOwn &&
     rating.ownShown !== undefined &&
     ownBefore !== null &&
-    !(rating.ownShown && agree(rating.ownShown, ownBefore));
+    !agree(ownBefore, rating.ownShown);
   const saved = await store({
     rpe,
     minutes,

@@ -41,7 +41,6 @@ export const OwnSessionFields = ({ form: { values, errors, change } }: OwnSessio
       <Text kind="quiet">{t("rating.effort")}</Text>
       <EffortPicker
         value={values.rpe}
-        skipLabel={t("ownSessions.noEffort")}
         onChange={(effort) => change({ rpe: effort === "skipped" ? null : effort })}
       />
     </>

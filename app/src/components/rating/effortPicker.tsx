@@ -12,7 +12,8 @@ const WIDTH_FOR_COLUMNS = 360;
 
 interface EffortPickerProps {
   value: number | "skipped" | null;
-  skipLabel: string;
+  /** Without one, "did not take part" is not offered. */
+  skipLabel?: string;
   onChange: (value: number | "skipped") => void;
 }
 
@@ -22,7 +23,7 @@ export const EffortPicker = ({ value, skipLabel, onChange }: EffortPickerProps) 
   const isNarrow = useWindowDimensions().width / useFontScale() < WIDTH_FOR_COLUMNS;
   return (
     <View role="radiogroup" aria-label={t("rating.effort")} style={styles.grid}>
-      {CHOICES.map((choice) => {
+      {CHOICES.filter((choice) => choice !== "skipped" || skipLabel).map((choice) => {
         const isChosen = choice === value;
         const ink = isChosen && styles.onChosen;
         return (

@@ -5,7 +5,6 @@ import type { FieldsOf } from "../format";
 
 /** A rating as the server describes it. A null `rpe` is "did not take part". */
 export const givenSchema = z.object({ rpe: z.number().nullable(), minutes: z.number() });
-export type Given = z.infer<typeof givenSchema>;
 
 export const sessionFacts = {
   date: z.string(),

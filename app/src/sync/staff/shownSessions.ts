@@ -2,10 +2,9 @@
 import type { PitchSide, Session, SessionLoad } from "@athlete-monitor/domain/api/sessions";
 import { sessionLoad } from "@athlete-monitor/domain/load";
 import { byDisplayName } from "@athlete-monitor/domain/names";
-import { loadIdIn } from "@athlete-monitor/domain/sessionAnswers";
+import { agree, loadIdIn, type Given } from "@athlete-monitor/domain/sessionAnswers";
 import type { Outbox, PendingSession, PendingStaffRating } from "../../storage/formats/outbox";
 import type { Records } from "../../storage/formats/records";
-import type { Given } from "../../storage/formats/sessions";
 
 export type ShownLoad = Session["loads"][number] & { isWaiting: boolean };
 
@@ -34,9 +33,6 @@ export const staffQueueOf = ({ pending }: Outbox, { heardLoads }: Records): Staf
   ),
   heardLoads: new Map(heardLoads.map(({ load }) => [load.id, load])),
 });
-
-const agree = (a: Given, b: Given | null) =>
-  a.rpe === b?.rpe && (a.rpe === null || a.minutes === b.minutes);
 
 const standingIn = ({ status, rpe, minutes }: SessionLoad): Given | null =>
   status === "pending" ? null : { rpe, minutes };

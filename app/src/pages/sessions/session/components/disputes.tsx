@@ -1,4 +1,4 @@
-import type { SessionLoad } from "@athlete-monitor/domain/api/sessions";
+import type { Given } from "@athlete-monitor/domain/sessionAnswers";
 import { useMutation } from "@tanstack/react-query";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
@@ -11,7 +11,6 @@ import { useSignedIn } from "../../../../state/account/useSignedIn";
 import type { ShownLoad, ShownSession } from "../../../../sync/staff/shownSessions";
 import { useStaffRating } from "../../useStaffRating";
 
-type Given = Pick<SessionLoad, "rpe" | "minutes">;
 type Choice = Given & { side: "keepStaffs" | "useAthletes"; shown: ShownLoad };
 
 interface DisputesProps {
