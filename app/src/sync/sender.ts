@@ -126,8 +126,11 @@ export const createSender = (context: SyncContext, retryDelay: (failures: number
   };
 
   // The lock keeps other tabs from sending at the same time.
+  const inTurn = (work: () => Promise<void>) =>
+    storage.disk.exclusive(`send/${outboxKey(owner)}`, work);
+
   const passAlone = async () => {
-    await storage.disk.exclusive(`send/${outboxKey(owner)}`, pass);
+    await inTurn(pass);
     if (reported) storage.onRecovered(reported);
     reported = undefined;
   };
@@ -155,6 +158,8 @@ export const createSender = (context: SyncContext, retryDelay: (failures: number
       void send();
       await added;
     },
+    /** Resolves once whatever was on its way has been answered, or has failed. */
+    finishSending: () => inTurn(() => Promise.resolve()),
     /** Gives every write, parked ones too, a first try and its retries again. */
     startRound: () => {
       failures.clear();

@@ -107,7 +107,7 @@ test("History does not say that there are no check-ins yet when all are old", as
   const signedIn = store.get(require("../../src/state/account/signedIn").signedInAtom);
   const answers = {
     metrics: { days: [], statuses: [], since: "2026-03-09" },
-    ownLoads: { loads: [] },
+    ownLoads: { loads: [], ownSessions: [] },
     heldWrites: { writeIds: [], dataDeletedAt: null },
   };
   jest.spyOn(signedIn.client, "call").mockImplementation(async (name) => answers[name]);

@@ -1,4 +1,4 @@
-import { expect, onTestFinished, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { takeSnapshot } from "../../../server/test/support/snapshot";
 import { startTestServer } from "../../../server/test/support/testServer";
 import { MONDAY, TUESDAY } from "./setUp";
@@ -179,6 +179,24 @@ test("after an athlete's deletion the device keeps the others' ratings, and none
   await hearOfErasure();
   expect(device.app.outbox().delivered).toMatchObject([{ write: { table: "session" } }]);
   expect(device.app.pitchSide()!.sessions).toEqual([]);
+});
+
+test("a rating is sent again if a restore brings its session back just after it was refused", async () => {
+  const { server, coach, plan, rate, settle, loadsOf, told } = await setUpStaff();
+  const id = await plan();
+  await settle();
+  const restore = await takeSnapshot(server);
+  await coach.ok("DELETE", `/sessions/${id}`);
+  const realFetch = fetch;
+  const spy = vi.spyOn(globalThis, "fetch").mockImplementationOnce(async (...request) => {
+    const refusal = await realFetch(...request);
+    await restore();
+    return refusal;
+  });
+  onTestFinished(() => spy.mockRestore());
+  await rate(0);
+  await settle();
+  expect([told(), await loadsOf(id)]).toEqual([[], [300, 0, 0]]);
 });
 
 test("someone who is no longer staff is told only how many saves were dropped", async () => {

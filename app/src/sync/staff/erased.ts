@@ -1,6 +1,7 @@
 import type { Session } from "@athlete-monitor/domain/api/sessions";
 import { isTransient } from "../../helpers/failures";
 import type { Outbox } from "../../storage/formats/outbox";
+import type { Sender } from "../sender";
 import type { SyncContext } from "../syncContext";
 import { readSession, withoutHeardUpTo } from "./heard";
 import { withoutErased } from "./sessionNotices";
@@ -25,11 +26,14 @@ const readNamedSessions = async ({ client }: SyncContext, outbox: Outbox, erased
  */
 export const forgetErased = async (
   context: SyncContext,
+  sender: Sender,
   download: () => Promise<void>,
   erasedAt: string | null,
 ): Promise<void> => {
   const { outbox, records, pitchSide } = context;
   if (erasedAt === null || erasedAt === outbox.get().teamErasedAt) return;
+  // A rating that arrived just before the deletion must be among the delivered when they are judged.
+  await sender.finishSending();
   let judged = outbox.get();
   let sessions = new Map<string, Session | null>();
   try {

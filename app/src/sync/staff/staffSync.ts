@@ -119,6 +119,7 @@ export const createStaffSync = (context: SyncContext, sender: Sender, enqueue: E
     sessionChanged: (session: Session) => noteChange(session.id, session),
     /** To be called once the server has deleted a session, so that no resend brings it back. */
     sessionDeleted: (id: string) => noteChange(id, null),
-    forgetErased: (erasedAt: string | null) => forgetErased(context, downloadPitchSide, erasedAt),
+    forgetErased: (erasedAt: string | null) =>
+      forgetErased(context, sender, downloadPitchSide, erasedAt),
   };
 };

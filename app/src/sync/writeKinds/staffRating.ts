@@ -33,6 +33,10 @@ export const staffRatingKind: WriteKind<PendingStaffRating> = {
   explainRefusal: async (client, write, refusal) => {
     if (refusal.status !== 403) return refusedNotice(write, refusal);
     const session = await readSession(client, write.session.id);
+    // A restore can bring both back between the refusal and this question.
+    const isBack =
+      refusal.code === "forbidden" && session?.loads.some(({ id }) => id === write.loadId);
+    if (isBack) return "heldBack";
     return sessionNotice(write, session ? "athleteGone" : "sessionGone");
   },
 };

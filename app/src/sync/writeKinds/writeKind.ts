@@ -50,8 +50,12 @@ export interface WriteKind<Write extends PendingWrite> {
   send: (client: Client, write: Write) => Promise<Receipt>;
   /** What to say, in place of the usual notice, when the server forbids a resend. */
   forbiddenResendNotice?: (write: Write) => SaveNotice;
-  /** What to say, in place of the usual notice, when the server refuses the write. */
-  explainRefusal?: (client: Client, write: Write, refusal: Refusal) => Promise<SaveNotice>;
+  /** What to say, in place of the usual notice, when the server refuses the write. One that is held back is sent again. */
+  explainRefusal?: (
+    client: Client,
+    write: Write,
+    refusal: Refusal,
+  ) => Promise<SaveNotice | "heldBack">;
   /** What the usual notice of a refusal lists. */
   listed?: (write: Write) => Listed;
 }
