@@ -21,6 +21,7 @@ import { painAndTalk } from "./migrations/018PainAndTalk";
 import { sameAnswers } from "./migrations/019SameAnswers";
 import { groups } from "./migrations/020Groups";
 import { ownSessions } from "./migrations/021OwnSessions";
+import { imports } from "./migrations/022Imports";
 import type { Db } from "./tables";
 
 const UNKNOWN_MIGRATION = /previously executed migration \S+ is missing/;
@@ -48,6 +49,7 @@ const migratorOf = (db: Db) => {
     "019SameAnswers": sameAnswers,
     "020Groups": groups,
     "021OwnSessions": ownSessions,
+    "022Imports": imports(isSqlite(db)),
   };
   return new Migrator({ db, provider: { getMigrations: async () => migrations } });
 };

@@ -150,6 +150,8 @@ export interface Tables {
       firstSavedAt: Instant;
       updatedAt: Instant;
       syncedLate: Bit;
+      /** The import that it came from, until it is answered in the app. */
+      importId: string | null;
     };
   /** Periods of fitness, and absences. `date` is the first day. */
   statuses: AthleteKey & Omit<StatusPeriod, "from"> & { date: CalendarDate };
@@ -192,6 +194,8 @@ export interface Tables {
     minutes: number;
     load: number;
     isByStaff: Bit;
+    /** The import that it came from, until it is changed in the app. */
+    importId: string | null;
     updatedAt: Instant;
   };
   /** The ids of own sessions that were removed. */
@@ -235,6 +239,19 @@ export interface Tables {
     hasErased: Bit;
     status: "received" | "done";
     createdAt: Instant;
+  };
+  /** Only the counts. Nothing of the file is kept. */
+  imports: {
+    id: string;
+    teamId: string;
+    authorId: string | null;
+    createdAt: Instant;
+    checkIns: number;
+    ratings: number;
+    alreadyThere: number;
+    firstDate: CalendarDate | null;
+    lastDate: CalendarDate | null;
+    isUndone: Bit;
   };
   lastBackup: { id: 1; madeAt: Instant };
   pushKeys: { name: "vapid"; publicKey: string; privateKey: string };

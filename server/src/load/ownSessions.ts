@@ -57,11 +57,17 @@ export const listOwnSessions = async (
   return rows.map(describe);
 };
 
-const store = async (trx: Db, team: Team, given: Omit<Row, "load">, now: number, before?: Row) => {
+const store = async (
+  trx: Db,
+  team: Team,
+  given: Omit<Row, "load" | "importId">,
+  now: number,
+  before?: Row,
+) => {
   if (given.date > dateIn(team.timezone, now)) {
     throw new Refusal("session_in_future", "date: must not be a coming day", "date");
   }
-  const row = { ...given, load: sessionLoad(given.rpe, given.minutes) };
+  const row = { ...given, load: sessionLoad(given.rpe, given.minutes), importId: null };
   await trx
     .insertInto("ownSessions")
     .values(row)

@@ -94,6 +94,7 @@ export const storeCheckIn = async (
     repliedBy: stored?.repliedBy ?? null,
     talkedAt: talk?.talkedAt ?? null,
     talkedBy: talk?.talkedBy ?? null,
+    importId: null,
     ...day,
     ...answerColumns(after.answers),
   };
