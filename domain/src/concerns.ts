@@ -20,6 +20,11 @@ export interface Answers extends WellnessScores, Concerns {
   sleepHours: number;
 }
 
+/** What an entry holds, which lacks the hours if it was imported without them. */
+export interface StoredAnswers extends WellnessScores, Concerns {
+  sleepHours: number | null;
+}
+
 export const NO_CONCERNS: Concerns = {
   painAreas: [],
   painWords: null,
@@ -44,12 +49,14 @@ export const concernsOf = (given: Concerns): Concerns => {
 };
 
 /** Just the answers of something that holds more. */
-export const answersOf = (given: Answers): Answers => {
+export const answersOf = <Hours extends number | null>(
+  given: StoredAnswers & { sleepHours: Hours },
+): StoredAnswers & { sleepHours: Hours } => {
   const { sleep, fatigue, soreness, stress, mood, sleepHours } = given;
   return { sleep, fatigue, soreness, stress, mood, sleepHours, ...concernsOf(given) };
 };
 
-export const isSameAnswers = (a: Answers, b: Answers): boolean =>
+export const isSameAnswers = (a: StoredAnswers, b: StoredAnswers): boolean =>
   JSON.stringify(answersOf(a)) === JSON.stringify(answersOf(b));
 
 export const asksCanTrain = (concerns: Pain & { ill: boolean }): boolean =>
@@ -91,5 +98,5 @@ export const addsOrWorsens = (before: Answers, after: Answers): boolean =>
   addedConcerns(before, after).length > 0;
 
 /** After these, the result says whom to contact. */
-export const needsSomeoneToTalkTo = ({ wantsToTalk, mood, stress }: Answers): boolean =>
+export const needsSomeoneToTalkTo = ({ wantsToTalk, mood, stress }: StoredAnswers): boolean =>
   wantsToTalk || Math.min(mood, stress) === SCORE_RANGE.min;

@@ -46,8 +46,10 @@ export const sleepChangeOf = (
 ): SleepChange | null => {
   const tenthsInWeekTo = (last: CalendarDate) => {
     const before = addDays(last, -WEEK_DAYS);
-    const nights = entries.filter((entry) => entry.date > before && entry.date <= last);
-    const hours = nights.reduce((sum, { sleepHours }) => sum + sleepHours, 0);
+    const nights = entries
+      .filter((entry) => entry.date > before && entry.date <= last)
+      .flatMap(({ sleepHours }) => sleepHours ?? []);
+    const hours = nights.reduce((sum, night) => sum + night, 0);
     return nights.length >= LEAST_NIGHTS ? Math.round((10 * hours) / nights.length) : null;
   };
   const [thisWeek, lastWeek] = [tenthsInWeekTo(date), tenthsInWeekTo(addDays(date, -WEEK_DAYS))];

@@ -27,19 +27,24 @@ export interface Baseline {
 }
 
 /** The numbers of a check-in. */
-export type ScoredDay = DatedTotal & WellnessScores & { sleepHours: number };
+export type ScoredDay = DatedTotal & WellnessScores & { sleepHours: number | null };
 
-/** The athlete's totals, or another figure, over the 28 days before `date`; null with fewer than 7. */
+/**
+ * The athlete's totals, or another figure, over the 28 days before `date`. It is null if fewer than
+ * 7 of those days have the figure.
+ */
 export const baselineBefore = <Day extends DatedTotal>(
   date: CalendarDate,
   entries: readonly Day[],
-  figure: (entry: Day) => number = ({ total }) => total,
+  figure: (entry: Day) => number | null = ({ total }) => total,
 ): Baseline | null => {
   const baseline = { sum: 0, count: 0 };
   const first = addDays(date, -BASELINE_DAYS);
   for (const entry of entries) {
     if (entry.date < first || entry.date >= date) continue;
-    baseline.sum += figure(entry);
+    const value = figure(entry);
+    if (value === null) continue;
+    baseline.sum += value;
     baseline.count += 1;
   }
   return baseline.count >= BASELINE_MIN_ENTRIES ? baseline : null;
@@ -62,6 +67,7 @@ export interface LowAnswer {
 export const lowAnswersOf = (day: ScoredDay, entries: readonly ScoredDay[]): LowAnswer[] =>
   [...WELLNESS_ITEMS, "sleepHours" as const].flatMap((item) => {
     const score = day[item];
+    if (score === null) return [];
     // No mean is more than the top of the scale, so most answers need none worked out.
     if (score > (item === "sleepHours" ? SHORT_SLEEP_HOURS : SCORE_RANGE.max - FALL_IN_POINTS))
       return [];

@@ -1,16 +1,22 @@
-import { addedConcerns, type Answers, type Concerns } from "@athlete-monitor/domain/concerns";
+import {
+  addedConcerns,
+  type Answers,
+  type Concerns,
+  type StoredAnswers,
+} from "@athlete-monitor/domain/concerns";
 import { hasPain, painKey, painParts } from "@athlete-monitor/domain/pain";
 import { OWN_WORDS, worstChanges } from "@athlete-monitor/domain/painChanges";
 import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
 
 /** What `said` says that `other` does not, as answers to list. Undefined when there is nothing. */
 export const answersNotIn = (
-  other: Answers,
-  said: Partial<Answers> & Concerns,
+  other: StoredAnswers,
+  said: Partial<StoredAnswers> & Concerns,
 ): Partial<Answers> | undefined => {
   const missing: Partial<Answers> = {};
   for (const field of [...WELLNESS_ITEMS, "sleepHours" as const]) {
-    if (said[field] !== undefined && said[field] !== other[field]) missing[field] = said[field];
+    const figure = said[field];
+    if (typeof figure === "number" && figure !== other[field]) missing[field] = figure;
   }
   const added = addedConcerns(other, said);
   const known = painParts(other).map(painKey);

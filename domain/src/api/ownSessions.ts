@@ -43,6 +43,8 @@ export const ownSessionSchema = z.object({
   updatedAt: z.string(),
   /** Staff made the last change. */
   isByStaff: z.boolean(),
+  /** Only if it came from a file, and has not been changed since. */
+  isImported: z.boolean().optional(),
 });
 export type OwnSession = z.infer<typeof ownSessionSchema>;
 

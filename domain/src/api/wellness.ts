@@ -80,7 +80,8 @@ export const talkedSchema = z.object({ at: z.string(), byName: z.string().nullab
 export const entrySchema = z.object({
   date: z.string(),
   ...scores,
-  sleepHours: z.number(),
+  /** Only an imported day can lack them. */
+  sleepHours: z.number().nullable().default(null),
   /** `painAreas` in English, then `painWords`. */
   painArea: z.string().nullable().default(null),
   painAreas: z.array(openEnum(PAIN_AREAS)).default([]),
@@ -106,6 +107,8 @@ export const entrySchema = z.object({
   talked: talkedSchema.optional(),
   /** Only if a slide stands on this day, and not on a card, whose chips tell it. */
   slide: z.object({ lowDays: z.number(), usual: z.number() }).optional(),
+  /** Only if it came from a file. It then says nothing of pain, illness or being able to train. */
+  isImported: z.boolean().optional(),
 });
 export type Entry = z.infer<typeof entrySchema>;
 

@@ -127,7 +127,9 @@ export interface Tables {
     expiresAt: Instant;
   };
   wellnessEntries: AthleteKey &
-    Omit<Answers, "painAreas" | "painChanges" | "ill" | "wantsToTalk"> & {
+    Omit<Answers, "sleepHours" | "painAreas" | "painChanges" | "ill" | "wantsToTalk"> & {
+      /** Only an imported day can lack them. */
+      sleepHours: number | null;
       date: CalendarDate;
       painAreas: Json;
       painChanges: Json | null;

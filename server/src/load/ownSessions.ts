@@ -26,6 +26,7 @@ const describe = ({ id, date, type, rpe, minutes, load, ...row }: Row): OwnSessi
   ...{ id, date, type, rpe, minutes, load },
   updatedAt: new Date(row.updatedAt).toISOString(),
   isByStaff: row.isByStaff === 1,
+  ...(row.importId !== null && { isImported: true }),
 });
 
 const find = (db: Db, key: OwnSessionKey) =>

@@ -15,7 +15,7 @@ export const entriesOf = (db: Db, { teamId, athleteId }: AthleteKey) =>
 export const SHOWN_COLUMNS = [
   "date", ...WELLNESS_ITEMS, "sleepHours", "painAreas", "painWords", "ill", "wantsToTalk",
   "canTrain", "comment", "total", "updatedAt", "syncedLate", "seenAt",
-  "reply", "repliedAt", "painChanges", "talkedAt",
+  "reply", "repliedAt", "painChanges", "talkedAt", "importId",
 ] as const;
 export type ShownEntry = Pick<Tables["wellnessEntries"], (typeof SHOWN_COLUMNS)[number]> & {
   replierName: string | null;
@@ -68,6 +68,7 @@ export const describeEntry = (row: ShownEntry): Entry => {
     ...(row.talkedAt !== null && {
       talked: { at: new Date(row.talkedAt).toISOString(), byName: row.talkerName || null },
     }),
+    ...(row.importId !== null && { isImported: true }),
   };
 };
 

@@ -40,8 +40,12 @@ const upsertEntry = prepared((trx, entry: Tables["wellnessEntries"]) => {
     );
 });
 
-const mergedOf = (row: ShownEntry & { saves: string | null }): MergedEntry => {
-  const answers = answersOf(describeEntry(row));
+/** An imported day was never saved, so a check-in takes its place whole, as the day's first save. */
+const isSaved = <Row extends ShownEntry>(row: Row): row is Row & { sleepHours: number } =>
+  row.importId === null;
+
+const mergedOf = (row: ShownEntry & { saves: string | null; sleepHours: number }): MergedEntry => {
+  const answers = answersOf({ ...describeEntry(row), sleepHours: row.sleepHours });
   const log = row.saves ? (JSON.parse(row.saves) as SaveLog) : logOfOne(answers, row.updatedAt);
   return { answers, updatedAt: row.updatedAt, log };
 };
@@ -69,7 +73,7 @@ export const storeCheckIn = async (
   save: Save,
   { isLate }: { isLate: boolean },
 ) => {
-  const [stored] = await selectEntry(trx, day);
+  const stored = (await selectEntry(trx, day)).find(isSaved);
   const before = stored && mergedOf(stored);
   const after = mergeSave(before, save);
   if (!after) return null;

@@ -1,4 +1,4 @@
-import { CAN_TRAIN, type Answers } from "@athlete-monitor/domain/concerns";
+import { CAN_TRAIN, type StoredAnswers } from "@athlete-monitor/domain/concerns";
 import type { Pain } from "@athlete-monitor/domain/pain";
 import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
 import { useTranslation } from "react-i18next";
@@ -13,7 +13,7 @@ import { usePainText } from "./usePainText";
 
 interface AnswerListProps {
   /** Whatever is left out, or says nothing, gets no row. */
-  answers: Partial<Answers>;
+  answers: Partial<StoredAnswers>;
   /** The earlier pain that these answers no longer have. */
   gone?: Pain;
   /** For staff: the answers that stand out. */
@@ -38,7 +38,7 @@ export const AnswerList = ({ answers, gone, poor = [] }: AnswerListProps) => {
         const value = `${scoreWord(t, item, score)} · ${score}`;
         return <Fact key={item} label={t(`items.${item}.name`)} {...shown(item, value)} />;
       })}
-      {sleepHours !== undefined && (
+      {typeof sleepHours === "number" && (
         <Fact
           label={t("checkIn.sleepHours")}
           {...shown(

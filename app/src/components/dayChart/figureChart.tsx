@@ -17,7 +17,7 @@ export interface FigureChartProps<Day> {
   label: string;
   /** The usual needs those of the 28 days before `today`, however few days are drawn. */
   entries: Day[];
-  figure: (entry: Day) => number;
+  figure: (entry: Day) => number | null;
   /** A scale that does not shrink to its values, so that a change of one point looks as small as it is. */
   range: { min: number; max: number };
   today: CalendarDate;
@@ -33,7 +33,7 @@ export interface FigureChartProps<Day> {
 export const valuesByDay = <Day extends DatedTotal>(
   dates: CalendarDate[],
   entries: Day[],
-  figure: (entry: Day) => number,
+  figure: (entry: Day) => number | null,
   freeDayOn: FigureChartProps<Day>["freeDayOn"],
 ): Pick<Series, "values" | "isFree"> => {
   const figureOn = new Map(entries.map((entry) => [entry.date, figure(entry)]));

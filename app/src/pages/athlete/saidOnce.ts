@@ -2,13 +2,13 @@ import { allParticulars, type Flag, type FlagChip } from "@athlete-monitor/domai
 import type { AthleteCard } from "@athlete-monitor/domain/api/monitoring";
 import type { Entry } from "@athlete-monitor/domain/api/wellness";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
-import { NO_CONCERNS, type Answers } from "@athlete-monitor/domain/concerns";
+import { NO_CONCERNS, type StoredAnswers } from "@athlete-monitor/domain/concerns";
 import { isMissedCheckIn, ruleOf, type FlagKind } from "@athlete-monitor/domain/flags/kinds";
 import type { LineFlag } from "../../components/staffCard/flagLines/explainLine";
 import { asEndOfRuns, isLasting } from "./runsOfFlags";
 
 /** Today's answers without those that the card's lines tell. Marking takes some lines away. */
-export const answersBesideFlags = (entry: Entry, onCard: readonly Flag[]): Answers => {
+export const answersBesideFlags = (entry: Entry, onCard: readonly Flag[]): StoredAnswers => {
   const isTold = (kind: FlagKind) =>
     onCard.some((flag) => flag.kind === kind && flag.date === entry.date);
   const { painAreas, painWords, ill, canTrain, wantsToTalk, comment } = NO_CONCERNS;

@@ -4,7 +4,7 @@ import {
   answersOf,
   asksCanTrain,
   isSameAnswers,
-  type Answers,
+  type StoredAnswers,
 } from "@athlete-monitor/domain/concerns";
 import { asPicked } from "@athlete-monitor/domain/pain";
 import { OWN_WORDS, worstChanges } from "@athlete-monitor/domain/painChanges";
@@ -32,7 +32,7 @@ export const draftFor = (date: CalendarDate, stored: Draft | null): Draft => {
   return { ...BLANK_FIELDS, date, earlierPain: {}, openedOn: "blank", leftOver };
 };
 
-export const fieldsOf = (answers: Answers): Said => {
+export const fieldsOf = (answers: StoredAnswers): Said => {
   const { painAreas, painWords } = asPicked(answers);
   // Words that have become an area take their answer with them.
   const named = painAreas.find((area) => !answers.painAreas.includes(area));

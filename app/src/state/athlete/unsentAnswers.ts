@@ -1,5 +1,5 @@
 import type { Entry } from "@athlete-monitor/domain/api/wellness";
-import type { Answers } from "@athlete-monitor/domain/concerns";
+import type { StoredAnswers } from "@athlete-monitor/domain/concerns";
 import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
 import { BLANK_FIELDS, fieldsOf, readSleepHours, answersIn } from "./draft";
 import { withLastingPain, type Said } from "./earlierPain";
@@ -59,13 +59,13 @@ export const withChangesOf = (form: Draft, current: Said): Said => {
 };
 
 /** Whether a form holds anything that its own day's entry does not. */
-export const hasUnsentAnswers = (draft: Draft, entry: Answers | undefined): boolean => {
+export const hasUnsentAnswers = (draft: Draft, entry: StoredAnswers | undefined): boolean => {
   const saved = entry ? fieldsOf(entry) : BLANK_FIELDS;
   return !saysTheSame(entry ? withChangesOf(draft, saved) : withLastingPain(draft), saved);
 };
 
 /** A blank form that has only those answers of an earlier day's form which were never saved. */
-export const unsentPartOf = (form: Draft, entry: Answers | undefined): Draft => {
+export const unsentPartOf = (form: Draft, entry: StoredAnswers | undefined): Draft => {
   if (!entry && typeof form.openedOn === "string") return form;
   const said = withLastingPain(form);
   const saved = [fieldsAtOpening(form), entry ? fieldsOf(entry) : BLANK_FIELDS];

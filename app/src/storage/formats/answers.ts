@@ -22,6 +22,9 @@ export const answerFields = {
   comment: z.string().nullable(),
 } satisfies FieldsOf<Answers>;
 
+/** An entry's answers, which lack the hours if it was imported without them. */
+export const storedAnswerFields = { ...answerFields, sleepHours: z.number().nullable() };
+
 /** The versions of a day's entry that a form showed, as the API takes them. */
 export const shownVersionsSchema = z.object({
   basedOn: z.string().nullable(),

@@ -1,7 +1,7 @@
 import { PAIN_AREAS, asPicked } from "@athlete-monitor/domain/pain";
 import * as z from "zod";
 import type { Format } from "../format";
-import { answerFields, shownFromVersion2, shownVersionsSchema } from "./answers";
+import { storedAnswerFields, shownFromVersion2, shownVersionsSchema } from "./answers";
 
 const ITEMS = ["sleep", "fatigue", "soreness", "stress", "mood"] as const;
 
@@ -34,7 +34,7 @@ const formSchema = fieldsSchema.extend({
   /** What the form showed when it opened. Version 1 did not record which entry an edit was of. */
   openedOn: z.union([
     z.enum(["blank", "unknown"]),
-    z.object({ answers: z.object(answerFields), shown: shownVersionsSchema }),
+    z.object({ answers: z.object(storedAnswerFields), shown: shownVersionsSchema }),
   ]),
 });
 

@@ -3,7 +3,7 @@ import type { Entry, Reply } from "@athlete-monitor/domain/api/wellness";
 import type { StatusPeriod } from "@athlete-monitor/domain/statuses";
 import * as z from "zod";
 import type { FieldsOf, Format } from "../format";
-import { answerFields, answersFromVersion1 } from "./answers";
+import { storedAnswerFields, answersFromVersion1 } from "./answers";
 import { loadSchema, ownSessionSchema, sessionFacts, sessionSchema } from "./sessions";
 
 const replySchema = z.object({
@@ -20,7 +20,7 @@ export const statusSchema = z.object({
 } satisfies FieldsOf<StatusPeriod>);
 
 const entrySchema = z.object({
-  ...answerFields,
+  ...storedAnswerFields,
   date: z.string(),
   painArea: z.string().nullable(),
   total: z.number(),
@@ -31,6 +31,7 @@ const entrySchema = z.object({
   syncedLate: z.boolean(),
   seen: z.boolean(),
   reply: replySchema.nullable(),
+  isImported: z.boolean().optional(),
 } satisfies FieldsOf<Entry>);
 
 const ownLoadSchema = z.object({

@@ -41,4 +41,5 @@ export const ownSessionSchema = z.object({
   load: z.number(),
   updatedAt: z.string(),
   isByStaff: z.boolean(),
+  isImported: z.boolean().optional(),
 } satisfies FieldsOf<OwnSession>);

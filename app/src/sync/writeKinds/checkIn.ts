@@ -1,5 +1,6 @@
+import { answeredOn } from "@athlete-monitor/domain/answered";
 import type { Entry } from "@athlete-monitor/domain/api/wellness";
-import { answersOf, isLessAbleToTrain } from "@athlete-monitor/domain/concerns";
+import { answersOf, isLessAbleToTrain, type Answers } from "@athlete-monitor/domain/concerns";
 import { logOfOne, mergeSave, type MergedEntry } from "@athlete-monitor/domain/mergeSaves";
 import { painText } from "@athlete-monitor/domain/pain";
 import { worstChanges } from "@athlete-monitor/domain/painChanges";
@@ -13,7 +14,7 @@ import { stampsIn } from "../shownVersions";
 import { queueFields, type WriteKind } from "./writeKind";
 
 /** `wholeAt` is 0 so that an older save that still waits adds to the entry and is not ignored. */
-const mergedOf = (entry: Entry): MergedEntry => {
+const mergedOf = (entry: Entry & Answers): MergedEntry => {
   const [answers, updatedAt] = [answersOf(entry), Date.parse(entry.updatedAt)];
   return { answers, updatedAt, log: { ...logOfOne(answers, updatedAt), wholeAt: 0 } };
 };
@@ -26,9 +27,12 @@ const versionsIn = (shown: ShownVersions, stored: Entry | undefined) => {
     : stamps;
 };
 
-/** Merges one day's queued saves as the server will. Staff cannot have marked the result seen. */
+/**
+ * Merges one day's queued saves as the server will, which puts them in place of an imported day.
+ * Staff cannot have marked the result seen.
+ */
 const withQueuedDay = (records: Records, date: string, saves: PendingCheckIn[]): Records => {
-  const stored = entryOn(records, date);
+  const stored = answeredOn(records.entries, date);
   let merged = stored && mergedOf(stored);
   for (const { payload, updatedAt, shown } of saves) {
     const shownVersions = shown && versionsIn(shown, stored).map(Date.parse);
@@ -52,7 +56,7 @@ const withQueuedDay = (records: Records, date: string, saves: PendingCheckIn[]):
 
 /** A slow reply must not bring back a version that a download has since replaced. */
 const withAnsweredEntry = (records: Records, entry: Entry): Records => {
-  const known = entryOn(records, entry.date);
+  const known = answeredOn(records.entries, entry.date);
   return known && known.updatedAt > entry.updatedAt ? records : withEntry(records, entry);
 };
 
@@ -69,7 +73,7 @@ const noticeFor = ({ id, date, payload }: PendingCheckIn, entry: Entry): SaveNot
 };
 
 export const checkInKind: WriteKind<PendingCheckIn> = {
-  editedStamp: (records, { date }) => entryOn(records, date)?.updatedAt,
+  editedStamp: (records, { date }) => answeredOn(records.entries, date)?.updatedAt,
 
   // It replaces only the saves that its form showed, because another tab's save may say more.
   replacesPending: ({ teamId, date, shown }, earlier) =>

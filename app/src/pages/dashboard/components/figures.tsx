@@ -3,6 +3,7 @@ import type { Entry } from "@athlete-monitor/domain/api/wellness";
 import type { Lows } from "@athlete-monitor/domain/flags/lows";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { GAP_SIGN } from "../../../components/dayChart/chartText";
 import { freeDayWord } from "../../../components/staffCard/actions/statusWords";
 import { RiskWord } from "../../../components/staffCard/risk/riskWord";
 import { toneOfKind } from "../../../components/staffCard/risk/toneOfKind";
@@ -43,7 +44,9 @@ export const AnswerFigure = ({ entry, answer, lows, isDense, isStacked }: Answer
   const { t } = useTranslation();
   const styles = useDashboardStyles();
   const kind = isDense ? "quiet" : "strong";
-  const figure = useFormats().number(entry[answer]);
+  const formats = useFormats();
+  const value = entry[answer];
+  const figure = value === null ? GAP_SIGN : formats.number(value);
   if (!lows.answers.includes(answer)) {
     return (
       <Text kind={kind} style={styles.answer}>
