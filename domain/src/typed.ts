@@ -101,7 +101,7 @@ const PLAIN_LETTERS: Record<string, string> = {
 };
 
 /** For finding a name however it is typed: "João" and "JOAO" fold alike. */
-const foldedText = (typed: string): string =>
+export const foldedText = (typed: string): string =>
   comparableText(typed)
     .normalize("NFD")
     .replace(/[\u0300-\u036F]/g, "")

@@ -32,6 +32,7 @@ export const ERROR_STATUS = {
   too_large: 413,
   edit_window_closed: 422,
   session_in_future: 422,
+  import_unclear: 422,
   rate_limited: 429,
   too_many_attempts: 429,
   insight_limit: 429,

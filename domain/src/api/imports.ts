@@ -51,6 +51,9 @@ export const FILE_PROBLEMS = [
   "unknownHeader",
   "missingColumn",
   "otherScale",
+  "otherUnit",
+  "sameColumn",
+  "unclearDates",
   "dateOrder",
 ] as const;
 export type FileProblemKind = (typeof FILE_PROBLEMS)[number];
@@ -73,7 +76,7 @@ export const inspectionAnswer = z.object({
   rows: z.number(),
   /** One of this product's exports, in which 5 is always best. */
   isOwnExport: z.boolean(),
-  /** Each different name. `suggestedId` is a near match, which is never assumed. */
+  /** Each different name, up to 1,000. `suggestedId` is a near match, which is never assumed. */
   names: z.array(
     z.object({
       name: z.string(),
@@ -90,6 +93,7 @@ export const inspectionAnswer = z.object({
 export type Inspection = z.infer<typeof inspectionAnswer>;
 
 export const SKIP_REASONS = [
+  "extraCells",
   "noName",
   "unknownAthlete",
   "leftOut",

@@ -13,7 +13,7 @@ import type { AthleteKey, Db } from "../db/tables";
 import { readStatuses } from "../teams/statuses";
 import { describeEntry, wholeEntriesOf } from "../wellness/entries";
 import type { Sheet } from "./sheet";
-import type { ExportWords } from "./words";
+import type { ExportWords } from "@athlete-monitor/domain/exportWords";
 
 const PAGE_DAYS = 60;
 

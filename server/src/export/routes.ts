@@ -9,7 +9,7 @@ import type { RouteContext } from "../context/context";
 import { Refusal } from "../http/refusal";
 import { SHEETS } from "./sheets";
 import { readWhose } from "./whose";
-import { EXPORT_WORDS, type ExportWords } from "./words";
+import { EXPORT_WORDS, type ExportWords } from "@athlete-monitor/domain/exportWords";
 
 /** Without it Excel reads the file in the region's old code page. */
 const BYTE_ORDER_MARK = "\uFEFF";

@@ -1,6 +1,6 @@
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import type { AthleteKey, Db } from "../db/tables";
-import type { ExportWords } from "./words";
+import type { ExportWords } from "@athlete-monitor/domain/exportWords";
 
 type Cell = string | number | null | undefined;
 

@@ -1,4 +1,4 @@
-import type { Language } from "@athlete-monitor/domain/languages";
+import type { Language } from "./languages";
 
 const en = {
   language: "en" as Language,
