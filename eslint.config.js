@@ -38,7 +38,7 @@ const oneWay = (root, layers) => [
 const SERVER_LAYERS = [
   "demo", "cli", "jobs", "api",
   // The subjects.
-  "export", "restore", "deletion", "insights", "week", "monitoring", "load", "wellness", "push",
+  "imports", "export", "restore", "deletion", "insights", "week", "monitoring", "load", "wellness", "push",
   "flags", "magicLink", "mail", "auth", "teams", "live",
   "access", "http", "context", "db", "settings",
 ];

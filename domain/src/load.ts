@@ -92,9 +92,18 @@ export const loadDays = (
   from: CalendarDate,
   to: CalendarDate,
 ): LoadDay[] => {
-  const placed = loads.map(({ date, load }) => ({ day: daysBetween(from, date), load }));
-  const sumEnding = (last: number, days: number) =>
-    placed.reduce((sum, { day, load }) => (day <= last && day > last - days ? sum + load : sum), 0);
+  const first = chronicWindowStart(from);
+  // By day from `first`: at first that day's load, and then the sum of all days up to it.
+  const sums = Array<number>(Math.max(0, daysBetween(first, to) + 1)).fill(0);
+  for (const { date, load } of loads) {
+    const day = daysBetween(first, date);
+    if (day >= 0 && day < sums.length) sums[day] = (sums[day] ?? 0) + load;
+  }
+  sums.forEach((load, day) => (sums[day] = load + (sums[day - 1] ?? 0)));
+  const sumEnding = (day: number, days: number) => {
+    const last = day + CHRONIC_DAYS - 1;
+    return (sums[last] ?? 0) - (sums[last - days] ?? 0);
+  };
   return datesBetween(from, to).map((date, day) => ({
     date,
     dailyLoad: sumEnding(day, 1),

@@ -5,6 +5,7 @@ import * as devices from "./devices";
 import { doneAnswer, idParams } from "./fields";
 import * as flags from "./flags";
 import * as groups from "./groups";
+import * as imports from "./imports";
 import * as insights from "./insights";
 import * as monitoring from "./monitoring";
 import * as ownSessions from "./ownSessions";
@@ -27,6 +28,8 @@ export interface Call {
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
+  /** In bytes, for a call that carries a file. */
+  bodyLimit?: number;
   /** A schema for JSON, or the media type of an answer that is streamed. */
   answer: z.ZodType | "text/csv" | "text/event-stream";
 }
@@ -387,6 +390,28 @@ export const CALLS = {
     method: "GET", path: "/export.csv", access: "staff",
     summary: "The records of the team, a group or an athlete as CSV, with a row for each day, rating or note",
     query: privacy.exportQuery, answer: "text/csv",
+  },
+  inspectImport: {
+    method: "POST", path: "/imports/inspect", access: "staff",
+    summary: "The columns, names and dates of a CSV file, and what must be settled. It stores nothing",
+    body: imports.inspectImportBody, bodyLimit: imports.IMPORT_BODY_LIMIT_BYTES,
+    answer: imports.inspectionAnswer,
+  },
+  importHistory: {
+    method: "POST", path: "/imports", access: "staff",
+    summary: "Add earlier check-ins and loads from a CSV file, whole or not at all",
+    body: imports.importBody, bodyLimit: imports.IMPORT_BODY_LIMIT_BYTES,
+    answer: imports.importAnswer,
+  },
+  imports: {
+    method: "GET", path: "/imports", access: "staff",
+    summary: "The team's imports, newest first",
+    answer: imports.importsAnswer,
+  },
+  undoImport: {
+    method: "DELETE", path: "/imports/:id", access: "staff",
+    summary: "Remove what an import added, unless it has been changed in the app",
+    params: idParams, answer: doneAnswer,
   },
   requestDeletion: {
     method: "POST", path: "/deletion-requests", access: "signedIn", endsAccess: true,

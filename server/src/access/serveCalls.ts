@@ -59,7 +59,7 @@ export const serveCalls = (
   repeatAnswers: RepeatAnswers,
 ): void => {
   for (const name of Object.keys(CALLS) as CallName[]) {
-    const { method, path, access, endsAccess, summary, ...schemas }: Call = CALLS[name];
+    const { method, path, access, endsAccess, summary, bodyLimit, ...schemas }: Call = CALLS[name];
     const { params, query, body, answer } = schemas;
     const handle = handlers[name] as (request: object, reply: FastifyReply) => Promise<unknown>;
     const answerRepeat =
@@ -68,6 +68,7 @@ export const serveCalls = (
     app.route({
       method,
       url: path,
+      bodyLimit,
       exposeHeadRoute: isJson,
       config: { access, endsAccess, ...(name === "health" && { rateLimit: false }) },
       // The plugin's heartbeat is a comment, which clients cannot see.

@@ -5,6 +5,7 @@ import { signInRoutes } from "../auth/signInRoutes";
 import { deletionRoutes } from "../deletion/routes";
 import { exportRoutes } from "../export/routes";
 import type { App } from "../http/route";
+import { importRoutes } from "../imports/routes";
 import { ownSessionRoutes } from "../load/ownSessionRoutes";
 import { groupRoutes } from "../teams/groupRoutes";
 import { serviceRoutes } from "./serviceRoutes";
@@ -43,6 +44,7 @@ const handlersIn = (context: RouteContext, app: App): Handlers => ({
   ...noteRoutes(context),
   ...insightRoutes(context, app),
   ...exportRoutes(context),
+  ...importRoutes(context),
   ...deletionRoutes(context, app),
   ...pushRoutes(context),
   ...streamRoutes(context),

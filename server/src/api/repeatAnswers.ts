@@ -8,6 +8,7 @@ import type { Context } from "../context/context";
 import { describeRequest } from "../deletion/routes";
 import { findFlag } from "../flags/queries";
 import { Refusal } from "../http/refusal";
+import { answerAgain } from "../imports/readUpload";
 import { keyOfAthletes, keyOfOwn } from "../load/ownSessionRoutes";
 import { readOwnSession } from "../load/ownSessions";
 import { describeLoad } from "../load/ratings";
@@ -106,6 +107,8 @@ export const repeatAnswersOf = ({ db, transact, now, settings }: Context): Repea
         .select(["id", "status"])
         .where((eb) => eb.and({ id, teamId: member.team.id }))
         .executeTakeFirstOrThrow(gone),
+    inspectImport: "runAgain",
+    importHistory: ({ member, body }, id) => answerAgain(db, member.team, id, body),
     requestDeletion: async (_, id) =>
       describeRequest(
         await db

@@ -2,7 +2,7 @@ import { BODY_LIMIT_BYTES } from "@athlete-monitor/domain/api/fields";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { Refusal, invalidField } from "./refusal";
 
-const refusalFor = (error: FastifyError | Refusal): Refusal => {
+const refusalFor = (error: FastifyError | Refusal, bodyLimit = BODY_LIMIT_BYTES): Refusal => {
   if (error instanceof Refusal) return error;
   const [issue] = error.validation ?? [];
   if (issue) {
@@ -11,7 +11,7 @@ const refusalFor = (error: FastifyError | Refusal): Refusal => {
   }
   const status = error.statusCode ?? 500;
   if (status === 413) {
-    return new Refusal("too_large", `The body must be at most ${BODY_LIMIT_BYTES} bytes`);
+    return new Refusal("too_large", `The body must be at most ${bodyLimit} bytes`);
   }
   if (status < 500) return new Refusal("invalid_request", error.message);
   return new Refusal("server_error", "The server could not do this. Try again later");
@@ -27,7 +27,10 @@ export const sendError = (
   request: FastifyRequest,
   reply: FastifyReply,
 ): void => {
-  const { statusCode, code, message, field, wait } = refusalFor(error);
+  const { statusCode, code, message, field, wait } = refusalFor(
+    error,
+    request.routeOptions.bodyLimit,
+  );
   if (code === "server_error") {
     request.log.error({ route: request.routeOptions.url, ...loggable(error) }, "request failed");
   }

@@ -5,7 +5,7 @@ import { dateIn } from "@athlete-monitor/domain/teamDay";
 import { inSnapshot } from "../db/dialect";
 import type { Db } from "../db/tables";
 import { readGroups } from "../teams/groups";
-import { readEveryone } from "../teams/roster";
+import { readAthletes } from "../teams/roster";
 import { readStatuses } from "../teams/statuses";
 import { readSessionsBetween } from "./sessionQueries";
 
@@ -15,14 +15,11 @@ export const readPitchSide = (db: Db, team: Team, now: number): Promise<PitchSid
     const today = dateIn(team.timezone, now);
     const [from, to] = [addDays(today, -PITCH_SIDE_DAYS), addDays(today, PITCH_SIDE_DAYS)];
     const statusesOf = await readStatuses(snapshot, { teamId: team.id }, from);
-    const athletes = (await readEveryone(snapshot, team.id))
-      .filter(({ role, isFormer }) => role === "athlete" && !isFormer)
-      .map(({ id, displayName }) => ({
-        athleteId: id,
-        displayName,
-        // A note may say what is wrong with the athlete, which a picker has no use for.
-        statuses: statusesOf(id).map((period) => ({ ...period, note: null })),
-      }));
+    const athletes = (await readAthletes(snapshot, team.id)).map((athlete) => ({
+      ...athlete,
+      // A note may say what is wrong with the athlete, which a picker has no use for.
+      statuses: statusesOf(athlete.athleteId).map((period) => ({ ...period, note: null })),
+    }));
     const groups = await readGroups(snapshot, team.id);
     const sessions = await readSessionsBetween(snapshot, team.id, from, to);
     return { from, to, athletes, groups, sessions };

@@ -22,6 +22,12 @@ export const readEveryone = async (db: Db, teamId: string) => {
     .sort(byDisplayName);
 };
 
+/** The active athletes, in the same order. */
+export const readAthletes = async (db: Db, teamId: string) =>
+  (await readEveryone(db, teamId))
+    .filter(({ role, isFormer }) => role === "athlete" && !isFormer)
+    .map(({ id, displayName }) => ({ athleteId: id, displayName }));
+
 /** Gives what finds the name that staff are shown for someone who is or was in the team. */
 export const readNames = async (db: Db, teamId: string) => {
   const people = await readEveryone(db, teamId);

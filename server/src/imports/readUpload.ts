@@ -1,0 +1,53 @@
+import type { ImportAnswer, ImportChoices } from "@athlete-monitor/domain/api/imports";
+import type { Team } from "@athlete-monitor/domain/api/teams";
+import { dateIn } from "@athlete-monitor/domain/teamDay";
+import type { Db } from "../db/tables";
+import { Refusal } from "../http/refusal";
+import { readAthletes } from "../teams/roster";
+import { planImport, type ImportPlan, type ReadRows } from "./plan";
+
+const FIRST_ROWS = 5;
+
+type Upload = ImportChoices & { file: string };
+
+/** The reader and its libraries are loaded on demand, since most servers never import. */
+const withReader = async (db: Db, team: Team, { file, ...choices }: Upload, now: number) => {
+  const roster = await readAthletes(db, team.id);
+  const given = [Buffer.from(file, "base64"), choices, roster, dateIn(team.timezone, now)] as const;
+  return { reader: await import("./readFile"), given };
+};
+
+export const inspectUpload = async (db: Db, team: Team, upload: Upload, now: number) => {
+  const { reader, given } = await withReader(db, team, upload, now);
+  return reader.inspectFile(...given);
+};
+
+export const readUpload = async (db: Db, team: Team, upload: Upload, now: number) => {
+  const { reader, given } = await withReader(db, team, upload, now);
+  return reader.readFile(...given);
+};
+
+export const answerOf = (
+  id: string | null,
+  { counts, dates, skipped }: Omit<ImportPlan, "additions">,
+  { checkIns, loads }: ReadRows,
+): ImportAnswer => ({
+  id,
+  ...counts,
+  ...dates,
+  skipped,
+  first: { checkIns: checkIns.slice(0, FIRST_ROWS), loads: loads.slice(0, FIRST_ROWS) },
+});
+
+/** Only the counts were stored, so the rest is read again from the file that the repeat brings. */
+export const answerAgain = async (db: Db, team: Team, id: string, upload: Upload) => {
+  const { createdAt, checkIns, ratings, alreadyThere, firstDate, lastDate } = await db
+    .selectFrom("imports")
+    .selectAll()
+    .where((eb) => eb.and({ id, teamId: team.id }))
+    .executeTakeFirstOrThrow(() => new Refusal("forbidden"));
+  const read = await readUpload(db, team, upload, createdAt);
+  const { skipped } = await planImport(db, team, read);
+  const counts = { checkIns, ratings, alreadyThere };
+  return answerOf(id, { counts, dates: { from: firstDate, to: lastDate }, skipped }, read);
+};
