@@ -2,6 +2,7 @@ import { CALLS } from "@athlete-monitor/domain/api/calls";
 import { pathOf, type CallName } from "@athlete-monitor/domain/api/request";
 import { v4 as uuid } from "uuid";
 import { Unreachable, isTransient } from "../helpers/failures";
+import { bodyOf, isTrial } from "./callTraits";
 import type { Caller } from "./transport";
 import { isSameRequest, type UnconfirmedWrites, type KeyedWrite } from "./unconfirmedWrites";
 
@@ -37,12 +38,13 @@ const untilAnswered = async <Result>(attempt: () => Promise<Result>): Promise<Re
   return attempt();
 };
 
-const bodyOf = ([request]: readonly unknown[]) =>
-  (request as { body?: { writeId?: string } } | undefined)?.body;
+/** A trial is a read, so a preview never makes the app forget an import whose reply was lost. */
+const effectOf = (name: CallName, args: readonly unknown[]) =>
+  isTrial(name, args) ? "GET" : CALLS[name].method;
 
 /** A queued write needs no key: it has its own id, and the sender tries it again. */
 const needsKey = (name: CallName, args: readonly unknown[]) =>
-  CALLS[name].method !== "GET" && !bodyOf(args)?.writeId;
+  effectOf(name, args) !== "GET" && !bodyOf(args)?.writeId;
 
 /** `send` makes one try at a call, with the key that it is given. */
 export const createRepeater = (
@@ -51,7 +53,7 @@ export const createRepeater = (
 ): Repeater => {
   const callWithoutKey: Caller = async (name, ...args) => {
     const answer = await send()(name, ...args);
-    unconfirmed.noteAnswer({ method: CALLS[name].method, path: pathOf(name, ...args) });
+    unconfirmed.noteAnswer({ method: effectOf(name, args), path: pathOf(name, ...args) });
     return answer;
   };
 

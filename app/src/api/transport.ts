@@ -10,10 +10,9 @@ import {
 import type * as z from "zod";
 import { NotUnderstood, Refusal, Unreachable } from "../helpers/failures";
 import { parseJson } from "../helpers/parseJson";
+import { bodyOf, isTrial, timeoutOf } from "./callTraits";
 import { recordAnswer, recordNoAnswer, type ConnectionStatus } from "./connectionStatus";
 import { asksForLogin } from "./loginPage";
-
-const TIMEOUT_MS = 10_000;
 
 /** Resolves with the checked answer; rejects with `Refusal`, `NotUnderstood` or `Unreachable`. */
 export type Caller = <Name extends JsonCallName>(
@@ -42,13 +41,25 @@ export const createTransport = ({
   phoneNow,
   status,
 }: TransportOptions): Transport => {
-  const exchange = async (method: string, path: string, body?: object, headers?: object) => {
-    const timeout = new AbortController();
-    const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
+  let latestTrial: AbortController | undefined;
+
+  const exchange = async <Name extends JsonCallName>(
+    name: Name,
+    args: RequestArgs<Name>,
+    headers: object,
+  ) => {
+    const body = bodyOf(args);
+    const stopping = new AbortController();
+    const timer = setTimeout(() => stopping.abort(), timeoutOf(name));
+    // Only the newest trial's answer is wanted, and an older one would slow its upload.
+    if (isTrial(name, args)) {
+      latestTrial?.abort();
+      latestTrial = stopping;
+    }
     try {
-      const response = await fetch(serverUrl + path, {
-        method,
-        signal: timeout.signal,
+      const response = await fetch(serverUrl + pathOf(name, ...args), {
+        method: CALLS[name].method,
+        signal: stopping.signal,
         // The API never redirects. Followed to another host, a redirect would look like no signal.
         redirect: "manual",
         headers: {
@@ -59,7 +70,8 @@ export const createTransport = ({
       });
       return { response, json: parseJson(await response.text()) };
     } catch (cause) {
-      if (status) recordNoAnswer(status, false);
+      const isSuperseded = isTrial(name, args) && latestTrial !== stopping;
+      if (status && !isSuperseded) recordNoAnswer(status, false);
       throw new Unreachable(cause);
     } finally {
       clearTimeout(timer);
@@ -70,9 +82,8 @@ export const createTransport = ({
     (accessToken?: string, repeatKey?: string): Caller =>
     async (name, ...args) => {
       const call = CALLS[name];
-      const { body } = (args[0] ?? {}) as { body?: object };
       const sentAt = phoneNow();
-      const { response, json } = await exchange(call.method, pathOf(name, ...args), body, {
+      const { response, json } = await exchange(name, args, {
         ...(accessToken && { authorization: `Bearer ${accessToken}` }),
         ...(repeatKey && { [REPEAT_KEY_HEADER]: repeatKey }),
       });

@@ -30,6 +30,7 @@ export type StackRoutes = {
   Roster: undefined;
   /** New, unless it has a `groupId`. */
   Group: { groupId?: string } | undefined;
+  Import: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = StackScreenProps<StackRoutes, Name>;

@@ -13,6 +13,7 @@ import enStaff from "./en/staff.json";
 import enTeam from "./en/team.json";
 import enExports from "./en/exports.json";
 import enGroups from "./en/groups.json";
+import enImports from "./en/imports.json";
 import enSeason from "./en/season.json";
 import enWeeks from "./en/weeks.json";
 import ptAccount from "./pt/account.json";
@@ -25,6 +26,7 @@ import ptStaff from "./pt/staff.json";
 import ptTeam from "./pt/team.json";
 import ptExports from "./pt/exports.json";
 import ptGroups from "./pt/groups.json";
+import ptImports from "./pt/imports.json";
 import ptSeason from "./pt/season.json";
 import ptWeeks from "./pt/weeks.json";
 
@@ -39,6 +41,7 @@ const en = {
   ...enTeam,
   ...enExports,
   ...enGroups,
+  ...enImports,
   ...enSeason,
   ...enWeeks,
 };
@@ -54,6 +57,7 @@ const pt: typeof en = {
   ...ptTeam,
   ...ptExports,
   ...ptGroups,
+  ...ptImports,
   ...ptSeason,
   ...ptWeeks,
 };

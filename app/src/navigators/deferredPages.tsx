@@ -35,3 +35,4 @@ export const SettingsPage = deferred(() => import("../pages/settings/settingsPag
 export const NewPasswordPrompt = deferred(() => import("../pages/settings/newPasswordPrompt"));
 export const RosterPage = deferred(() => import("../pages/settings/roster/rosterPage"));
 export const GroupPage = deferred(() => import("../pages/settings/roster/group/groupPage"));
+export const ImportPage = deferred(() => import("../pages/settings/import/importPage"));

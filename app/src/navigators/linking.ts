@@ -33,6 +33,7 @@ export const linking: LinkingOptions<StackRoutes> = {
       SessionForm: "session-form",
       Roster: "roster",
       Group: "group",
+      Import: "import",
     },
   },
 };

@@ -10,6 +10,7 @@ import { clockAtom } from "../state/team/useToday";
 import {
   AthletePage,
   GroupPage,
+  ImportPage,
   InvitePage,
   JoinPage,
   OwnSessionPage,
@@ -69,6 +70,7 @@ export const RootNavigator = () => {
               <Stack.Screen name="SessionForm" component={SessionFormPage} />
               <Stack.Screen name="Roster" component={RosterPage} />
               <Stack.Screen name="Group" component={GroupPage} />
+              <Stack.Screen name="Import" component={ImportPage} />
             </>
           )}
         </Stack.Group>

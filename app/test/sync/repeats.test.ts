@@ -51,6 +51,18 @@ test("a request keeps its key until it is answered, whatever is done elsewhere m
   expect((await make(NOTE)).key).not.toBe(key);
 });
 
+test("a trial of an import is sent once with no key, and leaves a lost import its key", async () => {
+  const make = start();
+  const IMPORT = ["importHistory", { body: { file: "YQ==" } }];
+  const PREVIEW = ["importHistory", { body: { file: "YQ==", dryRun: true } }];
+  const { key } = await make(IMPORT, LOST);
+  for (const trial of [PREVIEW, ["inspectImport", { body: { file: "YQ==" } }]]) {
+    expect(await make(trial, LOST)).toMatchObject({ count: 1, key: undefined });
+    await make(trial);
+  }
+  expect((await make(IMPORT)).key).toBe(key);
+});
+
 test.for([
   { first: makeRole("staff"), between: makeRole("athlete") },
   { first: makeRole("staff"), between: makeRole("athlete"), failure: LOST },

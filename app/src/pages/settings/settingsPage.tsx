@@ -11,6 +11,7 @@ import { useSignedIn } from "../../state/account/useSignedIn";
 import { DeletionSection } from "./components/deletionSection";
 import { ExportSection } from "./components/exportSection";
 import { ProfileSection } from "./components/profileSection";
+import { ImportSection } from "./import/importSection";
 import { BreaksSection } from "./team/breaksSection";
 import { ContactRequest } from "./team/contactRequest";
 import { TeamSection } from "./team/teamSection";
@@ -29,6 +30,7 @@ const SettingsPage = () => {
       {isStaff(role) && <BreaksSection />}
       {team && <ReminderSetting />}
       {isStaff(role) && <ExportSection />}
+      {isStaff(role) && <ImportSection />}
       <CheckList
         title={t("settings.theme")}
         options={THEME_NAMES.map((value) => ({ value, label: t(`settings.themes.${value}`) }))}
