@@ -28,7 +28,7 @@ export const ColumnsStep = ({ headers, columns, onChange }: ColumnsStepProps) =>
     { value: "-1", label: t("imports.columns.none") },
     ...headers.map(({ header }, place) => ({
       value: String(place),
-      label: shorten(header) || t("imports.columns.unnamed", { number: place + 1 }),
+      label: shorten(header),
     })),
   ];
   return (
