@@ -79,7 +79,8 @@ const ImportPage = () => {
         </Card>
       )}
       {importing.data && <Result answer={importing.data} />}
-      <PastImports />
+      {/* A preview from before an undo would still count its days as already there. */}
+      {!importing.isPending && <PastImports onUndone={flow.previewing.reset} />}
       <ErrorBanner error={importing.error} />
       <DiscardGuard hasChanges={isChoosing && flow.choices !== NO_CHOICES} />
     </Page>

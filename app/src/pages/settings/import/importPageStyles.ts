@@ -5,7 +5,7 @@ export const useImportStyles = themedStyles((theme) => ({
   step: { gap: 6, paddingTop: 6 },
   preview: { gap: SIZES.gap },
   question: { gap: 6 },
-  grid: { flexDirection: "row", flexWrap: "wrap", gap: SIZES.gap },
+  grid: { flexDirection: "row", flexWrap: "wrap", columnGap: SIZES.gap, rowGap: 18 },
   cell: { flexGrow: 1, flexShrink: 1, flexBasis: 230, gap: 2 },
   line: { flexDirection: "row", alignItems: "center", gap: SIZES.gap },
   words: { flex: 1 },

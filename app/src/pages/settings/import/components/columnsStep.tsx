@@ -49,7 +49,9 @@ export const ColumnsStep = ({ headers, columns, onChange }: ColumnsStepProps) =>
               />
               {examples && (
                 <Text kind="quiet" numberOfLines={2}>
-                  {joinParts(examples.map(shorten)) || t("imports.columns.empty")}
+                  {examples.length > 0
+                    ? t("imports.columns.examples", { examples: joinParts(examples.map(shorten)) })
+                    : t("imports.columns.empty")}
                 </Text>
               )}
             </View>

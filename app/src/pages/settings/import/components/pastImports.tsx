@@ -12,7 +12,7 @@ import { useImportStyles } from "../importPageStyles";
 import { addedWords, daysWords, joinParts } from "../words";
 import { Step } from "./step";
 
-export const PastImports = () => {
+export const PastImports = ({ onUndone }: { onUndone: () => void }) => {
   const { t } = useTranslation();
   const formats = useFormats();
   const styles = useImportStyles();
@@ -44,7 +44,9 @@ export const PastImports = () => {
           title={t("imports.past.undoTitle")}
           message={t("imports.past.undoMessage", { added: describe(undoing) })}
           label={t("imports.past.undoLabel")}
-          action={(client) => client.call("undoImport", { params: { id: undoing.id } })}
+          action={(client) =>
+            client.call("undoImport", { params: { id: undoing.id } }).then(onUndone)
+          }
           onClose={() => setUndoing(undefined)}
         />
       )}
