@@ -1,3 +1,4 @@
+import { isAnswered } from "@athlete-monitor/domain/answered";
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useAtomValue } from "jotai";
@@ -41,7 +42,7 @@ const Contained = ({ children }: { children: ReactNode }) => (
 
 const AthleteTasks = () => {
   useReminders();
-  const hasCheckedIn = useRecords().entries.length > 0;
+  const hasCheckedIn = useRecords().entries.some(isAnswered);
   // Not at first launch, because some browsers ask the user.
   useEffect(() => {
     if (hasCheckedIn) inBackground(protectFromEviction());

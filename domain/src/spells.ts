@@ -1,4 +1,5 @@
 // A spell is an unbroken stretch of days with one pain, with illness, or out, modified or away.
+import { isAnswered } from "./answered";
 import { addDays, daysBetween, type CalendarDate } from "./calendar";
 import { hasPain, painKey, painParts, type Pain } from "./pain";
 import { absenceOn, fitnessOn, type StatusPeriod } from "./statuses";
@@ -20,7 +21,7 @@ export interface Spell {
   notes: string[];
 }
 
-type CheckIn = Pain & { date: CalendarDate; ill: boolean };
+type CheckIn = Pain & { date: CalendarDate; ill: boolean; isImported?: boolean };
 
 export const isPartOfSpell = (entry: CheckIn): boolean => entry.ill || hasPain(entry);
 
@@ -28,7 +29,7 @@ export const isPartOfSpell = (entry: CheckIn): boolean => entry.ill || hasPain(e
 const reportedSpells = (entries: readonly CheckIn[]): Spell[] => {
   const spells: Spell[] = [];
   let open = new Map<string, Spell>();
-  for (const entry of entries) {
+  for (const entry of entries.filter(isAnswered)) {
     const { date } = entry;
     const said = [
       ...painParts(entry).map((part) => ({ key: `pain ${painKey(part)}`, kind: "pain", part })),

@@ -27,7 +27,8 @@ export interface Baseline {
 }
 
 /** The numbers of a check-in. */
-export type ScoredDay = DatedTotal & WellnessScores & { sleepHours: number | null };
+export type ScoredDay = DatedTotal &
+  WellnessScores & { sleepHours: number | null; isImported?: boolean };
 
 /**
  * The athlete's totals, or another figure, over the 28 days before `date`. It is null if fewer than

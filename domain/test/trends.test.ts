@@ -3,6 +3,7 @@ import { attendanceOf, firstExpectedDay, outcomeOn } from "../src/attendance";
 import { addDays, datesEnding } from "../src/calendar";
 import { USUAL_WEEK } from "../src/teamWeek";
 import { movedAnswerOf, sleepChangeOf } from "../src/trends";
+import { lowAnswersOf } from "../src/wellness";
 
 const TODAY = "2026-03-23";
 const USUAL = { sleep: 4, fatigue: 4, soreness: 4, stress: 3, mood: 3, sleepHours: 8, total: 18 };
@@ -84,4 +85,13 @@ test("days count from joining, and neither a free day nor today is missed", () =
     null,
   ]);
   expect(attendanceOf(outcomes)).toEqual({ checkedIn: 2, expected: 3 });
+});
+
+test("a day without hours is no short night, and no part of a mean", () => {
+  const nights = (sleepHours: number | null, ...daysAgo: number[]) =>
+    daysAgo.map((one) => day(one, { sleepHours }));
+  const entries = [...nights(6, 1, 2, 3), ...nights(null, 4, 5, 7), ...nights(8, 8, 9, 10, 11)];
+  expect(sleepChangeOf(TODAY, entries)).toEqual({ thisWeek: 6, lastWeek: 8 });
+  expect(lowAnswersOf(day(0, { sleepHours: null }), entries)).toEqual([]);
+  expect(lowAnswersOf(day(0, { sleepHours: 4 }), entries)).toMatchObject([{ usual: 7 }]);
 });

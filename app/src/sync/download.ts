@@ -1,3 +1,4 @@
+import { lastAnsweredBefore } from "@athlete-monitor/domain/answered";
 import { addDays, type CalendarDate } from "@athlete-monitor/domain/calendar";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import { BASELINE_DAYS } from "@athlete-monitor/domain/wellness";
@@ -12,8 +13,8 @@ import type { SyncContext } from "./syncContext";
 const LONGEST_BREAK_DAYS = 365;
 
 /**
- * Fetches 28 days. After a longer break it adds the last entry before today, since today's form
- * asks about its pain, and so does an edit.
+ * Fetches 28 days. After a longer break it adds the last answered entry before today, since
+ * today's form asks about its pain, and so does an edit.
  */
 const downloadDays = async (
   client: Client,
@@ -31,12 +32,12 @@ const downloadDays = async (
   };
   const first = addDays(today, -BASELINE_DAYS);
   const recent = await daysFrom(first);
-  if (recent.entries.some(({ date }) => date < today)) return recent;
+  if (lastAnsweredBefore(recent.entries, today)) return recent;
   const earliest = addDays(today, -LONGEST_BREAK_DAYS);
   const isInReach = lastKnown !== undefined && lastKnown > earliest && lastKnown < first;
   const { entries } = await daysFrom(isInReach ? lastKnown : earliest);
-  const beforeBreak = entries.filter(({ date }) => date < first).slice(-1);
-  return { ...recent, entries: [...beforeBreak, ...recent.entries] };
+  const beforeBreak = lastAnsweredBefore(entries, first);
+  return beforeBreak ? { ...recent, entries: [beforeBreak, ...recent.entries] } : recent;
 };
 
 /** Replaces the phone's copy with the server's, so that deletions reach the phone too. */
@@ -49,7 +50,7 @@ export const downloadRecords = async (
   const today = () => dateIn(zone(), now());
   const { revision, entries: known } = await records.load();
   const date = today();
-  const lastKnown = known.filter((entry) => entry.date < date).at(-1)?.date;
+  const lastKnown = lastAnsweredBefore(known, date)?.date;
   const [days, { loads, ownSessions }] = await Promise.all([
     downloadDays(client, owner.userId, date, lastKnown),
     client.call("ownLoads"),

@@ -1,3 +1,4 @@
+import { isAnswered } from "@athlete-monitor/domain/answered";
 import type { Entry, Reply } from "@athlete-monitor/domain/api/wellness";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import type { Records } from "../storage/formats/records";
@@ -51,8 +52,8 @@ export const withRepliesRead = (
 /** For a new sign-in: a reply that came before a later day's check-in was shown on that form. */
 export const withOldRepliesRead = (records: Records, today: CalendarDate): Records =>
   repliesIn(records.entries).reduce((result, reply) => {
-    const next = records.entries.find(
-      ({ date, updatedAt }) => date > reply.date && date < today && updatedAt > reply.at,
-    );
+    const next = records.entries
+      .filter(isAnswered)
+      .find(({ date, updatedAt }) => date > reply.date && date < today && updatedAt > reply.at);
     return next ? withRepliesRead(result, [reply], next.date) : result;
   }, records);

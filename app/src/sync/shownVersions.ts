@@ -1,3 +1,4 @@
+import { answeredOn } from "@athlete-monitor/domain/answered";
 import { MOST_REPLACED_SAVES } from "@athlete-monitor/domain/api/wellness";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import type { ShownVersions } from "../storage/formats/answers";
@@ -24,7 +25,7 @@ export const shownVersionsOn = (
   teamId: string | null,
   date: CalendarDate,
 ): ShownVersions => {
-  const entry = entries.find((other) => other.date === date);
+  const entry = answeredOn(entries, date);
   // A merged entry is named by its saves, since a restored server may give its stamp to another mix.
   const basedOn = entry && !entry.mergedFrom ? entry.updatedAt : null;
   const queued = pendingCheckInsOn(outbox, date)

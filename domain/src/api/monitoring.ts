@@ -32,7 +32,7 @@ export const cardSchema = z.object({
   wellnessTotal: z.number().nullable().default(null),
   hasComment: z.boolean().default(false),
   entry: entrySchema.nullable().default(null),
-  /** When this date's check-in was first saved. */
+  /** When this date's check-in was first saved. Null for an imported day. */
   checkedInAt: z.string().nullable().default(null),
   /** The mean total of the 28 days before this date, rounded. Null with fewer than 7 check-ins. */
   usual: z.number().nullable().default(null),
@@ -40,7 +40,7 @@ export const cardSchema = z.object({
   week: z.array(z.number().nullable()).default([]),
   /** How many check-ins running, up to the last, had the same five answers. */
   sameAnswers: z.number().default(0),
-  /** The check-in that a reply goes to: this date's, or else the last one before it. */
+  /** The check-in that a reply goes to: the last up to this date that was answered in the app. */
   lastCheckIn: z
     .object({ date: z.string(), reply: replySchema.nullable() })
     .nullable()

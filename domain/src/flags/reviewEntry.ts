@@ -1,3 +1,4 @@
+import { isAnswered } from "../answered";
 import { NO_CONCERNS } from "../concerns";
 import type { CalendarDate } from "../calendar";
 import type { ScoredDay } from "../wellness";
@@ -35,9 +36,9 @@ export interface Arrival {
   isWorse: boolean;
   /** The save asks to talk again, after staff have talked with the athlete about this day. */
   asksAgain?: boolean;
-  /** The athlete's other entries from 62 days before it onwards, oldest first. */
+  /** The athlete's other entries from 62 days before it onwards, oldest first, imported ones too. */
   others: readonly ScoredDay[];
-  /** The same days' pain, which tells whether one has come back. */
+  /** The pain of those that were answered, which tells whether one has come back. */
   otherPains?: readonly PainDay[];
 }
 
@@ -127,7 +128,7 @@ export const reviewEntry = (
   now: number,
 ): FlagState[] => {
   const { entry, others, otherPains = [] } = arrival;
-  const laterDays = others.filter(({ date }) => date > entry.date);
+  const laterDays = others.filter((day) => day.date > entry.date && isAnswered(day));
   const flags = new Map(stored.map((flag) => [flag.date + flag.kind, flag]));
   const revise = (
     date: CalendarDate,

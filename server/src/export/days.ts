@@ -1,3 +1,4 @@
+import { isAnswered } from "@athlete-monitor/domain/answered";
 import { isOneOf } from "@athlete-monitor/domain/api/fields";
 import type { Entry } from "@athlete-monitor/domain/api/wellness";
 import { CAN_TRAIN } from "@athlete-monitor/domain/concerns";
@@ -86,6 +87,7 @@ export const days: Sheet = {
     "talkedAt",
     "talkedBy",
     "groups",
+    "isImported",
   ],
   async *pages(db, athlete, words, { from: first, to: last, today, timezone }) {
     const { teamId, athleteId } = athlete;
@@ -115,6 +117,7 @@ export const days: Sheet = {
       const dates = new Set([...entries.keys(), ...loads.keys(), ...flags.keys(), ...notAvailable]);
       return [...dates].sort().map((date) => {
         const entry = entries.get(date);
+        const said = entry && isAnswered(entry) ? entry : undefined;
         const period = periodOn(periods, date);
         const { dailyLoad, acute7, chronic28Avg, acwr, riskBand } = loads.get(date) ?? NO_LOAD;
         return [
@@ -130,8 +133,8 @@ export const days: Sheet = {
           words.bands[riskBand],
           flags.get(date)?.join(" / "),
           athlete.athleteId,
-          entry && words.answers[entry.ill ? "yes" : "no"],
-          entry && words.answers[entry.wantsToTalk ? "yes" : "no"],
+          said && words.answers[said.ill ? "yes" : "no"],
+          said && words.answers[said.wantsToTalk ? "yes" : "no"],
           entry?.canTrain && isOneOf(CAN_TRAIN, entry.canTrain)
             ? words.answers[entry.canTrain]
             : null,
@@ -143,6 +146,7 @@ export const days: Sheet = {
           entry?.talked && dateIn(timezone, Date.parse(entry.talked.at)),
           entry?.talked?.byName,
           athlete.groups,
+          entry && words.answers[entry.isImported ? "yes" : "no"],
         ];
       });
     };

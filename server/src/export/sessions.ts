@@ -19,6 +19,7 @@ export const sessions: Sheet = {
     "sessionId",
     "groups",
     "isOwn",
+    "isImported",
   ],
   async *pages(
     db,
@@ -32,13 +33,14 @@ export const sessions: Sheet = {
       .select(["teamId", "athleteId", "id", "date", "id as sessionId", "type"])
       .select(sql<null>`cast(null as integer)`.as("plannedMinutes"))
       .select(sql.lit<LoadStatus>("rated").as("status"))
-      .select(["rpe", "minutes", "load"]);
+      .select(["rpe", "minutes", "load", "importId"]);
     const all = db
       .selectFrom("sessionLoads as rating")
       .innerJoin("sessions", "sessions.id", "sessionId")
       .select(["rating.teamId", "athleteId", "rating.id", "rating.date", "sessionId", "type"])
       .select((eb) => eb.ref("plannedMinutes").$castTo<number | null>().as("plannedMinutes"))
       .select(["status", "rpe", "minutes", "load"])
+      .select(sql<string | null>`cast(null as text)`.as("importId"))
       .unionAll(own);
     const pageAfter = ({ date, id }: { date: CalendarDate; id: string }) =>
       db
@@ -53,7 +55,7 @@ export const sessions: Sheet = {
         .execute();
     let rows = await pageAfter({ date: from, id: "" });
     while (rows.length > 0) {
-      yield rows.map(({ date, type, plannedMinutes, status, rpe, minutes, load, sessionId }) => [
+      yield rows.map(({ date, type, plannedMinutes, status, rpe, minutes, load, ...row }) => [
         date,
         displayName,
         words.types[type],
@@ -62,9 +64,10 @@ export const sessions: Sheet = {
         // Until it is rated, a row holds the planned minutes and a load of 0.
         ...(status === "rated" ? [rpe, minutes, load] : [null, null, null]),
         athleteId,
-        sessionId,
+        row.sessionId,
         groups,
         words.answers[plannedMinutes === null ? "yes" : "no"],
+        words.answers[row.importId === null ? "no" : "yes"],
       ]);
       const last = rows[PAGE_RATINGS - 1];
       rows = last ? await pageAfter(last) : [];

@@ -42,6 +42,7 @@ const flagMissedDeadlines = async (
       .where("teamId", "=", teamId)
       .where("athleteId", "in", everyoneIn(trx, teamId))
       .where("date", ">=", deadlines[0].date)
+      .where("importId", "is", null)
       .orderBy("date")
       .execute(),
   );

@@ -1,3 +1,4 @@
+import { isAnswered } from "@athlete-monitor/domain/answered";
 import type { Team } from "@athlete-monitor/domain/api/teams";
 import { addDays, type CalendarDate } from "@athlete-monitor/domain/calendar";
 import { addsOrWorsens, type Answers } from "@athlete-monitor/domain/concerns";
@@ -50,11 +51,16 @@ const otherEntries = (trx: Db, { date, from, ...athlete }: Reach) =>
     .orderBy("date");
 
 const selectOtherScores = prepared((trx, reach: Reach) =>
-  otherEntries(trx, reach).select(["date", "total", "sleepHours", ...WELLNESS_ITEMS]),
+  otherEntries(trx, reach).select(["date", "total", "sleepHours", "importId", ...WELLNESS_ITEMS]),
 );
 
+const readOtherScores = async (trx: Db, reach: Reach) =>
+  (await selectOtherScores(trx, reach)).map((row) =>
+    row.importId === null ? row : { ...row, isImported: true },
+  );
+
 const selectOtherPains = prepared((trx, reach: Reach) =>
-  otherEntries(trx, reach).select(["date", "painAreas", "painWords"]),
+  otherEntries(trx, reach).select(["date", "painAreas", "painWords"]).where("importId", "is", null),
 );
 
 const readOtherPains = async (trx: Db, reach: Reach) =>
@@ -108,8 +114,8 @@ export const flagCheckIn = async (
 ): Promise<{ isPressing: boolean; flags: FlagState[] }> => {
   const { date, ...athlete } = day;
   const reach = { from: addDays(date, -SLIDE_REACH_DAYS), ...day };
-  const others = await selectOtherScores(trx, reach);
-  const lastDate = others.at(-1)?.date ?? "";
+  const others = await readOtherScores(trx, reach);
+  const lastDate = others.findLast(isAnswered)?.date ?? "";
   // A first save of the latest day that has no pain cannot touch the course of one.
   const canTouchPain = before || lastDate > date || hasPain(after);
   const factsOf = (answers: Answers) => ({ date, total: wellnessTotal(answers), ...answers });

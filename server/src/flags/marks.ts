@@ -21,8 +21,12 @@ import { outdateCard, readFlags, revisionOf, storeRevision } from "./store";
 const membershipOf = (trx: Db, { teamId, athleteId }: AthleteKey) =>
   trx.updateTable("memberships").where("teamId", "=", teamId).where("userId", "=", athleteId);
 
+/** An imported day has nothing for staff to mark. */
 export const updateEntriesOf = (trx: Db, athlete: AthleteKey) =>
-  trx.updateTable("wellnessEntries").where((eb) => eb.and(athlete));
+  trx
+    .updateTable("wellnessEntries")
+    .where((eb) => eb.and(athlete))
+    .where("importId", "is", null);
 
 /** Changes flags dated `from` or later, or still on the card. Gives all that it read, as changed. */
 export const changeFlags = async (

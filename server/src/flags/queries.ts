@@ -15,6 +15,7 @@ const RECORD_COLUMNS = [
   "acknowledgedAt", "resolvedAt", "entry.total", "entry.syncedLate",
 ] as const;
 
+/** An imported day is not joined, or it would pass for a check-in that came after its cut-off. */
 const records = (db: Db, teamId: string) =>
   db
     .selectFrom("flags")
@@ -22,7 +23,8 @@ const records = (db: Db, teamId: string) =>
       join
         .onRef("entry.teamId", "=", "flags.teamId")
         .onRef("entry.athleteId", "=", "flags.athleteId")
-        .onRef("entry.date", "=", "flags.date"),
+        .onRef("entry.date", "=", "flags.date")
+        .on("entry.importId", "is", null),
     )
     .select(RECORD_COLUMNS)
     .select(nameInTeam(teamId, "entry.talkedBy").as("talkerName"))
@@ -82,14 +84,16 @@ const selectSilences = prepared((db, scope: Scope) => {
         join
           .on("entry.teamId", "=", scope.teamId)
           .onRef("entry.athleteId", "=", "silent")
-          .onRef("entry.date", "=", "newest"),
+          .onRef("entry.date", "=", "newest")
+          .on("entry.importId", "is", null),
       )
       // An entry resolves the days before it, so only the oldest can have had a late check-in.
       .leftJoin("wellnessEntries as late", (join) =>
         join
           .on("late.teamId", "=", scope.teamId)
           .onRef("late.athleteId", "=", "silent")
-          .onRef("late.date", "=", "oldest"),
+          .onRef("late.date", "=", "oldest")
+          .on("late.importId", "is", null),
       )
       .select([...RECORD_COLUMNS, "oldest", "days", "late.date as lateOn"])
       .select(sql.lit(null).as("talkerName"))

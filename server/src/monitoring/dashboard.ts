@@ -1,3 +1,4 @@
+import { isAnswered } from "@athlete-monitor/domain/answered";
 import type { KnownCard } from "@athlete-monitor/domain/api/monitoring";
 import type { Team } from "@athlete-monitor/domain/api/teams";
 import { firstExpectedDay } from "@athlete-monitor/domain/attendance";
@@ -25,6 +26,7 @@ import { IS_ACTIVE_ATHLETE, type Scope } from "../teams/memberships";
 import { nameInTeam } from "../teams/names";
 import { readStatuses, versionOfStatuses } from "../teams/statuses";
 import { SHOWN_COLUMNS, describeEntry, describeReply, type ShownEntry } from "../wellness/entries";
+import { readLastAnswered } from "./lastAnswered";
 import { recentDays, recentTotals, weekOf, type RecentDays } from "./recentTotals";
 
 interface RosterDay extends RecentDays {
@@ -94,6 +96,14 @@ const readRoster = prepared((db, { scope, eve, ...days }: RosterDay) => {
   return "athleteId" in scope ? roster.where("userId", "=", scope.athleteId) : roster;
 });
 
+/** An athlete's last entry is their last word, unless it was imported. Only then is more read. */
+const readRosterWithLastWords = async (db: Db, day: RosterDay) => {
+  const roster = await readRoster(db, day);
+  const isAnyImported = roster.some(({ importId }) => importId !== null);
+  const answered = isAnyImported ? await readLastAnswered(db, day.scope, day.date) : undefined;
+  return roster.map((row) => ({ row, said: answered?.get(row.userId) ?? row }));
+};
+
 /** Those who were in the team on an earlier date, and whose records of it have not been deleted. */
 const readExpected = async (db: Db, team: Team, date: CalendarDate) => {
   const members = await db
@@ -131,7 +141,7 @@ const readCards = async (
   const { roster, unrated, records, statusesOf, expected } = await inSnapshot(
     db,
     async (snapshot) => ({
-      roster: await readRoster(snapshot, { scope, eve, ...recentDays(date) }),
+      roster: await readRosterWithLastWords(snapshot, { scope, eve, ...recentDays(date) }),
       unrated: await countUnrated(snapshot, scope, {
         date: isPast ? date : today,
         timezone: team.timezone,
@@ -147,7 +157,7 @@ const readCards = async (
   const recordsByAthlete = groupByAthlete(records);
   const weekDates = datesEnding(date, SPARKLINE_DAYS);
 
-  const cards = roster.map((row): KnownCard => {
+  const cards = roster.map(({ row, said }): KnownCard => {
     const { userId: athleteId, markedAt } = row;
     const stored = recordsByAthlete.get(athleteId) ?? [];
     const flags = (isPast ? chipsOfDate : chipsOf)(stored);
@@ -156,7 +166,7 @@ const readCards = async (
     const periods = statusesOf(athleteId);
     const isLastNights =
       !isPast && usesLastNightsRatio(row.acwr, row.eveAcwr, row.someLoadToday !== null);
-    const lastSaid = { ill: row.ill === 1, canTrain: row.canTrain, savedAt: row.updatedAt ?? 0 };
+    const lastSaid = { ill: said.ill === 1, canTrain: said.canTrain, savedAt: said.updatedAt ?? 0 };
     const isNew = flags.some((flag) => flag.isNew);
     // A mark of one flag, or of an earlier date's card, says nothing of today's answers.
     const isAllSeen = !isNew && (entry?.seen ?? true);
@@ -169,11 +179,12 @@ const readCards = async (
       wellnessTotal: entry?.total ?? null,
       hasComment: Boolean(entry?.comment),
       entry,
-      checkedInAt: entry && new Date(Number(row.firstSavedAt)).toISOString(),
+      checkedInAt:
+        entry && isAnswered(entry) ? new Date(Number(row.firstSavedAt)).toISOString() : null,
       usual: row.meanTotal && Math.round(row.meanTotal),
       week: weekOf(row.weekTotals, weekDates),
       sameAnswers: row.sameAnswers ?? 0,
-      lastCheckIn: row.date === null ? null : { date: row.date, reply: describeReply(row) },
+      lastCheckIn: said.date === null ? null : { date: said.date, reply: describeReply(said) },
       freeDay:
         freeDayOn(team, date, periods) ??
         (expected?.has(athleteId) === false ? "notExpected" : null),

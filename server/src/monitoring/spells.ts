@@ -1,3 +1,4 @@
+import { isAnswered } from "@athlete-monitor/domain/answered";
 import type { Entry } from "@athlete-monitor/domain/api/wellness";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { isPartOfSpell, spellsBetween } from "@athlete-monitor/domain/spells";
@@ -13,10 +14,11 @@ const withStartOfSpells = async (
   athlete: AthleteKey,
   entries: Entry[],
 ): Promise<Entry[]> => {
-  const [first] = entries;
+  const first = entries.find(isAnswered);
   if (!first || !isPartOfSpell(first)) return entries;
   const earlier = await wholeEntriesOf(db, athlete)
     .where("date", "<", first.date)
+    .where("importId", "is", null)
     .clearOrderBy()
     .orderBy("date", "desc")
     .limit(EARLIER_ENTRIES_AT_ONCE)

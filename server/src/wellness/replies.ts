@@ -9,7 +9,7 @@ import { entriesOf } from "./entries";
 const OFFERED = 5;
 const LOOKED_AT = 100;
 
-/** Puts a reply on the last check-in up to `date`, in place of any other. Needs the athlete's lock. */
+/** Puts a reply on the last answered check-in up to `date`, in place of any other. Needs the athlete's lock. */
 export const saveReply = async (
   trx: Db,
   { team, userId }: TeamCaller,
@@ -21,6 +21,7 @@ export const saveReply = async (
   const entry = await entriesOf(trx, athlete)
     .select(["date", "reply", "repliedAt"])
     .where("date", "<=", date)
+    .where("importId", "is", null)
     .orderBy("date", "desc")
     .limit(1)
     .executeTakeFirstOrThrow(() => invalidField("reply", "there is no check-in to reply to"));

@@ -39,15 +39,15 @@ test("days open in Excel in English and in Portuguese", async () => {
   const rows = await rowsOf(coach);
   expect(rows).toHaveLength(22);
   expect(rows[0]).toBe(
-    `2026-02-16,Athlete 01,,,,,,,,,,1000,1000,250,,insufficient,,${athlete.id},,,,,,,,,,,`,
+    `2026-02-16,Athlete 01,,,,,,,,,,1000,1000,250,,insufficient,,${athlete.id},,,,,,,,,,,,`,
   );
   expect(rows[21]).toBe(
-    `${TODAY},Athlete 01,2,2,2,2,3,11,7.5,"Head; Pé",Slept 7.5,630,630,407.5,1.55,high,pain / low wellness / illness / high load / comment,${athlete.id},yes,no,with limits,,,,,,,,`,
+    `${TODAY},Athlete 01,2,2,2,2,3,11,7.5,"Head; Pé",Slept 7.5,630,630,407.5,1.55,high,pain / low wellness / illness / high load / comment,${athlete.id},yes,no,with limits,,,,,,,,,no`,
   );
 
   expect(await download(coach, "?language=pt")).toMatch(/^\uFEFFData;Atleta;Qualidade do sono;/);
   expect((await rowsOf(coach, "?language=pt"))[21]).toBe(
-    `${TODAY};Athlete 01;2;2;2;2;3;11;7,5;"Cabeça; Pé";Slept 7.5;630;630;407,5;1,55;alta;dor / bem-estar baixo / doença / carga alta / comentário;${athlete.id};sim;não;com limites;;;;;;;;`,
+    `${TODAY};Athlete 01;2;2;2;2;3;11;7,5;"Cabeça; Pé";Slept 7.5;630;630;407,5;1,55;alta;dor / bem-estar baixo / doença / carga alta / comentário;${athlete.id};sim;não;com limites;;;;;;;;;não`,
   );
 });
 
@@ -66,7 +66,7 @@ test("a day's row tells how each pain changed, and who talked with the athlete",
 
   const [header, row] = (await download(coach))
     .split("\r\n")
-    .map((line) => line.split(",").slice(-4, -1));
+    .map((line) => line.split(",").slice(-5, -2));
   expect(header).toEqual(["Pain change", "Talked on", "Talked with"]);
   expect(row).toEqual(["Left shin: worse / toe: better", TODAY, "Coach"]);
 });
@@ -107,9 +107,9 @@ test("sessions have a row a rating, and no load until they are rated", async () 
   await coach.ok("PUT", `/session-loads/${loads[0].id}`, { rpe: 0, minutes: 80 });
   await coach.ok("PUT", `/session-loads/${loads[1].id}`, { skipped: true });
   expect(await rowsOf(coach, "?kind=sessions")).toEqual([
-    `${TODAY},Athlete 9,training,90,rated,0,80,0,${athletes[1].id},${id},,no`,
-    `${TODAY},Athlete 10,training,90,skipped,,,,${athletes[0].id},${id},,no`,
-    `${TODAY},Athlete 11,training,90,pending,,,,${athletes[2].id},${id},,no`,
+    `${TODAY},Athlete 9,training,90,rated,0,80,0,${athletes[1].id},${id},,no,no`,
+    `${TODAY},Athlete 10,training,90,skipped,,,,${athletes[0].id},${id},,no,no`,
+    `${TODAY},Athlete 11,training,90,pending,,,,${athletes[2].id},${id},,no,no`,
   ]);
 });
 

@@ -1,3 +1,4 @@
+import { isAnswered } from "@athlete-monitor/domain/answered";
 import type { Entry } from "@athlete-monitor/domain/api/wellness";
 import { painBefore, painGone } from "../../state/athlete/earlierPain";
 import { useRecords } from "../../state/athlete/useRecords";
@@ -10,5 +11,6 @@ interface EntryAnswersProps {
 /** The athlete's own answers of one day, with the pain that had gone by then. */
 export const EntryAnswers = ({ entry }: EntryAnswersProps) => {
   const earlier = painBefore(useRecords().entries, entry.date);
-  return <AnswerList answers={entry} gone={earlier && painGone(earlier, entry)} />;
+  const gone = earlier && isAnswered(entry) ? painGone(earlier, entry) : undefined;
+  return <AnswerList answers={entry} gone={gone} />;
 };

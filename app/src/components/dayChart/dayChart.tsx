@@ -1,3 +1,4 @@
+import type { Entry } from "@athlete-monitor/domain/api/wellness";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import type { Spell } from "@athlete-monitor/domain/spells";
 import { Fragment, useState } from "react";
@@ -25,13 +26,16 @@ interface DayChartProps {
   usual?: number | null;
   /** Marked under the days, and read out with each of them. */
   spells?: readonly Spell[];
+  /** The check-ins that are drawn, so that an imported day is read out as one. */
+  entries?: readonly Pick<Entry, "date" | "isImported">[];
 }
 
 /**
  * Values over days, with one day's written out: the last, until another is tapped. To a keyboard
  * and a screen reader it is a slider over the days.
  */
-export const DayChart = ({ label, dates, bands, usual = null, spells = [] }: DayChartProps) => {
+export const DayChart = (props: DayChartProps) => {
+  const { label, dates, bands, usual = null, spells = [], entries = [] } = props;
   const { t } = useTranslation();
   const styles = useDayChartStyles();
   const formats = useFormats();
@@ -62,6 +66,8 @@ export const DayChart = ({ label, dates, bands, usual = null, spells = [] }: Day
   );
   const spellsOfDay = spells.filter(({ from, to }) => from <= date && date <= to);
   spoken.push(...kindsOf(spellsOfDay).map((kind) => t(`season.kinds.${kind}`)));
+  const isImported = entries.some((entry) => entry.date === date && entry.isImported);
+  if (isImported) spoken.push(t("common.imported"));
 
   return (
     <View
@@ -83,7 +89,11 @@ export const DayChart = ({ label, dates, bands, usual = null, spells = [] }: Day
           goTo(Math.floor(((x - left) / (full - CHOSEN_DOT - left)) * dates.length))
         }
       >
-        <DayReadout day={formats.day(date)} value={unnamed && valueOf(unnamed)} usual={usual} />
+        <DayReadout
+          day={formats.day(date)}
+          value={unnamed && valueOf(unnamed)}
+          {...{ usual, isImported }}
+        />
         {bands.map((band, index) => (
           <Fragment key={index}>
             {band.series.map(

@@ -61,7 +61,7 @@ export const FigureChart = <Day extends DatedTotal>(props: FigureChartProps<Day>
   const ticks = [range.min, (range.min + range.max) / 2, range.max];
   return (
     <DayChart
-      {...{ label, dates, usual }}
+      {...{ label, dates, usual, entries }}
       spells={props.spells}
       bands={[{ series: [series], ticks, height }]}
     />

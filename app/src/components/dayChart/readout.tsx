@@ -1,3 +1,4 @@
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Svg from "react-native-svg";
 import { useFontScale } from "../../themes/useTheme";
@@ -15,9 +16,11 @@ interface DayReadoutProps {
   /** Left out where each series has a row of its own. */
   value: string | undefined;
   usual: number | null;
+  isImported: boolean;
 }
 
-export const DayReadout = ({ day, value, usual }: DayReadoutProps) => {
+export const DayReadout = ({ day, value, usual, isImported }: DayReadoutProps) => {
+  const { t } = useTranslation();
   const styles = useDayChartStyles();
   const flexBasis = DAY_WIDTH * useFontScale();
   return (
@@ -27,6 +30,7 @@ export const DayReadout = ({ day, value, usual }: DayReadoutProps) => {
           {value === undefined ? day : `${day}:`}
         </Text>
         {value !== undefined && <Text kind="value">{value}</Text>}
+        {isImported && <Text kind="caption">{t("common.imported")}</Text>}
       </View>
       {usual !== null && <UsualKey usual={usual} />}
     </View>

@@ -6,9 +6,10 @@ import { Row } from "../list/row";
 import { givenWords } from "../rating/ratingWords";
 import { useSessionName } from "../rating/useSessionName";
 
-/** "Effort 7, 60 min", and whether staff made the last change. */
+/** "Effort 7, 60 min", and whether it was imported or staff made the last change. */
 export const ownWords = (t: TFunction, session: OwnSession): string => {
   const rating = givenWords(t, session);
+  if (session.isImported) return `${rating} · ${t("common.imported")}`;
   return session.isByStaff ? t("ownSessions.correctedByStaff", { rating }) : rating;
 };
 

@@ -1,3 +1,4 @@
+import { isAnswered } from "@athlete-monitor/domain/answered";
 import { allParticulars, type Flag, type FlagChip } from "@athlete-monitor/domain/api/flags";
 import type { AthleteCard } from "@athlete-monitor/domain/api/monitoring";
 import type { Entry } from "@athlete-monitor/domain/api/wellness";
@@ -59,7 +60,7 @@ export const flagsByDay = (
   { flags, entries, card }: { flags: Flag[]; entries: Entry[]; card: AthleteCard | null },
 ) => {
   const onCard = card?.flags ?? [];
-  const checkIns = entries.map(({ date }) => date);
+  const checkIns = entries.filter(isAnswered).map(({ date }) => date);
   const untoldOf = (flag: Flag): LineFlag | null => {
     if (isLasting(flag)) return asEndOfRuns(flag, { flags, checkIns, onCard });
     const isTold = onCard.some(

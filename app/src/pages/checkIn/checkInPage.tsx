@@ -1,3 +1,4 @@
+import { answeredOn } from "@athlete-monitor/domain/answered";
 import { useEffect } from "react";
 import { holdUpdates } from "../../device/updates";
 import { useRecords } from "../../state/athlete/useRecords";
@@ -10,7 +11,7 @@ import { useIsBeingEdited, useIsDraftOf } from "./useDraft";
 const CheckInPage = () => {
   const today = useToday();
 
-  const entry = useRecords().entries.find(({ date }) => date === today);
+  const entry = answeredOn(useRecords().entries, today);
   const isBegun = useIsDraftOf(today);
   // The draft would survive a reload, but the athlete's next tap would not.
   useEffect(() => (isBegun ? holdUpdates() : undefined), [isBegun]);

@@ -1,3 +1,4 @@
+import { lastAnsweredBefore } from "@athlete-monitor/domain/answered";
 import type { Entry } from "@athlete-monitor/domain/api/wellness";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
 import { asPicked, hasPain, type Pain } from "@athlete-monitor/domain/pain";
@@ -14,9 +15,9 @@ export interface Said extends Fields {
   painChanges?: PainChanges;
 }
 
-/** The pain of the last entry before a date, however long ago that was. */
+/** The pain of the last answered entry before a date, however long ago that was. */
 export const painBefore = (entries: Entry[], date: CalendarDate): EarlierPain | undefined => {
-  const last = entries.filter((entry) => entry.date < date).at(-1);
+  const last = lastAnsweredBefore(entries, date);
   return last && hasPain(last) ? { ...asPicked(last), date: last.date } : undefined;
 };
 

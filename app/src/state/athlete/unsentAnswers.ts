@@ -1,3 +1,4 @@
+import { answeredOn } from "@athlete-monitor/domain/answered";
 import type { Entry } from "@athlete-monitor/domain/api/wellness";
 import type { StoredAnswers } from "@athlete-monitor/domain/concerns";
 import { WELLNESS_ITEMS } from "@athlete-monitor/domain/wellness";
@@ -106,6 +107,6 @@ export const withUnsentPart = (today: Draft, unsent: Draft): Draft => ({
 /** Whether the stored form, or the one on offer beside it, holds anything unsent. */
 export const isWorthKeeping = (stored: Draft | null, entries: Entry[]): boolean =>
   [stored, stored?.leftOver].some((form) => {
-    const entry = entries.find(({ date }) => date === form?.date);
+    const entry = answeredOn(entries, form?.date);
     return form && hasUnsentAnswers(form, entry);
   });

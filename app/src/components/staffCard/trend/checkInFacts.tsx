@@ -19,8 +19,14 @@ export const useCheckInTime = ({ checkedInAt }: AthleteCard): string | null => {
   return checkedInAt && timeOfDayIn(timezone, Date.parse(checkedInAt));
 };
 
-export const describeSameAnswers = (t: TFunction, { sameAnswers }: AthleteCard): string | null =>
-  sameAnswers >= SAME_ANSWERS_SHOWN_FROM ? t("trend.sameAnswers", { times: sameAnswers }) : null;
+/** What staff should know of how the answers came about. It is empty for most. */
+export const remarksOn = (t: TFunction, { entry, sameAnswers }: AthleteCard): string =>
+  [
+    entry?.isImported && t("common.imported"),
+    sameAnswers >= SAME_ANSWERS_SHOWN_FROM && t("trend.sameAnswers", { times: sameAnswers }),
+  ]
+    .filter(Boolean)
+    .join(" · ");
 
 /** The quiet line under a total: when it came, and how far it is from the athlete's usual. */
 export const CheckInFacts = ({ card }: { card: AthleteCard }) => {
@@ -31,7 +37,7 @@ export const CheckInFacts = ({ card }: { card: AthleteCard }) => {
   return (
     <View style={styles.line}>
       <Text kind="caption" style={styles.words}>
-        {[time, describeSameAnswers(t, card)].filter(Boolean).join(" · ")}
+        {[time, remarksOn(t, card)].filter(Boolean).join(" · ")}
       </Text>
       {points !== null && (
         <Text kind="caption">

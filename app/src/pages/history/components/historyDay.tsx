@@ -47,6 +47,7 @@ export const HistoryDay = ({ date, outcome }: HistoryDayProps) => {
   const ownSessions = records.ownSessions.filter((session) => session.date === date);
   const notes = [
     !entry && whyNoEntry(t, outcome),
+    entry?.isImported && t("common.imported"),
     entry && painText(entry),
     entry?.ill && t("checkIn.ill"),
     entry?.wantsToTalk && t("checkIn.wantsToTalk"),

@@ -41,7 +41,7 @@ export const ItemCharts = ({ dates }: ItemChartsProps) => {
   return (
     <Card>
       <Heading>{t("history.items")}</Heading>
-      <DayChart label={t("history.items")} dates={dates} bands={bands} />
+      <DayChart label={t("history.items")} {...{ dates, bands, entries }} />
       <Text kind="quiet">{t("history.scale")}</Text>
     </Card>
   );

@@ -1,3 +1,4 @@
+import { answeredOn } from "@athlete-monitor/domain/answered";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "../../../../components/banner/banner";
@@ -25,7 +26,7 @@ export const MorningBanner = () => {
   const leftOver = useDraft(leftOverOf);
   const { latest, change } = useDraftEditor();
   const [isAsking, setIsAsking] = useState(false);
-  const itsEntry = entries.find(({ date }) => date === leftOver?.date);
+  const itsEntry = answeredOn(entries, leftOver?.date);
   const unsent = leftOver && unsentPartOf(leftOver, itsEntry);
   if (!unsent || !hasUnsentAnswers(unsent, undefined)) return null;
   const day = formats.day(unsent.date);

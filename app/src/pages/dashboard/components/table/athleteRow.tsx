@@ -9,10 +9,7 @@ import { FlagLines } from "../../../../components/staffCard/flagLines/flagLines"
 import { MarkCard } from "../../../../components/staffCard/mark/markCard";
 import { Ratio, ratioOf } from "../../../../components/staffCard/risk/ratio";
 import { TalkLine, besideTalk } from "../../../../components/staffCard/talk/talkLine";
-import {
-  describeSameAnswers,
-  useCheckInTime,
-} from "../../../../components/staffCard/trend/checkInFacts";
+import { remarksOn, useCheckInTime } from "../../../../components/staffCard/trend/checkInFacts";
 import { fromUsual, signed } from "../../../../components/staffCard/trend/fromUsual";
 import { WeekLine } from "../../../../components/staffCard/trend/weekLine";
 import { Text } from "../../../../components/text/text";
@@ -45,7 +42,7 @@ export const AthleteRow = memo((props: AthleteRowProps) => {
   const lows = lowsOf(card);
   const points = fromUsual(card);
   const time = useCheckInTime(card);
-  const sameAnswers = describeSameAnswers(t, card);
+  const remarks = remarksOn(t, card);
 
   // A phone's screen reader knows no tables, so there each figure says its column.
   const drawFigure = (column: AnyColumn, figure: ReactNode) => (
@@ -104,9 +101,9 @@ export const AthleteRow = memo((props: AthleteRowProps) => {
       />
       <FlagLines flags={besideTalk(card)} today={today} beside={entry} isDense>
         <StaffLines card={card} date={date} isDense />
-        {sameAnswers && (
+        {remarks !== "" && (
           <Text kind="caption" style={styles.inset}>
-            {sameAnswers}
+            {remarks}
           </Text>
         )}
       </FlagLines>
