@@ -36,8 +36,8 @@ test("it counts once beside the team's sessions, moves with its date, and is not
   expect((await coach.ok("GET", "/sessions")).sessions).toHaveLength(1);
   expect((await athlete.ok("GET", "/session-loads")).ownSessions).toMatchObject([{ load: 300 }]);
   const rows = (await coach.call("GET", "/export.csv?kind=sessions")).text.trim().split(/\r?\n/);
-  expect(rows[1]).toMatch(/^2026-03-08,Athlete 01,gym,,rated,5,60,300,.*,yes$/);
-  expect(rows[2]).toMatch(/,600,.*,no$/);
+  expect(rows[1]).toMatch(/^2026-03-08,Athlete 01,gym,,rated,5,60,300,.*,yes,no$/);
+  expect(rows[2]).toMatch(/,600,.*,no,no$/);
 });
 
 test("it starts the ratio, raises a flag and is today's training, as any load", async () => {

@@ -154,7 +154,7 @@ describe("a reply", () => {
     await setStatus({ status: "away", from: "2026-03-02", until: "2026-03-02", note: "Exams" });
     goTo("02T13:00");
     const rows = (await team.coach.call("GET", "/export.csv")).text.trim().split("\r\n");
-    expect(rows.map((row) => row.split(",").slice(-8, -4).join())).toEqual([
+    expect(rows.map((row) => row.split(",").slice(-9, -5).join())).toEqual([
       "Status,Status note,Reply,Reply by",
       ",,'=Well done,Coach",
       "away,Exams,,",
