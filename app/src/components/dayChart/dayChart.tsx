@@ -93,6 +93,7 @@ export const DayChart = (props: DayChartProps) => {
           day={formats.day(date)}
           value={unnamed && valueOf(unnamed)}
           {...{ usual, isImported }}
+          hasImported={entries.some((entry) => entry.isImported)}
         />
         {bands.map((band, index) => (
           <Fragment key={index}>

@@ -10,6 +10,7 @@ import { UsualKey } from "./usual";
 // Room for the longest date and value, so that no day wraps a row that another does not.
 const DAY_WIDTH = 150;
 const VALUE_WIDTH = 54;
+const IMPORTED_WIDTH = 60;
 
 interface DayReadoutProps {
   day: string;
@@ -17,12 +18,14 @@ interface DayReadoutProps {
   value: string | undefined;
   usual: number | null;
   isImported: boolean;
+  /** Whether any day of the chart is. */
+  hasImported: boolean;
 }
 
-export const DayReadout = ({ day, value, usual, isImported }: DayReadoutProps) => {
+export const DayReadout = ({ day, value, usual, isImported, hasImported }: DayReadoutProps) => {
   const { t } = useTranslation();
   const styles = useDayChartStyles();
-  const flexBasis = DAY_WIDTH * useFontScale();
+  const flexBasis = (DAY_WIDTH + (hasImported ? IMPORTED_WIDTH : 0)) * useFontScale();
   return (
     <View style={styles.readout}>
       <View style={[styles.day, { flexBasis }]}>
