@@ -48,6 +48,7 @@ export const FILE_PROBLEMS = [
   "tooLarge",
   "tooManyRows",
   "columnPerAthlete",
+  "twoTables",
   "unknownHeader",
   "missingColumn",
   "otherScale",

@@ -50,7 +50,7 @@ export const settleDateOrder = (
     const shown = isMixed ? against[0] : (readable[0] ?? days[0]);
     return { order, ambiguousDate: null, problem: problemAt("unclearDates", shown) };
   }
-  if (fitting.length === 0 && against[0]) {
+  if (against[0] && against.length > fitting.length) {
     return { order, ambiguousDate: against[0].value, problem: problemAt("dateOrder", against[0]) };
   }
   const isProven = fitting.length > 0 && against.length === 0;

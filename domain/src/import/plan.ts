@@ -4,7 +4,7 @@ import { chooseColumns, isGrid, missingColumns } from "./columns";
 import { settleDateOrder } from "./dateOrder";
 import { fileProblem } from "./problem";
 import { scaleProblem } from "./scales";
-import type { Table } from "./table";
+import { cellOf, type Table } from "./table";
 
 const STARTS_LIKE_A_DATE = /^\d{1,4}[-/.]\w{1,3}\b/;
 
@@ -15,12 +15,14 @@ export const planReading = (table: Table, choices: ImportChoices, roster: Roster
   const dates = settleDateOrder(rows, columns.date, choices.dateOrder);
   const find = rosterFinder(roster);
   const isNameOrDate = (header: string) => find(header) !== null || STARTS_LIKE_A_DATE.test(header);
+  // A row of totals is on no scale.
+  const dated = columns.date ? rows.filter((row) => /\d/.test(cellOf(row, columns.date))) : rows;
   const problem =
     (rows.length === 0 ? fileProblem("empty") : null) ??
     wrongChoice ??
     (isGrid(table, columns, isNameOrDate) ? fileProblem("columnPerAthlete") : null) ??
     // Before missing columns, since choosing them would not help a file on another scale.
-    scaleProblem(rows, columns) ??
+    scaleProblem(dated, columns) ??
     missingColumns(columns) ??
     dates.problem;
   return {

@@ -1,5 +1,6 @@
 import { isBlank } from "./cells";
 import { isKnownHeader } from "./headerWords";
+import { remembered } from "./remembered";
 
 export interface Row {
   /** As a spreadsheet numbers it. */
@@ -25,7 +26,7 @@ export interface Table {
 }
 
 const LONGEST_CELL = 300;
-const HEADER_WITHIN_ROWS = 20;
+export const HEADER_WITHIN_ROWS = 20;
 const EXAMPLES = 3;
 const EXAMPLES_WITHIN_ROWS = 500;
 
@@ -40,11 +41,33 @@ export const cellOf = ({ cells }: Row, column: Column | undefined): string =>
 
 export const isFilled = (cell: string): boolean => cell.trim() !== "";
 
-/** A title has fewer cells with words than the header, and rows of data have fewer known ones. */
-const headerScore = ({ cells }: Row) => {
-  const words = cells.map(tidy).filter((cell) => /\p{L}/u.test(cell));
-  const known = words.filter(isKnownHeader).length;
-  return (known > 1 ? known * 1000 : 0) + words.length;
+const wordsIn = (cells: readonly string[]) => cells.map(tidy).filter((cell) => /\p{L}/u.test(cell));
+
+/** A date, a name and one figure. */
+const FEWEST_KNOWN = 3;
+
+/** Which of a file's first rows is its header, below any titles. */
+export const findHeader = (firstRows: readonly (readonly string[])[]): number => {
+  const words = firstRows.map(wordsIn);
+  const known = words.map((cells) => cells.filter(isKnownHeader).length);
+  const clear = known.findIndex(
+    (count, at) => count >= FEWEST_KNOWN && count > (known[at + 1] ?? 0),
+  );
+  if (clear >= 0) return clear;
+  // With unknown headers, a title has fewer cells with words, and a row of data has no more.
+  const counts = words.map((cells) => cells.length);
+  return counts.indexOf(Math.max(...counts));
+};
+
+/** A row that heads another table, whose columns would be read as the first one's. */
+export const secondHeaderIn = ({ rows, columns }: Table): Row | undefined => {
+  const isKnown = remembered(isKnownHeader);
+  return rows.find(
+    (row) =>
+      !row.cells.some((cell) => /^\s*\d/.test(cell)) &&
+      wordsIn(row.cells).filter(isKnown).length >= FEWEST_KNOWN &&
+      columns.some((column) => cellOf(row, column) !== column.title),
+  );
 };
 
 const examplesIn = (rows: readonly Row[], index: number) => {
@@ -54,8 +77,7 @@ const examplesIn = (rows: readonly Row[], index: number) => {
 
 /** Finds the header among a file's rows, of which none is empty. */
 export const tableOf = (filled: readonly Row[]): Table => {
-  const scores = filled.slice(0, HEADER_WITHIN_ROWS).map(headerScore);
-  const headerAt = scores.indexOf(Math.max(...scores));
+  const headerAt = findHeader(filled.slice(0, HEADER_WITHIN_ROWS).map(({ cells }) => cells));
   const titles = filled[headerAt]?.cells.map(tidy) ?? [];
   const rows = filled.slice(headerAt + 1);
   const firstRows = rows.slice(0, EXAMPLES_WITHIN_ROWS);

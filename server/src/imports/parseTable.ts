@@ -1,6 +1,14 @@
 import { IMPORT_LIMITS } from "@athlete-monitor/domain/api/imports";
 import { fileProblem, type Problem } from "@athlete-monitor/domain/import/problem";
-import { isFilled, tableOf, type Row, type Table } from "@athlete-monitor/domain/import/table";
+import {
+  HEADER_WITHIN_ROWS,
+  findHeader,
+  isFilled,
+  secondHeaderIn,
+  tableOf,
+  type Row,
+  type Table,
+} from "@athlete-monitor/domain/import/table";
 import { analyse } from "chardet";
 import iconv from "iconv-lite";
 import Papa from "papaparse";
@@ -13,7 +21,10 @@ const MOST_LINES = 2 * IMPORT_LIMITS.rows + 100;
 
 const SAMPLE_BYTES = 32 * 1024;
 
-/** A few names among numbers are too little to tell one old code page from another. */
+/**
+ * What is not Unicode is in the code page of Windows in English and Portuguese, since a few names
+ * among numbers are too little for the detector to tell one code page from another.
+ */
 const decode = (bytes: Buffer) => {
   // The detector takes seconds over a whole file, and learns nothing before the first accent.
   const start = bytes.findIndex((byte) => byte === 0 || byte > 127);
@@ -24,9 +35,23 @@ const decode = (bytes: Buffer) => {
   return iconv.decode(bytes, unicode?.name ?? "windows-1252");
 };
 
+/** Only the header is shown to the parser's guess, which titles and decimal commas mislead. */
+const delimiterOf = (text: string) => {
+  const lines = text
+    .slice(0, SAMPLE_BYTES)
+    .split("\n")
+    .filter((line) => /\p{L}/u.test(line))
+    .slice(0, HEADER_WITHIN_ROWS);
+  const header = lines[findHeader(lines.map((line) => line.split(/[,;\t|]/, MOST_COLUMNS)))] ?? "";
+  return Papa.parse(header, { preview: 1 }).meta.delimiter;
+};
+
 /** Two stray quotes make one valid cell of all the rows between them. */
 const holdsRows = ({ cells }: Row, delimiter: string, width: number) =>
-  cells.some((cell) => cell.includes("\n") && cell.split(delimiter, width).length >= width);
+  cells.some(
+    (cell) =>
+      cell.includes("\n") && /\d/.test(cell) && cell.split(delimiter, width).length >= width,
+  );
 
 /** A file's header and rows as text, or why it has none. */
 export const parseTable = (bytes: Buffer): Table | Problem => {
@@ -37,9 +62,8 @@ export const parseTable = (bytes: Buffer): Table | Problem => {
     return fileProblem("notText");
   }
 
-  const { data, errors, meta } = Papa.parse<string[]>(text.replace(/\r\r?\n?/g, "\n"), {
-    // The comma comes last, since it also marks decimals.
-    delimitersToGuess: ["\t", ";", "|", ","],
+  const { data, errors, meta } = Papa.parse<string[]>(text.replace(/\r\r\n|\r\n?/g, "\n"), {
+    delimiter: delimiterOf,
     newline: "\n",
     preview: MOST_LINES,
   });
@@ -56,5 +80,7 @@ export const parseTable = (bytes: Buffer): Table | Problem => {
   const table = tableOf(filled);
   if (table.rows.length > IMPORT_LIMITS.rows) return fileProblem("tooManyRows");
   const swallowing = table.rows.find((row) => holdsRows(row, meta.delimiter, table.width));
-  return swallowing ? fileProblem("unreadable", { row: swallowing.number }) : table;
+  if (swallowing) return fileProblem("unreadable", { row: swallowing.number });
+  const secondHeader = secondHeaderIn(table);
+  return secondHeader ? fileProblem("twoTables", { row: secondHeader.number }) : table;
 };

@@ -9,12 +9,12 @@ import { parseTable } from "./parseTable";
 import { refusalFor } from "./refusalFor";
 
 /** What a file seems to hold. Whatever is wrong with it is in `problem`, and is never thrown. */
-export const inspectFile = (
+export const inspectFile: (
   bytes: Buffer,
   choices: ImportChoices,
   roster: Roster,
-  _today?: CalendarDate,
-): Inspection => {
+  today: CalendarDate,
+) => Inspection = (bytes, choices, roster) => {
   const table = parseTable(bytes);
   if ("kind" in table) {
     const nothing = { headers: [], columns: {}, rows: 0, names: [] };

@@ -34,6 +34,11 @@ const explain = ({ kind, fields, row, value }: Problem): Explanation => {
         "file",
         "The file has a column for each athlete or day. It needs a row for each athlete's day or session, with the name and the date in columns of their own",
       ];
+    case "twoTables":
+      return [
+        "file",
+        `Row ${row} begins a second table with other columns. Save each as its own file`,
+      ];
     case "unknownHeader":
       return ["columns", `The file has no header "${value}". Give one of its headers for ${named}`];
     case "sameColumn":
