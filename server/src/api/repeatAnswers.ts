@@ -8,7 +8,7 @@ import type { Context } from "../context/context";
 import { describeRequest } from "../deletion/routes";
 import { findFlag } from "../flags/queries";
 import { Refusal } from "../http/refusal";
-import { answerAgain } from "../imports/readUpload";
+import { answerAgain, previewUpload } from "../imports/readUpload";
 import { keyOfAthletes, keyOfOwn } from "../load/ownSessionRoutes";
 import { readOwnSession } from "../load/ownSessions";
 import { describeLoad } from "../load/ratings";
@@ -108,7 +108,10 @@ export const repeatAnswersOf = ({ db, transact, now, settings }: Context): Repea
         .where((eb) => eb.and({ id, teamId: member.team.id }))
         .executeTakeFirstOrThrow(gone),
     inspectImport: "runAgain",
-    importHistory: ({ member, body }, id) => answerAgain(db, member.team, id, body),
+    importHistory: ({ member, body }, id) =>
+      body.dryRun
+        ? previewUpload(db, member.team, body, now())
+        : answerAgain(db, member.team, id, body),
     requestDeletion: async (_, id) =>
       describeRequest(
         await db

@@ -39,6 +39,11 @@ export const answerOf = (
   first: { checkIns: checkIns.slice(0, FIRST_ROWS), loads: loads.slice(0, FIRST_ROWS) },
 });
 
+export const previewUpload = async (db: Db, team: Team, upload: Upload, now: number) => {
+  const read = await readUpload(db, team, upload, now);
+  return answerOf(null, await planImport(db, team, read), read);
+};
+
 /** Only the counts were stored, so the rest is read again from the file that the repeat brings. */
 export const answerAgain = async (db: Db, team: Team, id: string, upload: Upload) => {
   const { createdAt, checkIns, ratings, alreadyThere, firstDate, lastDate } = await db

@@ -1,11 +1,14 @@
+import type { Transact } from "../access/repeats";
 import type { Routes } from "../access/serveCalls";
 import type { RouteContext } from "../context/context";
 import { DONE } from "../http/route";
 import { nameInTeam } from "../teams/names";
-import { planImport } from "./plan";
-import { answerOf, inspectUpload, readUpload } from "./readUpload";
+import { answerOf, inspectUpload, previewUpload, readUpload } from "./readUpload";
 import { storeImport } from "./store";
 import { undoImport } from "./undo";
+
+/** A file can be slow to arrive, and what is answered tells of the roster. Any transaction makes the check. */
+const checkCallerAgain = (transact: Transact) => transact(() => Promise.resolve());
 
 export const importRoutes = ({ db, now, live }: RouteContext) => {
   const tell = (teamId: string, athleteIds: string[]) => {
@@ -14,11 +17,17 @@ export const importRoutes = ({ db, now, live }: RouteContext) => {
   };
 
   return {
-    inspectImport: ({ member, body }) => inspectUpload(db, member.team, body, now()),
+    inspectImport: async ({ transact, member, body }) => {
+      await checkCallerAgain(transact);
+      return inspectUpload(db, member.team, body, now());
+    },
 
     importHistory: async ({ transact, member, body }) => {
+      if (body.dryRun) {
+        await checkCallerAgain(transact);
+        return previewUpload(db, member.team, body, now());
+      }
       const read = await readUpload(db, member.team, body, now());
-      if (body.dryRun) return answerOf(null, await planImport(db, member.team, read), read);
       const { id, plan } = await transact(
         (trx) => storeImport(trx, member, read, now),
         (stored) => stored.id,

@@ -1,5 +1,6 @@
 import { errorAnswer } from "@athlete-monitor/domain/api/errors";
 import { BODY_LIMIT_BYTES } from "@athlete-monitor/domain/api/fields";
+import { IMPORT_BODY_LIMIT_BYTES } from "@athlete-monitor/domain/api/imports";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import type { Answer } from "../support/person";
@@ -83,7 +84,8 @@ test.each(rows)("$route answers malformed input with a 4xx or a clean success", 
 
   for (const raw of RAW_BODIES) await send(call.url, { raw });
   await send(call.url, { raw: "a=1", headers: { "content-type": "text/csv" } });
-  const oversized = await send(call.url, { body: { text: "x".repeat(BODY_LIMIT_BYTES) } });
+  const limit = call.url.startsWith("/imports") ? IMPORT_BODY_LIMIT_BYTES : BODY_LIMIT_BYTES;
+  const oversized = await send(call.url, { body: { text: "x".repeat(limit) } });
   expect(oversized.body.error.code).toBe("too_large");
 
   const random = fc.sample(fc.jsonValue({ stringUnit: "binary", maxDepth: 2 }), {
