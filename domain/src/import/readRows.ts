@@ -18,7 +18,7 @@ const byRow = (a: { row: number }, b: { row: number }) => a.row - b.row;
 export const readRows = (plan: Plan, today: CalendarDate, timezone: string): ReadRows => {
   const { table, columns } = plan;
   const readTimestamp = timestampReader(plan.dateOrder, timezone);
-  const { checkInOf, loadOf } = recordReaders(table.rows, columns, plan.reversed);
+  const { checkInOf, loadOf } = recordReaders(table, columns, plan.reversed);
   const sentAt = table.columns.find(({ title }) => isTimestampHeader(title)) ?? columns.date;
 
   const placeOf = (row: Row): { athleteId: string; date: CalendarDate } | Fault => {

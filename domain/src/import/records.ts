@@ -4,8 +4,9 @@ import { SLEEP_HOURS } from "../sleepHours";
 import { SCORE_RANGE, WELLNESS_ITEMS, type WellnessItem } from "../wellness";
 import { isComputedHours, readHours, readMinutes, readScore, readType } from "./cells";
 import type { Columns } from "./columns";
+import { isOwnExport } from "./headerWords";
 import { remembered } from "./remembered";
-import { cellOf, type Row } from "./table";
+import { cellOf, type Row, type Table } from "./table";
 
 export type Fault = Omit<Skipped, "row">;
 type Figures<Record> = Omit<Record, "row" | "athleteId" | "date">;
@@ -15,11 +16,13 @@ const isWithin = (value: number, { min, max }: { min: number; max: number }) =>
 
 /** Readers of a row's two parts. Each gives the figures, their fault, or null if there are none. */
 export const recordReaders = (
-  rows: readonly Row[],
+  { rows, columns: all }: Table,
   columns: Columns,
   reversed: readonly WellnessItem[] = [],
 ) => {
-  const areDecimal = rows.some((row) => isComputedHours(cellOf(row, columns.sleepHours)));
+  const areDecimal =
+    isOwnExport(all.map(({ title }) => title)) ||
+    rows.some((row) => isComputedHours(cellOf(row, columns.sleepHours)));
   const hoursIn = remembered((cell) => readHours(cell, areDecimal));
   const scoreIn = remembered(readScore);
   const minutesIn = remembered(readMinutes);

@@ -1,6 +1,7 @@
 import type { ReadCheckIn, ReadLoad, Skipped } from "@athlete-monitor/domain/api/imports";
 import type { Team } from "@athlete-monitor/domain/api/teams";
 import type { CalendarDate } from "@athlete-monitor/domain/calendar";
+import type { ReadRows } from "@athlete-monitor/domain/import/readRows";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import { groupByAthlete } from "../db/groupByAthlete";
 import type { Db } from "../db/tables";
@@ -8,14 +9,8 @@ import { ratedLoads } from "../load/ratedLoads";
 import { IS_ACTIVE_ATHLETE } from "../teams/memberships";
 import { entriesOf } from "../wellness/entries";
 
-export interface ReadRows {
-  checkIns: ReadCheckIn[];
-  loads: ReadLoad[];
-  skipped: Skipped[];
-}
-
 /** What an import adds to one athlete. */
-export interface Addition extends Omit<ReadRows, "skipped"> {
+interface Addition extends Omit<ReadRows, "skipped"> {
   athleteId: string;
 }
 

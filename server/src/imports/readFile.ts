@@ -9,12 +9,7 @@ import { parseTable } from "./parseTable";
 import { refusalFor } from "./refusalFor";
 
 /** What a file seems to hold. Whatever is wrong with it is in `problem`, and is never thrown. */
-export const inspectFile: (
-  bytes: Buffer,
-  choices: ImportChoices,
-  roster: Roster,
-  today: CalendarDate,
-) => Inspection = (bytes, choices, roster) => {
+export const inspectFile = (bytes: Buffer, choices: ImportChoices, roster: Roster): Inspection => {
   const table = parseTable(bytes);
   if ("kind" in table) {
     const nothing = { headers: [], columns: {}, rows: 0, names: [] };
@@ -40,7 +35,7 @@ export const readFile = (
   choices: ImportChoices,
   roster: Roster,
   today: CalendarDate,
-  timezone = "UTC",
+  timezone: string,
 ): ReadRows => {
   const table = parseTable(bytes);
   if ("kind" in table) throw refusalFor(table);

@@ -1,30 +1,29 @@
 import type { ImportAnswer, ImportChoices } from "@athlete-monitor/domain/api/imports";
 import type { Team } from "@athlete-monitor/domain/api/teams";
+import type { ReadRows } from "@athlete-monitor/domain/import/readRows";
 import { dateIn } from "@athlete-monitor/domain/teamDay";
 import type { Db } from "../db/tables";
 import { Refusal } from "../http/refusal";
 import { readAthletes } from "../teams/roster";
-import { planImport, type ImportPlan, type ReadRows } from "./plan";
+import { planImport, type ImportPlan } from "./plan";
 
 const FIRST_ROWS = 5;
 
 type Upload = ImportChoices & { file: string };
 
 /** The reader and its libraries are loaded on demand, since most servers never import. */
-const withReader = async (db: Db, team: Team, { file, ...choices }: Upload, now: number) => {
+const loadReader = () => import("./readFile");
+
+export const inspectUpload = async (db: Db, team: Team, { file, ...choices }: Upload) => {
+  const { inspectFile } = await loadReader();
+  return inspectFile(Buffer.from(file, "base64"), choices, await readAthletes(db, team.id));
+};
+
+export const readUpload = async (db: Db, team: Team, { file, ...choices }: Upload, now: number) => {
+  const { readFile } = await loadReader();
   const roster = await readAthletes(db, team.id);
-  const given = [Buffer.from(file, "base64"), choices, roster, dateIn(team.timezone, now)] as const;
-  return { reader: await import("./readFile"), given };
-};
-
-export const inspectUpload = async (db: Db, team: Team, upload: Upload, now: number) => {
-  const { reader, given } = await withReader(db, team, upload, now);
-  return reader.inspectFile(...given);
-};
-
-export const readUpload = async (db: Db, team: Team, upload: Upload, now: number) => {
-  const { reader, given } = await withReader(db, team, upload, now);
-  return reader.readFile(...given);
+  const today = dateIn(team.timezone, now);
+  return readFile(Buffer.from(file, "base64"), choices, roster, today, team.timezone);
 };
 
 export const answerOf = (

@@ -19,7 +19,7 @@ export const importRoutes = ({ db, now, live }: RouteContext) => {
   return {
     inspectImport: async ({ transact, member, body }) => {
       await checkCallerAgain(transact);
-      return inspectUpload(db, member.team, body, now());
+      return inspectUpload(db, member.team, body);
     },
 
     importHistory: async ({ transact, member, body }) => {

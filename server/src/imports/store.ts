@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { LAST_DATE, type CalendarDate } from "@athlete-monitor/domain/calendar";
+import type { ReadRows } from "@athlete-monitor/domain/import/readRows";
 import { sessionLoad } from "@athlete-monitor/domain/load";
 import { hourIn } from "@athlete-monitor/domain/teamDay";
 import { wellnessTotal } from "@athlete-monitor/domain/wellness";
@@ -9,7 +10,7 @@ import { insertMany } from "../db/insertMany";
 import type { Db } from "../db/tables";
 import { recomputeHistory } from "../load/recomputeHistory";
 import { recountHistory } from "../wellness/recountHistory";
-import { planImport, type ReadRows } from "./plan";
+import { planImport } from "./plan";
 
 /** Adds what is new of a file's rows. It runs in one transaction, so all of it is stored or none. */
 export const storeImport = async (

@@ -104,6 +104,12 @@ test("Undo leaves what has been changed in the app, and counts the same answers 
   expect((await cardOf(coach, ana)).sameAnswers).toBe(1);
 });
 
+test("a form's timestamp in UTC counts on the team's day", async () => {
+  const { coach } = await server.createTeam("Pacific/Auckland", ["Ana"]);
+  const file = fileOf([day("2026-03-01T19:00:00Z", 4)]);
+  expect((await coach.ok("POST", "/imports", { file })).from).toBe("2026-03-02");
+});
+
 test("a lost reply imports once, and its repeat gets the first answer", async () => {
   const { coach } = await start();
   const request = {
@@ -135,7 +141,7 @@ test.each(["en", "pt"])("an export in %s gives another team the same figures", a
   const [source, target] = [await start(), await start()];
   for (const [index, date] of weeks(4).entries()) {
     const more = {
-      sleepHours: 7.25,
+      sleepHours: 7.45,
       comment: '=1+1; "tired",\nlegs',
       updatedAt: `${date}T07:00:00Z`,
     };
@@ -154,7 +160,7 @@ test.each(["en", "pt"])("an export in %s gives another team the same figures", a
   const figures = async ({ history }: typeof source) =>
     (await history()).days.map(({ entry, ...rest }) => ({ hours: entry?.sleepHours, ...rest }));
   expect(await figures(target)).toEqual(await figures(source));
-  expect((await figures(target)).at(-2)).toMatchObject({ hours: 7.25, acwr: expect.any(Number) });
+  expect((await figures(target)).at(-2)).toMatchObject({ hours: 7.45, acwr: expect.any(Number) });
 });
 
 test.each([1, IMPORT_LIMITS.bytes])(

@@ -17,8 +17,8 @@ const ANSWERS = "Date,Name,Sleep,Fatigue,Soreness,Stress,Mood";
 const LOADS = "Date,Name,RPE,Minutes";
 
 const file = (...lines) => Buffer.from(lines.join("\n"));
-const read = (bytes, choices = {}) => readFile(bytes, choices, ROSTER, TODAY);
-const inspect = (bytes, choices = {}) => inspectFile(bytes, choices, ROSTER, TODAY);
+const read = (bytes, choices = {}) => readFile(bytes, choices, ROSTER, TODAY, "UTC");
+const inspect = (bytes, choices = {}) => inspectFile(bytes, choices, ROSTER);
 const reasons = ({ skipped }) => skipped.map(({ row, reason }) => `${row} ${reason}`);
 const loadsOn = (...dates) => file(LOADS, ...dates.map((date) => `${date},Ana,5,60`));
 
