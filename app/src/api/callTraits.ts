@@ -1,9 +1,10 @@
+import { UPLOAD_LIMIT_MS } from "@athlete-monitor/domain/api/imports";
 import type { CallName } from "@athlete-monitor/domain/api/request";
 import { MINUTE_MS } from "@athlete-monitor/domain/calendar";
 
 const TIMEOUT_MS = 10_000;
-/** Enough to send the largest file at 1 Mbit/s, and for the server to work through it. */
-const IMPORT_TIMEOUT_MS = 3 * MINUTE_MS;
+/** The server gets a minute to work through a file once it has arrived. */
+const IMPORT_TIMEOUT_MS = UPLOAD_LIMIT_MS + MINUTE_MS;
 const IMPORT_CALLS: CallName[] = ["inspectImport", "importHistory", "undoImport"];
 
 export const timeoutOf = (name: CallName) =>

@@ -6,6 +6,8 @@ import { SESSION_TYPES } from "./sessions";
 export const IMPORT_LIMITS = { bytes: 10 * 1024 * 1024, rows: 200_000 } as const;
 /** The largest file as base64, and room for the choices. */
 export const IMPORT_BODY_LIMIT_BYTES = 4 * Math.ceil(IMPORT_LIMITS.bytes / 3) + 1024 * 1024;
+/** How long a request may take to arrive. It is enough for the largest file at 1 Mbit/s. */
+export const UPLOAD_LIMIT_MS = 150_000;
 
 // prettier-ignore
 export const IMPORT_FIELDS = [

@@ -1,4 +1,5 @@
 import { BODY_LIMIT_BYTES, SERVER_TIME_HEADER } from "@athlete-monitor/domain/api/fields";
+import { UPLOAD_LIMIT_MS } from "@athlete-monitor/domain/api/imports";
 import rateLimit from "@fastify/rate-limit";
 import sse from "@fastify/sse";
 import swagger from "@fastify/swagger";
@@ -20,7 +21,6 @@ import { followClock } from "../week/followClock";
 import { handlersOf } from "./handlers";
 import { repeatAnswersOf } from "./repeatAnswers";
 
-const REQUEST_TIMEOUT_MS = 30_000;
 /**
  * Longer than the 120 s for which Caddy keeps an idle connection. If the server closed it first, a
  * request that Caddy sent at that moment would get a 502.
@@ -68,7 +68,7 @@ export const buildApp = (context: Context, webRoot: string): App => {
     // The logger's own stream hangs the process when the log is on a full disk.
     logger: { level: settings.LOG_LEVEL, stream: process.stdout, redact: SECRETS_IN_PATHS },
     bodyLimit: BODY_LIMIT_BYTES,
-    requestTimeout: REQUEST_TIMEOUT_MS,
+    requestTimeout: UPLOAD_LIMIT_MS,
     keepAliveTimeout: KEEP_ALIVE_MS,
     forceCloseConnections: true,
     frameworkErrors: (error, request, reply) => sendError(error, request, stamp(reply)),
