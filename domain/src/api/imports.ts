@@ -110,7 +110,6 @@ export const SKIP_REASONS = [
   "noMinutes",
   "nothing",
 ] as const;
-export type SkipReason = (typeof SKIP_REASONS)[number];
 
 const skippedSchema = z.object({
   /** As a spreadsheet numbers it. A row that holds a check-in and a load can be listed for each. */
