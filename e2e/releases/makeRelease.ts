@@ -5,6 +5,7 @@ import { writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { version } from "../../package.json";
 import { distDir } from "../../scripts/lib/build.js";
+import { checkbox, choose, openSetting, radio } from "../staff/screens";
 import { answer, checkIn } from "../support/checkIn";
 import { readDisk } from "../support/disk";
 import { openPhone, type Phone } from "../support/phone";
@@ -35,10 +36,24 @@ const coachPhone = await openPhone(browser, server.url, {
   as: coach,
   clock: "2026-03-09T13:00:00Z",
 });
+await coachPhone.sees("2 of 3 checked in");
+await choose(coachPhone, "Group", "U16");
 await coachPhone.sees("1 of 2 checked in");
+while (!Object.keys(await readDisk(coachPhone)).some((key) => key.endsWith("/pitchSide")));
 await coachPhone.goOffline();
 await coachPhone.restart();
 await coachPhone.sees("1 of 2 checked in");
+
+// At the pitch, with no signal: a session for the group, and its first rating.
+await coachPhone.tab("Sessions").tap();
+await coachPhone.button("New session").tap();
+await choose(coachPhone, "Type", "Match");
+await coachPhone.field("Planned minutes").fill("70");
+await checkbox(coachPhone, "U16").tap();
+await coachPhone.button("Save session").tap();
+await coachPhone.button("Rate everyone").tap();
+await coachPhone.button(/^6, /).tap();
+await coachPhone.sees("Saved for Athlete 01: Effort 6, 70 min");
 const coachStorage = await capture(coachPhone, coach);
 
 // This phone's clock is two days behind, so that it needs its offset to know the date.
@@ -50,7 +65,7 @@ const travelOffline = async (clock: string) => {
 };
 await phone.sees("Today's total");
 await phone.tab("Settings").tap();
-await phone.page.getByRole("radio", { name: "Light" }).tap();
+await radio(phone, "Light").tap();
 
 // A check-in from too long ago, which the server refuses.
 await travelOffline("2026-01-31T13:00:00Z");
@@ -60,12 +75,18 @@ await phone.setClock("2026-03-07T13:00:00Z");
 await phone.goOnline();
 await phone.sees("Not sent: Mon 2 Feb");
 
-// The next evening, with no signal: a rating, a check-in, and an edit left unfinished.
+// The next evening, with no signal: a rating, an own session, a check-in, and an unfinished edit.
 await travelOffline("2026-03-08T19:00:00Z");
 await phone.button("Rate").tap();
-await phone.page.getByRole("radio", { name: /^7/ }).tap();
+await radio(phone, /^7/).tap();
 await phone.button("Save rating").tap();
 await phone.sees("Nothing to rate");
+await phone.restart();
+await openSetting(phone, "Add a session");
+await phone.field("Minutes").fill("45");
+await radio(phone, /^4/).tap();
+await phone.button("Save session").tap();
+await phone.button("Done").waitFor();
 await phone.restart();
 await phone.button("Gone: Left knee").tap();
 await phone.button(/^Gone: .Desde/).tap();

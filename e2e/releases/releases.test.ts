@@ -14,6 +14,9 @@ const releases = readdirSync(import.meta.dirname).flatMap(
   (name) => /^(.+)\.json$/.exec(name)?.[1] ?? [],
 );
 
+/** Their phones could queue only an athlete's check-ins and ratings, and knew no groups. */
+const EARLY_RELEASES = ["0.1.0", "0.2.0"];
+
 let browser: Awaited<ReturnType<typeof launchLeanBrowser>>;
 beforeAll(async () => void (browser = await launchLeanBrowser()));
 afterAll(() => browser.close());
@@ -51,15 +54,21 @@ const upgrade = async (release: string, who: "athlete" | "coach") => {
 };
 
 describe.each(releases)("what release %s stored", (release) => {
+  const isEarly = EARLY_RELEASES.includes(release);
+
   test("on an athlete's phone opens whole with no signal, its queue is then sent, and its draft can be finished", async () => {
     const { phone, disk, setAside, coach } = await upgrade(release, "athlete");
     await phone.sees("Tue 10 Mar");
-    await phone.sees("2 will be sent");
+    await phone.sees(`${isEarly ? 2 : 3} will be sent`);
     await phone.sees("Not sent: Mon 2 Feb");
     expect(await sliderScores(phone)).toEqual([2, 3, 3, 4, 5]);
     expect(await phone.field("Comment").inputValue()).toBe("Half a thought");
     await phone.tab("History").tap();
     await phone.button(/Mon 9 Mar.*11/).waitFor();
+    if (!isEarly) {
+      await phone.button(/^Gym \(your own\).*Effort 4, 45 min/s).waitFor();
+      await phone.button(/^Rehab \(your own\).*Effort 3, 40 min/s).waitFor();
+    }
     await phone.tab("Settings").tap();
     await phone.page.getByRole("radio", { name: "Light", checked: true }).waitFor();
 
@@ -67,8 +76,12 @@ describe.each(releases)("what release %s stored", (release) => {
     await phone.losesSightOf("Saved offline");
     const path = `/athletes/${disk.tokens.userId}/metrics?from=2026-03-10&to=2026-03-10`;
     expect((await coach.ok("GET", path)).days).toMatchObject([
-      { entry: { total: 19, comment: "Dormi mal 😴" }, dailyLoad: 630 },
+      { entry: { total: 19, comment: "Dormi mal 😴" }, dailyLoad: isEarly ? 630 : 810 },
     ]);
+    const ownPath = `/athletes/${disk.tokens.userId}/sessions?from=2026-03-10&to=2026-03-10`;
+    expect((await coach.ok("GET", ownPath)).sessions).toMatchObject(
+      isEarly ? [] : [{ type: "gym", rpe: 4, minutes: 45 }],
+    );
     expect(await setAside()).toEqual([]);
 
     await phone.tab("Check-in").tap();
@@ -80,15 +93,35 @@ describe.each(releases)("what release %s stored", (release) => {
     ]);
   });
 
-  test("on a coach's phone opens signed in, with the last dashboard unless its version has ended", async () => {
-    const { phone, disk, setAside } = await upgrade(release, "coach");
+  test("on a coach's phone opens signed in, with the last dashboard unless its version has ended, and its queue is then sent", async () => {
+    const { phone, disk, setAside, coach } = await upgrade(release, "coach");
     const { version } = disk[Object.keys(disk).find((key) => key.endsWith("/dashboard"))!];
     await phone.sees(
       version === lastDashboardFormat.version ? "1 of 2 checked in" : "Not loaded yet",
     );
+    if (!isEarly) {
+      await phone.tab("Sessions").tap();
+      // This one is from the team's copy, and the match is from the queue.
+      await phone
+        .button(/^Training.*1 athlete/s)
+        .first()
+        .waitFor();
+      await phone.button(/^Match.*2 athletes.*Saved offline/s).tap();
+      await phone.button(/^Athlete 01.*Saved offline.*Load 420/s).waitFor();
+      await phone.button("Back").tap();
+      await phone.tab("Dashboard").tap();
+    }
 
     await phone.goOnline();
+    // Where there is a group, the team has three athletes, so this count is the remembered group's.
     await phone.sees("0 of 2 checked in");
+    const matches = async () =>
+      (await coach.ok("GET", "/pitch-side")).sessions.filter(({ type }) => type === "match");
+    const loads = [
+      { displayName: "Athlete 01", load: 420, isByStaff: true },
+      { displayName: "Athlete 02", status: "pending" },
+    ];
+    await expect.poll(matches).toMatchObject(isEarly ? [] : [{ date: "2026-03-09", loads }]);
     expect(await setAside()).toEqual([]);
   });
 });

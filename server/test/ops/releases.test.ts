@@ -5,6 +5,8 @@ import Sqlite from "better-sqlite3";
 import { sql } from "kysely";
 import { describe, expect, test } from "vitest";
 import { sqliteFile } from "../../src/db/dataDir";
+import { Person } from "../support/person";
+import { cardOf, metricsOf } from "../support/records";
 import { POSTGRES_URL } from "../support/testDatabase";
 import { emptyDatabase, runCommand, startProcess } from "./command";
 import { serve } from "./inProcess";
@@ -13,11 +15,22 @@ import { scratchPath } from "./scratch";
 const FOLDER = fileURLToPath(new URL("releases/", import.meta.url));
 const releases = readdirSync(FOLDER).flatMap((name) => /^(.+)\.sqlite$/.exec(name)?.[1] ?? []);
 
+const HOURS_SLEPT = `select date, total, "sleepHours" from "wellnessEntries" order by date, total`;
+
 const dataDirOf = (release: string) => {
   const folder = scratchPath();
   mkdirSync(folder);
   copyFileSync(`${FOLDER}${release}.sqlite`, sqliteFile(folder));
   return folder;
+};
+
+const fixtureOf = (release: string) => JSON.parse(readFileSync(`${FOLDER}${release}.json`, "utf8"));
+
+/** Today's server on a release's folder, moved to PostgreSQL first if the tests run on that. */
+const upgrade = async (DATA_DIR: string, at: string) => {
+  const env = { ...(await emptyDatabase()), DATA_DIR };
+  if (POSTGRES_URL) expect(await runCommand(env, "move-to-postgres")).toMatchObject({ code: 0 });
+  return serve(env, at);
 };
 
 const withFlagsById = (json: string) =>
@@ -26,11 +39,14 @@ const withFlagsById = (json: string) =>
   );
 
 test.each(releases)("the database of release %s reads back as it did then", async (release) => {
-  const { at, users } = JSON.parse(readFileSync(`${FOLDER}${release}.json`, "utf8"));
-  const env = { ...(await emptyDatabase()), DATA_DIR: dataDirOf(release) };
-  if (POSTGRES_URL) expect(await runCommand(env, "move-to-postgres")).toMatchObject({ code: 0 });
-  const { inject } = await serve(env, at);
+  const { at, users } = fixtureOf(release);
+  const DATA_DIR = dataDirOf(release);
+  const stored = new Sqlite(sqliteFile(DATA_DIR));
+  const storedHours = stored.prepare(HOURS_SLEPT).all();
+  stored.close();
+  const { inject, context } = await upgrade(DATA_DIR, at);
 
+  expect((await sql.raw(HOURS_SLEPT).execute(context.db)).rows).toEqual(storedHours);
   for (const { email, password, refreshToken, read } of users) {
     expect((await inject("POST", "/auth/login", { body: { email, password } })).status).toBe(200);
     const { accessToken } = (await inject("POST", "/auth/refresh", { body: { refreshToken } }))
@@ -43,8 +59,67 @@ test.each(releases)("the database of release %s reads back as it did then", asyn
   }
 });
 
+test("hours slept keep their last digit when their column becomes optional", async () => {
+  const DATA_DIR = dataDirOf("0.2.0");
+  const stored = new Sqlite(sqliteFile(DATA_DIR));
+  const dates = stored.prepare("select date from wellnessEntries order by date").pluck().all();
+  const hours = [0, 0.1 + 0.2, 6.01, 7.15, 7.33, 22 / 3, 8, 13.99, 14];
+  const update = stored.prepare("update wellnessEntries set sleepHours = ? where date = ?");
+  dates.forEach((date, index) => update.run(hours[index], date));
+  stored.close();
+
+  const { context } = await upgrade(DATA_DIR, fixtureOf("0.2.0").at);
+  const { rows } = await sql.raw(HOURS_SLEPT).execute(context.db);
+  expect(rows).toMatchObject(hours.map((sleepHours) => ({ sleepHours })));
+});
+
+test("what was new in 0.3.0 is there, and still has its effect", async () => {
+  const { at, users, ids } = fixtureOf("0.3.0");
+  const { inject, signUp } = await upgrade(dataDirOf("0.3.0"), at);
+  const signIn = async ({ email, password }) =>
+    new Person(inject, (await inject("POST", "/auth/login", { body: { email, password } })).body);
+  const [coach, athlete, injured] = await Promise.all([users[0], users[1], users[3]].map(signIn));
+
+  const { invites } = await coach.ok("GET", "/invites");
+  const joiner = await signUp("Joiner", "joiner@example.test");
+  await joiner.ok("POST", "/join", { code: invites.find(({ groupName }) => groupName).code });
+  expect((await coach.ok("GET", "/groups")).groups).toMatchObject([
+    { name: "U16", athleteIds: expect.arrayContaining([athlete.id, joiner.id]) },
+  ]);
+
+  const own = { date: "2026-03-07", type: "rehab", rpe: 3, minutes: 40 };
+  const revived = await athlete.ok("PUT", `/me/sessions/${ids.removedSession}`, own);
+  expect(revived).toEqual({ applied: false, session: null });
+  expect((await athlete.ok("GET", "/session-loads")).ownSessions).toMatchObject([own]);
+
+  const late = { rpe: 4, minutes: 90, sessionDate: "2026-03-08" };
+  await injured.call("PUT", `/session-loads/${ids.postponedLoad}`, late);
+  expect((await injured.ok("GET", "/session-loads")).loads).toMatchObject([
+    { id: ids.postponedLoad, date: "2026-03-09", status: "pending" },
+    { load: 300, isByStaff: true, isDisputed: true, overruled: { rpe: 9, minutes: 80 } },
+  ]);
+
+  expect(await cardOf(coach, injured)).toMatchObject({
+    statuses: [
+      { status: "out", note: "Ankle" },
+      { status: "away", note: "Exams" },
+    ],
+    talked: { byName: "Coach" },
+    entry: { painChanges: { ankle_right: "worse" } },
+  });
+
+  const importedDays = async () =>
+    (await metricsOf(coach, injured, "2026-03-02", "2026-03-03")).days;
+  expect(await importedDays()).toMatchObject([
+    { entry: { total: 20, sleepHours: 7.33, isImported: true }, dailyLoad: 360 },
+    { entry: { total: 17, sleepHours: null, isImported: true } },
+  ]);
+  await coach.ok("DELETE", `/imports/${(await coach.ok("GET", "/imports")).imports[0].id}`);
+  expect(await importedDays()).toMatchObject([{ entry: null, dailyLoad: 0 }, { entry: null }]);
+});
+
 test("the statuses of 0.2.0 arrive as fitness and absences, and a leaver's end", async () => {
-  const { at, users } = JSON.parse(readFileSync(`${FOLDER}0.2.0.json`, "utf8"));
+  const { at, users } = fixtureOf("0.2.0");
   const DATA_DIR = dataDirOf("0.2.0");
   const [athlete, leaver] = ["Athlete 01", "Athlete 02"].map(
     (name) => users[0].read["/members"].members.find((one) => one.displayName === name).userId,
@@ -57,9 +132,7 @@ test("the statuses of 0.2.0 arrive as fitness and absences, and a leaver's end",
   insert.run(athlete, "2026-03-08", "2026-03-10", "away", "Exams");
   insert.run(leaver, "2026-03-01", null, "out", null);
   stored.close();
-  const env = { ...(await emptyDatabase()), DATA_DIR };
-  if (POSTGRES_URL) expect(await runCommand(env, "move-to-postgres")).toMatchObject({ code: 0 });
-  const { inject } = await serve(env, at);
+  const { inject } = await upgrade(DATA_DIR, at);
 
   const { email, password } = users[0];
   const token = (await inject("POST", "/auth/login", { body: { email, password } })).body
@@ -77,7 +150,7 @@ test("the statuses of 0.2.0 arrive as fitness and absences, and a leaver's end",
 });
 
 test("0.2.0's days get their runs of same answers and no slide, and its marked requests stay resolved", async () => {
-  const { at, users } = JSON.parse(readFileSync(`${FOLDER}0.2.0.json`, "utf8"));
+  const { at, users } = fixtureOf("0.2.0");
   const DATA_DIR = dataDirOf("0.2.0");
   const { userId } = users[0].read["/members"].members.find(
     ({ displayName }) => displayName === "Athlete 01",
@@ -96,9 +169,7 @@ test("0.2.0's days get their runs of same answers and no slide, and its marked r
     acknowledgedAt, resolvedAt) select 'request', id, '${userId}', '${today}', 'wants_to_talk', 1,
     '{"isNews":true}', 0, ${Date.parse(at)}, ${Date.parse(at)} from teams`);
   stored.close();
-  const env = { ...(await emptyDatabase()), DATA_DIR };
-  if (POSTGRES_URL) expect(await runCommand(env, "move-to-postgres")).toMatchObject({ code: 0 });
-  const { inject } = await serve(env, at);
+  const { inject } = await upgrade(DATA_DIR, at);
 
   const { email, password } = users[0];
   const token = (await inject("POST", "/auth/login", { body: { email, password } })).body
