@@ -7,6 +7,7 @@ export const LAST_DATE = "9999-12-31";
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+export const WEEK_DAYS = 7;
 
 const twoDigits = (part: number) => (part < 10 ? `0${part}` : part);
 

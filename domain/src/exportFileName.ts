@@ -1,11 +1,9 @@
 import type { ExportQuery } from "./api/privacy";
 import type { CalendarDate } from "./calendar";
+import { foldedText } from "./typed";
 
 const plainLetters = (name: string) =>
-  name
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase()
+  foldedText(name)
     .match(/[a-z0-9]+/g)
     ?.join("-");
 

@@ -40,3 +40,11 @@ export const ratingPromptWindow = (teamZone: string, session: Planned, savedAt: 
 /** A date this far from today is likelier a slip in the year or month, which would distort the ratio. */
 export const isFarDate = (today: CalendarDate, date: CalendarDate): boolean =>
   Math.abs(daysBetween(today, date)) > FAR_DAYS;
+
+type Timed = Pick<Planned, "date" | "startTime">;
+
+const startOf = ({ date, startTime }: Timed) => `${date} ${startTime ?? ""}`;
+
+/** A session with no start time counts as the first of its day. */
+export const earliestFirst = (a: Timed, b: Timed): number =>
+  Number(startOf(a) > startOf(b)) - Number(startOf(a) < startOf(b));

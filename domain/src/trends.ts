@@ -1,4 +1,4 @@
-import { addDays, type CalendarDate } from "./calendar";
+import { WEEK_DAYS, addDays, type CalendarDate } from "./calendar";
 import {
   WELLNESS_ITEMS,
   baselineBefore,
@@ -7,7 +7,6 @@ import {
   type WellnessItem,
 } from "./wellness";
 
-const WEEK_DAYS = 7;
 const LEAST_NIGHTS = 3;
 const LEAST_SLEEP_CHANGE_HOURS = 0.5;
 

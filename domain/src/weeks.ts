@@ -1,10 +1,8 @@
 // A week runs from Monday to Sunday. Its days are the team's dates, so no clock change affects it.
 import type { WeekFigures } from "./api/weeks";
 import { attendanceOf, outcomeOn, type Attendee } from "./attendance";
-import { addDays, datesBetween, weekdayOf, type CalendarDate } from "./calendar";
+import { WEEK_DAYS, addDays, datesBetween, weekdayOf, type CalendarDate } from "./calendar";
 import { fitnessOn } from "./statuses";
-
-export const WEEK_DAYS = 7;
 
 export const mondayOf = (date: CalendarDate): CalendarDate => addDays(date, 1 - weekdayOf(date));
 

@@ -12,97 +12,18 @@ import { dateIn } from "@athlete-monitor/domain/teamDay";
 import { awaitsAssessment, periodOn, periodsFrom } from "@athlete-monitor/domain/statuses";
 import { freeDayOn } from "@athlete-monitor/domain/teamWeek";
 import { SPARKLINE_DAYS } from "@athlete-monitor/domain/wellness";
-import { sql } from "kysely";
 import { inSnapshot } from "../db/dialect";
-import { prepared } from "../db/prepared";
 import type { Db } from "../db/tables";
 import { writeVersion } from "../flags/cardVersion";
 import { flagsOfDate, flagsOnCards, type StoredFlag } from "../flags/queries";
 import { groupByAthlete } from "../db/groupByAthlete";
-import { ratedLoads } from "../load/ratedLoads";
 import { countUnrated } from "../load/unrated";
 import { readGroup, readGroupNames } from "../teams/groups";
-import { IS_ACTIVE_ATHLETE, type Scope } from "../teams/memberships";
-import { nameInTeam } from "../teams/names";
+import type { Scope } from "../teams/memberships";
 import { readStatuses, versionOfStatuses } from "../teams/statuses";
-import { SHOWN_COLUMNS, describeEntry, describeReply, type ShownEntry } from "../wellness/entries";
-import { readLastAnswered } from "./lastAnswered";
-import { recentDays, recentTotals, weekOf, type RecentDays } from "./recentTotals";
-
-interface RosterDay extends RecentDays {
-  scope: Scope;
-  eve: CalendarDate;
-}
-
-const readRoster = prepared((db, { scope, eve, ...days }: RosterDay) => {
-  const { teamId } = scope;
-  const { date } = days;
-  const roster = db
-    .selectFrom("memberships")
-    .leftJoin("wellnessEntries as entry", (join) =>
-      join
-        .on("entry.teamId", "=", teamId)
-        .onRef("entry.athleteId", "=", "userId")
-        .on("entry.date", "=", (eb) =>
-          eb
-            .selectFrom("wellnessEntries as earlier")
-            .select((last) => last.fn.max("earlier.date").as("date"))
-            .where("earlier.teamId", "=", teamId)
-            .whereRef("earlier.athleteId", "=", "memberships.userId")
-            .where("earlier.date", "<=", date),
-        ),
-    )
-    .leftJoin("dailyMetrics as day", (join) =>
-      join
-        .on("day.teamId", "=", teamId)
-        .onRef("day.athleteId", "=", "userId")
-        .on("day.date", "=", date),
-    )
-    .leftJoin("dailyMetrics as eve", (join) =>
-      join
-        .on("eve.teamId", "=", teamId)
-        .onRef("eve.athleteId", "=", "userId")
-        .on("eve.date", "=", eve),
-    )
-    .select(["userId", "day.acwr", "day.riskBand", "eve.dailyLoad", "cardRevision", "markedAt"])
-    .select(["eve.acwr as eveAcwr", "eve.riskBand as eveRiskBand", "fitnessSetAt"])
-    .select(
-      ratedLoads(db)
-        .select("loads.load")
-        .where("loads.teamId", "=", teamId)
-        .where("loads.athleteId", "=", sql.ref<string>("memberships.userId"))
-        .where("loads.date", "=", date)
-        .limit(sql.lit(1))
-        .as("someLoadToday"),
-    )
-    .select((eb) =>
-      eb
-        .selectFrom("groupMembers")
-        .select(sql<string | null>`string_agg("groupId", ',')`.as("ids"))
-        .where("groupMembers.teamId", "=", teamId)
-        .whereRef("groupMembers.userId", "=", "memberships.userId")
-        .as("groupIds"),
-    )
-    .select([
-      nameInTeam(teamId, "memberships.userId").$notNull().as("displayName"),
-      nameInTeam(teamId, "memberships.markedBy").as("markerName"),
-      nameInTeam(teamId, "entry.repliedBy").as("replierName"),
-      nameInTeam(teamId, "entry.talkedBy").as("talkerName"),
-    ])
-    .select(SHOWN_COLUMNS.map((column) => `entry.${column}` as const))
-    .select(["entry.firstSavedAt", "entry.sameAnswers", ...recentTotals(teamId, days)])
-    .where("memberships.teamId", "=", teamId)
-    .where(IS_ACTIVE_ATHLETE);
-  return "athleteId" in scope ? roster.where("userId", "=", scope.athleteId) : roster;
-});
-
-/** An athlete's last entry is their last word, unless it was imported. Only then is more read. */
-const readRosterWithLastWords = async (db: Db, day: RosterDay) => {
-  const roster = await readRoster(db, day);
-  const isAnyImported = roster.some(({ importId }) => importId !== null);
-  const answered = isAnyImported ? await readLastAnswered(db, day.scope, day.date) : undefined;
-  return roster.map((row) => ({ row, said: answered?.get(row.userId) ?? row }));
-};
+import { describeEntry, describeReply, type ShownEntry } from "../wellness/entries";
+import { readCardRows } from "./cardRows";
+import { recentDays, weekOf } from "./recentTotals";
 
 /** Those who were in the team on an earlier date, and whose records of it have not been deleted. */
 const readExpected = async (db: Db, team: Team, date: CalendarDate) => {
@@ -141,7 +62,7 @@ const readCards = async (
   const { roster, unrated, records, statusesOf, expected } = await inSnapshot(
     db,
     async (snapshot) => ({
-      roster: await readRosterWithLastWords(snapshot, { scope, eve, ...recentDays(date) }),
+      roster: await readCardRows(snapshot, { scope, eve, ...recentDays(date) }),
       unrated: await countUnrated(snapshot, scope, {
         date: isPast ? date : today,
         timezone: team.timezone,

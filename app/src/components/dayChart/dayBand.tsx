@@ -1,4 +1,4 @@
-import type { CalendarDate } from "@athlete-monitor/domain/calendar";
+import { WEEK_DAYS, type CalendarDate } from "@athlete-monitor/domain/calendar";
 import { Fragment } from "react";
 import Svg, { Circle, Line, Text as SvgText } from "react-native-svg";
 import { useFormats, type Formats } from "../../locales/useFormats";
@@ -7,7 +7,6 @@ import { ChartMarks, type Series } from "./chartMarks";
 import { shortened, useChartText } from "./chartText";
 import { UsualLine } from "./usual";
 
-const WEEK = 7;
 /** The room that a date under the axis needs, in font sizes. */
 const DATE_WIDTH = 5.5;
 export const TICK_GAP = 6;
@@ -60,7 +59,7 @@ export const DayBand = (props: DayBandProps) => {
   const y = (value: number) =>
     baseline - Math.min(1, Math.max(0, (value - min) / (max - min))) * (baseline - top);
   const last = dates.length - 1;
-  const labelEvery = WEEK * Math.ceil((fontSize * DATE_WIDTH) / (dayWidth * WEEK));
+  const labelEvery = WEEK_DAYS * Math.ceil((fontSize * DATE_WIDTH) / (dayWidth * WEEK_DAYS));
   const labels = tickLabels(props, formats);
 
   return (

@@ -1,5 +1,6 @@
 import type { SessionSummary } from "@athlete-monitor/domain/api/sessions";
 import { addDays, type CalendarDate } from "@athlete-monitor/domain/calendar";
+import { earliestFirst } from "@athlete-monitor/domain/sessionTimes";
 import { useIsFocused } from "@react-navigation/native";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { useAtomValue } from "jotai";
@@ -17,8 +18,6 @@ const summaryOf = ({ loads, ...session }: ShownSession): ListedSession => ({
   disputed: loads.filter(({ isDisputed }) => isDisputed).length,
   isWaiting: session.isWaiting || loads.some(({ isWaiting }) => isWaiting),
 });
-
-const startOf = ({ date, startTime }: SessionSummary) => `${date} ${startTime ?? ""}`;
 
 /** The days of a view that lie beyond the device's copy. */
 const rangeToFetch = (
@@ -50,7 +49,7 @@ export const useSessionList = (view: ListView) => {
   const fetched = (query.data ?? []).filter(({ id }) => !kept.some((one) => one.id === id));
   // A waiting session can have any date, so it is sorted in among the server's.
   const sessions: ListedSession[] = [...kept, ...fetched].sort(
-    (a, b) => startOf(a).localeCompare(startOf(b)) * (isPast ? -1 : 1),
+    (a, b) => earliestFirst(a, b) * (isPast ? -1 : 1),
   );
   return { sessions, query };
 };

@@ -3,6 +3,7 @@ import type { PitchSide, Session, SessionLoad } from "@athlete-monitor/domain/ap
 import { sessionLoad } from "@athlete-monitor/domain/load";
 import { byDisplayName } from "@athlete-monitor/domain/names";
 import { agree, loadIdIn, type Given } from "@athlete-monitor/domain/sessionAnswers";
+import { earliestFirst } from "@athlete-monitor/domain/sessionTimes";
 import type { Outbox, PendingSession, PendingStaffRating } from "../../storage/formats/outbox";
 import type { Records } from "../../storage/formats/records";
 
@@ -122,8 +123,6 @@ export const sessionWithQueue = (session: Session, queue: StaffQueue): ShownSess
   return isSame ? stored : { ...stored, loads, isWaiting };
 };
 
-const startOf = ({ date, startTime }: Session) => `${date} ${startTime ?? ""}`;
-
 /** Every session that the device knows of, newest first. */
 export const knownSessions = (
   copy: PitchSide | null,
@@ -141,6 +140,6 @@ export const knownSessions = (
   }
   return [...byId.values()]
     .reverse()
-    .sort((a, b) => Number(startOf(a) < startOf(b)) - Number(startOf(a) > startOf(b)))
+    .sort((a, b) => earliestFirst(b, a))
     .map((session) => sessionWithQueue(session, queue));
 };

@@ -1,10 +1,10 @@
 import type { NamedGroup } from "@athlete-monitor/domain/api/groups";
 import type { AthleteCard } from "@athlete-monitor/domain/api/monitoring";
 import { WEEKS_SHOWN } from "@athlete-monitor/domain/api/weeks";
-import { addDays, type CalendarDate } from "@athlete-monitor/domain/calendar";
+import { WEEK_DAYS, addDays, type CalendarDate } from "@athlete-monitor/domain/calendar";
 import { matchesSearch } from "@athlete-monitor/domain/typed";
 import { STANDS_OUT, isWeekOver } from "@athlete-monitor/domain/weekComparisons";
-import { WEEK_DAYS, mondayOf, sundayOf } from "@athlete-monitor/domain/weeks";
+import { mondayOf, sundayOf } from "@athlete-monitor/domain/weeks";
 import { useIsFocused } from "@react-navigation/native";
 import { useAtomValue } from "jotai";
 import { useMemo, useState } from "react";
