@@ -7,10 +7,9 @@ import { Card } from "../../../components/card/card";
 import { Fact } from "../../../components/card/fact";
 import { ConfirmDialog } from "../../../components/confirm/confirmDialog";
 import { Dialog } from "../../../components/dialog/dialog";
-import { Section } from "../../../components/list/section";
 import { Page } from "../../../components/page/page";
 import { useSessionName } from "../../../components/rating/useSessionName";
-import { Text } from "../../../components/text/text";
+import { Heading, Text } from "../../../components/text/text";
 import { isForbidden } from "../../../helpers/failures";
 import type { ScreenProps } from "../../../helpers/routes";
 import { useFormats } from "../../../locales/useFormats";
@@ -19,10 +18,10 @@ import { useSignedIn } from "../../../state/account/useSignedIn";
 import { useToday } from "../../../state/team/useToday";
 import { useTeamSession } from "../../../state/team/useTeamSession";
 import type { ShownLoad } from "../../../sync/staff/shownSessions";
-import { LoadRows } from "../components/loadRows";
 import { NoSession } from "../components/noSession";
 import { Disputes } from "./components/disputes";
 import { RatingDialog } from "./components/ratingDialog";
+import { RatingList } from "./components/ratingList";
 
 const SessionPage = ({ navigation, route }: ScreenProps<"Session">) => {
   const { sessionId } = route.params;
@@ -58,33 +57,42 @@ const SessionPage = ({ navigation, route }: ScreenProps<"Session">) => {
     <Page
       title={sessionTypeWord(t, session.type)}
       hasBack
+      isList
       action={{ icon: "create-outline", label: t("sessions.edit"), onPress: correct }}
       footer={canRate && loads.some(({ status }) => status === "pending") && rateEveryone}
     >
       <Disputes session={session} />
-      <Card>
-        <Fact label={t("sessions.date")} value={formats.day(session.date)} />
-        {session.startTime && <Fact label={t("sessions.start")} value={session.startTime} />}
-        <Fact label={t("sessions.plannedMinutes")} value={String(session.plannedMinutes)} />
-        {session.isWaiting && <Text kind="quiet">{t("sync.savedOffline")}</Text>}
-      </Card>
-      <Section
-        title={t("sessions.ratings")}
-        footnote={t(canRate ? "sessions.tapToRate" : "sessions.notYet")}
-      >
-        <LoadRows loads={loads} onPress={canRate ? setTapped : undefined} />
-      </Section>
-      <Button
-        kind="plain"
-        icon="copy-outline"
-        label={t("sessions.copy")}
-        onPress={() => navigation.navigate("SessionForm", { copyOf: sessionId })}
-      />
-      <Button
-        kind="plain"
-        icon="trash-outline"
-        label={t("sessions.delete")}
-        onPress={() => withConnection(() => setOpened("delete"))}
+      <RatingList
+        loads={loads}
+        onPress={canRate ? setTapped : undefined}
+        above={
+          <>
+            <Card>
+              <Fact label={t("sessions.date")} value={formats.day(session.date)} />
+              {session.startTime && <Fact label={t("sessions.start")} value={session.startTime} />}
+              <Fact label={t("sessions.plannedMinutes")} value={String(session.plannedMinutes)} />
+              {session.isWaiting && <Text kind="quiet">{t("sync.savedOffline")}</Text>}
+            </Card>
+            <Heading>{t("sessions.ratings")}</Heading>
+          </>
+        }
+        below={
+          <>
+            <Text kind="quiet">{t(canRate ? "sessions.tapToRate" : "sessions.notYet")}</Text>
+            <Button
+              kind="plain"
+              icon="copy-outline"
+              label={t("sessions.copy")}
+              onPress={() => navigation.navigate("SessionForm", { copyOf: sessionId })}
+            />
+            <Button
+              kind="plain"
+              icon="trash-outline"
+              label={t("sessions.delete")}
+              onPress={() => withConnection(() => setOpened("delete"))}
+            />
+          </>
+        }
       />
       {tapped && (
         <RatingDialog session={session} tapped={tapped} onClose={() => setTapped(undefined)} />
