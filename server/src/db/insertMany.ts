@@ -19,6 +19,6 @@ export const insertMany = async <Table extends keyof Tables>(
     prepared((db, some: AnyRow[]) => db.insertInto<keyof Tables>(table).values(some));
   inserters.set(table, insert);
   for (let start = 0; start < rows.length; start += ROWS_AT_ONCE) {
-    await insert(trx, rows.slice(start, start + ROWS_AT_ONCE) as AnyRow[]);
+    await insert(trx, rows.slice(start, start + ROWS_AT_ONCE));
   }
 };

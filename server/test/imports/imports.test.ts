@@ -48,7 +48,8 @@ test("a ratio that is high now is flagged, and Undo withdraws that with everythi
   const { id } = await send(weeks(4).map((date, index) => day(date, 4, index > 20 ? 200 : 60)));
   expect((await cardOf(coach, ana)).flags).toMatchObject([{ kind: "high_acwr", isNew: true }]);
   expect((await history()).flags.map(({ date }) => date)).toEqual([TODAY, YESTERDAY]);
-  for (const _ of ["once", "again"]) await coach.ok("DELETE", `/imports/${id}`);
+  await coach.ok("DELETE", `/imports/${id}`);
+  await coach.ok("DELETE", `/imports/${id}`);
   expect(await history()).toEqual(before);
   expect((await coach.ok("GET", "/imports")).imports).toMatchObject([
     { id, checkIns: 28, ratings: 28, to: YESTERDAY, authorName: "Coach", isUndone: true },
