@@ -2,8 +2,8 @@ import type { Insertable } from "kysely";
 import { prepared } from "./prepared";
 import type { Db, Tables } from "./tables";
 
-/** Few, so that a table has few forms of its statement to compile. */
-const ROWS_AT_ONCE = 24;
+/** Enough to save PostgreSQL round trips, and few enough that a table has few forms to compile. */
+const ROWS_AT_ONCE = 96;
 
 type AnyRow = Record<string, string | number | null>;
 const inserters = new Map<keyof Tables, (trx: Db, rows: AnyRow[]) => Promise<unknown>>();
