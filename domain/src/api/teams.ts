@@ -98,13 +98,11 @@ export const inviteAnswer = z.object({
 });
 export type Invite = z.infer<typeof inviteAnswer>;
 
-const liveInviteSchema = inviteAnswer
-  .omit({ maxUses: true })
-  .extend({
-    usesLeft: z.number(),
-    authorName: z.string(),
-    groupName: z.string().nullable().default(null),
-  });
+const liveInviteSchema = inviteAnswer.omit({ maxUses: true }).extend({
+  usesLeft: z.number(),
+  authorName: z.string(),
+  groupName: z.string().nullable().default(null),
+});
 export type LiveInvite = z.infer<typeof liveInviteSchema>;
 export const invitesAnswer = z.object({ invites: z.array(liveInviteSchema) });
 
