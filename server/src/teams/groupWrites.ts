@@ -1,6 +1,11 @@
 // A write by staff has the team's turn to itself, so what these read cannot change under them.
 import { randomUUID } from "node:crypto";
-import { MOST_GROUPS, type Group, type groupChangeBody } from "@athlete-monitor/domain/api/groups";
+import {
+  MOST_GROUPS,
+  type Group,
+  type NamedGroup,
+  type groupChangeBody,
+} from "@athlete-monitor/domain/api/groups";
 import { comparableText } from "@athlete-monitor/domain/typed";
 import type * as z from "zod";
 import { inBatches } from "../db/batches";
@@ -9,8 +14,8 @@ import { Refusal, invalidField } from "../http/refusal";
 import { readGroup, readGroupNames } from "./groups";
 import { IS_ACTIVE_ATHLETE } from "./memberships";
 
-const refuseTakenName = async (trx: Db, teamId: string, id: string, name: string) => {
-  const others = (await readGroupNames(trx, teamId)).filter((group) => group.id !== id);
+const refuseTakenName = (groups: NamedGroup[], id: string, name: string) => {
+  const others = groups.filter((group) => group.id !== id);
   if (others.some((other) => comparableText(other.name) === comparableText(name))) {
     throw new Refusal("group_name_taken", "The team already has a group of this name", "name");
   }
@@ -18,8 +23,9 @@ const refuseTakenName = async (trx: Db, teamId: string, id: string, name: string
 
 export const createGroup = async (trx: Db, teamId: string, name: string): Promise<Group> => {
   const id = randomUUID();
-  await refuseTakenName(trx, teamId, id, name);
-  if ((await readGroupNames(trx, teamId)).length >= MOST_GROUPS) {
+  const groups = await readGroupNames(trx, teamId);
+  refuseTakenName(groups, id, name);
+  if (groups.length >= MOST_GROUPS) {
     throw invalidField("name", `a team has at most ${MOST_GROUPS} groups`);
   }
   await trx.insertInto("groups").values({ id, teamId, name }).execute();
@@ -59,7 +65,7 @@ export const changeGroup = async (
 ): Promise<Group> => {
   await readGroup(trx, teamId, id);
   if (name !== undefined) {
-    await refuseTakenName(trx, teamId, id, name);
+    refuseTakenName(await readGroupNames(trx, teamId), id, name);
     await trx.updateTable("groups").set({ name }).where("id", "=", id).execute();
   }
   await addToGroup(trx, teamId, id, addAthleteIds);

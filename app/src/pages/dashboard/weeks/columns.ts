@@ -6,6 +6,7 @@ import {
   type Standing,
 } from "@athlete-monitor/domain/weekComparisons";
 import type { TFunction } from "i18next";
+import { GAP_SIGN } from "../../../components/dayChart/chartText";
 import type { Formats } from "../../../locales/useFormats";
 
 export const MEASURES = ["load", "wellness", "days"] as const;
@@ -38,7 +39,6 @@ export interface WeeksSort {
 
 export const BY_NAME = "name";
 export const ARROWS = { above: "▲", below: "▼" } as const;
-const BLANK = "–";
 
 /** Each measure opens with those on top whom a meeting would talk about. */
 export const FIRST_SORTS: Record<Measure, WeeksSort> = {
@@ -70,7 +70,7 @@ export const columnsOf = (
     figureOf,
     textOf: (line: Line) => {
       const figure = figureOf(line);
-      return figure === null ? BLANK : words(figure);
+      return figure === null ? GAP_SIGN : words(figure);
     },
   });
 
@@ -106,7 +106,7 @@ export const columnsOf = (
     title: t("weeks.checkIns"),
     isWorstHighest: false,
     figureOf: (line) => (line.expected > 0 ? line.checkIns / line.expected : null),
-    textOf: (line) => (line.expected > 0 ? `${line.checkIns}/${line.expected}` : BLANK),
+    textOf: (line) => (line.expected > 0 ? `${line.checkIns}/${line.expected}` : GAP_SIGN),
   };
   return [
     ...series("load"),
